@@ -1,0 +1,10 @@
+// Serves the web export in dist/ on this machine, with index.html for every screen's address.
+const http = require('node:http');
+const path = require('node:path');
+
+const sirv = require('sirv');
+
+const port = Number(process.env.PORT ?? 4173);
+const serve = sirv(path.join(__dirname, '../dist'), { single: true, dev: true });
+
+http.createServer(serve).listen(port, '127.0.0.1', () => console.log(`http://127.0.0.1:${port}`));
