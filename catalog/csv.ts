@@ -1,0 +1,35 @@
+import Papa from 'papaparse';
+
+import { rulesOf } from './fields';
+import type { FieldDef, Values } from './types';
+
+/** Without it, Excel reads UTF-8 as a legacy code page. */
+const BYTE_ORDER_MARK = '\ufeff';
+
+// What a spreadsheet would run, except a negative number or a pair of coordinates.
+const FORMULA = /^(?!-\d+(?:\.\d+)?(?:,-?\d+(?:\.\d+)?)?$)[=+\-@\t\r]/;
+
+function lines(rows: string[][]): string {
+  // A lone empty cell needs quotes, or its row reads as a blank line.
+  const quotes = rows[0]?.length === 1;
+  return `${Papa.unparse(rows, { escapeFormulae: FORMULA, quotes })}\r\n`;
+}
+
+export function csvHeader(fields: FieldDef[]): string {
+  return BYTE_ORDER_MARK + lines([fields.map((field) => field.name)]);
+}
+
+export function csvRows(
+  items: { values: Values; fileNames: Record<string, string> }[],
+  fields: FieldDef[],
+): string {
+  return lines(
+    items.map(({ values, fileNames }) =>
+      fields.map((field) => {
+        const value = values[field.id];
+        if (value === undefined) return '';
+        return rulesOf(field).exportText(value, field, (id) => fileNames[id] ?? '');
+      }),
+    ),
+  );
+}

@@ -1,0 +1,17 @@
+import { same, type RulesOf } from './rules';
+
+export const checkbox: RulesOf<'checkbox'> = {
+  label: 'Checkbox',
+  icon: 'checkbox',
+  filter: 'checkbox',
+  unsetIsLowest: true,
+  blank: false,
+  toInput: same,
+  parse: (ticked) => ({ value: ticked || undefined }),
+  isValue: (value) => typeof value === 'boolean',
+  isEmpty: (ticked) => !ticked,
+  sortKey: () => 1,
+  directions: () => ['Unticked first', 'Ticked first'],
+  display: () => 'Yes',
+  exportText: () => 'Yes',
+};

@@ -1,0 +1,18 @@
+import { isDate, showDate } from '../calendar';
+import type { RulesOf } from './rules';
+import { typedText } from './typedText';
+
+export const date: RulesOf<'date'> = {
+  ...typedText((value) =>
+    isDate(value) ? { value } : { error: 'Enter the day, the month and a four-digit year.' },
+  ),
+  label: 'Date',
+  icon: 'calendar',
+  filter: 'dateRange',
+  singleLine: false,
+  carriesOver: true,
+  isValue: isDate,
+  sortKey: (value) => value,
+  directions: () => ['Oldest first', 'Newest first'],
+  display: (value, _field, locale) => showDate(value, locale),
+};

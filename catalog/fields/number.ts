@@ -1,0 +1,44 @@
+import { LIMITS } from '@/constants/limits';
+import { counted } from '@/utils/words';
+
+import {
+  editableNumber,
+  fromUnits,
+  plainNumber,
+  readNumber,
+  showDecimal,
+  toUnits,
+} from '../numbers';
+import { EMPTY, byAmount, isNumber, same, type RulesOf } from './rules';
+
+export const number: RulesOf<'number'> = {
+  label: 'Number',
+  icon: 'calculator',
+  settings: 'decimals',
+  filter: 'numberRange',
+  singleLine: true,
+  blank: '',
+  toInput: (value, field, locale) => editableNumber(value, field.decimals, locale),
+  parse(input, { decimals }, locale) {
+    if (!input.trim()) return EMPTY;
+    const typed = readNumber(input, locale);
+    if (!typed || (typed.decimals && !decimals)) {
+      const example = decimals ? `number, like 19${locale.decimalMark}5` : 'whole number, like 57';
+      return { error: `Enter a ${example}.` };
+    }
+    if (typed.decimals > decimals) {
+      return { error: `Use at most ${counted(decimals, 'decimal place')}.` };
+    }
+    if (typed.digits > LIMITS.numberDigits) {
+      return { error: `Use at most ${LIMITS.numberDigits} digits.` };
+    }
+    return { value: typed.value };
+  },
+  isValue: isNumber,
+  conform: (value, { decimals }) => Number(fromUnits(toUnits(value, decimals), decimals)),
+  sortKey: same,
+  directions: byAmount,
+  searchText: (value, field) => plainNumber(value, field.decimals),
+  display: (value, field, locale) => showDecimal(plainNumber(value, field.decimals), locale),
+  exportText: (value, field) => plainNumber(value, field.decimals),
+};

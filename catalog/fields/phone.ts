@@ -1,0 +1,24 @@
+import type { RulesOf } from './rules';
+import { typedText } from './typedText';
+
+const digitsOf = (value: string) => value.replace(/\D/g, '');
+
+export const phone: RulesOf<'phone'> = {
+  ...typedText((typed) => {
+    // Numbers copied from Contacts carry direction marks and non-breaking dashes.
+    const value = typed
+      .normalize('NFKC')
+      .replace(/\p{Cf}/gu, '')
+      .replace(/\p{Pd}/gu, '-')
+      .trim();
+    const { length } = digitsOf(value);
+    return /^[\d+() -]+$/.test(value) && length >= 6 && length <= 20
+      ? { value }
+      : { error: 'Enter 6 to 20 digits. Spaces and + ( ) - are allowed.' };
+  }),
+  label: 'Phone',
+  icon: 'call',
+  sortKey: digitsOf,
+  directions: () => ['0 to 9', '9 to 0'],
+  searchText: (value) => `${value} ${digitsOf(value)}`,
+};

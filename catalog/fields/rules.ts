@@ -1,0 +1,63 @@
+// The contract that each of the 20 field types fulfils.
+import type Ionicons from '@expo/vector-icons/Ionicons';
+
+import type { FieldDef, FieldType, InputByType, Locale, MediaKind, ValueByType } from '../types';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+export type SortKey = string | number;
+export type FilterKind = 'text' | 'choices' | 'checkbox' | 'numberRange' | 'dateRange';
+
+/** An undefined value means that the field was left empty. */
+export type Parsed<V> = { value: V | undefined; error?: undefined } | { error: string };
+
+/** Old option name to new, for the options that a template change renames. */
+export type Renames = ReadonlyMap<string, string>;
+
+export interface FieldRules<V, I> {
+  label: string;
+  icon: IconName;
+  /** Which extra controls the field form shows. */
+  settings?: 'options' | 'range' | 'decimals';
+  filter?: FilterKind;
+  mediaKind?: MediaKind;
+  /** Edited in one line of text, which the keyboard's Next key can reach. */
+  singleLine?: boolean;
+  /** "Save and add another" offers the previous item's value. */
+  carriesOver?: boolean;
+  /** Items without a value sort as the lowest value instead of last. */
+  unsetIsLowest?: boolean;
+
+  blank: I;
+  toInput(value: V, field: FieldDef, locale: Locale): I;
+  parse(input: I, field: FieldDef, locale: Locale): Parsed<V>;
+  /** Checks the shape of a value read from a backup. */
+  isValue(value: unknown): value is V;
+  isEmpty?(value: V): boolean;
+  /** Fits a stored value to the field's changed settings. */
+  conform?(value: V, field: FieldDef, renames: Renames): V | undefined;
+
+  sortKey(value: V, field: FieldDef): SortKey;
+  /** For values that change with the clock: turns a text key into its number as of now. */
+  keyAsOf?(key: string, now: number): number;
+  /** Ascending and descending, in this type's words. */
+  directions(field: FieldDef): [string, string];
+
+  /** Absent where the type has nothing to search. */
+  searchText?(value: V, field: FieldDef): string;
+  display(value: V, field: FieldDef, locale: Locale): string;
+  exportText(value: V, field: FieldDef, fileNameOf: (mediaId: string) => string): string;
+}
+
+export type RulesOf<T extends FieldType> = FieldRules<ValueByType[T], InputByType[T]>;
+
+export const EMPTY = { value: undefined } as const;
+
+export const same = <T>(value: T): T => value;
+export const isString = (value: unknown): value is string => typeof value === 'string';
+export const isNumber = (value: unknown): value is number =>
+  typeof value === 'number' && Math.abs(value) < 1e15;
+export const isStrings = (value: unknown): value is string[] =>
+  Array.isArray(value) && value.every(isString);
+export const joined = (values: string[]): string => values.join('; ');
+export const alphabetical = (): [string, string] => ['A to Z', 'Z to A'];
+export const byAmount = (): [string, string] => ['Lowest first', 'Highest first'];

@@ -1,0 +1,40 @@
+// Rules for the names of collections, fields and options.
+import { LIMITS } from '@/constants/limits';
+import { characterCount, cleanText } from '@/utils/words';
+
+export function sameName(one: string, other: string): boolean {
+  const comparable = (name: string) => cleanText(name).normalize('NFC').toLowerCase();
+  return comparable(one) === comparable(other);
+}
+
+export function nameError(typed: string, limit: number = LIMITS.nameLength): string | undefined {
+  const length = characterCount(cleanText(typed));
+  if (!length) return 'Enter a name.';
+  return length > limit ? `Use at most ${limit} characters. This has ${length}.` : undefined;
+}
+
+export function fieldNameError(typed: string, taken: string[]): string | undefined {
+  const isTaken = taken.some((name) => sameName(name, typed));
+  return isTaken ? `There is already a field called “${cleanText(typed)}”.` : nameError(typed);
+}
+
+export function optionError(typed: string, others: string[]): string | undefined {
+  if (others.length >= LIMITS.options) return `A field holds up to ${LIMITS.options} options.`;
+  const isTaken = others.some((option) => sameName(option, typed));
+  return isTaken
+    ? `“${cleanText(typed)}” is already an option.`
+    : nameError(typed, LIMITS.optionLength);
+}
+
+/** The name itself when it is free, otherwise "Name 2", "Name 3" and so on. */
+export function freeName(name: string, taken: string[]): string {
+  let candidate = name;
+  for (let copy = 2; taken.some((other) => sameName(other, candidate)); copy++) {
+    const suffix = ` ${copy}`;
+    candidate =
+      Array.from(name)
+        .slice(0, LIMITS.nameLength - suffix.length)
+        .join('') + suffix;
+  }
+  return candidate;
+}

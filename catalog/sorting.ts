@@ -1,0 +1,74 @@
+// What a collection can be sorted by, and how ranked ids become one order.
+import { showDayOf } from './calendar';
+import { rulesOf } from './fields';
+import type { IconName } from './fields/rules';
+import { briefValue } from './items';
+import type { Direction, FieldDef, Item, Locale, Template } from './types';
+
+export const DATE_ADDED = 'createdAt';
+export const LAST_EDITED = 'updatedAt';
+
+export interface Sortable {
+  id: string;
+  name: string;
+  icon: IconName;
+  directions: [string, string];
+  field?: FieldDef;
+}
+
+export interface SortLevel extends Sortable {
+  direction: Direction;
+}
+
+const BY_AGE: [string, string] = ['Oldest first', 'Newest first'];
+const dateAdded: Sortable = {
+  id: DATE_ADDED,
+  name: 'Date added',
+  icon: 'add-circle',
+  directions: BY_AGE,
+};
+const lastEdited: Sortable = {
+  id: LAST_EDITED,
+  name: 'Last edited',
+  icon: 'create',
+  directions: BY_AGE,
+};
+
+export function sortablesOf(fields: FieldDef[]): Sortable[] {
+  const own = fields.map((field) => {
+    const rules = rulesOf(field);
+    return {
+      id: field.id,
+      name: field.name,
+      icon: rules.icon,
+      directions: rules.directions(field),
+      field,
+    };
+  });
+  return [...own, dateAdded, lastEdited];
+}
+
+/** The sort, then its tie-breaker. Ties that remain go to the oldest item. */
+export function sortLevels({ collection, fields }: Template): [SortLevel, SortLevel?] {
+  const sortables = sortablesOf(fields);
+  const find = (id: string | null) => sortables.find((sortable) => sortable.id === id);
+  const first = { ...(find(collection.sortFieldId) ?? dateAdded), direction: collection.sortDir };
+  const chosen = collection.thenFieldId === first.id ? undefined : find(collection.thenFieldId);
+  if (chosen) return [first, { ...chosen, direction: collection.thenDir }];
+  const title = find(collection.titleFieldId);
+  return title && title.id !== first.id ? [first, { ...title, direction: 'asc' }] : [first];
+}
+
+export function directionWords({ directions, direction }: SortLevel): string {
+  return directions[direction === 'asc' ? 0 : 1];
+}
+
+export function sortedValue(level: Sortable, item: Item, locale: Locale): string {
+  if (level.field) return briefValue(level.field, item.values, locale);
+  return showDayOf(level.id === DATE_ADDED ? item.createdAt : item.updatedAt, locale);
+}
+
+/** Fields start ascending. The two dates start with the newest. */
+export function startingDirection({ field }: Sortable): Direction {
+  return field ? 'asc' : 'desc';
+}

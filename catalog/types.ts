@@ -1,0 +1,135 @@
+// The data model. The same records are stored, backed up and shown.
+
+export interface Place {
+  lat: number;
+  lng: number;
+  label: string;
+}
+
+export interface Stopwatch {
+  elapsedMs: number;
+  runningSince: string | null;
+}
+
+/** What an item stores for each type. An empty value is never stored: its key is absent. */
+export interface ValueByType {
+  text: string;
+  notes: string;
+  number: number;
+  choices: string[];
+  checkbox: boolean;
+  date: string;
+  time: string;
+  rating: number;
+  slider: number;
+  photos: string[];
+  videos: string[];
+  audio: string[];
+  sketch: string[];
+  location: Place;
+  url: string;
+  phone: string;
+  email: string;
+  color: string;
+  stopwatch: Stopwatch;
+  list: string[];
+}
+
+export interface PlaceInput {
+  coordinates: string;
+  label: string;
+}
+
+export interface ListRow {
+  key: string;
+  text: string;
+}
+
+interface TypedInputs {
+  number: string;
+  slider: string;
+  rating: number | null;
+  location: PlaceInput;
+  list: ListRow[];
+}
+
+/** What the editor holds for each type: text exactly as typed, until Save reads it. */
+export type InputByType = Omit<ValueByType, keyof TypedInputs> & TypedInputs;
+
+export type FieldType = keyof ValueByType;
+export type Value = ValueByType[FieldType];
+export type Input = InputByType[FieldType];
+export type Values = Record<string, Value>;
+
+export type Direction = 'asc' | 'desc';
+export type ViewMode = 'list' | 'grid' | 'table';
+export type MediaKind = 'photo' | 'video' | 'sketch' | 'audio';
+
+export interface Collection {
+  id: string;
+  name: string;
+  coverMediaId: string | null;
+  titleFieldId: string | null;
+  /** A field, DATE_ADDED or LAST_EDITED. Null is the default, Date added. */
+  sortFieldId: string | null;
+  sortDir: Direction;
+  /** Null is the default, the title field. */
+  thenFieldId: string | null;
+  thenDir: Direction;
+  viewMode: ViewMode;
+  tableFieldIds: string[];
+  createdAt: string;
+  updatedAt: string;
+}
+
+export interface FieldDef {
+  id: string;
+  collectionId: string;
+  name: string;
+  type: FieldType;
+  order: number;
+  required: boolean;
+  showInList: boolean;
+  searchable: boolean;
+  options: string[];
+  min: number;
+  max: number;
+  step: number;
+  decimals: number;
+}
+
+/** A collection with its fields, in order. */
+export interface Template {
+  collection: Collection;
+  fields: FieldDef[];
+}
+
+export interface Item {
+  id: string;
+  collectionId: string;
+  values: Values;
+  createdAt: string;
+  updatedAt: string;
+}
+
+export interface Media {
+  id: string;
+  itemId: string;
+  kind: MediaKind;
+  /** A name inside the media folder, never a path: the folder moves between app updates. */
+  localUri: string;
+  thumbUri: string | null;
+  mime: string;
+  bytes: number;
+  width: number | null;
+  height: number | null;
+  durationMs: number | null;
+  createdAt: string;
+}
+
+export type MediaById = Record<string, Media>;
+
+export interface Locale {
+  tag: string;
+  decimalMark: string;
+}

@@ -1,0 +1,22 @@
+// Every stated limit. The user guide lists the same figures.
+export const LIMITS = {
+  nameLength: 60,
+  fields: 50,
+  mediaPerField: 30,
+  textLength: 2_000,
+  notesLength: 50_000,
+  options: 200,
+  optionLength: 100,
+  listRows: 500,
+  decimals: 6,
+  /** A double holds 15 significant digits exactly. */
+  numberDigits: 15,
+  sliderSteps: 100_000,
+  searchWords: 20,
+  videoMs: 2 * 60_000,
+  audioMs: 10 * 60_000,
+  photoSide: 4_096,
+  thumbnailSide: 480,
+  pdfItems: 2_500,
+  backupCatalogBytes: 200 * 1024 * 1024,
+} as const;
