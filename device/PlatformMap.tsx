@@ -1,0 +1,58 @@
+import Constants, { ExecutionEnvironment } from 'expo-constants';
+import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
+import NativeMap, { Marker } from 'react-native-maps';
+
+import type { Pin, Region } from '@/catalog/pins';
+
+export interface PlatformMapProps<P extends Pin> {
+  pins: P[];
+  initialRegion: Region;
+  isStill?: boolean;
+  onRegionChange(region: Region): void;
+  onPinPress?(pin: P): void;
+  onMapPress?(at: { lat: number; lng: number }): void;
+}
+
+/** Why there is no map here, if there is none. Android crashes on mounting one without a key. */
+export function missingMapReason(): string | null {
+  const hasKey =
+    Constants.expoConfig?.extra?.hasAndroidMapsKey === true ||
+    Constants.executionEnvironment === ExecutionEnvironment.StoreClient;
+  return Platform.OS === 'android' && !hasKey
+    ? 'This build has no Google Maps key, so it cannot draw a map.'
+    : null;
+}
+
+export function PlatformMap<P extends Pin>({
+  pins,
+  initialRegion,
+  isStill,
+  onRegionChange,
+  onPinPress,
+  onMapPress,
+}: PlatformMapProps<P>): ReactNode {
+  return (
+    <NativeMap
+      style={{ flex: 1 }}
+      initialRegion={initialRegion}
+      liteMode={isStill}
+      pointerEvents={isStill ? 'none' : 'auto'}
+      // Android's toolbar offers directions, and the map is a view only.
+      toolbarEnabled={false}
+      onRegionChangeComplete={onRegionChange}
+      onPress={({ nativeEvent: { coordinate } }) =>
+        onMapPress?.({ lat: coordinate.latitude, lng: coordinate.longitude })
+      }
+    >
+      {pins.map((pin) => (
+        <Marker
+          key={pin.key}
+          accessibilityLabel={pin.title}
+          coordinate={{ latitude: pin.lat, longitude: pin.lng }}
+          onPress={() => onPinPress?.(pin)}
+        />
+      ))}
+    </NativeMap>
+  );
+}

@@ -1,0 +1,1 @@
+export { default as SketchCanvas } from './SkiaSketch';

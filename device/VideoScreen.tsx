@@ -1,0 +1,32 @@
+import { VideoView, useVideoPlayer } from 'expo-video';
+import { useEffect, type ReactNode } from 'react';
+
+import { claimSpeaker } from './sound';
+
+export function VideoScreen({ uri }: { uri: string }): ReactNode {
+  const player = useVideoPlayer(uri);
+  useEffect(() => {
+    const pause = () => player.pause();
+    const leaveSpeaker = claimSpeaker(pause);
+    const subscription = player.addListener(
+      'playingChange',
+      ({ isPlaying }) => isPlaying && claimSpeaker(pause),
+    );
+    player.play();
+    return () => {
+      subscription.remove();
+      leaveSpeaker();
+    };
+  }, [player]);
+  // The system's full-screen player would sit above the PIN lock.
+  return (
+    <VideoView
+      testID="video"
+      player={player}
+      nativeControls
+      contentFit="contain"
+      fullscreenOptions={{ enable: false }}
+      style={{ flex: 1, width: '100%', minHeight: 0 }}
+    />
+  );
+}

@@ -1,0 +1,5 @@
+import { openSettings } from 'expo-linking';
+
+export function openAppSettings(): Promise<void> {
+  return openSettings();
+}

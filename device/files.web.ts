@@ -1,0 +1,119 @@
+// The browser keeps files in its origin-private file system.
+import type { FileReader, Files, Folder } from './fileTypes';
+
+/** Well above what one screen or one PDF shows at once. */
+const KEPT_URLS = 4_000;
+const objectUrls = new Map<string, string>();
+const directories = new Map<Folder, Promise<FileSystemDirectoryHandle>>();
+
+function directory(folder: Folder): Promise<FileSystemDirectoryHandle> {
+  const handle =
+    directories.get(folder) ??
+    navigator.storage
+      .getDirectory()
+      .then((root) => root.getDirectoryHandle(folder, { create: true }));
+  directories.set(folder, handle);
+  return handle;
+}
+
+async function fileIn(folder: Folder, name: string): Promise<File> {
+  return (await (await directory(folder)).getFileHandle(name)).getFile();
+}
+
+async function writableIn(folder: Folder, name: string): Promise<FileSystemWritableFileStream> {
+  return (await (await directory(folder)).getFileHandle(name, { create: true })).createWritable();
+}
+
+function nullIfMissing(error: unknown): null {
+  if (error instanceof DOMException && error.name === 'NotFoundError') return null;
+  throw error;
+}
+
+async function writeMedia(name: string, blob: Blob): Promise<void> {
+  try {
+    const writable = await writableIn('media', name);
+    await writable.write(blob);
+    await writable.close();
+  } catch (error) {
+    await files.remove('media', name);
+    throw error;
+  }
+}
+
+const blobAt = async (uri: string) => (await fetch(uri)).blob();
+
+function readerOf(blob: Blob): FileReader {
+  return {
+    size: blob.size,
+    read: async (offset, length) =>
+      new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer()),
+    close: () => undefined,
+  };
+}
+
+function remember(name: string, url: string): string {
+  objectUrls.delete(name);
+  objectUrls.set(name, url);
+  for (const [oldest, oldUrl] of objectUrls) {
+    if (objectUrls.size <= KEPT_URLS) break;
+    objectUrls.delete(oldest);
+    URL.revokeObjectURL(oldUrl);
+  }
+  return url;
+}
+
+export const files: Files = {
+  async adopt(temporaryUri, name) {
+    const blob = await blobAt(temporaryUri);
+    await writeMedia(name, blob);
+    files.discardTemporary(temporaryUri);
+    return blob.size;
+  },
+
+  discardTemporary: (uri) => URL.revokeObjectURL(uri),
+
+  copyMedia: async (from, to) => writeMedia(to, await fileIn('media', from)),
+
+  async remove(folder, name) {
+    await (await directory(folder)).removeEntry(name).catch(nullIfMissing);
+  },
+
+  async list(folder) {
+    const names = [];
+    for await (const name of (await directory(folder)).keys()) names.push(name);
+    return names;
+  },
+
+  async clear(folder) {
+    directories.delete(folder);
+    const root = await navigator.storage.getDirectory();
+    await root.removeEntry(folder, { recursive: true }).catch(nullIfMissing);
+  },
+
+  async clearTemporary() {
+    objectUrls.forEach((url) => URL.revokeObjectURL(url));
+    objectUrls.clear();
+    await files.clear('exports');
+  },
+
+  async openWriter(folder, name) {
+    const writable = await writableIn(folder, name);
+    return {
+      write: (bytes) => writable.write(bytes as Uint8Array<ArrayBuffer>),
+      close: () => writable.close(),
+    };
+  },
+
+  openReader: async (uri) => readerOf(await blobAt(uri)),
+
+  openMedia: (name) => fileIn('media', name).then(readerOf, nullIfMissing),
+
+  async uriOf(folder, name) {
+    const known = folder === 'media' && objectUrls.get(name);
+    return remember(name, known || URL.createObjectURL(await fileIn(folder, name)));
+  },
+
+  knownUriOf: (name) => objectUrls.get(name),
+
+  printableUriOf: (name) => files.uriOf('media', name),
+};

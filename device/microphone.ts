@@ -1,0 +1,180 @@
+// The recorder's state machine. It ends a take itself whenever the take could otherwise be lost.
+import { delay } from 'es-toolkit';
+import {
+  requestRecordingPermissionsAsync,
+  type AudioRecorder,
+  type RecordingStatus,
+} from 'expo-audio';
+import { AppState, Platform } from 'react-native';
+
+import { LIMITS } from '@/constants/limits';
+import { Refusal } from '@/utils/errors';
+import { observable } from '@/utils/observable';
+
+import { stayAwake } from './awake';
+import { requirePermission } from './permissions';
+import { setAudioMode, silence } from './sound';
+
+/** A temporary file. */
+export interface Take {
+  uri: string;
+  extension: string;
+  mime: string;
+  durationMs: number;
+  ending: 'stopped' | 'limit' | 'interrupted';
+}
+
+export interface MicrophoneState {
+  phase: 'idle' | 'starting' | 'recording' | 'paused' | 'stopping';
+  durationMs: number;
+  /** From 0 to 1. */
+  level: number;
+}
+
+export interface MicrophoneEvents {
+  onTake(take: Take): void;
+  onFailure(error: unknown): void;
+}
+
+const POLL_MS = 100;
+const STALLED_POLLS = 10;
+const QUIETEST_DB = -60;
+const OUTCOME_WAIT_MS = 1_000;
+const IDLE: MicrophoneState = { phase: 'idle', durationMs: 0, level: 0 };
+const FORMAT =
+  Platform.OS === 'web'
+    ? { extension: 'webm', mime: 'audio/webm' }
+    : { extension: 'm4a', mime: 'audio/mp4' };
+
+export class Microphone {
+  readonly state = observable(IDLE);
+  private stopWatching: (() => void) | undefined;
+  private onOutcome: (() => void) | undefined;
+  private stalledPolls = 0;
+  private failure: string | null = null;
+  private isAbandoned = false;
+
+  constructor(
+    private readonly recorder: AudioRecorder,
+    private readonly events: MicrophoneEvents,
+  ) {}
+
+  private get isLive(): boolean {
+    return ['recording', 'paused'].includes(this.state.get().phase);
+  }
+
+  private update(change: Partial<MicrophoneState>): void {
+    this.state.set({ ...this.state.get(), ...change });
+  }
+
+  async start(): Promise<void> {
+    if (this.state.get().phase !== 'idle') return;
+    this.state.set({ ...IDLE, phase: 'starting' });
+    try {
+      await requirePermission('microphone', requestRecordingPermissionsAsync);
+      silence();
+      // The mode comes first, or iOS routes later playback to the earpiece.
+      await setAudioMode('recording');
+      await this.recorder.prepareToRecordAsync();
+      this.failure = null;
+      this.recorder.record({ forDuration: LIMITS.audioMs / 1000 });
+      this.update({ phase: 'recording' });
+      this.watch();
+      if (this.isAbandoned) await this.stop('interrupted');
+    } catch (error) {
+      this.state.set(IDLE);
+      await setAudioMode('playback').catch(() => undefined);
+      this.events.onFailure(error);
+    }
+  }
+
+  pause(): void {
+    if (this.state.get().phase !== 'recording') return;
+    this.recorder.pause();
+    this.update({ phase: 'paused', level: 0 });
+  }
+
+  resume(): void {
+    if (this.state.get().phase !== 'paused') return;
+    this.recorder.record();
+    this.update({ phase: 'recording' });
+  }
+
+  async stop(ending: Take['ending'] = 'stopped', hasFinished = false): Promise<void> {
+    if (!this.isLive) return;
+    // The duration reads zero once the recorder has stopped.
+    const durationMs = Math.max(
+      this.state.get().durationMs,
+      this.recorder.getStatus().durationMillis,
+    );
+    this.update({ phase: 'stopping', level: 0 });
+    try {
+      if (!hasFinished) {
+        // On Android a failed stop still resolves. The failure follows as an event.
+        const outcome = new Promise<void>((resolve) => (this.onOutcome = resolve));
+        await this.recorder.stop();
+        await Promise.race([outcome, delay(OUTCOME_WAIT_MS)]);
+      }
+      const { uri } = this.recorder;
+      if (!uri || this.failure)
+        throw new Refusal(`The recording failed. ${this.failure ?? ''}`.trim());
+      this.events.onTake({
+        ...FORMAT,
+        uri,
+        durationMs: Math.min(durationMs, LIMITS.audioMs),
+        ending,
+      });
+    } catch (error) {
+      this.events.onFailure(error);
+    } finally {
+      this.stopWatching?.();
+      await setAudioMode('playback').catch(() => undefined);
+      this.state.set(IDLE);
+    }
+  }
+
+  /** For when the recorder's screen goes away, even before recording has begun. */
+  abandon(): Promise<void> {
+    this.isAbandoned = true;
+    return this.stop('interrupted');
+  }
+
+  private watch(): void {
+    this.stalledPolls = 0;
+    const timer = setInterval(() => this.poll(), POLL_MS);
+    const statuses = this.recorder.addListener('recordingStatusUpdate', (status) =>
+      this.onStatus(status),
+    );
+    // An unfinished file cannot be played if the app is killed in the background.
+    const appStates = AppState.addEventListener('change', (state) => {
+      if (state === 'background') void this.stop('interrupted');
+    });
+    const letSleep = stayAwake('recorder');
+    this.stopWatching = () => {
+      clearInterval(timer);
+      statuses.remove();
+      appStates.remove();
+      letSleep();
+    };
+  }
+
+  private onStatus({ isFinished, hasError, error }: RecordingStatus): void {
+    if (hasError) this.failure = error ?? 'The microphone reported an error.';
+    const reachedLimit = this.state.get().durationMs > LIMITS.audioMs - 5_000;
+    if (!isFinished && !hasError) return;
+    this.onOutcome?.();
+    void this.stop(reachedLimit ? 'limit' : 'interrupted', isFinished);
+  }
+
+  private poll(): void {
+    if (this.state.get().phase !== 'recording') return;
+    const { isRecording, durationMillis, metering = QUIETEST_DB } = this.recorder.getStatus();
+    this.update({
+      durationMs: Math.max(this.state.get().durationMs, durationMillis),
+      level: Math.min(1, Math.max(0, 1 - metering / QUIETEST_DB)),
+    });
+    // A phone call pauses the recorder without any event.
+    this.stalledPolls = isRecording ? 0 : this.stalledPolls + 1;
+    if (this.stalledPolls >= STALLED_POLLS) void this.stop('interrupted');
+  }
+}

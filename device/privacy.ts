@@ -1,0 +1,20 @@
+import { Image } from 'expo-image';
+import * as ScreenCapture from 'expo-screen-capture';
+import { Platform } from 'react-native';
+
+/** Android can hide the app switcher's picture only by blocking screenshots too. */
+export async function hideFromAppSwitcher(hidden: boolean): Promise<void> {
+  if (Platform.OS === 'ios') {
+    await (hidden
+      ? ScreenCapture.enableAppSwitcherProtectionAsync(1)
+      : ScreenCapture.disableAppSwitcherProtectionAsync());
+  } else if (Platform.OS === 'android') {
+    await (hidden
+      ? ScreenCapture.preventScreenCaptureAsync()
+      : ScreenCapture.allowScreenCaptureAsync());
+  }
+}
+
+export async function clearImageCaches(): Promise<void> {
+  await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+}

@@ -1,0 +1,8 @@
+import { files } from './files';
+
+export async function shareExport(name: string): Promise<void> {
+  const link = document.createElement('a');
+  link.href = await files.uriOf('exports', name);
+  link.download = name;
+  link.click();
+}

@@ -1,0 +1,12 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { Platform, type KeyboardTypeOptions, type TextInput, type TextStyle } from 'react-native';
+
+/** A sheet moves clear of the keyboard only for its own input. */
+export const SheetTextInput = BottomSheetTextInput as unknown as typeof TextInput;
+
+/** A phone's multi-line input grows by itself. */
+export const GROWS_WITH_TEXT: TextStyle = {};
+
+/** iOS's number pads have no minus key. */
+export const SIGNED_KEYPAD: KeyboardTypeOptions =
+  Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
