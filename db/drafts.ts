@@ -1,0 +1,27 @@
+import { keyOfDraft, type Draft } from '@/catalog/drafts';
+
+import type { Sql } from './connection';
+
+export function readStoredDraft(sql: Sql, key: string): Promise<Draft | null> {
+  return sql.json('SELECT body FROM drafts WHERE key = ?', [key]);
+}
+
+/** Of one collection, or of all when none is given. */
+export function readDrafts(sql: Sql, collectionId?: string): Promise<Draft[]> {
+  return sql.json(
+    'SELECT json_group_array(json(body)) FROM drafts WHERE collectionId = coalesce(?, collectionId)',
+    [collectionId ?? null],
+  );
+}
+
+export function writeDraft(sql: Sql, draft: Draft): Promise<void> {
+  return sql.run('INSERT OR REPLACE INTO drafts VALUES (?, ?, ?)', [
+    keyOfDraft(draft),
+    draft.collectionId,
+    JSON.stringify(draft),
+  ]);
+}
+
+export function removeDraft(sql: Sql, key: string): Promise<void> {
+  return sql.run('DELETE FROM drafts WHERE key = ?', [key]);
+}

@@ -1,0 +1,143 @@
+// The items table. Every write here also updates the derived tables.
+import { omit } from 'es-toolkit';
+
+import type { FieldDef, Item, Value, Values } from '@/catalog/types';
+
+import type { Sql } from './connection';
+import { indexEdit, indexNewItems, indexRemoval } from './indexes';
+import { IN_LIST, recordTable } from './records';
+
+/** `seq` numbers items in the order they were added. Queries pass these instead of ids. */
+export interface StoredItem extends Item {
+  seq: number;
+}
+
+export interface ItemRow extends StoredItem {
+  /** By media id. */
+  fileNames: Record<string, string>;
+  thumbnails: Record<string, string | null>;
+}
+
+export const BATCH_SIZE = 1_000;
+
+const items = recordTable<Item>(
+  'items',
+  ['id', 'collectionId', 'createdAt', 'updatedAt'],
+  ['values'],
+);
+const STORED_ITEM = `'seq', items.seq, ${items.properties}`;
+
+export function withoutSeq(item: StoredItem): Item {
+  return omit(item, ['seq']);
+}
+
+export function readItem(sql: Sql, id: string): Promise<StoredItem | null> {
+  return sql.json(`SELECT json_object(${STORED_ITEM}) FROM items WHERE id = ?`, [id]);
+}
+
+/** In the order asked for. A row that was deleted meanwhile is undefined. */
+export async function readRows(
+  sql: Sql,
+  seqs: ArrayLike<number>,
+): Promise<(ItemRow | undefined)[]> {
+  const wanted = Array.from(seqs);
+  const rows = await sql.json<ItemRow[]>(
+    `SELECT json_group_array(json_object(${STORED_ITEM},
+       'fileNames', (SELECT json_group_object(id, localUri) FROM media WHERE itemId = items.id),
+       'thumbnails', (SELECT json_group_object(id, thumbUri) FROM media WHERE itemId = items.id)))
+     FROM items WHERE seq ${IN_LIST}`,
+    [JSON.stringify(wanted)],
+  );
+  const bySeq = new Map(rows.map((row) => [row.seq, row]));
+  return wanted.map((seq) => bySeq.get(seq));
+}
+
+export function readItemsAfter(sql: Sql, collectionId: string, seq: number): Promise<StoredItem[]> {
+  return sql.json(
+    `SELECT json_group_array(json_object(${STORED_ITEM})) FROM (
+       SELECT * FROM items WHERE collectionId = ? AND seq > ? ORDER BY seq LIMIT ${BATCH_SIZE}
+     ) AS items`,
+    [collectionId, seq],
+  );
+}
+
+/** Visits a collection oldest first, holding one batch at a time. */
+export async function forEachBatch(
+  sql: Sql,
+  collectionId: string,
+  visit: (batch: StoredItem[], done: number) => Promise<void> | void,
+): Promise<void> {
+  let [after, done] = [0, 0];
+  for (;;) {
+    const batch = await readItemsAfter(sql, collectionId, after);
+    const last = batch[batch.length - 1];
+    if (!last) return;
+    done += batch.length;
+    after = last.seq;
+    await visit(batch, done);
+  }
+}
+
+export function readSeqs(sql: Sql, collectionId: string): Promise<number[]> {
+  return sql.json(
+    'SELECT json_group_array(seq) FROM (SELECT seq FROM items WHERE collectionId = ? ORDER BY seq)',
+    [collectionId],
+  );
+}
+
+export function countItems(sql: Sql, collectionId: string): Promise<number> {
+  return sql.json('SELECT count(*) FROM items WHERE collectionId = ?', [collectionId]);
+}
+
+const pathOf = (field: FieldDef) => `$."${field.id}"`;
+
+/** Every value that items hold in one field. */
+export function readFieldValues(sql: Sql, field: FieldDef): Promise<Value[]> {
+  return sql.json(
+    `SELECT json_group_array(json(held)) FROM (
+       SELECT "values" -> ? AS held FROM items WHERE collectionId = ?
+     ) WHERE held IS NOT NULL`,
+    [pathOf(field), field.collectionId],
+  );
+}
+
+/** Adds new items of one collection, which must be given oldest first. */
+export async function insertItems(sql: Sql, added: Item[], fields: FieldDef[]): Promise<void> {
+  const [first] = added;
+  if (!first) return;
+  await items.put(sql, added);
+  const seqs = await sql.json<number[]>(
+    `SELECT json_group_array(seq) FROM (SELECT seq FROM items ORDER BY seq DESC LIMIT ${added.length})`,
+  );
+  seqs.reverse();
+  const stored = added.map((item, index) => ({ ...item, seq: seqs[index]! }));
+  await indexNewItems(sql, first.collectionId, stored, fields);
+}
+
+export async function updateItem(
+  sql: Sql,
+  before: StoredItem,
+  after: Item,
+  fields: FieldDef[],
+): Promise<void> {
+  await items.put(sql, [after]);
+  await indexEdit(sql, before, { ...after, seq: before.seq }, fields);
+}
+
+export async function removeItem(sql: Sql, item: StoredItem, fields: FieldDef[]): Promise<void> {
+  await sql.run('DELETE FROM items WHERE seq = ?', [item.seq]);
+  await indexRemoval(sql, item, fields);
+}
+
+/** For template changes, which rebuild the indexes they affect themselves. */
+export async function overwriteValues(
+  sql: Sql,
+  changed: { seq: number; values: Values }[],
+): Promise<void> {
+  if (!changed.length) return;
+  await sql.run(
+    `UPDATE items SET "values" = change.value -> 1
+     FROM json_each(?) AS change WHERE items.seq = change.value ->> 0`,
+    [JSON.stringify(changed.map(({ seq, values }) => [seq, values]))],
+  );
+}

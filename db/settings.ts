@@ -1,0 +1,39 @@
+import type { Attempts } from '@/catalog/pinRules';
+
+import type { Sql } from './connection';
+
+export interface PinRecord {
+  pinHash: string;
+  pinSalt: string;
+}
+
+export interface LoggedError {
+  at: string;
+  message: string;
+}
+
+interface Settings {
+  indexVersion: number;
+  pin: PinRecord;
+  pinAttempts: Attempts;
+  crashReports: boolean;
+  errorLog: LoggedError[];
+  lastBackupAt: string;
+  [reduxState: `persist:${string}`]: string;
+}
+
+export type SettingName = keyof Settings;
+
+export function readSetting<N extends SettingName>(sql: Sql, name: N): Promise<Settings[N] | null> {
+  return sql.json('SELECT value FROM settings WHERE name = ?', [name]);
+}
+
+export function writeSetting<N extends SettingName>(
+  sql: Sql,
+  name: N,
+  value: Settings[N] | null,
+): Promise<void> {
+  return value === null
+    ? sql.run('DELETE FROM settings WHERE name = ?', [name])
+    : sql.run('INSERT OR REPLACE INTO settings VALUES (?, ?)', [name, JSON.stringify(value)]);
+}
