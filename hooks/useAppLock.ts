@@ -1,0 +1,40 @@
+import { useEffect, useState } from 'react';
+import { AppState, Keyboard } from 'react-native';
+
+import { shouldRelock, type Moment } from '@/catalog/pinRules';
+import { silence } from '@/device/sound';
+import { hasPin } from '@/services/pin';
+
+export interface AppLock {
+  /** 'launch' until the first unlock. 'away' covers the screen in the background, before it is known how long that lasts. */
+  state: 'launch' | 'locked' | 'away' | 'open';
+  unlock(): void;
+}
+
+const thisMoment = (): Moment => ({ wall: Date.now(), steady: performance.now() });
+
+export function useAppLock(): AppLock {
+  const [state, setState] = useState<AppLock['state']>(() => (hasPin.get() ? 'launch' : 'open'));
+
+  useEffect(() => {
+    let left: Moment | null = null;
+    // 'inactive' is ignored: iOS passes through it for every system prompt.
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'background' && hasPin.get()) {
+        left ??= thisMoment();
+        setState((current) => (current === 'open' ? 'away' : current));
+      } else if (appState === 'active' && left) {
+        const next = shouldRelock(left, thisMoment()) ? 'locked' : 'open';
+        left = null;
+        if (next === 'locked') {
+          Keyboard.dismiss();
+          silence();
+        }
+        setState((current) => (current === 'away' ? next : current));
+      }
+    });
+    return () => subscription.remove();
+  }, []);
+
+  return { state, unlock: () => setState('open') };
+}

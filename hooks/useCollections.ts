@@ -1,0 +1,57 @@
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+
+import type { Template } from '@/catalog/types';
+import * as collections from '@/services/collections';
+import { discardDraft } from '@/services/editor/saveDraft';
+
+import { CATALOG, useRefresh, useWrite } from './queryClient';
+
+export type { CollectionSummary, DraftSummary, ViewChoice } from '@/services/collections';
+
+export function useCollections(): UseQueryResult<collections.CollectionSummary[]> {
+  return useQuery({ queryKey: ['collections'], queryFn: collections.listCollections });
+}
+
+export function useTemplate(collectionId: string): UseQueryResult<Template> {
+  return useQuery({
+    queryKey: ['template', collectionId],
+    queryFn: () => collections.loadTemplate(collectionId),
+  });
+}
+
+export function useDrafts(collectionId: string): UseQueryResult<collections.DraftSummary[]> {
+  return useQuery({
+    queryKey: ['drafts', collectionId],
+    queryFn: () => collections.listDrafts(collectionId),
+  });
+}
+
+export function useCollectionWrites() {
+  return {
+    create: useWrite(collections.createCollection, ['collections']),
+    duplicateTemplate: useWrite(collections.duplicateTemplate, ['collections']),
+    rename: useWrite(collections.renameCollection, ['collections', 'template']),
+    remove: useWrite(collections.deleteCollection, CATALOG),
+    discardDraft: useWrite(discardDraft, ['collections', 'drafts']),
+  };
+}
+
+/** Shows the choice at once, then stores it. */
+export function useChooseView(
+  collectionId: string,
+): (choice: collections.ViewChoice) => Promise<void> {
+  const client = useQueryClient();
+  const refresh = useRefresh();
+  return async (choice) => {
+    await client.cancelQueries({ queryKey: ['template', collectionId] });
+    client.setQueryData<Template>(
+      ['template', collectionId],
+      (template) => template && { ...template, collection: { ...template.collection, ...choice } },
+    );
+    try {
+      await collections.chooseView(collectionId, choice);
+    } finally {
+      void refresh('coverMediaId' in choice ? ['template', 'collections'] : ['template']);
+    }
+  };
+}

@@ -1,0 +1,38 @@
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
+
+import { sortLevels } from '@/catalog/sorting';
+import { browse, type ItemQuery, type ItemRow, type Listing } from '@/services/browsing';
+
+import { reportError } from './queryClient';
+import { useObservable } from './useObservable';
+
+export type { ItemQuery, ItemRow, Listing };
+
+/** Equal for two queries that differ only in the data behind them. */
+export function questionOf({ template, search, filters }: ItemQuery): string {
+  const sort = sortLevels(template).map((level) => [level?.id, level?.direction]);
+  return JSON.stringify([template.collection.id, sort, search, filters]);
+}
+
+export function useListing(query: ItemQuery): UseQueryResult<Listing> {
+  const latest = useRef<Listing>(undefined);
+  const question = questionOf(query);
+  return useQuery({
+    queryKey: ['items', 'listing', question, query.template.fields],
+    async queryFn({ signal }) {
+      const previous = latest.current;
+      const focus = previous && questionOf(previous.query) === question ? previous.rows.focus : 0;
+      return (latest.current = await browse(query, focus, signal));
+    },
+    placeholderData: keepPreviousData,
+    structuralSharing: false,
+  });
+}
+
+/** Undefined until the row's page has loaded. */
+export function useRow({ rows }: Listing, index: number): ItemRow | undefined {
+  const row = useObservable(rows.pages, () => rows.rowAt(index));
+  useEffect(() => void rows.reach(index).catch(reportError), [rows, index]);
+  return row;
+}

@@ -1,0 +1,22 @@
+// Data leaving and entering the app: exports, backups and restores.
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { backUp, lastBackupAt } from '@/services/backup/backUp';
+import { restoreBackup } from '@/services/backup/restore';
+import { exportCsv, exportPdf, type Share } from '@/services/exporting';
+
+import { useWrite } from './queryClient';
+
+export const EXPORTERS = { csv: exportCsv, pdf: exportPdf };
+
+export function useLastBackupAt(): UseQueryResult<string | null> {
+  return useQuery({ queryKey: ['settings', 'lastBackupAt'], queryFn: lastBackupAt });
+}
+
+export function useBackup() {
+  return {
+    backUp,
+    share: useWrite((share: Share) => share(), ['settings']),
+    restore: useWrite(restoreBackup, ['collections']),
+  };
+}

@@ -1,0 +1,158 @@
+// Writes every collection and its media to one ZIP, a batch at a time.
+import { ZipWriter } from '@zip.js/zip.js';
+
+import { BACKUP_FORMAT, CATALOG_ENTRY, MEDIA_FOLDER } from '@/catalog/backupFormat';
+import { exportFileName } from '@/catalog/fileNames';
+import { withMediaIds } from '@/catalog/items';
+import type { Item, Media, Template } from '@/catalog/types';
+import { LIMITS } from '@/constants/limits';
+import { withSql } from '@/db/connection';
+import { readItemsAfter, withoutSeq } from '@/db/items';
+import { readFileNames, readMediaOfItems } from '@/db/media';
+import { readSetting, writeSetting } from '@/db/settings';
+import { readAllTemplates } from '@/db/templates';
+import { files } from '@/device/files';
+import type { FileReader } from '@/device/fileTypes';
+import { shareExport } from '@/device/sharing';
+import { writeFile, type Write } from '@/device/writeFile';
+import { Refusal } from '@/utils/errors';
+import { advance, stopIfCancelled, type Job } from '@/utils/job';
+import { nowIso, today } from '@/utils/time';
+
+import type { Share } from '../exporting';
+import { ZipSource, zipSink } from './zip';
+
+export interface Backup {
+  share: Share;
+  /** Files that had gone from the device, and are left out. */
+  missingFiles: number;
+}
+
+type Visit = (items: Item[], media: Media[]) => Promise<void>;
+
+// One queue turn per batch, so that unlocking is not held up by a long backup.
+async function visitItems(
+  templates: Template[],
+  missing: Set<string>,
+  job: Job,
+  visit: Visit,
+): Promise<void> {
+  for (const { collection, fields } of templates) {
+    for (let after = 0; ;) {
+      stopIfCancelled(job);
+      const items = await withSql((sql) => readItemsAfter(sql, collection.id, after));
+      const last = items[items.length - 1];
+      if (!last) break;
+      after = last.seq;
+      const media = (
+        await withSql((sql) =>
+          readMediaOfItems(
+            sql,
+            items.map(({ id }) => id),
+          ),
+        )
+      )
+        .filter(({ localUri }) => !missing.has(localUri))
+        .map((record) =>
+          missing.has(record.thumbUri ?? '') ? { ...record, thumbUri: null } : record,
+        );
+      const present = new Set(media.map(({ id }) => id));
+      const whole = items.map((item) => ({
+        ...withoutSeq(item),
+        values: withMediaIds(item.values, fields, (id) => (present.has(id) ? id : [])),
+      }));
+      await visit(whole, media);
+    }
+  }
+}
+
+async function writeCatalog(
+  write: Write,
+  templates: Template[],
+  missing: Set<string>,
+  job: Job,
+): Promise<void> {
+  const collections = JSON.stringify(templates.map(({ collection }) => collection));
+  const fields = JSON.stringify(templates.flatMap((template) => template.fields));
+  await write(`{"format":${BACKUP_FORMAT},"collections":${collections},"fields":${fields}`);
+  for (const list of ['items', 'media'] as const) {
+    let separator = '';
+    await write(`,"${list}":[`);
+    await visitItems(templates, missing, job, async (items, media) => {
+      const records = { items, media }[list];
+      if (!records.length) return;
+      await write(separator + JSON.stringify(records).slice(1, -1));
+      separator = ',';
+    });
+    await write(']');
+  }
+  await write('}');
+}
+
+async function addEntry(
+  zip: ZipWriter<unknown>,
+  name: string,
+  file: FileReader,
+  job: Job,
+): Promise<void> {
+  try {
+    await zip.add(name, new ZipSource(file), { onprogress: () => stopIfCancelled(job) });
+  } finally {
+    file.close();
+  }
+}
+
+async function addCatalog(
+  zip: ZipWriter<unknown>,
+  templates: Template[],
+  missing: Set<string>,
+  job: Job,
+) {
+  await writeFile('exports', CATALOG_ENTRY, (write) =>
+    writeCatalog(write, templates, missing, job),
+  );
+  try {
+    const file = await files.openReader(await files.uriOf('exports', CATALOG_ENTRY));
+    if (file.size > LIMITS.backupCatalogBytes) {
+      file.close();
+      throw new Refusal(
+        `A backup holds up to ${LIMITS.backupCatalogBytes / 2 ** 20} MB of text, and the catalogue has more.`,
+      );
+    }
+    await addEntry(zip, CATALOG_ENTRY, file, job);
+  } finally {
+    await files.remove('exports', CATALOG_ENTRY);
+  }
+}
+
+export async function backUp(job: Job = {}): Promise<Backup> {
+  const templates = await withSql(readAllTemplates);
+  if (!templates.length) throw new Refusal('There is nothing to back up yet.');
+  const fileNames = await withSql((sql) => readFileNames(sql));
+  const missing = new Set<string>();
+  const name = exportFileName('Catalog backup', today(), 'zip');
+
+  await writeFile('exports', name, async (write) => {
+    // Media are compressed already.
+    const zip = new ZipWriter(zipSink(write), { level: 0, extendedTimestamp: false });
+    for (const [index, fileName] of fileNames.entries()) {
+      advance(job, index, fileNames.length);
+      const file = await files.openMedia(fileName);
+      if (file) await addEntry(zip, MEDIA_FOLDER + fileName, file, job);
+      else missing.add(fileName);
+    }
+    await addCatalog(zip, templates, missing, job);
+    await zip.close();
+  });
+  return {
+    missingFiles: missing.size,
+    async share() {
+      await shareExport(name, 'zip');
+      await withSql((sql) => writeSetting(sql, 'lastBackupAt', nowIso()));
+    },
+  };
+}
+
+export function lastBackupAt(): Promise<string | null> {
+  return withSql((sql) => readSetting(sql, 'lastBackupAt'));
+}

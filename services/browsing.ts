@@ -1,0 +1,78 @@
+// Answers a query with its row numbers and a bounded window of the rows themselves.
+import { withSql } from '@/db/connection';
+import { readRows, type ItemRow } from '@/db/items';
+import { runQuery, type ItemQuery, type QueryResult } from '@/db/query';
+import { stopIfCancelled } from '@/utils/job';
+import { observable } from '@/utils/observable';
+
+export type { ItemQuery, ItemRow };
+
+export const PAGE_SIZE = 40;
+export const KEPT_PAGES = 8;
+
+type Pages = ReadonlyMap<number, (ItemRow | undefined)[]>;
+
+const pageOf = (index: number) => Math.floor(index / PAGE_SIZE);
+
+export class RowWindow {
+  readonly pages = observable<Pages>(new Map());
+  /** The row most recently asked for, which is where the collector is looking. */
+  focus = 0;
+  private readonly loading = new Map<number, Promise<void>>();
+
+  constructor(private readonly seqs: Int32Array) {}
+
+  rowAt(index: number): ItemRow | undefined {
+    return this.pages.get().get(pageOf(index))?.[index % PAGE_SIZE];
+  }
+
+  /** Loads the row's page, and the next one when the row is near an edge. */
+  async reach(index: number): Promise<void> {
+    this.focus = index;
+    const margin = PAGE_SIZE / 2 - 1;
+    const wanted = [index, index - margin, index + margin].filter(
+      (near) => near >= 0 && near < this.seqs.length,
+    );
+    await Promise.all(wanted.map((near) => this.load(pageOf(near))));
+  }
+
+  private load(page: number): Promise<void> {
+    if (this.pages.get().has(page)) return Promise.resolve();
+    const distance = (other: number) => Math.abs(other - pageOf(this.focus));
+    const loading =
+      this.loading.get(page) ??
+      withSql(async (sql) => {
+        // A fling leaves requests behind for pages that are long gone.
+        if (distance(page) >= KEPT_PAGES / 2) return;
+        const rows = await readRows(
+          sql,
+          this.seqs.subarray(page * PAGE_SIZE, (page + 1) * PAGE_SIZE),
+        );
+        const nearestFirst = [...this.pages.get(), [page, rows] as const].sort(
+          ([one], [other]) => distance(one) - distance(other),
+        );
+        this.pages.set(new Map(nearestFirst.slice(0, KEPT_PAGES)));
+      }).finally(() => this.loading.delete(page));
+    this.loading.set(page, loading);
+    return loading;
+  }
+}
+
+export interface Listing extends QueryResult {
+  /** What this listing answers. */
+  query: ItemQuery;
+  rows: RowWindow;
+}
+
+/** Resolves with the rows around `focus` already loaded, so that the list never flashes empty. */
+export async function browse(query: ItemQuery, focus = 0, signal?: AbortSignal): Promise<Listing> {
+  const result = await withSql((sql) => {
+    // A later keystroke has made this one moot.
+    stopIfCancelled({ signal });
+    return runQuery(sql, query);
+  });
+  const rows = new RowWindow(result.seqs);
+  stopIfCancelled({ signal });
+  await rows.reach(Math.max(0, Math.min(focus, result.seqs.length - 1)));
+  return { ...result, query, rows };
+}

@@ -1,0 +1,130 @@
+import { hasChanges, type Draft } from '@/catalog/drafts';
+import { filesOf, titleOf } from '@/catalog/items';
+import { nameError } from '@/catalog/naming';
+import { newCollection, withFields, type FieldSpec } from '@/catalog/templates';
+import type { Collection, Template, Values } from '@/catalog/types';
+import { transact, withSql } from '@/db/connection';
+import { readDrafts } from '@/db/drafts';
+import { readItem } from '@/db/items';
+import { readFileNames } from '@/db/media';
+import {
+  readSummaries,
+  readTemplate,
+  removeCollection,
+  writeCollection,
+  writeTemplate,
+  type CollectionSummary,
+} from '@/db/templates';
+import { newId } from '@/device/crypto';
+import { Refusal } from '@/utils/errors';
+import type { Job } from '@/utils/job';
+import { nowIso } from '@/utils/time';
+import { cleanText } from '@/utils/words';
+
+import { deleteFiles } from './mediaFiles';
+
+export type { CollectionSummary };
+export type ViewChoice = Partial<
+  Pick<
+    Collection,
+    | 'sortFieldId'
+    | 'sortDir'
+    | 'thenFieldId'
+    | 'thenDir'
+    | 'viewMode'
+    | 'tableFieldIds'
+    | 'coverMediaId'
+  >
+>;
+
+function validName(typed: string): string {
+  const error = nameError(typed);
+  if (error) throw new Refusal(error);
+  return cleanText(typed);
+}
+
+export function listCollections(): Promise<CollectionSummary[]> {
+  return withSql(readSummaries);
+}
+
+export function loadTemplate(collectionId: string): Promise<Template> {
+  return withSql((sql) => readTemplate(sql, collectionId));
+}
+
+export async function createCollection(
+  name: string,
+  specs: FieldSpec[],
+  titleIndex?: number,
+): Promise<Template> {
+  const collection = newCollection(newId(), validName(name), nowIso());
+  const fields = specs.map((spec, order) => ({
+    ...spec,
+    id: newId(),
+    collectionId: collection.id,
+    order,
+  }));
+  const template = withFields(
+    { ...collection, titleFieldId: fields[titleIndex ?? -1]?.id ?? null },
+    fields,
+  );
+  await transact((sql) => writeTemplate(sql, template));
+  return template;
+}
+
+/** A new, empty collection with the same fields. */
+export async function duplicateTemplate(collectionId: string, name: string): Promise<Template> {
+  const { collection, fields } = await loadTemplate(collectionId);
+  return createCollection(
+    name,
+    fields,
+    fields.findIndex(({ id }) => id === collection.titleFieldId),
+  );
+}
+
+function patchCollection(collectionId: string, patch: Partial<Collection>): Promise<void> {
+  return withSql(async (sql) =>
+    writeCollection(sql, { ...(await readTemplate(sql, collectionId)).collection, ...patch }),
+  );
+}
+
+export async function renameCollection(collectionId: string, name: string): Promise<void> {
+  await patchCollection(collectionId, { name: validName(name), updatedAt: nowIso() });
+}
+
+export function chooseView(collectionId: string, choice: ViewChoice): Promise<void> {
+  return patchCollection(collectionId, choice);
+}
+
+export async function deleteCollection(collectionId: string, job: Job = {}): Promise<void> {
+  const unusedFiles = await transact(async (sql) => {
+    const drafted = (await readDrafts(sql, collectionId)).flatMap((draft) => filesOf(draft.media));
+    const stored = await readFileNames(sql, collectionId);
+    await removeCollection(sql, collectionId);
+    return [...stored, ...drafted];
+  });
+  await deleteFiles(unusedFiles, job);
+}
+
+export interface DraftSummary {
+  draft: Draft;
+  title: string;
+}
+
+/** Newest first. */
+export function listDrafts(collectionId: string): Promise<DraftSummary[]> {
+  return withSql(async (sql) => {
+    const drafts = (await readDrafts(sql, collectionId)).filter(hasChanges);
+    const summaries: DraftSummary[] = [];
+    for (const draft of drafts) {
+      const { collection, fields } = await readTemplate(sql, collectionId);
+      const typed = { ...(await readItem(sql, draft.itemId))?.values, ...draft.inputs } as Values;
+      summaries.push({
+        draft,
+        title: titleOf(typed, withFields(collection, [...fields, ...draft.addedFields])),
+      });
+    }
+    return summaries.sort(
+      (one, other) => Date.parse(other.draft.updatedAt) - Date.parse(one.draft.updatedAt),
+    );
+  });
+}

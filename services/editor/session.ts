@@ -1,0 +1,235 @@
+// One item being edited. Every change goes into its draft, which is stored as it changes.
+import { isEqual, keyBy, omit } from 'es-toolkit';
+
+import {
+  draftKey,
+  emptyDraft,
+  fieldsWithDraft,
+  hasChanges,
+  isUntouched,
+  keyOfDraft,
+  readDraft,
+  reconciled,
+  withoutField,
+  type Draft,
+} from '@/catalog/drafts';
+import { inputFor } from '@/catalog/fields';
+import { filesOf } from '@/catalog/items';
+import { freeName, optionError, sameName } from '@/catalog/naming';
+import { TEMPLATE_IS_FULL, withFields, type FieldSpec } from '@/catalog/templates';
+import type { FieldDef, Input, Media, MediaById, Template, Values } from '@/catalog/types';
+import { LIMITS } from '@/constants/limits';
+import { withSql } from '@/db/connection';
+import { readStoredDraft, removeDraft, writeDraft } from '@/db/drafts';
+import { readItem } from '@/db/items';
+import { readMediaOfItems } from '@/db/media';
+import { readTemplate } from '@/db/templates';
+import { newId } from '@/device/crypto';
+import { deviceLocale } from '@/device/locale';
+import { Refusal } from '@/utils/errors';
+import { observable, type Observable } from '@/utils/observable';
+import { nowIso } from '@/utils/time';
+import { cleanText } from '@/utils/words';
+
+import { deleteFiles } from '../mediaFiles';
+import { Attachments } from './attachments';
+import { ITEM_IS_GONE, discardDraft, saveDraft } from './saveDraft';
+
+export interface Stored {
+  template: Template;
+  values: Values;
+  media: Media[];
+}
+
+export class EditorSession {
+  readonly draft: Observable<Draft>;
+  /** With the draft's additions. It keeps its identity while only values change. */
+  readonly template: Observable<Template>;
+  readonly media: Observable<MediaById>;
+  /** Why the draft could not be stored, while that lasts. */
+  readonly storageFailure = observable<unknown>(null);
+  readonly attachments = new Attachments(this);
+
+  private pendingWrite: Promise<void> | null = null;
+  private unusedFiles: string[] = [];
+  private ending: Promise<Values> | null = null;
+  private hasEnded = false;
+
+  private constructor(
+    private readonly stored: Stored,
+    draft: Draft,
+    /** When the draft that this session took up was last changed. */
+    readonly restoredFrom: string | null,
+  ) {
+    this.draft = observable(draft);
+    this.template = observable(this.templateWith(draft));
+    this.media = observable(this.mediaWith(draft));
+  }
+
+  static open(collectionId: string, itemId?: string): Promise<EditorSession> {
+    return withSql(async (sql) => {
+      const template = await readTemplate(sql, collectionId);
+      const item = itemId ? await readItem(sql, itemId) : null;
+      if (itemId && item?.collectionId !== collectionId) throw new Refusal(ITEM_IS_GONE);
+      const media = item ? await readMediaOfItems(sql, [item.id]) : [];
+      const kept = await readStoredDraft(sql, draftKey(collectionId, itemId));
+      const draft = kept
+        ? reconciled(kept, template.fields)
+        : emptyDraft(collectionId, itemId ?? newId(), !item, nowIso());
+      return new EditorSession(
+        { template, values: item?.values ?? {}, media },
+        draft,
+        hasChanges(draft) ? draft.updatedAt : null,
+      );
+    });
+  }
+
+  get fields(): FieldDef[] {
+    return this.template.get().fields;
+  }
+
+  get isClosed(): boolean {
+    return this.hasEnded;
+  }
+
+  inputOf(field: FieldDef): Input {
+    const changed = this.draft.get().inputs[field.id];
+    return changed === undefined
+      ? inputFor(field, this.stored.values[field.id], deviceLocale())
+      : changed;
+  }
+
+  /** The values and errors that Save would arrive at now. */
+  read(fields = this.fields): ReturnType<typeof readDraft> {
+    return readDraft(this.draft.get(), fields, this.stored.values, deviceLocale());
+  }
+
+  setInput(field: FieldDef, input: Input): void {
+    this.change((draft) => this.withInput(draft, field, input));
+  }
+
+  withInput(draft: Draft, field: FieldDef, input: Input): Draft {
+    const untouched = isUntouched(field, input, this.stored.values[field.id], deviceLocale());
+    return {
+      ...draft,
+      inputs: untouched ? omit(draft.inputs, [field.id]) : { ...draft.inputs, [field.id]: input },
+    };
+  }
+
+  addField(spec: FieldSpec): FieldDef {
+    if (this.fields.length >= LIMITS.fields) throw new Refusal(TEMPLATE_IS_FULL);
+    const name = freeName(
+      spec.name,
+      this.fields.map((field) => field.name),
+    );
+    const { collectionId } = this.draft.get();
+    const field = { ...spec, name, id: newId(), collectionId, order: this.fields.length };
+    this.change((draft) => ({ ...draft, addedFields: [...draft.addedFields, field] }));
+    return field;
+  }
+
+  removeAddedField(field: FieldDef): void {
+    this.change((draft) => withoutField(draft, field));
+  }
+
+  /** Selects the option, adding it first unless the field already has one of that name. */
+  addOption(field: FieldDef, typed: string): void {
+    const existing = field.options.find((option) => sameName(option, typed));
+    const error = existing ? undefined : optionError(typed, field.options);
+    if (error) throw new Refusal(error);
+    const option = existing ?? cleanText(typed);
+    const selected = (this.inputOf(field) as string[]).filter((other) => other !== option);
+    this.change((draft) => {
+      const added = existing
+        ? {}
+        : { [field.id]: [...(draft.addedOptions[field.id] ?? []), option] };
+      return this.withInput(
+        { ...draft, addedOptions: { ...draft.addedOptions, ...added } },
+        field,
+        [...selected, option],
+      );
+    });
+  }
+
+  change(update: (draft: Draft) => Draft): void {
+    if (this.hasEnded) return;
+    const before = this.draft.get();
+    const draft = { ...update(before), updatedAt: nowIso() };
+    if (draft.media !== before.media) {
+      const kept = filesOf(draft.media);
+      this.unusedFiles.push(...filesOf(before.media).filter((name) => !kept.includes(name)));
+      this.media.set(this.mediaWith(draft));
+    }
+    this.draft.set(draft);
+    if (draft.addedFields !== before.addedFields || draft.addedOptions !== before.addedOptions) {
+      this.template.set(this.templateWith(draft, this.fields));
+    }
+    void this.flush();
+  }
+
+  /** Stores the draft. Changes made while the write waits its turn go with it. */
+  flush(): Promise<void> {
+    return (this.pendingWrite ??= withSql(async (sql) => {
+      this.pendingWrite = null;
+      const unused = this.unusedFiles.splice(0);
+      const draft = this.draft.get();
+      if (this.hasEnded) return unused;
+      await (hasChanges(draft) || draft.pickingFor
+        ? writeDraft(sql, draft)
+        : removeDraft(sql, keyOfDraft(draft)));
+      return unused;
+    }).then(
+      (unused) => {
+        if (this.storageFailure.get()) this.storageFailure.set(null);
+        return deleteFiles(unused);
+      },
+      (error: unknown) => {
+        this.pendingWrite = null;
+        this.storageFailure.set(error);
+      },
+    ));
+  }
+
+  /** Waits for imports. A second call while the first is under way shares its result. */
+  save(): Promise<Values> {
+    return (this.ending ??= this.attachments.settled().then(() => this.endWith(saveDraft)));
+  }
+
+  /** Resolves once the draft is safely stored, with every import in it. */
+  async setAside(): Promise<void> {
+    await this.attachments.settled();
+    await this.flush();
+    if (this.storageFailure.get()) throw this.storageFailure.get();
+  }
+
+  async discard(): Promise<void> {
+    await this.endWith(discardDraft);
+  }
+
+  private async endWith<T>(end: (draft: Draft) => Promise<T>): Promise<T> {
+    // From here no late write may bring the draft back.
+    this.hasEnded = true;
+    try {
+      return await end(this.draft.get());
+    } catch (error) {
+      this.hasEnded = false;
+      this.ending = null;
+      void this.flush();
+      throw error;
+    }
+  }
+
+  private templateWith(draft: Draft, previous: FieldDef[] = []): Template {
+    const { collection, fields } = this.stored.template;
+    const template = withFields(collection, fieldsWithDraft(fields, draft));
+    // An unchanged field keeps its identity, so that its row is not drawn again.
+    const stable = template.fields.map(
+      (field) => previous.find((old) => old.id === field.id && isEqual(old, field)) ?? field,
+    );
+    return { ...template, fields: stable };
+  }
+
+  private mediaWith(draft: Draft): MediaById {
+    return keyBy([...this.stored.media, ...draft.media], (media) => media.id);
+  }
+}

@@ -1,0 +1,68 @@
+// Opening the catalogue at launch, and wiping it.
+import { INDEX_VERSION } from '@/catalog/indexing';
+import { connect, deleteDatabase, transact, withSql } from '@/db/connection';
+import { readDrafts } from '@/db/drafts';
+import { dropAllIndexes, indexNewItems, markIndexesChanged } from '@/db/indexes';
+import { forEachBatch } from '@/db/items';
+import { migrate } from '@/db/migrations';
+import { readSetting, writeSetting } from '@/db/settings';
+import { readAllTemplates } from '@/db/templates';
+import { files } from '@/device/files';
+import { takeInterruptedPick } from '@/device/picker';
+import { clearImageCaches } from '@/device/privacy';
+import { keepSecureCopy } from '@/device/secureCopy';
+
+import { EditorSession } from './editor/session';
+import { logError } from './errorLog';
+import { sweepStrayFiles } from './mediaFiles';
+import { loadPin } from './pin';
+
+export function rebuildIndexes(): Promise<void> {
+  return transact(async (sql) => {
+    await dropAllIndexes(sql);
+    for (const { collection, fields } of await readAllTemplates(sql)) {
+      await forEachBatch(sql, collection.id, (batch) =>
+        indexNewItems(sql, collection.id, batch, fields),
+      );
+    }
+    await writeSetting(sql, 'indexVersion', INDEX_VERSION);
+  });
+}
+
+/** Android may have killed the app behind the camera. The picture still belongs to its draft. */
+async function recoverInterruptedPicks(): Promise<void> {
+  for (const draft of await withSql((sql) => readDrafts(sql))) {
+    if (!draft.pickingFor) continue;
+    const session = await EditorSession.open(
+      draft.collectionId,
+      draft.isNew ? undefined : draft.itemId,
+    );
+    const field = session.fields.find(({ id }) => id === session.draft.get().pickingFor);
+    if (field) await session.attachments.addPicked(field, await takeInterruptedPick());
+    await session.flush();
+  }
+}
+
+/** Resolves when the app is usable. `tidied` follows once stray files have been cleared. */
+export async function openCatalog(): Promise<{ tidied: Promise<unknown> }> {
+  await connect();
+  markIndexesChanged();
+  const { wasCreated } = await migrate();
+  if ((await withSql((sql) => readSetting(sql, 'indexVersion'))) !== INDEX_VERSION)
+    await rebuildIndexes();
+  await loadPin();
+  await recoverInterruptedPicks().catch(logError);
+  // Not sooner than the next launch: the app that received an export may still be reading it.
+  await files.clear('exports').catch(logError);
+  // To a new database every file looks stray.
+  return { tidied: wasCreated ? Promise.resolve() : sweepStrayFiles().catch(logError) };
+}
+
+/** The database goes last of the data: until then the PIN still guards whatever is left. */
+export async function wipeEverything(): Promise<void> {
+  await files.clear('media');
+  await clearImageCaches();
+  await files.clearTemporary();
+  await deleteDatabase();
+  await keepSecureCopy(null);
+}

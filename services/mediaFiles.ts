@@ -1,0 +1,65 @@
+// Naming, copying and clearing up the files in the media folder.
+import { chunk } from 'es-toolkit';
+
+import { filesOf } from '@/catalog/items';
+import { withSql } from '@/db/connection';
+import { readDrafts } from '@/db/drafts';
+import { readFileNames } from '@/db/media';
+import { newId } from '@/device/crypto';
+import { files } from '@/device/files';
+import type { Job } from '@/utils/job';
+
+const DELETE_BATCH = 200;
+
+/** Set while a sweep runs: a file being imported has no record yet. */
+let namedDuringSweep: Set<string> | null = null;
+
+/** Names are never reused, so a cached picture is never a stale one. */
+function newFileName(extension: string): string {
+  const name = `${newId()}.${extension}`;
+  namedDuringSweep?.add(name);
+  return name;
+}
+
+/** Never fails: the change has already committed, and the next sweep takes what is left. */
+export async function deleteFiles(names: string[], { onProgress }: Job = {}): Promise<void> {
+  let done = 0;
+  for (const batch of chunk(names, DELETE_BATCH)) {
+    await Promise.allSettled(batch.map((name) => files.remove('media', name)));
+    onProgress?.((done += batch.length), names.length);
+    // Deleting is synchronous on phones, so the screen needs a turn.
+    if (done < names.length) await new Promise((resolve) => setTimeout(resolve));
+  }
+}
+
+/** Runs work that adds files and then commits. If it fails, the files it named are removed. */
+export async function addingFiles<T>(
+  work: (nameFile: (extension: string) => string) => Promise<T>,
+): Promise<T> {
+  const named: string[] = [];
+  try {
+    return await work((extension) => {
+      const name = newFileName(extension);
+      named.push(name);
+      return name;
+    });
+  } catch (error) {
+    await deleteFiles(named);
+    throw error;
+  }
+}
+
+/** Removes what a kill left behind. It must start before anything else can add a file. */
+export async function sweepStrayFiles(): Promise<void> {
+  const spared = (namedDuringSweep = new Set<string>());
+  try {
+    const present = await files.list('media');
+    const inUse = await withSql(async (sql) => {
+      const drafted = (await readDrafts(sql)).flatMap((draft) => filesOf(draft.media));
+      return new Set([...(await readFileNames(sql)), ...drafted]);
+    });
+    await deleteFiles(present.filter((name) => !inUse.has(name) && !spared.has(name)));
+  } finally {
+    namedDuringSweep = null;
+  }
+}

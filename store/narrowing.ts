@@ -1,0 +1,46 @@
+// Search and filters. Never stored: an old filter must not hide a figure from someone in a shop.
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import { followOptions, type Filter, type Filters } from '@/catalog/filters';
+
+export interface Narrowing {
+  search: string;
+  filters: Filters;
+}
+
+type In<T> = PayloadAction<{ collectionId: string } & T>;
+type State = Record<string, Narrowing>;
+
+export const NOT_NARROWED: Narrowing = { search: '', filters: {} };
+
+const of = (state: State, collectionId: string) =>
+  (state[collectionId] ??= { search: '', filters: {} });
+
+export const narrowing = createSlice({
+  name: 'narrowing',
+  initialState: {} as State,
+  reducers: {
+    searchTyped(state, { payload }: In<{ search: string }>) {
+      of(state, payload.collectionId).search = payload.search;
+    },
+    filterSet(state, { payload }: In<{ fieldId: string; filter: Filter | null }>) {
+      const { filters } = of(state, payload.collectionId);
+      if (payload.filter) filters[payload.fieldId] = payload.filter;
+      else delete filters[payload.fieldId];
+    },
+    filtersCleared(state, { payload }: In<object>) {
+      of(state, payload.collectionId).filters = {};
+    },
+    optionsChanged(
+      state,
+      { payload }: In<{ fieldId: string; options: string[]; renames: [string, string][] }>,
+    ) {
+      const { filters } = of(state, payload.collectionId);
+      const filter = filters[payload.fieldId];
+      if (filter)
+        filters[payload.fieldId] = followOptions(filter, payload.options, new Map(payload.renames));
+    },
+  },
+});
+
+export const { searchTyped, filterSet, filtersCleared, optionsChanged } = narrowing.actions;
