@@ -1,0 +1,76 @@
+// Routes only pass their parameters to a view.
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import type { ReactNode } from 'react';
+
+import { CrashGuard } from '@/components/CrashGuard';
+import { dismissOverlays } from '@/components/overlay/overlays';
+import { usePalette } from '@/components/themed';
+import type { Routes } from '@/constants/routes';
+import { appName } from '@/device/appInfo';
+import { silence } from '@/device/sound';
+import { CollectionView } from '@/views/Collection/CollectionView';
+import { CollectionsView } from '@/views/Collections/CollectionsView';
+import { ExportView } from '@/views/Export/ExportView';
+import { ItemDetailView } from '@/views/ItemDetail/ItemDetailView';
+import { ItemEditorView } from '@/views/ItemEditor/ItemEditorView';
+import { CollectionMapView } from '@/views/Map/CollectionMapView';
+import { SettingsView } from '@/views/Settings/SettingsView';
+import { TemplateView } from '@/views/Template/TemplateView';
+
+import { linking } from './links';
+
+const Stack = createStackNavigator<Routes>();
+const HOME = { routes: [{ name: 'Collections' }] };
+
+function onScreenChange(): void {
+  silence();
+  dismissOverlays();
+}
+
+export function Navigator({
+  ignoresLaunchLink,
+  isLocked,
+}: {
+  ignoresLaunchLink: boolean;
+  isLocked: boolean;
+}): ReactNode {
+  const { canvas } = usePalette();
+  return (
+    <NavigationContainer<Routes>
+      linking={linking(() => !isLocked)}
+      initialState={ignoresLaunchLink ? HOME : undefined}
+      theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: canvas } }}
+      documentTitle={{ formatter: () => appName }}
+      onStateChange={onScreenChange}
+    >
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}
+        screenLayout={({ children, navigation }) => (
+          <CrashGuard onLeave={navigation.canGoBack() ? () => navigation.goBack() : undefined}>
+            {children}
+          </CrashGuard>
+        )}
+      >
+        <Stack.Screen name="Collections" component={CollectionsView} />
+        <Stack.Screen name="Settings" component={SettingsView} />
+        <Stack.Screen name="Collection">
+          {({ route }) => <CollectionView {...route.params} />}
+        </Stack.Screen>
+        <Stack.Screen name="ItemDetail">
+          {({ route }) => <ItemDetailView {...route.params} />}
+        </Stack.Screen>
+        <Stack.Screen name="ItemEditor">
+          {({ route }) => <ItemEditorView {...route.params} />}
+        </Stack.Screen>
+        <Stack.Screen name="Template">
+          {({ route }) => <TemplateView {...route.params} />}
+        </Stack.Screen>
+        <Stack.Screen name="Map">
+          {({ route }) => <CollectionMapView {...route.params} />}
+        </Stack.Screen>
+        <Stack.Screen name="Export">{({ route }) => <ExportView {...route.params} />}</Stack.Screen>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

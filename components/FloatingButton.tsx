@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { RADIUS, SPACE } from '@/constants/theme';
+
+import { Icon, Text, Touchable } from './themed';
+
+const SIZE = 58;
+
+/** What a list adds below its last row so that the button covers nothing. */
+export const FLOATING_CLEARANCE = SIZE + 2 * SPACE.section;
+
+export function FloatingButton({
+  label,
+  showsLabel,
+  onPress,
+}: {
+  label: string;
+  showsLabel?: boolean;
+  onPress(): void;
+}): ReactNode {
+  const { bottom, right } = useSafeAreaInsets();
+  return (
+    <Touchable
+      aria-label={label}
+      tone="confirm"
+      onPress={onPress}
+      style={{
+        position: 'absolute',
+        right: right + SPACE.section,
+        bottom: bottom + SPACE.section,
+        minWidth: SIZE,
+        minHeight: SIZE,
+        flexDirection: 'row',
+        alignItems: 'center',
+        justifyContent: 'center',
+        gap: SPACE.hair,
+        paddingHorizontal: showsLabel ? SPACE.section : 0,
+        borderRadius: RADIUS.round,
+        boxShadow: '0 2px 8px rgba(0, 0, 0, 0.25)',
+      }}
+    >
+      <Icon name="add" size={showsLabel ? 22 : 30} />
+      {showsLabel && <Text>{label}</Text>}
+    </Touchable>
+  );
+}

@@ -1,0 +1,91 @@
+// The frame of every screen: header, safe areas and a scrolling body.
+import { useNavigation } from '@react-navigation/native';
+import type { StackNavigationProp } from '@react-navigation/stack';
+import type { ReactNode, Ref } from 'react';
+import type { ViewStyle } from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { Routes } from '@/constants/routes';
+import { READING_WIDTH, SPACE, TOUCH } from '@/constants/theme';
+
+import { Column, IconButton, Row, Text } from './themed';
+
+export const READABLE: ViewStyle = { width: '100%', maxWidth: READING_WIDTH, alignSelf: 'center' };
+
+export function useAppNavigation(): StackNavigationProp<Routes> {
+  return useNavigation<StackNavigationProp<Routes>>();
+}
+
+export function BackButton(): ReactNode {
+  const navigation = useAppNavigation();
+  return <IconButton label="Back" icon="chevron-back" onPress={() => navigation.goBack()} />;
+}
+
+interface ScreenProps {
+  title?: ReactNode;
+  left?: ReactNode;
+  right?: ReactNode;
+  children?: ReactNode;
+}
+
+export function Screen({ title, left = <BackButton />, right, children }: ScreenProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const sides = { paddingLeft: insets.left, paddingRight: insets.right };
+  return (
+    <Column flex={1} backgroundColor="canvas">
+      <Column backgroundColor="header" paddingTop={insets.top} {...sides}>
+        <Row padding={SPACE.tight}>
+          <Row minWidth={TOUCH} minHeight={TOUCH}>
+            {left}
+          </Row>
+          <Row flex={1} justifyContent="center">
+            {typeof title === 'string' ? (
+              <Text bold large role="heading" numberOfLines={1}>
+                {title}
+              </Text>
+            ) : (
+              title
+            )}
+          </Row>
+          <Row minWidth={TOUCH}>{right}</Row>
+        </Row>
+      </Column>
+      <Column flex={1} {...sides}>
+        {children}
+      </Column>
+    </Column>
+  );
+}
+
+interface BodyProps {
+  children: ReactNode;
+  /** The height of a bar that sits below the body and rides on the keyboard. */
+  barHeight?: number;
+  ref?: Ref<KeyboardAwareScrollViewRef>;
+}
+
+export function ScrollBody({ children, barHeight = 0, ref }: BodyProps): ReactNode {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <KeyboardAwareScrollView
+      ref={ref}
+      tabIndex={0}
+      style={{ flex: 1 }}
+      // Leaves room under the caret for an error or a line of suggestions.
+      bottomOffset={barHeight + TOUCH + SPACE.page}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{
+        ...READABLE,
+        gap: SPACE.section,
+        padding: SPACE.inset,
+        paddingBottom: SPACE.page + (barHeight ? 0 : bottom),
+      }}
+    >
+      {children}
+    </KeyboardAwareScrollView>
+  );
+}

@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+
+import { SwitchRow } from '../themed';
+import { PlainDisplay } from './PlainDisplay';
+import type { FieldViews, InputProps } from './types';
+
+function CheckboxInput({ field, input, onChange }: InputProps<'checkbox'>): ReactNode {
+  return (
+    <SwitchRow
+      tone="card"
+      aria-label={field.name}
+      label={input ? 'Yes' : 'No'}
+      isOn={input}
+      onChange={onChange}
+    />
+  );
+}
+
+export const checkbox: FieldViews<'checkbox'> = { Input: CheckboxInput, Display: PlainDisplay };

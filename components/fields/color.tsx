@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+
+import { color as rules } from '@/catalog/fields/color';
+import { deviceLocale } from '@/device/locale';
+
+import { ColorDot, Swatches } from '../Swatches';
+import { ChipLine, IconButton, Row } from '../themed';
+import { PlainDisplay } from './PlainDisplay';
+import { TypedInput } from './text';
+import type { DisplayProps, FieldViews, InputProps } from './types';
+
+function ColorInput(props: InputProps<'color'>): ReactNode {
+  const { field, input, onChange } = props;
+  const parsed = rules.parse(input, field, deviceLocale());
+  const hex = parsed.error === undefined ? parsed.value : undefined;
+  return (
+    <>
+      <ChipLine>
+        <Swatches selected={hex} onSelect={onChange} />
+      </ChipLine>
+      <Row>
+        <TypedInput
+          {...props}
+          box={{
+            grow: true,
+            placeholder: '#RRGGBB',
+            autoCapitalize: 'characters',
+            autoCorrect: false,
+          }}
+        />
+        {hex && <ColorDot color={hex} />}
+        {input !== '' && (
+          <IconButton label={`Clear ${field.name}`} icon="close" onPress={() => onChange('')} />
+        )}
+      </Row>
+    </>
+  );
+}
+
+function ColorDisplay({ field, value }: DisplayProps<'color'>): ReactNode {
+  return (
+    <Row>
+      <ColorDot color={value} size={24} />
+      <PlainDisplay field={field} value={value} />
+    </Row>
+  );
+}
+
+export const color: FieldViews<'color'> = { Input: ColorInput, Display: ColorDisplay };

@@ -1,0 +1,129 @@
+import { round } from 'es-toolkit';
+import type { ReactNode } from 'react';
+import { Pressable } from 'react-native';
+
+import {
+  location as rules,
+  readCoordinates,
+  showCoordinates,
+  type Coordinates,
+} from '@/catalog/fields/location';
+import type { PlaceInput } from '@/catalog/types';
+import { RADIUS, SPACE } from '@/constants/theme';
+import { missingMapReason } from '@/device/PlatformMap';
+import { currentPosition } from '@/device/position';
+import { useSubmit } from '@/hooks/useSubmit';
+
+import { MapView } from '../map/MapView';
+import { PinDropper } from '../map/PinDropper';
+import { FullScreen, present } from '../overlay';
+import { Problem } from '../Problem';
+import { Button, IconButton, Row, Text, TextField } from '../themed';
+import type { DisplayProps, FieldViews, InputProps } from './types';
+
+/** About ten centimetres. */
+const DEGREE_DECIMALS = 6;
+
+function LocationInput({
+  field,
+  input,
+  invalid,
+  session,
+  keyboard,
+  onChange,
+}: InputProps<'location'>): ReactNode {
+  // Read afresh: the label may have been typed while the position was being found.
+  const moveTo = ({ lat, lng }: Coordinates) =>
+    onChange({
+      ...(session.inputOf(field) as PlaceInput),
+      coordinates: showCoordinates({
+        lat: round(lat, DEGREE_DECIMALS),
+        lng: round(lng, DEGREE_DECIMALS),
+      }),
+    });
+  const locating = useSubmit(async () => moveTo(await currentPosition()));
+
+  async function dropPin(): Promise<void> {
+    const dropped = await present<Coordinates>((close) => (
+      <PinDropper initial={readCoordinates(input.coordinates)} onClose={close} />
+    ));
+    if (dropped) moveTo(dropped);
+  }
+
+  return (
+    <>
+      <TextField
+        label={`${field.name} label`}
+        placeholder="Name of the place"
+        value={input.label}
+        onChangeText={(label) => onChange({ ...input, label })}
+        {...keyboard}
+      />
+      <TextField
+        label={field.name}
+        placeholder="Latitude, longitude"
+        keyboardType="numbers-and-punctuation"
+        autoCorrect={false}
+        value={input.coordinates}
+        invalid={invalid}
+        onChangeText={(coordinates) => onChange({ ...input, coordinates })}
+      />
+      <Row wrap>
+        <Button
+          small
+          label={locating.isBusy ? 'Finding you…' : 'Current position'}
+          icon="navigate"
+          disabled={locating.isBusy}
+          onPress={() => locating.submit()}
+        />
+        {!missingMapReason() && (
+          <Button small label="Drop a pin" icon="pin" onPress={() => void dropPin()} />
+        )}
+        {Boolean(input.coordinates || input.label) && (
+          <IconButton
+            label={`Clear ${field.name}`}
+            icon="close"
+            onPress={() => onChange(rules.blank)}
+          />
+        )}
+      </Row>
+      <Problem error={locating.failure} />
+    </>
+  );
+}
+
+function LocationDisplay({ field, value }: DisplayProps<'location'>): ReactNode {
+  const coordinates = showCoordinates(value);
+  const pins = [{ ...value, key: coordinates, title: value.label || field.name }];
+  const openMap = () =>
+    present((close) => (
+      <FullScreen title={value.label || field.name} closeLabel="Close" onClose={() => close()}>
+        <Text centered padding={SPACE.gap} userSelect="text">
+          {coordinates}
+        </Text>
+        <MapView pins={pins} />
+      </FullScreen>
+    ));
+  return (
+    <>
+      {value.label ? <Text userSelect="text">{value.label}</Text> : null}
+      <Text quiet={Boolean(value.label)} userSelect="text">
+        {coordinates}
+      </Text>
+      <Pressable
+        role="button"
+        aria-label={`Open the map of ${field.name}`}
+        style={({ pressed }) => ({
+          borderRadius: RADIUS.tile,
+          overflow: 'hidden',
+          opacity: pressed ? 0.85 : 1,
+        })}
+        onPress={() => void openMap()}
+      >
+        <MapView key={coordinates} pins={pins} height={150} isStill />
+      </Pressable>
+    </>
+  );
+}
+
+export const location: FieldViews<'location'> = { Input: LocationInput, Display: LocationDisplay };

@@ -1,0 +1,69 @@
+import { range } from 'es-toolkit';
+import type { ReactNode } from 'react';
+
+import { MAX_STARS } from '@/catalog/fields/rating';
+import { RADIUS } from '@/constants/theme';
+import { counted } from '@/utils/words';
+
+import { Icon, Row, Text, Touchable } from '../themed';
+import type { DisplayProps, FieldViews, InputProps } from './types';
+
+function Star({ isLit, size }: { isLit: boolean; size: number }): ReactNode {
+  return (
+    <Icon name={isLit ? 'star' : 'star-outline'} size={size} color={isLit ? 'progress' : 'quiet'} />
+  );
+}
+
+const CENTERED = {
+  alignItems: 'center',
+  justifyContent: 'center',
+  borderRadius: RADIUS.control,
+} as const;
+
+function RatingInput({ field, input, onChange }: InputProps<'rating'>): ReactNode {
+  return (
+    <Row wrap gap={0}>
+      <Row gap={0} role="radiogroup" aria-label={field.name}>
+        {range(MAX_STARS + 1).map((stars) => (
+          <Touchable
+            key={stars}
+            role="radio"
+            aria-label={counted(stars, 'star')}
+            aria-checked={input === stars}
+            tone={stars === 0 && input === 0 ? 'confirm' : 'clear'}
+            style={CENTERED}
+            onPress={() => onChange(input === stars ? null : stars)}
+          >
+            {stars ? (
+              <Star isLit={stars <= (input ?? 0)} size={26} />
+            ) : (
+              <Text quiet={input !== 0}>0</Text>
+            )}
+          </Touchable>
+        ))}
+      </Row>
+      {input !== null && (
+        <Touchable
+          aria-label={`Clear ${field.name}`}
+          style={CENTERED}
+          onPress={() => onChange(null)}
+        >
+          <Icon name="close" size={22} />
+        </Touchable>
+      )}
+    </Row>
+  );
+}
+
+function RatingDisplay({ value }: DisplayProps<'rating'>): ReactNode {
+  return (
+    <Row gap={2}>
+      {range(MAX_STARS).map((index) => (
+        <Star key={index} isLit={index < value} size={20} />
+      ))}
+      <Text quiet>{`  ${counted(value, 'star')}`}</Text>
+    </Row>
+  );
+}
+
+export const rating: FieldViews<'rating'> = { Input: RatingInput, Display: RatingDisplay };

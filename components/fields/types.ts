@@ -1,0 +1,41 @@
+import type { ComponentType } from 'react';
+
+import type {
+  FieldDef,
+  FieldType,
+  InputByType,
+  Media,
+  MediaById,
+  ValueByType,
+} from '@/catalog/types';
+import type { EditorSession } from '@/hooks/useEditor';
+
+import type { TextFieldProps } from '../themed';
+
+interface PropsForInput<I> {
+  field: FieldDef;
+  input: I;
+  invalid: boolean;
+  session: EditorSession;
+  /** For the field's text box: it joins the box to the keyboard's Next key. */
+  keyboard: Partial<TextFieldProps>;
+  /** The cursor is in this field, or was last. */
+  isActive: boolean;
+  onChange(input: I): void;
+}
+
+interface PropsForValue<V> {
+  field: FieldDef;
+  value: V;
+  media: MediaById;
+  onMakeCover(photo: Media): void;
+}
+
+export interface Views<I, V> {
+  Input: ComponentType<PropsForInput<I>>;
+  Display: ComponentType<PropsForValue<V>>;
+}
+
+export type InputProps<T extends FieldType> = PropsForInput<InputByType[T]>;
+export type DisplayProps<T extends FieldType> = PropsForValue<ValueByType[T]>;
+export type FieldViews<T extends FieldType> = Views<InputByType[T], ValueByType[T]>;

@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+
+import type { Media } from '@/catalog/types';
+import { RADIUS, SPACE } from '@/constants/theme';
+import { clockTime } from '@/utils/time';
+
+import { Icon, Row, Text } from '../themed';
+
+export function VideoBadge({ media }: { media: Media }): ReactNode {
+  if (media.kind !== 'video') return null;
+  return (
+    <Row
+      position="absolute"
+      left={SPACE.tight}
+      bottom={SPACE.tight}
+      gap={SPACE.hair}
+      paddingHorizontal={SPACE.tight}
+      paddingVertical={SPACE.hair}
+      borderRadius={RADIUS.chip}
+      backgroundColor="header"
+    >
+      <Icon name="play" size={14} />
+      <Text small>{media.durationMs ? clockTime(media.durationMs) : 'Video'}</Text>
+    </Row>
+  );
+}

@@ -1,0 +1,63 @@
+import { createContext, useContext, type ReactNode, type Ref } from 'react';
+import {
+  TextInput,
+  type TextInputInstance,
+  type TextInputProps,
+  type TextStyle,
+} from 'react-native';
+
+import { FONT, FONT_SIZE, RADIUS, SPACE, TOUCH } from '@/constants/theme';
+import { GROWS_WITH_TEXT, SheetTextInput } from '@/device/textInput';
+
+import { usePalette } from './AppTheme';
+
+export const InSheet = createContext(false);
+
+export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+  label: string;
+  invalid?: boolean;
+  /** Takes the spare width of a row. */
+  grow?: boolean;
+  style?: TextStyle;
+  ref?: Ref<TextInputInstance>;
+}
+
+export function useInputStyle(invalid = false): TextStyle {
+  const palette = usePalette();
+  return {
+    minHeight: TOUCH,
+    minWidth: 0,
+    paddingHorizontal: SPACE.inset,
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+    borderColor: invalid ? palette.error : palette.input,
+    backgroundColor: palette.input,
+    color: palette.text,
+    fontFamily: FONT.regular,
+    fontSize: FONT_SIZE.body,
+  };
+}
+
+const MULTILINE: TextStyle = {
+  minHeight: TOUCH * 2,
+  paddingTop: SPACE.gap,
+  paddingBottom: SPACE.gap,
+  textAlignVertical: 'top',
+  ...GROWS_WITH_TEXT,
+};
+
+export function TextField({ label, invalid, grow, style, ...rest }: TextFieldProps): ReactNode {
+  const Input = useContext(InSheet) ? SheetTextInput : TextInput;
+  const palette = usePalette();
+  return (
+    <Input
+      aria-label={label}
+      aria-invalid={invalid}
+      placeholderTextColor={palette.quiet}
+      // The form scrolls instead, which is what keeps the caret above the keyboard.
+      scrollEnabled={!rest.multiline}
+      style={[useInputStyle(invalid), rest.multiline && MULTILINE, grow && { flex: 1 }, style]}
+      {...rest}
+    />
+  );
+}

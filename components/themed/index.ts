@@ -1,0 +1,12 @@
+export { usePalette } from './AppTheme';
+export { Button, IconButton, type ButtonProps } from './Button';
+export { Chip, ChipLine } from './Chip';
+export { Icon } from './Icon';
+export { ErrorText, Labelled } from './Labelled';
+export { Meter } from './Meter';
+export { ListRow, RadioRow, SwitchRow } from './Rows';
+export { Card, Column, Row } from './Stacks';
+export { StepSlider } from './StepSlider';
+export { Text } from './Text';
+export { TextField, useInputStyle, type TextFieldProps } from './TextField';
+export { Touchable, type Tone } from './Touchable';

@@ -1,0 +1,115 @@
+// The list, grid and table. FlashList is given only positions; each cell loads its own row.
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { range } from 'es-toolkit';
+import { useLayoutEffect, useMemo, useRef, type ReactNode } from 'react';
+import { ScrollView, View, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { sortLevels } from '@/catalog/sorting';
+import { tableColumns } from '@/catalog/templates';
+import type { Template } from '@/catalog/types';
+import { FLOATING_CLEARANCE } from '@/components/FloatingButton';
+import { READABLE } from '@/components/Screen';
+import { Column, Row, Text } from '@/components/themed';
+import { SPACE } from '@/constants/theme';
+import { questionOf, type Listing } from '@/hooks/useListing';
+import { thousands } from '@/utils/words';
+
+import { GridCell, ListCell } from './cells';
+import { TableCell, TableHeading, tableWidth } from './table';
+
+const CELLS = { list: ListCell, grid: GridCell, table: TableCell };
+const DIVIDER = -1;
+const TILE_WIDTH = 125;
+
+function Divider({ listing, isCentered }: { listing: Listing; isCentered: boolean }): ReactNode {
+  const [{ name }] = sortLevels(listing.query.template);
+  // "No purchase price", but "No EU release".
+  const wording = /^\p{Lu}(?!\p{Lu}| )/u.test(name)
+    ? name.charAt(0).toLowerCase() + name.slice(1)
+    : name;
+  return (
+    <Row
+      paddingHorizontal={SPACE.inset}
+      paddingTop={SPACE.inset}
+      paddingBottom={SPACE.tight}
+      style={isCentered ? READABLE : undefined}
+    >
+      <Text
+        small
+        quiet
+        role="heading"
+        flexShrink={1}
+      >{`No ${wording} · ${thousands(listing.emptyCount)}`}</Text>
+      <Column flex={1} height={1} backgroundColor="line" />
+    </Row>
+  );
+}
+
+export function ItemList({
+  template,
+  listing,
+}: {
+  template: Template;
+  listing: Listing;
+}): ReactNode {
+  const { viewMode } = template.collection;
+  const list = useRef<FlashListRef<number>>(null);
+  const { width } = useWindowDimensions();
+  const { bottom } = useSafeAreaInsets();
+  const columns = viewMode === 'grid' ? Math.max(2, Math.floor(width / TILE_WIDTH)) : 1;
+  const Cell = CELLS[viewMode];
+  const [count, emptyCount] = [listing.seqs.length, listing.emptyCount];
+
+  const positions = useMemo(() => {
+    const all = range(count);
+    if (emptyCount) all.splice(count - emptyCount, 0, DIVIDER);
+    return all;
+  }, [count, emptyCount]);
+
+  const question = questionOf(listing.query);
+  useLayoutEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [question]);
+
+  const items = (
+    <FlashList
+      key={viewMode}
+      ref={list}
+      data={positions}
+      numColumns={columns}
+      extraData={listing}
+      getItemType={(position) => (position === DIVIDER ? 'divider' : 'item')}
+      overrideItemLayout={
+        columns > 1
+          ? (layout, position) => void (layout.span = position === DIVIDER ? columns : 1)
+          : undefined
+      }
+      renderItem={({ item: position }) =>
+        position === DIVIDER ? (
+          <Divider listing={listing} isCentered={viewMode === 'list'} />
+        ) : (
+          <Cell template={template} listing={listing} index={position} />
+        )
+      }
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={{
+        paddingBottom: FLOATING_CLEARANCE + bottom,
+        paddingHorizontal: viewMode === 'grid' ? SPACE.gap : 0,
+      }}
+    />
+  );
+  if (viewMode !== 'table') return items;
+  return (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ flexGrow: 1 }}
+    >
+      <View style={{ flexGrow: 1, width: tableWidth(tableColumns(template)) }}>
+        <TableHeading template={template} />
+        {items}
+      </View>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+
+import { showDecimal } from '@/catalog/numbers';
+import { Pending } from '@/components/Loaded';
+import { Sheet } from '@/components/overlay';
+import { Column, Labelled, Meter, Row, Text } from '@/components/themed';
+import { SPACE } from '@/constants/theme';
+import { deviceLocale } from '@/device/locale';
+import { useTotals, type Totals } from '@/hooks/useItems';
+import type { ItemQuery } from '@/hooks/useListing';
+import { counted, thousands } from '@/utils/words';
+
+function Lacking({ count }: { count: number }): ReactNode {
+  return count > 0 && <Text small quiet>{`${counted(count, 'item')} without one`}</Text>;
+}
+
+function Figures({ count, total, amounts, choices }: Totals): ReactNode {
+  return (
+    <Column gap={SPACE.section}>
+      <Labelled label={count === total ? 'In this collection' : 'Matching the search and filters'}>
+        <Text heading>{counted(count, 'item')}</Text>
+      </Labelled>
+      {amounts.map(({ field, sum, lacking }) => (
+        <Labelled key={field.id} label={field.name}>
+          <Text heading>{showDecimal(sum, deviceLocale())}</Text>
+          <Lacking count={lacking} />
+        </Labelled>
+      ))}
+      {choices.map(({ field, options, lacking }) => (
+        <Labelled key={field.id} label={field.name}>
+          {options.map(({ option, count: holders }) => (
+            <Column key={option} gap={2} paddingBottom={SPACE.hair}>
+              <Row>
+                <Text flex={1}>{option}</Text>
+                <Text>{thousands(holders)}</Text>
+              </Row>
+              <Meter share={count && holders / count} />
+            </Column>
+          ))}
+          <Lacking count={lacking} />
+        </Labelled>
+      ))}
+    </Column>
+  );
+}
+
+export function TotalsSheet({ query, onClose }: { query: ItemQuery; onClose(): void }): ReactNode {
+  const totals = useTotals(query);
+  return (
+    <Sheet title="Totals" onClose={onClose}>
+      {totals.data ? <Figures {...totals.data} /> : <Pending query={totals} />}
+    </Sheet>
+  );
+}

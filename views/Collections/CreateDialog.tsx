@@ -1,0 +1,43 @@
+import { useState, type ReactNode } from 'react';
+
+import { FIGURE_DEFAULT } from '@/catalog/templates';
+import { NameDialog } from '@/components/overlay';
+import { Column, Labelled, RadioRow } from '@/components/themed';
+import { useCollectionWrites } from '@/hooks/useCollections';
+
+const STARTS = [
+  {
+    label: 'Figure default',
+    help: 'Name, series, number, condition, price, date, photos and notes',
+    fields: FIGURE_DEFAULT,
+  },
+  { label: 'Blank', help: 'Add your own fields', fields: [] },
+];
+
+export function CreateDialog({ onClose }: { onClose(): void }): ReactNode {
+  const { create } = useCollectionWrites();
+  const [chosen, setChosen] = useState(FIGURE_DEFAULT);
+  return (
+    <NameDialog
+      title="New collection"
+      label="Collection name"
+      action="Create collection"
+      onSubmit={(name) => create(name, chosen)}
+      onClose={onClose}
+    >
+      <Labelled label="Starting template">
+        <Column role="radiogroup" aria-label="Starting template">
+          {STARTS.map(({ label, help, fields }) => (
+            <RadioRow
+              key={label}
+              label={label}
+              help={help}
+              selected={fields === chosen}
+              onPress={() => setChosen(fields)}
+            />
+          ))}
+        </Column>
+      </Labelled>
+    </NameDialog>
+  );
+}

@@ -1,0 +1,85 @@
+// The bar that rides on the keyboard: camera, library, microphone and "Add a detail".
+import type { ReactNode } from 'react';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { FIELD_RULES } from '@/catalog/fields';
+import { fieldsHolding } from '@/catalog/items';
+import { fieldSpec } from '@/catalog/templates';
+import type { FieldDef } from '@/catalog/types';
+import { recordInto } from '@/components/media/Recorder';
+import { attempt, choose } from '@/components/overlay';
+import { READABLE } from '@/components/Screen';
+import { Button, Column, IconButton, Row } from '@/components/themed';
+import { SPACE, TOUCH } from '@/constants/theme';
+import type { EditorSession } from '@/hooks/useEditor';
+
+import { askForDetail } from './askForDetail';
+import type { FieldFocus } from './fieldFocus';
+
+export const COMPOSER_HEIGHT = TOUCH + 2 * SPACE.tight;
+
+export function Composer({
+  session,
+  focus,
+}: {
+  session: EditorSession;
+  focus: FieldFocus;
+}): ReactNode {
+  const { bottom } = useSafeAreaInsets();
+  const { attachments } = session;
+
+  /** Uses the one field of this type, asks among several, and adds one that stays only if it is used. */
+  function fill(type: 'photos' | 'audio', action: (field: FieldDef) => Promise<void>): void {
+    const { label, icon, mediaKind } = FIELD_RULES[type];
+    attempt(`There is no field for ${label.toLowerCase()}`, async () => {
+      const candidates = mediaKind ? fieldsHolding(mediaKind, session.fields) : [];
+      const field =
+        candidates.length > 1
+          ? await choose(
+              'Add to which field?',
+              candidates.map((value) => ({ label: value.name, icon, value })),
+            )
+          : (candidates[0] ?? session.addField(fieldSpec(label, type)));
+      if (!field) return;
+      focus.reveal(field.id);
+      await action(field);
+      await attachments.settled();
+      const isUnused = !attachments.idsIn(field).length && !attachments.problems.get()[field.id];
+      if (isUnused && !candidates.length) session.removeAddedField(field);
+    });
+  }
+
+  const addDetail = () =>
+    attempt('Could not add a detail', async () => {
+      const spec = await askForDetail(session.fields);
+      if (spec) focus.reveal(session.addField(spec).id);
+    });
+
+  return (
+    <KeyboardStickyView offset={{ opened: bottom }}>
+      <Column backgroundColor="header" paddingBottom={bottom}>
+        <Row padding={SPACE.tight} paddingHorizontal={SPACE.gap} gap={SPACE.hair} style={READABLE}>
+          <IconButton
+            label="Take photo"
+            icon="camera"
+            onPress={() => fill('photos', (field) => attachments.pick(field, 'camera'))}
+          />
+          <IconButton
+            label="Choose photos"
+            icon="images"
+            onPress={() => fill('photos', (field) => attachments.pick(field, 'library'))}
+          />
+          <IconButton
+            label="Record voice note"
+            icon="mic"
+            onPress={() => fill('audio', (field) => recordInto(session, field))}
+          />
+          <Row flex={1} justifyContent="flex-end">
+            <Button label="Add a detail" icon="add" onPress={addDetail} />
+          </Row>
+        </Row>
+      </Column>
+    </KeyboardStickyView>
+  );
+}

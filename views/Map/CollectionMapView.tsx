@@ -1,0 +1,56 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { showCoordinates } from '@/catalog/fields/location';
+import { EmptyState } from '@/components/EmptyState';
+import { Pending } from '@/components/Loaded';
+import { MapView } from '@/components/map/MapView';
+import { READABLE, Screen, useAppNavigation } from '@/components/Screen';
+import { ListRow } from '@/components/themed';
+import { SPACE } from '@/constants/theme';
+import { usePins, type ItemPin } from '@/hooks/useItems';
+
+export function CollectionMapView({ collectionId }: { collectionId: string }): ReactNode {
+  const navigation = useAppNavigation();
+  const { height } = useWindowDimensions();
+  const { bottom } = useSafeAreaInsets();
+  const query = usePins(collectionId);
+  const open = ({ itemId }: ItemPin) => navigation.navigate('ItemDetail', { collectionId, itemId });
+
+  function body(): ReactNode {
+    if (!query.data) return <Pending query={query} />;
+    if (!query.data.length) {
+      return (
+        <EmptyState
+          icon="location"
+          title="No locations yet"
+          help="Edit an item, tap “Add a detail” and choose “Where I got it”."
+        />
+      );
+    }
+    return (
+      <>
+        <MapView pins={query.data} height={height * 0.45} onPinPress={open} />
+        <FlashList
+          data={query.data}
+          keyExtractor={({ key }) => key}
+          contentContainerStyle={{ padding: SPACE.tight, paddingBottom: bottom + SPACE.tight }}
+          renderItem={({ item: pin }) => (
+            <ListRow
+              testID="pin-row"
+              icon="location"
+              label={pin.title}
+              help={`${pin.fieldName}: ${pin.label || showCoordinates(pin)}`}
+              style={READABLE}
+              onPress={() => open(pin)}
+            />
+          )}
+        />
+      </>
+    );
+  }
+
+  return <Screen title="Map">{body()}</Screen>;
+}

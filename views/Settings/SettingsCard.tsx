@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+
+import { Card, Text } from '@/components/themed';
+
+export function SettingsCard({
+  title,
+  help,
+  children,
+}: {
+  title: string;
+  help: string;
+  children: ReactNode;
+}): ReactNode {
+  return (
+    <Card>
+      <Text bold role="heading">
+        {title}
+      </Text>
+      {children}
+      <Text small quiet>
+        {help}
+      </Text>
+    </Card>
+  );
+}

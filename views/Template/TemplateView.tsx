@@ -1,0 +1,92 @@
+import type { ReactNode } from 'react';
+import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { rulesOf } from '@/catalog/fields';
+import type { FieldDef, Template } from '@/catalog/types';
+import { FLOATING_CLEARANCE, FloatingButton } from '@/components/FloatingButton';
+import { LoadedScreen } from '@/components/Loaded';
+import { attempt } from '@/components/overlay';
+import { ReorderList } from '@/components/ReorderList';
+import { READABLE, Screen } from '@/components/Screen';
+import { IconButton, ListRow, Row, Text } from '@/components/themed';
+import { LIMITS } from '@/constants/limits';
+import { SPACE } from '@/constants/theme';
+import { useTemplate } from '@/hooks/useCollections';
+
+import { useFieldActions } from './useFieldActions';
+
+function summaryOf(field: FieldDef, { collection }: Template): string {
+  const traits = [
+    rulesOf(field).label,
+    field.id === collection.titleFieldId && 'title',
+    field.required && 'required',
+    field.showInList && 'in list',
+    field.searchable && 'searchable',
+  ];
+  return traits.filter(Boolean).join(' · ');
+}
+
+function Fields({ template }: { template: Template }): ReactNode {
+  const scroller = useAnimatedRef<Animated.ScrollView>();
+  const { bottom } = useSafeAreaInsets();
+  const actions = useFieldActions(template);
+  const { collection, fields } = template;
+  return (
+    <Screen title="Template">
+      <Animated.ScrollView
+        ref={scroller}
+        contentContainerStyle={{
+          ...READABLE,
+          gap: SPACE.gap,
+          padding: SPACE.tight,
+          paddingBottom: FLOATING_CLEARANCE + bottom,
+        }}
+      >
+        <Text small quiet padding={SPACE.tight}>
+          {`${collection.name} has ${fields.length} of ${LIMITS.fields} fields. ${fields.length ? 'Tap one to change it, or drag its handle to move it.' : 'Add the first one below.'}`}
+        </Text>
+        <ReorderList
+          rows={fields}
+          keyOf={({ id }) => id}
+          nameOf={({ name }) => name}
+          scroller={scroller}
+          onReorder={(ordered) =>
+            attempt('Could not move the field', () => actions.reorder(ordered))
+          }
+          renderRow={(field) => (
+            <Row gap={0}>
+              <ListRow
+                testID="template-field"
+                tone="card"
+                label={field.name}
+                help={summaryOf(field, template)}
+                icon={rulesOf(field).icon}
+                style={{ flex: 1 }}
+                onPress={() => attempt('Could not open the field', () => actions.edit(field))}
+              />
+              <IconButton
+                label={`Delete ${field.name}`}
+                icon="trash"
+                onPress={() => attempt('Could not delete the field', () => actions.remove(field))}
+              />
+            </Row>
+          )}
+        />
+      </Animated.ScrollView>
+      <FloatingButton
+        label="Add field"
+        showsLabel
+        onPress={() => attempt('Could not add a field', actions.add)}
+      />
+    </Screen>
+  );
+}
+
+export function TemplateView({ collectionId }: { collectionId: string }): ReactNode {
+  return (
+    <LoadedScreen query={useTemplate(collectionId)}>
+      {(template) => <Fields template={template} />}
+    </LoadedScreen>
+  );
+}

@@ -1,0 +1,100 @@
+// Adding, editing and deleting a field, each with the warning it calls for.
+import type { FieldEdit } from '@/catalog/fieldForm';
+import { rulesOf } from '@/catalog/fields';
+import { TEMPLATE_IS_FULL } from '@/catalog/templates';
+import type { FieldDef, Template } from '@/catalog/types';
+import { FieldFormScreen } from '@/components/FieldFormScreen';
+import { confirmLoss, present, withProgress } from '@/components/overlay';
+import { LIMITS } from '@/constants/limits';
+import { useTemplateWrites, type Affected } from '@/hooks/useTemplateWrites';
+import { Refusal } from '@/utils/errors';
+import { counted } from '@/utils/words';
+
+export interface FieldActions {
+  add(): Promise<void>;
+  edit(field: FieldDef): Promise<void>;
+  remove(field: FieldDef): Promise<void>;
+  reorder(fields: FieldDef[]): Promise<void>;
+}
+
+const LOSSES = {
+  options: 'will lose an option that you removed',
+  range: 'will move to the nearest step of the new range',
+  decimals: 'will be rounded to fewer decimals',
+};
+const NOTE = 'This applies to every item in the collection.';
+
+const isAny = ({ items, drafts }: Affected) => items + drafts > 0;
+
+function inWords({ items, drafts }: Affected): string {
+  return [items && counted(items, 'item'), drafts && counted(drafts, 'draft')]
+    .filter(Boolean)
+    .join(' and ');
+}
+
+export function useFieldActions({ collection, fields }: Template): FieldActions {
+  const writes = useTemplateWrites();
+  const namesBut = (field?: FieldDef) =>
+    fields.filter(({ id }) => id !== field?.id).map(({ name }) => name);
+
+  async function applyEdit(field: FieldDef, edit: FieldEdit): Promise<boolean> {
+    const { settings } = rulesOf(field);
+    const losses = await writes.countLosses(field, edit);
+    if (settings && isAny(losses)) {
+      const message = `${inWords(losses)} ${LOSSES[settings]}. This cannot be undone.`;
+      if (!(await confirmLoss(`Change “${field.name}”?`, message, 'Change anyway'))) return false;
+    }
+    await withProgress('Updating items', (job) => writes.edit(field, edit, job));
+    return true;
+  }
+
+  return {
+    async add() {
+      if (fields.length >= LIMITS.fields) throw new Refusal(TEMPLATE_IS_FULL);
+      const submit = ({ spec }: FieldEdit) => writes.add(collection.id, spec).then(() => true);
+      await present((close) => (
+        <FieldFormScreen
+          title="New field"
+          action="Add"
+          note={NOTE}
+          otherNames={namesBut()}
+          onSubmit={submit}
+          onClose={close}
+        />
+      ));
+    },
+
+    async edit(field) {
+      const isTypeLocked = isAny(await writes.countUsage(field));
+      await present((close) => (
+        <FieldFormScreen
+          title="Edit field"
+          action="Save"
+          note={NOTE}
+          before={field}
+          otherNames={namesBut(field)}
+          isTypeLocked={isTypeLocked}
+          onSubmit={(edit) => applyEdit(field, edit)}
+          onClose={close}
+        />
+      ));
+    },
+
+    async remove(field) {
+      const usage = await writes.countUsage(field);
+      const files = rulesOf(field).mediaKind ? ' and their files' : '';
+      const message = isAny(usage)
+        ? `It holds values in ${inWords(usage)}. Those values${files} will be deleted. This cannot be undone.`
+        : 'No item has a value in this field.';
+      if (await confirmLoss(`Delete “${field.name}”?`, message, 'Delete field')) {
+        await withProgress('Deleting', (job) => writes.remove(field, job));
+      }
+    },
+
+    reorder: (ordered) =>
+      writes.reorder(
+        collection.id,
+        ordered.map(({ id }) => id),
+      ),
+  };
+}
