@@ -1,0 +1,13 @@
+const { requireAlive } = require('./faults');
+const state = require('./state');
+
+module.exports = {
+  async setItemAsync(key, value) {
+    requireAlive();
+    state.keychain.set(key, value);
+  },
+  async deleteItemAsync(key) {
+    requireAlive();
+    state.keychain.delete(key);
+  },
+};

@@ -1,0 +1,114 @@
+// expo-sqlite's native module over better-sqlite3, so real SQL runs under Expo's own JavaScript.
+const fs = require('node:fs');
+const path = require('node:path');
+
+const Database = require('better-sqlite3');
+
+const { countWrite, nextFault, requireAlive } = require('./faults');
+const state = require('./state');
+
+const NEEDS_NO_SPACE = /^\s*(BEGIN|ROLLBACK|PRAGMA (?!user_version))/i;
+
+const located = (databasePath) => path.join(state.documents, databasePath);
+
+function beforeWrite(connection) {
+  const fault = nextFault('database or disk is full');
+  if (!fault) return;
+  // As SQLite does when it runs out of space.
+  if (state.isDiskFull && connection.inTransaction) connection.exec('ROLLBACK');
+  throw fault;
+}
+
+/** Phones bind whole numbers as integers. better-sqlite3 does so only for a BigInt. */
+const bindable = (value) => (Number.isSafeInteger(value) ? BigInt(value) : value);
+
+function bindings(source, params, isArray) {
+  const entries = Object.entries(params).map(([key, value]) => [
+    isArray ? Number(key) + 1 : key.slice(1),
+    bindable(value),
+  ]);
+  // To better-sqlite3, ?1 is a name.
+  const isPositional = isArray && !/\?\d/.test(source);
+  return isPositional ? entries.map(([, value]) => value) : [Object.fromEntries(entries)];
+}
+
+class NativeDatabase {
+  constructor(databasePath) {
+    this.databasePath = databasePath;
+  }
+
+  /** Reopens after a relaunch, since the app's modules outlive it and still hold this object. */
+  get connection() {
+    requireAlive();
+    if (this.isClosed) throw new Error('Access to closed resource');
+    if (!this.opened?.open) {
+      const file = located(this.databasePath);
+      fs.mkdirSync(path.dirname(file), { recursive: true });
+      this.opened = new Database(file);
+      // Off by default on phones.
+      this.opened.pragma('foreign_keys = OFF');
+      state.connections.push(this.opened);
+    }
+    return this.opened;
+  }
+
+  async initAsync() {
+    void this.connection;
+  }
+
+  async closeAsync() {
+    this.isClosed = true;
+    this.opened?.close();
+  }
+
+  async execAsync(source) {
+    if (!NEEDS_NO_SPACE.test(source)) beforeWrite(this.connection);
+    this.connection.exec(source);
+  }
+
+  async prepareAsync(statement, source) {
+    statement.prepared = this.connection.prepare(source);
+  }
+}
+
+class NativeStatement {
+  async runAsync(database, params, blobs, isArray) {
+    const { prepared } = this;
+    const { connection } = database;
+    const values = bindings(prepared.source, { ...params, ...blobs }, isArray);
+    if (!prepared.readonly) beforeWrite(connection);
+    if (!prepared.reader) {
+      const { changes, lastInsertRowid } = prepared.run(...values);
+      return { changes, lastInsertRowId: lastInsertRowid, firstRowValues: [] };
+    }
+    const [firstRowValues = [], ...rest] = prepared.raw().all(...values);
+    this.rest = rest;
+    return { changes: 0, lastInsertRowId: 0, firstRowValues };
+  }
+
+  async getAllAsync() {
+    return this.rest.splice(0);
+  }
+
+  async getColumnNamesAsync() {
+    return this.prepared.reader ? this.prepared.columns().map(({ name }) => name) : [];
+  }
+
+  async finalizeAsync() {}
+}
+
+module.exports = {
+  NativeDatabase,
+  NativeStatement,
+  defaultDatabaseDirectory: 'SQLite',
+  async ensureDatabasePathExistsAsync() {},
+  async deleteDatabaseAsync(databasePath) {
+    const file = located(databasePath);
+    if (state.connections.some(({ open, name }) => open && name === file)) {
+      throw new Error(`Unable to delete database '${databasePath}' that is currently open`);
+    }
+    if (!fs.existsSync(file)) throw new Error(`Database '${databasePath}' not found`);
+    countWrite();
+    fs.rmSync(file);
+  },
+};
