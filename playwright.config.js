@@ -1,0 +1,28 @@
+const { defineConfig } = require('@playwright/test');
+
+const { findChromium } = require('./scripts/chromium');
+
+const baseURL = `http://127.0.0.1:${process.env.PORT ?? 4173}`;
+
+module.exports = defineConfig({
+  testDir: 'e2e',
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  fullyParallel: true,
+  workers: 2,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  use: {
+    baseURL,
+    actionTimeout: 15_000,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-US',
+    permissions: ['microphone'],
+    screenshot: 'only-on-failure',
+    launchOptions: {
+      executablePath: findChromium(),
+      args: ['--use-fake-device-for-media-stream', '--enable-unsafe-swiftshader'],
+    },
+  },
+  webServer: { command: 'node scripts/serve.js', url: baseURL },
+});
