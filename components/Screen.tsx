@@ -44,7 +44,7 @@ export function Screen({ title, left = <BackButton />, right, children }: Screen
           </Row>
           <Row flex={1} justifyContent="center">
             {typeof title === 'string' ? (
-              <Text bold large role="heading" numberOfLines={1}>
+              <Text bold large role="heading" aria-level={1} numberOfLines={1}>
                 {title}
               </Text>
             ) : (

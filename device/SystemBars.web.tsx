@@ -1,4 +1,5 @@
 import '@tamagui/core/reset.css';
+import './web.css';
 
 import { useEffect } from 'react';
 

@@ -100,7 +100,7 @@ for (const { name, viewport, theme } of LOOKS) {
     await visit('menu', ['Menu'], []);
     await visit('totals', ['Totals'], ['Done']);
     await visit('template', ['Menu', 'Edit template'], []);
-    await visit('edit-field', ['Condition'], ['Cancel', 'Back']);
+    await visit('edit-field', [/^Condition/], ['Cancel', 'Back']);
     await visit('map', ['Menu', 'Map'], ['Back']);
     await visit('export', ['Menu', 'Export'], ['Back', 'Back']);
     await check('collections');

@@ -111,8 +111,9 @@ function LocationDisplay({ field, value }: DisplayProps<'location'>): ReactNode 
         {coordinates}
       </Text>
       <Pressable
-        role="button"
-        aria-label={`Open the map of ${field.name}`}
+        {...(missingMapReason()
+          ? { disabled: true }
+          : { role: 'button', 'aria-label': `Open the map of ${field.name}` })}
         style={({ pressed }) => ({
           borderRadius: RADIUS.tile,
           overflow: 'hidden',

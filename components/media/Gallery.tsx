@@ -8,7 +8,7 @@ import { useDragging } from '../useDragging';
 import { Text } from '../themed';
 import { viewMedia, type ViewerOptions } from './MediaViewer';
 import { Picture } from './Picture';
-import { VideoBadge } from './VideoBadge';
+import { VideoBadge, tileLabel } from './VideoBadge';
 
 const SWIPE_START = 10;
 
@@ -44,7 +44,7 @@ export function Gallery({ name, media, action }: Omit<ViewerOptions, 'start'>): 
         renderItem={({ item, index: start }) => (
           <Pressable
             role="button"
-            aria-label={`${name} ${start + 1} of ${media.length}`}
+            aria-label={tileLabel(name, media, start)}
             style={({ pressed }) => ({ flex: 1, opacity: pressed ? 0.85 : 1 })}
             onPress={swiping.unlessDragged(() => viewMedia({ name, media, start, action }))}
           >

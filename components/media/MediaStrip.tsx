@@ -13,7 +13,7 @@ import { Column, Icon, Touchable } from '../themed';
 import { useDragging } from '../useDragging';
 import { viewMedia } from './MediaViewer';
 import { Picture } from './Picture';
-import { VideoBadge } from './VideoBadge';
+import { VideoBadge, tileLabel } from './VideoBadge';
 
 interface MediaStripProps {
   name: string;
@@ -52,7 +52,7 @@ function CornerButton({
         ...corner,
       }}
     >
-      <Column padding={6} borderRadius={RADIUS.round} backgroundColor="header">
+      <Column padding={6} borderRadius={RADIUS.round} backgroundColor="neutral">
         <Icon name={icon} size={18} />
       </Column>
     </Touchable>
@@ -103,7 +103,7 @@ export function MediaStrip({
           <Column width={TILE} height={TILE}>
             <Pressable
               role="button"
-              aria-label={`${name} ${index + 1} of ${media.length}`}
+              aria-label={tileLabel(name, media, index)}
               accessibilityActions={MOVES}
               onAccessibilityAction={({ nativeEvent }) =>
                 moveTo(index, index + (nativeEvent.actionName === 'later' ? 1 : -1))

@@ -10,16 +10,16 @@ import { Icon, usePalette } from '../themed';
 interface PictureProps {
   /** A name in the media folder. */
   file: string | null | undefined;
-  /** Left out where the picture only repeats the text beside it. */
-  label?: string;
+
   fit?: 'cover' | 'contain';
   standIn?: IconName;
   style: ViewStyle;
 }
 
+/** Hidden from screen readers: the control around it carries the name. */
 export function Picture({
   file,
-  label = '',
+
   fit = 'cover',
   standIn = 'cube',
   style,
@@ -28,6 +28,7 @@ export function Picture({
   const { input } = usePalette();
   return (
     <View
+      aria-hidden
       style={[
         {
           backgroundColor: input,
@@ -47,7 +48,7 @@ export function Picture({
           recyclingKey={file}
           cachePolicy="memory"
           contentFit={fit}
-          alt={label}
+
           style={StyleSheet.absoluteFill}
         />
       )}

@@ -6,6 +6,14 @@ import { clockTime } from '@/utils/time';
 
 import { Icon, Row, Text } from '../themed';
 
+const lengthOf = ({ durationMs }: Media) => (durationMs ? clockTime(durationMs) : 'Video');
+
+/** "Photos 2 of 5". A video's name ends with what its badge shows. */
+export function tileLabel(name: string, media: Media[], index: number): string {
+  const shown = media[index];
+  return `${name} ${index + 1} of ${media.length}${shown?.kind === 'video' ? `, ${lengthOf(shown)}` : ''}`;
+}
+
 export function VideoBadge({ media }: { media: Media }): ReactNode {
   if (media.kind !== 'video') return null;
   return (
@@ -20,7 +28,7 @@ export function VideoBadge({ media }: { media: Media }): ReactNode {
       backgroundColor="header"
     >
       <Icon name="play" size={14} />
-      <Text small>{media.durationMs ? clockTime(media.durationMs) : 'Video'}</Text>
+      <Text small>{lengthOf(media)}</Text>
     </Row>
   );
 }

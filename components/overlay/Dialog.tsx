@@ -53,7 +53,7 @@ export function Dialog({
           }}
           contentContainerStyle={{ padding: SPACE.section, gap: SPACE.inset }}
         >
-          <Text bold large role="heading">
+          <Text bold large role="heading" aria-level={2}>
             {title}
           </Text>
           {children}

@@ -90,7 +90,7 @@ export function Sheet({
               gap={SPACE.gap}
             >
               <Row>
-                <Text bold large flex={1} role="heading" numberOfLines={2}>
+                <Text bold large flex={1} role="heading" aria-level={2} numberOfLines={2}>
                   {title}
                 </Text>
                 <Button label={closeLabel} tone="neutral" onPress={onClose} />

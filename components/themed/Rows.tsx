@@ -1,6 +1,6 @@
 // Full-width rows for menus, pickers and settings.
 import type { ReactNode } from 'react';
-import type { ViewStyle } from 'react-native';
+import { Platform, type ViewStyle } from 'react-native';
 
 import type { IconName } from '@/catalog/fields/rules';
 import { RADIUS, SPACE } from '@/constants/theme';
@@ -36,8 +36,15 @@ export function ListRow({
   ...rest
 }: ListRowProps): ReactNode {
   const color = destructive ? 'error' : 'text';
+  // A browser has no hints, so there a button is named by all of its text.
+  const isNamedByText = Platform.OS === 'web' && Boolean(help) && !rest.role;
   return (
-    <Touchable aria-label={label} accessibilityHint={help} style={{ ...ROW, ...style }} {...rest}>
+    <Touchable
+      aria-label={isNamedByText ? undefined : label}
+      accessibilityHint={help}
+      style={{ ...ROW, ...style }}
+      {...rest}
+    >
       {icon && <Icon name={icon} color={color} />}
       <Column flex={1}>
         <Text color={color}>{label}</Text>

@@ -63,6 +63,7 @@ export function StepSlider({
           aria-valuetext={spoken}
           width={THUMB}
           height={THUMB}
+          borderWidth={0}
           borderRadius={RADIUS.round}
           backgroundColor={isUnset ? 'quiet' : 'progress'}
           {...adjustable}

@@ -1,4 +1,4 @@
-import { createContext, useContext, type ReactNode, type Ref } from 'react';
+import { createContext, useContext, useState, type ReactNode, type Ref } from 'react';
 import {
   TextInput,
   type TextInputInstance,
@@ -22,15 +22,16 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   ref?: Ref<TextInputInstance>;
 }
 
-export function useInputStyle(invalid = false): TextStyle {
+export function useInputStyle(invalid = false, isFocused = false): TextStyle {
   const palette = usePalette();
+  const outline = isFocused ? palette.quiet : palette.input;
   return {
     minHeight: TOUCH,
     minWidth: 0,
     paddingHorizontal: SPACE.inset,
     borderRadius: RADIUS.control,
     borderWidth: 1,
-    borderColor: invalid ? palette.error : palette.input,
+    borderColor: invalid ? palette.error : outline,
     backgroundColor: palette.input,
     color: palette.text,
     fontFamily: FONT.regular,
@@ -46,17 +47,39 @@ const MULTILINE: TextStyle = {
   ...GROWS_WITH_TEXT,
 };
 
-export function TextField({ label, invalid, grow, style, ...rest }: TextFieldProps): ReactNode {
+export function TextField({
+  label,
+  invalid,
+  grow,
+  style,
+  onFocus,
+  onBlur,
+  ...rest
+}: TextFieldProps): ReactNode {
   const Input = useContext(InSheet) ? SheetTextInput : TextInput;
   const palette = usePalette();
+  const [isFocused, setIsFocused] = useState(false);
   return (
     <Input
+      onFocus={(event) => {
+        setIsFocused(true);
+        onFocus?.(event);
+      }}
+      onBlur={(event) => {
+        setIsFocused(false);
+        onBlur?.(event);
+      }}
       aria-label={label}
       aria-invalid={invalid}
       placeholderTextColor={palette.quiet}
       // The form scrolls instead, which is what keeps the caret above the keyboard.
       scrollEnabled={!rest.multiline}
-      style={[useInputStyle(invalid), rest.multiline && MULTILINE, grow && { flex: 1 }, style]}
+      style={[
+        useInputStyle(invalid, isFocused),
+        rest.multiline && MULTILINE,
+        grow && { flex: 1 },
+        style,
+      ]}
       {...rest}
     />
   );

@@ -6,7 +6,11 @@ const { Collector } = require('./collector');
 const test = base.test.extend({
   app: async ({ page, context, baseURL }, provide) => {
     const faults = [];
-    page.on('console', (message) => message.type() === 'error' && faults.push(message.text()));
+    page.on(
+      'console',
+      (message) =>
+        message.type() === 'error' && faults.push(`${message.text()} ${message.location().url}`),
+    );
     page.on('pageerror', (error) => faults.push(error.stack ?? error.message));
     context.on('request', (request) => {
       const url = request.url().replace(/^blob:/, '');

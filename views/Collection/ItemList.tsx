@@ -6,7 +6,7 @@ import { ScrollView, View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sortLevels } from '@/catalog/sorting';
-import { tableColumns } from '@/catalog/templates';
+
 import type { Template } from '@/catalog/types';
 import { FLOATING_CLEARANCE } from '@/components/FloatingButton';
 import { READABLE } from '@/components/Screen';
@@ -39,6 +39,7 @@ function Divider({ listing, isCentered }: { listing: Listing; isCentered: boolea
         small
         quiet
         role="heading"
+        aria-level={2}
         flexShrink={1}
       >{`No ${wording} · ${thousands(listing.emptyCount)}`}</Text>
       <Column flex={1} height={1} backgroundColor="line" />
@@ -106,7 +107,7 @@ export function ItemList({
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ flexGrow: 1 }}
     >
-      <View style={{ flexGrow: 1, width: tableWidth(tableColumns(template)) }}>
+      <View style={{ flexGrow: 1, width: tableWidth(template) }}>
         <TableHeading template={template} />
         {items}
       </View>

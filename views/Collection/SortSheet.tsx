@@ -9,7 +9,7 @@ import {
 } from '@/catalog/sorting';
 import type { Direction } from '@/catalog/types';
 import { Sheet, attempt } from '@/components/overlay';
-import { Column, ListRow, RadioRow, Row, Text } from '@/components/themed';
+import { Button, Column, ListRow, RadioRow, Row, Text } from '@/components/themed';
 import { useChooseView, useTemplate } from '@/hooks/useCollections';
 
 const DIRECTIONS = [
@@ -43,17 +43,20 @@ export function SortSheet({
     );
 
   const tab = (label: string, forSecond: boolean, shown: SortLevel | undefined) => (
-    <ListRow
-      label={label}
-      help={shown?.name ?? 'Oldest item first'}
-      tone={forSecond === isSecond ? 'action' : 'clear'}
-      aria-expanded={forSecond === isSecond}
-      style={{ flex: 1 }}
-      onPress={() => {
-        setIsSecond(forSecond);
-        setPickedDirection(undefined);
-      }}
-    />
+    <Column flex={1} gap={2}>
+      <Button
+        label={label}
+        tone={forSecond === isSecond ? 'action' : 'neutral'}
+        aria-expanded={forSecond === isSecond}
+        onPress={() => {
+          setIsSecond(forSecond);
+          setPickedDirection(undefined);
+        }}
+      />
+      <Text small quiet centered numberOfLines={1}>
+        {shown?.name ?? 'Oldest item first'}
+      </Text>
+    </Column>
   );
 
   const header = (

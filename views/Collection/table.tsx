@@ -3,9 +3,15 @@ import { memo, type ReactNode } from 'react';
 
 import { displayValue, rulesOf } from '@/catalog/fields';
 import { titleOf } from '@/catalog/items';
-import { directionWords, sortLevels } from '@/catalog/sorting';
+import {
+  directionWords,
+  sortLevels,
+  sortablesOf,
+  sortedValue,
+  type Sortable,
+} from '@/catalog/sorting';
 import { tableColumns } from '@/catalog/templates';
-import type { FieldDef, Template } from '@/catalog/types';
+import type { Item, Template } from '@/catalog/types';
 import { attempt } from '@/components/overlay';
 import { Icon, Row, Text, Touchable, usePalette } from '@/components/themed';
 import { SPACE } from '@/constants/theme';
@@ -15,15 +21,31 @@ import { useRow } from '@/hooks/useListing';
 
 import { ItemTouchable, oneLine, type CellProps } from './cells';
 
-const widthOf = (field: FieldDef) => (rulesOf(field).filter === 'text' ? 170 : 130);
-const boxOf = (field: FieldDef) => ({
-  width: widthOf(field),
+const widthOf = ({ field }: Sortable) => (field && rulesOf(field).filter === 'text' ? 150 : 115);
+const boxOf = (column: Sortable) => ({
+  width: widthOf(column),
   flexGrow: 1,
-  paddingHorizontal: SPACE.inset,
+  paddingLeft: SPACE.inset,
+  paddingRight: SPACE.hair,
 });
 
-export function tableWidth(columns: FieldDef[]): number {
-  return sumBy(columns, widthOf);
+/** The chosen columns, and after them the one that the rows are sorted by. */
+function columnsOf(template: Template): Sortable[] {
+  const chosen = sortablesOf(tableColumns(template)).filter(({ field }) => field);
+  const [sort] = sortLevels(template);
+  return chosen.some(({ id }) => id === sort.id) ? chosen : [...chosen, sort];
+}
+
+function textOf(column: Sortable, item: Item, template: Template): string {
+  if (column.id === template.collection.titleFieldId) return titleOf(item.values, template);
+  const locale = deviceLocale();
+  return column.field
+    ? displayValue(column.field, item.values[column.id], locale)
+    : sortedValue(column, item, locale);
+}
+
+export function tableWidth(template: Template): number {
+  return sumBy(columnsOf(template), widthOf);
 }
 
 export function TableHeading({ template }: { template: Template }): ReactNode {
@@ -31,27 +53,32 @@ export function TableHeading({ template }: { template: Template }): ReactNode {
   const [sort] = sortLevels(template);
   return (
     <Row gap={0} backgroundColor="input" alignItems="stretch">
-      {tableColumns(template).map((field) => {
-        const direction = field.id === sort.id ? sort.direction : undefined;
+      {columnsOf(template).map((column) => {
+        const direction = column.id === sort.id ? sort.direction : undefined;
         return (
           <Touchable
-            key={field.id}
+            key={column.id}
             aria-label={
-              direction ? `${field.name} column, ${directionWords(sort)}` : `${field.name} column`
+              direction ? `${column.name} column, ${directionWords(sort)}` : `${column.name} column`
             }
             accessibilityHint="Sorts by this column"
-            style={{ ...boxOf(field), flexDirection: 'row', alignItems: 'center', gap: SPACE.hair }}
+            style={{
+              ...boxOf(column),
+              flexDirection: 'row',
+              alignItems: 'center',
+              gap: SPACE.hair,
+            }}
             onPress={() =>
               attempt('Could not keep the sort', () =>
                 chooseView({
-                  sortFieldId: field.id,
+                  sortFieldId: column.id,
                   sortDir: direction === 'asc' ? 'desc' : 'asc',
                 }),
               )
             }
           >
             <Text small bold numberOfLines={2} flexShrink={1}>
-              {field.name}
+              {column.name}
             </Text>
             {direction && <Icon name={direction === 'asc' ? 'arrow-up' : 'arrow-down'} size={14} />}
           </Touchable>
@@ -68,7 +95,6 @@ export const TableCell = memo(function TableCell({
 }: CellProps): ReactNode {
   const row = useRow(listing, index);
   const { line } = usePalette();
-  const columns = tableColumns(template);
   return (
     <ItemTouchable
       row={row}
@@ -79,26 +105,21 @@ export const TableCell = memo(function TableCell({
         borderColor: line,
       }}
     >
-      {row && !columns.length && (
-        <Text paddingHorizontal={SPACE.inset}>{titleOf(row.values, template)}</Text>
-      )}
       {row &&
-        columns.map((field) => {
-          const isTitle = field.id === template.collection.titleFieldId;
-          const shown = isTitle
-            ? titleOf(row.values, template)
-            : displayValue(field, row.values[field.id], deviceLocale());
+        columnsOf(template).map((column) => {
+          const isTitle = column.id === template.collection.titleFieldId;
+          const shown = oneLine(textOf(column, row, template));
           return (
             <Text
-              key={field.id}
+              key={column.id}
               small
               bold={isTitle}
               quiet={!shown}
               testID={isTitle ? 'item-title' : undefined}
               numberOfLines={2}
-              {...boxOf(field)}
+              {...boxOf(column)}
             >
-              {oneLine(shown) || '–'}
+              {shown || '–'}
             </Text>
           );
         })}

@@ -75,7 +75,7 @@ export function CollectionRow({ collection }: { collection: CollectionSummary })
       style={READABLE}
     >
       <Touchable
-        aria-label={`${name}, ${contents.join(', ')}, updated ${timeAgo(updatedAt)}`}
+        aria-label={`${name}, ${contents.join(', ')}, ${timeAgo(updatedAt)}`}
         style={{
           flex: 1,
           flexDirection: 'row',

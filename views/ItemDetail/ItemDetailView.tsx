@@ -76,7 +76,7 @@ function Detail({
     <Screen right={actions}>
       <ScrollBody>
         {isCopy && <Text quiet>This is the new copy. The original is unchanged.</Text>}
-        <Text heading role="heading" userSelect="text">
+        <Text heading role="heading" aria-level={2} userSelect="text">
           {title}
         </Text>
         {template.fields.map((field) => {

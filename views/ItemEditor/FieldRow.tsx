@@ -1,6 +1,6 @@
 // One field of the editor. It watches only its own input, so a keystroke renders nothing else.
 import { isEqual } from 'es-toolkit';
-import { memo, useCallback, type ReactNode } from 'react';
+import { memo, useCallback, useLayoutEffect, type ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { View, type TextInputInstance } from 'react-native';
 
@@ -89,6 +89,13 @@ export const FieldRow = memo(function FieldRow({
   const isBlank = isEqual(input, rules.blank);
   const carried = rules.carriesOver && !isTitle && isBlank ? previous : undefined;
 
+  const revealing = useObservable(focus.revealing, (request) =>
+    request?.id === id ? request : null,
+  );
+  useLayoutEffect(() => {
+    if (revealing) return focus.bringIntoView(id);
+  }, [revealing, focus, id]);
+
   const keyboard: Partial<TextFieldProps> = {
     ref: useCallback((box: TextInputInstance | null) => focus.setBox(id, box), [focus, id]),
     autoFocus: focus.openingId === id,
@@ -112,7 +119,7 @@ export const FieldRow = memo(function FieldRow({
         <Text small quiet flex={1}>
           {field.name}
           {field.required && ' (required)'}
-          {isAdded && ' · new for the whole collection'}
+          {isAdded && ' · new detail'}
         </Text>
         {isAdded && <RemoveDetail session={session} field={field} isBlank={isBlank} />}
       </Row>

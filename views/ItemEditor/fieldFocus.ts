@@ -5,11 +5,12 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 import type { EditorSession } from '@/hooks/useEditor';
 import { observable } from '@/utils/observable';
 
-/** Long enough for a row that was just added to be laid out, and for a closing sheet to let go. */
+/** Long enough for the form to have grown by a row that was just added. */
 const SETTLE_MS = 60;
 
 export class FieldFocus {
   readonly activeId = observable<string | null>(null);
+  readonly revealing = observable<{ id: string } | null>(null);
   private readonly rows = new Map<string, ViewInstance | null>();
   private readonly boxes = new Map<string, TextInputInstance | null>();
   private scroller: KeyboardAwareScrollViewRef | null = null;
@@ -48,14 +49,20 @@ export class FieldFocus {
     else Keyboard.dismiss();
   }
 
+  /** The field's row answers, which lets this be called before the row exists. */
   reveal(id: string): void {
-    setTimeout(() => {
+    this.revealing.set({ id });
+  }
+
+  bringIntoView(id: string): () => void {
+    this.boxes.get(id)?.focus();
+    const timer = setTimeout(() => {
       if (!this.content) return;
       this.rows
         .get(id)
         ?.measureLayout(this.content, (_x, y) => this.scroller?.scrollTo({ y, animated: true }));
-      this.boxes.get(id)?.focus();
     }, SETTLE_MS);
+    return () => clearTimeout(timer);
   }
 
   revealFirst(matches: (id: string) => boolean): void {

@@ -28,7 +28,7 @@ function PinEntry({ onUnlock, onForgot }: { onUnlock(): void; onForgot(): void }
   });
   return (
     <>
-      <Text heading centered role="heading">
+      <Text heading centered role="heading" aria-level={2}>
         Enter your PIN
       </Text>
       <PinField
@@ -84,7 +84,7 @@ export function LockView({ onUnlock, onWipe }: LockViewProps): ReactNode {
           {step === 'pin' && <PinEntry onUnlock={onUnlock} onForgot={() => setStep('warned')} />}
           {step === 'warned' && (
             <>
-              <Text heading centered role="heading">
+              <Text heading centered role="heading" aria-level={2}>
                 Erase all data?
               </Text>
               <Text centered>
@@ -97,7 +97,7 @@ export function LockView({ onUnlock, onWipe }: LockViewProps): ReactNode {
           )}
           {step === 'final' && (
             <>
-              <Text heading centered role="heading">
+              <Text heading centered role="heading" aria-level={2}>
                 This cannot be undone
               </Text>
               {/* Not where the first confirmation was, so that a double tap cannot give both. */}

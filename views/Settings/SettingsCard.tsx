@@ -13,7 +13,7 @@ export function SettingsCard({
 }): ReactNode {
   return (
     <Card>
-      <Text bold role="heading">
+      <Text bold role="heading" aria-level={2}>
         {title}
       </Text>
       {children}

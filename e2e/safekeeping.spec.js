@@ -1,0 +1,122 @@
+// Export, backup and the PIN lock.
+const fs = require('node:fs/promises');
+
+const { fillAllTypes } = require('./support/fullItem');
+const { GPS_MARK, expectUpright, photo } = require('./support/media');
+const { expect, test } = require('./support/test');
+
+async function leaveFor(page, ms) {
+  const setVisibility = (state) =>
+    page.evaluate((value) => {
+      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }, state);
+  await setVisibility('hidden');
+  await page.clock.setSystemTime((await page.evaluate(() => Date.now())) + ms);
+  await setVisibility('visible');
+}
+
+test('back up, wipe and restore gives the same values and bytes for all 20 types', async ({
+  app,
+  page,
+}) => {
+  const exportedCsv = async () => {
+    await app.tap('Menu', 'Export');
+    const csv = await fs.readFile(await (await app.download('Export and share')).path(), 'utf8');
+    await app.tap('Back', 'Back');
+    return csv.replace(/[\da-f-]{36}/g, 'name');
+  };
+  await app.startShelf();
+  await app.tap('Add item');
+  await fillAllTypes(app);
+  await app.save();
+  const [csv, contents] = [await exportedCsv(), Object.values(await app.storedFiles()).sort()];
+  await app.setPin('1234');
+  const buffer = await fs.readFile(await (await app.download('Back up')).path());
+  await expect(app.text('Last backup made')).toBeVisible();
+  expect(buffer.includes(GPS_MARK)).toBe(false);
+
+  await page.reload();
+  await app.tap('Forgot PIN', 'Erase all data', 'Yes, erase everything');
+  await app.expectFileCount(0);
+  await expect(app.text('No collections yet')).toBeVisible();
+  await app.tap('Settings');
+  const file = { name: 'backup.zip', mimeType: 'application/zip' };
+  await app.upload('Restore backup', { ...file, buffer: buffer.subarray(0, buffer.length / 2) });
+  await expect(page.getByRole('alert')).toContainText('cut short');
+  await app.upload('Restore backup', { ...file, buffer });
+  await expect(app.text('Added 1 collection with 1 item and 4 media files')).toBeVisible();
+  await app.tap('OK', 'Back');
+  await app.openCollection();
+  expect(await exportedCsv()).toBe(csv);
+  expect(Object.values(await app.storedFiles()).sort()).toEqual(contents);
+});
+
+test('the PDF page has each item, with its photo upright and its text as text', async ({
+  app,
+  page,
+}) => {
+  await app.startShelf();
+  await app.tap('Add item');
+  await app.fill({ Name: '<b>x</b>' });
+  await app.upload('Choose photos', [await photo(page, { orientation: 8 })]);
+  await app.save();
+  await app.tap('Menu', 'Export');
+  await app.control('radio', 'PDF').click();
+  // A headless browser has no print dialog, so the call is noted instead.
+  await page.evaluate(() => {
+    document.addEventListener(
+      'load',
+      ({ target }) =>
+        target.contentWindow &&
+        (target.contentWindow.print = () => (target.dataset.printed = 'yes')),
+      true,
+    );
+  });
+  await app.tap('Export and share');
+  const printed = page.frameLocator('iframe[data-printed]');
+  await expect(printed.locator('header')).toHaveText(/^Shelf.*1 item$/);
+  await expect(printed.locator('h2')).toHaveText('<b>x</b>');
+  await expectUpright(printed.locator('img'));
+});
+
+test('after a minute away the lock hides an open sheet, and the draft is still there', async ({
+  app,
+  page,
+}) => {
+  await app.setPin('123456');
+  await app.tap('Back');
+  await app.startShelf();
+  await app.tap('Add item');
+  await app.fill({ Name: 'Secret figure' });
+  await app.tap('Add a detail');
+  await leaveFor(page, 30_000);
+  await expect(app.button('Gift from')).toBeVisible();
+  await leaveFor(page, 61_000);
+  await expect(app.button('Unlock')).toBeVisible();
+  expect(await page.locator('body').ariaSnapshot()).not.toMatch(/Secret|Gift from|Shelf/);
+  await expect(app.text('Gift from')).toHaveCount(0);
+  await page.keyboard.press('Escape');
+  await app.enterPin('123456');
+  await app.tap('Gift from');
+  await expect(app.box('Name')).toHaveValue('Secret figure');
+
+  await leaveFor(page, -3_600_000);
+  await expect(app.button('Unlock')).toBeVisible();
+  await page.reload();
+  await app.enterPin('123456');
+  await expect(app.button(/^Shelf, 0 items, 1 draft/)).toBeVisible();
+});
+
+test('removing the PIN needs the current one', async ({ app, page }) => {
+  await app.setPin('1234');
+  await app.tap('Remove PIN');
+  await app.fill({ 'Current PIN': '4321' });
+  await app.tap('Remove');
+  await expect(page.getByRole('alert')).toContainText('4 tries left');
+  await app.fill({ 'Current PIN': '1234' });
+  await app.tap('Remove');
+  await expect(app.button('Set PIN')).toBeVisible();
+  await page.reload();
+  await expect(app.button('Set PIN')).toBeVisible();
+});
