@@ -1,6 +1,6 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import dayjs from 'dayjs';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { AppState, Keyboard, Platform, Pressable, Text, View, type TextStyle } from 'react-native';
 
 import { isDate, isTime, showDate, showTime } from '@/catalog/calendar';
@@ -58,6 +58,18 @@ export function CalendarInput({
     return () => subscription.remove();
   }, [isOpen]);
 
+  // Android's dialog goes back to its starting value whenever one of its callbacks changes.
+  const latestOnChange = useRef(onChange);
+  useLayoutEffect(() => void (latestOnChange.current = onChange));
+  const close = useCallback(() => setIsOpen(false), []);
+  const pick = useCallback(
+    (_: unknown, picked: Date) => {
+      if (Platform.OS === 'android') setIsOpen(false);
+      latestOnChange.current(dayjs(picked).format(format));
+    },
+    [format],
+  );
+
   function toggle(): void {
     Keyboard.dismiss();
     // The iOS wheel reports nothing until it is turned, so what it first shows is taken at once.
@@ -90,11 +102,8 @@ export function CalendarInput({
           mode={mode}
           display={Platform.OS === 'ios' ? 'spinner' : 'default'}
           value={dayjs(isSet ? toLocal(value) : dayjs().startOf('hour')).toDate()}
-          onDismiss={() => setIsOpen(false)}
-          onValueChange={(_, picked) => {
-            if (Platform.OS === 'android') setIsOpen(false);
-            onChange(dayjs(picked).format(format));
-          }}
+          onDismiss={close}
+          onValueChange={pick}
         />
       )}
     </View>

@@ -1,6 +1,6 @@
 import Constants, { ExecutionEnvironment } from 'expo-constants';
 import type { ReactNode } from 'react';
-import { Platform } from 'react-native';
+import { Platform, View } from 'react-native';
 import NativeMap, { Marker } from 'react-native-maps';
 
 import type { Pin, Region } from '@/catalog/pins';
@@ -33,26 +33,28 @@ export function PlatformMap<P extends Pin>({
   onMapPress,
 }: PlatformMapProps<P>): ReactNode {
   return (
-    <NativeMap
-      style={{ flex: 1 }}
-      initialRegion={initialRegion}
-      liteMode={isStill}
-      pointerEvents={isStill ? 'none' : 'auto'}
-      // Android's toolbar offers directions, and the map is a view only.
-      toolbarEnabled={false}
-      onRegionChangeComplete={onRegionChange}
-      onPress={({ nativeEvent: { coordinate } }) =>
-        onMapPress?.({ lat: coordinate.latitude, lng: coordinate.longitude })
-      }
-    >
-      {pins.map((pin) => (
-        <Marker
-          key={pin.key}
-          accessibilityLabel={pin.title}
-          coordinate={{ latitude: pin.lat, longitude: pin.lng }}
-          onPress={() => onPinPress?.(pin)}
-        />
-      ))}
-    </NativeMap>
+    // Android's map ignores pointerEvents, and a tap on a still one would open Google Maps.
+    <View style={{ flex: 1 }} pointerEvents={isStill ? 'none' : 'auto'}>
+      <NativeMap
+        style={{ flex: 1 }}
+        initialRegion={initialRegion}
+        liteMode={isStill}
+        // Android's toolbar offers directions, and the map is a view only.
+        toolbarEnabled={false}
+        onRegionChangeComplete={onRegionChange}
+        onPress={({ nativeEvent: { coordinate } }) =>
+          onMapPress?.({ lat: coordinate.latitude, lng: coordinate.longitude })
+        }
+      >
+        {pins.map((pin) => (
+          <Marker
+            key={pin.key}
+            accessibilityLabel={pin.title}
+            coordinate={{ latitude: pin.lat, longitude: pin.lng }}
+            onPress={() => onPinPress?.(pin)}
+          />
+        ))}
+      </NativeMap>
+    </View>
   );
 }

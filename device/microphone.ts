@@ -82,10 +82,16 @@ export class Microphone {
       this.watch();
       if (this.isAbandoned) await this.stop('interrupted');
     } catch (error) {
-      this.state.set(IDLE);
+      await this.unprepare().catch(() => undefined);
       await setAudioMode('playback').catch(() => undefined);
+      this.state.set(IDLE);
       this.events.onFailure(error);
     }
+  }
+
+  /** After an error or a failed start, as during a call, Android refuses to prepare again until stopped. */
+  private async unprepare(): Promise<void> {
+    if (this.recorder.getStatus().canRecord) await this.recorder.stop();
   }
 
   pause(): void {
@@ -109,7 +115,8 @@ export class Microphone {
     );
     this.update({ phase: 'stopping', level: 0 });
     try {
-      if (!hasFinished) {
+      if (hasFinished) await this.unprepare();
+      else {
         // On Android a failed stop still resolves. The failure follows as an event.
         const outcome = new Promise<void>((resolve) => (this.onOutcome = resolve));
         await this.recorder.stop();

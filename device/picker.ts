@@ -6,7 +6,7 @@ import { Platform } from 'react-native';
 import { LIMITS } from '@/constants/limits';
 import { messageOf } from '@/utils/errors';
 
-import { PermissionDenied, requirePermission } from './permissions';
+import { PermissionDenied, requirePermission, type Permission } from './permissions';
 
 export type PickSource = 'camera' | 'library';
 
@@ -28,6 +28,12 @@ function pickedFiles(result: ImagePicker.ImagePickerResult): PickedFile[] {
   }));
 }
 
+function explainRefusal(permission: Permission) {
+  return (error: unknown): never => {
+    throw /permission/i.test(messageOf(error)) ? new PermissionDenied(permission) : error;
+  };
+}
+
 export async function pickMedia(
   kind: 'photo' | 'video',
   source: PickSource,
@@ -44,21 +50,17 @@ export async function pickMedia(
     if (kind === 'video' && Platform.OS === 'ios') {
       await requirePermission('microphone', requestRecordingPermissionsAsync);
     }
-    return pickedFiles(await ImagePicker.launchCameraAsync(options));
+    // Before Android 10 the launch asks for storage access as well.
+    const refused = Platform.OS === 'android' ? 'storage' : 'camera';
+    return ImagePicker.launchCameraAsync(options).then(pickedFiles, explainRefusal(refused));
   }
-  try {
-    // The system picker needs no permission, so none is asked for in advance.
-    return pickedFiles(
-      await ImagePicker.launchImageLibraryAsync({
-        ...options,
-        allowsMultipleSelection: true,
-        orderedSelection: true,
-        selectionLimit: most,
-      }),
-    );
-  } catch (error) {
-    throw /permission/i.test(messageOf(error)) ? new PermissionDenied('library') : error;
-  }
+  // The system picker needs no permission, so none is asked for in advance.
+  return ImagePicker.launchImageLibraryAsync({
+    ...options,
+    allowsMultipleSelection: true,
+    orderedSelection: true,
+    selectionLimit: most,
+  }).then(pickedFiles, explainRefusal('library'));
 }
 
 /** What the camera returned after Android had killed the app behind it. It answers once. */

@@ -1,5 +1,5 @@
 import { PDFDocument } from '@cantoo/pdf-lib';
-import { withTimeout } from 'es-toolkit';
+import { TimeoutError, withTimeout } from 'es-toolkit';
 import { printToFileAsync } from 'expo-print';
 
 import { Refusal } from '@/utils/errors';
@@ -22,8 +22,8 @@ async function printChunk(html: string): Promise<Uint8Array> {
   const { uri } = await withTimeout(
     () => printToFileAsync({ html, margins: IOS_MARGINS }),
     CHUNK_TIMEOUT_MS,
-  ).catch((error: Error) => {
-    throw error.name === 'TimeoutError'
+  ).catch((error: unknown) => {
+    throw error instanceof TimeoutError
       ? new Refusal('The PDF took too long to make. Try fewer items.')
       : error;
   });

@@ -9,9 +9,9 @@ export async function hideFromAppSwitcher(hidden: boolean): Promise<void> {
       ? ScreenCapture.enableAppSwitcherProtectionAsync(1)
       : ScreenCapture.disableAppSwitcherProtectionAsync());
   } else if (Platform.OS === 'android') {
-    await (hidden
-      ? ScreenCapture.preventScreenCaptureAsync()
-      : ScreenCapture.allowScreenCaptureAsync());
+    // The library skips a repeated request, yet Android drops the flag when it recreates the window.
+    await ScreenCapture.allowScreenCaptureAsync();
+    if (hidden) await ScreenCapture.preventScreenCaptureAsync();
   }
 }
 

@@ -19,10 +19,6 @@ export function claimSpeaker(pause: () => void): () => void {
   };
 }
 
-export function holdsSpeaker(pause: () => void): boolean {
-  return pauseCurrent === pause;
-}
-
 /** iOS resets omitted fields, and refuses recording without silent-mode playback. */
 export function setAudioMode(mode: 'playback' | 'recording'): Promise<void> {
   return setAudioModeAsync({ playsInSilentMode: true, allowsRecording: mode === 'recording' });

@@ -1,7 +1,8 @@
 import { createAudioPlayer, type AudioPlayer } from 'expo-audio';
 import { useCallback, useEffect, useRef, useState } from 'react';
+import { Platform } from 'react-native';
 
-import { claimSpeaker, holdsSpeaker, setAudioMode } from './sound';
+import { claimSpeaker, setAudioMode } from './sound';
 
 export interface SoundPlayer {
   isPlaying: boolean;
@@ -12,7 +13,12 @@ export interface SoundPlayer {
   seek(positionMs: number): void;
 }
 
-/** The native player is made at the first Play: a field may list 30 recordings. */
+const END_SECONDS = 0.3;
+
+/**
+ * A native player exists only while it plays. One that iOS paused for the background or a call
+ * would resume by itself even after `pause()`, behind the lock too.
+ */
 export function useSoundPlayer(uri: string | undefined): SoundPlayer {
   const player = useRef<AudioPlayer | null>(null);
   const leaveSpeaker = useRef<() => void>(undefined);
@@ -21,30 +27,38 @@ export function useSoundPlayer(uri: string | undefined): SoundPlayer {
   const [hasFailed, setHasFailed] = useState(false);
 
   const pause = useCallback(() => {
-    player.current?.pause();
+    const ending = player.current;
+    player.current = null;
+    leaveSpeaker.current?.();
+    ending?.pause();
+    ending?.remove();
+    ending?.release();
     setIsPlaying(false);
   }, []);
 
-  useEffect(
-    () => () => {
-      leaveSpeaker.current?.();
-      player.current?.pause();
-      player.current?.remove();
-      player.current?.release();
-      player.current = null;
-    },
-    [uri],
-  );
+  useEffect(() => pause, [uri, pause]);
 
   function create(source: string): AudioPlayer {
     const created = createAudioPlayer({ uri: source }, { updateInterval: 200 });
+    let hasStarted = false;
     created.addListener('playbackStatusUpdate', (status) => {
       if (player.current !== created) return;
       if (status.error) setHasFailed(true);
-      if (status.didJustFinish || status.error) {
+      // The last report before the end may already say that it has stopped.
+      const isAtEnd = status.duration > 0 && status.currentTime > status.duration - END_SECONDS;
+      // Browsers also report `playing: false` while they load or seek.
+      const hasStopped =
+        Platform.OS !== 'web' && hasStarted && !status.playing && !status.isBuffering;
+      if (status.didJustFinish || status.error || (hasStopped && isAtEnd)) {
         pause();
         setPositionMs(0);
-      } else if (status.playing) setPositionMs(status.currentTime * 1000);
+      } else if (hasStopped) {
+        // A call came, or the headphones were pulled out.
+        pause();
+      } else if (status.playing) {
+        hasStarted = true;
+        setPositionMs(status.currentTime * 1000);
+      }
     });
     return created;
   }
@@ -55,21 +69,25 @@ export function useSoundPlayer(uri: string | undefined): SoundPlayer {
     hasFailed,
     pause,
     async play() {
-      if (!uri) return;
-      const current = (player.current ??= create(uri));
+      if (!uri || player.current) return;
+      const current = (player.current = create(uri));
       leaveSpeaker.current = claimSpeaker(pause);
       setHasFailed(false);
       setIsPlaying(true);
-      await setAudioMode('playback');
-      // A finished player stays at its end.
-      if (player.current === current && Math.abs(current.currentTime * 1000 - positionMs) > 100) {
-        await current.seekTo(positionMs / 1000);
+      try {
+        await setAudioMode('playback');
+        if (player.current === current && positionMs) await current.seekTo(positionMs / 1000);
+        if (player.current === current) current.play();
+      } catch (error) {
+        if (player.current !== current) return;
+        pause();
+        throw error;
       }
-      if (player.current === current && holdsSpeaker(pause)) current.play();
     },
     seek(to) {
       setPositionMs(to);
-      if (isPlaying) void player.current?.seekTo(to / 1000);
+      // It rejects only if the player is released meanwhile.
+      player.current?.seekTo(to / 1000).catch(() => undefined);
     },
   };
 }

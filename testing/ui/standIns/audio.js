@@ -1,22 +1,24 @@
 // expo-audio, following its Swift and Kotlin sources. Tests drive it through `audio`.
-import { File, Paths } from 'expo-file-system';
+import fs from 'node:fs';
+
 import { useReleasingSharedObject } from 'expo-modules-core';
 import { Platform } from 'react-native';
 
+import { cacheFile, pathOf } from '../../standIns/fileSystem';
+import { requestPermission } from '../../standIns/permissions';
 import { SharedObject } from './SharedObject';
 
 const isIos = Platform.OS === 'ios';
-let recordings = 0;
 
 class Recorder extends SharedObject {
   state = 'idle';
   recordedMs = 0;
   since = 0;
-  file = null;
+  file = '';
 
   get uri() {
     this.assertUsable();
-    return this.file?.uri ?? '';
+    return this.file;
   }
 
   getStatus() {
@@ -33,8 +35,7 @@ class Recorder extends SharedObject {
   async prepareToRecordAsync() {
     this.assertUsable();
     if (!isIos && this.state !== 'idle') throw new Error('The recorder has already been prepared');
-    this.file = new File(Paths.cache, `recording-${++recordings}.m4a`);
-    this.file.create();
+    this.file = cacheFile('m4a', '');
     Object.assign(this, { state: 'prepared', recordedMs: 0, limitMs: Infinity });
   }
 
@@ -58,16 +59,16 @@ class Recorder extends SharedObject {
 
   async stop() {
     this.assertUsable();
-    if (!isIos || this.state === 'recording' || this.state === 'paused') await this.finish();
+    if (!isIos || this.state === 'recording' || this.state === 'paused') this.finish();
   }
 
   /** Only a finished file holds sound. On Android a failed stop shows only in the event. */
-  async finish() {
+  finish() {
     const { durationMillis } = this.getStatus();
     const hasError = !isIos && (audio.failsToStop || this.state === 'prepared');
     clearTimeout(this.timer);
     Object.assign(this, { state: 'idle', recordedMs: 0 });
-    if (!hasError) await this.file.write(JSON.stringify({ durationMillis }));
+    if (!hasError) fs.writeFileSync(pathOf(this.file), JSON.stringify({ durationMillis }));
     setTimeout(() => this.report(hasError ? 'stop failed' : null));
   }
 
@@ -120,13 +121,9 @@ class Player extends SharedObject {
     this.timer = setInterval(() => this.advance(), this.updateInterval);
   }
 
-  async advance() {
-    const seconds = await new File(this.uri).text().then(
-      (text) => JSON.parse(text).durationMillis / 1000,
-      () => null,
-    );
-    if (!this.playing) return;
-    if (seconds === null) return this.halt({ error: 'Source error' });
+  advance() {
+    if (!fs.existsSync(pathOf(this.uri))) return this.halt({ error: 'Source error' });
+    const seconds = JSON.parse(fs.readFileSync(pathOf(this.uri), 'utf8')).durationMillis / 1000;
     this.currentTime = Math.min(seconds, this.currentTime + this.updateInterval / 1000);
     if (this.currentTime < seconds) this.report();
     else this.halt({ didJustFinish: true });
@@ -173,7 +170,7 @@ class Player extends SharedObject {
   }
 }
 
-const INITIAL = { isAllowed: true, isMicrophoneBusy: false, failsToStop: false, mode: {} };
+const INITIAL = { isMicrophoneBusy: false, failsToStop: false, mode: {} };
 
 export const audio = {
   ...INITIAL,
@@ -189,7 +186,7 @@ export const audio = {
 
 export const RecordingPresets = { HIGH_QUALITY: { extension: '.m4a' } };
 
-export const requestRecordingPermissionsAsync = async () => ({ granted: audio.isAllowed });
+export const requestRecordingPermissionsAsync = () => requestPermission('microphone');
 
 export async function setAudioModeAsync(mode) {
   if (isIos && mode.allowsRecording && !mode.playsInSilentMode)

@@ -1,7 +1,7 @@
-// expo-video. A test's video file is JSON, such as {"seconds": 30}. Anything else fails to load.
-import { File } from 'expo-file-system';
+// expo-video, playing the files that `phone.video()` makes. Anything else fails to load.
 import { useReleasingSharedObject } from 'expo-modules-core';
 
+import { readVideo } from '../../standIns/mediaFormats';
 import { SharedObject } from './SharedObject';
 
 export const videoPlayers = new Set();
@@ -14,13 +14,14 @@ class VideoPlayer extends SharedObject {
   constructor(uri) {
     super();
     videoPlayers.add(this);
-    void this.load(uri);
+    void Promise.resolve(uri).then((source) => this.load(source));
   }
 
-  async load(uri) {
+  load(uri) {
     let error;
     try {
-      this.duration = JSON.parse(await new File(uri).text()).seconds;
+      this.facts = readVideo(uri);
+      this.duration = this.facts.durationMs / 1000;
     } catch {
       error = { message: 'Failed to load the player item' };
     }
@@ -43,10 +44,12 @@ class VideoPlayer extends SharedObject {
   }
 
   /** iOS answers with nothing until the video has loaded. */
-  async generateThumbnailsAsync(times, { maxWidth }) {
+  async generateThumbnailsAsync(times, { maxWidth, maxHeight }) {
     this.assertUsable();
     if (this.status !== 'readyToPlay') return [];
-    const size = { width: maxWidth, height: Math.round((maxWidth * 9) / 16) };
+    const { width, height } = this.facts;
+    const scale = Math.min(1, maxWidth / width, maxHeight / height);
+    const size = { width: Math.round(width * scale), height: Math.round(height * scale) };
     return times.map(() => Object.assign(new SharedObject(), size));
   }
 
