@@ -15,10 +15,13 @@ module.exports = {
   android: {
     package: 'app.collectiblecatalog',
     adaptiveIcon: { foregroundImage: './assets/figure.png', backgroundColor: '#FFCCA7' },
-    // Libraries and Expo's template ask for these. The system picker needs none of them.
-    blockedPermissions: ['READ_MEDIA_IMAGES', 'READ_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW'].map(
-      (name) => `android.permission.${name}`,
-    ),
+    // Libraries and Expo's template ask for these, and the app needs none of them.
+    blockedPermissions: [
+      'ACCESS_WIFI_STATE',
+      'READ_MEDIA_IMAGES',
+      'READ_EXTERNAL_STORAGE',
+      'SYSTEM_ALERT_WINDOW',
+    ].map((name) => `android.permission.${name}`),
   },
   web: { favicon: './assets/favicon.png', output: 'single' },
   // The key itself is stripped from the config that the running app can read.
@@ -50,6 +53,7 @@ module.exports = {
           'Your position fills in a location field, such as where you got an item, when you ask for it.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
+        locationFullAccuracyPermission: false,
         motionUsagePermission: false,
       },
     ],
