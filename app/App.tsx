@@ -20,17 +20,17 @@ import { useBoot } from '@/hooks/useBoot';
 import { useStoreValue } from '@/hooks/useStore';
 import { describeError } from '@/utils/errors';
 
-import { LockGate } from './LockGate';
+import { LockGate, type LockGateProps } from './LockGate';
 
 void SplashScreen.preventAutoHideAsync();
 
 const FONTS = { [FONT.regular]: Inter_500Medium, [FONT.bold]: Inter_700Bold, ...Ionicons.font };
 
-function Themed({ onWipe }: { onWipe(): Promise<void> }): ReactNode {
+function Themed(props: LockGateProps): ReactNode {
   return (
     <AppTheme choice={useStoreValue((state) => state.preferences.theme)}>
       <CrashGuard>
-        <LockGate onWipe={onWipe} />
+        <LockGate {...props} />
       </CrashGuard>
     </AppTheme>
   );
@@ -54,7 +54,7 @@ function OpenFailure({ error, onRetry }: { error: unknown; onRetry(): void }): R
 
 export function App(): ReactNode {
   const [fontsLoaded, fontFailure] = useFonts(FONTS);
-  const { boot, retry, wipe } = useBoot();
+  const { boot, wasWiped, retry, wipe } = useBoot();
   const isSettled = (fontsLoaded || fontFailure !== null) && boot.phase !== 'opening';
 
   useEffect(() => {
@@ -71,7 +71,7 @@ export function App(): ReactNode {
           ) : (
             <StoreProvider store={boot.store}>
               <QueryClientProvider client={boot.queryClient}>
-                <Themed onWipe={wipe} />
+                <Themed wasWiped={wasWiped} onWipe={wipe} />
               </QueryClientProvider>
             </StoreProvider>
           )}

@@ -10,7 +10,12 @@ import { LockView } from '@/views/Lock/LockView';
 
 import { Navigator } from './Navigator';
 
-export function LockGate({ onWipe }: { onWipe(): Promise<void> }): ReactNode {
+export interface LockGateProps {
+  wasWiped: boolean;
+  onWipe(): Promise<void>;
+}
+
+export function LockGate({ wasWiped, onWipe }: LockGateProps): ReactNode {
   const { state, unlock } = useAppLock();
   const [startedLocked] = useState(state === 'launch');
   const isCovered = state !== 'open';
@@ -19,7 +24,7 @@ export function LockGate({ onWipe }: { onWipe(): Promise<void> }): ReactNode {
       {state !== 'launch' && (
         <Veil inert={isCovered} hidden={isCovered}>
           <OverlayHost isLocked={isCovered}>
-            <Navigator ignoresLaunchLink={startedLocked} isLocked={isCovered} />
+            <Navigator ignoresLaunchLink={startedLocked || wasWiped} isLocked={isCovered} />
           </OverlayHost>
         </Veil>
       )}

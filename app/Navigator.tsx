@@ -2,6 +2,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 
 import { CrashGuard } from '@/components/CrashGuard';
 import { dismissOverlays } from '@/components/overlay/overlays';
@@ -45,6 +46,8 @@ export function Navigator({
       onStateChange={onScreenChange}
     >
       <Stack.Navigator
+        // In a browser, detaching a screen collapses its list and loses the scroll position.
+        detachInactiveScreens={Platform.OS !== 'web'}
         screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}
         screenLayout={({ children, navigation }) => (
           <CrashGuard onLeave={navigation.canGoBack() ? () => navigation.goBack() : undefined}>

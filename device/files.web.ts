@@ -109,8 +109,10 @@ export const files: Files = {
   openMedia: (name) => fileIn('media', name).then(readerOf, nullIfMissing),
 
   async uriOf(folder, name) {
+    const file = await fileIn(folder, name);
+    // Looked up after the wait: two callers must get one address, or a player loses its source.
     const known = folder === 'media' && objectUrls.get(name);
-    return remember(name, known || URL.createObjectURL(await fileIn(folder, name)));
+    return remember(name, known || URL.createObjectURL(file));
   },
 
   knownUriOf: (name) => objectUrls.get(name),

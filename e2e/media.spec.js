@@ -109,7 +109,9 @@ test('the gallery swipes, a duplicate outlives its original, and a photo becomes
   await page.mouse.move(x + 20, y + 50, { steps: 12 });
   await page.mouse.up();
   await expect(app.text(/^2 of 2$/)).toBeVisible();
-  await expectUpright(tile(app, 'Photos 2 of 2'), 'blue');
+  const second = page.getByLabel('Photos 2 of 2').locator('img');
+  await expect(second).toBeInViewport({ ratio: 0.9 });
+  await expectUpright(second, 'blue');
   await app.tap('Back', 'Back');
   await expectUpright(tile(app, /^Shelf,/), 'red');
 });

@@ -11,8 +11,9 @@ export type Boot =
   | { phase: 'failed'; error: unknown }
   | { phase: 'ready'; store: AppStore; queryClient: QueryClient };
 
-export function useBoot(): { boot: Boot; retry(): void; wipe(): Promise<void> } {
+export function useBoot(): { boot: Boot; wasWiped: boolean; retry(): void; wipe(): Promise<void> } {
   const [boot, setBoot] = useState<Boot>({ phase: 'opening' });
+  const [wasWiped, setWasWiped] = useState(false);
   const isOpening = boot.phase === 'opening';
 
   useEffect(() => {
@@ -26,5 +27,11 @@ export function useBoot(): { boot: Boot; retry(): void; wipe(): Promise<void> } 
   }, [isOpening]);
 
   const retry = () => setBoot({ phase: 'opening' });
-  return { boot, retry, wipe: () => wipeEverything().then(retry) };
+  async function wipe(): Promise<void> {
+    await wipeEverything();
+    setWasWiped(true);
+    retry();
+  }
+
+  return { boot, wasWiped, retry, wipe };
 }

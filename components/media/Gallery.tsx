@@ -1,11 +1,11 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { Pressable, View, useWindowDimensions } from 'react-native';
-import { Carousel } from 'react-native-reanimated-carousel';
+import { Carousel, type CarouselRef } from 'react-native-reanimated-carousel';
 
 import { RADIUS, READING_WIDTH, SPACE } from '@/constants/theme';
 
 import { useDragging } from '../useDragging';
-import { Text } from '../themed';
+import { IconButton, Row, Text } from '../themed';
 import { viewMedia, type ViewerOptions } from './MediaViewer';
 import { Picture } from './Picture';
 import { VideoBadge, tileLabel } from './VideoBadge';
@@ -17,6 +17,7 @@ export function Gallery({ name, media, action }: Omit<ViewerOptions, 'start'>): 
   const window = useWindowDimensions();
   const [width, setWidth] = useState(Math.min(window.width, READING_WIDTH) - 2 * SPACE.inset);
   const [index, setIndex] = useState(0);
+  const carousel = useRef<CarouselRef>(null);
   const swiping = useDragging();
   const tallest = Math.max(
     ...media.map((entry) => (entry.width && entry.height ? entry.height / entry.width : 0.75)),
@@ -29,6 +30,7 @@ export function Gallery({ name, media, action }: Omit<ViewerOptions, 'start'>): 
       onLayout={({ nativeEvent }) => nativeEvent.layout.width && setWidth(nativeEvent.layout.width)}
     >
       <Carousel
+        ref={carousel}
         data={media}
         keyExtractor={({ id }) => id}
         loop={false}
@@ -58,7 +60,23 @@ export function Gallery({ name, media, action }: Omit<ViewerOptions, 'start'>): 
           </Pressable>
         )}
       />
-      {media.length > 1 && <Text small quiet centered>{`${index + 1} of ${media.length}`}</Text>}
+      {media.length > 1 && (
+        <Row justifyContent="center">
+          <IconButton
+            label={`Previous in ${name}`}
+            icon="chevron-back"
+            disabled={index === 0}
+            onPress={() => carousel.current?.prev()}
+          />
+          <Text small quiet>{`${index + 1} of ${media.length}`}</Text>
+          <IconButton
+            label={`Next in ${name}`}
+            icon="chevron-forward"
+            disabled={index === media.length - 1}
+            onPress={() => carousel.current?.next()}
+          />
+        </Row>
+      )}
     </View>
   );
 }

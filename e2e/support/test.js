@@ -3,14 +3,16 @@ const base = require('@playwright/test');
 
 const { Collector } = require('./collector');
 
+// The browser itself asks for the icon at each change of address.
+const OFFLINE_FAVICON = /ERR_INTERNET_DISCONNECTED .*favicon\.ico$/;
+
 const test = base.test.extend({
   app: async ({ page, context, baseURL }, provide) => {
     const faults = [];
-    page.on(
-      'console',
-      (message) =>
-        message.type() === 'error' && faults.push(`${message.text()} ${message.location().url}`),
-    );
+    page.on('console', (message) => {
+      const fault = `${message.text()} ${message.location().url}`;
+      if (message.type() === 'error' && !OFFLINE_FAVICON.test(fault)) faults.push(fault);
+    });
     page.on('pageerror', (error) => faults.push(error.stack ?? error.message));
     context.on('request', (request) => {
       const url = request.url().replace(/^blob:/, '');
