@@ -11,7 +11,7 @@ import { decimalsError, rangeError } from './fieldForm';
 import { FIELD_TYPES, inputFor, rulesOf } from './fields';
 import { isNumber, isString } from './fields/rules';
 import { mediaIdsIn } from './items';
-import { nameError } from './naming';
+import { nameError, optionError } from './naming';
 import { withFields } from './templates';
 import type { FieldDef, Item, Media, Template, Value, Values } from './types';
 
@@ -91,9 +91,17 @@ const templates = yup.object({
     .required(),
 });
 
-function checkSettings(field: FieldDef): void {
+function settingsError(field: FieldDef): string | undefined {
   const { settings } = rulesOf(field);
-  const error = settings === 'range' ? rangeError(field) : decimalsError(field.decimals);
+  if (settings === 'range') return rangeError(field);
+  if (settings !== 'options') return decimalsError(field.decimals);
+  return field.options
+    .map((option, index) => optionError(option, field.options.slice(0, index)))
+    .find(Boolean);
+}
+
+function checkSettings(field: FieldDef): void {
+  const error = settingsError(field);
   if (error) throw damaged(`the field “${field.name}” has unusable settings. ${error}`);
 }
 

@@ -6,7 +6,7 @@ export const UNTITLED = 'Untitled';
 
 export function titleOf(values: Values, { collection }: Template): string {
   const title = collection.titleFieldId && values[collection.titleFieldId];
-  return typeof title === 'string' && title ? title : UNTITLED;
+  return (typeof title === 'string' && title.trim()) || UNTITLED;
 }
 
 export function fieldsHolding(kind: MediaKind, fields: FieldDef[]): FieldDef[] {

@@ -1,4 +1,4 @@
-import { keyOfDraft, type Draft } from '@/catalog/drafts';
+import { hasChanges, keyOfDraft, type Draft } from '@/catalog/drafts';
 
 import type { Sql } from './connection';
 
@@ -14,7 +14,9 @@ export function readDrafts(sql: Sql, collectionId?: string): Promise<Draft[]> {
   );
 }
 
-export function writeDraft(sql: Sql, draft: Draft): Promise<void> {
+/** A draft that holds nothing and awaits no picture is removed. */
+export function storeDraft(sql: Sql, draft: Draft): Promise<void> {
+  if (!hasChanges(draft) && !draft.pickingFor) return removeDraft(sql, keyOfDraft(draft));
   return sql.run('INSERT OR REPLACE INTO drafts VALUES (?, ?, ?)', [
     keyOfDraft(draft),
     draft.collectionId,

@@ -1,7 +1,7 @@
 // The schema. A released migration is never edited: add another to the end.
 import { Refusal } from '@/utils/errors';
 
-import { transact, withSql } from './connection';
+import { disconnect, transact, withSql } from './connection';
 
 const MIGRATIONS = [
   `
@@ -99,6 +99,8 @@ const CONNECTION_SETTINGS = `
 export async function migrate(): Promise<{ wasCreated: boolean }> {
   const version = await withSql((sql) => sql.json<number>('PRAGMA user_version'));
   if (version > MIGRATIONS.length) {
+    // So that nothing, the error log included, writes to it.
+    await disconnect();
     throw new Refusal(
       'This catalogue was saved by a newer version of the app. Update the app to open it.',
     );

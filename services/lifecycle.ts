@@ -64,5 +64,6 @@ export async function wipeEverything(): Promise<void> {
   await clearImageCaches();
   await files.clearTemporary();
   await deleteDatabase();
-  await keepSecureCopy(null);
+  // The next launch clears it too, and with the database gone there is nothing left to retry.
+  await keepSecureCopy(null).catch(() => undefined);
 }

@@ -1,5 +1,5 @@
 // Naming, copying and clearing up the files in the media folder.
-import { chunk } from 'es-toolkit';
+import { attempt, chunk } from 'es-toolkit';
 
 import { filesOf } from '@/catalog/items';
 import { withSql } from '@/db/connection';
@@ -30,6 +30,11 @@ export async function deleteFiles(names: string[], { onProgress }: Job = {}): Pr
     // Deleting is synchronous on phones, so the screen needs a turn.
     if (done < names.length) await new Promise((resolve) => setTimeout(resolve));
   }
+}
+
+/** Never fails: the phone empties its own cache, and the work that used the file is done. */
+export function discardTemporary(uri: string): void {
+  attempt(() => files.discardTemporary(uri));
 }
 
 /** Runs work that adds files and then commits. If it fails, the files it named are removed. */

@@ -14,7 +14,7 @@ import { writeFile } from '@/device/writeFile';
 import { Refusal, isStorageFull } from '@/utils/errors';
 import { clockTime, nowIso } from '@/utils/time';
 
-import { addingFiles } from './mediaFiles';
+import { addingFiles, discardTemporary } from './mediaFiles';
 
 export type NewMedia = Omit<Media, 'itemId'>;
 type NameFile = (extension: string) => string;
@@ -44,8 +44,13 @@ async function adopt(uri: string, localUri: string) {
   return { localUri, bytes: await files.adopt(uri, localUri) };
 }
 
+/** Unlike a recording, it can be made again, so it is not left to take up a full disk. */
+function adoptEncoded({ uri }: EncodedImage, nameFile: NameFile) {
+  return adopt(uri, nameFile('jpg')).finally(() => discardTemporary(uri));
+}
+
 async function adoptThumbnail(image: EncodedImage, nameFile: NameFile): Promise<string> {
-  return (await adopt(image.uri, nameFile('jpg'))).localUri;
+  return (await adoptEncoded(image, nameFile)).localUri;
 }
 
 function unreadable(message: string) {
@@ -61,9 +66,10 @@ export async function makeThumbnail(localUri: string, nameFile: NameFile): Promi
   );
 }
 
-function storePhoto({ uri, width, height }: EncodedImage): Promise<NewMedia> {
+function storePhoto(image: EncodedImage): Promise<NewMedia> {
+  const { width, height } = image;
   return addingFiles(async (nameFile) => {
-    const file = await adopt(uri, nameFile('jpg'));
+    const file = await adoptEncoded(image, nameFile);
     const thumbUri = await makeThumbnail(file.localUri, nameFile);
     return record('photo', { ...file, thumbUri, mime: 'image/jpeg', width, height });
   });
@@ -90,7 +96,7 @@ export async function importVideo(picked: PickedFile, name: string): Promise<New
   );
   const durationMs = Math.round(facts.durationMs ?? picked.durationMs ?? NaN);
   if (!(durationMs <= LIMITS.videoMs + VIDEO_TOLERANCE_MS)) {
-    if (facts.poster) files.discardTemporary(facts.poster.uri);
+    if (facts.poster) discardTemporary(facts.poster.uri);
     const length = isNaN(durationMs) ? 'of unknown length' : `${clockTime(durationMs)} long`;
     throw new Refusal(
       `${name} is ${length}. Videos can be up to ${LIMITS.videoMs / 60_000} minutes.`,

@@ -11,7 +11,7 @@ import { TEMPLATE_IS_FULL, withFields, type FieldSpec } from '@/catalog/template
 import type { FieldDef, Template, Value } from '@/catalog/types';
 import { LIMITS } from '@/constants/limits';
 import { transact, withSql, type Sql } from '@/db/connection';
-import { readDrafts, writeDraft } from '@/db/drafts';
+import { readDrafts, storeDraft } from '@/db/drafts';
 import { addEntries, dropIndexes, writeSearchText } from '@/db/indexes';
 import { countItems, forEachBatch, overwriteValues, readFieldValues } from '@/db/items';
 import { readHolders } from '@/db/matches';
@@ -66,7 +66,7 @@ async function rewriteDrafts(
   const unused: string[] = [];
   for (const draft of await readDrafts(sql, collectionId)) {
     const rewritten = rewrite(draft);
-    await writeDraft(sql, rewritten);
+    await storeDraft(sql, rewritten);
     unused.push(...filesOf(draft.media.filter((media) => !rewritten.media.includes(media))));
   }
   return unused;
@@ -142,8 +142,10 @@ export function countUsage(field: FieldDef): Promise<Affected> {
 const settingsOf = (field: FieldSpec) => pick(field, ['options', 'min', 'max', 'step', 'decimals']);
 
 function changesValues(before: FieldDef, { spec, renames }: FieldEdit): boolean {
+  // A restored field may carry settings that its type does not use.
+  if (before.type !== spec.type || !rulesOf(before).conform) return false;
   const isRenamed = [...renames].some(([from, to]) => from !== to);
-  return before.type === spec.type && (isRenamed || !isEqual(settingsOf(before), settingsOf(spec)));
+  return isRenamed || !isEqual(settingsOf(before), settingsOf(spec));
 }
 
 /** How many items and drafts would lose an option, or have a number moved, by this edit. */

@@ -5,7 +5,7 @@ import { CATALOG_ENTRY, MEDIA_FOLDER, NOT_A_BACKUP } from '@/catalog/backupForma
 import { LIMITS } from '@/constants/limits';
 import type { FileReader } from '@/device/fileTypes';
 import type { Write } from '@/device/writeFile';
-import { Cancelled, Refusal, isStorageFull, messageOf } from '@/utils/errors';
+import { Refusal, messageOf } from '@/utils/errors';
 
 import { ZipSource, zipSink } from './zip';
 
@@ -20,7 +20,6 @@ const VERIFIED = { checkCrc32: true };
 
 function unreadable(entry: FileEntry) {
   return (error: unknown): never => {
-    if (error instanceof Cancelled || isStorageFull(error)) throw error;
     throw new Refusal(
       `This backup is damaged: “${entry.filename}” cannot be read. ${messageOf(error)}.`,
     );
@@ -65,7 +64,13 @@ export async function openArchive(file: FileReader): Promise<Archive> {
       const entry = mediaEntry(name);
       if (!entry)
         throw new Refusal(`This backup is damaged: the file “${name}” is missing from it.`);
-      return entry.getData(zipSink(write), VERIFIED).catch(unreadable(entry));
+      let latestWrite = Promise.resolve();
+      const sink = zipSink((bytes) => (latestWrite = write(bytes)));
+      return entry.getData(sink, VERIFIED).catch(async (error: unknown) => {
+        // A write that failed or was cancelled throws here, and is no fault of the backup.
+        await latestWrite;
+        return unreadable(entry)(error);
+      });
     },
   };
 }

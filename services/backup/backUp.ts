@@ -20,7 +20,7 @@ import { advance, stopIfCancelled, type Job } from '@/utils/job';
 import { nowIso, today } from '@/utils/time';
 
 import type { Share } from '../exporting';
-import { ZipSource, zipSink } from './zip';
+import { ZipSource, cancellable, zipSink } from './zip';
 
 export interface Backup {
   share: Share;
@@ -89,14 +89,9 @@ async function writeCatalog(
   await write('}');
 }
 
-async function addEntry(
-  zip: ZipWriter<unknown>,
-  name: string,
-  file: FileReader,
-  job: Job,
-): Promise<void> {
+async function addEntry(zip: ZipWriter<unknown>, name: string, file: FileReader): Promise<void> {
   try {
-    await zip.add(name, new ZipSource(file), { onprogress: () => stopIfCancelled(job) });
+    await zip.add(name, new ZipSource(file));
   } finally {
     file.close();
   }
@@ -119,7 +114,7 @@ async function addCatalog(
         `A backup holds up to ${LIMITS.backupCatalogBytes / 2 ** 20} MB of text, and the catalogue has more.`,
       );
     }
-    await addEntry(zip, CATALOG_ENTRY, file, job);
+    await addEntry(zip, CATALOG_ENTRY, file);
   } finally {
     await files.remove('exports', CATALOG_ENTRY);
   }
@@ -134,11 +129,14 @@ export async function backUp(job: Job = {}): Promise<Backup> {
 
   await writeFile('exports', name, async (write) => {
     // Media are compressed already.
-    const zip = new ZipWriter(zipSink(write), { level: 0, extendedTimestamp: false });
+    const zip = new ZipWriter(zipSink(cancellable(write, job)), {
+      level: 0,
+      extendedTimestamp: false,
+    });
     for (const [index, fileName] of fileNames.entries()) {
       advance(job, index, fileNames.length);
       const file = await files.openMedia(fileName);
-      if (file) await addEntry(zip, MEDIA_FOLDER + fileName, file, job);
+      if (file) await addEntry(zip, MEDIA_FOLDER + fileName, file);
       else missing.add(fileName);
     }
     await addCatalog(zip, templates, missing, job);

@@ -14,11 +14,12 @@ import { newId } from '@/device/crypto';
 import { files } from '@/device/files';
 import { writeFile } from '@/device/writeFile';
 import { isStorageFull } from '@/utils/errors';
-import { advance, stopIfCancelled, type Job } from '@/utils/job';
+import { advance, type Job } from '@/utils/job';
 
-import { addingFiles } from '../mediaFiles';
+import { addingFiles, discardTemporary } from '../mediaFiles';
 import { makeThumbnail } from '../mediaImport';
 import { openArchive, type Archive } from './archive';
+import { cancellable } from './zip';
 
 export interface Restored {
   collectionNames: string[];
@@ -69,12 +70,7 @@ async function extract(
 ) {
   const copyOut = async (entry: string) => {
     const name = nameFile(extensionOf(entry, 'bin'));
-    await writeFile('media', name, (write) =>
-      archive.extractMedia(entry, (bytes) => {
-        stopIfCancelled(job);
-        return write(bytes);
-      }),
-    );
+    await writeFile('media', name, (write) => archive.extractMedia(entry, cancellable(write, job)));
     return name;
   };
   const packedThumbnail =
@@ -133,6 +129,6 @@ export async function restoreBackup(uri: string, job: Job = {}): Promise<Restore
     });
   } finally {
     file.close();
-    files.discardTemporary(uri);
+    discardTemporary(uri);
   }
 }

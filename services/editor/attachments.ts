@@ -6,7 +6,6 @@ import { rulesOf } from '@/catalog/fields';
 import { filesOf } from '@/catalog/items';
 import type { FieldDef, Media } from '@/catalog/types';
 import { LIMITS } from '@/constants/limits';
-import { files } from '@/device/files';
 import type { Drawing } from '@/device/sketchTypes';
 import type { Take } from '@/device/microphone';
 import { pickMedia, type PickSource, type PickedFile } from '@/device/picker';
@@ -15,7 +14,7 @@ import { observable } from '@/utils/observable';
 import { createQueue } from '@/utils/queue';
 import { counted } from '@/utils/words';
 
-import { deleteFiles } from '../mediaFiles';
+import { deleteFiles, discardTemporary } from '../mediaFiles';
 import {
   importPhoto,
   importSketch,
@@ -97,7 +96,7 @@ export class Attachments {
       );
     });
     await Promise.all(imports);
-    for (const { uri } of picked) files.discardTemporary(uri);
+    for (const { uri } of picked) discardTemporary(uri);
   }
 
   addTake(field: FieldDef, take: Take): Promise<Media | undefined> {

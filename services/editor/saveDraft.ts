@@ -1,5 +1,5 @@
 // The two ways a draft ends: committed to its item, or discarded.
-import { isEqual } from 'es-toolkit';
+import { difference, isEqual } from 'es-toolkit';
 
 import { fieldsWithDraft, keyOfDraft, readDraft, reconciled, type Draft } from '@/catalog/drafts';
 import { filesOf, mediaIdsIn } from '@/catalog/items';
@@ -7,7 +7,7 @@ import { TEMPLATE_IS_FULL, withFields } from '@/catalog/templates';
 import type { Values } from '@/catalog/types';
 import { LIMITS } from '@/constants/limits';
 import { transact, withSql, type Sql } from '@/db/connection';
-import { removeDraft } from '@/db/drafts';
+import { readStoredDraft, removeDraft } from '@/db/drafts';
 import { insertItems, readItem, updateItem } from '@/db/items';
 import { readMediaOfItems, removeMedia, writeMedia } from '@/db/media';
 import { readTemplate, touchCollection, writeTemplate } from '@/db/templates';
@@ -82,7 +82,15 @@ export async function saveDraft(draft: Draft): Promise<Values> {
   return values;
 }
 
+/** The draft may come from a list that is out of date, so what is stored decides what goes. */
 export async function discardDraft(draft: Draft): Promise<void> {
-  await withSql((sql) => removeDraft(sql, keyOfDraft(draft)));
-  await deleteFiles(filesOf(draft.media));
+  const unusedFiles = await withSql(async (sql) => {
+    const stored = await readStoredDraft(sql, keyOfDraft(draft));
+    const isCurrent = stored?.itemId === draft.itemId;
+    const inUse = filesOf(await readMediaOfItems(sql, [draft.itemId]));
+    if (isCurrent) await removeDraft(sql, keyOfDraft(draft));
+    const drafted = filesOf([...draft.media, ...(isCurrent ? stored.media : [])]);
+    return difference(drafted, inUse);
+  });
+  await deleteFiles(unusedFiles);
 }

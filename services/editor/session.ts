@@ -7,7 +7,6 @@ import {
   fieldsWithDraft,
   hasChanges,
   isUntouched,
-  keyOfDraft,
   readDraft,
   reconciled,
   withoutField,
@@ -20,7 +19,7 @@ import { TEMPLATE_IS_FULL, withFields, type FieldSpec } from '@/catalog/template
 import type { FieldDef, Input, Media, MediaById, Template, Values } from '@/catalog/types';
 import { LIMITS } from '@/constants/limits';
 import { withSql } from '@/db/connection';
-import { readStoredDraft, removeDraft, writeDraft } from '@/db/drafts';
+import { readStoredDraft, storeDraft } from '@/db/drafts';
 import { readItem } from '@/db/items';
 import { readMediaOfItems } from '@/db/media';
 import { readTemplate } from '@/db/templates';
@@ -51,8 +50,9 @@ export class EditorSession {
   readonly attachments = new Attachments(this);
 
   private pendingWrite: Promise<void> | null = null;
+  /** The stored draft may still name these, so they stay until it is replaced or gone. */
   private unusedFiles: string[] = [];
-  private ending: Promise<Values> | null = null;
+  private saving: Promise<Values> | null = null;
   private hasEnded = false;
 
   private constructor(
@@ -171,13 +171,10 @@ export class EditorSession {
   flush(): Promise<void> {
     return (this.pendingWrite ??= withSql(async (sql) => {
       this.pendingWrite = null;
-      const unused = this.unusedFiles.splice(0);
-      const draft = this.draft.get();
-      if (this.hasEnded) return unused;
-      await (hasChanges(draft) || draft.pickingFor
-        ? writeDraft(sql, draft)
-        : removeDraft(sql, keyOfDraft(draft)));
-      return unused;
+      if (this.hasEnded) return [];
+      const { length } = this.unusedFiles;
+      await storeDraft(sql, this.draft.get());
+      return this.unusedFiles.splice(0, length);
     }).then(
       (unused) => {
         if (this.storageFailure.get()) this.storageFailure.set(null);
@@ -192,7 +189,10 @@ export class EditorSession {
 
   /** Waits for imports. A second call while the first is under way shares its result. */
   save(): Promise<Values> {
-    return (this.ending ??= this.attachments.settled().then(() => this.endWith(saveDraft)));
+    if (this.hasEnded && !this.saving) {
+      return Promise.reject(new Refusal('This draft was discarded.'));
+    }
+    return (this.saving ??= this.attachments.settled().then(() => this.endWith(saveDraft)));
   }
 
   /** Resolves once the draft is safely stored, with every import in it. */
@@ -202,18 +202,22 @@ export class EditorSession {
     if (this.storageFailure.get()) throw this.storageFailure.get();
   }
 
+  /** A save that is under way goes first: if it succeeds, the draft's files are the item's. */
   async discard(): Promise<void> {
-    await this.endWith(discardDraft);
+    if (this.saving) await this.saving.catch(() => undefined);
+    if (!this.hasEnded) await this.endWith(discardDraft);
   }
 
   private async endWith<T>(end: (draft: Draft) => Promise<T>): Promise<T> {
     // From here no late write may bring the draft back.
     this.hasEnded = true;
     try {
-      return await end(this.draft.get());
+      const result = await end(this.draft.get());
+      await deleteFiles(this.unusedFiles.splice(0));
+      return result;
     } catch (error) {
       this.hasEnded = false;
-      this.ending = null;
+      this.saving = null;
       void this.flush();
       throw error;
     }
