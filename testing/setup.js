@@ -19,5 +19,6 @@ jest.mock('expo-screen-capture', () => require('./standIns/screenCapture'));
 jest.mock('expo-secure-store', () => require('./standIns/secureStore'));
 jest.mock('expo-sharing', () => require('./standIns/sharing'));
 
+phone.state.skipsSync = true;
 beforeEach(phone.reset);
 afterAll(phone.dispose);

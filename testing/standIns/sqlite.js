@@ -19,6 +19,15 @@ function beforeWrite(connection) {
   throw fault;
 }
 
+/** better-sqlite3 makes its errors in the first test file's realm, where `instanceof` fails. */
+function natively(call) {
+  try {
+    return call();
+  } catch (error) {
+    throw new Error(error.message);
+  }
+}
+
 /** Phones bind whole numbers as integers. better-sqlite3 does so only for a BigInt. */
 const bindable = (value) => (Number.isSafeInteger(value) ? BigInt(value) : value);
 
@@ -45,15 +54,17 @@ class NativeDatabase {
       const file = located(this.databasePath);
       fs.mkdirSync(path.dirname(file), { recursive: true });
       this.opened = new Database(file);
+      state.connections.push(this.opened);
       // Off by default on phones.
       this.opened.pragma('foreign_keys = OFF');
-      state.connections.push(this.opened);
+      // A test's kill is no power cut, so nothing need reach the disk.
+      if (state.skipsSync) this.opened.pragma('synchronous = OFF');
     }
     return this.opened;
   }
 
   async initAsync() {
-    void this.connection;
+    natively(() => this.connection);
   }
 
   async closeAsync() {
@@ -63,11 +74,11 @@ class NativeDatabase {
 
   async execAsync(source) {
     if (!NEEDS_NO_SPACE.test(source)) beforeWrite(this.connection);
-    this.connection.exec(source);
+    natively(() => this.connection.exec(source));
   }
 
   async prepareAsync(statement, source) {
-    statement.prepared = this.connection.prepare(source);
+    statement.prepared = natively(() => this.connection.prepare(source));
   }
 }
 
@@ -78,10 +89,10 @@ class NativeStatement {
     const values = bindings(prepared.source, { ...params, ...blobs }, isArray);
     if (!prepared.readonly) beforeWrite(connection);
     if (!prepared.reader) {
-      const { changes, lastInsertRowid } = prepared.run(...values);
+      const { changes, lastInsertRowid } = natively(() => prepared.run(...values));
       return { changes, lastInsertRowId: lastInsertRowid, firstRowValues: [] };
     }
-    const [firstRowValues = [], ...rest] = prepared.raw().all(...values);
+    const [firstRowValues = [], ...rest] = natively(() => prepared.raw().all(...values));
     this.rest = rest;
     return { changes: 0, lastInsertRowId: 0, firstRowValues };
   }

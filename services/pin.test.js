@@ -1,0 +1,92 @@
+import { createHash } from 'node:crypto';
+
+import { withSql } from '@/db/connection';
+import { readSetting } from '@/db/settings';
+import { launch } from '@/testing/catalog';
+import { moveClock, setClock } from '@/testing/clock';
+import phone from '@/testing/phone';
+
+import { checkPin, hasPin, pinWaitLeft, replacePin } from './pin';
+
+const storedPin = () => withSql((sql) => readSetting(sql, 'pin'));
+const opens = async (pin) => (await checkPin(pin)).isCorrect;
+const tryWrong = async (count) =>
+  (await Promise.all(Array.from({ length: count }, () => checkPin('0000')))).at(-1);
+
+beforeEach(async () => {
+  setClock('2024-01-02T10:00:00Z');
+  await launch();
+  await replacePin('', '1234');
+});
+
+test('only a salted hash is kept, in the database and the keychain', async () => {
+  const record = await storedPin();
+  expect(record).toEqual({
+    pinSalt: expect.stringMatching(/^[\da-f]{32}$/),
+    pinHash: createHash('sha256').update(`${record.pinSalt}:1234`).digest('hex'),
+  });
+  expect(JSON.parse(phone.state.keychain.get('pin'))).toEqual(record);
+
+  await replacePin('1234', '1234');
+  expect((await storedPin()).pinHash).not.toBe(record.pinHash);
+});
+
+test('five wrong tries lock for 30 s, across a restart, and then the PIN opens', async () => {
+  expect(await tryWrong(4)).toEqual({ isCorrect: false, triesLeft: 1, waitMs: 0 });
+  await launch();
+  expect((await tryWrong(1)).waitMs).toBe(30_000);
+  await launch();
+  moveClock(29_999);
+  expect(await opens('1234')).toBe(false);
+  moveClock(1);
+  expect(await opens('1234')).toBe(true);
+  expect((await tryWrong(5)).waitMs).toBe(30_000);
+});
+
+test('the wait doubles up to 15 minutes, and tries during it do not count', async () => {
+  const waits = [];
+  for (let round = 0; round < 7; round++) {
+    waits.push((await tryWrong(8)).waitMs);
+    moveClock(waits.at(-1));
+  }
+  expect(waits.map((ms) => ms / 1000)).toEqual([30, 60, 120, 240, 480, 900, 900]);
+});
+
+test('a clock set back a year leaves the same wait, which then runs out', async () => {
+  await tryWrong(5);
+  setClock('2023-01-02T10:00:00Z');
+  await launch();
+  expect(await pinWaitLeft()).toBe(30_000);
+  moveClock(30_000);
+  expect(await opens('1234')).toBe(true);
+});
+
+test('changing or removing needs the current PIN, and wrong tries there count', async () => {
+  await expect(replacePin('9999', '5678')).rejects.toThrow('The current PIN is wrong.');
+  await expect(replacePin('9999', null)).rejects.toThrow('The current PIN is wrong.');
+  await expect(replacePin('1234', '12')).rejects.toThrow('Enter 4 to 6 digits.');
+  expect((await tryWrong(1)).triesLeft).toBe(2);
+
+  await replacePin('1234', '567890');
+  expect([await opens('1234'), await opens('567890')]).toEqual([false, true]);
+  expect(phone.state.isHiddenFromSwitcher).toBe(true);
+
+  await replacePin('567890', null);
+  expect([hasPin.get(), phone.state.keychain.size]).toEqual([false, 0]);
+  expect(phone.state.isHiddenFromSwitcher).toBe(false);
+});
+
+test('on a full disk tries stay limited and the right PIN still opens', async () => {
+  phone.fillDisk();
+  expect((await tryWrong(5)).waitMs).toBe(30_000);
+  moveClock(30_000);
+  expect(await opens('1234')).toBe(true);
+});
+
+test('a keychain that outlived an uninstall locks nobody out', async () => {
+  const { keychain } = phone.state;
+  phone.reset();
+  phone.state.keychain = keychain;
+  await launch();
+  expect([hasPin.get(), keychain.size]).toEqual([false, 0]);
+});

@@ -1,0 +1,71 @@
+// The order of each type, written plainly and without the app's own sort keys.
+const plainly = (one, other) => (one > other) - (one < other);
+
+/** Runs of digits and single characters. The rules give marks no order, so theirs is Unicode's. */
+const piecesOf = (text) =>
+  text.normalize('NFD').replace(/\p{M}/gu, '').replace(/\s+/g, ' ').toLowerCase().match(/\d+|./gu);
+
+function asText(oneText, otherText) {
+  const [one, other] = [oneText, otherText].map(piecesOf);
+  for (let at = 0; at < one.length && at < other.length; at++) {
+    const pair = [one[at], other[at]];
+    const order = plainly(...(pair.every((piece) => /\d/.test(piece)) ? pair.map(BigInt) : pair));
+    if (order) return order;
+  }
+  return one.length - other.length;
+}
+
+const by =
+  (read, compare = plainly) =>
+  (one, other, field) =>
+    compare(read(one, field), read(other, field));
+
+function inTurn(one, other) {
+  const at = one.findIndex((entry, index) => entry !== other[index]);
+  return at < 0 || at >= other.length ? one.length - other.length : one[at] - other[at];
+}
+
+function hueThenLightness(hex) {
+  const channels = hex.match(/\w\w/g).map((pair) => parseInt(pair, 16));
+  const [high, low] = [Math.max(...channels), Math.min(...channels)];
+  if (high === low) return [Infinity, high];
+  const top = channels.indexOf(high);
+  const lean = (channels[(top + 1) % 3] - channels[(top + 2) % 3]) / (high - low);
+  return [((top * 120 + lean * 60 + 360) % 360).toFixed(3) * 1, high + low];
+}
+
+function byPlace(one, other) {
+  if (one.label && other.label) return asText(one.label, other.label);
+  return one.label || other.label ? plainly(!one.label, !other.label) : other.lat - one.lat;
+}
+
+const elapsed = ({ elapsedMs, runningSince }) =>
+  elapsedMs + (runningSince ? Date.now() - Date.parse(runningSince) : 0);
+
+const COMPARATORS = {
+  text: asText,
+  notes: asText,
+  email: asText,
+  url: by((url) => new URL(url).host.replace(/^www\./, ''), asText),
+  phone: by((number) => number.match(/\d/g).join('')),
+  list: by((rows) => rows[0], asText),
+  choices: by((chosen, { options }) => chosen.map((one) => options.indexOf(one)).sort(), inTurn),
+  color: by(hueThenLightness, inTurn),
+  location: byPlace,
+  stopwatch: by(elapsed),
+};
+
+function compareAt({ field, direction }, one, other) {
+  const unset = field.type === 'checkbox' ? false : undefined;
+  const [a, b] = [one, other].map(({ values }) => values[field.name] ?? unset);
+  if (a === undefined || b === undefined) return (a === undefined) - (b === undefined);
+  const compare = COMPARATORS[field.type] ?? plainly;
+  return compare(a, b, field) * (direction === 'asc' ? 1 : -1);
+}
+
+/** Items come oldest first, with values by field name and a count for each media field. */
+export function inReferenceOrder(items, levels) {
+  return [...items].sort((one, other) =>
+    levels.reduce((order, level) => order || compareAt(level, one, other), 0),
+  );
+}
