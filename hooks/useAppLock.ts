@@ -4,6 +4,8 @@ import { AppState, Keyboard } from 'react-native';
 import { shouldRelock, type Moment } from '@/catalog/pinRules';
 import { silence } from '@/device/sound';
 import { hasPin } from '@/services/pin';
+import { observable } from '@/utils/observable';
+import { until } from '@/utils/until';
 
 export interface AppLock {
   /** 'launch' until the first unlock. 'away' covers the screen in the background, before it is known how long that lasts. */
@@ -13,8 +15,17 @@ export interface AppLock {
 
 const thisMoment = (): Moment => ({ wall: Date.now(), steady: performance.now() });
 
+const isOpen = observable(true);
+
+/** A job may finish behind the lock, and the system's share sheet would open above it. */
+export function untilUnlocked(): Promise<void> {
+  return until(isOpen, Boolean);
+}
+
 export function useAppLock(): AppLock {
   const [state, setState] = useState<AppLock['state']>(() => (hasPin.get() ? 'launch' : 'open'));
+
+  useEffect(() => isOpen.set(state === 'open'), [state]);
 
   useEffect(() => {
     let left: Moment | null = null;

@@ -6,8 +6,14 @@ import { restoreBackup } from '@/services/backup/restore';
 import { exportCsv, exportPdf, type Share } from '@/services/exporting';
 
 import { useWrite } from './queryClient';
+import { untilUnlocked } from './useAppLock';
 
 export const EXPORTERS = { csv: exportCsv, pdf: exportPdf };
+
+export async function shareWhenUnlocked(share: Share): Promise<void> {
+  await untilUnlocked();
+  await share();
+}
 
 export function useLastBackupAt(): UseQueryResult<string | null> {
   return useQuery({ queryKey: ['settings', 'lastBackupAt'], queryFn: lastBackupAt });
@@ -16,7 +22,7 @@ export function useLastBackupAt(): UseQueryResult<string | null> {
 export function useBackup() {
   return {
     backUp,
-    share: useWrite((share: Share) => share(), ['settings']),
+    share: useWrite(shareWhenUnlocked, ['settings']),
     restore: useWrite(restoreBackup, ['collections']),
   };
 }

@@ -4,7 +4,7 @@ import { color as rules } from '@/catalog/fields/color';
 import { deviceLocale } from '@/device/locale';
 
 import { ColorDot, Swatches } from '../Swatches';
-import { ChipLine, IconButton, Row } from '../themed';
+import { IconButton, Row } from '../themed';
 import { PlainDisplay } from './PlainDisplay';
 import { TypedInput } from './text';
 import type { DisplayProps, FieldViews, InputProps } from './types';
@@ -15,9 +15,9 @@ function ColorInput(props: InputProps<'color'>): ReactNode {
   const hex = parsed.error === undefined ? parsed.value : undefined;
   return (
     <>
-      <ChipLine>
+      <Row wrap gap={0} role="radiogroup" aria-label={`${field.name} palette`}>
         <Swatches selected={hex} onSelect={onChange} />
-      </ChipLine>
+      </Row>
       <Row>
         <TypedInput
           {...props}

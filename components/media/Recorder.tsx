@@ -11,6 +11,7 @@ import { useMicrophone } from '@/device/useMicrophone';
 import type { EditorSession } from '@/hooks/useEditor';
 import { useObservable } from '@/hooks/useObservable';
 import { clockTime } from '@/utils/time';
+import { until } from '@/utils/until';
 
 import { Spinner } from '../Loaded';
 import { Sheet, present, tell } from '../overlay';
@@ -68,6 +69,13 @@ function Recorder({
     if (takes.length <= 1) onClose();
   }
 
+  async function close(): Promise<void> {
+    await microphone.abandon();
+    // Stop may have been tapped a moment ago, and its take is still on the way.
+    await until(microphone.state, (state) => state.phase !== 'stopping');
+    onClose();
+  }
+
   function body(): ReactNode {
     if (phase === 'recording' || phase === 'paused') {
       const isPaused = phase === 'paused';
@@ -117,12 +125,7 @@ function Recorder({
   }
 
   return (
-    <Sheet
-      title="Voice note"
-      closeLabel="Close"
-      isPinned
-      onClose={() => void microphone.abandon().then(onClose)}
-    >
+    <Sheet title="Voice note" closeLabel="Close" isPinned onClose={() => void close()}>
       <Problem error={failure} />
       <Column minHeight={180} justifyContent="center">
         {body()}

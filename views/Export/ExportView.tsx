@@ -16,7 +16,7 @@ import { useTemplate } from '@/hooks/useCollections';
 import { useListing } from '@/hooks/useListing';
 import { useNarrowing, useStoreValue } from '@/hooks/useStore';
 import { useSubmit } from '@/hooks/useSubmit';
-import { EXPORTERS } from '@/hooks/useTransfers';
+import { EXPORTERS, shareWhenUnlocked } from '@/hooks/useTransfers';
 import { NOT_NARROWED } from '@/store/narrowing';
 import { exportFieldsOmitted, exportFormatChosen } from '@/store/preferences';
 import { counted, thousands } from '@/utils/words';
@@ -53,7 +53,7 @@ function ExportForm({ template }: { template: Template }): ReactNode {
       (job) => EXPORTERS[exportFormat](query, fields, job),
       { cancellable: true },
     );
-    await share();
+    await shareWhenUnlocked(share);
   });
 
   const chooseFields = (chosenIds: string[]) =>
