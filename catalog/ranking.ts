@@ -52,6 +52,13 @@ export function orderBy(
   return ordered;
 }
 
+/** By row number: 1 for the members. Far quicker to build and to ask than a Set. */
+export function membership(members: ArrayLike<number>, lastRow: number): Uint8Array {
+  const isMember = new Uint8Array(lastRow + 1);
+  for (let at = 0; at < members.length; at++) isMember[members[at]!] = 1;
+  return isMember;
+}
+
 /** The rows that are, or with `wanted` false are not, among `members`, in their own order. */
 export function keepMembers(
   rows: Int32Array,
@@ -59,9 +66,7 @@ export function keepMembers(
   lastRow: number,
   wanted = true,
 ): Int32Array {
-  const isMember = new Uint8Array(lastRow + 1);
-  for (let at = 0; at < members.length; at++) isMember[members[at]!] = 1;
-
+  const isMember = membership(members, lastRow);
   const kept = new Int32Array(rows.length);
   const mark = wanted ? 1 : 0;
   let count = 0;

@@ -35,20 +35,37 @@ export function readItem(sql: Sql, id: string): Promise<StoredItem | null> {
   return sql.json(`SELECT json_object(${STORED_ITEM}) FROM items WHERE id = ?`, [id]);
 }
 
+type PackedMedia = [id: string, localUri: string, thumbUri: string | null];
+type PackedRow = [Values, [number, string, string, string, string, PackedMedia[]]];
+
+function unpack([
+  values,
+  [seq, id, collectionId, createdAt, updatedAt, media],
+]: PackedRow): ItemRow {
+  const fileNames: ItemRow['fileNames'] = {};
+  const thumbnails: ItemRow['thumbnails'] = {};
+  for (const [mediaId, localUri, thumbUri] of media) {
+    fileNames[mediaId] = localUri;
+    thumbnails[mediaId] = thumbUri;
+  }
+  return { seq, id, collectionId, createdAt, updatedAt, values, fileNames, thumbnails };
+}
+
 /** In the order asked for. A row that was deleted meanwhile is undefined. */
 export async function readRows(
   sql: Sql,
   seqs: ArrayLike<number>,
 ): Promise<(ItemRow | undefined)[]> {
   const wanted = Array.from(seqs);
-  const rows = await sql.json<ItemRow[]>(
-    `SELECT json_group_array(json_object(${STORED_ITEM},
-       'fileNames', (SELECT json_group_object(id, localUri) FROM media WHERE itemId = items.id),
-       'thumbnails', (SELECT json_group_object(id, thumbUri) FROM media WHERE itemId = items.id)))
-     FROM items WHERE seq ${IN_LIST}`,
+  // The values are JSON already: joining them in as text saves SQLite from parsing them.
+  const packed = await sql.json<PackedRow[]>(
+    `SELECT '[' || coalesce(group_concat('[' || "values" || ',' || json_array(
+       seq, id, collectionId, createdAt, updatedAt,
+       (SELECT json_group_array(json_array(id, localUri, thumbUri)) FROM media WHERE itemId = items.id)
+     ) || ']'), '') || ']' FROM items WHERE seq ${IN_LIST}`,
     [JSON.stringify(wanted)],
   );
-  const bySeq = new Map(rows.map((row) => [row.seq, row]));
+  const bySeq = new Map(packed.map(unpack).map((row) => [row.seq, row]));
   return wanted.map((seq) => bySeq.get(seq));
 }
 
@@ -78,9 +95,13 @@ export async function forEachBatch(
   }
 }
 
+/** The row numbers selected, as a JSON list. It takes a third less time than json_group_array. */
+export const SEQ_LIST = `'[' || coalesce(group_concat(seq), '') || ']'`;
+
+/** Oldest first, which is the index's own order. */
 export function readSeqs(sql: Sql, collectionId: string): Promise<number[]> {
   return sql.json(
-    'SELECT json_group_array(seq) FROM (SELECT seq FROM items WHERE collectionId = ? ORDER BY seq)',
+    `SELECT ${SEQ_LIST} FROM items INDEXED BY itemsByCollection WHERE collectionId = ?`,
     [collectionId],
   );
 }

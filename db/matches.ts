@@ -8,6 +8,7 @@ import type { FieldDef } from '@/catalog/types';
 
 import type { Sql } from './connection';
 import { INDEX_ID } from './indexes';
+import { SEQ_LIST } from './items';
 
 interface Condition {
   where: string;
@@ -55,10 +56,11 @@ export function readSearchMatches(
   terms: Term[],
 ): Promise<number[]> {
   const { where, params } = allOf(terms.map((term) => containsAny('text', term)));
-  return sql.json(
-    `SELECT json_group_array(seq) FROM searchText WHERE indexId = ${INDEX_ID} AND ${where}`,
-    [collectionId, SEARCH_INDEX, ...params],
-  );
+  return sql.json(`SELECT ${SEQ_LIST} FROM searchText WHERE indexId = ${INDEX_ID} AND ${where}`, [
+    collectionId,
+    SEARCH_INDEX,
+    ...params,
+  ]);
 }
 
 /** For a checkbox these are the ticked rows, whichever the filter asks for. */

@@ -19,10 +19,11 @@ export interface Order {
 
 let cached: { signature: string; order: Order } | undefined;
 
+/** The table is stored in key order and has no other index, so its rows arrive sorted. */
 function readRuns(sql: Sql, collectionId: string, level: SortLevel): Promise<number[]> {
   return sql.json(
     `SELECT coalesce('[0' || group_concat(seqs, ',0') || ']', '[]')
-     FROM (SELECT seqs FROM sortKeys WHERE indexId = ${INDEX_ID} ORDER BY key)`,
+     FROM sortKeys WHERE indexId = ${INDEX_ID}`,
     [collectionId, orderIndex(level.id)],
   );
 }

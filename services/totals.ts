@@ -3,6 +3,7 @@ import { rulesOf } from '@/catalog/fields';
 import { optionMark } from '@/catalog/fields/choices';
 import type { SortKey } from '@/catalog/fields/rules';
 import { fromUnits, toUnits } from '@/catalog/numbers';
+import { membership } from '@/catalog/ranking';
 import type { FieldDef } from '@/catalog/types';
 import { withSql } from '@/db/connection';
 import { readKeys } from '@/db/matches';
@@ -17,11 +18,20 @@ export interface Totals {
   choices: { field: FieldDef; options: { option: string; count: number }[]; lacking: number }[];
 }
 
+function countMatched(holders: [SortKey, ...number[]], isMatched: Uint8Array): number {
+  let count = 0;
+  for (let at = 1; at < holders.length; at++) count += isMatched[holders[at] as number] ?? 0;
+  return count;
+}
+
 export function computeTotals(query: ItemQuery): Promise<Totals> {
   return withSql(async (sql) => {
     const { seqs: rows, total } = await runQuery(sql, query);
-    const matched = new Set(rows);
-    const totals: Totals = { count: matched.size, total, amounts: [], choices: [] };
+    const isMatched = membership(
+      rows,
+      rows.reduce((last, seq) => Math.max(last, seq), 0),
+    );
+    const totals: Totals = { count: rows.length, total, amounts: [], choices: [] };
     const sumOf = (counts: [SortKey, number][]) =>
       counts.reduce((sum, [, count]) => sum + count, 0);
 
@@ -29,11 +39,11 @@ export function computeTotals(query: ItemQuery): Promise<Totals> {
       const { settings } = rulesOf(field);
       const isAmount = settings === 'decimals' && field.decimals > 0;
       if (!isAmount && settings !== 'options') continue;
-      const counts = (await readKeys(sql, field)).map(([key, ...seqs]): [SortKey, number] => [
-        key,
-        seqs.filter((seq) => matched.has(seq)).length,
+      const counts = (await readKeys(sql, field)).map((holders): [SortKey, number] => [
+        holders[0],
+        countMatched(holders, isMatched),
       ]);
-      const lacking = matched.size - sumOf(counts);
+      const lacking = rows.length - sumOf(counts);
       if (isAmount) {
         const units = counts.reduce(
           (sum, [key, count]) => sum + toUnits(Number(key), field.decimals) * BigInt(count),
