@@ -28,7 +28,14 @@ export interface BackedUpCollection extends Template {
 
 const damaged = (detail: string) => new Refusal(`This backup is damaged: ${detail}`);
 
-const instant = yup.string().required().test('instant', '${path} is not a date.', isInstant);
+/** The database orders timestamps as text, so all must be spelled alike. */
+const inUtc = (timestamp: string) => new Date(timestamp).toISOString();
+
+const instant = yup
+  .string()
+  .required()
+  .transform((value: unknown) => (isInstant(value) ? inUtc(value) : value))
+  .test('instant', '${path} is not a date.', isInstant);
 const optionalId = yup.string().nullable().default(null);
 const direction = yup.string().oneOf(['asc', 'desc'] as const);
 const name = yup
@@ -138,7 +145,7 @@ function readItem(raw: Partial<Item>, fields: FieldDef[]): Item {
     const value = readValue(rawValue, field);
     if (value !== undefined) values[fieldId] = value;
   }
-  return { id, collectionId, values, createdAt, updatedAt };
+  return { id, collectionId, values, createdAt: inUtc(createdAt), updatedAt: inUtc(updatedAt) };
 }
 
 function readMedia(raw: Partial<Media> | undefined, item: Item, field: FieldDef): Media {
@@ -161,7 +168,7 @@ function readMedia(raw: Partial<Media> | undefined, item: Item, field: FieldDef)
     width: optional(raw.width),
     height: optional(raw.height),
     durationMs: optional(raw.durationMs),
-    createdAt,
+    createdAt: inUtc(createdAt),
   };
 }
 

@@ -159,6 +159,20 @@ describe('restoring', () => {
     await expectConsistent();
   });
 
+  test('stores timestamps in UTC, however they were spelled', async () => {
+    const bytes = await altered(({ catalog }) => {
+      for (const record of [...catalog.collections, ...catalog.items, ...catalog.media]) {
+        record.createdAt = '2024-01-02T15:30:00+05:30';
+      }
+    });
+    await restoreFrom(bytes);
+    const [, copy] = await readContents();
+    const [item] = copy.items;
+    expect([copy, item, item.values.photos[0]].map(({ createdAt }) => createdAt)).toEqual(
+      Array(3).fill('2024-01-02T10:00:00.000Z'),
+    );
+  });
+
   test('takes a backup that was unpacked and compressed again inside a folder', async () => {
     const files = Object.entries(await unzipped(backup));
     const moved = Object.fromEntries(files.map(([name, bytes]) => [`Backup/${name}`, bytes]));

@@ -2,6 +2,7 @@ import { FIGURE_DEFAULT, fieldSpec } from '@/catalog/templates';
 import { LIMITS } from '@/constants/limits';
 import {
   aTake,
+  backupBytes,
   createShelf,
   fillIn,
   launch,
@@ -70,6 +71,13 @@ describe('photos', () => {
       ],
     ]);
     expect(phone.cacheFiles()).toEqual([]);
+  });
+
+  test('are always encoded afresh, so no tag of the picked file reaches a backup', async () => {
+    await pick(photos, phone.photo({ width: 100, height: 100, comment: 'GPS 47.979' }));
+    await session.save();
+    expect(mediaIn(photos)).toHaveLength(1);
+    expect((await backupBytes()).includes('GPS 47.979')).toBe(false);
   });
 
   test('one that cannot be read is named, and the others are kept', async () => {
