@@ -128,7 +128,8 @@ export class Microphone {
       this.events.onTake({
         ...FORMAT,
         uri,
-        durationMs: Math.min(durationMs, LIMITS.audioMs),
+        // At the limit the last poll came just before the end.
+        durationMs: ending === 'limit' ? LIMITS.audioMs : Math.min(durationMs, LIMITS.audioMs),
         ending,
       });
     } catch (error) {

@@ -1,4 +1,7 @@
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import { Platform } from 'react-native';
+
+import { NOT_ENOUGH_STORAGE, messageOf } from '@/utils/errors';
 
 import { claimStorage } from './soleInstance';
 
@@ -12,6 +15,12 @@ export interface Sqlite {
   close(): Promise<void>;
 }
 
+/** A browser that has run out of its quota makes SQLite report an I/O error. */
+function rethrow(error: unknown): never {
+  const isOverQuota = Platform.OS === 'web' && messageOf(error).includes('disk I/O error');
+  throw isOverQuota ? new Error(NOT_ENOUGH_STORAGE, { cause: error }) : error;
+}
+
 export async function openSqlite(name: string): Promise<Sqlite> {
   await claimStorage();
   const database = await openDatabaseAsync(name);
@@ -23,13 +32,15 @@ export async function openSqlite(name: string): Promise<Sqlite> {
       const result =
         await statement.executeForRawResultAsync<Record<string, string | number>>(params);
       return (await result.getAllAsync())[0]?.[0] ?? null;
+    } catch (error) {
+      return rethrow(error);
     } finally {
       await statement.finalizeAsync().catch(() => undefined);
     }
   }
 
   return {
-    exec: (script) => database.execAsync(script),
+    exec: (script) => database.execAsync(script).catch(rethrow),
     run: async (source, params = []) => void (await firstCell(source, params)),
     json: async <T>(source: string, params: Params = []) =>
       JSON.parse(String(await firstCell(source, params))) as T,
