@@ -50,3 +50,10 @@ jest.mock('expo-haptics', () => ({
   ImpactFeedbackStyle: { Medium: 'medium' },
   impactAsync: async () => undefined,
 }));
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
+jest.mock('react-native/Libraries/AppState/AppState', () => ({
+  default: require('./standIns/system').AppState,
+}));
+jest.mock('react-native/Libraries/Utilities/BackHandler', () => ({
+  default: require('./standIns/system').BackHandler,
+}));
