@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 
 import type { FieldDef } from '@/catalog/types';
-import { toggled } from '@/utils/lists';
 
-import { Chip, Row } from './themed';
+import { CheckChips } from './CheckChips';
 
 interface FieldChecklistProps {
   fields: FieldDef[];
@@ -12,17 +11,14 @@ interface FieldChecklistProps {
 }
 
 export function FieldChecklist({ fields, chosenIds, onChange }: FieldChecklistProps): ReactNode {
+  const nameOf = (id: string) => fields.find((field) => field.id === id)?.name ?? '';
   return (
-    <Row wrap>
-      {fields.map(({ id, name }) => (
-        <Chip
-          key={id}
-          role="checkbox"
-          label={name}
-          selected={chosenIds.includes(id)}
-          onPress={() => onChange(toggled(chosenIds, id))}
-        />
-      ))}
-    </Row>
+    <CheckChips
+      label="Fields"
+      options={fields.map(({ id }) => id)}
+      nameOf={nameOf}
+      selected={chosenIds}
+      onChange={onChange}
+    />
   );
 }

@@ -64,7 +64,7 @@ const TINTS: Record<Accent, Record<Scheme, Tint>> = {
     dark: ['#060D18', '#0C1B30', '#1B293C', '#153A6B', '#1C4F94'],
   },
   green: {
-    light: ['#EBF5EE', '#DAEFE1', '#DCE9E0', '#B9E4D6', '#94D4BF'],
+    light: ['#EBF5EE', '#F5FCF7', '#DCE9E0', '#B9E4D6', '#94D4BF'],
     dark: ['#06110B', '#0C2117', '#1B2D23', '#0C4440', '#115C56'],
   },
   orange: {

@@ -1,16 +1,13 @@
 import type { ReactNode } from 'react';
 
 import { RADIUS, SPACE } from '@/constants/theme';
-import { toggled } from '@/utils/lists';
 
+import { CheckChips } from '../CheckChips';
 import { NameDialog, present } from '../overlay';
 import { Chip, Column, Row, Text } from '../themed';
 import type { DisplayProps, FieldViews, InputProps } from './types';
 
 function ChoicesInput({ field, input, session, onChange }: InputProps<'choices'>): ReactNode {
-  // In the template's order, so that ticking and unticking again is no change.
-  const toggle = (option: string) =>
-    onChange(field.options.filter((other) => toggled(input, option).includes(other)));
   const addOption = () =>
     present((close) => (
       <NameDialog
@@ -22,16 +19,7 @@ function ChoicesInput({ field, input, session, onChange }: InputProps<'choices'>
       />
     ));
   return (
-    <Row wrap role="group" aria-label={field.name}>
-      {field.options.map((option) => (
-        <Chip
-          key={option}
-          role="checkbox"
-          label={option}
-          selected={input.includes(option)}
-          onPress={() => toggle(option)}
-        />
-      ))}
+    <CheckChips label={field.name} options={field.options} selected={input} onChange={onChange}>
       <Chip
         label="New"
         aria-label={`New option for ${field.name}`}
@@ -39,7 +27,7 @@ function ChoicesInput({ field, input, session, onChange }: InputProps<'choices'>
         tone="action"
         onPress={() => void addOption()}
       />
-    </Row>
+    </CheckChips>
   );
 }
 

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,29 +7,16 @@ import { RADIUS, SPACE } from '@/constants/theme';
 
 import { Text, usePalette } from '../themed';
 import { Backdrop } from './Backdrop';
+import { ModalView, type ModalProps } from './ModalView';
 import { useOverlayFrame } from './OverlayHost';
 
 /** A tap outside does nothing, so that typed text is never lost to it. */
-export function Dialog({
-  title,
-  onClose,
-  children,
-}: {
-  title: string;
-  onClose(): void;
-  children: ReactNode;
-}): ReactNode {
+export function Dialog({ title, onClose, children }: ModalProps): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
   const { card } = usePalette();
   useOverlayFrame(onClose);
   return (
-    <View
-      style={{ flex: 1 }}
-      role="dialog"
-      aria-label={title}
-      aria-modal
-      onAccessibilityEscape={onClose}
-    >
+    <ModalView title={title} onClose={onClose}>
       <Backdrop />
       <KeyboardAvoidingView
         behavior="padding"
@@ -59,6 +46,6 @@ export function Dialog({
           {children}
         </ScrollView>
       </KeyboardAvoidingView>
-    </View>
+    </ModalView>
   );
 }

@@ -1,16 +1,13 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { Screen } from '../Screen';
 import { Button } from '../themed';
+import { ModalView, type ModalProps } from './ModalView';
 import { useOverlayFrame } from './OverlayHost';
 
-interface FullScreenProps {
-  title: string;
+interface FullScreenProps extends ModalProps {
   closeLabel?: string;
   action?: ReactNode;
-  onClose(): void;
-  children: ReactNode;
 }
 
 export function FullScreen({
@@ -22,13 +19,7 @@ export function FullScreen({
 }: FullScreenProps): ReactNode {
   useOverlayFrame(onClose);
   return (
-    <View
-      style={{ flex: 1 }}
-      role="dialog"
-      aria-label={title}
-      aria-modal
-      onAccessibilityEscape={onClose}
-    >
+    <ModalView title={title} onClose={onClose}>
       <Screen
         title={title}
         left={<Button label={closeLabel} tone="neutral" onPress={onClose} />}
@@ -36,6 +27,6 @@ export function FullScreen({
       >
         {children}
       </Screen>
-    </View>
+    </ModalView>
   );
 }

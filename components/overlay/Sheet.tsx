@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SPACE, SPRING, TOUCH } from '@/constants/theme';
@@ -9,17 +9,15 @@ import { READABLE } from '../Screen';
 import { Button, Column, Row, Text, usePalette } from '../themed';
 import { InSheet } from '../themed/TextField';
 import { Backdrop } from './Backdrop';
+import { ModalView, type ModalProps } from './ModalView';
 import { useOverlayFrame } from './OverlayHost';
 
-interface SheetProps {
-  title: string;
+interface SheetProps extends ModalProps {
   closeLabel?: string;
   /** A stray swipe or tap outside does not close it. */
   isPinned?: boolean;
   /** Stays in view under the title while the rest scrolls. */
   header?: ReactNode;
-  onClose(): void;
-  children: ReactNode;
 }
 
 const EXIT_MS = 220;
@@ -32,7 +30,7 @@ function Handle(): ReactNode {
   );
 }
 
-function Background({ style }: { style?: React.ComponentProps<typeof View>['style'] }): ReactNode {
+function Background({ style }: Pick<ViewProps, 'style'>): ReactNode {
   const corners = { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card };
   return (
     <View style={[style, corners, { backgroundColor: usePalette().card, pointerEvents: 'none' }]} />
@@ -55,13 +53,7 @@ export function Sheet({
   }, [isClosing]);
 
   return (
-    <View
-      style={{ flex: 1 }}
-      role="dialog"
-      aria-label={title}
-      aria-modal
-      onAccessibilityEscape={onClose}
-    >
+    <ModalView title={title} onClose={onClose}>
       {!isClosing && <Backdrop onPress={isPinned ? undefined : onClose} />}
       <BottomSheet
         ref={sheet}
@@ -107,6 +99,6 @@ export function Sheet({
           </BottomSheetScrollView>
         </InSheet>
       </BottomSheet>
-    </View>
+    </ModalView>
   );
 }

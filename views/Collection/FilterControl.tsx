@@ -8,10 +8,10 @@ import type { Filter } from '@/catalog/filters';
 import { editableNumber, readNumber } from '@/catalog/numbers';
 import type { FieldDef } from '@/catalog/types';
 import { CalendarField } from '@/components/CalendarField';
+import { CheckChips } from '@/components/CheckChips';
 import { Chip, Column, ErrorText, Row, Text, TextField } from '@/components/themed';
 import { deviceLocale } from '@/device/locale';
 import { SIGNED_KEYPAD } from '@/device/textInput';
-import { toggled } from '@/utils/lists';
 
 interface ControlProps<K extends FilterKind> {
   field: FieldDef;
@@ -41,19 +41,13 @@ function TextControl({ field, filter, onChange }: ControlProps<'text'>): ReactNo
 }
 
 function ChoicesControl({ field, filter, onChange }: ControlProps<'choices'>): ReactNode {
-  const selected = filter?.options ?? [];
   return (
-    <Row wrap role="group" aria-label={field.name}>
-      {field.options.map((option) => (
-        <Chip
-          key={option}
-          role="checkbox"
-          label={option}
-          selected={selected.includes(option)}
-          onPress={() => onChange({ kind: 'choices', options: toggled(selected, option) })}
-        />
-      ))}
-    </Row>
+    <CheckChips
+      label={field.name}
+      options={field.options}
+      selected={filter?.options ?? []}
+      onChange={(options) => onChange({ kind: 'choices', options })}
+    />
   );
 }
 
