@@ -120,3 +120,21 @@ test('removing the PIN needs the current one', async ({ app, page }) => {
   await page.reload();
   await expect(app.button('Set PIN')).toBeVisible();
 });
+
+test('a backup that finishes behind the lock is shared only after unlocking', async ({
+  app,
+  page,
+}) => {
+  await app.createCollection();
+  await app.setPin('1234');
+  const downloads = [];
+  page.on('download', (download) => downloads.push(download.suggestedFilename()));
+  await leaveFor(page, 61_000);
+  await expect(app.button('Unlock')).toBeVisible();
+  // Stands for a long backup that was started before the collector left.
+  await page.locator('[aria-label="Back up"]').dispatchEvent('click');
+  await page.waitForTimeout(2_000);
+  expect(downloads).toEqual([]);
+  await app.enterPin('1234');
+  await expect.poll(() => downloads).toEqual([expect.stringMatching(/\.zip$/)]);
+});
