@@ -20,6 +20,8 @@ export class RowWindow {
   focus = 0;
   private readonly loading = new Map<number, Promise<void>>();
 
+  private readonly holds = new Set<{ page: number }>();
+
   constructor(private readonly seqs: Int32Array) {}
 
   rowAt(index: number): ItemRow | undefined {
@@ -36,6 +38,20 @@ export class RowWindow {
     await Promise.all(wanted.map((near) => this.load(pageOf(near))));
   }
 
+  /**
+   * Keeps a mounted cell's page until the returned function is called. The list parks spare cells
+   * at rows far away, so the row asked for last does not always say what is on screen.
+   */
+  hold(index: number): () => void {
+    const hold = { page: pageOf(index) };
+    this.holds.add(hold);
+    return () => void this.holds.delete(hold);
+  }
+
+  private isHeld(page: number): boolean {
+    return [...this.holds].some((hold) => hold.page === page);
+  }
+
   private load(page: number): Promise<void> {
     if (this.pages.get().has(page)) return Promise.resolve();
     const distance = (other: number) => Math.abs(other - pageOf(this.focus));
@@ -43,7 +59,7 @@ export class RowWindow {
       this.loading.get(page) ??
       withSql(async (sql) => {
         // A fling leaves requests behind for pages that are long gone.
-        if (distance(page) >= KEPT_PAGES / 2) return;
+        if (distance(page) >= KEPT_PAGES / 2 && !this.isHeld(page)) return;
         const rows = await readRows(
           sql,
           this.seqs.subarray(page * PAGE_SIZE, (page + 1) * PAGE_SIZE),
@@ -51,7 +67,11 @@ export class RowWindow {
         const nearestFirst = [...this.pages.get(), [page, rows] as const].sort(
           ([one], [other]) => distance(one) - distance(other),
         );
-        this.pages.set(new Map(nearestFirst.slice(0, KEPT_PAGES)));
+        this.pages.set(
+          new Map(
+            nearestFirst.filter(([other], place) => place < KEPT_PAGES || this.isHeld(other)),
+          ),
+        );
       }).finally(() => this.loading.delete(page));
     this.loading.set(page, loading);
     return loading;
