@@ -33,6 +33,10 @@ export function useListing(query: ItemQuery): UseQueryResult<Listing> {
 /** Undefined until the row's page has loaded. */
 export function useRow({ rows }: Listing, index: number): ItemRow | undefined {
   const row = useObservable(rows.pages, () => rows.rowAt(index));
-  useEffect(() => void rows.reach(index).catch(reportError), [rows, index]);
+  useEffect(() => {
+    const release = rows.hold(index);
+    rows.reach(index).catch(reportError);
+    return release;
+  }, [rows, index]);
   return row;
 }

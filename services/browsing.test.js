@@ -297,3 +297,20 @@ test('scrolling holds a bounded window of the right rows', async () => {
   await rows.reach(0);
   expect(rows.rowAt(0).id).toBe(ids[0]);
 });
+
+test('a row on screen loads and stays although a distant row is asked for after it', async () => {
+  const count = PAGE_SIZE * (KEPT_PAGES + 3);
+  const ids = await addNamed(Array.from({ length: count }, (_, index) => `Figure ${index}`));
+  await sortShelf(shelf, 'Name');
+  const { rows } = await browse(await queryOf(shelf), count - 1);
+  const visitTheRest = async () => {
+    for (let index = 2 * PAGE_SIZE; index < count; index += PAGE_SIZE) await rows.reach(index);
+  };
+  const release = rows.hold(0);
+  await Promise.all([rows.reach(0), rows.reach(count - 1)]);
+  await visitTheRest();
+  expect(rows.rowAt(0).id).toBe(ids[0]);
+  release();
+  await visitTheRest();
+  expect(rows.rowAt(0)).toBeUndefined();
+});
