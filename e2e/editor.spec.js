@@ -188,3 +188,17 @@ test.describe('in Honolulu', () => {
     await expect(app.control('heading', 'Robot')).toBeVisible();
   });
 });
+
+test('the list already shows a saved item when the editor closes', async ({ app, page }) => {
+  await app.fill({ Name: 'Robot' });
+  const firstSeen = page.getByTestId('item-count').evaluate(
+    (count) =>
+      new Promise((resolve) => {
+        const isShown = () => count.checkVisibility({ visibilityProperty: true });
+        const observer = new MutationObserver(() => isShown() && resolve(count.textContent));
+        observer.observe(document.body, { subtree: true, attributes: true });
+      }),
+  );
+  await app.save();
+  expect(await firstSeen).toBe('1 item');
+});

@@ -1,4 +1,4 @@
-import { QueryCache, QueryClient, useQueryClient } from '@tanstack/react-query';
+import { QueryCache, QueryClient, notifyManager, useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
 import { logError } from '@/services/errorLog';
@@ -6,6 +6,9 @@ import { Cancelled, Refusal } from '@/utils/errors';
 
 /** The first part of every query key. */
 export type Entity = 'collections' | 'template' | 'items' | 'drafts' | 'settings';
+
+// By default results reach the screen a timer later, after Save has already gone back to the list.
+notifyManager.setScheduler((notify) => void Promise.resolve().then(notify));
 
 export function reportError(error: unknown): void {
   if (!(error instanceof Refusal || error instanceof Cancelled)) void logError(error);
@@ -32,7 +35,7 @@ export function useRefresh(): (entities: readonly Entity[]) => Promise<unknown> 
   );
 }
 
-/** Wraps a write so that the entities it touches are read again afterwards. */
+/** Resolves once what the write touched has been read again, so no stale row can be tapped. */
 export function useWrite<A extends unknown[], R>(
   write: (...args: A) => Promise<R>,
   touches: readonly Entity[],
@@ -42,7 +45,7 @@ export function useWrite<A extends unknown[], R>(
     try {
       return await write(...args);
     } finally {
-      void refresh(touches);
+      await refresh(touches);
     }
   };
 }
