@@ -1,8 +1,15 @@
-import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useQuery,
+  useQueryClient,
+  type QueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { delay } from 'es-toolkit';
 
 import type { Template } from '@/catalog/types';
 import * as collections from '@/services/collections';
 import { discardDraft } from '@/services/editor/saveDraft';
+import { createQueue } from '@/utils/queue';
 
 import { CATALOG, useRefresh, useWrite } from './queryClient';
 
@@ -36,7 +43,16 @@ export function useCollectionWrites() {
   };
 }
 
-/** Shows the choice at once, then stores it. */
+const inTurn = createQueue();
+
+/** Resolves when the listing that a new choice starts has been answered. */
+async function listingAnswered(client: QueryClient): Promise<void> {
+  await delay(0);
+  const listings = client.getQueryCache().findAll({ queryKey: ['items', 'listing'] });
+  await Promise.allSettled(listings.map(({ promise }) => promise));
+}
+
+/** Shows the choice first and stores it after: the write would hold up the rows. */
 export function useChooseView(
   collectionId: string,
 ): (choice: collections.ViewChoice) => Promise<void> {
@@ -49,9 +65,14 @@ export function useChooseView(
       (template) => template && { ...template, collection: { ...template.collection, ...choice } },
     );
     try {
-      await collections.chooseView(collectionId, choice);
-    } finally {
-      void refresh('coverMediaId' in choice ? ['template', 'collections'] : ['template']);
+      await inTurn(async () => {
+        await listingAnswered(client);
+        await collections.chooseView(collectionId, choice);
+      });
+    } catch (error) {
+      void refresh(['template']);
+      throw error;
     }
+    if ('coverMediaId' in choice) await refresh(['collections']);
   };
 }

@@ -81,6 +81,10 @@ const LIST_ROW: ViewStyle = {
   paddingVertical: SPACE.tight,
 };
 
+// These cells draw from the listing's own template, so a new sort draws them once, not twice.
+const showsSameRow = (one: CellProps, other: CellProps) =>
+  one.listing === other.listing && one.index === other.index;
+
 export const ListCell = memo(function ListCell({ listing, index }: CellProps): ReactNode {
   const row = useRow(listing, index);
   const { title, details, sorted, thumbnail } = describe(row, listing);
@@ -107,7 +111,7 @@ export const ListCell = memo(function ListCell({ listing, index }: CellProps): R
       )}
     </ItemTouchable>
   );
-});
+}, showsSameRow);
 
 export const GridCell = memo(function GridCell({ listing, index }: CellProps): ReactNode {
   const row = useRow(listing, index);
@@ -134,4 +138,4 @@ export const GridCell = memo(function GridCell({ listing, index }: CellProps): R
       </Text>
     </ItemTouchable>
   );
-});
+}, showsSameRow);

@@ -39,10 +39,11 @@ export function Editor({ session, previous, onRestart }: EditorProps): ReactNode
   const saving = useSubmit(async (then: (saved: Values) => void) => {
     if (!(await session.attachments.settledCleanly()))
       return focus.revealFirst((id) => id in session.attachments.problems.get());
-    await form.handleSubmit(
-      async () => then(await save()),
-      (errors) => focus.revealFirst((id) => id in errors),
-    )();
+    const { errors } = session.read();
+    if (!Object.keys(errors).length) return then(await save());
+    // Only when there is something to show: validating the form renders every field.
+    await form.trigger();
+    focus.revealFirst((id) => id in errors);
   });
 
   async function startOver(): Promise<void> {
