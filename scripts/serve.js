@@ -5,6 +5,9 @@ const path = require('node:path');
 const sirv = require('sirv');
 
 const port = Number(process.env.PORT ?? 4173);
-const serve = sirv(process.env.DIST ?? path.join(__dirname, '../dist'), { single: true, dev: true });
+const serve = sirv(process.env.DIST ?? path.join(__dirname, '../dist'), {
+  single: true,
+  dev: true,
+});
 
 http.createServer(serve).listen(port, '127.0.0.1', () => console.log(`http://127.0.0.1:${port}`));
