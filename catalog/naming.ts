@@ -2,6 +2,8 @@
 import { LIMITS } from '@/constants/limits';
 import { characterCount, cleanText } from '@/utils/words';
 
+export const OPTIONS_ARE_FULL = `A field holds up to ${LIMITS.options} options.`;
+
 export function sameName(one: string, other: string): boolean {
   const comparable = (name: string) => cleanText(name).normalize('NFC').toLowerCase();
   return comparable(one) === comparable(other);
@@ -19,7 +21,7 @@ export function fieldNameError(typed: string, taken: string[]): string | undefin
 }
 
 export function optionError(typed: string, others: string[]): string | undefined {
-  if (others.length >= LIMITS.options) return `A field holds up to ${LIMITS.options} options.`;
+  if (others.length >= LIMITS.options) return OPTIONS_ARE_FULL;
   const isTaken = others.some((option) => sameName(option, typed));
   return isTaken
     ? `“${cleanText(typed)}” is already an option.`

@@ -10,6 +10,8 @@ export type FieldSpec = Omit<FieldDef, 'id' | 'collectionId' | 'order'>;
 
 export const TEMPLATE_IS_FULL = `A template holds up to ${LIMITS.fields} fields. Remove one to make room.`;
 
+export const TYPE_IS_LOCKED = 'The type cannot change once an item has a value in this field.';
+
 export function fieldSpec(
   name: string,
   type: FieldType,

@@ -4,7 +4,8 @@ import { useState, type ReactNode } from 'react';
 
 import { readFieldForm, toFieldForm, type FieldEdit, type FieldForm } from '@/catalog/fieldForm';
 import { FIELD_RULES, FIELD_TYPES, rulesOf } from '@/catalog/fields';
-import { fieldSpec, type FieldSpec } from '@/catalog/templates';
+import { OPTIONS_ARE_FULL } from '@/catalog/naming';
+import { TYPE_IS_LOCKED, fieldSpec, type FieldSpec } from '@/catalog/templates';
 import { LIMITS } from '@/constants/limits';
 import { SPACE } from '@/constants/theme';
 import { deviceLocale } from '@/device/locale';
@@ -121,7 +122,7 @@ export function FieldFormScreen({
           </ListRow>
           {isTypeLocked && (
             <Text small quiet>
-              The type cannot change once an item has a value in this field.
+              {TYPE_IS_LOCKED}
             </Text>
           )}
         </Labelled>
@@ -132,7 +133,7 @@ export function FieldFormScreen({
               addLabel="Add option"
               rows={form.options}
               most={LIMITS.options}
-              fullMessage={`A field holds up to ${LIMITS.options} options.`}
+              fullMessage={OPTIONS_ARE_FULL}
               onChange={(options) => update({ options })}
             />
           </Labelled>

@@ -7,7 +7,7 @@ import { rulesOf } from '@/catalog/fields';
 import { fieldEntries, orderIndex, textIndex } from '@/catalog/indexing';
 import { filesOf, mediaIdsIn } from '@/catalog/items';
 import { fieldNameError } from '@/catalog/naming';
-import { TEMPLATE_IS_FULL, withFields, type FieldSpec } from '@/catalog/templates';
+import { TEMPLATE_IS_FULL, TYPE_IS_LOCKED, withFields, type FieldSpec } from '@/catalog/templates';
 import type { FieldDef, Template, Value } from '@/catalog/types';
 import { LIMITS } from '@/constants/limits';
 import { transact, withSql, type Sql } from '@/db/connection';
@@ -28,8 +28,6 @@ export interface Affected {
   items: number;
   drafts: number;
 }
-
-export const TYPE_IS_LOCKED = 'The type cannot change once an item has a value in this field.';
 
 function saveFields(sql: Sql, { collection }: Template, fields: FieldDef[]): Promise<void> {
   return writeTemplate(sql, withFields({ ...collection, updatedAt: nowIso() }, fields));
