@@ -15,11 +15,6 @@ const FIGURES = [
   { Name: 'O’Hara', Number: 4, Price: 100 },
 ];
 
-async function chooseView(app, view) {
-  await app.tap(/^View/);
-  await app.control('radio', view).click();
-}
-
 test('"Then by" breaks ties, and a table heading sorts', async ({ app, page }) => {
   await openShelfOf(app, FIELDS, FIGURES);
   await app.tap(/^Sort/);
@@ -28,9 +23,9 @@ test('"Then by" breaks ties, and a table heading sorts', async ({ app, page }) =
   await app.control('radio', 'Number').click();
   await app.tap('Done');
   await app.expectTitles(['Spider-Woman', 'Pokémon', 'Spider-Man', 'O’Hara']);
-  await chooseView(app, 'Grid');
+  await app.chooseView('Grid');
   await app.expectTitles(['Spider-Woman', 'Pokémon', 'Spider-Man', 'O’Hara']);
-  await chooseView(app, 'Table');
+  await app.chooseView('Table');
   await app.tap(/^Number column/, /^Number column/, /^View/, 'Table columns');
   await app.control('checkbox', 'Price').click();
   await app.tap('Done');

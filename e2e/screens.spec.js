@@ -90,8 +90,7 @@ for (const { name, viewport, theme } of LOOKS) {
     await visit('sort', [/^Sort/], ['Done']);
     await visit('filter', ['Filter'], ['Done']);
     for (const view of ['Grid', 'Table']) {
-      await app.tap(/^View/);
-      await app.control('radio', view).click();
+      await app.chooseView(view);
       await check(view.toLowerCase());
     }
     await app.openItem('Intergalactic');

@@ -101,6 +101,11 @@ class Collector {
     await this.defineField(name, type, settings);
   }
 
+  async chooseView(view) {
+    await this.tap(/^View/);
+    await this.control('radio', view).click();
+  }
+
   async sortBy(field, direction) {
     await this.tap(/^Sort/);
     await this.control('radio', field).click();

@@ -1,5 +1,5 @@
 // The list, grid and table. FlashList is given only positions; each cell loads its own row.
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { range } from 'es-toolkit';
 import { useLayoutEffect, useMemo, useRef, type ReactNode } from 'react';
 import { ScrollView, View, useWindowDimensions } from 'react-native';
@@ -9,6 +9,7 @@ import { sortLevels } from '@/catalog/sorting';
 
 import type { Template } from '@/catalog/types';
 import { FLOATING_CLEARANCE } from '@/components/FloatingButton';
+import { LongList } from '@/components/LongList';
 import { READABLE } from '@/components/Screen';
 import { Column, Row, Text } from '@/components/themed';
 import { SPACE } from '@/constants/theme';
@@ -72,7 +73,7 @@ export function ItemList({
   useLayoutEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [question]);
 
   const items = (
-    <FlashList
+    <LongList
       key={viewMode}
       ref={list}
       data={positions}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { showCoordinates } from '@/catalog/fields/location';
 import { EmptyState } from '@/components/EmptyState';
 import { Pending } from '@/components/Loaded';
+import { LongList } from '@/components/LongList';
 import { MapView } from '@/components/map/MapView';
 import { READABLE, Screen, useAppNavigation } from '@/components/Screen';
 import { ListRow } from '@/components/themed';
@@ -33,7 +33,7 @@ export function CollectionMapView({ collectionId }: { collectionId: string }): R
     return (
       <>
         <MapView pins={query.data} height={height * 0.45} onPinPress={open} />
-        <FlashList
+        <LongList
           data={query.data}
           keyExtractor={({ key }) => key}
           contentContainerStyle={{ padding: SPACE.tight, paddingBottom: bottom + SPACE.tight }}
