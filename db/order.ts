@@ -17,7 +17,18 @@ export interface Order {
   ranking: Ranking;
 }
 
-let cached: { signature: string; order: Order } | undefined;
+interface Kept {
+  /** Names the collection and the state of its items. */
+  source: string;
+  oldestFirst: number[];
+  /** By sortable id. The next sort often shares one: a flipped direction, or the tie-breaker. */
+  rankings: Map<string, Ranking>;
+  /** Null when the order changes with the clock. */
+  sort: string | null;
+  order: Order;
+}
+
+let kept: Kept | undefined;
 
 /** The table is stored in key order and has no other index, so its rows arrive sorted. */
 function readRuns(sql: Sql, collectionId: string, level: SortLevel): Promise<number[]> {
@@ -47,24 +58,27 @@ async function readRunsAsOfNow(sql: Sql, { field }: SortLevel): Promise<number[]
 export async function readOrder(sql: Sql, template: Template): Promise<Order> {
   const collectionId = template.collection.id;
   const [first, second] = sortLevels(template);
-  const signature = [
-    indexRevision(),
-    collectionId,
-    first.id,
-    first.direction,
-    second?.id,
-    second?.direction,
-  ].join();
-  if (cached?.signature === signature) return cached.order;
+  const source = [indexRevision(), collectionId].join();
+  const sort = [first.id, first.direction, second?.id, second?.direction].join();
+  const known = kept?.source === source ? kept : undefined;
+  if (known?.sort === sort) return known.order;
 
-  const oldestFirst = await readSeqs(sql, collectionId);
+  const oldestFirst = known?.oldestFirst ?? (await readSeqs(sql, collectionId));
   const lastSeq = oldestFirst[oldestFirst.length - 1] ?? 0;
+  const rankings = new Map<string, Ranking>();
   let followsClock = false;
   const rank = async (level: SortLevel) => {
+    const rankingOf = (runs: number[]) =>
+      toRanking(runs, lastSeq, level.field && rulesOf(level.field).unsetIsLowest);
     const timed = await readRunsAsOfNow(sql, level);
-    followsClock ||= timed !== null;
-    const runs = timed ?? (await readRuns(sql, collectionId, level));
-    return toRanking(runs, lastSeq, level.field && rulesOf(level.field).unsetIsLowest);
+    if (timed) {
+      followsClock = true;
+      return rankingOf(timed);
+    }
+    const ranking =
+      known?.rankings.get(level.id) ?? rankingOf(await readRuns(sql, collectionId, level));
+    rankings.set(level.id, ranking);
+    return ranking;
   };
 
   const ranking = await rank(first);
@@ -73,6 +87,6 @@ export async function readOrder(sql: Sql, template: Template): Promise<Order> {
       ? orderBy(oldestFirst, await rank(second), second.direction)
       : oldestFirst;
   const order = { seqs: orderBy(tiesBroken, ranking, first.direction), lastSeq, ranking };
-  cached = followsClock ? undefined : { signature, order };
+  kept = { source, oldestFirst, rankings, sort: followsClock ? null : sort, order };
   return order;
 }

@@ -5,6 +5,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { delay } from 'es-toolkit';
+import { useCallback } from 'react';
 
 import type { Template } from '@/catalog/types';
 import * as collections from '@/services/collections';
@@ -58,21 +59,25 @@ export function useChooseView(
 ): (choice: collections.ViewChoice) => Promise<void> {
   const client = useQueryClient();
   const refresh = useRefresh();
-  return async (choice) => {
-    await client.cancelQueries({ queryKey: ['template', collectionId] });
-    client.setQueryData<Template>(
-      ['template', collectionId],
-      (template) => template && { ...template, collection: { ...template.collection, ...choice } },
-    );
-    try {
-      await inTurn(async () => {
-        await listingAnswered(client);
-        await collections.chooseView(collectionId, choice);
-      });
-    } catch (error) {
-      void refresh(['template']);
-      throw error;
-    }
-    if ('coverMediaId' in choice) await refresh(['collections']);
-  };
+  return useCallback(
+    async (choice) => {
+      await client.cancelQueries({ queryKey: ['template', collectionId] });
+      client.setQueryData<Template>(
+        ['template', collectionId],
+        (template) =>
+          template && { ...template, collection: { ...template.collection, ...choice } },
+      );
+      try {
+        await inTurn(async () => {
+          await listingAnswered(client);
+          await collections.chooseView(collectionId, choice);
+        });
+      } catch (error) {
+        void refresh(['template']);
+        throw error;
+      }
+      if ('coverMediaId' in choice) await refresh(['collections']);
+    },
+    [client, refresh, collectionId],
+  );
 }

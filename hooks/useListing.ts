@@ -18,8 +18,9 @@ export function questionOf({ template, search, filters }: ItemQuery): string {
 export function useListing(query: ItemQuery): UseQueryResult<Listing> {
   const latest = useRef<Listing>(undefined);
   const question = questionOf(query);
+  const { fields, collection } = query.template;
   return useQuery({
-    queryKey: ['items', 'listing', question, query.template.fields],
+    queryKey: ['items', 'listing', question, fields, collection.tableFieldIds],
     async queryFn({ signal }) {
       const previous = latest.current;
       const focus = previous && questionOf(previous.query) === question ? previous.rows.focus : 0;

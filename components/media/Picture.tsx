@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import type { IconName } from '@/catalog/fields/rules';
@@ -10,16 +10,14 @@ import { Icon, usePalette } from '../themed';
 interface PictureProps {
   /** A name in the media folder. */
   file: string | null | undefined;
-
   fit?: 'cover' | 'contain';
   standIn?: IconName;
   style: ViewStyle;
 }
 
 /** Hidden from screen readers: the control around it carries the name. */
-export function Picture({
+export const Picture = memo(function Picture({
   file,
-
   fit = 'cover',
   standIn = 'cube',
   style,
@@ -48,10 +46,9 @@ export function Picture({
           recyclingKey={file}
           cachePolicy="memory"
           contentFit={fit}
-
           style={StyleSheet.absoluteFill}
         />
       )}
     </View>
   );
-}
+});

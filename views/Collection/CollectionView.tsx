@@ -18,41 +18,21 @@ import { ItemList } from './ItemList';
 import { Toolbar } from './Toolbar';
 import { TotalsSheet } from './TotalsSheet';
 
-function Shelf({ template }: { template: Template }): ReactNode {
+/** Apart from the screen's frame, so that a keystroke redraws only this. */
+function Results({ template, onAdd }: { template: Template; onAdd(): void }): ReactNode {
   const collectionId = template.collection.id;
-  const navigation = useAppNavigation();
   const query = { template, ...useNarrowing(collectionId) };
   const { setSearch, clearFilters } = useNarrowingActions(collectionId);
   const result = useListing(query);
   const listing = result.data;
-  const addItem = () => navigation.navigate('ItemEditor', { collectionId });
 
   const endSearch = useEffectEvent(() => setSearch(''));
   useEffect(() => () => endSearch(), []);
 
-  const openMenu = () =>
-    showMenu(template.collection.name, [
-      {
-        label: 'Edit template',
-        icon: 'construct',
-        value: () => navigation.navigate('Template', { collectionId }),
-      },
-      {
-        label: 'Totals',
-        icon: 'stats-chart',
-        value: () => present((close) => <TotalsSheet query={query} onClose={() => close()} />),
-      },
-      { label: 'Map', icon: 'map', value: () => navigation.navigate('Map', { collectionId }) },
-      {
-        label: 'Export',
-        icon: 'share',
-        value: () => navigation.navigate('Export', { collectionId }),
-      },
-    ]);
-
   function body(): ReactNode {
     if (!listing || result.error) return <Pending query={result} />;
-    if (listing.seqs.length) return <ItemList template={template} listing={listing} />;
+    if (listing.seqs.length)
+      return <ItemList viewMode={template.collection.viewMode} listing={listing} />;
     if (!listing.total) {
       return (
         <EmptyState
@@ -60,7 +40,7 @@ function Shelf({ template }: { template: Template }): ReactNode {
           title="No items"
           help="Add your first figure, with its photos, condition and notes."
         >
-          <Button label="Add" icon="add" tone="confirm" onPress={addItem} />
+          <Button label="Add" icon="add" tone="confirm" onPress={onAdd} />
         </EmptyState>
       );
     }
@@ -89,13 +69,45 @@ function Shelf({ template }: { template: Template }): ReactNode {
   }
 
   return (
+    <>
+      <Toolbar query={query} listing={listing} />
+      <Drafts collectionId={collectionId} />
+      {body()}
+    </>
+  );
+}
+
+function Shelf({ template }: { template: Template }): ReactNode {
+  const { id: collectionId, name } = template.collection;
+  const navigation = useAppNavigation();
+  const addItem = () => navigation.navigate('ItemEditor', { collectionId });
+  const openMenu = () =>
+    showMenu(name, [
+      {
+        label: 'Edit template',
+        icon: 'construct',
+        value: () => navigation.navigate('Template', { collectionId }),
+      },
+      {
+        label: 'Totals',
+        icon: 'stats-chart',
+        value: () =>
+          present((close) => <TotalsSheet template={template} onClose={() => close()} />),
+      },
+      { label: 'Map', icon: 'map', value: () => navigation.navigate('Map', { collectionId }) },
+      {
+        label: 'Export',
+        icon: 'share',
+        value: () => navigation.navigate('Export', { collectionId }),
+      },
+    ]);
+
+  return (
     <Screen
       title={<CollectionPill collection={template.collection} />}
       right={<IconButton label="Menu" icon="ellipsis-horizontal" onPress={openMenu} />}
     >
-      <Toolbar query={query} listing={listing} />
-      <Drafts collectionId={collectionId} />
-      {body()}
+      <Results template={template} onAdd={addItem} />
       <FloatingButton label="Add item" onPress={addItem} />
     </Screen>
   );

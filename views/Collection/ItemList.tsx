@@ -1,13 +1,13 @@
 // The list, grid and table. FlashList is given only positions; each cell loads its own row.
 import type { FlashListRef } from '@shopify/flash-list';
 import { range } from 'es-toolkit';
-import { useLayoutEffect, useMemo, useRef, type ReactNode } from 'react';
+import { memo, useLayoutEffect, useMemo, useRef, type ReactNode } from 'react';
 import { ScrollView, View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sortLevels } from '@/catalog/sorting';
 
-import type { Template } from '@/catalog/types';
+import type { ViewMode } from '@/catalog/types';
 import { FLOATING_CLEARANCE } from '@/components/FloatingButton';
 import { LongList } from '@/components/LongList';
 import { READABLE } from '@/components/Screen';
@@ -48,14 +48,15 @@ function Divider({ listing, isCentered }: { listing: Listing; isCentered: boolea
   );
 }
 
-export function ItemList({
-  template,
+/** Drawn from the listing's own template, so that a new sort draws the rows once, not twice. */
+export const ItemList = memo(function ItemList({
+  viewMode,
   listing,
 }: {
-  template: Template;
+  viewMode: ViewMode;
   listing: Listing;
 }): ReactNode {
-  const { viewMode } = template.collection;
+  const { template } = listing.query;
   const list = useRef<FlashListRef<number>>(null);
   const { width } = useWindowDimensions();
   const { bottom } = useSafeAreaInsets();
@@ -89,7 +90,7 @@ export function ItemList({
         position === DIVIDER ? (
           <Divider listing={listing} isCentered={viewMode === 'list'} />
         ) : (
-          <Cell template={template} listing={listing} index={position} />
+          <Cell listing={listing} index={position} />
         )
       }
       maintainVisibleContentPosition={{ disabled: true }}
@@ -114,4 +115,4 @@ export function ItemList({
       </View>
     </ScrollView>
   );
-}
+});

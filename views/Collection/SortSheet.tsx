@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { memo, useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
 
 import {
   directionWords,
@@ -6,8 +6,9 @@ import {
   sortablesOf,
   startingDirection,
   type SortLevel,
+  type Sortable,
 } from '@/catalog/sorting';
-import type { Direction } from '@/catalog/types';
+import type { Direction, Template } from '@/catalog/types';
 import { Sheet, attempt } from '@/components/overlay';
 import { Button, Column, ListRow, RadioRow, Row, Text } from '@/components/themed';
 import { useChooseView, useTemplate } from '@/hooks/useCollections';
@@ -17,30 +18,51 @@ const DIRECTIONS = [
   ['desc', 'Descending'],
 ] as const;
 
-export function SortSheet({
-  collectionId,
-  onClose,
+/** A choice redraws two of these rows, however many fields there are. */
+const FieldChoice = memo(function FieldChoice({
+  sortable,
+  selected,
+  onPick,
 }: {
-  collectionId: string;
-  onClose(): void;
+  sortable: Sortable;
+  selected: boolean;
+  onPick(sortable: Sortable): void;
 }): ReactNode {
-  const { data: template } = useTemplate(collectionId);
-  const chooseView = useChooseView(collectionId);
+  return (
+    <RadioRow
+      label={sortable.name}
+      icon={sortable.icon}
+      selected={selected}
+      onPress={() => !selected && onPick(sortable)}
+    />
+  );
+});
+
+function SortChoices({ template, onClose }: { template: Template; onClose(): void }): ReactNode {
+  const chooseView = useChooseView(template.collection.id);
   const [isSecond, setIsSecond] = useState(false);
   // A direction picked in this sheet holds for the next field too.
-  const [pickedDirection, setPickedDirection] = useState<Direction>();
-  if (!template) return null;
+  const pickedDirection = useRef<Direction>(undefined);
+  const sortables = useMemo(() => sortablesOf(template.fields), [template.fields]);
 
   const [first, second] = sortLevels(template);
   const level = isSecond ? second : first;
-  const apply = (id: string, direction: Direction) =>
-    attempt('Could not keep the sort', () =>
-      chooseView(
-        isSecond
-          ? { thenFieldId: id, thenDir: direction }
-          : { sortFieldId: id, sortDir: direction },
+  const apply = useCallback(
+    (id: string, direction: Direction) =>
+      attempt('Could not keep the sort', () =>
+        chooseView(
+          isSecond
+            ? { thenFieldId: id, thenDir: direction }
+            : { sortFieldId: id, sortDir: direction },
+        ),
       ),
-    );
+    [chooseView, isSecond],
+  );
+  const pick = useCallback(
+    (sortable: Sortable) =>
+      apply(sortable.id, pickedDirection.current ?? startingDirection(sortable)),
+    [apply],
+  );
 
   const tab = (label: string, forSecond: boolean, shown: SortLevel | undefined) => (
     <Column flex={1} gap={2}>
@@ -50,7 +72,7 @@ export function SortSheet({
         aria-expanded={forSecond === isSecond}
         onPress={() => {
           setIsSecond(forSecond);
-          setPickedDirection(undefined);
+          pickedDirection.current = undefined;
         }}
       />
       <Text small quiet centered numberOfLines={1}>
@@ -77,7 +99,7 @@ export function SortSheet({
               tone={direction === level.direction ? 'confirm' : 'neutral'}
               style={{ flex: 1 }}
               onPress={() => {
-                setPickedDirection(direction);
+                pickedDirection.current = direction;
                 apply(level.id, direction);
               }}
             />
@@ -90,18 +112,14 @@ export function SortSheet({
   return (
     <Sheet title="Sort" header={header} onClose={onClose}>
       <Column role="radiogroup" aria-label="Field">
-        {sortablesOf(template.fields)
+        {sortables
           .filter(({ id }) => !isSecond || id !== first.id)
           .map((sortable) => (
-            <RadioRow
+            <FieldChoice
               key={sortable.id}
-              label={sortable.name}
-              icon={sortable.icon}
+              sortable={sortable}
               selected={sortable.id === level?.id}
-              onPress={() =>
-                sortable.id !== level?.id &&
-                apply(sortable.id, pickedDirection ?? startingDirection(sortable))
-              }
+              onPick={pick}
             />
           ))}
       </Column>
@@ -110,4 +128,15 @@ export function SortSheet({
       </Text>
     </Sheet>
   );
+}
+
+export function SortSheet({
+  collectionId,
+  onClose,
+}: {
+  collectionId: string;
+  onClose(): void;
+}): ReactNode {
+  const { data: template } = useTemplate(collectionId);
+  return template && <SortChoices template={template} onClose={onClose} />;
 }

@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 
 import { showDecimal } from '@/catalog/numbers';
+import type { Template } from '@/catalog/types';
 import { Pending } from '@/components/Loaded';
 import { Sheet } from '@/components/overlay';
 import { Column, Labelled, Meter, Row, Text } from '@/components/themed';
 import { SPACE } from '@/constants/theme';
 import { deviceLocale } from '@/device/locale';
 import { useTotals, type Totals } from '@/hooks/useItems';
-import type { ItemQuery } from '@/hooks/useListing';
+import { useNarrowing } from '@/hooks/useStore';
 import { counted, thousands } from '@/utils/words';
 
 function Lacking({ count }: { count: number }): ReactNode {
@@ -44,8 +45,14 @@ function Figures({ count, total, amounts, choices }: Totals): ReactNode {
   );
 }
 
-export function TotalsSheet({ query, onClose }: { query: ItemQuery; onClose(): void }): ReactNode {
-  const totals = useTotals(query);
+export function TotalsSheet({
+  template,
+  onClose,
+}: {
+  template: Template;
+  onClose(): void;
+}): ReactNode {
+  const totals = useTotals({ template, ...useNarrowing(template.collection.id) });
   return (
     <Sheet title="Totals" onClose={onClose}>
       {totals.data ? <Figures {...totals.data} /> : <Pending query={totals} />}

@@ -1,18 +1,18 @@
 import { memo, type ReactNode } from 'react';
-import type { ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { briefValue, firstMediaId, titleOf } from '@/catalog/items';
 import { sortLevels, sortedValue } from '@/catalog/sorting';
-import type { Template } from '@/catalog/types';
 import { Picture } from '@/components/media/Picture';
 import { READABLE, useAppNavigation } from '@/components/Screen';
-import { Column, Text, Touchable } from '@/components/themed';
+import { Touchable } from '@/components/themed';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { deviceLocale } from '@/device/locale';
 import { useRow, type ItemRow, type Listing } from '@/hooks/useListing';
 
+import { CellText } from './CellText';
+
 export interface CellProps {
-  template: Template;
   listing: Listing;
   index: number;
 }
@@ -71,71 +71,60 @@ export function ItemTouchable({
   );
 }
 
-const LIST_ROW: ViewStyle = {
-  ...READABLE,
-  minHeight: 76,
-  flexDirection: 'row',
-  alignItems: 'center',
-  gap: SPACE.inset,
-  paddingHorizontal: SPACE.inset,
-  paddingVertical: SPACE.tight,
-};
-
-// These cells draw from the listing's own template, so a new sort draws them once, not twice.
-const showsSameRow = (one: CellProps, other: CellProps) =>
-  one.listing === other.listing && one.index === other.index;
+const styles = StyleSheet.create({
+  row: {
+    ...READABLE,
+    minHeight: 76,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.inset,
+    paddingHorizontal: SPACE.inset,
+    paddingVertical: SPACE.tight,
+  },
+  thumbnail: { width: THUMBNAIL, height: THUMBNAIL, borderRadius: RADIUS.thumbnail },
+  words: { flex: 1 },
+  sorted: { maxWidth: '30%', textAlign: 'right' },
+  tile: { padding: 3, paddingBottom: SPACE.tight, borderRadius: RADIUS.tile },
+  square: { width: '100%', aspectRatio: 1, borderRadius: RADIUS.tile, marginBottom: SPACE.hair },
+});
 
 export const ListCell = memo(function ListCell({ listing, index }: CellProps): ReactNode {
   const row = useRow(listing, index);
   const { title, details, sorted, thumbnail } = describe(row, listing);
   return (
-    <ItemTouchable row={row} style={LIST_ROW}>
-      <Picture
-        file={thumbnail}
-        style={{ width: THUMBNAIL, height: THUMBNAIL, borderRadius: RADIUS.thumbnail }}
-      />
-      <Column flex={1}>
-        <Text bold testID={row && 'item-title'} numberOfLines={2}>
+    <ItemTouchable row={row} style={styles.row}>
+      <Picture file={thumbnail} style={styles.thumbnail} />
+      <View style={styles.words}>
+        <CellText bold testID={row && 'item-title'} numberOfLines={2}>
           {title}
-        </Text>
+        </CellText>
         {details !== '' && (
-          <Text small quiet numberOfLines={1}>
+          <CellText small quiet numberOfLines={1}>
             {details}
-          </Text>
+          </CellText>
         )}
-      </Column>
+      </View>
       {sorted !== '' && (
-        <Text small quiet maxWidth="30%" textAlign="right" numberOfLines={2}>
+        <CellText small quiet style={styles.sorted} numberOfLines={2}>
           {sorted}
-        </Text>
+        </CellText>
       )}
     </ItemTouchable>
   );
-}, showsSameRow);
+});
 
 export const GridCell = memo(function GridCell({ listing, index }: CellProps): ReactNode {
   const row = useRow(listing, index);
   const { title, details, sorted, thumbnail } = describe(row, listing);
   return (
-    <ItemTouchable
-      row={row}
-      style={{ padding: 3, paddingBottom: SPACE.tight, borderRadius: RADIUS.tile }}
-    >
-      <Picture
-        file={thumbnail}
-        style={{
-          width: '100%',
-          aspectRatio: 1,
-          borderRadius: RADIUS.tile,
-          marginBottom: SPACE.hair,
-        }}
-      />
-      <Text small bold testID={row && 'item-title'} numberOfLines={1}>
+    <ItemTouchable row={row} style={styles.tile}>
+      <Picture file={thumbnail} style={styles.square} />
+      <CellText small bold testID={row && 'item-title'} numberOfLines={1}>
         {title}
-      </Text>
-      <Text small quiet numberOfLines={1}>
+      </CellText>
+      <CellText small quiet numberOfLines={1}>
         {sorted || details || '\u00a0'}
-      </Text>
+      </CellText>
     </ItemTouchable>
   );
-}, showsSameRow);
+});

@@ -19,6 +19,7 @@ import { deviceLocale } from '@/device/locale';
 import { useChooseView } from '@/hooks/useCollections';
 import { useRow } from '@/hooks/useListing';
 
+import { CellText } from './CellText';
 import { ItemTouchable, oneLine, type CellProps } from './cells';
 
 const widthOf = ({ field }: Sortable) => (field && rulesOf(field).filter === 'text' ? 150 : 115);
@@ -88,11 +89,8 @@ export function TableHeading({ template }: { template: Template }): ReactNode {
   );
 }
 
-export const TableCell = memo(function TableCell({
-  template,
-  listing,
-  index,
-}: CellProps): ReactNode {
+export const TableCell = memo(function TableCell({ listing, index }: CellProps): ReactNode {
+  const { template } = listing.query;
   const row = useRow(listing, index);
   const { line } = usePalette();
   return (
@@ -110,17 +108,17 @@ export const TableCell = memo(function TableCell({
           const isTitle = column.id === template.collection.titleFieldId;
           const shown = oneLine(textOf(column, row, template));
           return (
-            <Text
+            <CellText
               key={column.id}
               small
               bold={isTitle}
               quiet={!shown}
               testID={isTitle ? 'item-title' : undefined}
               numberOfLines={2}
-              {...boxOf(column)}
+              style={boxOf(column)}
             >
               {shown || '–'}
-            </Text>
+            </CellText>
           );
         })}
     </ItemTouchable>

@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+
+import { usePalette } from '@/components/themed';
+import { FONT, FONT_SIZE, LINE_HEIGHT } from '@/constants/theme';
+
+interface CellTextProps extends TextProps {
+  small?: boolean;
+  bold?: boolean;
+  quiet?: boolean;
+}
+
+const sized = (fontSize: number) => ({ fontSize, lineHeight: fontSize * LINE_HEIGHT });
+const styles = StyleSheet.create({
+  body: sized(FONT_SIZE.body),
+  small: sized(FONT_SIZE.small),
+  regular: { fontFamily: FONT.regular },
+  bold: { fontFamily: FONT.bold },
+});
+
+/** The themed Text works its styles out at every render, which a screenful of rows cannot afford. */
+export function CellText({ small, bold, quiet, style, ...rest }: CellTextProps): ReactNode {
+  const color = usePalette()[quiet ? 'quiet' : 'text'];
+  return (
+    <Text
+      style={[
+        small ? styles.small : styles.body,
+        bold ? styles.bold : styles.regular,
+        { color },
+        style,
+      ]}
+      {...rest}
+    />
+  );
+}
