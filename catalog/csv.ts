@@ -20,15 +20,15 @@ export function csvHeader(fields: FieldDef[]): string {
 }
 
 export function csvRows(
-  items: { values: Values; fileNames: Record<string, string> }[],
+  items: { values: Values; files: Record<string, { localUri: string }> }[],
   fields: FieldDef[],
 ): string {
   return lines(
-    items.map(({ values, fileNames }) =>
+    items.map(({ values, files }) =>
       fields.map((field) => {
         const value = values[field.id];
         if (value === undefined) return '';
-        return rulesOf(field).exportText(value, field, (id) => fileNames[id] ?? '');
+        return rulesOf(field).exportText(value, field, (id) => files[id]?.localUri ?? '');
       }),
     ),
   );

@@ -97,3 +97,14 @@ test.each([
 ])('%d in cents is %s, with halves rounded away from zero', (value, shown) => {
   expect(fromUnits(toUnits(value, 2), 2)).toBe(shown);
 });
+
+test('an amount of up to 15 digits keeps every one of them as units', () => {
+  const digits = fc.bigInt({ min: 1n - 10n ** 15n, max: 10n ** 15n - 1n });
+  fc.assert(
+    fc.property(digits, fc.nat(4), fc.nat(2), (units, decimals, spare) => {
+      const value = Number(fromUnits(units, decimals));
+      expect(toUnits(value, decimals + spare)).toBe(units * 10n ** BigInt(spare));
+    }),
+    { seed: SEED, numRuns: 1000 },
+  );
+});

@@ -84,6 +84,10 @@ export function showDecimal(plain: string, locale: Locale): string {
 
 /** The value in its smallest unit (cents for two decimals), halves rounded away from zero. */
 export function toUnits(value: number, decimals: number): bigint {
+  // Nearly every amount is a whole number of units, and then its digits need not be written out.
+  const nearest = Math.round(value * 10 ** decimals);
+  if (nearest / 10 ** decimals === value && Math.abs(nearest) < 1e15) return BigInt(nearest);
+
   const [whole = '', fraction = ''] = plainNumber(Math.abs(value), decimals + 1).split('.');
   const units = (BigInt(whole + fraction.slice(0, decimals + 1)) + 5n) / 10n;
   return value < 0 ? -units : units;

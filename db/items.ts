@@ -1,11 +1,11 @@
 // The items table. Every write here also updates the derived tables.
 import { omit } from 'es-toolkit';
 
-import type { FieldDef, Item, Value, Values } from '@/catalog/types';
+import type { FieldDef, Item, Media, Value, Values } from '@/catalog/types';
 
 import type { Sql } from './connection';
 import { indexEdit, indexNewItems, indexRemoval } from './indexes';
-import { IN_LIST, recordTable } from './records';
+import { recordTable } from './records';
 
 /** `seq` numbers items in the order they were added. Queries pass these instead of ids. */
 export interface StoredItem extends Item {
@@ -14,8 +14,7 @@ export interface StoredItem extends Item {
 
 export interface ItemRow extends StoredItem {
   /** By media id. */
-  fileNames: Record<string, string>;
-  thumbnails: Record<string, string | null>;
+  files: Record<string, Pick<Media, 'localUri' | 'thumbUri'>>;
 }
 
 export const BATCH_SIZE = 1_000;
@@ -35,38 +34,22 @@ export function readItem(sql: Sql, id: string): Promise<StoredItem | null> {
   return sql.json(`SELECT json_object(${STORED_ITEM}) FROM items WHERE id = ?`, [id]);
 }
 
-type PackedMedia = [id: string, localUri: string, thumbUri: string | null];
-type PackedRow = [Values, [number, string, string, string, string, PackedMedia[]]];
+// The values are JSON already: joining them in as text saves SQLite from parsing them.
+const ITEM_ROW = `'{"values":' || "values" || ',' || substr(json_object(
+  'seq', seq, 'id', items.id, 'collectionId', collectionId,
+  'createdAt', createdAt, 'updatedAt', updatedAt,
+  'files', (
+    SELECT json_group_object(id, json_object('localUri', localUri, 'thumbUri', thumbUri))
+    FROM media WHERE itemId = items.id)
+), 2)`;
+// A LEFT JOIN is never reordered, so the rows come in the order of the list.
+const ROWS_IN_ORDER = `
+  SELECT '[' || coalesce(group_concat(coalesce(${ITEM_ROW}, 'null')), '') || ']'
+  FROM json_each(?) AS wanted LEFT JOIN items ON seq = wanted.value`;
 
-function unpack([
-  values,
-  [seq, id, collectionId, createdAt, updatedAt, media],
-]: PackedRow): ItemRow {
-  const fileNames: ItemRow['fileNames'] = {};
-  const thumbnails: ItemRow['thumbnails'] = {};
-  for (const [mediaId, localUri, thumbUri] of media) {
-    fileNames[mediaId] = localUri;
-    thumbnails[mediaId] = thumbUri;
-  }
-  return { seq, id, collectionId, createdAt, updatedAt, values, fileNames, thumbnails };
-}
-
-/** In the order asked for. A row that was deleted meanwhile is undefined. */
-export async function readRows(
-  sql: Sql,
-  seqs: ArrayLike<number>,
-): Promise<(ItemRow | undefined)[]> {
-  const wanted = Array.from(seqs);
-  // The values are JSON already: joining them in as text saves SQLite from parsing them.
-  const packed = await sql.json<PackedRow[]>(
-    `SELECT '[' || coalesce(group_concat('[' || "values" || ',' || json_array(
-       seq, id, collectionId, createdAt, updatedAt,
-       (SELECT json_group_array(json_array(id, localUri, thumbUri)) FROM media WHERE itemId = items.id)
-     ) || ']'), '') || ']' FROM items WHERE seq ${IN_LIST}`,
-    [JSON.stringify(wanted)],
-  );
-  const bySeq = new Map(packed.map(unpack).map((row) => [row.seq, row]));
-  return wanted.map((seq) => bySeq.get(seq));
+/** In the order asked for. A row that was deleted meanwhile is null. */
+export function readRows(sql: Sql, seqs: Int32Array | number[]): Promise<(ItemRow | null)[]> {
+  return sql.json(ROWS_IN_ORDER, [`[${seqs.join()}]`]);
 }
 
 export function readItemsAfter(sql: Sql, collectionId: string, seq: number): Promise<StoredItem[]> {

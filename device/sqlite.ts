@@ -1,4 +1,4 @@
-import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteStatement } from 'expo-sqlite';
 import { Platform } from 'react-native';
 
 import { NOT_ENOUGH_STORAGE, messageOf } from '@/utils/errors';
@@ -6,6 +6,8 @@ import { NOT_ENOUGH_STORAGE, messageOf } from '@/utils/errors';
 import { claimStorage } from './soleInstance';
 
 type Params = (string | number | null)[];
+
+export const KEPT_STATEMENTS = 50;
 
 export interface Sqlite {
   exec(script: string): Promise<void>;
@@ -21,30 +23,60 @@ function rethrow(error: unknown): never {
   throw isOverQuota ? new Error(NOT_ENOUGH_STORAGE, { cause: error }) : error;
 }
 
+const release = (statement: SQLiteStatement) => statement.finalizeAsync().catch(() => undefined);
+
+// Not runAsync: in the browser its error from finalising hides the real one, a full disk included.
+async function firstCell(
+  statement: SQLiteStatement,
+  params: Params,
+): Promise<string | number | null> {
+  try {
+    const result =
+      await statement.executeForRawResultAsync<Record<string, string | number>>(params);
+    // getFirstAsync would repeat a write, and leave a read holding its lock.
+    return (await result.getAllAsync())[0]?.[0] ?? null;
+  } catch (error) {
+    await release(statement);
+    return rethrow(error);
+  }
+}
+
 export async function openSqlite(name: string): Promise<Sqlite> {
   await claimStorage();
   const database = await openDatabaseAsync(name);
+  /** Prepared reads, least recently used first. Reuse saves two of a read's five native calls. */
+  const idle = new Map<string, SQLiteStatement>();
 
-  // Not runAsync: in the browser its error from finalising hides the real one, a full disk included.
-  async function firstCell(source: string, params: Params): Promise<string | number | null> {
-    const statement = await database.prepareAsync(source);
-    try {
-      const result =
-        await statement.executeForRawResultAsync<Record<string, string | number>>(params);
-      return (await result.getAllAsync())[0]?.[0] ?? null;
-    } catch (error) {
-      return rethrow(error);
-    } finally {
-      await statement.finalizeAsync().catch(() => undefined);
-    }
+  async function forget(source: string): Promise<void> {
+    const statement = idle.get(source);
+    idle.delete(source);
+    if (statement) await release(statement);
+  }
+
+  async function json<T>(source: string, params: Params = []): Promise<T> {
+    const prepared = idle.get(source);
+    // Out of the map while it runs, so that two reads at once never share a cursor.
+    idle.delete(source);
+    const statement = prepared ?? (await database.prepareAsync(source));
+    const cell = await firstCell(statement, params);
+    if (idle.has(source)) await release(statement);
+    else idle.set(source, statement);
+    if (idle.size > KEPT_STATEMENTS) await forget(idle.keys().next().value!);
+    return JSON.parse(String(cell)) as T;
   }
 
   return {
     exec: (script) => database.execAsync(script).catch(rethrow),
-    run: async (source, params = []) => void (await firstCell(source, params)),
-    json: async <T>(source: string, params: Params = []) =>
-      JSON.parse(String(await firstCell(source, params))) as T,
-    close: () => database.closeAsync(),
+    async run(source, params = []) {
+      const statement = await database.prepareAsync(source);
+      await firstCell(statement, params);
+      await release(statement);
+    },
+    json,
+    async close() {
+      for (const source of [...idle.keys()]) await forget(source);
+      await database.closeAsync();
+    },
   };
 }
 

@@ -7,10 +7,11 @@ import { observable } from '@/utils/observable';
 
 export type { ItemQuery, ItemRow };
 
-export const PAGE_SIZE = 40;
+/** What a phone mounts at once in its densest view, the table. */
+export const PAGE_SIZE = 30;
 export const KEPT_PAGES = 8;
 
-type Pages = ReadonlyMap<number, (ItemRow | undefined)[]>;
+type Pages = ReadonlyMap<number, (ItemRow | null)[]>;
 
 const pageOf = (index: number) => Math.floor(index / PAGE_SIZE);
 
@@ -25,7 +26,7 @@ export class RowWindow {
   constructor(private readonly seqs: Int32Array) {}
 
   rowAt(index: number): ItemRow | undefined {
-    return this.pages.get().get(pageOf(index))?.[index % PAGE_SIZE];
+    return this.pages.get().get(pageOf(index))?.[index % PAGE_SIZE] ?? undefined;
   }
 
   /** Loads the row's page, and the next one when the row is near an edge. */

@@ -38,7 +38,7 @@ async function inChunks(
   for (let start = 0; start < seqs.length; start += size) {
     advance(job, start, seqs.length);
     const rows = await withSql((sql) => readRows(sql, seqs.subarray(start, start + size)));
-    await visit(rows.filter((row) => row !== undefined));
+    await visit(rows.filter((row) => row !== null));
   }
   advance(job, seqs.length, seqs.length);
 }
@@ -70,8 +70,8 @@ export async function exportPdf(
   }
   const [{ template }, locale] = [query, deviceLocale()];
   const { name } = template.collection;
-  const blockOf = async ({ values, thumbnails }: ItemRow) => {
-    const thumbnail = thumbnails[firstMediaId('photo', values, template.fields) ?? ''];
+  const blockOf = async ({ values, files: owned }: ItemRow) => {
+    const thumbnail = owned[firstMediaId('photo', values, template.fields) ?? '']?.thumbUri;
     // One lost picture must not cost the whole document.
     const photoUri = thumbnail ? await files.printableUriOf(thumbnail).catch(() => null) : null;
     return pdfBlock(values, photoUri, { template, fields, locale });

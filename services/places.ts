@@ -16,9 +16,15 @@ export function listPins(collectionId: string): Promise<ItemPin[]> {
     const { collection, fields } = await readTemplate(sql, collectionId);
     const pins: ItemPin[] = [];
     for (const field of fields.filter(({ type }) => type === 'location')) {
-      for (const [itemId, title, place] of await readPlaces(sql, field, collection.titleFieldId)) {
+      for (const [itemId, title, { lat, lng, label }] of await readPlaces(
+        sql,
+        field,
+        collection.titleFieldId,
+      )) {
         pins.push({
-          ...place,
+          lat,
+          lng,
+          label,
           key: `${itemId}:${field.id}`,
           itemId,
           title: title ?? UNTITLED,

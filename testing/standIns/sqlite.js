@@ -84,8 +84,12 @@ class NativeDatabase {
 
 class NativeStatement {
   async runAsync(database, params, blobs, isArray) {
+    const connection = natively(() => database.connection);
+    if (!this.prepared) throw new Error('Access to closed resource');
+    // Like its database, a statement outlives a relaunch.
+    if (this.prepared.database !== connection)
+      await database.prepareAsync(this, this.prepared.source);
     const { prepared } = this;
-    const { connection } = database;
     const values = bindings(prepared.source, { ...params, ...blobs }, isArray);
     if (!prepared.readonly) beforeWrite(connection);
     if (!prepared.reader) {
@@ -105,7 +109,9 @@ class NativeStatement {
     return this.prepared.reader ? this.prepared.columns().map(({ name }) => name) : [];
   }
 
-  async finalizeAsync() {}
+  async finalizeAsync() {
+    this.prepared = null;
+  }
 }
 
 module.exports = {

@@ -42,7 +42,7 @@ function describe(row: ItemRow | undefined, { query: { template } }: Listing) {
     details: oneLine(details.filter(Boolean).join(' · ')),
     sorted:
       level.id === collection.titleFieldId ? '' : oneLine(sortedValue(level, row, deviceLocale())),
-    thumbnail: pictureId ? row.thumbnails[pictureId] : null,
+    thumbnail: pictureId ? row.files[pictureId]?.thumbUri : null,
   };
 }
 
