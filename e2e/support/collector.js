@@ -129,8 +129,9 @@ class Collector {
 
   async drag(from, to) {
     const center = ({ x, y, width, height }) => [x + width / 2, y + height / 2];
-    const [start, end] = [center(await from.boundingBox()), center(await to.boundingBox())];
-    await this.page.mouse.move(...start);
+    // Unlike a move to its box, a hover waits until a row that was just added has settled.
+    await from.hover();
+    const end = center(await to.boundingBox());
     await this.page.mouse.down();
     // A drag begins only after a hold.
     await this.page.waitForTimeout(700);
