@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 
 import { rulesOf } from './fields';
+import { filesWithId, type MediaFiles } from './items';
 import type { FieldDef, Values } from './types';
 
 /** Without it, Excel reads UTF-8 as a legacy code page. */
@@ -20,7 +21,7 @@ export function csvHeader(fields: FieldDef[]): string {
 }
 
 export function csvRows(
-  items: { values: Values; files: Record<string, { localUri: string }> }[],
+  items: { values: Values; files: MediaFiles }[],
   fields: FieldDef[],
 ): string {
   return lines(
@@ -28,7 +29,11 @@ export function csvRows(
       fields.map((field) => {
         const value = values[field.id];
         if (value === undefined) return '';
-        return rulesOf(field).exportText(value, field, (id) => files[id]?.localUri ?? '');
+        return rulesOf(field).exportText(
+          value,
+          field,
+          (id) => filesWithId(id, files).localUri ?? '',
+        );
       }),
     ),
   );

@@ -46,6 +46,17 @@ export function filesOf(media: Pick<Media, 'localUri' | 'thumbUri'>[]): string[]
   return media.flatMap(({ localUri, thumbUri }) => (thumbUri ? [localUri, thumbUri] : [localUri]));
 }
 
+/** A list, since an object keyed by ids that never repeat is slow to build. */
+export type MediaFiles = [id: string, localUri: string, thumbUri: string | null][];
+
+export function filesWithId(
+  id: string | undefined,
+  files: MediaFiles,
+): Partial<Pick<Media, 'localUri' | 'thumbUri'>> {
+  const [, localUri, thumbUri] = files.find(([own]) => own === id) ?? [];
+  return { localUri, thumbUri };
+}
+
 /** The whole-number field that tells figures of the same name apart. */
 export function catalogueNumberField(fields: FieldDef[]): FieldDef | undefined {
   return fields.find((field) => field.type === 'number' && field.name.toLowerCase() === 'number');

@@ -1,7 +1,8 @@
 // The items table. Every write here also updates the derived tables.
 import { omit } from 'es-toolkit';
 
-import type { FieldDef, Item, Media, Value, Values } from '@/catalog/types';
+import type { MediaFiles } from '@/catalog/items';
+import type { FieldDef, Item, Value, Values } from '@/catalog/types';
 
 import type { Sql } from './connection';
 import { indexEdit, indexNewItems, indexRemoval } from './indexes';
@@ -13,8 +14,7 @@ export interface StoredItem extends Item {
 }
 
 export interface ItemRow extends StoredItem {
-  /** By media id. */
-  files: Record<string, Pick<Media, 'localUri' | 'thumbUri'>>;
+  files: MediaFiles;
 }
 
 export const BATCH_SIZE = 1_000;
@@ -39,7 +39,7 @@ const ITEM_ROW = `'{"values":' || "values" || ',' || substr(json_object(
   'seq', seq, 'id', items.id, 'collectionId', collectionId,
   'createdAt', createdAt, 'updatedAt', updatedAt,
   'files', (
-    SELECT json_group_object(id, json_object('localUri', localUri, 'thumbUri', thumbUri))
+    SELECT json_group_array(json_array(id, localUri, thumbUri))
     FROM media WHERE itemId = items.id)
 ), 2)`;
 // A LEFT JOIN is never reordered, so the rows come in the order of the list.

@@ -100,7 +100,7 @@ describe('CSV', () => {
     const note = fc.string({ unit: fc.constantFrom(...'a",;\n\r é🚀') }).map((text) => `a${text}`);
     fc.assert(
       fc.property(note, (notes) => {
-        const csv = csvRows([{ values: { notes }, files: {} }], [aField('notes'), aField('text')]);
+        const csv = csvRows([{ values: { notes }, files: [] }], [aField('notes'), aField('text')]);
         expect(cellsOf(csv)).toEqual([[notes, '']]);
       }),
       { seed: SEED },

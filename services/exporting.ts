@@ -1,7 +1,7 @@
 // CSV and PDF exports. Each resolves with the step that hands the file to the collector.
 import { csvHeader, csvRows } from '@/catalog/csv';
 import { exportFileName } from '@/catalog/fileNames';
-import { firstMediaId } from '@/catalog/items';
+import { filesWithId, firstMediaId } from '@/catalog/items';
 import { pdfBlock, pdfDocument, pdfHeading } from '@/catalog/pdf';
 import type { FieldDef } from '@/catalog/types';
 import { LIMITS } from '@/constants/limits';
@@ -70,11 +70,11 @@ export async function exportPdf(
   }
   const [{ template }, locale] = [query, deviceLocale()];
   const { name } = template.collection;
-  const blockOf = async ({ values, files: owned }: ItemRow) => {
-    const thumbnail = owned[firstMediaId('photo', values, template.fields) ?? '']?.thumbUri;
+  const blockOf = async (row: ItemRow) => {
+    const { thumbUri } = filesWithId(firstMediaId('photo', row.values, template.fields), row.files);
     // One lost picture must not cost the whole document.
-    const photoUri = thumbnail ? await files.printableUriOf(thumbnail).catch(() => null) : null;
-    return pdfBlock(values, photoUri, { template, fields, locale });
+    const photoUri = thumbUri ? await files.printableUriOf(thumbUri).catch(() => null) : null;
+    return pdfBlock(row.values, photoUri, { template, fields, locale });
   };
 
   const pdf = await startPdf((body) => pdfDocument(name, body));

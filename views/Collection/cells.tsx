@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { briefValue, firstMediaId, titleOf } from '@/catalog/items';
+import { briefValue, filesWithId, firstMediaId, titleOf } from '@/catalog/items';
 import { sortLevels, sortedValue } from '@/catalog/sorting';
 import { Picture } from '@/components/media/Picture';
 import { READABLE, useAppNavigation } from '@/components/Screen';
@@ -42,7 +42,7 @@ function describe(row: ItemRow | undefined, { query: { template } }: Listing) {
     details: oneLine(details.filter(Boolean).join(' · ')),
     sorted:
       level.id === collection.titleFieldId ? '' : oneLine(sortedValue(level, row, deviceLocale())),
-    thumbnail: pictureId ? row.files[pictureId]?.thumbUri : null,
+    thumbnail: filesWithId(pictureId, row.files).thumbUri,
   };
 }
 
