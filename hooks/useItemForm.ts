@@ -1,4 +1,4 @@
-// Binds an editor session to react-hook-form, which owns validation and per-field rendering.
+// Binds an editor session to react-hook-form, which runs validation and holds the errors.
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useEffect } from 'react';
 import { useForm, type Resolver, type UseFormReturn } from 'react-hook-form';
@@ -6,7 +6,7 @@ import * as yup from 'yup';
 
 import type { EditorSession } from '@/services/editor/session';
 
-/** By field id. The session holds the inputs; the form holds a copy to validate and watch. */
+/** By field id. The form has no values of its own: the session holds the inputs. */
 export type ItemForm = Record<string, unknown>;
 
 function resolverFor(session: EditorSession): Resolver<ItemForm> {
@@ -34,21 +34,19 @@ function resolverFor(session: EditorSession): Resolver<ItemForm> {
 
 export function useItemForm(session: EditorSession): UseFormReturn<ItemForm> {
   const form = useForm<ItemForm>({ resolver: resolverFor(session), shouldFocusError: false });
-  const { setValue, getFieldState } = form;
+  const { trigger, getFieldState } = form;
 
   useEffect(() => {
     let known = session.draft.get().inputs;
     return session.draft.subscribe(() => {
       const [before, { inputs }] = [known, session.draft.get()];
       known = inputs;
-      for (const field of session.fields.filter(({ id }) => before[id] !== inputs[id])) {
+      for (const { id } of session.fields) {
         // An error clears as it is fixed, but none appears before Save.
-        setValue(field.id, session.inputOf(field), {
-          shouldValidate: getFieldState(field.id).invalid,
-        });
+        if (before[id] !== inputs[id] && getFieldState(id).invalid) void trigger(id);
       }
     });
-  }, [session, setValue, getFieldState]);
+  }, [session, trigger, getFieldState]);
 
   return form;
 }
