@@ -137,6 +137,17 @@ describe('Collection view', () => {
     expect(control('View: Table')).toBeVisible();
   });
 
+  test('a long list scrolls to its last row', async () => {
+    await openShelf(Array.from({ length: 300 }, (_, index) => ({ Name: `Figure ${index}` })));
+    expect(titles()[0]).toBe('Figure 299');
+    let [list] = screen.getAllByTestId('item-row');
+    while (list.type !== 'RCTScrollView') list = list.parent;
+    // FlashList's jest setup measures every row as 100 high and the list as 900.
+    await fire(list, 'scroll', { nativeEvent: { contentOffset: { y: 300 * 100 - 900 } } });
+    expect(titles().at(-1)).toBe('Figure 0');
+    expect(titles().length).toBeLessThan(30);
+  });
+
   test('totals follow the search', async () => {
     await openShelf(FIGURES);
     await tapAll('Menu', 'Totals');
