@@ -1,4 +1,5 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { range } from 'es-toolkit';
 import { useEffect, useRef } from 'react';
 
 import { sortLevels } from '@/catalog/sorting';
@@ -23,8 +24,11 @@ export function useListing(query: ItemQuery): UseQueryResult<Listing> {
     queryKey: ['items', 'listing', question, fields, collection.tableFieldIds],
     async queryFn({ signal }) {
       const previous = latest.current;
-      const focus = previous && questionOf(previous.query) === question ? previous.rows.focus : 0;
-      return (latest.current = await browse(query, focus, signal));
+      const mounted = previous?.rows.heldRows ?? [];
+      // A new question starts at the top, with as many rows as the screen holds now.
+      const shown =
+        previous && questionOf(previous.query) === question ? mounted : range(mounted.length);
+      return (latest.current = await browse(query, shown, signal));
     },
     placeholderData: keepPreviousData,
     structuralSharing: false,

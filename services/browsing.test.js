@@ -232,7 +232,7 @@ describe('search', () => {
   test('too many words are refused, and an outdated search stops', async () => {
     const search = Array.from({ length: 21 }, (_, index) => `w${index}`).join(' ');
     await expect(listedTitles(shelf, { search })).rejects.toThrow('up to 20 words');
-    await expect(browse(await queryOf(shelf), 0, { aborted: true })).rejects.toThrow(Cancelled);
+    await expect(browse(await queryOf(shelf), [], { aborted: true })).rejects.toThrow(Cancelled);
   });
 });
 
@@ -302,7 +302,7 @@ test('a row on screen loads and stays although a distant row is asked for after 
   const count = PAGE_SIZE * (KEPT_PAGES + 3);
   const ids = await addNamed(Array.from({ length: count }, (_, index) => `Figure ${index}`));
   await sortShelf(shelf, 'Name');
-  const { rows } = await browse(await queryOf(shelf), count - 1);
+  const { rows } = await browse(await queryOf(shelf), [count - 1]);
   const visitTheRest = async () => {
     for (let index = 2 * PAGE_SIZE; index < count; index += PAGE_SIZE) await rows.reach(index);
   };
@@ -313,4 +313,14 @@ test('a row on screen loads and stays although a distant row is asked for after 
   release();
   await visitTheRest();
   expect(rows.rowAt(0)).toBeUndefined();
+});
+
+test('a listing arrives with every row that is about to be shown, and none parked far away', async () => {
+  const count = PAGE_SIZE * KEPT_PAGES;
+  const ids = await addNamed(Array.from({ length: count }, (_, index) => `Figure ${index}`));
+  await sortShelf(shelf, 'Name');
+  const shown = Array.from({ length: 2 * PAGE_SIZE }, (_, index) => index + 5);
+  const { rows } = await browse(await queryOf(shelf), [count + 10, ...shown]);
+  expect(shown.map((index) => rows.rowAt(index).id)).toEqual(shown.map((index) => ids[index]));
+  expect(rows.rowAt(count - 1)).toBeUndefined();
 });

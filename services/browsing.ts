@@ -18,10 +18,10 @@ const pageOf = (index: number) => Math.floor(index / PAGE_SIZE);
 export class RowWindow {
   readonly pages = observable<Pages>(new Map());
   /** The row most recently asked for, which is where the collector is looking. */
-  focus = 0;
+  private focus = 0;
   private readonly loading = new Map<number, Promise<void>>();
 
-  private readonly holds = new Set<{ page: number }>();
+  private readonly holds = new Set<{ index: number }>();
 
   constructor(private readonly seqs: Int32Array) {}
 
@@ -44,13 +44,27 @@ export class RowWindow {
    * at rows far away, so the row asked for last does not always say what is on screen.
    */
   hold(index: number): () => void {
-    const hold = { page: pageOf(index) };
+    const hold = { index };
     this.holds.add(hold);
     return () => void this.holds.delete(hold);
   }
 
+  get heldRows(): number[] {
+    return [...this.holds].map(({ index }) => index);
+  }
+
+  /** Loads the pages of rows that are about to be shown, leaving out any parked far from the rest. */
+  async preload(indexes: number[]): Promise<void> {
+    if (!this.seqs.length) return;
+    const wanted = (indexes.length ? indexes : [0])
+      .map((index) => Math.min(index, this.seqs.length - 1))
+      .sort((one, other) => one - other);
+    this.focus = wanted[Math.floor(wanted.length / 2)]!;
+    await Promise.all(wanted.map((index) => this.load(pageOf(index))));
+  }
+
   private isHeld(page: number): boolean {
-    return [...this.holds].some((hold) => hold.page === page);
+    return this.heldRows.some((index) => pageOf(index) === page);
   }
 
   private load(page: number): Promise<void> {
@@ -85,8 +99,12 @@ export interface Listing extends QueryResult {
   rows: RowWindow;
 }
 
-/** Resolves with the rows around `focus` already loaded, so that the list never flashes empty. */
-export async function browse(query: ItemQuery, focus = 0, signal?: AbortSignal): Promise<Listing> {
+/** Resolves with the `shown` rows already loaded, so that the list never flashes empty. */
+export async function browse(
+  query: ItemQuery,
+  shown: number[] = [],
+  signal?: AbortSignal,
+): Promise<Listing> {
   const result = await withSql((sql) => {
     // A later keystroke has made this one moot.
     stopIfCancelled({ signal });
@@ -94,6 +112,6 @@ export async function browse(query: ItemQuery, focus = 0, signal?: AbortSignal):
   });
   const rows = new RowWindow(result.seqs);
   stopIfCancelled({ signal });
-  await rows.reach(Math.max(0, Math.min(focus, result.seqs.length - 1)));
+  await rows.preload(shown);
   return { ...result, query, rows };
 }
