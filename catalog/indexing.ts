@@ -6,9 +6,11 @@ import { DATE_ADDED, LAST_EDITED } from './sorting';
 import type { FieldDef, Item, Values } from './types';
 
 /** Raise this with any change to folding, sort keys or search text. */
-export const INDEX_VERSION = 1;
+export const INDEX_VERSION = 2;
 
 export const SEARCH_INDEX = 'search';
+/** One key that every item holds. Items join it as they are added, so it lists them oldest first. */
+export const MEMBERS_INDEX = 'members';
 export const orderIndex = (sortableId: string): string => `order:${sortableId}`;
 export const textIndex = (fieldId: string): string => `text:${fieldId}`;
 
@@ -30,6 +32,7 @@ export function fieldEntries(values: Values, fields: FieldDef[]): IndexEntry[] {
 
 export function itemEntries(item: Item, fields: FieldDef[]): IndexEntry[] {
   return [
+    [MEMBERS_INDEX, 0],
     [orderIndex(DATE_ADDED), Date.parse(item.createdAt)],
     [orderIndex(LAST_EDITED), Date.parse(item.updatedAt)],
     ...fieldEntries(item.values, fields),

@@ -78,17 +78,6 @@ export async function forEachBatch(
   }
 }
 
-/** The row numbers selected, as a JSON list. It takes a third less time than json_group_array. */
-export const SEQ_LIST = `'[' || coalesce(group_concat(seq), '') || ']'`;
-
-/** Oldest first, which is the index's own order. */
-export function readSeqs(sql: Sql, collectionId: string): Promise<number[]> {
-  return sql.json(
-    `SELECT ${SEQ_LIST} FROM items INDEXED BY itemsByCollection WHERE collectionId = ?`,
-    [collectionId],
-  );
-}
-
 export function countItems(sql: Sql, collectionId: string): Promise<number> {
   return sql.json('SELECT count(*) FROM items WHERE collectionId = ?', [collectionId]);
 }

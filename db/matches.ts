@@ -2,13 +2,12 @@
 import { optionMark } from '@/catalog/fields/choices';
 import type { SortKey } from '@/catalog/fields/rules';
 import type { FieldFilter } from '@/catalog/filters';
-import { SEARCH_INDEX, orderIndex, textIndex } from '@/catalog/indexing';
+import { MEMBERS_INDEX, SEARCH_INDEX, orderIndex, textIndex } from '@/catalog/indexing';
 import { phraseTerm, type Term } from '@/catalog/search';
 import type { FieldDef } from '@/catalog/types';
 
 import type { Sql } from './connection';
 import { INDEX_ID } from './indexes';
-import { SEQ_LIST } from './items';
 
 interface Condition {
   where: string;
@@ -39,15 +38,20 @@ function keyIs(operator: '=' | '>=' | '<=', bound: SortKey | undefined): Conditi
 
 function readSeqsWhere(
   sql: Sql,
-  field: FieldDef,
+  { collectionId }: Pick<FieldDef, 'collectionId'>,
   index: string,
   { where, params }: Condition,
 ): Promise<number[]> {
   return sql.json(
     `SELECT '[' || coalesce(substr(group_concat(seqs, ''), 2), '') || ']'
      FROM sortKeys WHERE indexId = ${INDEX_ID} AND ${where}`,
-    [field.collectionId, index, ...params],
+    [collectionId, index, ...params],
   );
+}
+
+/** Oldest first. */
+export function readMembers(sql: Sql, collectionId: string): Promise<number[]> {
+  return readSeqsWhere(sql, { collectionId }, MEMBERS_INDEX, allOf([]));
 }
 
 export function readSearchMatches(
@@ -56,11 +60,12 @@ export function readSearchMatches(
   terms: Term[],
 ): Promise<number[]> {
   const { where, params } = allOf(terms.map((term) => containsAny('text', term)));
-  return sql.json(`SELECT ${SEQ_LIST} FROM searchText WHERE indexId = ${INDEX_ID} AND ${where}`, [
-    collectionId,
-    SEARCH_INDEX,
-    ...params,
-  ]);
+  // group_concat takes a third less time than json_group_array.
+  return sql.json(
+    `SELECT '[' || coalesce(group_concat(seq), '') || ']'
+     FROM searchText WHERE indexId = ${INDEX_ID} AND ${where}`,
+    [collectionId, SEARCH_INDEX, ...params],
+  );
 }
 
 /** For a checkbox these are the ticked rows, whichever the filter asks for. */

@@ -7,8 +7,8 @@ import type { Template } from '@/catalog/types';
 
 import type { Sql } from './connection';
 import { INDEX_ID, indexRevision } from './indexes';
-import { readSeqs } from './items';
-import { readKeys } from './matches';
+
+import { readKeys, readMembers } from './matches';
 
 export interface Order {
   seqs: Int32Array;
@@ -63,7 +63,7 @@ export async function readOrder(sql: Sql, template: Template): Promise<Order> {
   const known = kept?.source === source ? kept : undefined;
   if (known?.sort === sort) return known.order;
 
-  const oldestFirst = known?.oldestFirst ?? (await readSeqs(sql, collectionId));
+  const oldestFirst = known?.oldestFirst ?? (await readMembers(sql, collectionId));
   const lastSeq = oldestFirst[oldestFirst.length - 1] ?? 0;
   const rankings = new Map<string, Ranking>();
   let followsClock = false;
