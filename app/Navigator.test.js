@@ -5,7 +5,7 @@ import path from 'node:path';
 import { screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import Constants from 'expo-constants';
-import { Appearance, Platform } from 'react-native';
+import { Appearance, PixelRatio, Platform } from 'react-native';
 
 import { FIGURE_DEFAULT, fieldSpec } from '@/catalog/templates';
 import { viewsOf } from '@/components/fields';
@@ -135,6 +135,16 @@ describe('Collection view', () => {
     await killAndReopen();
     await tap(/^Shelf, /);
     expect(control('View: Table')).toBeVisible();
+  });
+
+  test('table columns widen with the system’s text size', async () => {
+    const fontScale = jest.spyOn(PixelRatio, 'getFontScale').mockReturnValue(1.5);
+    await openShelf(FIGURES);
+    await tap('View: List');
+    await select('Table');
+    expect(control('Name column')).toHaveStyle({ width: 225 });
+    expect(screen.getByText('Cowboy')).toHaveStyle({ width: 225 });
+    fontScale.mockRestore();
   });
 
   test('a long list scrolls to its last row', async () => {

@@ -16,14 +16,14 @@ import { SPACE } from '@/constants/theme';
 import { questionOf, type Listing } from '@/hooks/useListing';
 import { thousands } from '@/utils/words';
 
-import { GridCell, ListCell } from './cells';
+import { GridCell, ListCell, TILE_GUTTER } from './cells';
 import { TableCell, TableHeading, tableWidth } from './table';
 
 const CELLS = { list: ListCell, grid: GridCell, table: TableCell };
 const DIVIDER = -1;
 const TILE_WIDTH = 125;
 
-function Divider({ listing, isCentered }: { listing: Listing; isCentered: boolean }): ReactNode {
+function Divider({ listing, viewMode }: { listing: Listing; viewMode: ViewMode }): ReactNode {
   const [{ name }] = sortLevels(listing.query.template);
   // "No purchase price", but "No EU release".
   const wording = /^\p{Lu}(?!\p{Lu}| )/u.test(name)
@@ -31,10 +31,10 @@ function Divider({ listing, isCentered }: { listing: Listing; isCentered: boolea
     : name;
   return (
     <Row
-      paddingHorizontal={SPACE.inset}
+      paddingHorizontal={viewMode === 'grid' ? TILE_GUTTER : SPACE.inset}
       paddingTop={SPACE.inset}
       paddingBottom={SPACE.tight}
-      style={isCentered ? READABLE : undefined}
+      style={viewMode === 'list' ? READABLE : undefined}
     >
       <Text
         small
@@ -58,7 +58,7 @@ export const ItemList = memo(function ItemList({
 }): ReactNode {
   const { template } = listing.query;
   const list = useRef<FlashListRef<number>>(null);
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const { bottom } = useSafeAreaInsets();
   const columns = viewMode === 'grid' ? Math.max(2, Math.floor(width / TILE_WIDTH)) : 1;
   const Cell = CELLS[viewMode];
@@ -75,7 +75,7 @@ export const ItemList = memo(function ItemList({
 
   const items = (
     <LongList
-      key={viewMode}
+      key={`${viewMode} ${fontScale}`}
       ref={list}
       data={positions}
       numColumns={columns}
@@ -88,7 +88,7 @@ export const ItemList = memo(function ItemList({
       }
       renderItem={({ item: position }) =>
         position === DIVIDER ? (
-          <Divider listing={listing} isCentered={viewMode === 'list'} />
+          <Divider listing={listing} viewMode={viewMode} />
         ) : (
           <Cell listing={listing} index={position} />
         )

@@ -17,6 +17,7 @@ export interface CellProps {
   index: number;
 }
 
+export const TILE_GUTTER = 3;
 const THUMBNAIL = 60;
 /** A row shows one line of each value, so more than this is never seen. */
 const VISIBLE_CHARACTERS = 200;
@@ -84,7 +85,7 @@ const styles = StyleSheet.create({
   thumbnail: { width: THUMBNAIL, height: THUMBNAIL, borderRadius: RADIUS.thumbnail },
   words: { flex: 1 },
   sorted: { maxWidth: '30%', textAlign: 'right' },
-  tile: { padding: 3, paddingBottom: SPACE.tight, borderRadius: RADIUS.tile },
+  tile: { padding: TILE_GUTTER, paddingBottom: SPACE.tight, borderRadius: RADIUS.tile },
   square: { width: '100%', aspectRatio: 1, borderRadius: RADIUS.tile, marginBottom: SPACE.hair },
 });
 

@@ -1,5 +1,6 @@
 import { sumBy } from 'es-toolkit';
 import { memo, type ReactNode } from 'react';
+import { PixelRatio } from 'react-native';
 
 import { displayValue, rulesOf } from '@/catalog/fields';
 import { titleOf } from '@/catalog/items';
@@ -22,7 +23,8 @@ import { useRow } from '@/hooks/useListing';
 import { CellText } from './CellText';
 import { ItemTouchable, oneLine, type CellProps } from './cells';
 
-const widthOf = ({ field }: Sortable) => (field && rulesOf(field).filter === 'text' ? 150 : 115);
+const widthOf = ({ field }: Sortable) =>
+  (field && rulesOf(field).filter === 'text' ? 150 : 115) * PixelRatio.getFontScale();
 const boxOf = (column: Sortable) => ({
   width: widthOf(column),
   flexGrow: 1,
