@@ -1,4 +1,4 @@
-// What a collection can be sorted by, and how ranked ids become one order.
+// What a collection can be sorted by, and what it is sorted by now.
 import { showDayOf } from './calendar';
 import { rulesOf } from './fields';
 import type { IconName } from './fields/rules';
@@ -34,24 +34,29 @@ const lastEdited: Sortable = {
   directions: BY_AGE,
 };
 
+const DATES = [dateAdded, lastEdited];
+
+function sortableOf(field: FieldDef): Sortable {
+  const rules = rulesOf(field);
+  return {
+    id: field.id,
+    name: field.name,
+    icon: rules.icon,
+    directions: rules.directions(field),
+    field,
+  };
+}
+
 export function sortablesOf(fields: FieldDef[]): Sortable[] {
-  const own = fields.map((field) => {
-    const rules = rulesOf(field);
-    return {
-      id: field.id,
-      name: field.name,
-      icon: rules.icon,
-      directions: rules.directions(field),
-      field,
-    };
-  });
-  return [...own, dateAdded, lastEdited];
+  return [...fields.map(sortableOf), ...DATES];
 }
 
 /** The sort, then its tie-breaker. Ties that remain go to the oldest item. */
 export function sortLevels({ collection, fields }: Template): [SortLevel, SortLevel?] {
-  const sortables = sortablesOf(fields);
-  const find = (id: string | null) => sortables.find((sortable) => sortable.id === id);
+  const find = (id: string | null) => {
+    const field = fields.find((candidate) => candidate.id === id);
+    return field ? sortableOf(field) : DATES.find((date) => date.id === id);
+  };
   const first = { ...(find(collection.sortFieldId) ?? dateAdded), direction: collection.sortDir };
   const chosen = collection.thenFieldId === first.id ? undefined : find(collection.thenFieldId);
   if (chosen) return [first, { ...chosen, direction: collection.thenDir }];

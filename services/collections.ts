@@ -114,9 +114,10 @@ export interface DraftSummary {
 export function listDrafts(collectionId: string): Promise<DraftSummary[]> {
   return withSql(async (sql) => {
     const drafts = (await readDrafts(sql, collectionId)).filter(hasChanges);
+    if (!drafts.length) return [];
+    const { collection, fields } = await readTemplate(sql, collectionId);
     const summaries: DraftSummary[] = [];
     for (const draft of drafts) {
-      const { collection, fields } = await readTemplate(sql, collectionId);
       const typed = { ...(await readItem(sql, draft.itemId))?.values, ...draft.inputs } as Values;
       summaries.push({
         draft,

@@ -1,5 +1,5 @@
 // Naming, copying and clearing up the files in the media folder.
-import { attempt, chunk } from 'es-toolkit';
+import { attempt, chunk, delay } from 'es-toolkit';
 
 import { filesOf } from '@/catalog/items';
 import { withSql } from '@/db/connection';
@@ -26,9 +26,10 @@ export async function deleteFiles(names: string[], { onProgress }: Job = {}): Pr
   let done = 0;
   for (const batch of chunk(names, DELETE_BATCH)) {
     await Promise.allSettled(batch.map((name) => files.remove('media', name)));
-    onProgress?.((done += batch.length), names.length);
+    done += batch.length;
+    onProgress?.(done, names.length);
     // Deleting is synchronous on phones, so the screen needs a turn.
-    if (done < names.length) await new Promise((resolve) => setTimeout(resolve));
+    if (done < names.length) await delay(0);
   }
 }
 
