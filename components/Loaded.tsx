@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, type ViewStyle } from 'react-native';
 
 import { SPACE } from '@/constants/theme';
 import { describeError } from '@/utils/errors';
@@ -9,16 +9,18 @@ import { EmptyState } from './EmptyState';
 import { Screen } from './Screen';
 import { Button, usePalette } from './themed';
 
-export function Spinner({ label = 'Loading' }: { label?: string }): ReactNode {
-  return <ActivityIndicator aria-label={label} color={usePalette().progress} />;
+export function Spinner({
+  label = 'Loading',
+  style,
+}: {
+  label?: string;
+  style?: ViewStyle;
+}): ReactNode {
+  return <ActivityIndicator aria-label={label} color={usePalette().progress} style={style} />;
 }
 
 export function Pending({ query }: { query: UseQueryResult<unknown> }): ReactNode {
-  const { progress } = usePalette();
-  if (!query.error)
-    return (
-      <ActivityIndicator aria-label="Loading" color={progress} style={{ margin: SPACE.page }} />
-    );
+  if (!query.error) return <Spinner style={{ margin: SPACE.page }} />;
   return (
     <EmptyState
       icon="alert-circle"

@@ -5,33 +5,24 @@ import { today } from '@/utils/time';
 import { CalendarField } from '../CalendarField';
 import { Button } from '../themed';
 import { PlainDisplay } from './PlainDisplay';
-import type { FieldViews, InputProps } from './types';
+import type { InputProps, Views } from './types';
 
-function DateInput({ field, input, invalid, onChange }: InputProps<'date'>): ReactNode {
-  return (
-    <CalendarField
-      mode="date"
-      label={field.name}
-      value={input}
-      invalid={invalid}
-      onChange={onChange}
-    >
-      <Button small label="Today" onPress={() => onChange(today())} />
-    </CalendarField>
-  );
+function calendarViews(mode: 'date' | 'time'): Views<string, string> {
+  function Input({ field, input, invalid, onChange }: InputProps<typeof mode>): ReactNode {
+    return (
+      <CalendarField
+        mode={mode}
+        label={field.name}
+        value={input}
+        invalid={invalid}
+        onChange={onChange}
+      >
+        {mode === 'date' && <Button small label="Today" onPress={() => onChange(today())} />}
+      </CalendarField>
+    );
+  }
+  return { Input, Display: PlainDisplay };
 }
 
-function TimeInput({ field, input, invalid, onChange }: InputProps<'time'>): ReactNode {
-  return (
-    <CalendarField
-      mode="time"
-      label={field.name}
-      value={input}
-      invalid={invalid}
-      onChange={onChange}
-    />
-  );
-}
-
-export const date: FieldViews<'date'> = { Input: DateInput, Display: PlainDisplay };
-export const time: FieldViews<'time'> = { Input: TimeInput, Display: PlainDisplay };
+export const date = calendarViews('date');
+export const time = calendarViews('time');

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { MEDIA_FIELD_IS_FULL } from '@/catalog/fields/media';
 import type { IconName } from '@/catalog/fields/rules';
 import type { FieldDef, Media, MediaById } from '@/catalog/types';
-import { LIMITS } from '@/constants/limits';
+
 import { RADIUS, SPACE } from '@/constants/theme';
 import type { EditorSession } from '@/hooks/useEditor';
 import { useObservable } from '@/hooks/useObservable';
@@ -77,8 +77,7 @@ function mediaInput(Previews: (props: PreviewProps) => ReactNode, sources: Sourc
     const media = recordsOf(input, useObservable(session.media));
     const progress = useObservable(session.attachments.progress, (all) => all[field.id]);
     const problems = useObservable(session.attachments.problems, (all) => all[field.id]);
-    const isFull =
-      input.length + (progress ? progress.total - progress.done : 0) >= LIMITS.mediaPerField;
+    const isFull = session.attachments.roomIn(field) <= 0;
     return (
       <>
         {media.length > 0 && <Previews {...props} media={media} />}

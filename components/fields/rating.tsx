@@ -5,7 +5,7 @@ import { MAX_STARS } from '@/catalog/fields/rating';
 import { RADIUS } from '@/constants/theme';
 import { counted } from '@/utils/words';
 
-import { Icon, Row, Text, Touchable } from '../themed';
+import { Icon, IconButton, Row, Text, Touchable } from '../themed';
 import type { DisplayProps, FieldViews, InputProps } from './types';
 
 function Star({ isLit, size }: { isLit: boolean; size: number }): ReactNode {
@@ -43,13 +43,7 @@ function RatingInput({ field, input, onChange }: InputProps<'rating'>): ReactNod
         ))}
       </Row>
       {input !== null && (
-        <Touchable
-          aria-label={`Clear ${field.name}`}
-          style={CENTERED}
-          onPress={() => onChange(null)}
-        >
-          <Icon name="close" size={22} />
-        </Touchable>
+        <IconButton label={`Clear ${field.name}`} icon="close" onPress={() => onChange(null)} />
       )}
     </Row>
   );
