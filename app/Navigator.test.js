@@ -162,7 +162,7 @@ describe('Collection view', () => {
     await openShelf(FIGURES);
     await tapAll('Menu', 'Totals');
     expect(screen.getByText('17.50')).toBeVisible();
-    await tap('Done');
+    await tap('Back');
     await type('Search', 'toys');
     await tapAll('Menu', 'Totals');
     expect(screen.getByText('5.00')).toBeVisible();
@@ -227,7 +227,7 @@ describe('Template editor', () => {
 });
 
 describe('Map', () => {
-  const TEMPLATE = [fieldSpec('Name', 'text'), fieldSpec('Found', 'location')];
+  const TEMPLATE = [fieldSpec('Name', 'text', { role: 'title' }), fieldSpec('Found', 'location')];
   const PLACED = [
     { Name: 'Cowboy', Found: { coordinates: '51.5, -0.12', label: 'London' } },
     { Name: 'Rex' },

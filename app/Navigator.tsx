@@ -18,6 +18,7 @@ import { ItemEditorView } from '@/views/ItemEditor/ItemEditorView';
 import { CollectionMapView } from '@/views/Map/CollectionMapView';
 import { SettingsView } from '@/views/Settings/SettingsView';
 import { TemplateView } from '@/views/Template/TemplateView';
+import { TotalsView } from '@/views/Totals/TotalsView';
 
 import { linking } from './links';
 
@@ -72,6 +73,7 @@ export function Navigator({
         <Stack.Screen name="Map">
           {({ route }) => <CollectionMapView {...route.params} />}
         </Stack.Screen>
+        <Stack.Screen name="Totals">{({ route }) => <TotalsView {...route.params} />}</Stack.Screen>
         <Stack.Screen name="Export">{({ route }) => <ExportView {...route.params} />}</Stack.Screen>
       </Stack.Navigator>
     </NavigationContainer>

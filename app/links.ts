@@ -13,6 +13,7 @@ const config: LinkingOptions<Routes>['config'] = {
     ItemEditor: 'collections/:collectionId/edit/:itemId?',
     Template: 'collections/:collectionId/template',
     Map: 'collections/:collectionId/map',
+    Totals: 'collections/:collectionId/totals',
     Export: 'collections/:collectionId/export',
   },
 };

@@ -1,5 +1,5 @@
 // Reads catalog.json from a backup. Nothing in it is trusted until it has passed here.
-import { groupBy, sortBy } from 'es-toolkit';
+import { groupBy, pick, sortBy } from 'es-toolkit';
 import * as yup from 'yup';
 
 import { LIMITS } from '@/constants/limits';
@@ -14,6 +14,8 @@ import { mediaIdsIn } from './items';
 import { nameError, optionError } from './naming';
 import { withFields } from './templates';
 import type { FieldDef, Item, Media, Template, Value, Values } from './types';
+import { upgradeFields, upgradeView, type FirstField } from './upgrade';
+import type { View } from './views';
 
 export const BACKUP_FORMAT = 1;
 export const CATALOG_ENTRY = 'catalog.json';
@@ -21,6 +23,7 @@ export const MEDIA_FOLDER = 'media/';
 export const NOT_A_BACKUP = 'This file is not a backup made by this app.';
 
 export interface BackedUpCollection extends Template {
+  view: View;
   /** Oldest first. */
   items: Item[];
   media: Media[];
@@ -98,7 +101,7 @@ const templates = yup.object({
     .required(),
 });
 
-function settingsError(field: FieldDef): string | undefined {
+function settingsError(field: FirstField): string | undefined {
   const { settings } = rulesOf(field);
   if (settings === 'range') return rangeError(field);
   if (settings !== 'options') return decimalsError(field.decimals);
@@ -107,7 +110,7 @@ function settingsError(field: FieldDef): string | undefined {
     .find(Boolean);
 }
 
-function checkSettings(field: FieldDef): void {
+function checkSettings(field: FirstField): void {
   const error = settingsError(field);
   if (error) throw damaged(`the field “${field.name}” has unusable settings. ${error}`);
 }
@@ -168,6 +171,7 @@ function readMedia(raw: Partial<Media> | undefined, item: Item, field: FieldDef)
     width: optional(raw.width),
     height: optional(raw.height),
     durationMs: optional(raw.durationMs),
+    caption: isString(raw.caption) ? raw.caption : null,
     createdAt: inUtc(createdAt),
   };
 }
@@ -229,12 +233,13 @@ export function readCatalog(json: string): BackedUpCollection[] {
   const itemsOf = groupBy(rawItems, (item) => `#${item.collectionId}`);
 
   return collections.map((collection) => {
-    const template = withFields(collection, sortBy(fieldsOf[`#${collection.id}`] ?? [], ['order']));
-    if (template.fields.length > LIMITS.fields) {
-      throw new Refusal(
-        `“${collection.name}” has more than the ${LIMITS.fields} fields a template can hold.`,
-      );
-    }
+    const template = withFields(
+      pick(collection, ['id', 'name', 'coverMediaId', 'createdAt', 'updatedAt']),
+      upgradeFields(
+        sortBy(fieldsOf[`#${collection.id}`] ?? [], ['order']),
+        collection.titleFieldId,
+      ),
+    );
     const items = (itemsOf[`#${collection.id}`] ?? [])
       .map((raw) => readItem(raw, template.fields))
       .sort((one, other) => Date.parse(one.createdAt) - Date.parse(other.createdAt));
@@ -245,6 +250,6 @@ export function readCatalog(json: string): BackedUpCollection[] {
       ),
     );
     checkUnique(media, 'attachments');
-    return { ...template, items, media };
+    return { ...template, view: upgradeView(collection), items, media };
   });
 }

@@ -90,6 +90,11 @@ export function readFieldForm(
   const rules = rulesOf(form);
   const typed = (name: Numeric) => readNumber(form[name], context.locale)?.value ?? NaN;
   const spec = fieldSpec(cleanText(form.name), form.type, {
+    role: form.role,
+    optionColors: form.optionColors,
+    chooseOne: form.chooseOne,
+    isMoney: form.isMoney && rules.settings === 'decimals',
+    currency: form.currency,
     required: form.required,
     showInList: form.showInList,
     searchable: form.searchable && Boolean(rules.searchText),

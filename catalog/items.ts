@@ -1,12 +1,32 @@
 // Facts that follow from an item's values and its template.
 import { displayValue, rulesOf } from './fields';
-import type { FieldDef, Locale, Media, MediaKind, Template, Values } from './types';
+import { fieldWithRole } from './roles';
+import type { FieldDef, Locale, Media, MediaKind, Role, Template, Values } from './types';
 
 export const UNTITLED = 'Untitled';
 
-export function titleOf(values: Values, { collection }: Template): string {
-  const title = collection.titleFieldId && values[collection.titleFieldId];
+export function titleOf(values: Values, { fields }: Pick<Template, 'fields'>): string {
+  const field = fieldWithRole('title', fields);
+  const title = field && values[field.id];
   return (typeof title === 'string' && title.trim()) || UNTITLED;
+}
+
+function textIn(role: Role, values: Values, fields: FieldDef[], locale: Locale): string {
+  const field = fieldWithRole(role, fields);
+  return field ? displayValue(field, values[field.id], locale) : '';
+}
+
+export function seriesOf(values: Values, fields: FieldDef[], locale: Locale): string {
+  return textIn('series', values, fields, locale);
+}
+
+const withHash = (number: string) => number && `#${number.replace(/^#/, '')}`;
+
+/** "#57", or the box code where there is no number. Empty with neither. */
+export function boxNumberOf(values: Values, fields: FieldDef[], locale: Locale): string {
+  return withHash(
+    textIn('boxNumber', values, fields, locale) || textIn('boxCode', values, fields, locale),
+  );
 }
 
 export function fieldsHolding(kind: MediaKind, fields: FieldDef[]): FieldDef[] {
@@ -26,6 +46,15 @@ export function firstMediaId(
   fields: FieldDef[],
 ): string | undefined {
   return mediaIdsIn(values, fieldsHolding(kind, fields))[0];
+}
+
+/** The picture that stands for the item: its first photo, or else a video or a sketch. */
+export function leadingMediaId(values: Values, fields: FieldDef[]): string | undefined {
+  return (
+    firstMediaId('photo', values, fields) ??
+    firstMediaId('video', values, fields) ??
+    firstMediaId('sketch', values, fields)
+  );
 }
 
 /** Mapping an id to [] drops it. */
@@ -57,15 +86,10 @@ export function filesWithId(
   return { localUri, thumbUri };
 }
 
-/** The whole-number field that tells figures of the same name apart. */
-export function catalogueNumberField(fields: FieldDef[]): FieldDef | undefined {
-  return fields.find((field) => field.type === 'number' && field.name.toLowerCase() === 'number');
-}
-
 /** A value worded to stand without its field's name. */
 export function briefValue(field: FieldDef, values: Values, locale: Locale): string {
   const shown = displayValue(field, values[field.id], locale);
   if (!shown) return '';
-  if (rulesOf(field).unsetIsLowest) return field.name;
-  return field === catalogueNumberField([field]) ? `#${shown}` : shown;
+  if (rulesOf(field).isYesOrNo) return field.name;
+  return field.role === 'boxNumber' || field.role === 'boxCode' ? withHash(shown) : shown;
 }

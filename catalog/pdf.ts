@@ -34,7 +34,7 @@ export function pdfBlock(
   photoUri: string | null,
   { template, fields, locale }: { template: Template; fields: FieldDef[]; locale: Locale },
 ): string {
-  const isTitle = (field: FieldDef) => field.id === template.collection.titleFieldId;
+  const isTitle = (field: FieldDef) => field.role === 'title';
   const heading = fields.some(isTitle) ? `<h2>${escape(titleOf(values, template))}</h2>` : '';
   const rows = fields.flatMap((field) => {
     const shown = isTitle(field) ? '' : displayValue(field, values[field.id], locale);

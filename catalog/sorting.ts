@@ -1,9 +1,15 @@
 // What a collection can be sorted by, and what it is sorted by now.
+import { uniqBy } from 'es-toolkit';
+
+import { LIMITS } from '@/constants/limits';
+
 import { showDayOf } from './calendar';
 import { rulesOf } from './fields';
 import type { IconName } from './fields/rules';
 import { briefValue } from './items';
-import type { Direction, FieldDef, Item, Locale, Template } from './types';
+import { fieldWithRole } from './roles';
+import type { Direction, FieldDef, Item, Locale } from './types';
+import type { SortChoice } from './views';
 
 export const DATE_ADDED = 'createdAt';
 export const LAST_EDITED = 'updatedAt';
@@ -51,17 +57,17 @@ export function sortablesOf(fields: FieldDef[]): Sortable[] {
   return [...fields.map(sortableOf), ...DATES];
 }
 
-/** The sort, then its tie-breaker. Ties that remain go to the oldest item. */
-export function sortLevels({ collection, fields }: Template): [SortLevel, SortLevel?] {
-  const find = (id: string | null) => {
+/** The chosen levels that still exist. After a lone one the title breaks ties, then the oldest item. */
+export function sortLevels(fields: FieldDef[], sort: SortChoice[]): [SortLevel, ...SortLevel[]] {
+  const levels = uniqBy(sort, ({ id }) => id).flatMap(({ id, direction }) => {
     const field = fields.find((candidate) => candidate.id === id);
-    return field ? sortableOf(field) : DATES.find((date) => date.id === id);
-  };
-  const first = { ...(find(collection.sortFieldId) ?? dateAdded), direction: collection.sortDir };
-  const chosen = collection.thenFieldId === first.id ? undefined : find(collection.thenFieldId);
-  if (chosen) return [first, { ...chosen, direction: collection.thenDir }];
-  const title = find(collection.titleFieldId);
-  return title && title.id !== first.id ? [first, { ...title, direction: 'asc' }] : [first];
+    const sortable = field ? sortableOf(field) : DATES.find((date) => date.id === id);
+    return sortable ? [{ ...sortable, direction }] : [];
+  });
+  const [first = { ...dateAdded, direction: 'desc' }, ...rest] = levels.slice(0, LIMITS.sortLevels);
+  const title = fieldWithRole('title', fields);
+  const isTitleNext = !rest.length && title && title.id !== first.id;
+  return isTitleNext ? [first, { ...sortableOf(title), direction: 'asc' }] : [first, ...rest];
 }
 
 export function directionWords({ directions, direction }: SortLevel): string {

@@ -1,14 +1,14 @@
 // Starting templates, ready-made details, and the rules that keep a template consistent.
 import { LIMITS } from '@/constants/limits';
+import type { TintName } from '@/constants/tints';
+import { Refusal } from '@/utils/errors';
 
 import { rulesOf } from './fields';
-import { DATE_ADDED, LAST_EDITED } from './sorting';
+import { withRolesSettled } from './roles';
 import type { Collection, FieldDef, FieldType, Template } from './types';
 
 /** A field apart from its place in a collection. */
 export type FieldSpec = Omit<FieldDef, 'id' | 'collectionId' | 'order'>;
-
-export const TEMPLATE_IS_FULL = `A template holds up to ${LIMITS.fields} fields. Remove one to make room.`;
 
 export const TYPE_IS_LOCKED = 'The type cannot change once an item has a value in this field.';
 
@@ -23,24 +23,39 @@ export function fieldSpec(
     required: false,
     showInList: false,
     searchable: Boolean(rulesOf({ type }).searchText),
+    role: null,
     options: [],
+    optionColors: [],
+    chooseOne: false,
     min: 0,
     max: 10,
     step: 1,
     decimals: 0,
+    isMoney: false,
+    currency: null,
     ...extra,
   };
 }
 
+export const CONDITION_COLORS = new Map<string, TintName>([
+  ['Mint', 'green'],
+  ['Near mint', 'lime'],
+  ['Box damage', 'orange'],
+  ['Loose', 'red'],
+]);
+
+const MONEY = { isMoney: true, decimals: 2, searchable: false };
+
 export const FIGURE_DEFAULT: FieldSpec[] = [
-  fieldSpec('Name', 'text', { required: true }),
-  fieldSpec('Series', 'text', { showInList: true }),
-  fieldSpec('Number', 'number', { showInList: true }),
+  fieldSpec('Name', 'text', { role: 'title', required: true }),
+  fieldSpec('Series', 'text', { role: 'series', showInList: true }),
+  fieldSpec('Number', 'number', { role: 'boxNumber', showInList: true }),
   fieldSpec('Condition', 'choices', {
     showInList: true,
-    options: ['Mint', 'Near mint', 'Box damage', 'Loose'],
+    options: [...CONDITION_COLORS.keys()],
+    optionColors: [...CONDITION_COLORS.values()],
   }),
-  fieldSpec('Purchase price', 'number', { decimals: 2, searchable: false }),
+  fieldSpec('Purchase price', 'number', { ...MONEY, role: 'paid' }),
   fieldSpec('Purchase date', 'date', { searchable: false }),
   fieldSpec('Photos', 'photos'),
   fieldSpec('Notes', 'notes'),
@@ -49,7 +64,7 @@ export const FIGURE_DEFAULT: FieldSpec[] = [
 export const READY_MADE_DETAILS: FieldSpec[] = [
   fieldSpec('Where I got it', 'location'),
   fieldSpec('Gift from', 'text'),
-  fieldSpec('Current value', 'number', { decimals: 2, searchable: false }),
+  fieldSpec('Current value', 'number', { ...MONEY, role: 'value' }),
   fieldSpec('My rating', 'rating'),
   fieldSpec('Stored in', 'text'),
   fieldSpec('Link', 'url'),
@@ -59,52 +74,28 @@ export const READY_MADE_DETAILS: FieldSpec[] = [
   fieldSpec('Sketch', 'sketch'),
 ];
 
+/** For ready-made fields, which take the device's currency. */
+export function inCurrency(spec: FieldSpec, currency: string | null): FieldSpec {
+  return spec.isMoney ? { ...spec, currency } : spec;
+}
+
 export function newCollection(id: string, name: string, now: string): Collection {
-  return {
-    id,
-    name,
-    coverMediaId: null,
-    titleFieldId: null,
-    sortFieldId: null,
-    sortDir: 'desc',
-    thenFieldId: null,
-    thenDir: 'asc',
-    viewMode: 'list',
-    tableFieldIds: [],
-    createdAt: now,
-    updatedAt: now,
-  };
+  return { id, name, coverMediaId: null, createdAt: now, updatedAt: now };
 }
 
-/** Numbers the fields, and repairs whatever in the collection points at a field that has gone. */
-export function withFields(collection: Collection, unordered: FieldDef[]): Template {
-  const fields = unordered.map((field, order) =>
-    field.order === order ? field : { ...field, order },
-  );
-  const ids = new Set<string | null>([
-    null,
-    DATE_ADDED,
-    LAST_EDITED,
-    ...fields.map(({ id }) => id),
-  ]);
-  const textFields = fields.filter((field) => field.type === 'text');
-  const title = textFields.find(({ id }) => id === collection.titleFieldId) ?? textFields[0];
-  return {
-    fields,
-    collection: {
-      ...collection,
-      titleFieldId: title?.id ?? null,
-      tableFieldIds: collection.tableFieldIds.filter((id) => ids.has(id)),
-      ...(!ids.has(collection.sortFieldId) && { sortFieldId: null, sortDir: 'desc' }),
-      ...(!ids.has(collection.thenFieldId) && { thenFieldId: null, thenDir: 'asc' }),
-    },
-  };
+export function checkFieldCount(count: number): void {
+  if (count > LIMITS.fields) {
+    throw new Refusal(`A template holds up to ${LIMITS.fields} fields. Remove one to make room.`);
+  }
 }
 
-/** The chosen columns. Until some are chosen: the title and the fields shown in the list. */
-export function tableColumns({ collection, fields }: Template): FieldDef[] {
-  const chosen = fields.filter((field) => collection.tableFieldIds.includes(field.id));
-  if (chosen.length) return chosen;
-  const usual = fields.filter((field) => field.id === collection.titleFieldId || field.showInList);
-  return usual.length ? usual : fields.slice(0, 3);
+/** Every template is made here: it numbers the fields, settles their roles and holds the limit. */
+export function withFields(collection: Collection, fields: FieldDef[]): Template {
+  checkFieldCount(fields.length);
+  return {
+    collection,
+    fields: withRolesSettled(fields).map((field, order) =>
+      field.order === order ? field : { ...field, order },
+    ),
+  };
 }

@@ -1,4 +1,5 @@
 // The data model. The same records are stored, backed up and shown.
+import type { TintName } from '@/constants/tints';
 
 export interface Place {
   lat: number;
@@ -65,19 +66,12 @@ export type Direction = 'asc' | 'desc';
 export type ViewMode = 'list' | 'grid' | 'table';
 export type MediaKind = 'photo' | 'video' | 'sketch' | 'audio';
 
+export type Role = 'title' | 'series' | 'boxNumber' | 'boxCode' | 'paid' | 'value' | 'quantity';
+
 export interface Collection {
   id: string;
   name: string;
   coverMediaId: string | null;
-  titleFieldId: string | null;
-  /** A field, DATE_ADDED or LAST_EDITED. Null is the default, Date added. */
-  sortFieldId: string | null;
-  sortDir: Direction;
-  /** Null is the default, the title field. */
-  thenFieldId: string | null;
-  thenDir: Direction;
-  viewMode: ViewMode;
-  tableFieldIds: string[];
   createdAt: string;
   updatedAt: string;
 }
@@ -91,11 +85,18 @@ export interface FieldDef {
   required: boolean;
   showInList: boolean;
   searchable: boolean;
+  role: Role | null;
   options: string[];
+  /** In the order of the options. It may be shorter. */
+  optionColors: (TintName | null)[];
+  chooseOne: boolean;
   min: number;
   max: number;
   step: number;
   decimals: number;
+  isMoney: boolean;
+  /** A code such as EUR. It is only ever a label: nothing is converted. */
+  currency: string | null;
 }
 
 /** A collection with its fields, in order. */
@@ -124,6 +125,8 @@ export interface Media {
   width: number | null;
   height: number | null;
   durationMs: number | null;
+  /** A picture's caption, or a voice note's name. */
+  caption: string | null;
   createdAt: string;
 }
 

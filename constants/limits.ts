@@ -13,6 +13,8 @@ export const LIMITS = {
   numberDigits: 15,
   sliderSteps: 100_000,
   searchWords: 20,
+  sortLevels: 3,
+  captionLength: 200,
   videoMs: 2 * 60_000,
   audioMs: 10 * 60_000,
   photoSide: 4_096,

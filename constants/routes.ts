@@ -4,9 +4,16 @@ export type Routes = {
   Collections: undefined;
   Collection: InCollection;
   ItemDetail: InCollection & { itemId: string; isCopy?: boolean };
-  ItemEditor: InCollection & { itemId?: string };
+  ItemEditor: InCollection & {
+    itemId?: string;
+    /** The field to open at. */
+    fieldId?: string;
+    /** What a new item's title starts as. */
+    title?: string;
+  };
   Template: InCollection;
   Map: InCollection;
-  Export: InCollection;
+  Totals: InCollection;
+  Export: InCollection & { isOfSelection?: boolean };
   Settings: undefined;
 };

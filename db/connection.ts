@@ -1,12 +1,12 @@
 // One SQLite connection behind one queue: no query ever runs inside another job's transaction.
 import { deleteSqlite, openSqlite, type Sqlite } from '@/device/sqlite';
 import { Refusal } from '@/utils/errors';
-import { createQueue } from '@/utils/queue';
+import { oneAtATime } from '@/utils/queue';
 
 export type Sql = Omit<Sqlite, 'close'>;
 
 const DATABASE_NAME = 'catalog.db';
-const enqueue = createQueue();
+const enqueue = oneAtATime();
 let connection: Sqlite | null = null;
 
 /** Keeps a connection that is already open: reopening one has broken Android's handles. */

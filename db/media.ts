@@ -19,6 +19,7 @@ const media = recordTable<Media & { collectionId: string }>('media', [
   'width',
   'height',
   'durationMs',
+  'caption',
   'createdAt',
 ]);
 

@@ -4,6 +4,7 @@ import { orderIndex } from '@/catalog/indexing';
 import { hasTies, orderBy, toRanking, type Ranking } from '@/catalog/ranking';
 import { sortLevels, type SortLevel } from '@/catalog/sorting';
 import type { Template } from '@/catalog/types';
+import type { SortChoice } from '@/catalog/views';
 
 import type { Sql } from './connection';
 import { INDEX_ID, indexRevision } from './indexes';
@@ -55,9 +56,13 @@ async function readRunsAsOfNow(sql: Sql, { field }: SortLevel): Promise<number[]
     .flatMap(({ at, seqs }, index, all) => (all[index - 1]?.at === at ? seqs : [0, ...seqs]));
 }
 
-export async function readOrder(sql: Sql, template: Template): Promise<Order> {
+export async function readOrder(
+  sql: Sql,
+  template: Template,
+  chosen: SortChoice[],
+): Promise<Order> {
   const collectionId = template.collection.id;
-  const [first, second] = sortLevels(template);
+  const [first, second] = sortLevels(template.fields, chosen);
   const source = [indexRevision(), collectionId].join();
   const sort = [first.id, first.direction, second?.id, second?.direction].join();
   const known = kept?.source === source ? kept : undefined;
@@ -69,7 +74,7 @@ export async function readOrder(sql: Sql, template: Template): Promise<Order> {
   let followsClock = false;
   const rank = async (level: SortLevel) => {
     const rankingOf = (runs: number[]) =>
-      toRanking(runs, lastSeq, level.field && rulesOf(level.field).unsetIsLowest);
+      toRanking(runs, lastSeq, level.field && rulesOf(level.field).isYesOrNo);
     const timed = await readRunsAsOfNow(sql, level);
     if (timed) {
       followsClock = true;

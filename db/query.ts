@@ -3,6 +3,7 @@ import { activeFilters, type Filters } from '@/catalog/filters';
 import { countTrailingEmpties, keepMembers } from '@/catalog/ranking';
 import { searchTerms } from '@/catalog/search';
 import type { Template } from '@/catalog/types';
+import type { Order } from '@/catalog/views';
 
 import type { Sql } from './connection';
 import { readFilterMatches, readSearchMatches } from './matches';
@@ -10,6 +11,7 @@ import { readOrder } from './order';
 
 export interface ItemQuery {
   template: Template;
+  order: Order;
   search: string;
   filters: Filters;
 }
@@ -26,10 +28,10 @@ export interface QueryResult {
 
 export async function runQuery(
   sql: Sql,
-  { template, search, filters }: ItemQuery,
+  { template, order, search, filters }: ItemQuery,
 ): Promise<QueryResult> {
   const terms = searchTerms(search);
-  const { seqs: all, lastSeq, ranking } = await readOrder(sql, template);
+  const { seqs: all, lastSeq, ranking } = await readOrder(sql, template, order.sort);
   const found = terms.length
     ? keepMembers(all, await readSearchMatches(sql, template.collection.id, terms), lastSeq)
     : all;

@@ -19,6 +19,8 @@ interface Settings {
   crashReports: boolean;
   errorLog: LoggedError[];
   lastBackupAt: string;
+  /** Items added, changed or deleted since the last backup that is known to be kept. */
+  changesSinceBackup: number;
   [reduxState: `persist:${string}`]: string;
 }
 

@@ -5,34 +5,35 @@ import { Refusal } from '@/utils/errors';
 import type { Sql } from './connection';
 import { IN_LIST, recordTable } from './records';
 
-export interface CollectionSummary extends Collection {
+export interface CollectionOverview extends Collection {
   itemCount: number;
   draftCount: number;
   coverThumb: string | null;
 }
 
-const collections = recordTable<Collection>(
-  'collections',
-  [
-    'id',
-    'name',
-    'coverMediaId',
-    'titleFieldId',
-    'sortFieldId',
-    'sortDir',
-    'thenFieldId',
-    'thenDir',
-    'viewMode',
-    'createdAt',
-    'updatedAt',
-  ],
-  ['tableFieldIds'],
-);
+const collections = recordTable<Collection>('collections', [
+  'id',
+  'name',
+  'coverMediaId',
+  'createdAt',
+  'updatedAt',
+]);
 
 const fields = recordTable<FieldDef>(
   'fields',
-  ['id', 'collectionId', 'name', 'type', 'order', 'decimals'],
-  ['required', 'showInList', 'searchable', 'options', 'min', 'max', 'step'],
+  ['id', 'collectionId', 'name', 'type', 'order', 'role', 'decimals', 'currency'],
+  [
+    'required',
+    'showInList',
+    'searchable',
+    'options',
+    'optionColors',
+    'chooseOne',
+    'min',
+    'max',
+    'step',
+    'isMoney',
+  ],
 );
 
 export async function readTemplate(sql: Sql, collectionId: string): Promise<Template> {
@@ -52,7 +53,7 @@ export async function readAllTemplates(sql: Sql): Promise<Template[]> {
   }));
 }
 
-export function readSummaries(sql: Sql): Promise<CollectionSummary[]> {
+export function readOverviews(sql: Sql): Promise<CollectionOverview[]> {
   return sql.json(`
     SELECT json_group_array(json_object(${collections.properties},
       'itemCount', (SELECT count(*) FROM items WHERE collectionId = collections.id),

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import NativeMap, { Marker } from 'react-native-maps';
 
-import type { Pin, Region } from '@/catalog/pins';
+import type { MapPin, Region } from '@/catalog/mapMarkers';
 
-export interface PlatformMapProps<P extends Pin> {
+export interface PlatformMapProps<P extends MapPin> {
   pins: P[];
   initialRegion: Region;
   isStill?: boolean;
@@ -24,7 +24,7 @@ export function missingMapReason(): string | null {
     : null;
 }
 
-export function PlatformMap<P extends Pin>({
+export function PlatformMap<P extends MapPin>({
   pins,
   initialRegion,
   isStill,

@@ -1,7 +1,7 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
 import { NOT_ENOUGH_STORAGE } from '@/utils/errors';
-import { createQueue } from '@/utils/queue';
+import { oneAtATime } from '@/utils/queue';
 
 import type { FileReader, Files, Folder } from './fileTypes';
 
@@ -37,7 +37,7 @@ async function writing<T>(
 function readerOf(file: File): FileReader {
   const handle = file.open(FileMode.ReadOnly);
   // The handle has one position, so reads take turns.
-  const enqueue = createQueue();
+  const enqueue = oneAtATime();
   return {
     size: file.size,
     read: (offset, length) =>

@@ -8,3 +8,7 @@ export const deviceLocale = once((): { tag: string; decimalMark: string } => {
     decimalMark: decimalSeparator === ',' ? ',' : '.',
   };
 });
+
+export function deviceCurrency(): string | null {
+  return getLocales()[0].currencyCode;
+}

@@ -97,7 +97,7 @@ for (const { name, viewport, theme } of LOOKS) {
     await scrollThrough('detail', ['Series', 'Notes', 'Sketch']);
     await visit('viewer', [/^Photos 1 of/], ['Close', 'Back']);
     await visit('menu', ['Menu'], []);
-    await visit('totals', ['Totals'], ['Done']);
+    await visit('totals', ['Totals'], ['Back']);
     await visit('template', ['Menu', 'Edit template'], []);
     await visit('edit-field', [/^Condition/], ['Cancel', 'Back']);
     await visit('map', ['Menu', 'Map'], ['Back']);

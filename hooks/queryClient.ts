@@ -1,7 +1,14 @@
-import { QueryCache, QueryClient, notifyManager, useQueryClient } from '@tanstack/react-query';
+import {
+  MutationCache,
+  QueryCache,
+  QueryClient,
+  notifyManager,
+  useMutation,
+  useQueryClient,
+} from '@tanstack/react-query';
 import { useCallback } from 'react';
 
-import { logError } from '@/services/errorLog';
+import { noteFailure } from '@/services/errorLog';
 import { Cancelled, Refusal } from '@/utils/errors';
 
 /** The first part of every query key. */
@@ -10,16 +17,24 @@ export type Entity = 'collections' | 'template' | 'items' | 'drafts' | 'settings
 // By default results reach the screen a timer later, after Save has already gone back to the list.
 notifyManager.setScheduler((notify) => void Promise.resolve().then(notify));
 
+const reported = new WeakSet<object>();
+
+/** Once for each error, however many layers it passes through. */
 export function reportError(error: unknown): void {
-  if (!(error instanceof Refusal || error instanceof Cancelled)) void logError(error);
+  if (error instanceof Refusal || error instanceof Cancelled || reported.has(error as object))
+    return;
+  if (error instanceof Object) reported.add(error);
+  void noteFailure(error);
 }
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({
     queryCache: new QueryCache({ onError: reportError }),
+    mutationCache: new MutationCache({ onError: reportError }),
     // The data is on the device and changes only through our own writes.
     defaultOptions: {
       queries: { networkMode: 'always', retry: false, staleTime: Infinity, gcTime: 0 },
+      mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
 }
@@ -41,13 +56,11 @@ export function useWrite<A extends unknown[], R>(
   touches: readonly Entity[],
 ): (...args: A) => Promise<R> {
   const refresh = useRefresh();
-  return async (...args) => {
-    try {
-      return await write(...args);
-    } finally {
-      await refresh(touches);
-    }
-  };
+  const { mutateAsync } = useMutation({
+    mutationFn: (args: A) => write(...args),
+    onSettled: () => refresh(touches),
+  });
+  return (...args) => mutateAsync(args);
 }
 
 export const CATALOG: readonly Entity[] = ['collections', 'template', 'items', 'drafts'];

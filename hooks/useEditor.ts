@@ -1,7 +1,7 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useId } from 'react';
 
-import { catalogueNumberField } from '@/catalog/items';
+import { fieldWithRole } from '@/catalog/roles';
 import type { FieldDef } from '@/catalog/types';
 import { findAlreadyOwned, suggestValues, type Owned } from '@/services/editor/hints';
 import { EditorSession } from '@/services/editor/session';
@@ -9,6 +9,7 @@ import { EditorSession } from '@/services/editor/session';
 import { CATALOG, useRefresh, useWrite } from './queryClient';
 import { useObservable } from './useObservable';
 
+export type { Attachments } from '@/services/editor/attachments';
 export type { EditorSession };
 
 /** Opens once for each mounted editor, and is never read again behind its back. */
@@ -43,7 +44,7 @@ export function useAlreadyOwned(session: EditorSession, titleField: FieldDef): O
   const title = useObservable(session.draft, () => valueOf(titleField) as string | undefined);
   const number = useObservable(
     session.draft,
-    () => valueOf(catalogueNumberField(session.fields)) as number | undefined,
+    () => valueOf(fieldWithRole('boxNumber', session.fields)) as number | undefined,
   );
   const { itemId } = session.draft.get();
   const { data } = useQuery({

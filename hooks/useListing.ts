@@ -3,25 +3,41 @@ import { range } from 'es-toolkit';
 import { useEffect, useRef } from 'react';
 
 import { sortLevels } from '@/catalog/sorting';
+import type { Template } from '@/catalog/types';
 import { browse, type ItemQuery, type ItemRow, type Listing } from '@/services/browsing';
 
 import { reportError } from './queryClient';
 import { useObservable } from './useObservable';
+import { useCriteria } from './useStore';
+import { useView } from './useView';
 
 export type { ItemQuery, ItemRow, Listing };
 
 /** Equal for two queries that differ only in the data behind them. */
-export function questionOf({ template, search, filters }: ItemQuery): string {
-  const sort = sortLevels(template).map((level) => [level?.id, level?.direction]);
-  return JSON.stringify([template.collection.id, sort, search, filters]);
+export function questionOf({ template, order, search, filters }: ItemQuery): string {
+  const sort = sortLevels(template.fields, order.sort).map(({ id, direction }) => [id, direction]);
+  const { isGrouped, ignoresArticles } = order;
+  return JSON.stringify([
+    template.collection.id,
+    sort,
+    isGrouped,
+    ignoresArticles,
+    search,
+    filters,
+  ]);
+}
+
+/** What the collection's screen shows now: its sort, search and filters. */
+export function useItemQuery(template: Template): ItemQuery {
+  const { id } = template.collection;
+  return { template, order: useView(id), ...useCriteria(id) };
 }
 
 export function useListing(query: ItemQuery): UseQueryResult<Listing> {
   const latest = useRef<Listing>(undefined);
   const question = questionOf(query);
-  const { fields, collection } = query.template;
   return useQuery({
-    queryKey: ['items', 'listing', question, fields, collection.tableFieldIds],
+    queryKey: ['items', 'listing', question, query.template.fields],
     async queryFn({ signal }) {
       const previous = latest.current;
       const mounted = previous?.rows.heldRows ?? [];

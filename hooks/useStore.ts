@@ -3,26 +3,26 @@ import { useDispatch, useSelector } from 'react-redux';
 import type { Filter } from '@/catalog/filters';
 import type { AppState } from '@/store';
 import {
-  NOT_NARROWED,
+  NO_CRITERIA,
   filterSet,
   filtersCleared,
   searchTyped,
-  type Narrowing,
-} from '@/store/narrowing';
+  type Criteria,
+} from '@/store/criteria';
 
 export const useStoreValue = useSelector.withTypes<AppState>();
 
-export function useNarrowing(collectionId: string): Narrowing {
-  return useStoreValue((state) => state.narrowing[collectionId] ?? NOT_NARROWED);
+export function useCriteria(collectionId: string): Criteria {
+  return useStoreValue((state) => state.criteria[collectionId] ?? NO_CRITERIA);
 }
 
-export interface NarrowingActions {
+export interface CriteriaActions {
   setSearch(search: string): void;
   setFilter(fieldId: string, filter: Filter | null): void;
   clearFilters(): void;
 }
 
-export function useNarrowingActions(collectionId: string): NarrowingActions {
+export function useCriteriaActions(collectionId: string): CriteriaActions {
   const dispatch = useDispatch();
   return {
     setSearch: (search) => dispatch(searchTyped({ collectionId, search })),

@@ -3,7 +3,7 @@ import { useDispatch } from 'react-redux';
 import type { FieldEdit } from '@/catalog/fieldForm';
 import type { FieldDef } from '@/catalog/types';
 import * as changes from '@/services/templateChanges';
-import { optionsChanged } from '@/store/narrowing';
+import { optionsChanged } from '@/store/criteria';
 import type { Job } from '@/utils/job';
 
 import { CATALOG, useWrite } from './queryClient';

@@ -7,6 +7,7 @@ import { exportCsv, exportPdf, type Share } from '@/services/exporting';
 
 import { useWrite } from './queryClient';
 import { untilUnlocked } from './useAppLock';
+import { useReloadViews } from './useView';
 
 export const EXPORTERS = { csv: exportCsv, pdf: exportPdf };
 
@@ -20,9 +21,15 @@ export function useLastBackupAt(): UseQueryResult<string | null> {
 }
 
 export function useBackup() {
+  const reloadViews = useReloadViews();
+  const restore: typeof restoreBackup = async (...args) => {
+    const restored = await restoreBackup(...args);
+    await reloadViews();
+    return restored;
+  };
   return {
     backUp,
     share: useWrite(shareWhenUnlocked, ['settings']),
-    restore: useWrite(restoreBackup, ['collections']),
+    restore: useWrite(restore, ['collections']),
   };
 }

@@ -21,7 +21,6 @@ import { inReferenceOrder } from '@/testing/referenceOrder';
 import { Cancelled } from '@/utils/errors';
 
 import { KEPT_PAGES, PAGE_SIZE, browse } from './browsing';
-import { chooseView } from './collections';
 import { deleteItem, duplicateItem } from './items';
 import { computeTotals } from './totals';
 
@@ -84,9 +83,9 @@ describe('sorting', () => {
     moveClock(1);
     await saveItem(shelf, { Series: 'Edited' }, first);
     expect(await listedTitles(shelf)).toEqual(['Second', 'First']);
-    await chooseView(shelf, { sortFieldId: LAST_EDITED });
+    await sortShelf(shelf, LAST_EDITED, 'desc');
     expect(await listedTitles(shelf)).toEqual(['First', 'Second']);
-    await chooseView(shelf, { sortFieldId: DATE_ADDED, sortDir: 'asc' });
+    await sortShelf(shelf, DATE_ADDED);
     expect(await listedTitles(shelf)).toEqual(['First', 'Second']);
   });
 
@@ -153,7 +152,10 @@ const realData = process.env.REAL_DATA_DIR;
 (realData ? test : test.skip)('927 real figures sort by name and by release date', async () => {
   const { amiibos } = JSON.parse(fs.readFileSync(path.join(realData, 'amiibo', 'amiibo.json')));
   const figures = Object.values(amiibos).map(({ name, release }) => ({ name, date: release.eu }));
-  shelf = await createShelf([fieldSpec('name', 'text'), fieldSpec('date', 'date')]);
+  shelf = await createShelf([
+    fieldSpec('name', 'text', { role: 'title' }),
+    fieldSpec('date', 'date'),
+  ]);
   const ids = await saveItems(
     shelf,
     figures.map(({ name, date }) => ({ name, date: date ?? '' })),

@@ -12,7 +12,7 @@ import { EVERY_TYPE } from '@/testing/fields';
 import phone from '@/testing/phone';
 
 import {
-  chooseView,
+  chooseCover,
   deleteCollection,
   duplicateTemplate,
   listCollections,
@@ -52,7 +52,7 @@ test('a duplicated template has the same fields and title, and no items', async 
   await reorderFields(shelf, (await loadTemplate(shelf)).fields.map(({ id }) => id).reverse());
   await duplicateTemplate(shelf, 'Wishlist');
   const [original, copy] = await readContents();
-  expect(copy).toMatchObject({ fields: original.fields, titleFieldId: 'Name', items: [] });
+  expect(copy).toMatchObject({ fields: original.fields, items: [] });
 });
 
 test('the cover is the chosen photo, and the newest once that is deleted', async () => {
@@ -62,7 +62,7 @@ test('the cover is the chosen photo, and the newest once that is deleted', async
     const { media } = await loadItem(await saveItem(shelf, { Name, Photos: 1 }));
     photos.push(...Object.values(media));
   }
-  await chooseView(shelf, { coverMediaId: photos[0].id });
+  await chooseCover(shelf, photos[0].id);
   expect(await listCollections()).toMatchObject([{ coverThumb: photos[0].thumbUri }]);
   await deleteItem(photos[0].itemId);
   expect(await listCollections()).toMatchObject([{ coverThumb: photos[2].thumbUri, itemCount: 2 }]);
@@ -73,7 +73,7 @@ test('deleting a collection removes its items, drafts and files, and nobody else
   await saveItem(other, { Name: 'Kept', Photos: 1 });
   const kept = phone.mediaFiles();
   const { media } = await loadItem(await saveItem(shelf, { Name: 'Gone', Photos: 1 }));
-  await chooseView(shelf, { coverMediaId: Object.keys(media)[0] });
+  await chooseCover(shelf, Object.keys(media)[0]);
   await startDraft(shelf, { Photos: 1 });
 
   await deleteCollection(shelf);

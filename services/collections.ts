@@ -8,12 +8,12 @@ import { readDrafts } from '@/db/drafts';
 import { readItem } from '@/db/items';
 import { readFileNames } from '@/db/media';
 import {
-  readSummaries,
+  readOverviews,
   readTemplate,
   removeCollection,
   writeCollection,
   writeTemplate,
-  type CollectionSummary,
+  type CollectionOverview,
 } from '@/db/templates';
 import { newId } from '@/device/crypto';
 import { Refusal } from '@/utils/errors';
@@ -23,19 +23,7 @@ import { cleanText } from '@/utils/words';
 
 import { deleteFiles } from './mediaFiles';
 
-export type { CollectionSummary };
-export type ViewChoice = Partial<
-  Pick<
-    Collection,
-    | 'sortFieldId'
-    | 'sortDir'
-    | 'thenFieldId'
-    | 'thenDir'
-    | 'viewMode'
-    | 'tableFieldIds'
-    | 'coverMediaId'
-  >
->;
+export type { CollectionOverview };
 
 function validName(typed: string): string {
   const error = nameError(typed);
@@ -43,19 +31,15 @@ function validName(typed: string): string {
   return cleanText(typed);
 }
 
-export function listCollections(): Promise<CollectionSummary[]> {
-  return withSql(readSummaries);
+export function listCollections(): Promise<CollectionOverview[]> {
+  return withSql(readOverviews);
 }
 
 export function loadTemplate(collectionId: string): Promise<Template> {
   return withSql((sql) => readTemplate(sql, collectionId));
 }
 
-export async function createCollection(
-  name: string,
-  specs: FieldSpec[],
-  titleIndex?: number,
-): Promise<Template> {
+export async function createCollection(name: string, specs: FieldSpec[]): Promise<Template> {
   const collection = newCollection(newId(), validName(name), nowIso());
   const fields = specs.map((spec, order) => ({
     ...spec,
@@ -63,22 +47,14 @@ export async function createCollection(
     collectionId: collection.id,
     order,
   }));
-  const template = withFields(
-    { ...collection, titleFieldId: fields[titleIndex ?? -1]?.id ?? null },
-    fields,
-  );
+  const template = withFields(collection, fields);
   await transact((sql) => writeTemplate(sql, template));
   return template;
 }
 
 /** A new, empty collection with the same fields. */
 export async function duplicateTemplate(collectionId: string, name: string): Promise<Template> {
-  const { collection, fields } = await loadTemplate(collectionId);
-  return createCollection(
-    name,
-    fields,
-    fields.findIndex(({ id }) => id === collection.titleFieldId),
-  );
+  return createCollection(name, (await loadTemplate(collectionId)).fields);
 }
 
 function patchCollection(collectionId: string, patch: Partial<Collection>): Promise<void> {
@@ -91,8 +67,8 @@ export async function renameCollection(collectionId: string, name: string): Prom
   await patchCollection(collectionId, { name: validName(name), updatedAt: nowIso() });
 }
 
-export function chooseView(collectionId: string, choice: ViewChoice): Promise<void> {
-  return patchCollection(collectionId, choice);
+export function chooseCover(collectionId: string, coverMediaId: string): Promise<void> {
+  return patchCollection(collectionId, { coverMediaId });
 }
 
 export async function deleteCollection(collectionId: string, job: Job = {}): Promise<void> {
@@ -115,13 +91,13 @@ export function listDrafts(collectionId: string): Promise<DraftSummary[]> {
   return withSql(async (sql) => {
     const drafts = (await readDrafts(sql, collectionId)).filter(hasChanges);
     if (!drafts.length) return [];
-    const { collection, fields } = await readTemplate(sql, collectionId);
+    const { fields } = await readTemplate(sql, collectionId);
     const summaries: DraftSummary[] = [];
     for (const draft of drafts) {
       const typed = { ...(await readItem(sql, draft.itemId))?.values, ...draft.inputs } as Values;
       summaries.push({
         draft,
-        title: titleOf(typed, withFields(collection, [...fields, ...draft.addedFields])),
+        title: titleOf(typed, { fields: [...fields, ...draft.addedFields] }),
       });
     }
     return summaries.sort(

@@ -8,7 +8,7 @@ const KEPT_ENTRIES = 50;
 const ENTRY_LENGTH = 2_000;
 
 /** Never fails: there is nowhere left to report that. */
-export async function logError(error: unknown): Promise<void> {
+export async function noteFailure(error: unknown): Promise<void> {
   const stack = error instanceof Error ? (error.stack ?? '') : '';
   const text = stack.includes(messageOf(error)) ? stack : `${messageOf(error)}\n${stack}`;
   await withSql(async (sql) => {

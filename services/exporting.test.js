@@ -32,8 +32,8 @@ let shelf;
 const cellsOf = (csv) =>
   Papa.parse(csv.replace(/\r\n$/, ''), { delimiter: ',', newline: '\r\n' }).data;
 
-async function exported(exporter, { names, narrowing, job } = {}) {
-  const query = await queryOf(shelf, narrowing);
+async function exported(exporter, { names, criteria, job } = {}) {
+  const query = await queryOf(shelf, criteria);
   const { fields } = query.template;
   const share = await exporter(query, names?.map((name) => named(fields, name)) ?? fields, job);
   await share();
@@ -110,7 +110,7 @@ describe('CSV', () => {
   test('follows the sort and the search, and keeps a row that is empty', async () => {
     await saveItems(shelf, [{ text: 'Bat', number: '1' }, { text: 'Cat' }, { text: 'Dog' }]);
     await sortShelf(shelf, 'text', 'desc');
-    expect(await csvCells({ names: ['number'], narrowing: { search: 'at' } })).toEqual([
+    expect(await csvCells({ names: ['number'], criteria: { search: 'at' } })).toEqual([
       ['number'],
       [''],
       ['1.00'],

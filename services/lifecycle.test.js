@@ -16,7 +16,7 @@ import { expectConsistent, readContents } from '@/testing/contents';
 import { EVERY_TYPE } from '@/testing/fields';
 import phone from '@/testing/phone';
 
-import { loadErrorLog, logError, setCrashReports } from './errorLog';
+import { loadErrorLog, noteFailure, setCrashReports } from './errorLog';
 import { openCatalog, wipeEverything } from './lifecycle';
 import { hasPin, replacePin } from './pin';
 
@@ -95,7 +95,7 @@ describe('at launch', () => {
     const stored = () => [fs.readFileSync(databasePath(), 'base64'), phone.mediaFiles()];
     const before = stored();
     await expect(launch()).rejects.toThrow(message);
-    await logError(new Error('Could not open'));
+    await noteFailure(new Error('Could not open'));
     phone.relaunch();
     expect(stored()).toEqual(before);
   });
@@ -131,10 +131,10 @@ describe('a wipe', () => {
 });
 
 test('errors are logged only after opting in, and opting out forgets them', async () => {
-  await logError(new Error('Before'));
+  await noteFailure(new Error('Before'));
   await setCrashReports(true);
   expect((await loadErrorLog()).entries).toEqual([]);
-  for (let count = 1; count <= 51; count++) await logError(new Error(`Failure ${count}.`));
+  for (let count = 1; count <= 51; count++) await noteFailure(new Error(`Failure ${count}.`));
   const { entries } = await loadErrorLog();
   expect([entries.length, entries[0].message]).toEqual([50, expect.stringContaining('Failure 2.')]);
   await setCrashReports(false);

@@ -13,7 +13,7 @@ import { clearImageCaches } from '@/device/privacy';
 import { keepSecureCopy } from '@/device/secureCopy';
 
 import { EditorSession } from './editor/session';
-import { logError } from './errorLog';
+import { noteFailure } from './errorLog';
 import { sweepStrayFiles } from './mediaFiles';
 import { loadPin } from './pin';
 
@@ -51,11 +51,11 @@ export async function openCatalog(): Promise<{ tidied: Promise<unknown> }> {
   if ((await withSql((sql) => readSetting(sql, 'indexVersion'))) !== INDEX_VERSION)
     await rebuildIndexes();
   await loadPin();
-  await recoverInterruptedPicks().catch(logError);
+  await recoverInterruptedPicks().catch(noteFailure);
   // Not sooner than the next launch: the app that received an export may still be reading it.
-  await files.clear('exports').catch(logError);
+  await files.clear('exports').catch(noteFailure);
   // To a new database every file looks stray.
-  return { tidied: wasCreated ? Promise.resolve() : sweepStrayFiles().catch(logError) };
+  return { tidied: wasCreated ? Promise.resolve() : sweepStrayFiles().catch(noteFailure) };
 }
 
 /** The database goes last of the data: until then the PIN still guards whatever is left. */

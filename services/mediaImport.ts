@@ -35,6 +35,7 @@ function record(
     width: null,
     height: null,
     durationMs: null,
+    caption: null,
     createdAt: nowIso(),
     ...facts,
   };

@@ -2,6 +2,7 @@
 import fc from 'fast-check';
 
 import { rulesOf } from '@/catalog/fields';
+import { DATE_ADDED } from '@/catalog/sorting';
 import { inputOf, seededDraw, valueOrEmpty, word } from '@/testing/arbitraries';
 import {
   backupBytes,
@@ -20,7 +21,7 @@ import { expectConsistent, readContents } from '@/testing/contents';
 import { EVERY_TYPE } from '@/testing/fields';
 import { inReferenceOrder } from '@/testing/referenceOrder';
 
-import { chooseView, deleteCollection, listCollections, loadTemplate } from './collections';
+import { deleteCollection, listCollections, loadTemplate } from './collections';
 import { deleteItem, duplicateItem } from './items';
 import { addField, deleteField, reorderFields } from './templateChanges';
 
@@ -118,7 +119,7 @@ const RARER_OPERATIONS = {
     await deleteCollection(model.shelf);
     model.shelf = (await listCollections())[0].id;
     model.drafts.clear();
-    await chooseView(model.shelf, { sortFieldId: null, sortDir: 'asc' });
+    await sortShelf(model.shelf, DATE_ADDED);
     const rows = await listedRows(model.shelf);
     model.items = model.items.map((item, index) => ({ ...item, id: rows[index].id }));
   },

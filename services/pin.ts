@@ -15,9 +15,9 @@ import { hideFromAppSwitcher } from '@/device/privacy';
 import { keepSecureCopy } from '@/device/secureCopy';
 import { Refusal } from '@/utils/errors';
 import { observable } from '@/utils/observable';
-import { createQueue } from '@/utils/queue';
+import { oneAtATime } from '@/utils/queue';
 
-import { logError } from './errorLog';
+import { noteFailure } from './errorLog';
 
 export interface PinCheck {
   isCorrect: boolean;
@@ -27,7 +27,7 @@ export interface PinCheck {
 
 export const hasPin = observable(false);
 
-const oneAtATime = createQueue();
+const inTurn = oneAtATime();
 /** Holds the count while a full disk cannot, so that tries stay limited and the right PIN still works. */
 let unstoredAttempts: Attempts | null = null;
 
@@ -51,8 +51,8 @@ async function currentAttempts(): Promise<Attempts> {
 async function announce(record: PinRecord | null): Promise<void> {
   hasPin.set(record !== null);
   // The database is the authority, so a keychain that fails must not keep anyone out.
-  await keepSecureCopy(record && JSON.stringify(record)).catch(logError);
-  await hideFromAppSwitcher(record !== null).catch(logError);
+  await keepSecureCopy(record && JSON.stringify(record)).catch(noteFailure);
+  await hideFromAppSwitcher(record !== null).catch(noteFailure);
 }
 
 /** Also repairs the keychain's copy, which outlives an uninstall and does not survive a transfer. */
@@ -62,11 +62,11 @@ export async function loadPin(): Promise<void> {
 }
 
 export function pinWaitLeft(): Promise<number> {
-  return oneAtATime(async () => waitLeft(await currentAttempts(), Date.now()));
+  return inTurn(async () => waitLeft(await currentAttempts(), Date.now()));
 }
 
 export function checkPin(pin: string): Promise<PinCheck> {
-  return oneAtATime(async () => {
+  return inTurn(async () => {
     let attempts = await currentAttempts();
     let isCorrect = false;
     if (!waitLeft(attempts, Date.now())) {

@@ -1,10 +1,11 @@
 import { UNTITLED } from '@/catalog/items';
-import type { Pin } from '@/catalog/pins';
+import type { MapPin } from '@/catalog/mapMarkers';
+import { fieldWithRole } from '@/catalog/roles';
 import { withSql } from '@/db/connection';
 import { readPlaces } from '@/db/places';
 import { readTemplate } from '@/db/templates';
 
-export interface ItemPin extends Pin {
+export interface ItemPin extends MapPin {
   itemId: string;
   fieldName: string;
   label: string;
@@ -13,13 +14,13 @@ export interface ItemPin extends Pin {
 /** A pin for each location value in the collection. */
 export function listPins(collectionId: string): Promise<ItemPin[]> {
   return withSql(async (sql) => {
-    const { collection, fields } = await readTemplate(sql, collectionId);
+    const { fields } = await readTemplate(sql, collectionId);
     const pins: ItemPin[] = [];
     for (const field of fields.filter(({ type }) => type === 'location')) {
       for (const [itemId, title, { lat, lng, label }] of await readPlaces(
         sql,
         field,
-        collection.titleFieldId,
+        fieldWithRole('title', fields)?.id ?? null,
       )) {
         pins.push({
           lat,

@@ -1,15 +1,19 @@
+import { sortLevels } from '@/catalog/sorting';
 import { fieldSpec } from '@/catalog/templates';
+import { tableColumns } from '@/catalog/views';
 import { LIMITS } from '@/constants/limits';
-import { narrowing, filterSet, optionsChanged } from '@/store/narrowing';
+import { criteria, filterSet, optionsChanged } from '@/store/criteria';
 import {
   EVERY_INPUT,
   changeField,
+  chooseView,
   createShelf,
   editOf,
   fieldOf,
   launch,
   listedTitles,
   renamingOptions,
+  queryOf,
   saveItem,
   saveItems,
   sortShelf,
@@ -21,7 +25,7 @@ import { EVERY_TYPE } from '@/testing/fields';
 import phone from '@/testing/phone';
 import { Cancelled } from '@/utils/errors';
 
-import { chooseView, listCollections, loadTemplate } from './collections';
+import { listCollections, loadTemplate } from './collections';
 import { EditorSession } from './editor/session';
 import { addField, countLosses, countUsage, deleteField, reorderFields } from './templateChanges';
 
@@ -67,7 +71,7 @@ describe('options', () => {
     const state = [
       filterSet({ ...where, filter: { kind: 'choices', options: ['Mint'] } }),
       optionsChanged({ ...where, options: spec.options, renames: [...renames] }),
-    ].reduce((before, action) => narrowing.reducer(before, action), undefined);
+    ].reduce((before, action) => criteria.reducer(before, action), undefined);
     const filters = { choices: state[shelf].filters[field.id] };
     expect(await listedTitles(shelf, { filters })).toEqual(['Bat']);
   });
@@ -160,9 +164,12 @@ describe('deleting a field', () => {
     expect(await countUsage(field)).toEqual({ items: 2, drafts: 0 });
     await deleteField(field);
     expect(Object.keys(await valuesOf(ids[0]))).toEqual(['text', 'choices', 'slider', 'photos']);
-    expect(await readContents()).toMatchObject([
-      { sortFieldId: null, sortDir: 'desc', thenFieldId: 'slider', tableFieldIds: [] },
-    ]);
+    const { template, order } = await queryOf(shelf);
+    expect(sortLevels(template.fields, order.sort)[0]).toMatchObject({
+      name: 'slider',
+      direction: 'desc',
+    });
+    expect(tableColumns(template.fields, order).map(({ name }) => name)).toEqual(['text']);
   });
 
   test('of photos leaves no file, and no draft that held nothing else', async () => {

@@ -7,9 +7,9 @@ import { rulesOf } from '@/catalog/fields';
 import { fieldEntries, orderIndex, textIndex } from '@/catalog/indexing';
 import { filesOf, mediaIdsIn } from '@/catalog/items';
 import { fieldNameError } from '@/catalog/naming';
-import { TEMPLATE_IS_FULL, TYPE_IS_LOCKED, withFields, type FieldSpec } from '@/catalog/templates';
+import { TYPE_IS_LOCKED, withFields, type FieldSpec } from '@/catalog/templates';
+import { withRoleMovedTo } from '@/catalog/roles';
 import type { FieldDef, Template, Value } from '@/catalog/types';
-import { LIMITS } from '@/constants/limits';
 import { transact, withSql, type Sql } from '@/db/connection';
 import { readDrafts, storeDraft } from '@/db/drafts';
 import { addEntries, dropIndexes, writeSearchText } from '@/db/indexes';
@@ -116,12 +116,9 @@ async function rewriteItems(
 export function addField(collectionId: string, spec: FieldSpec): Promise<void> {
   return transact(async (sql) => {
     const template = await readTemplate(sql, collectionId);
-    if (template.fields.length >= LIMITS.fields) throw new Refusal(TEMPLATE_IS_FULL);
     checkName(spec.name, template.fields);
-    await saveFields(sql, template, [
-      ...template.fields,
-      { ...spec, id: newId(), collectionId, order: 0 },
-    ]);
+    const field = { ...spec, id: newId(), collectionId, order: 0 };
+    await saveFields(sql, template, withRoleMovedTo(field, [...template.fields, field]));
   });
 }
 
@@ -178,7 +175,10 @@ export function editField(edited: FieldDef, edit: FieldEdit, job: Job = {}): Pro
     const { template, field: before, others } = await locate(sql, edited);
     const field = { ...before, ...edit.spec };
     checkName(field.name, others);
-    const fieldsAfter = template.fields.map((other) => (other === before ? field : other));
+    const fieldsAfter = withRoleMovedTo(
+      field,
+      template.fields.map((other) => (other === before ? field : other)),
+    );
     await saveFields(sql, template, fieldsAfter);
 
     if (field.type !== before.type) {

@@ -37,7 +37,7 @@ export function computeTotals(query: ItemQuery): Promise<Totals> {
 
     for (const field of query.template.fields) {
       const { settings } = rulesOf(field);
-      const isAmount = settings === 'decimals' && field.decimals > 0;
+      const isAmount = field.isMoney;
       if (!isAmount && settings !== 'options') continue;
       const counts = (await readKeys(sql, field)).map((holders): [SortKey, number] => [
         holders[0],

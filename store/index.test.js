@@ -1,7 +1,7 @@
 import { launch } from '@/testing/catalog';
 
 import { loadStore } from '.';
-import { searchTyped } from './narrowing';
+import { searchTyped } from './criteria';
 import { themeChosen } from './preferences';
 
 // redux-persist writes from a timer.
@@ -16,6 +16,6 @@ test('the theme outlasts a relaunch, and a search does not', async () => {
   await jest.runAllTimersAsync();
 
   await launch();
-  const { preferences, narrowing } = (await loadStore()).getState();
-  expect([preferences.theme, narrowing]).toEqual(['purple', {}]);
+  const { preferences, criteria } = (await loadStore()).getState();
+  expect([preferences.theme, criteria]).toEqual(['purple', {}]);
 });

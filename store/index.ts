@@ -3,10 +3,12 @@ import { PERSIST, REHYDRATE, persistReducer, persistStore } from 'redux-persist'
 
 import { withSql } from '@/db/connection';
 import { readSetting, writeSetting } from '@/db/settings';
-import { logError } from '@/services/errorLog';
+import { noteFailure } from '@/services/errorLog';
+import { loadViews } from '@/services/viewChoices';
 
-import { narrowing } from './narrowing';
+import { criteria } from './criteria';
 import { preferences } from './preferences';
+import { viewKeeper, views, viewsLoaded } from './views';
 
 type Key = `persist:${string}`;
 
@@ -21,23 +23,27 @@ function createStore() {
     key: 'preferences',
     storage,
     timeout: 0,
-    writeFailHandler: (error: Error) => void logError(error),
+    writeFailHandler: (error: Error) => void noteFailure(error),
   };
   return configureStore({
     reducer: combineReducers({
       preferences: persistReducer(persistence, preferences.reducer),
-      narrowing: narrowing.reducer,
+      criteria: criteria.reducer,
+      views: views.reducer,
     }),
     middleware: (defaults) =>
-      defaults({ serializableCheck: { ignoredActions: [PERSIST, REHYDRATE] } }),
+      defaults({ serializableCheck: { ignoredActions: [PERSIST, REHYDRATE] } }).prepend(
+        viewKeeper.middleware,
+      ),
   });
 }
 
 export type AppStore = ReturnType<typeof createStore>;
 export type AppState = ReturnType<AppStore['getState']>;
 
-/** Resolves once the stored preferences are in it. */
-export function loadStore(): Promise<AppStore> {
+/** Resolves once the stored preferences and views are in it. */
+export async function loadStore(): Promise<AppStore> {
   const store = createStore();
+  store.dispatch(viewsLoaded(await loadViews()));
   return new Promise((resolve) => persistStore(store, null, () => resolve(store)));
 }

@@ -1,18 +1,23 @@
 // Drives the services as the screens do. Fields are given by name.
+import { chunk } from 'es-toolkit';
+
 import { readFieldForm, toFieldForm } from '@/catalog/fieldForm';
 import { rulesOf } from '@/catalog/fields';
 import { titleOf } from '@/catalog/items';
+import { DATE_ADDED, LAST_EDITED } from '@/catalog/sorting';
 import { FIGURE_DEFAULT } from '@/catalog/templates';
+import { DEFAULT_VIEW } from '@/catalog/views';
 import { withSql } from '@/db/connection';
 import { readRows } from '@/db/items';
 import { backUp } from '@/services/backup/backUp';
 import { restoreBackup } from '@/services/backup/restore';
 import { browse } from '@/services/browsing';
-import { chooseView, createCollection, loadTemplate } from '@/services/collections';
+import { createCollection, loadTemplate } from '@/services/collections';
 import { EditorSession } from '@/services/editor/session';
 import { loadItem } from '@/services/items';
 import { openCatalog } from '@/services/lifecycle';
 import { editField } from '@/services/templateChanges';
+import { loadViews, storeView } from '@/services/viewChoices';
 
 import { ENGLISH } from './fields';
 import phone from './phone';
@@ -144,10 +149,20 @@ export async function changeField(shelf, name, change, job) {
   await editField(field, editOf(field, change), job);
 }
 
-export async function sortShelf(shelf, name, sortDir = 'asc', thenName, thenDir = 'asc') {
-  const thenFieldId = thenName ? (await fieldOf(shelf, thenName)).id : null;
-  const sortFieldId = (await fieldOf(shelf, name)).id;
-  await chooseView(shelf, { sortFieldId, sortDir, thenFieldId, thenDir });
+const viewOf = async (shelf) => (await loadViews())[shelf] ?? DEFAULT_VIEW;
+
+export async function chooseView(shelf, choice) {
+  await storeView(shelf, { ...(await viewOf(shelf)), ...choice });
+}
+
+/** Takes each level as a name and a direction. Date added and Last edited go by their ids. */
+export async function sortShelf(shelf, ...levels) {
+  const { fields } = await loadTemplate(shelf);
+  const sort = chunk(levels, 2).map(([name, direction = 'asc']) => ({
+    id: [DATE_ADDED, LAST_EDITED].includes(name) ? name : named(fields, name).id,
+    direction,
+  }));
+  await chooseView(shelf, { sort });
 }
 
 export async function queryOf(shelf, { search = '', filters = {} } = {}) {
@@ -156,17 +171,17 @@ export async function queryOf(shelf, { search = '', filters = {} } = {}) {
     named(template.fields, name).id,
     filter,
   ]);
-  return { template, search, filters: Object.fromEntries(byId) };
+  return { template, order: await viewOf(shelf), search, filters: Object.fromEntries(byId) };
 }
 
-export async function listedRows(shelf, narrowing) {
-  const { seqs } = await browse(await queryOf(shelf, narrowing));
+export async function listedRows(shelf, criteria) {
+  const { seqs } = await browse(await queryOf(shelf, criteria));
   return withSql((sql) => readRows(sql, seqs));
 }
 
-export async function listedTitles(shelf, narrowing) {
+export async function listedTitles(shelf, criteria) {
   const template = await loadTemplate(shelf);
-  return (await listedRows(shelf, narrowing)).map(({ values }) => titleOf(values, template));
+  return (await listedRows(shelf, criteria)).map(({ values }) => titleOf(values, template));
 }
 
 export async function backupBytes() {

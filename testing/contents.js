@@ -5,11 +5,13 @@ import { omit, sortBy } from 'es-toolkit';
 
 import { rulesOf } from '@/catalog/fields';
 import { filesOf, mediaIdsIn } from '@/catalog/items';
+import { DEFAULT_VIEW, withFieldIds } from '@/catalog/views';
 import { withSql } from '@/db/connection';
 import { readDrafts } from '@/db/drafts';
 import { forEachBatch } from '@/db/items';
 import { readFileNames, readMediaOfItems } from '@/db/media';
 import { readAllTemplates } from '@/db/templates';
+import { readViews } from '@/db/viewChoices';
 import { rebuildIndexes } from '@/services/lifecycle';
 
 import phone from './phone';
@@ -25,13 +27,19 @@ function readShelves() {
       await forEachBatch(sql, id, (batch) => void items.push(...batch));
       const itemIds = items.map((item) => item.id);
       const media = await readMediaOfItems(sql, itemIds);
-      shelves.push({ ...template, items, media, drafts: await readDrafts(sql, id) });
+      shelves.push({
+        ...template,
+        view: (await readViews(sql))[id] ?? DEFAULT_VIEW,
+        items,
+        media,
+        drafts: await readDrafts(sql, id),
+      });
     }
     return shelves;
   });
 }
 
-function withNamesForIds({ collection, fields, items, media, drafts }) {
+function withNamesForIds({ collection, fields, view, items, media, drafts }) {
   const nameOf = (id) => fields.find((field) => field.id === id)?.name ?? id;
   const fileOf = (mediaId, records = media) => {
     const record = records.find(({ id }) => id === mediaId);
@@ -50,10 +58,7 @@ function withNamesForIds({ collection, fields, items, media, drafts }) {
   return {
     ...omit(collection, ['id']),
     coverMediaId: fileOf(collection.coverMediaId),
-    titleFieldId: nameOf(collection.titleFieldId),
-    sortFieldId: nameOf(collection.sortFieldId),
-    thenFieldId: nameOf(collection.thenFieldId),
-    tableFieldIds: collection.tableFieldIds.map(nameOf),
+    view: withFieldIds(view, nameOf),
     fields: fields.map((field) => omit(field, ['id', 'collectionId'])),
     items: items.map(({ createdAt, updatedAt, values }) => ({
       createdAt,

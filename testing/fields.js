@@ -7,7 +7,8 @@ export const GERMAN = { tag: 'de-DE', decimalMark: ',' };
 export const SEED = 20240102;
 
 const SETTINGS = {
-  number: { decimals: 2 },
+  text: { role: 'title' },
+  number: { decimals: 2, isMoney: true },
   choices: { options: ['Mint', 'Near mint', 'Box damage', 'Loose'] },
   slider: { min: -1, max: 1, step: 0.1 },
 };

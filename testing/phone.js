@@ -37,6 +37,7 @@ function reset() {
     faultStruck: false,
     keychain: new Map(),
     locale: 'en-US',
+    currency: null,
     permissions: { camera: true, library: true, microphone: true, location: true },
     permissionsAsked: [],
     picks: [],

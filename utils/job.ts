@@ -1,3 +1,5 @@
+import { delay } from 'es-toolkit';
+
 import { Cancelled } from './errors';
 
 /** How a long operation reports its progress and learns that it was cancelled. */
@@ -13,4 +15,16 @@ export function stopIfCancelled(job: Job): void {
 export function advance(job: Job, done: number, total: number): void {
   stopIfCancelled(job);
   job.onProgress?.(done, total);
+}
+
+const LONGEST_STRETCH_MS = 50;
+let lastTurnAt = 0;
+
+/** For long loops: lets the screen draw, and Cancel be pressed, if it has waited long enough. */
+export async function giveWay(job: Job = {}): Promise<void> {
+  if (performance.now() - lastTurnAt > LONGEST_STRETCH_MS) {
+    await delay(0);
+    lastTurnAt = performance.now();
+  }
+  stopIfCancelled(job);
 }

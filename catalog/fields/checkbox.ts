@@ -4,7 +4,7 @@ export const checkbox: RulesOf<'checkbox'> = {
   label: 'Checkbox',
   icon: 'checkbox',
   filter: 'checkbox',
-  unsetIsLowest: true,
+  isYesOrNo: true,
   blank: false,
   toInput: same,
   parse: (ticked) => ({ value: ticked || undefined }),

@@ -59,7 +59,8 @@ export function displayValue(field: FieldDef, value: Value | undefined, locale: 
 
 /** Reads an input and applies the field's "required". */
 export function readInput(field: FieldDef, input: Input, locale: Locale): Parsed<Value> {
-  const parsed = rulesOf(field).parse(input, field, locale);
-  const isMissing = field.required && parsed.error === undefined && parsed.value === undefined;
-  return isMissing ? { error: `${field.name} is required.` } : parsed;
+  const rules = rulesOf(field);
+  const parsed = rules.parse(input, field, locale);
+  const isEmpty = parsed.error === undefined && parsed.value === undefined && !rules.isYesOrNo;
+  return field.required && isEmpty ? { error: `${field.name} is required.` } : parsed;
 }

@@ -24,8 +24,8 @@ export interface FieldRules<V, I> {
   singleLine?: boolean;
   /** "Save and add another" offers the previous item's value. */
   carriesOver?: boolean;
-  /** Items without a value sort as the lowest value instead of last. */
-  unsetIsLowest?: boolean;
+  /** Never empty: no value means no. It sorts first, and satisfies "required". */
+  isYesOrNo?: boolean;
 
   blank: I;
   toInput(value: V, field: FieldDef, locale: Locale): I;

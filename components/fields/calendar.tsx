@@ -8,12 +8,12 @@ import { PlainDisplay } from './PlainDisplay';
 import type { InputProps, Views } from './types';
 
 function calendarViews(mode: 'date' | 'time'): Views<string, string> {
-  function Input({ field, input, invalid, onChange }: InputProps<typeof mode>): ReactNode {
+  function Input({ field, value, invalid, onChange }: InputProps<typeof mode>): ReactNode {
     return (
       <CalendarField
         mode={mode}
         label={field.name}
-        value={input}
+        value={value}
         invalid={invalid}
         onChange={onChange}
       >

@@ -4,13 +4,13 @@ import { SwitchRow } from '../themed';
 import { PlainDisplay } from './PlainDisplay';
 import type { FieldViews, InputProps } from './types';
 
-function CheckboxInput({ field, input, onChange }: InputProps<'checkbox'>): ReactNode {
+function CheckboxInput({ field, value, onChange }: InputProps<'checkbox'>): ReactNode {
   return (
     <SwitchRow
       tone="card"
       aria-label={field.name}
-      label={input ? 'Yes' : 'No'}
-      isOn={input}
+      label={value ? 'Yes' : 'No'}
+      isOn={value}
       onChange={onChange}
     />
   );

@@ -7,26 +7,28 @@ import { NameDialog, present } from '../overlay';
 import { Chip, Column, Row, Text } from '../themed';
 import type { DisplayProps, FieldViews, InputProps } from './types';
 
-function ChoicesInput({ field, input, session, onChange }: InputProps<'choices'>): ReactNode {
+function ChoicesInput({ field, value, onChange, onAddOption }: InputProps<'choices'>): ReactNode {
   const addOption = () =>
     present((close) => (
       <NameDialog
         title={`New option for ${field.name}`}
         label="Option"
         action="Add option"
-        onSubmit={(name) => session.addOption(field, name)}
+        onSubmit={(name) => onAddOption?.(name)}
         onClose={close}
       />
     ));
   return (
-    <CheckChips label={field.name} options={field.options} selected={input} onChange={onChange}>
-      <Chip
-        label="New"
-        aria-label={`New option for ${field.name}`}
-        icon="add"
-        tone="action"
-        onPress={() => void addOption()}
-      />
+    <CheckChips label={field.name} options={field.options} selected={value} onChange={onChange}>
+      {onAddOption && (
+        <Chip
+          label="New"
+          aria-label={`New option for ${field.name}`}
+          icon="add"
+          tone="action"
+          onPress={() => void addOption()}
+        />
+      )}
     </CheckChips>
   );
 }

@@ -10,8 +10,8 @@ import { TypedInput } from './text';
 import type { DisplayProps, FieldViews, InputProps } from './types';
 
 function ColorInput(props: InputProps<'color'>): ReactNode {
-  const { field, input, onChange } = props;
-  const parsed = rules.parse(input, field, deviceLocale());
+  const { field, value, onChange } = props;
+  const parsed = rules.parse(value, field, deviceLocale());
   const hex = parsed.error === undefined ? parsed.value : undefined;
   return (
     <>
@@ -29,7 +29,7 @@ function ColorInput(props: InputProps<'color'>): ReactNode {
           }}
         />
         {hex && <ColorDot color={hex} />}
-        {input !== '' && (
+        {value !== '' && (
           <IconButton label={`Clear ${field.name}`} icon="close" onPress={() => onChange('')} />
         )}
       </Row>

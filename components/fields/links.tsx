@@ -6,7 +6,7 @@ import { rulesOf } from '@/catalog/fields';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { openLink } from '@/device/links';
 
-import { attempt } from '../overlay';
+import { runOrTell } from '../overlay';
 import { Icon, Text, Touchable } from '../themed';
 import { TypedInput } from './text';
 import type { DisplayProps, InputProps, Views } from './types';
@@ -36,7 +36,7 @@ function linkViews(
           gap: SPACE.tight,
           borderRadius: RADIUS.control,
         }}
-        onPress={() => attempt(`Could not open ${field.name}`, () => openLink(toUrl(value)))}
+        onPress={() => runOrTell(`Could not open ${field.name}`, () => openLink(toUrl(value)))}
       >
         <Icon name={rulesOf(field).icon} size={18} color="link" />
         <Text color="link" flex={1} numberOfLines={3}>

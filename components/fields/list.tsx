@@ -7,12 +7,12 @@ import { TextRows } from '../TextRows';
 import { Row, Text } from '../themed';
 import type { DisplayProps, FieldViews, InputProps } from './types';
 
-function ListInput({ field, input, onChange }: InputProps<'list'>): ReactNode {
+function ListInput({ field, value, onChange }: InputProps<'list'>): ReactNode {
   return (
     <TextRows
       rowName={`${field.name} row`}
       addLabel={`Add to ${field.name}`}
-      rows={input}
+      rows={value}
       most={LIMITS.listRows}
       fullMessage={LIST_IS_FULL}
       onChange={onChange}

@@ -1,5 +1,5 @@
 import { round } from 'es-toolkit';
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { Pressable } from 'react-native';
 
 import {
@@ -8,7 +8,6 @@ import {
   showCoordinates,
   type Coordinates,
 } from '@/catalog/fields/location';
-import type { PlaceInput } from '@/catalog/types';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { missingMapReason } from '@/device/PlatformMap';
 import { currentPosition } from '@/device/position';
@@ -26,16 +25,17 @@ const DEGREE_DECIMALS = 6;
 
 function LocationInput({
   field,
-  input,
+  value,
   invalid,
-  session,
   keyboard,
   onChange,
 }: InputProps<'location'>): ReactNode {
   // Read afresh: the label may have been typed while the position was being found.
+  const latest = useRef(value);
+  useEffect(() => void (latest.current = value));
   const moveTo = ({ lat, lng }: Coordinates) =>
     onChange({
-      ...(session.inputOf(field) as PlaceInput),
+      ...latest.current,
       coordinates: showCoordinates({
         lat: round(lat, DEGREE_DECIMALS),
         lng: round(lng, DEGREE_DECIMALS),
@@ -45,7 +45,7 @@ function LocationInput({
 
   async function dropPin(): Promise<void> {
     const dropped = await present<Coordinates>((close) => (
-      <PinDropper initial={readCoordinates(input.coordinates)} onClose={close} />
+      <PinDropper initial={readCoordinates(value.coordinates)} onClose={close} />
     ));
     if (dropped) moveTo(dropped);
   }
@@ -55,8 +55,8 @@ function LocationInput({
       <TextField
         label={`${field.name} label`}
         placeholder="Name of the place"
-        value={input.label}
-        onChangeText={(label) => onChange({ ...input, label })}
+        value={value.label}
+        onChangeText={(label) => onChange({ ...value, label })}
         {...keyboard}
       />
       <TextField
@@ -64,9 +64,9 @@ function LocationInput({
         placeholder="Latitude, longitude"
         keyboardType="numbers-and-punctuation"
         autoCorrect={false}
-        value={input.coordinates}
+        value={value.coordinates}
         invalid={invalid}
-        onChangeText={(coordinates) => onChange({ ...input, coordinates })}
+        onChangeText={(coordinates) => onChange({ ...value, coordinates })}
       />
       <Row wrap>
         <Button
@@ -79,7 +79,7 @@ function LocationInput({
         {!missingMapReason() && (
           <Button small label="Drop a pin" icon="pin" onPress={() => void dropPin()} />
         )}
-        {Boolean(input.coordinates || input.label) && (
+        {Boolean(value.coordinates || value.label) && (
           <IconButton
             label={`Clear ${field.name}`}
             icon="close"

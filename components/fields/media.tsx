@@ -6,7 +6,7 @@ import type { IconName } from '@/catalog/fields/rules';
 import type { FieldDef, Media, MediaById } from '@/catalog/types';
 
 import { RADIUS, SPACE } from '@/constants/theme';
-import type { EditorSession } from '@/hooks/useEditor';
+import type { Attachments } from '@/hooks/useEditor';
 import { useObservable } from '@/hooks/useObservable';
 
 import { Spinner } from '../Loaded';
@@ -15,7 +15,7 @@ import { MediaStrip } from '../media/MediaStrip';
 import { recordInto } from '../media/Recorder';
 import { SketchPad } from '../media/SketchPad';
 import { VoiceNote } from '../media/VoiceNote';
-import { attempt, present } from '../overlay';
+import { runOrTell, present } from '../overlay';
 import { Problem } from '../Problem';
 import { Button, Row, Text } from '../themed';
 import type { DisplayProps, FieldViews, InputProps } from './types';
@@ -23,14 +23,15 @@ import type { DisplayProps, FieldViews, InputProps } from './types';
 interface Source {
   label: string;
   icon: IconName;
-  open(session: EditorSession, field: FieldDef): Promise<unknown>;
+  open(attachments: Attachments, field: FieldDef): Promise<unknown>;
 }
 
-type PreviewProps = InputProps<'photos'> & { media: Media[] };
+type AttachingProps = InputProps<'photos'> & { attachments: Attachments };
+type PreviewProps = AttachingProps & { media: Media[] };
 
 const recordsOf = (ids: string[], byId: MediaById) => ids.flatMap((id) => byId[id] ?? []);
 
-function Strip({ field, media, session: { attachments }, onChange }: PreviewProps): ReactNode {
+function Strip({ field, media, attachments, onChange }: PreviewProps): ReactNode {
   return (
     <MediaStrip
       name={field.name}
@@ -46,7 +47,7 @@ function Strip({ field, media, session: { attachments }, onChange }: PreviewProp
       }}
       onRemove={({ id }) => attachments.remove(field, id)}
       onRotate={({ id }) =>
-        attempt('Could not rotate the photo', () => attachments.rotate(field, id))
+        runOrTell('Could not rotate the photo', () => attachments.rotate(field, id))
       }
     />
   );
@@ -72,12 +73,12 @@ function VoiceNotes({
 }
 
 function mediaInput(Previews: (props: PreviewProps) => ReactNode, sources: Source[]) {
-  return function MediaInput(props: InputProps<'photos'>): ReactNode {
-    const { field, input, session } = props;
-    const media = recordsOf(input, useObservable(session.media));
-    const progress = useObservable(session.attachments.progress, (all) => all[field.id]);
-    const problems = useObservable(session.attachments.problems, (all) => all[field.id]);
-    const isFull = session.attachments.roomIn(field) <= 0;
+  function Attaching(props: AttachingProps): ReactNode {
+    const { field, value, attachments } = props;
+    const media = recordsOf(value, useObservable(attachments.media));
+    const progress = useObservable(attachments.progress, (all) => all[field.id]);
+    const problems = useObservable(attachments.problems, (all) => all[field.id]);
+    const isFull = attachments.roomIn(field) <= 0;
     return (
       <>
         {media.length > 0 && <Previews {...props} media={media} />}
@@ -90,7 +91,7 @@ function mediaInput(Previews: (props: PreviewProps) => ReactNode, sources: Sourc
               aria-label={`${label} for ${field.name}`}
               icon={icon}
               disabled={isFull}
-              onPress={() => void open(session, field)}
+              onPress={() => void open(attachments, field)}
             />
           ))}
           {progress && (
@@ -115,6 +116,9 @@ function mediaInput(Previews: (props: PreviewProps) => ReactNode, sources: Sourc
         ))}
       </>
     );
+  }
+  return function MediaInput({ attachments, ...props }: InputProps<'photos'>): ReactNode {
+    return attachments && <Attaching {...props} attachments={attachments} />;
   };
 }
 
@@ -133,13 +137,9 @@ function AudioDisplay({ field, value, media }: DisplayProps<'audio'>): ReactNode
   return <VoiceNotes field={field} media={recordsOf(value, media)} />;
 }
 
-function AudioPreviews({ field, media, session }: PreviewProps): ReactNode {
+function AudioPreviews({ field, media, attachments }: PreviewProps): ReactNode {
   return (
-    <VoiceNotes
-      field={field}
-      media={media}
-      onRemove={(id) => session.attachments.remove(field, id)}
-    />
+    <VoiceNotes field={field} media={media} onRemove={(id) => attachments.remove(field, id)} />
   );
 }
 
@@ -147,22 +147,22 @@ const pickers = (cameraIcon: IconName): Source[] => [
   {
     label: 'Camera',
     icon: cameraIcon,
-    open: (session, field) => session.attachments.pick(field, 'camera'),
+    open: (attachments, field) => attachments.pick(field, 'camera'),
   },
   {
     label: 'Library',
     icon: 'images',
-    open: (session, field) => session.attachments.pick(field, 'library'),
+    open: (attachments, field) => attachments.pick(field, 'library'),
   },
 ];
 
 const sketchPad: Source = {
   label: 'Draw',
   icon: 'brush',
-  open: (session, field) =>
+  open: (attachments, field) =>
     present((close) => (
       <SketchPad
-        onSave={(drawing) => session.attachments.addSketch(field, drawing)}
+        onSave={(drawing) => attachments.addSketch(field, drawing)}
         onClose={() => close()}
       />
     )),

@@ -6,8 +6,8 @@ import { TypedInput } from './text';
 import type { FieldViews, InputProps } from './types';
 
 function NumberInput(props: InputProps<'number'>): ReactNode {
-  const { field, input, isActive, onChange } = props;
-  const flipped = input.trimStart().startsWith('-') ? input.replace('-', '') : `-${input}`;
+  const { field, value, isActive, onChange } = props;
+  const flipped = value.trimStart().startsWith('-') ? value.replace('-', '') : `-${value}`;
   return (
     <Row>
       <TypedInput

@@ -20,7 +20,7 @@ const CENTERED = {
   borderRadius: RADIUS.control,
 } as const;
 
-function RatingInput({ field, input, onChange }: InputProps<'rating'>): ReactNode {
+function RatingInput({ field, value, onChange }: InputProps<'rating'>): ReactNode {
   return (
     <Row wrap gap={0}>
       <Row gap={0} role="radiogroup" aria-label={field.name}>
@@ -29,20 +29,20 @@ function RatingInput({ field, input, onChange }: InputProps<'rating'>): ReactNod
             key={stars}
             role="radio"
             aria-label={counted(stars, 'star')}
-            aria-checked={input === stars}
-            tone={stars === 0 && input === 0 ? 'confirm' : 'clear'}
+            aria-checked={value === stars}
+            tone={stars === 0 && value === 0 ? 'confirm' : 'clear'}
             style={CENTERED}
-            onPress={() => onChange(input === stars ? null : stars)}
+            onPress={() => onChange(value === stars ? null : stars)}
           >
             {stars ? (
-              <Star isLit={stars <= (input ?? 0)} size={26} />
+              <Star isLit={stars <= (value ?? 0)} size={26} />
             ) : (
-              <Text quiet={input !== 0}>0</Text>
+              <Text quiet={value !== 0}>0</Text>
             )}
           </Touchable>
         ))}
       </Row>
-      {input !== null && (
+      {value !== null && (
         <IconButton label={`Clear ${field.name}`} icon="close" onPress={() => onChange(null)} />
       )}
     </Row>

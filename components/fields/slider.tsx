@@ -11,12 +11,12 @@ import { TypedInput } from './text';
 import type { FieldViews, InputProps } from './types';
 
 function SliderInput(props: InputProps<'slider'>): ReactNode {
-  const { field, input, onChange } = props;
+  const { field, value, onChange } = props;
   const locale = deviceLocale();
   const show = (value: number) => rules.toInput(value, field, locale);
-  const parsed = rules.parse(input, field, locale);
+  const parsed = rules.parse(value, field, locale);
   const snapped = parsed.error === undefined ? parsed.value : undefined;
-  const isOffStep = snapped !== undefined && snapped !== readNumber(input, locale)?.value;
+  const isOffStep = snapped !== undefined && snapped !== readNumber(value, locale)?.value;
   const range = `${show(field.min)} to ${show(field.max)}, in steps of ${show(field.step)}`;
   return (
     <>
@@ -40,7 +40,7 @@ function SliderInput(props: InputProps<'slider'>): ReactNode {
         <IconButton
           label={`Clear ${field.name}`}
           icon="close"
-          disabled={!input}
+          disabled={!value}
           onPress={() => onChange('')}
         />
       </Row>

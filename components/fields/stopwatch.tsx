@@ -17,17 +17,17 @@ function Reading({ value }: { value: Stopwatch }): ReactNode {
   );
 }
 
-function StopwatchInput({ field, input, onChange }: InputProps<'stopwatch'>): ReactNode {
-  const isRunning = input.runningSince !== null;
+function StopwatchInput({ field, value, onChange }: InputProps<'stopwatch'>): ReactNode {
+  const isRunning = value.runningSince !== null;
   const action = isRunning ? 'Stop' : 'Start';
   const toggle = () =>
     onChange({
-      elapsedMs: elapsedAt(input, Date.now()),
+      elapsedMs: elapsedAt(value, Date.now()),
       runningSince: isRunning ? null : nowIso(),
     });
   return (
     <Row wrap>
-      <Reading value={input} />
+      <Reading value={value} />
       <Button
         small
         label={action}
@@ -41,7 +41,7 @@ function StopwatchInput({ field, input, onChange }: InputProps<'stopwatch'>): Re
         aria-label={`Reset ${field.name}`}
         icon="refresh"
         tone="neutral"
-        disabled={rules.isEmpty?.(input)}
+        disabled={rules.isEmpty?.(value)}
         onPress={() => onChange(rules.blank)}
       />
     </Row>

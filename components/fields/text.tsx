@@ -7,12 +7,12 @@ import { Chip, ChipLine, TextField, type TextFieldProps } from '../themed';
 import { PlainDisplay } from './PlainDisplay';
 import type { FieldViews, InputProps } from './types';
 
-type Typed = Pick<InputProps<'text'>, 'field' | 'input' | 'invalid' | 'keyboard' | 'onChange'>;
+type Typed = Pick<InputProps<'text'>, 'field' | 'value' | 'invalid' | 'keyboard' | 'onChange'>;
 
 /** The text box of any type that is typed. */
 export function TypedInput({
   field,
-  input,
+  value,
   invalid,
   keyboard,
   onChange,
@@ -21,7 +21,7 @@ export function TypedInput({
   return (
     <TextField
       label={field.name}
-      value={input}
+      value={value}
       invalid={invalid}
       onChangeText={onChange}
       {...keyboard}
@@ -60,13 +60,14 @@ function Suggestions({
 }
 
 function TextInput(props: InputProps<'text'>): ReactNode {
-  const { field, input, session, isActive, onChange } = props;
-  const isTitle = session.template.get().collection.titleFieldId === field.id;
+  const { field, value, isActive, onChange } = props;
   return (
     <>
       {/* Autocorrect rewrites the names of characters and series. */}
       <TypedInput {...props} box={{ autoCapitalize: 'words', autoCorrect: false }} />
-      {isActive && !isTitle && <Suggestions field={field} typed={input} onPick={onChange} />}
+      {isActive && field.role !== 'title' && (
+        <Suggestions field={field} typed={value} onPick={onChange} />
+      )}
     </>
   );
 }

@@ -8,20 +8,23 @@ import type {
   MediaById,
   ValueByType,
 } from '@/catalog/types';
-import type { EditorSession } from '@/hooks/useEditor';
+import type { Attachments } from '@/hooks/useEditor';
 
 import type { TextFieldProps } from '../themed';
 
 interface PropsForInput<I> {
   field: FieldDef;
-  input: I;
-  invalid: boolean;
-  session: EditorSession;
+  value: I;
+  onChange(value: I): void;
+  invalid?: boolean;
   /** For the field's text box: it joins the box to the keyboard's Next key. */
-  keyboard: Partial<TextFieldProps>;
+  keyboard?: Partial<TextFieldProps>;
   /** The cursor is in this field, or was last. */
-  isActive: boolean;
-  onChange(input: I): void;
+  isActive?: boolean;
+  /** Without it, a media field shows nothing. */
+  attachments?: Attachments;
+  /** Adds the typed option to the field and selects it. Without it, none can be added. */
+  onAddOption?(typed: string): void;
 }
 
 interface PropsForValue<V> {

@@ -1,14 +1,17 @@
 // The app's own map: the platform's where there is one, and otherwise a line that says why not.
 import { useMemo, useState, type ReactNode } from 'react';
 
-import { MOST_PINS, pinsToDraw, regionAround, type Pin } from '@/catalog/pins';
+import { MOST_MARKERS, markersToDraw, regionAround, type MapPin } from '@/catalog/mapMarkers';
 import { SPACE } from '@/constants/theme';
 import { useIsOffline } from '@/device/connectivity';
 import { PlatformMap, missingMapReason, type PlatformMapProps } from '@/device/PlatformMap';
 
 import { Column, Icon, Row, Text } from '../themed';
 
-type MapViewProps<P extends Pin> = Omit<PlatformMapProps<P>, 'initialRegion' | 'onRegionChange'> & {
+type MapViewProps<P extends MapPin> = Omit<
+  PlatformMapProps<P>,
+  'initialRegion' | 'onRegionChange'
+> & {
   /** Fills the space it is given when left out. */
   height?: number;
 };
@@ -24,12 +27,15 @@ function Banner({ children }: { children: string }): ReactNode {
   );
 }
 
-export function MapView<P extends Pin>({ pins, height, ...rest }: MapViewProps<P>): ReactNode {
+export function MapView<P extends MapPin>({ pins, height, ...rest }: MapViewProps<P>): ReactNode {
   const isOffline = useIsOffline();
   const [initialRegion] = useState(() => regionAround(pins));
   const [region, setRegion] = useState(initialRegion);
   const missing = missingMapReason();
-  const drawn = useMemo(() => (missing ? [] : pinsToDraw(pins, region)), [missing, pins, region]);
+  const drawn = useMemo(
+    () => (missing ? [] : markersToDraw(pins, region)),
+    [missing, pins, region],
+  );
   const offline = isOffline && <Banner>Map unavailable offline</Banner>;
   if (missing) return offline || <Banner>{missing}</Banner>;
   // Offline the map stays mounted, since the platform may have tiles cached.
@@ -42,7 +48,7 @@ export function MapView<P extends Pin>({ pins, height, ...rest }: MapViewProps<P
         onRegionChange={setRegion}
         {...rest}
       />
-      {pins.length > MOST_PINS && (
+      {pins.length > MOST_MARKERS && (
         <Banner>Where pins crowd together, zoom in to see each one.</Banner>
       )}
     </Column>

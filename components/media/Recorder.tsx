@@ -8,7 +8,7 @@ import { SPACE } from '@/constants/theme';
 import { tick } from '@/device/haptics';
 import type { Take } from '@/device/microphone';
 import { useMicrophone } from '@/device/useMicrophone';
-import type { EditorSession } from '@/hooks/useEditor';
+import type { Attachments } from '@/hooks/useEditor';
 import { useObservable } from '@/hooks/useObservable';
 import { clockTime } from '@/utils/time';
 import { until } from '@/utils/until';
@@ -26,15 +26,14 @@ const ENDINGS: Record<Take['ending'], string> = {
 };
 
 function Recorder({
-  session,
+  attachments,
   field,
   onClose,
 }: {
-  session: EditorSession;
+  attachments: Attachments;
   field: FieldDef;
   onClose(): void;
 }): ReactNode {
-  const { attachments } = session;
   const [takes, setTakes] = useState<{ media: Media; ending: Take['ending'] }[]>([]);
   const [failure, setFailure] = useState<unknown>(null);
   const microphone = useMicrophone({
@@ -134,8 +133,9 @@ function Recorder({
   );
 }
 
-export async function recordInto(session: EditorSession, field: FieldDef): Promise<void> {
-  if (session.attachments.roomIn(field) <= 0)
-    return tell(`${field.name} is full`, MEDIA_FIELD_IS_FULL);
-  await present((close) => <Recorder session={session} field={field} onClose={() => close()} />);
+export async function recordInto(attachments: Attachments, field: FieldDef): Promise<void> {
+  if (attachments.roomIn(field) <= 0) return tell(`${field.name} is full`, MEDIA_FIELD_IS_FULL);
+  await present((close) => (
+    <Recorder attachments={attachments} field={field} onClose={() => close()} />
+  ));
 }

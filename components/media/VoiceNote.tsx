@@ -8,7 +8,7 @@ import { useSoundPlayer } from '@/device/useSoundPlayer';
 import { useMediaUri } from '@/hooks/useMediaUri';
 import { clockTime } from '@/utils/time';
 
-import { attempt } from '../overlay';
+import { runOrTell } from '../overlay';
 import { Column, ErrorText, IconButton, Row, StepSlider, Text } from '../themed';
 
 const SEEK_STEP_MS = 200;
@@ -36,7 +36,7 @@ export function VoiceNote({
           disabled={!uri}
           style={{ borderRadius: RADIUS.round }}
           onPress={() =>
-            player.isPlaying ? player.pause() : attempt('Could not play', player.play)
+            player.isPlaying ? player.pause() : runOrTell('Could not play', player.play)
           }
         />
         <StepSlider

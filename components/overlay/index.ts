@@ -2,6 +2,6 @@ export { Dialog } from './Dialog';
 export { FullScreen } from './FullScreen';
 export { NameDialog } from './NameDialog';
 export { present, type Close } from './overlays';
-export { ask, attempt, choose, confirmLoss, showMenu, tell, type MenuEntry } from './questions';
+export { ask, runOrTell, choose, confirmLoss, showMenu, tell, type MenuEntry } from './questions';
 export { Sheet } from './Sheet';
 export { withProgress } from './withProgress';

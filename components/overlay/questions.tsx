@@ -51,7 +51,7 @@ export async function tell(title: string, message: string): Promise<void> {
 }
 
 /** Starts an action from a tap. If it fails, the collector is told under `failureTitle`. */
-export function attempt(failureTitle: string, action: () => unknown): void {
+export function runOrTell(failureTitle: string, action: () => unknown): void {
   (async () => action())().catch((error: unknown) => {
     reportError(error);
     if (!(error instanceof Cancelled)) void tell(failureTitle, describeError(error));
@@ -86,5 +86,5 @@ export function choose<T>(title: string, entries: MenuEntry<T>[]): Promise<T | u
 
 /** A menu whose entries are actions. */
 export function showMenu(title: string, entries: MenuEntry<() => unknown>[]): void {
-  attempt('That did not work', async () => (await choose(title, entries))?.());
+  runOrTell('That did not work', async () => (await choose(title, entries))?.());
 }

@@ -2,16 +2,22 @@ import { createContext, useContext, useMemo, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { TamaguiProvider, Theme } from 'tamagui';
 
-import { ACCENTS, paletteOf, type Palette, type ThemeChoice } from '@/constants/theme';
+import { ACCENTS, paletteOf, type Palette, type Scheme, type ThemeChoice } from '@/constants/theme';
+import { TINTS, type Tint, type TintName } from '@/constants/tints';
 import { SystemBars } from '@/device/SystemBars';
 
 import { tamaguiConfig } from './tamagui';
 
+const SchemeContext = createContext<Scheme>('light');
 const PaletteContext = createContext(paletteOf('light'));
 
 /** For components outside Tamagui, which need plain colour values. */
 export function usePalette(): Palette {
   return useContext(PaletteContext);
+}
+
+export function useTint(name: TintName): Tint {
+  return TINTS[name][useContext(SchemeContext)];
 }
 
 export function AppTheme({
@@ -30,7 +36,9 @@ export function AppTheme({
     <TamaguiProvider config={tamaguiConfig} defaultTheme={scheme}>
       <Theme name={accent ?? 'plain'}>
         <SystemBars scheme={scheme} forced={forced} canvas={palette.canvas} />
-        <PaletteContext value={palette}>{children}</PaletteContext>
+        <SchemeContext value={scheme}>
+          <PaletteContext value={palette}>{children}</PaletteContext>
+        </SchemeContext>
       </Theme>
     </TamaguiProvider>
   );

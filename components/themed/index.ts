@@ -1,4 +1,4 @@
-export { usePalette } from './AppTheme';
+export { usePalette, useTint } from './AppTheme';
 export { Button, IconButton, type ButtonProps } from './Button';
 export { Chip, ChipLine } from './Chip';
 export { Icon } from './Icon';

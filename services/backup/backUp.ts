@@ -4,6 +4,8 @@ import { ZipWriter } from '@zip.js/zip.js';
 import { BACKUP_FORMAT, CATALOG_ENTRY, MEDIA_FOLDER } from '@/catalog/backupFormat';
 import { exportFileName } from '@/catalog/fileNames';
 import { withMediaIds } from '@/catalog/items';
+import { fieldWithRole } from '@/catalog/roles';
+import { DEFAULT_VIEW } from '@/catalog/views';
 import type { Item, Media, Template } from '@/catalog/types';
 import { LIMITS } from '@/constants/limits';
 import { withSql } from '@/db/connection';
@@ -20,6 +22,7 @@ import { advance, stopIfCancelled, type Job } from '@/utils/job';
 import { nowIso, today } from '@/utils/time';
 
 import type { Share } from '../exporting';
+import { loadViews } from '../viewChoices';
 import { ZipSource, cancellable, zipSink } from './zip';
 
 export interface Backup {
@@ -72,7 +75,21 @@ async function writeCatalog(
   missing: Set<string>,
   job: Job,
 ): Promise<void> {
-  const collections = JSON.stringify(templates.map(({ collection }) => collection));
+  const views = await loadViews();
+  const collections = JSON.stringify(
+    templates.map(({ collection, fields }) => {
+      const { sort, viewMode, tableFieldIds } = views[collection.id] ?? DEFAULT_VIEW;
+      const [first, second] = sort;
+      const titleFieldId = fieldWithRole('title', fields)?.id;
+      const sorting = {
+        sortFieldId: first?.id,
+        sortDir: first?.direction,
+        thenFieldId: second?.id,
+        thenDir: second?.direction,
+      };
+      return { ...collection, titleFieldId, ...sorting, viewMode, tableFieldIds };
+    }),
+  );
   const fields = JSON.stringify(templates.flatMap((template) => template.fields));
   await write(`{"format":${BACKUP_FORMAT},"collections":${collections},"fields":${fields}`);
   for (const list of ['items', 'media'] as const) {

@@ -6,6 +6,7 @@ import { LIMITS } from '@/constants/limits';
 import {
   EVERY_INPUT,
   backupBytes,
+  chooseView,
   createShelf,
   fieldOf,
   launch,
@@ -19,7 +20,7 @@ import { EVERY_TYPE } from '@/testing/fields';
 import phone from '@/testing/phone';
 import { Cancelled, Refusal } from '@/utils/errors';
 
-import { chooseView } from '../collections';
+import { chooseCover } from '../collections';
 import { loadItem } from '../items';
 import { wipeEverything } from '../lifecycle';
 import { replacePin } from '../pin';
@@ -115,8 +116,8 @@ describe('restoring', () => {
     await chooseView(shelf, {
       viewMode: 'table',
       tableFieldIds: [(await fieldOf(shelf, 'url')).id],
-      coverMediaId: media.find(({ kind }) => kind === 'photo').id,
     });
+    await chooseCover(shelf, media.find(({ kind }) => kind === 'photo').id);
     const [before, bytes] = [await readContents(), await backupBytes()];
     await wipeEverything();
     await launch();
@@ -153,8 +154,8 @@ describe('restoring', () => {
       }
     });
     await restoreFrom(bytes);
-    const [, { titleFieldId, items }] = await readContents();
-    expect(titleFieldId).toBe('text');
+    const [, { fields, items }] = await readContents();
+    expect(fields[0].role).toBe('title');
     expect(items[0].values.photos[0].thumbnail).toEqual(expect.any(String));
     await expectConsistent();
   });
@@ -245,7 +246,7 @@ describe('restoring refuses', () => {
       '51 fields',
       ({ catalog, field }) =>
         catalog.fields.push(...many(31).map((id) => ({ ...field('text'), id, name: id }))),
-      /more than the 50 fields/,
+      /up to 50 fields/,
     ],
     ['201 options', ({ field }) => field('choices').options.push(...many(197)), /200/],
     ['an overlong option', ({ field }) => field('choices').options.push('x'.repeat(101)), /100/],

@@ -6,10 +6,12 @@ import { extensionOf } from '@/catalog/fileNames';
 import { withMediaIds } from '@/catalog/items';
 import { freeName } from '@/catalog/naming';
 import type { Media } from '@/catalog/types';
+import { withFieldIds } from '@/catalog/views';
 import { transact, type Sql } from '@/db/connection';
 import { BATCH_SIZE, insertItems } from '@/db/items';
 import { writeMedia } from '@/db/media';
 import { readAllTemplates, writeTemplate } from '@/db/templates';
+import { writeView } from '@/db/viewChoices';
 import { newId } from '@/device/crypto';
 import { files } from '@/device/files';
 import { writeFile } from '@/device/writeFile';
@@ -30,7 +32,13 @@ export interface Restored {
 /** Opening a file costs more than filling a small one, so several are under way at once. */
 const FILES_AT_ONCE = 8;
 
-function withNewIds({ collection, fields, items, media }: BackedUpCollection): BackedUpCollection {
+function withNewIds({
+  collection,
+  fields,
+  view,
+  items,
+  media,
+}: BackedUpCollection): BackedUpCollection {
   const collectionId = newId();
   const fieldIds = new Map(fields.map(({ id }) => [id, newId()]));
   const [itemId, mediaId] = [memoize((_: string) => newId()), memoize((_: string) => newId())];
@@ -41,11 +49,8 @@ function withNewIds({ collection, fields, items, media }: BackedUpCollection): B
       ...collection,
       id: collectionId,
       coverMediaId: cover ? mediaId(cover.id) : null,
-      titleFieldId: collection.titleFieldId && fieldId(collection.titleFieldId),
-      sortFieldId: collection.sortFieldId && fieldId(collection.sortFieldId),
-      thenFieldId: collection.thenFieldId && fieldId(collection.thenFieldId),
-      tableFieldIds: collection.tableFieldIds.map(fieldId),
     },
+    view: withFieldIds(view, fieldId),
     fields: fields.map((field) => ({ ...field, id: fieldId(field.id), collectionId })),
     items: items.map((item) => ({
       ...item,
@@ -91,11 +96,12 @@ async function insert(
 ): Promise<string[]> {
   const names = (await readAllTemplates(sql)).map(({ collection }) => collection.name);
   const existing = [...names];
-  for (const { collection, fields, items, media } of restored) {
+  for (const { collection, fields, view, items, media } of restored) {
     const isTaken = freeName(collection.name, existing) !== collection.name;
     const name = isTaken ? freeName(collection.name, names) : collection.name;
     names.push(name);
     await writeTemplate(sql, { collection: { ...collection, name }, fields });
+    await writeView(sql, collection.id, view);
     for (const batch of chunk(items, BATCH_SIZE)) {
       await insertItems(sql, batch, fields);
       onItems(batch.length);

@@ -16,7 +16,7 @@ import phone from '@/testing/phone';
 import { readPicture } from '@/testing/standIns/mediaFormats';
 import { describeError } from '@/utils/errors';
 
-import { chooseView, listCollections } from '../collections';
+import { chooseCover, listCollections } from '../collections';
 import { loadItem } from '../items';
 import { EditorSession } from './session';
 
@@ -128,7 +128,7 @@ describe('photos', () => {
   test('a turned photo replaces the stored one on Save, and stays the cover', async () => {
     const id = await editSaved({ Photos: 2 });
     const [cover] = session.attachments.idsIn(photos);
-    await chooseView(shelf, { coverMediaId: cover });
+    await chooseCover(shelf, cover);
     for (let turn = 0; turn < 3; turn++) await session.attachments.rotate(photos, cover);
     expect((await loadItem(id)).media[cover]).toMatchObject({ width: 4000, height: 3000 });
 

@@ -1,17 +1,18 @@
 // Brings media into a draft, one file at a time, while the collector carries on typing.
 import { omit } from 'es-toolkit';
 
+import type { Draft } from '@/catalog/drafts';
 import { MEDIA_FIELD_IS_FULL } from '@/catalog/fields/media';
 import { rulesOf } from '@/catalog/fields';
 import { filesOf } from '@/catalog/items';
-import type { FieldDef, Media } from '@/catalog/types';
+import type { FieldDef, Input, Media, MediaById } from '@/catalog/types';
 import { LIMITS } from '@/constants/limits';
 import type { Drawing } from '@/device/sketchTypes';
 import type { Take } from '@/device/microphone';
 import { pickMedia, type PickSource, type PickedFile } from '@/device/picker';
 import { Refusal } from '@/utils/errors';
-import { observable } from '@/utils/observable';
-import { createQueue } from '@/utils/queue';
+import { observable, type Observable } from '@/utils/observable';
+import { oneAtATime } from '@/utils/queue';
 import { counted } from '@/utils/words';
 
 import { deleteFiles, discardTemporary } from '../mediaFiles';
@@ -23,7 +24,20 @@ import {
   rotatePhoto,
   type NewMedia,
 } from '../mediaImport';
-import type { EditorSession } from './session';
+
+/** What attaching needs of the draft that holds the files. */
+export interface AttachmentHost {
+  readonly draft: Observable<Draft>;
+  /** The stored item's records and the draft's. */
+  readonly media: Observable<MediaById>;
+  readonly fields: FieldDef[];
+  readonly isClosed: boolean;
+  inputOf(field: FieldDef): Input;
+  withInput(draft: Draft, field: FieldDef, input: Input): Draft;
+  change(update: (draft: Draft) => Draft): void;
+  /** Resolves once the draft is stored. */
+  flush(): Promise<void>;
+}
 
 export interface Progress {
   done: number;
@@ -35,12 +49,16 @@ export class Attachments {
   readonly progress = observable<Record<string, Progress>>({});
   /** By field id: what went wrong in the latest attempt. */
   readonly problems = observable<Record<string, unknown[]>>({});
-  private readonly enqueue = createQueue();
+  private readonly enqueue = oneAtATime();
 
-  constructor(private readonly session: EditorSession) {}
+  constructor(private readonly host: AttachmentHost) {}
+
+  get media(): Observable<MediaById> {
+    return this.host.media;
+  }
 
   idsIn(field: FieldDef): string[] {
-    return this.session.inputOf(field) as string[];
+    return this.host.inputOf(field) as string[];
   }
 
   roomIn(field: FieldDef): number {
@@ -65,8 +83,8 @@ export class Attachments {
     let picked: PickedFile[] = [];
     try {
       if (this.roomIn(field) <= 0) throw new Refusal(MEDIA_FIELD_IS_FULL);
-      this.session.change((draft) => ({ ...draft, pickingFor: field.id }));
-      await this.session.flush();
+      this.host.change((draft) => ({ ...draft, pickingFor: field.id }));
+      await this.host.flush();
       picked = await pickMedia(
         rulesOf(field).mediaKind === 'video' ? 'video' : 'photo',
         source,
@@ -80,7 +98,7 @@ export class Attachments {
 
   /** A file that cannot be used is named, and the others are kept. */
   async addPicked(field: FieldDef, picked: PickedFile[]): Promise<void> {
-    this.session.change((draft) => ({ ...draft, pickingFor: null }));
+    this.host.change((draft) => ({ ...draft, pickingFor: null }));
     const room = Math.max(0, this.roomIn(field));
     if (picked.length > room) {
       this.report(
@@ -115,14 +133,14 @@ export class Attachments {
     return this.track(field, async () => {
       const produced = await produce();
       if (!produced) return undefined;
-      const media = { ...produced, itemId: this.session.draft.get().itemId };
+      const media = { ...produced, itemId: this.host.draft.get().itemId };
       return this.keep(field, media, () => [...this.idsIn(field), media.id]);
     });
   }
 
   async rotate(field: FieldDef, id: string): Promise<void> {
     await this.track(field, async () => {
-      const photo = this.session.media.get()[id];
+      const photo = this.host.media.get()[id];
       return photo && this.keep(field, await rotatePhoto(photo), () => this.idsIn(field));
     });
   }
@@ -130,8 +148,8 @@ export class Attachments {
   /** A stored file stays on disk until Save. */
   remove(field: FieldDef, id: string): void {
     const ids = this.idsIn(field).filter((other) => other !== id);
-    this.session.change((draft) =>
-      this.session.withInput(
+    this.host.change((draft) =>
+      this.host.withInput(
         { ...draft, media: draft.media.filter((media) => media.id !== id) },
         field,
         ids,
@@ -149,15 +167,15 @@ export class Attachments {
       await deleteFiles(filesOf([media]));
       return undefined;
     }
-    this.session.change((draft) => {
+    this.host.change((draft) => {
       const others = draft.media.filter(({ id }) => id !== media.id);
-      return this.session.withInput({ ...draft, media: [...others, media] }, field, ids);
+      return this.host.withInput({ ...draft, media: [...others, media] }, field, ids);
     });
     return media;
   }
 
   private isOpen(field: FieldDef): boolean {
-    return !this.session.isClosed && this.session.fields.some(({ id }) => id === field.id);
+    return !this.host.isClosed && this.host.fields.some(({ id }) => id === field.id);
   }
 
   private track<T>(field: FieldDef, work: () => Promise<T>): Promise<T | undefined> {

@@ -1,7 +1,7 @@
 // What the editor can tell from the items already stored.
 import { rulesOf } from '@/catalog/fields';
 import { fold } from '@/catalog/folding';
-import { catalogueNumberField } from '@/catalog/items';
+import { fieldWithRole } from '@/catalog/roles';
 import type { FieldDef, Template } from '@/catalog/types';
 import { withSql, type Sql } from '@/db/connection';
 import { readItem, readRows } from '@/db/items';
@@ -41,17 +41,17 @@ export interface Owned {
 
 async function rowsLike(
   sql: Sql,
-  { collection, fields }: Template,
+  { fields }: Template,
   { title, number }: Likeness,
 ): Promise<number[]> {
-  const titleField = fields.find(({ id }) => id === collection.titleFieldId);
+  const titleField = fieldWithRole('title', fields);
   if (!titleField) return [];
   const namesakes = await readHolders(
     sql,
     titleField,
     rulesOf(titleField).sortKey(title, titleField),
   );
-  const numberField = catalogueNumberField(fields);
+  const numberField = fieldWithRole('boxNumber', fields);
   if (!namesakes.length || !numberField || number === undefined) return namesakes;
   const numbered = new Set(await readHolders(sql, numberField));
   const alike = new Set(await readHolders(sql, numberField, number));

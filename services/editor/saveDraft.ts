@@ -3,9 +3,8 @@ import { difference, isEqual } from 'es-toolkit';
 
 import { fieldsWithDraft, keyOfDraft, readDraft, reconciled, type Draft } from '@/catalog/drafts';
 import { filesOf, mediaIdsIn } from '@/catalog/items';
-import { TEMPLATE_IS_FULL, withFields } from '@/catalog/templates';
+import { withFields } from '@/catalog/templates';
 import type { Values } from '@/catalog/types';
-import { LIMITS } from '@/constants/limits';
 import { transact, withSql, type Sql } from '@/db/connection';
 import { readStoredDraft, removeDraft } from '@/db/drafts';
 import { insertItems, readItem, updateItem } from '@/db/items';
@@ -41,7 +40,6 @@ async function commit(
   const stored = await readTemplate(sql, unsettled.collectionId);
   const draft = reconciled(unsettled, stored.fields);
   const template = withFields(stored.collection, fieldsWithDraft(stored.fields, draft));
-  if (template.fields.length > LIMITS.fields) throw new Refusal(TEMPLATE_IS_FULL);
 
   const before = await readItem(sql, draft.itemId);
   if (!before && !draft.isNew) throw new Refusal(ITEM_IS_GONE);

@@ -255,10 +255,10 @@ describe('details and options added in the editor', () => {
     expect(await valuesOf(itemIdOf(session))).toEqual({ Name: 'Ranger', 'Size 2': 'Large' });
   });
 
-  test('the first text field of a blank collection becomes its title', async () => {
+  test('a detail can bring the title to a blank collection', async () => {
     shelf = await createShelf([], 'Blank');
     const session = await startDraft(shelf, {});
-    session.addField(fieldSpec('Who', 'text'));
+    session.addField(fieldSpec('Who', 'text', { role: 'title' }));
     await (await fillIn(session, { Who: 'Ranger' })).save();
     expect(await listedTitles(shelf)).toEqual(['Ranger']);
   });

@@ -15,9 +15,8 @@ import {
 import { inputFor } from '@/catalog/fields';
 import { filesOf } from '@/catalog/items';
 import { freeName, optionError, sameName } from '@/catalog/naming';
-import { TEMPLATE_IS_FULL, withFields, type FieldSpec } from '@/catalog/templates';
+import { withFields, type FieldSpec } from '@/catalog/templates';
 import type { FieldDef, Input, Media, MediaById, Template, Values } from '@/catalog/types';
-import { LIMITS } from '@/constants/limits';
 import { withSql } from '@/db/connection';
 import { readStoredDraft, storeDraft } from '@/db/drafts';
 import { readItem } from '@/db/items';
@@ -31,7 +30,7 @@ import { nowIso } from '@/utils/time';
 import { cleanText } from '@/utils/words';
 
 import { deleteFiles } from '../mediaFiles';
-import { Attachments } from './attachments';
+import { Attachments, type AttachmentHost } from './attachments';
 import { ITEM_IS_GONE, discardDraft, saveDraft } from './saveDraft';
 
 export interface Stored {
@@ -40,7 +39,7 @@ export interface Stored {
   media: Media[];
 }
 
-export class EditorSession {
+export class EditorSession implements AttachmentHost {
   readonly draft: Observable<Draft>;
   /** With the draft's additions. It keeps its identity while only values change. */
   readonly template: Observable<Template>;
@@ -117,7 +116,6 @@ export class EditorSession {
   }
 
   addField(spec: FieldSpec): FieldDef {
-    if (this.fields.length >= LIMITS.fields) throw new Refusal(TEMPLATE_IS_FULL);
     const name = freeName(
       spec.name,
       this.fields.map((field) => field.name),
@@ -155,15 +153,17 @@ export class EditorSession {
     if (this.hasEnded) return;
     const before = this.draft.get();
     const draft = { ...update(before), updatedAt: nowIso() };
+    const isReshaped =
+      draft.addedFields !== before.addedFields || draft.addedOptions !== before.addedOptions;
+    // First, since a full template refuses.
+    const template = isReshaped && this.templateWith(draft, this.fields);
     if (draft.media !== before.media) {
       const kept = filesOf(draft.media);
       this.unusedFiles.push(...filesOf(before.media).filter((name) => !kept.includes(name)));
       this.media.set(this.mediaWith(draft));
     }
     this.draft.set(draft);
-    if (draft.addedFields !== before.addedFields || draft.addedOptions !== before.addedOptions) {
-      this.template.set(this.templateWith(draft, this.fields));
-    }
+    if (template) this.template.set(template);
     void this.flush();
   }
 

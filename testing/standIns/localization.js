@@ -3,6 +3,7 @@ const state = require('./state');
 module.exports = {
   getLocales() {
     const languageTag = state.locale ?? 'en-US';
-    return [{ languageTag, decimalSeparator: (1.5).toLocaleString(languageTag)[1] }];
+    const decimalSeparator = (1.5).toLocaleString(languageTag)[1];
+    return [{ languageTag, decimalSeparator, currencyCode: state.currency ?? null }];
   },
 };

@@ -5,12 +5,12 @@ import { showMenu } from '@/components/overlay';
 import { useAppNavigation } from '@/components/Screen';
 import { Icon, Text, Touchable } from '@/components/themed';
 import { RADIUS, SPACE } from '@/constants/theme';
-import { useCollections } from '@/hooks/useCollections';
+import { useOverviews } from '@/hooks/useCatalog';
 import { counted } from '@/utils/words';
 
 export function CollectionPill({ collection }: { collection: Collection }): ReactNode {
   const navigation = useAppNavigation();
-  const { data: all = [] } = useCollections();
+  const { data: all = [] } = useOverviews();
   const switchCollection = () =>
     showMenu(
       'Switch collection',

@@ -5,24 +5,23 @@ import type { Template } from '@/catalog/types';
 import { EmptyState } from '@/components/EmptyState';
 import { FloatingButton } from '@/components/FloatingButton';
 import { LoadedScreen, Pending } from '@/components/Loaded';
-import { present, showMenu } from '@/components/overlay';
+import { showMenu } from '@/components/overlay';
 import { Screen, useAppNavigation } from '@/components/Screen';
 import { Button, IconButton } from '@/components/themed';
-import { useTemplate } from '@/hooks/useCollections';
-import { useListing } from '@/hooks/useListing';
-import { useNarrowing, useNarrowingActions } from '@/hooks/useStore';
+import { useTemplate } from '@/hooks/useCatalog';
+import { useItemQuery, useListing } from '@/hooks/useListing';
+import { useCriteriaActions } from '@/hooks/useStore';
 
 import { CollectionPill } from './CollectionPill';
 import { Drafts } from './Drafts';
 import { ItemList } from './ItemList';
 import { Toolbar } from './Toolbar';
-import { TotalsSheet } from './TotalsSheet';
 
 /** Apart from the screen's frame, so that a keystroke redraws only this. */
 function Results({ template, onAdd }: { template: Template; onAdd(): void }): ReactNode {
   const collectionId = template.collection.id;
-  const query = { template, ...useNarrowing(collectionId) };
-  const { setSearch, clearFilters } = useNarrowingActions(collectionId);
+  const query = useItemQuery(template);
+  const { setSearch, clearFilters } = useCriteriaActions(collectionId);
   const result = useListing(query);
   const listing = result.data;
 
@@ -31,8 +30,7 @@ function Results({ template, onAdd }: { template: Template; onAdd(): void }): Re
 
   function body(): ReactNode {
     if (!listing || result.error) return <Pending query={result} />;
-    if (listing.seqs.length)
-      return <ItemList viewMode={template.collection.viewMode} listing={listing} />;
+    if (listing.seqs.length) return <ItemList listing={listing} />;
     if (!listing.total) {
       return (
         <EmptyState
@@ -91,8 +89,7 @@ function Shelf({ template }: { template: Template }): ReactNode {
       {
         label: 'Totals',
         icon: 'stats-chart',
-        value: () =>
-          present((close) => <TotalsSheet template={template} onClose={() => close()} />),
+        value: () => navigation.navigate('Totals', { collectionId }),
       },
       { label: 'Map', icon: 'map', value: () => navigation.navigate('Map', { collectionId }) },
       {

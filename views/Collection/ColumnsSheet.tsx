@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 
-import { tableColumns } from '@/catalog/templates';
+import { tableColumns } from '@/catalog/views';
 import { FieldChecklist } from '@/components/FieldChecklist';
-import { Sheet, attempt } from '@/components/overlay';
+import { Sheet } from '@/components/overlay';
 import { Text } from '@/components/themed';
-import { useChooseView, useTemplate } from '@/hooks/useCollections';
+import { useTemplate } from '@/hooks/useCatalog';
+import { useChooseView, useView } from '@/hooks/useView';
 
 export function ColumnsSheet({
   collectionId,
@@ -15,16 +16,16 @@ export function ColumnsSheet({
 }): ReactNode {
   const { data: template } = useTemplate(collectionId);
   const chooseView = useChooseView(collectionId);
+  const view = useView(collectionId);
   if (!template) return null;
   const apply = (tableFieldIds: string[]) => {
-    if (tableFieldIds.length)
-      attempt('Could not keep the columns', () => chooseView({ tableFieldIds, viewMode: 'table' }));
+    if (tableFieldIds.length) chooseView({ tableFieldIds, viewMode: 'table' });
   };
   return (
     <Sheet title="Table columns" onClose={onClose}>
       <FieldChecklist
         fields={template.fields}
-        chosenIds={tableColumns(template).map(({ id }) => id)}
+        chosenIds={tableColumns(template.fields, view).map(({ id }) => id)}
         onChange={apply}
       />
       <Text small quiet>

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { attempt, confirmLoss, showMenu } from '@/components/overlay';
+import { runOrTell, confirmLoss, showMenu } from '@/components/overlay';
 import { READABLE, useAppNavigation } from '@/components/Screen';
 import { IconButton, ListRow, Row } from '@/components/themed';
 import { SPACE } from '@/constants/theme';
-import { useCollectionWrites, useDrafts, type DraftSummary } from '@/hooks/useCollections';
+import { useCollectionWrites, useDrafts, type DraftSummary } from '@/hooks/useCatalog';
 import { timeAgo } from '@/utils/time';
 
 /** One line however many there are, so that drafts never crowd out the shelf. */
@@ -60,7 +60,7 @@ export function Drafts({ collectionId }: { collectionId: string }): ReactNode {
           <IconButton
             label="Discard draft"
             icon="trash"
-            onPress={() => attempt('Could not discard the draft', () => discard(first))}
+            onPress={() => runOrTell('Could not discard the draft', () => discard(first))}
           />
         </>
       )}

@@ -4,7 +4,7 @@ import { rulesOf } from '@/catalog/fields';
 import type { Template } from '@/catalog/types';
 import { Sheet } from '@/components/overlay';
 import { Button, Labelled, Text } from '@/components/themed';
-import { useNarrowing, useNarrowingActions } from '@/hooks/useStore';
+import { useCriteria, useCriteriaActions } from '@/hooks/useStore';
 
 import { FilterControl } from './FilterControl';
 
@@ -15,8 +15,8 @@ export function FilterSheet({
   template: Template;
   onClose(): void;
 }): ReactNode {
-  const { filters } = useNarrowing(template.collection.id);
-  const { setFilter, clearFilters } = useNarrowingActions(template.collection.id);
+  const { filters } = useCriteria(template.collection.id);
+  const { setFilter, clearFilters } = useCriteriaActions(template.collection.id);
   // The controls hold half-typed bounds of their own, so clearing starts them afresh.
   const [clearings, setClearings] = useState(0);
   const filterable = template.fields.filter((field) => rulesOf(field).filter);

@@ -14,6 +14,7 @@ import { READABLE } from '@/components/Screen';
 import { Column, Row, Text } from '@/components/themed';
 import { SPACE } from '@/constants/theme';
 import { questionOf, type Listing } from '@/hooks/useListing';
+import { useView } from '@/hooks/useView';
 import { thousands } from '@/utils/words';
 
 import { GridCell, ListCell, TILE_GUTTER } from './cells';
@@ -24,7 +25,7 @@ const DIVIDER = -1;
 const TILE_WIDTH = 125;
 
 function Divider({ listing, viewMode }: { listing: Listing; viewMode: ViewMode }): ReactNode {
-  const [{ name }] = sortLevels(listing.query.template);
+  const [{ name }] = sortLevels(listing.query.template.fields, listing.query.order.sort);
   // "No purchase price", but "No EU release".
   const wording = /^\p{Lu}(?!\p{Lu}| )/u.test(name)
     ? name.charAt(0).toLowerCase() + name.slice(1)
@@ -49,14 +50,10 @@ function Divider({ listing, viewMode }: { listing: Listing; viewMode: ViewMode }
 }
 
 /** Drawn from the listing's own template, so that a new sort draws the rows once, not twice. */
-export const ItemList = memo(function ItemList({
-  viewMode,
-  listing,
-}: {
-  viewMode: ViewMode;
-  listing: Listing;
-}): ReactNode {
+export const ItemList = memo(function ItemList({ listing }: { listing: Listing }): ReactNode {
   const { template } = listing.query;
+  const view = useView(template.collection.id);
+  const { viewMode } = view;
   const list = useRef<FlashListRef<number>>(null);
   const { width, fontScale } = useWindowDimensions();
   const { bottom } = useSafeAreaInsets();
@@ -109,7 +106,7 @@ export const ItemList = memo(function ItemList({
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ flexGrow: 1 }}
     >
-      <View style={{ flexGrow: 1, width: tableWidth(template) }}>
+      <View style={{ flexGrow: 1, width: tableWidth(template, view) }}>
         <TableHeading template={template} />
         {items}
       </View>

@@ -9,9 +9,10 @@ import {
   type Sortable,
 } from '@/catalog/sorting';
 import type { Direction, Template } from '@/catalog/types';
-import { Sheet, attempt } from '@/components/overlay';
+import { Sheet } from '@/components/overlay';
 import { Button, Column, ListRow, RadioRow, Row, Text } from '@/components/themed';
-import { useChooseView, useTemplate } from '@/hooks/useCollections';
+import { useTemplate } from '@/hooks/useCatalog';
+import { useChooseView, useView } from '@/hooks/useView';
 
 const DIRECTIONS = [
   ['asc', 'Ascending'],
@@ -45,18 +46,20 @@ function SortChoices({ template, onClose }: { template: Template; onClose(): voi
   const pickedDirection = useRef<Direction>(undefined);
   const sortables = useMemo(() => sortablesOf(template.fields), [template.fields]);
 
-  const [first, second] = sortLevels(template);
+  const { sort } = useView(template.collection.id);
+  const [first, second] = sortLevels(template.fields, sort);
   const level = isSecond ? second : first;
   const apply = useCallback(
     (id: string, direction: Direction) =>
-      attempt('Could not keep the sort', () =>
-        chooseView(
-          isSecond
-            ? { thenFieldId: id, thenDir: direction }
-            : { sortFieldId: id, sortDir: direction },
-        ),
-      ),
-    [chooseView, isSecond],
+      chooseView({
+        sort: isSecond
+          ? [
+              { id: first.id, direction: first.direction },
+              { id, direction },
+            ]
+          : [{ id, direction }, ...sort.slice(1)],
+      }),
+    [chooseView, isSecond, first.id, first.direction, sort],
   );
   const pick = useCallback(
     (sortable: Sortable) =>

@@ -20,9 +20,9 @@ import {
 } from '@/components/themed';
 import { RADIUS, SPACE, TOUCH } from '@/constants/theme';
 import { deviceLocale } from '@/device/locale';
-import { useChooseView } from '@/hooks/useCollections';
+import { useChooseView, useView } from '@/hooks/useView';
 import type { ItemQuery, Listing } from '@/hooks/useListing';
-import { useNarrowingActions } from '@/hooks/useStore';
+import { useCriteriaActions } from '@/hooks/useStore';
 import { counted, thousands } from '@/utils/words';
 
 import { ColumnsSheet } from './ColumnsSheet';
@@ -83,11 +83,12 @@ export function Toolbar({
   listing: Listing | undefined;
 }): ReactNode {
   const { template, search } = query;
-  const { id: collectionId, viewMode } = template.collection;
-  const { setSearch, setFilter, clearFilters } = useNarrowingActions(collectionId);
+  const collectionId = template.collection.id;
+  const { viewMode } = useView(collectionId);
+  const { setSearch, setFilter, clearFilters } = useCriteriaActions(collectionId);
   const chooseView = useChooseView(collectionId);
   const filters = activeFilters(query.filters, template.fields);
-  const [sort] = sortLevels(template);
+  const [sort] = sortLevels(template.fields, query.order.sort);
 
   const switchView = () =>
     showMenu('View', [

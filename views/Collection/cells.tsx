@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { briefValue, filesWithId, firstMediaId, titleOf } from '@/catalog/items';
+import { briefValue, filesWithId, leadingMediaId, titleOf } from '@/catalog/items';
 import { sortLevels, sortedValue } from '@/catalog/sorting';
 import { Picture } from '@/components/media/Picture';
 import { READABLE, useAppNavigation } from '@/components/Screen';
@@ -26,23 +26,20 @@ export function oneLine(text: string): string {
   return text.slice(0, VISIBLE_CHARACTERS).replace(/\s+/g, ' ');
 }
 
-function describe(row: ItemRow | undefined, { query: { template } }: Listing) {
+function describe(row: ItemRow | undefined, { query: { template, order } }: Listing) {
   if (!row) return { title: ' ', details: '', sorted: '', thumbnail: null };
-  const { collection, fields } = template;
-  const [level] = sortLevels(template);
-  const isShownElsewhere = (id: string) => id === collection.titleFieldId || id === level.id;
+  const { fields } = template;
+  const titleId = fields.find(({ role }) => role === 'title')?.id;
+  const [level] = sortLevels(fields, order.sort);
+  const isShownElsewhere = (id: string) => id === titleId || id === level.id;
   const details = fields
     .filter(({ id, showInList }) => showInList && !isShownElsewhere(id))
     .map((field) => briefValue(field, row.values, deviceLocale()));
-  const pictureId =
-    firstMediaId('photo', row.values, fields) ??
-    firstMediaId('video', row.values, fields) ??
-    firstMediaId('sketch', row.values, fields);
+  const pictureId = leadingMediaId(row.values, fields);
   return {
     title: oneLine(titleOf(row.values, template)),
     details: oneLine(details.filter(Boolean).join(' · ')),
-    sorted:
-      level.id === collection.titleFieldId ? '' : oneLine(sortedValue(level, row, deviceLocale())),
+    sorted: level.id === titleId ? '' : oneLine(sortedValue(level, row, deviceLocale())),
     thumbnail: filesWithId(pictureId, row.files).thumbUri,
   };
 }

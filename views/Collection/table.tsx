@@ -11,13 +11,12 @@ import {
   sortedValue,
   type Sortable,
 } from '@/catalog/sorting';
-import { tableColumns } from '@/catalog/templates';
+import { tableColumns, type View } from '@/catalog/views';
 import type { Item, Template } from '@/catalog/types';
-import { attempt } from '@/components/overlay';
 import { Icon, Row, Text, Touchable, usePalette } from '@/components/themed';
 import { SPACE } from '@/constants/theme';
 import { deviceLocale } from '@/device/locale';
-import { useChooseView } from '@/hooks/useCollections';
+import { useChooseView, useView } from '@/hooks/useView';
 import { useRow } from '@/hooks/useListing';
 
 import { CellText } from './CellText';
@@ -33,30 +32,31 @@ const boxOf = (column: Sortable) => ({
 });
 
 /** The chosen columns, and after them the one that the rows are sorted by. */
-function columnsOf(template: Template): Sortable[] {
-  const chosen = sortablesOf(tableColumns(template)).filter(({ field }) => field);
-  const [sort] = sortLevels(template);
+function columnsOf(template: Template, view: View): Sortable[] {
+  const chosen = sortablesOf(tableColumns(template.fields, view)).filter(({ field }) => field);
+  const [sort] = sortLevels(template.fields, view.sort);
   return chosen.some(({ id }) => id === sort.id) ? chosen : [...chosen, sort];
 }
 
 function textOf(column: Sortable, item: Item, template: Template): string {
-  if (column.id === template.collection.titleFieldId) return titleOf(item.values, template);
+  if (column.field?.role === 'title') return titleOf(item.values, template);
   const locale = deviceLocale();
   return column.field
     ? displayValue(column.field, item.values[column.id], locale)
     : sortedValue(column, item, locale);
 }
 
-export function tableWidth(template: Template): number {
-  return sumBy(columnsOf(template), widthOf);
+export function tableWidth(template: Template, view: View): number {
+  return sumBy(columnsOf(template, view), widthOf);
 }
 
 export function TableHeading({ template }: { template: Template }): ReactNode {
+  const view = useView(template.collection.id);
   const chooseView = useChooseView(template.collection.id);
-  const [sort] = sortLevels(template);
+  const [sort] = sortLevels(template.fields, view.sort);
   return (
     <Row gap={0} backgroundColor="input" alignItems="stretch">
-      {columnsOf(template).map((column) => {
+      {columnsOf(template, view).map((column) => {
         const direction = column.id === sort.id ? sort.direction : undefined;
         return (
           <Touchable
@@ -72,12 +72,12 @@ export function TableHeading({ template }: { template: Template }): ReactNode {
               gap: SPACE.hair,
             }}
             onPress={() =>
-              attempt('Could not keep the sort', () =>
-                chooseView({
-                  sortFieldId: column.id,
-                  sortDir: direction === 'asc' ? 'desc' : 'asc',
-                }),
-              )
+              chooseView({
+                sort: [
+                  { id: column.id, direction: direction === 'asc' ? 'desc' : 'asc' },
+                  ...view.sort.slice(1),
+                ],
+              })
             }
           >
             <Text small bold numberOfLines={2} flexShrink={1}>
@@ -93,6 +93,7 @@ export function TableHeading({ template }: { template: Template }): ReactNode {
 
 export const TableCell = memo(function TableCell({ listing, index }: CellProps): ReactNode {
   const { template } = listing.query;
+  const view = useView(template.collection.id);
   const row = useRow(listing, index);
   const { line } = usePalette();
   return (
@@ -106,8 +107,8 @@ export const TableCell = memo(function TableCell({ listing, index }: CellProps):
       }}
     >
       {row &&
-        columnsOf(template).map((column) => {
-          const isTitle = column.id === template.collection.titleFieldId;
+        columnsOf(template, view).map((column) => {
+          const isTitle = column.field?.role === 'title';
           const shown = oneLine(textOf(column, row, template));
           return (
             <CellText

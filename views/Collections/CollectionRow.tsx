@@ -7,13 +7,13 @@ import { READABLE, useAppNavigation } from '@/components/Screen';
 import { Column, IconButton, Row, Text, Touchable } from '@/components/themed';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { tick } from '@/device/haptics';
-import { useCollectionWrites, type CollectionSummary } from '@/hooks/useCollections';
+import { useCollectionWrites, type CollectionOverview } from '@/hooks/useCatalog';
 import { timeAgo } from '@/utils/time';
 import { counted } from '@/utils/words';
 
 const COVER = 56;
 
-export function CollectionRow({ collection }: { collection: CollectionSummary }): ReactNode {
+export function CollectionRow({ collection }: { collection: CollectionOverview }): ReactNode {
   const { id, name, itemCount, draftCount, coverThumb, updatedAt } = collection;
   const navigation = useAppNavigation();
   const writes = useCollectionWrites();

@@ -9,7 +9,7 @@ import { present } from '@/components/overlay';
 import { Screen, useAppNavigation } from '@/components/Screen';
 import { Button, IconButton } from '@/components/themed';
 import { SPACE } from '@/constants/theme';
-import { useCollections } from '@/hooks/useCollections';
+import { useOverviews } from '@/hooks/useCatalog';
 
 import { CollectionRow } from './CollectionRow';
 import { CreateDialog } from './CreateDialog';
@@ -17,7 +17,7 @@ import { CreateDialog } from './CreateDialog';
 export function CollectionsView(): ReactNode {
   const navigation = useAppNavigation();
   const { bottom } = useSafeAreaInsets();
-  const query = useCollections();
+  const query = useOverviews();
   const create = () => void present((close) => <CreateDialog onClose={() => close()} />);
 
   function body(): ReactNode {

@@ -1,9 +1,10 @@
 import { useState, type ReactNode } from 'react';
 
-import { FIGURE_DEFAULT } from '@/catalog/templates';
+import { FIGURE_DEFAULT, inCurrency } from '@/catalog/templates';
 import { NameDialog } from '@/components/overlay';
 import { Column, Labelled, RadioRow } from '@/components/themed';
-import { useCollectionWrites } from '@/hooks/useCollections';
+import { deviceCurrency } from '@/device/locale';
+import { useCollectionWrites } from '@/hooks/useCatalog';
 
 const STARTS = [
   {
@@ -22,7 +23,12 @@ export function CreateDialog({ onClose }: { onClose(): void }): ReactNode {
       title="New collection"
       label="Collection name"
       action="Create collection"
-      onSubmit={(name) => create(name, chosen)}
+      onSubmit={(name) =>
+        create(
+          name,
+          chosen.map((spec) => inCurrency(spec, deviceCurrency())),
+        )
+      }
       onClose={onClose}
     >
       <Labelled label="Starting template">

@@ -12,12 +12,12 @@ import { Button, Card, Labelled, RadioRow, SwitchRow, Text } from '@/components/
 import { LIMITS } from '@/constants/limits';
 import { SPACE } from '@/constants/theme';
 import { deviceLocale } from '@/device/locale';
-import { useTemplate } from '@/hooks/useCollections';
-import { useListing } from '@/hooks/useListing';
-import { useNarrowing, useStoreValue } from '@/hooks/useStore';
+import { useTemplate } from '@/hooks/useCatalog';
+import { useItemQuery, useListing } from '@/hooks/useListing';
+import { useCriteria, useStoreValue } from '@/hooks/useStore';
 import { useSubmit } from '@/hooks/useSubmit';
 import { EXPORTERS, shareWhenUnlocked } from '@/hooks/useTransfers';
-import { NOT_NARROWED } from '@/store/narrowing';
+import { NO_CRITERIA } from '@/store/criteria';
 import { exportFieldsOmitted, exportFormatChosen } from '@/store/preferences';
 import { counted, thousands } from '@/utils/words';
 
@@ -35,14 +35,14 @@ function ExportForm({ template }: { template: Template }): ReactNode {
   const collectionId = template.collection.id;
   const dispatch = useDispatch();
   const { exportFormat, omittedFromExport } = useStoreValue((state) => state.preferences);
-  const narrowing = useNarrowing(collectionId);
+  const criteria = useCriteria(collectionId);
   const [appliesFilter, setAppliesFilter] = useState(true);
-  const query = { template, ...(appliesFilter ? narrowing : NOT_NARROWED) };
+  const query = { ...useItemQuery(template), ...(appliesFilter ? criteria : NO_CRITERIA) };
   const count = useListing(query).data?.seqs.length;
   const fields = template.fields.filter(({ id }) => !omittedFromExport[collectionId]?.includes(id));
   const conditions = [
-    ...(narrowing.search.trim() ? [`Search: “${narrowing.search.trim()}”`] : []),
-    ...activeFilters(narrowing.filters, template.fields).map((active) =>
+    ...(criteria.search.trim() ? [`Search: “${criteria.search.trim()}”`] : []),
+    ...activeFilters(criteria.filters, template.fields).map((active) =>
       describeFilter(active, deviceLocale()),
     ),
   ];

@@ -5,12 +5,12 @@ import { titleOf } from '@/catalog/items';
 import type { Media, Template } from '@/catalog/types';
 import { viewsOf } from '@/components/fields';
 import { LoadedScreen } from '@/components/Loaded';
-import { attempt, confirmLoss, tell, withProgress } from '@/components/overlay';
+import { runOrTell, confirmLoss, tell, withProgress } from '@/components/overlay';
 import { Screen, ScrollBody, useAppNavigation } from '@/components/Screen';
 import { Button, IconButton, Labelled, Text } from '@/components/themed';
 import type { Routes } from '@/constants/routes';
 import { deviceLocale } from '@/device/locale';
-import { useChooseView, useTemplate } from '@/hooks/useCollections';
+import { useCollectionWrites, useTemplate } from '@/hooks/useCatalog';
 import { useItem, useItemWrites, type ItemWithMedia } from '@/hooks/useItems';
 
 function Detail({
@@ -22,7 +22,7 @@ function Detail({
   const { id: itemId, collectionId, values } = item;
   const navigation = useAppNavigation();
   const writes = useItemWrites();
-  const chooseView = useChooseView(collectionId);
+  const { chooseCover } = useCollectionWrites();
   const title = titleOf(values, template);
   const [added, edited] = [item.createdAt, item.updatedAt].map((instant) =>
     showDayOf(instant, deviceLocale()),
@@ -47,8 +47,8 @@ function Detail({
   }
 
   const makeCover = (photo: Media) =>
-    attempt('Could not set the cover', async () => {
-      await chooseView({ coverMediaId: photo.id });
+    runOrTell('Could not set the cover', async () => {
+      await chooseCover(collectionId, photo.id);
       await tell('Cover set', `This photo is now the cover of “${template.collection.name}”.`);
     });
 
@@ -57,12 +57,12 @@ function Detail({
       <IconButton
         label="Delete"
         icon="trash"
-        onPress={() => attempt('Could not delete the item', remove)}
+        onPress={() => runOrTell('Could not delete the item', remove)}
       />
       <IconButton
         label="Duplicate"
         icon="copy"
-        onPress={() => attempt('Could not duplicate the item', duplicate)}
+        onPress={() => runOrTell('Could not duplicate the item', duplicate)}
       />
       <Button
         label="Edit"
@@ -81,7 +81,7 @@ function Detail({
         </Text>
         {template.fields.map((field) => {
           const value = values[field.id];
-          if (value === undefined || field.id === template.collection.titleFieldId) return null;
+          if (value === undefined || field.role === 'title') return null;
           const { Display } = viewsOf(field);
           return (
             <Labelled key={field.id} label={field.name}>

@@ -8,7 +8,7 @@ import { fieldsHolding } from '@/catalog/items';
 import { fieldSpec } from '@/catalog/templates';
 import type { FieldDef } from '@/catalog/types';
 import { recordInto } from '@/components/media/Recorder';
-import { attempt, choose } from '@/components/overlay';
+import { runOrTell, choose } from '@/components/overlay';
 import { READABLE } from '@/components/Screen';
 import { Button, Column, IconButton, Row } from '@/components/themed';
 import { SPACE, TOUCH } from '@/constants/theme';
@@ -32,7 +32,7 @@ export function Composer({
   /** Uses the one field of this type, asks among several, and adds one that stays only if it is used. */
   function fill(type: 'photos' | 'audio', action: (field: FieldDef) => Promise<void>): void {
     const { label, icon, mediaKind } = FIELD_RULES[type];
-    attempt(`There is no field for ${label.toLowerCase()}`, async () => {
+    runOrTell(`There is no field for ${label.toLowerCase()}`, async () => {
       const candidates = mediaKind ? fieldsHolding(mediaKind, session.fields) : [];
       const field =
         candidates.length > 1
@@ -51,7 +51,7 @@ export function Composer({
   }
 
   const addDetail = () =>
-    attempt('Could not add a detail', async () => {
+    runOrTell('Could not add a detail', async () => {
       const spec = await askForDetail(session.fields);
       if (spec) focus.reveal(session.addField(spec).id);
     });
@@ -73,7 +73,7 @@ export function Composer({
           <IconButton
             label="Record voice note"
             icon="mic"
-            onPress={() => fill('audio', (field) => recordInto(session, field))}
+            onPress={() => fill('audio', (field) => recordInto(attachments, field))}
           />
           <Row flex={1} justifyContent="flex-end">
             <Button label="Add a detail" icon="add" onPress={addDetail} />

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { titleOf } from '@/catalog/items';
 import type { Values } from '@/catalog/types';
-import { attempt, confirmLoss } from '@/components/overlay';
+import { runOrTell, confirmLoss } from '@/components/overlay';
 import { Problem } from '@/components/Problem';
 import { READABLE, Screen, ScrollBody, useAppNavigation } from '@/components/Screen';
 import { Button, Card, Column, Row, Text } from '@/components/themed';
@@ -96,7 +96,7 @@ export function Editor({ session, previous, onRestart }: EditorProps): ReactNode
                   small
                   label="Start over"
                   tone="neutral"
-                  onPress={() => attempt('Could not discard the draft', startOver)}
+                  onPress={() => runOrTell('Could not discard the draft', startOver)}
                 />
               </Row>
             </Card>

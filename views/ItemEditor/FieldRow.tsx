@@ -81,10 +81,7 @@ export const FieldRow = memo(function FieldRow({
   useObservable(session.draft, ({ inputs }) => inputs[id]);
   const input = session.inputOf(field);
   const isActive = useObservable(focus.activeId, (activeId) => activeId === id);
-  const isTitle = useObservable(
-    session.template,
-    ({ collection }) => collection.titleFieldId === id,
-  );
+  const isTitle = field.role === 'title';
   const isAdded = session.draft.get().addedFields.some((added) => added.id === id);
   const isBlank = isEqual(input, rules.blank);
   const carried = rules.carriesOver && !isTitle && isBlank ? previous : undefined;
@@ -125,9 +122,10 @@ export const FieldRow = memo(function FieldRow({
       </Row>
       <FieldInput
         field={field}
-        input={input}
+        value={input}
         invalid={Boolean(error)}
-        session={session}
+        attachments={session.attachments}
+        onAddOption={(typed) => session.addOption(field, typed)}
         keyboard={keyboard}
         isActive={isActive}
         onChange={(next) => session.setInput(field, next)}

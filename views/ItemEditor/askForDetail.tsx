@@ -1,18 +1,16 @@
 import { rulesOf } from '@/catalog/fields';
 import { sameName } from '@/catalog/naming';
-import { READY_MADE_DETAILS, TEMPLATE_IS_FULL, type FieldSpec } from '@/catalog/templates';
+import { READY_MADE_DETAILS, checkFieldCount, type FieldSpec } from '@/catalog/templates';
 import type { FieldDef } from '@/catalog/types';
 import { FieldFormScreen } from '@/components/FieldFormScreen';
 import { Sheet, present } from '@/components/overlay';
 import { Button, Chip, Row, Text } from '@/components/themed';
-import { LIMITS } from '@/constants/limits';
-import { Refusal } from '@/utils/errors';
 
 const NOTE = 'The whole collection gets this field when you save the item.';
 
 /** A ready-made detail, or any name with any type. */
 export async function askForDetail(fields: FieldDef[]): Promise<FieldSpec | undefined> {
-  if (fields.length >= LIMITS.fields) throw new Refusal(TEMPLATE_IS_FULL);
+  checkFieldCount(fields.length + 1);
   const names = fields.map((field) => field.name);
   const offered = READY_MADE_DETAILS.filter(
     (spec) => !names.some((name) => sameName(name, spec.name)),

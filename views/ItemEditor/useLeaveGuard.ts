@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { Platform } from 'react-native';
 
 import { hasChanges } from '@/catalog/drafts';
-import { ask, attempt } from '@/components/overlay';
+import { ask, runOrTell } from '@/components/overlay';
 import { useAppNavigation } from '@/components/Screen';
 import type { EditorSession } from '@/hooks/useEditor';
 import { useObservable } from '@/hooks/useObservable';
@@ -37,7 +37,7 @@ export function useLeaveGuard(session: EditorSession): void {
   }
 
   usePreventRemove(isGuarded, ({ data }) =>
-    attempt(
+    runOrTell(
       'Could not leave the editor',
       async () => (await mayLeave()) && navigation.dispatch(data.action),
     ),

@@ -2,11 +2,12 @@ import { capitalize } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useDispatch } from 'react-redux';
 
-import { attempt, tell } from '@/components/overlay';
+import { runOrTell, tell } from '@/components/overlay';
 import { Screen, ScrollBody } from '@/components/Screen';
 import { Button, Chip, Row, SwitchRow, Text } from '@/components/themed';
 import { ACCENTS } from '@/constants/theme';
-import { appName, appVersion, copyText } from '@/device/appInfo';
+import { appName, appVersion } from '@/device/appInfo';
+import { copyText } from '@/device/clipboard';
 import { useErrorLog } from '@/hooks/useErrorLog';
 import { useStoreValue } from '@/hooks/useStore';
 import { themeChosen } from '@/store/preferences';
@@ -57,14 +58,14 @@ function ErrorLogCard(): ReactNode {
         label="Crash reports"
         isOn={isOn}
         style={{ paddingHorizontal: 0 }}
-        onChange={(next) => attempt('Could not change the setting', () => setOn(next))}
+        onChange={(next) => runOrTell('Could not change the setting', () => setOn(next))}
       />
       {isOn && (
         <Button
           label={`Copy log (${counted(entries.length, 'error')})`}
           icon="copy"
           disabled={!entries.length}
-          onPress={() => attempt('Could not copy the log', copy)}
+          onPress={() => runOrTell('Could not copy the log', copy)}
         />
       )}
     </SettingsCard>

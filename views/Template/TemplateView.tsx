@@ -6,20 +6,20 @@ import { rulesOf } from '@/catalog/fields';
 import type { FieldDef, Template } from '@/catalog/types';
 import { FLOATING_CLEARANCE, FloatingButton } from '@/components/FloatingButton';
 import { LoadedScreen } from '@/components/Loaded';
-import { attempt } from '@/components/overlay';
+import { runOrTell } from '@/components/overlay';
 import { ReorderList } from '@/components/ReorderList';
 import { READABLE, Screen } from '@/components/Screen';
 import { IconButton, ListRow, Row, Text } from '@/components/themed';
 import { LIMITS } from '@/constants/limits';
 import { SPACE } from '@/constants/theme';
-import { useTemplate } from '@/hooks/useCollections';
+import { useTemplate } from '@/hooks/useCatalog';
 
 import { useFieldActions } from './useFieldActions';
 
-function summaryOf(field: FieldDef, { collection }: Template): string {
+function summaryOf(field: FieldDef): string {
   const traits = [
     rulesOf(field).label,
-    field.id === collection.titleFieldId && 'title',
+    field.role === 'title' && 'title',
     field.required && 'required',
     field.showInList && 'in list',
     field.searchable && 'searchable',
@@ -52,7 +52,7 @@ function Fields({ template }: { template: Template }): ReactNode {
           nameOf={({ name }) => name}
           scroller={scroller}
           onReorder={(ordered) =>
-            attempt('Could not move the field', () => actions.reorder(ordered))
+            runOrTell('Could not move the field', () => actions.reorder(ordered))
           }
           renderRow={(field) => (
             <Row gap={0}>
@@ -60,15 +60,15 @@ function Fields({ template }: { template: Template }): ReactNode {
                 testID="template-field"
                 tone="card"
                 label={field.name}
-                help={summaryOf(field, template)}
+                help={summaryOf(field)}
                 icon={rulesOf(field).icon}
                 style={{ flex: 1 }}
-                onPress={() => attempt('Could not open the field', () => actions.edit(field))}
+                onPress={() => runOrTell('Could not open the field', () => actions.edit(field))}
               />
               <IconButton
                 label={`Delete ${field.name}`}
                 icon="trash"
-                onPress={() => attempt('Could not delete the field', () => actions.remove(field))}
+                onPress={() => runOrTell('Could not delete the field', () => actions.remove(field))}
               />
             </Row>
           )}
@@ -77,7 +77,7 @@ function Fields({ template }: { template: Template }): ReactNode {
       <FloatingButton
         label="Add field"
         showsLabel
-        onPress={() => attempt('Could not add a field', actions.add)}
+        onPress={() => runOrTell('Could not add a field', actions.add)}
       />
     </Screen>
   );

@@ -1,13 +1,11 @@
 // Adding, editing and deleting a field, each with the warning it calls for.
 import type { FieldEdit } from '@/catalog/fieldForm';
 import { rulesOf } from '@/catalog/fields';
-import { TEMPLATE_IS_FULL } from '@/catalog/templates';
+import { checkFieldCount } from '@/catalog/templates';
 import type { FieldDef, Template } from '@/catalog/types';
 import { FieldFormScreen } from '@/components/FieldFormScreen';
 import { confirmLoss, present, withProgress } from '@/components/overlay';
-import { LIMITS } from '@/constants/limits';
 import { useTemplateWrites, type Affected } from '@/hooks/useTemplateWrites';
-import { Refusal } from '@/utils/errors';
 import { counted } from '@/utils/words';
 
 export interface FieldActions {
@@ -50,7 +48,7 @@ export function useFieldActions({ collection, fields }: Template): FieldActions 
 
   return {
     async add() {
-      if (fields.length >= LIMITS.fields) throw new Refusal(TEMPLATE_IS_FULL);
+      checkFieldCount(fields.length + 1);
       const submit = ({ spec }: FieldEdit) => writes.add(collection.id, spec).then(() => true);
       await present((close) => (
         <FieldFormScreen

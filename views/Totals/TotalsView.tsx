@@ -2,13 +2,14 @@ import type { ReactNode } from 'react';
 
 import { showDecimal } from '@/catalog/numbers';
 import type { Template } from '@/catalog/types';
-import { Pending } from '@/components/Loaded';
-import { Sheet } from '@/components/overlay';
+import { LoadedScreen, Pending } from '@/components/Loaded';
+import { Screen, ScrollBody } from '@/components/Screen';
 import { Column, Labelled, Meter, Row, Text } from '@/components/themed';
 import { SPACE } from '@/constants/theme';
 import { deviceLocale } from '@/device/locale';
+import { useTemplate } from '@/hooks/useCatalog';
 import { useTotals, type Totals } from '@/hooks/useItems';
-import { useNarrowing } from '@/hooks/useStore';
+import { useItemQuery } from '@/hooks/useListing';
 import { counted, thousands } from '@/utils/words';
 
 function Lacking({ count }: { count: number }): ReactNode {
@@ -45,17 +46,21 @@ function Figures({ count, total, amounts, choices }: Totals): ReactNode {
   );
 }
 
-export function TotalsSheet({
-  template,
-  onClose,
-}: {
-  template: Template;
-  onClose(): void;
-}): ReactNode {
-  const totals = useTotals({ template, ...useNarrowing(template.collection.id) });
+function Summary({ template }: { template: Template }): ReactNode {
+  const totals = useTotals(useItemQuery(template));
   return (
-    <Sheet title="Totals" onClose={onClose}>
-      {totals.data ? <Figures {...totals.data} /> : <Pending query={totals} />}
-    </Sheet>
+    <Screen title="Totals">
+      <ScrollBody>
+        {totals.data ? <Figures {...totals.data} /> : <Pending query={totals} />}
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+export function TotalsView({ collectionId }: { collectionId: string }): ReactNode {
+  return (
+    <LoadedScreen query={useTemplate(collectionId)}>
+      {(template) => <Summary template={template} />}
+    </LoadedScreen>
   );
 }

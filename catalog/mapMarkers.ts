@@ -8,7 +8,7 @@ export interface Region {
   longitudeDelta: number;
 }
 
-export interface Pin extends Coordinates {
+export interface MapPin extends Coordinates {
   key: string;
   title: string;
 }
@@ -16,7 +16,7 @@ export interface Pin extends Coordinates {
 const WORLD: Region = { latitude: 20, longitude: 0, latitudeDelta: 120, longitudeDelta: 180 };
 const STREET_SPAN = 0.01;
 const GRID = 20;
-export const MOST_PINS = GRID * GRID;
+export const MOST_MARKERS = GRID * GRID;
 
 export function regionAround(pins: Coordinates[]): Region {
   if (!pins.length) return WORLD;
@@ -31,8 +31,8 @@ export function regionAround(pins: Coordinates[]): Region {
 }
 
 /** Every pin when there are few. Otherwise those in view, one to a grid cell until they are few. */
-export function pinsToDraw<P extends Coordinates>(pins: P[], region: Region): P[] {
-  if (pins.length <= MOST_PINS) return pins;
+export function markersToDraw<P extends Coordinates>(pins: P[], region: Region): P[] {
+  if (pins.length <= MOST_MARKERS) return pins;
   const inView: P[] = [];
   const byCell = new Map<number, P>();
   for (const pin of pins) {
@@ -43,5 +43,5 @@ export function pinsToDraw<P extends Coordinates>(pins: P[], region: Region): P[
     inView.push(pin);
     byCell.set(Math.floor(y * GRID) * GRID + Math.floor(x * GRID), pin);
   }
-  return inView.length <= MOST_PINS ? inView : [...byCell.values()];
+  return inView.length <= MOST_MARKERS ? inView : [...byCell.values()];
 }

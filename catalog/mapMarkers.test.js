@@ -1,4 +1,4 @@
-import { MOST_PINS, pinsToDraw, regionAround } from './pins';
+import { MOST_MARKERS, markersToDraw, regionAround } from './mapMarkers';
 
 const crowd = Array.from({ length: 2500 }, (_, index) => ({
   lat: 40 + Math.floor(index / 50) / 10,
@@ -18,15 +18,15 @@ test('the region holds every pin, and a lone pin gets a street around it', () =>
 });
 
 test('a crowd is thinned, and zooming in brings every pin back', () => {
-  const thinned = pinsToDraw(crowd, regionAround(crowd));
-  expect(thinned.length).toBeGreaterThan(MOST_PINS / 2);
-  expect(thinned.length).toBeLessThanOrEqual(MOST_PINS);
+  const thinned = markersToDraw(crowd, regionAround(crowd));
+  expect(thinned.length).toBeGreaterThan(MOST_MARKERS / 2);
+  expect(thinned.length).toBeLessThanOrEqual(MOST_MARKERS);
   const near = { latitude: 42, longitude: 2, latitudeDelta: 0.5, longitudeDelta: 0.5 };
-  expect(pinsToDraw(crowd, near)).toHaveLength(25);
+  expect(markersToDraw(crowd, near)).toHaveLength(25);
 });
 
 test('a view across the date line shows both sides', () => {
   const sides = [179.9, -179.9].map((lng) => ({ lat: 0, lng }));
   const region = { latitude: 0, longitude: 180, latitudeDelta: 1, longitudeDelta: 1 };
-  expect(pinsToDraw([...crowd, ...sides], region)).toEqual(sides);
+  expect(markersToDraw([...crowd, ...sides], region)).toEqual(sides);
 });

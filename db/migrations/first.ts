@@ -1,10 +1,7 @@
-// The schema. A released migration is never edited: add another to the end.
-import { Refusal } from '@/utils/errors';
+// Release 1.0.0.
+import type { Sql } from '../connection';
 
-import { disconnect, transact, withSql } from './connection';
-
-const MIGRATIONS = [
-  `
+const SCHEMA = `
   CREATE TABLE collections (
     id TEXT PRIMARY KEY NOT NULL,
     name TEXT NOT NULL,
@@ -84,31 +81,6 @@ const MIGRATIONS = [
     seq INTEGER NOT NULL,
     text TEXT NOT NULL,
     PRIMARY KEY (indexId, seq)
-  ) WITHOUT ROWID;
-  `,
-];
+  ) WITHOUT ROWID;`;
 
-const CONNECTION_SETTINGS = `
-  PRAGMA foreign_keys = ON;
-  PRAGMA busy_timeout = 5000;
-  PRAGMA journal_mode = WAL;
-  PRAGMA journal_size_limit = 8000000;
-  PRAGMA cache_size = -32000;
-  PRAGMA temp_store = MEMORY;`;
-
-export async function migrate(): Promise<{ wasCreated: boolean }> {
-  const version = await withSql((sql) => sql.json<number>('PRAGMA user_version'));
-  if (version > MIGRATIONS.length) {
-    // So that nothing, the error log included, writes to it.
-    await disconnect();
-    throw new Refusal(
-      'This catalogue was saved by a newer version of the app. Update the app to open it.',
-    );
-  }
-  await withSql((sql) => sql.exec(CONNECTION_SETTINGS));
-  for (const [index, script] of MIGRATIONS.entries()) {
-    if (index < version) continue;
-    await transact((sql) => sql.exec(`${script}; PRAGMA user_version = ${index + 1}`));
-  }
-  return { wasCreated: version === 0 };
-}
+export const first = (sql: Sql): Promise<void> => sql.exec(SCHEMA);

@@ -3,21 +3,21 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { followOptions, type Filter, type Filters } from '@/catalog/filters';
 
-export interface Narrowing {
+export interface Criteria {
   search: string;
   filters: Filters;
 }
 
 type In<T> = PayloadAction<{ collectionId: string } & T>;
-type State = Record<string, Narrowing>;
+type State = Record<string, Criteria>;
 
-export const NOT_NARROWED: Narrowing = { search: '', filters: {} };
+export const NO_CRITERIA: Criteria = { search: '', filters: {} };
 
 const of = (state: State, collectionId: string) =>
   (state[collectionId] ??= { search: '', filters: {} });
 
-export const narrowing = createSlice({
-  name: 'narrowing',
+export const criteria = createSlice({
+  name: 'criteria',
   initialState: {} as State,
   reducers: {
     searchTyped(state, { payload }: In<{ search: string }>) {
@@ -43,4 +43,4 @@ export const narrowing = createSlice({
   },
 });
 
-export const { searchTyped, filterSet, filtersCleared, optionsChanged } = narrowing.actions;
+export const { searchTyped, filterSet, filtersCleared, optionsChanged } = criteria.actions;
