@@ -21,6 +21,8 @@ interface PropsForInput<I> {
   keyboard?: Partial<TextFieldProps>;
   /** The cursor is in this field, or was last. */
   isActive?: boolean;
+  /** This field supplies the item's thumbnail: it stands first in the editor, and large. */
+  isLeading?: boolean;
   /** Without it, a media field shows nothing. */
   attachments?: Attachments;
   /** Adds the typed option to the field and selects it. Without it, none can be added. */
