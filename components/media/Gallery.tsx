@@ -53,7 +53,6 @@ export function Gallery({ name, media, action }: Omit<ViewerOptions, 'start'>): 
             <Picture
               file={item.kind === 'video' ? item.thumbUri : item.localUri}
               fit="contain"
-              standIn="videocam"
               style={{ flex: 1, pointerEvents: 'none' }}
             />
             <VideoBadge media={item} />

@@ -115,7 +115,6 @@ export function MediaStrip({
             >
               <Picture
                 file={item.thumbUri}
-                standIn="videocam"
                 style={{ flex: 1, borderRadius: RADIUS.chip, pointerEvents: 'none' }}
               />
               <VideoBadge media={item} />

@@ -1,44 +1,42 @@
 import { Image } from 'expo-image';
-import { memo, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
-import type { IconName } from '@/catalog/fields/rules';
-import { useMediaUri } from '@/hooks/useMediaUri';
+import { useMediaFile } from '@/hooks/useMediaUri';
 
 import { Icon, usePalette } from '../themed';
+
+/** `contain` shows the whole picture, and `cover` fills the frame. */
+export type Fit = 'cover' | 'contain';
 
 interface PictureProps {
   /** A name in the media folder. */
   file: string | null | undefined;
-  fit?: 'cover' | 'contain';
-  standIn?: IconName;
+  fit?: Fit;
   style: ViewStyle;
+  /** Shown when there is no file, or it cannot be read. */
+  children?: ReactNode;
 }
+
+const styles = StyleSheet.create({
+  frame: { overflow: 'hidden', alignItems: 'center', justifyContent: 'center' },
+});
 
 /** Hidden from screen readers: the control around it carries the name. */
 export const Picture = memo(function Picture({
   file,
   fit = 'cover',
-  standIn = 'cube',
   style,
+  children = <Icon name="cube" size={24} color="neutralPressed" />,
 }: PictureProps): ReactNode {
-  const uri = useMediaUri(file);
+  const { uri, isMissing } = useMediaFile(file);
+  const [unreadable, setUnreadable] = useState<string>();
   const { input } = usePalette();
+  const hasNothing = !file || isMissing || unreadable === file;
   return (
-    <View
-      aria-hidden
-      style={[
-        {
-          backgroundColor: input,
-          overflow: 'hidden',
-          alignItems: 'center',
-          justifyContent: 'center',
-        },
-        style,
-      ]}
-    >
-      {!file && <Icon name={standIn} size={24} color="neutralPressed" />}
-      {uri && (
+    <View aria-hidden style={[styles.frame, { backgroundColor: input }, style]}>
+      {hasNothing && children}
+      {uri && !hasNothing && (
         // The file is already on disk, and a second copy in a cache would outlive its item.
         <Image
           testID="picture"
@@ -47,6 +45,7 @@ export const Picture = memo(function Picture({
           cachePolicy="memory"
           contentFit={fit}
           style={StyleSheet.absoluteFill}
+          onError={() => setUnreadable(file)}
         />
       )}
     </View>

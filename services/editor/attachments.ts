@@ -13,7 +13,7 @@ import { pickMedia, type PickSource, type PickedFile } from '@/device/picker';
 import { Refusal } from '@/utils/errors';
 import { observable, type Observable } from '@/utils/observable';
 import { oneAtATime } from '@/utils/queue';
-import { counted } from '@/utils/words';
+import { cleanText, counted } from '@/utils/words';
 
 import { deleteFiles, discardTemporary } from '../mediaFiles';
 import {
@@ -143,6 +143,25 @@ export class Attachments {
       const photo = this.host.media.get()[id];
       return photo && this.keep(field, await rotatePhoto(photo), () => this.idsIn(field));
     });
+  }
+
+  /** Blank text removes the caption. */
+  setCaption(field: FieldDef, id: string, text: string): void {
+    const caption = cleanText(text).replace(/\s+/g, ' ') || null;
+    if (caption && caption.length > LIMITS.captionLength) {
+      throw new Refusal(`Use at most ${LIMITS.captionLength} characters.`);
+    }
+    const media = this.host.media.get()[id];
+    if (!media || media.caption === caption || !this.idsIn(field).includes(id)) return;
+    this.host.change((draft) => ({
+      ...draft,
+      media: [...draft.media.filter((other) => other.id !== id), { ...media, caption }],
+    }));
+  }
+
+  /** Files that have left the draft but may return to it. */
+  get heldFiles(): string[] {
+    return [];
   }
 
   /** A stored file stays on disk until Save. */
