@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { ENGLISH, GERMAN, SEED, aField } from '@/testing/fields';
 
 import { displayValue, inputFor, readInput } from './fields';
-import { fromUnits, readNumber, toUnits } from './numbers';
+import { fromUnits, readNumber, showAmount, toUnits } from './numbers';
 
 const price = aField('number');
 const whole = aField('number', { decimals: 0 });
@@ -107,4 +107,16 @@ test('an amount of up to 15 digits keeps every one of them as units', () => {
     }),
     { seed: SEED, numRuns: 1000 },
   );
+});
+
+test.each([
+  ['1234.50', { isMoney: true, currency: 'USD' }, ENGLISH, '$1,234.50'],
+  ['-1234.50', { isMoney: true, currency: 'EUR' }, GERMAN, '-1.234,50\u00a0€'],
+  ['3700', { isMoney: true, currency: 'JPY' }, ENGLISH, '¥3,700'],
+  ['12.345', { isMoney: true, currency: 'JPY' }, ENGLISH, '¥12.345'],
+  ['3700', { isMoney: true, currency: null }, ENGLISH, '3,700'],
+  ['3700', { isMoney: true, currency: 'not a code' }, ENGLISH, '3,700'],
+  ['3700', { isMoney: false, currency: 'USD' }, ENGLISH, '3700'],
+])('the amount %s of %j is shown whole, with its label', (plain, field, locale, shown) => {
+  expect(showAmount(plain, field, locale)).toBe(shown);
 });

@@ -3,7 +3,7 @@ import { memoize } from 'es-toolkit';
 
 import { LIMITS } from '@/constants/limits';
 
-import type { Locale } from './types';
+import type { FieldDef, Locale } from './types';
 
 export interface TypedNumber {
   value: number;
@@ -73,13 +73,43 @@ export function editableNumber(value: number, decimals: number, locale: Locale):
 
 const groupedFormat = memoize((tag: string) => new Intl.NumberFormat(`${tag}-u-nu-latn`));
 
+function grouped(plain: string, locale: Locale): string {
+  const [, sign = '', whole = '', fraction] = /^(-?)(\d+)(?:\.(\d+))?$/.exec(plain) ?? [];
+  const fitsDouble = whole.length <= LIMITS.numberDigits;
+  const digits = fitsDouble ? groupedFormat(locale.tag).format(Number(whole)) : whole;
+  return `${sign}${digits}${fraction ? locale.decimalMark + fraction : ''}`;
+}
+
 /** Shows a plain decimal string, with grouping unless it is a whole-number field's. */
 export function showDecimal(plain: string, locale: Locale): string {
-  const [, sign, whole = '', fraction] = /^(-?)(\d+)(?:\.(\d+))?$/.exec(plain) ?? [];
-  if (!fraction) return plain;
-  const fitsDouble = whole.length <= LIMITS.numberDigits;
-  const grouped = fitsDouble ? groupedFormat(locale.tag).format(Number(whole)) : whole;
-  return `${sign}${grouped}${locale.decimalMark}${fraction}`;
+  return plain.includes('.') ? grouped(plain, locale) : plain;
+}
+
+export const isCurrencyCode = (code: string): boolean => /^[A-Z]{3}$/.test(code);
+
+/** How the locale writes 1 and -1 of a currency. An amount's own digits take the place of the 1. */
+const currencyPatterns = memoize((tagAndCurrency: string) => {
+  const [tag, currency] = tagAndCurrency.split(' ');
+  const format = new Intl.NumberFormat(`${tag}-u-nu-latn`, {
+    style: 'currency',
+    currency,
+    minimumFractionDigits: 0,
+    maximumFractionDigits: 0,
+  });
+  return { positive: format.format(1), negative: format.format(-1) };
+});
+
+/** Shows a plain decimal string as its field does. Money is grouped, and labelled with its currency. */
+export function showAmount(
+  plain: string,
+  { isMoney, currency }: Pick<FieldDef, 'isMoney' | 'currency'>,
+  locale: Locale,
+): string {
+  if (!isMoney) return showDecimal(plain, locale);
+  if (!currency || !isCurrencyCode(currency)) return grouped(plain, locale);
+  const { positive, negative } = currencyPatterns(`${locale.tag} ${currency}`);
+  const pattern = plain.startsWith('-') ? negative : positive;
+  return pattern.replace('1', grouped(plain.replace('-', ''), locale));
 }
 
 /** The value in its smallest unit (cents for two decimals), halves rounded away from zero. */

@@ -1,9 +1,15 @@
+import type { TintName } from '@/constants/tints';
+
 import type { FieldDef } from '../types';
 import { isStrings, joined, same, type RulesOf } from './rules';
 
 /** One character per option, ordered as the template orders them. */
 export function optionMark(option: string, field: FieldDef): string {
   return String.fromCharCode(0x100 + field.options.indexOf(option));
+}
+
+export function colorOfOption(option: string, field: FieldDef): TintName | null {
+  return field.optionColors[field.options.indexOf(option)] ?? null;
 }
 
 function inTemplateOrder(selected: string[], field: FieldDef): string[] | undefined {

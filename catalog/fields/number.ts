@@ -6,7 +6,7 @@ import {
   fromUnits,
   plainNumber,
   readNumber,
-  showDecimal,
+  showAmount,
   toUnits,
 } from '../numbers';
 import { EMPTY, byAmount, isNumber, same, type RulesOf } from './rules';
@@ -39,6 +39,6 @@ export const number: RulesOf<'number'> = {
   sortKey: same,
   directions: byAmount,
   searchText: (value, field) => plainNumber(value, field.decimals),
-  display: (value, field, locale) => showDecimal(plainNumber(value, field.decimals), locale),
+  display: (value, field, locale) => showAmount(plainNumber(value, field.decimals), field, locale),
   exportText: (value, field) => plainNumber(value, field.decimals),
 };

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { RADIUS, SPACE } from '@/constants/theme';
-
 import { CheckChips } from '../CheckChips';
 import { NameDialog, present } from '../overlay';
-import { Chip, Column, Row, Text } from '../themed';
+import { Chip, Row } from '../themed';
+import { OptionLabel } from './OptionLabel';
 import type { DisplayProps, FieldViews, InputProps } from './types';
 
 function ChoicesInput({ field, value, onChange, onAddOption }: InputProps<'choices'>): ReactNode {
@@ -33,20 +32,11 @@ function ChoicesInput({ field, value, onChange, onAddOption }: InputProps<'choic
   );
 }
 
-function ChoicesDisplay({ value }: DisplayProps<'choices'>): ReactNode {
+function ChoicesDisplay({ field, value }: DisplayProps<'choices'>): ReactNode {
   return (
     <Row wrap>
       {value.map((option) => (
-        <Column
-          key={option}
-          maxWidth="100%"
-          backgroundColor="confirm"
-          borderRadius={RADIUS.chip}
-          paddingHorizontal={SPACE.gap}
-          paddingVertical={SPACE.hair}
-        >
-          <Text>{option}</Text>
-        </Column>
+        <OptionLabel key={option} field={field} option={option} />
       ))}
     </Row>
   );

@@ -1,5 +1,5 @@
 // One item being edited. Every change goes into its draft, which is stored as it changes.
-import { isEqual, keyBy, omit } from 'es-toolkit';
+import { difference, isEqual, keyBy, omit, union } from 'es-toolkit';
 
 import {
   draftKey,
@@ -158,8 +158,9 @@ export class EditorSession implements AttachmentHost {
     // First, since a full template refuses.
     const template = isReshaped && this.templateWith(draft, this.fields);
     if (draft.media !== before.media) {
-      const kept = filesOf(draft.media);
-      this.unusedFiles.push(...filesOf(before.media).filter((name) => !kept.includes(name)));
+      // A captioned record names the stored item's files, which only Save may remove.
+      const inUse = filesOf([...this.stored.media, ...draft.media]);
+      this.unusedFiles = difference(union(this.unusedFiles, filesOf(before.media)), inUse);
       this.media.set(this.mediaWith(draft));
     }
     this.draft.set(draft);
@@ -172,9 +173,10 @@ export class EditorSession implements AttachmentHost {
     return (this.pendingWrite ??= withSql(async (sql) => {
       this.pendingWrite = null;
       if (this.hasEnded) return [];
-      const { length } = this.unusedFiles;
+      const unused = difference(this.unusedFiles, this.attachments.heldFiles);
       await storeDraft(sql, this.draft.get());
-      return this.unusedFiles.splice(0, length);
+      this.unusedFiles = difference(this.unusedFiles, unused);
+      return unused;
     }).then(
       (unused) => {
         if (this.storageFailure.get()) this.storageFailure.set(null);
