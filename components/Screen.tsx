@@ -2,7 +2,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { StackNavigationProp } from '@react-navigation/stack';
 import type { ReactNode, Ref } from 'react';
-import type { ViewStyle } from 'react-native';
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
@@ -10,11 +9,12 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Routes } from '@/constants/routes';
-import { READING_WIDTH, SPACE, TOUCH } from '@/constants/theme';
+import { SPACE, TOUCH } from '@/constants/theme';
 
 import { Column, IconButton, Row, Text } from './themed';
+import { READABLE } from './themed/layout';
 
-export const READABLE: ViewStyle = { width: '100%', maxWidth: READING_WIDTH, alignSelf: 'center' };
+export { READABLE };
 
 export function useAppNavigation(): StackNavigationProp<Routes> {
   return useNavigation<StackNavigationProp<Routes>>();

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
-import type { ViewStyle } from 'react-native';
 
 import type { IconName } from '@/catalog/fields/rules';
-import { RADIUS, SPACE } from '@/constants/theme';
+import { RADIUS, SPACE, type ColorName } from '@/constants/theme';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -16,37 +15,32 @@ export interface ButtonProps extends TouchableProps {
   small?: boolean;
 }
 
-const CENTERED: ViewStyle = {
-  flexDirection: 'row',
-  alignItems: 'center',
-  justifyContent: 'center',
-  borderRadius: RADIUS.control,
-};
-const LABELLED: ViewStyle = {
-  ...CENTERED,
-  gap: SPACE.tight,
-  paddingHorizontal: SPACE.inset,
-  paddingVertical: SPACE.hair,
-  maxWidth: '100%',
-};
-
+/** Children stand before the label. */
 export function Button({
   label,
   icon,
   grow,
   small,
   tone = 'action',
-  style,
+  children,
   ...rest
 }: ButtonProps): ReactNode {
   return (
     <Touchable
       aria-label={label}
       tone={tone}
-      style={{ ...LABELLED, flexGrow: grow ? 1 : 0, ...style }}
+      row
+      centered
+      borderRadius={RADIUS.control}
+      gap={SPACE.tight}
+      paddingHorizontal={SPACE.inset}
+      paddingVertical={SPACE.hair}
+      maxWidth="100%"
+      flexGrow={grow ? 1 : undefined}
       {...rest}
     >
       {icon && <Icon name={icon} size={small ? 16 : 18} />}
+      {children}
       <Text small={small} flexShrink={1} numberOfLines={2}>
         {label}
       </Text>
@@ -54,15 +48,17 @@ export function Button({
   );
 }
 
-export function IconButton({
-  label,
-  icon,
-  style,
-  ...rest
-}: TouchableProps & { label: string; icon: IconName }): ReactNode {
+interface IconButtonProps extends TouchableProps {
+  label: string;
+  icon: IconName;
+  size?: number;
+  color?: ColorName;
+}
+
+export function IconButton({ label, icon, size = 22, color, ...rest }: IconButtonProps): ReactNode {
   return (
-    <Touchable aria-label={label} style={{ ...CENTERED, ...style }} {...rest}>
-      <Icon name={icon} size={22} />
+    <Touchable aria-label={label} centered borderRadius={RADIUS.control} {...rest}>
+      <Icon name={icon} size={size} color={color} />
     </Touchable>
   );
 }

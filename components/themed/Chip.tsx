@@ -1,28 +1,41 @@
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { RADIUS, SPACE } from '@/constants/theme';
+import type { TintName } from '@/constants/tints';
 
+import { useTint } from './AppTheme';
 import { Button, type ButtonProps } from './Button';
+import { Dot } from './Stacks';
 
-/** With the role checkbox or radio, a selected chip is green and ticked. */
-export function Chip({
-  selected,
-  icon,
-  style,
-  ...rest
-}: ButtonProps & { selected?: boolean }): ReactNode {
+export interface ChipProps extends ButtonProps {
+  selected?: boolean;
+  /** Fills the chip, or is a dot on one that could be selected and is not. */
+  tint?: TintName;
+}
+
+/** With the role checkbox or radio, a selected chip is ticked, and green unless it has a tint. */
+export function Chip({ selected, tint, icon, ...rest }: ChipProps): ReactNode {
+  const { fill, strong } = useTint(tint ?? 'green');
   return (
     <Button
       small
       tone={selected ? 'confirm' : 'neutral'}
+      fill={tint && selected !== false ? fill : undefined}
       icon={selected ? 'checkmark' : icon}
       aria-checked={selected}
-      style={{ borderRadius: RADIUS.chip, ...style }}
+      borderRadius={RADIUS.chip}
       {...rest}
-    />
+    >
+      {tint && selected === false && <Dot backgroundColor={strong} />}
+    </Button>
   );
 }
+
+const styles = StyleSheet.create({
+  line: { flexGrow: 0, flexShrink: 0 },
+  chips: { gap: SPACE.tight },
+});
 
 /** One line of chips that scrolls sideways, and can be tapped while the keyboard is up. */
 export function ChipLine({ children }: { children: ReactNode }): ReactNode {
@@ -31,8 +44,8 @@ export function ChipLine({ children }: { children: ReactNode }): ReactNode {
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="always"
-      style={{ flexGrow: 0, flexShrink: 0 }}
-      contentContainerStyle={{ gap: SPACE.tight }}
+      style={styles.line}
+      contentContainerStyle={styles.chips}
     >
       {children}
     </ScrollView>

@@ -18,7 +18,7 @@ export function Meter({ share, testID }: { share: number; testID?: string }): Re
         testID={testID}
         height={8}
         backgroundColor="progress"
-        style={{ width: `${Math.round(share * 100)}%` }}
+        width={`${Math.round(share * 100)}%`}
       />
     </Column>
   );

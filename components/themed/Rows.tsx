@@ -1,6 +1,6 @@
 // Full-width rows for menus, pickers and settings.
 import type { ReactNode } from 'react';
-import { Platform, type ViewStyle } from 'react-native';
+import { Platform } from 'react-native';
 
 import type { IconName } from '@/catalog/fields/rules';
 import { RADIUS, SPACE } from '@/constants/theme';
@@ -17,22 +17,12 @@ export interface ListRowProps extends TouchableProps {
   destructive?: boolean;
 }
 
-const ROW: ViewStyle = {
-  flexDirection: 'row',
-  alignItems: 'center',
-  gap: SPACE.inset,
-  borderRadius: RADIUS.control,
-  paddingHorizontal: SPACE.gap,
-  paddingVertical: SPACE.tight,
-};
-
 export function ListRow({
   label,
   help,
   icon,
   destructive,
   children,
-  style,
   ...rest
 }: ListRowProps): ReactNode {
   const color = destructive ? 'error' : 'text';
@@ -42,7 +32,11 @@ export function ListRow({
     <Touchable
       aria-label={isNamedByText ? undefined : label}
       accessibilityHint={help}
-      style={{ ...ROW, ...style }}
+      row
+      gap={SPACE.inset}
+      borderRadius={RADIUS.control}
+      paddingHorizontal={SPACE.gap}
+      paddingVertical={SPACE.tight}
       {...rest}
     >
       {icon && <Icon name={icon} color={color} />}

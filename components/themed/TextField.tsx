@@ -10,10 +10,11 @@ import { FONT, FONT_SIZE, RADIUS, SPACE, TOUCH } from '@/constants/theme';
 import { GROWS_WITH_TEXT, SheetTextInput } from '@/device/textInput';
 
 import { usePalette } from './AppTheme';
+import { splitLayout, type LayoutProps } from './layout';
 
 export const InSheet = createContext(false);
 
-export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+export interface TextFieldProps extends Omit<TextInputProps, 'style'>, LayoutProps {
   label: string;
   invalid?: boolean;
   /** Takes the spare width of a row. */
@@ -54,8 +55,9 @@ export function TextField({
   style,
   onFocus,
   onBlur,
-  ...rest
+  ...props
 }: TextFieldProps): ReactNode {
+  const [layout, rest] = splitLayout(props);
   const Input = useContext(InSheet) ? SheetTextInput : TextInput;
   const palette = usePalette();
   const [isFocused, setIsFocused] = useState(false);
@@ -78,6 +80,7 @@ export function TextField({
         useInputStyle(invalid, isFocused),
         rest.multiline && MULTILINE,
         grow && { flex: 1 },
+        layout,
         style,
       ]}
       {...rest}

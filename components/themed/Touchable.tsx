@@ -1,28 +1,42 @@
 import type { ReactNode } from 'react';
 import { Pressable, type PressableProps, type ViewStyle } from 'react-native';
 
-import { TOUCH } from '@/constants/theme';
+import { TOUCH, type Palette } from '@/constants/theme';
 
 import { usePalette } from './AppTheme';
+import { splitLayout, type LayoutProps } from './layout';
 
 /** Each tone has one meaning. `clear` and `card` are surfaces that only show a press. */
 export type Tone = 'neutral' | 'action' | 'confirm' | 'danger' | 'current' | 'clear' | 'card';
 
-export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'>, LayoutProps {
   tone?: Tone;
+  /** A colour of its own, in place of a tone's. */
+  fill?: string;
+  /** Shows a press by fading, for content such as a picture that hides the tone. */
+  fades?: boolean;
   style?: ViewStyle;
   children?: ReactNode;
 }
 
+function colorOf(tone: Tone, isPressed: boolean, palette: Palette): string | undefined {
+  if (tone !== 'clear' && tone !== 'card')
+    return palette[isPressed ? (`${tone}Pressed` as const) : tone];
+  if (isPressed) return palette.neutral;
+  return tone === 'card' ? palette.card : undefined;
+}
+
 /** The base of everything that can be tapped: thumb-sized, and tinted while pressed. */
-export function Touchable({ tone = 'clear', style, disabled, ...rest }: TouchableProps): ReactNode {
+export function Touchable({
+  tone = 'clear',
+  fill,
+  fades = Boolean(fill),
+  style,
+  disabled,
+  ...props
+}: TouchableProps): ReactNode {
   const palette = usePalette();
-  const fill = (pressed: boolean) => {
-    if (tone !== 'clear' && tone !== 'card')
-      return palette[pressed ? (`${tone}Pressed` as const) : tone];
-    if (pressed) return palette.neutral;
-    return tone === 'card' ? palette.card : undefined;
-  };
+  const [layout, rest] = splitLayout(props);
   return (
     <Pressable
       role="button"
@@ -31,8 +45,9 @@ export function Touchable({ tone = 'clear', style, disabled, ...rest }: Touchabl
         {
           minWidth: TOUCH,
           minHeight: TOUCH,
-          backgroundColor: fill(pressed),
-          opacity: disabled ? 0.5 : 1,
+          backgroundColor: fill ?? colorOf(tone, pressed && !fades, palette),
+          opacity: disabled ? 0.5 : pressed && fades ? 0.75 : 1,
+          ...layout,
         },
         style,
       ]}
