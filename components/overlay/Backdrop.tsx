@@ -4,13 +4,13 @@ import { Pressable, StyleSheet } from 'react-native';
 import { BACKDROP } from '@/constants/theme';
 
 /** Hidden from screen readers: every overlay has a button of its own that closes it. */
-export function Backdrop({ onPress }: { onPress?(): void }): ReactNode {
+export function Backdrop({ isClear, onPress }: { isClear?: boolean; onPress?(): void }): ReactNode {
   return (
     <Pressable
       aria-hidden
       tabIndex={-1}
       onPress={onPress}
-      style={[StyleSheet.absoluteFill, { backgroundColor: BACKDROP }]}
+      style={[StyleSheet.absoluteFill, !isClear && { backgroundColor: BACKDROP }]}
     />
   );
 }

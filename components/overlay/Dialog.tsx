@@ -8,6 +8,7 @@ import { RADIUS, SPACE } from '@/constants/theme';
 import { Text, usePalette } from '../themed';
 import { Backdrop } from './Backdrop';
 import { ModalView, type ModalProps } from './ModalView';
+import { useNoticeRoom } from './noticeRoom';
 import { useOverlayFrame } from './OverlayHost';
 
 /** A tap outside does nothing, so that typed text is never lost to it. */
@@ -15,6 +16,7 @@ export function Dialog({ title, onClose, children }: ModalProps): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
   const { card } = usePalette();
   useOverlayFrame(onClose);
+  useNoticeRoom('none');
   return (
     <ModalView title={title} onClose={onClose}>
       <Backdrop />

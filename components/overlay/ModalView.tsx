@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 export interface ModalProps {
   title: string;
@@ -11,7 +11,7 @@ export interface ModalProps {
 export function ModalView({ title, onClose, children }: ModalProps): ReactNode {
   return (
     <View
-      style={{ flex: 1 }}
+      style={StyleSheet.absoluteFill}
       role="dialog"
       aria-label={title}
       aria-modal

@@ -1,13 +1,12 @@
-import { createContext, useContext, useEffect, useLayoutEffect, type ReactNode } from 'react';
+import { useContext, useEffect, useLayoutEffect, type ReactNode } from 'react';
 
 import { useBackPress } from '@/device/useBackPress';
 import { Veil } from '@/device/Veil';
 import { useObservable } from '@/hooks/useObservable';
 
 import { CrashGuard } from '../CrashGuard';
-import { overlays, removeOverlay, type Overlay } from './overlays';
-
-const Layer = createContext<{ overlay: Overlay; isOnTop: boolean } | null>(null);
+import { NoticeBar } from './NoticeBar';
+import { Layer, overlays, removeOverlay } from './overlays';
 
 /** For the frame of an overlay: routes Back to it, and removes it `exitMs` after its answer. */
 export function useOverlayFrame(onBack: () => void, exitMs = 0): { isClosing: boolean } {
@@ -50,6 +49,7 @@ export function OverlayHost({
           </Layer>
         </Veil>
       ))}
+      <NoticeBar overlayId={top?.id} isLocked={isLocked} />
     </>
   );
 }

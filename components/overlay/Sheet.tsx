@@ -1,26 +1,39 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SPACE, SPRING, TOUCH } from '@/constants/theme';
 
-import { READABLE } from '../Screen';
 import { Button, Column, Row, Text, usePalette } from '../themed';
+import { READABLE } from '../themed/layout';
 import { InSheet } from '../themed/TextField';
 import { Backdrop } from './Backdrop';
 import { ModalView, type ModalProps } from './ModalView';
+import { useNoticeRoom } from './noticeRoom';
 import { useOverlayFrame } from './OverlayHost';
 
 interface SheetProps extends ModalProps {
   closeLabel?: string;
   /** A stray swipe or tap outside does not close it. */
   isPinned?: boolean;
+  /** Takes about half the screen and dims nothing, so that what it changes shows behind it. */
+  isLow?: boolean;
   /** Stays in view under the title while the rest scrolls. */
   header?: ReactNode;
 }
 
 const EXIT_MS = 220;
+const LOW_SHARE = 0.56;
+
+const styles = StyleSheet.create({
+  background: {
+    borderTopLeftRadius: RADIUS.card,
+    borderTopRightRadius: RADIUS.card,
+    boxShadow: '0 -2px 14px rgba(0, 0, 0, 0.22)',
+    pointerEvents: 'none',
+  },
+});
 
 function Handle(): ReactNode {
   return (
@@ -31,36 +44,37 @@ function Handle(): ReactNode {
 }
 
 function Background({ style }: Pick<ViewProps, 'style'>): ReactNode {
-  const corners = { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card };
-  return (
-    <View style={[style, corners, { backgroundColor: usePalette().card, pointerEvents: 'none' }]} />
-  );
+  return <View style={[style, styles.background, { backgroundColor: usePalette().card }]} />;
 }
 
 export function Sheet({
   title,
   closeLabel = 'Done',
   isPinned,
+  isLow,
   header,
   onClose,
   children,
 }: SheetProps): ReactNode {
   const sheet = useRef<BottomSheet>(null);
   const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
   const { isClosing } = useOverlayFrame(onClose, EXIT_MS);
+  useNoticeRoom('top');
   useEffect(() => {
     if (isClosing) sheet.current?.close();
   }, [isClosing]);
 
   return (
     <ModalView title={title} onClose={onClose}>
-      {!isClosing && <Backdrop onPress={isPinned ? undefined : onClose} />}
+      {!isClosing && <Backdrop isClear={isLow} onPress={isPinned ? undefined : onClose} />}
       <BottomSheet
         ref={sheet}
         accessible={false}
         accessibilityRole={null}
         accessibilityLabel={null}
         topInset={insets.top + TOUCH}
+        maxDynamicContentSize={isLow ? height * LOW_SHARE : undefined}
         animationConfigs={SPRING}
         enablePanDownToClose={!isPinned}
         enableContentPanningGesture={false}

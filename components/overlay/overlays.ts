@@ -1,5 +1,5 @@
 // Sheets and dialogs are drawn inside the app, never as native modals, so the lock covers them.
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
 import { observable } from '@/utils/observable';
@@ -15,6 +15,8 @@ export interface Overlay {
 export type Close<T> = (answer?: T) => void;
 
 export const overlays = observable<Overlay[]>([]);
+/** The overlay that a component is drawn in, if any. */
+export const Layer = createContext<{ overlay: Overlay; isOnTop: boolean } | null>(null);
 let lastId = 0;
 
 /** Resolves with the overlay's answer, or with nothing if it was dismissed. */

@@ -1,0 +1,115 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { RADIUS, SPACE } from '@/constants/theme';
+import { announce, isScreenReaderOn } from '@/device/screenReader';
+import { useObservable } from '@/hooks/useObservable';
+
+import { Button, IconButton, Row, Text } from '../themed';
+import { useRoomLeftBy } from './noticeRoom';
+import { actOnNotice, currentNotice, endNotice, type Notice } from './notices';
+
+const SHOWN_MS = { plain: 5_000, withAction: 10_000 };
+const SCREEN_READER_STRETCH = 6;
+
+const styles = StyleSheet.create({
+  place: { position: 'absolute', pointerEvents: 'box-none' },
+  region: { alignItems: 'center', pointerEvents: 'box-none' },
+});
+
+/** The time starts again whenever the notice has been kept waiting. */
+function useExpiry(notice: Notice | null, isWaiting: boolean): void {
+  useEffect(() => {
+    if (!notice || isWaiting) return;
+    let isCurrent = true;
+    const shownMs = notice.action ? SHOWN_MS.withAction : SHOWN_MS.plain;
+    let timer = setTimeout(() => endNotice(notice), shownMs);
+    void isScreenReaderOn().then((isOn) => {
+      if (!isOn || !isCurrent) return;
+      clearTimeout(timer);
+      timer = setTimeout(() => endNotice(notice), shownMs * SCREEN_READER_STRETCH);
+    });
+    return () => {
+      isCurrent = false;
+      clearTimeout(timer);
+    };
+  }, [notice, isWaiting]);
+}
+
+function Bar({ notice, onHold }: { notice: Notice; onHold(held: Notice | null): void }): ReactNode {
+  const { message, action } = notice;
+  const holding = { onFocus: () => onHold(notice), onBlur: () => onHold(null) };
+  useEffect(() => {
+    announce(
+      notice.action ? `${notice.message}. ${notice.action.label} is available.` : notice.message,
+    );
+  }, [notice]);
+  return (
+    <Row
+      testID="notice"
+      raised
+      width="100%"
+      maxWidth={480}
+      gap={0}
+      padding={SPACE.hair}
+      paddingLeft={SPACE.inset}
+      borderRadius={RADIUS.card}
+      backgroundColor="floating"
+    >
+      <Text flex={1} paddingRight={SPACE.tight} numberOfLines={3}>
+        {message}
+      </Text>
+      {action && (
+        <Button
+          label={action.label}
+          borderRadius={RADIUS.chip}
+          onPress={() => actOnNotice(notice)}
+          {...holding}
+        />
+      )}
+      <IconButton
+        label="Dismiss"
+        icon="close"
+        color="quiet"
+        borderRadius={RADIUS.chip}
+        onPress={() => endNotice(notice)}
+        {...holding}
+      />
+    </Row>
+  );
+}
+
+interface NoticeBarProps {
+  /** The overlay on top, if there is one. */
+  overlayId: number | undefined;
+  isLocked: boolean;
+}
+
+export function NoticeBar({ overlayId, isLocked }: NoticeBarProps): ReactNode {
+  const notice = useObservable(currentNotice);
+  const room = useRoomLeftBy(overlayId);
+  const insets = useSafeAreaInsets();
+  const [held, setHeld] = useState<Notice | null>(null);
+  useExpiry(notice, room === 'none' || held === notice);
+  useEffect(() => () => endNotice(), []);
+
+  const sides = { left: insets.left + SPACE.gap, right: insets.right + SPACE.gap };
+  const edge =
+    typeof room === 'number'
+      ? { bottom: insets.bottom + room + SPACE.gap }
+      : { top: insets.top + SPACE.hair };
+  return (
+    <KeyboardStickyView
+      enabled={room !== 'top'}
+      offset={{ opened: insets.bottom }}
+      style={[styles.place, sides, edge]}
+    >
+      {/* A browser announces changes only in a region that was there before. */}
+      <View role="status" style={styles.region}>
+        {notice && room !== 'none' && !isLocked && <Bar notice={notice} onHold={setHeld} />}
+      </View>
+    </KeyboardStickyView>
+  );
+}
