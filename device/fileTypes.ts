@@ -18,6 +18,7 @@ export interface Files {
   adopt(temporaryUri: string, name: string): Promise<number>;
   discardTemporary(uri: string): void;
   copyMedia(from: string, to: string): Promise<void>;
+  hasMedia(name: string): Promise<boolean>;
   /** Ignores a file that has already gone. */
   remove(folder: Folder, name: string): Promise<void>;
   list(folder: Folder): Promise<string[]>;

@@ -74,6 +74,8 @@ export const files: Files = {
 
   copyMedia: async (from, to) => writeMedia(to, await fileIn('media', from)),
 
+  hasMedia: async (name) => Boolean(await fileIn('media', name).catch(nullIfMissing)),
+
   async remove(folder, name) {
     await (await directory(folder)).removeEntry(name).catch(nullIfMissing);
   },

@@ -6,3 +6,10 @@ export async function shareExport(name: string): Promise<void> {
   link.download = name;
   link.click();
 }
+
+/** A download leaves no sheet open. */
+export function withdrawOffers(): Promise<void> {
+  return Promise.resolve();
+}
+
+export const saveExportToFolder = null;

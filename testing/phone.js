@@ -31,6 +31,10 @@ function reset() {
     root,
     documents: path.join(root, 'documents'),
     cache: path.join(root, 'cache'),
+    provider: path.join(root, 'provider'),
+    providerCanSeek: true,
+    picksFolder: false,
+    addressesParsed: 0,
     cachedFiles: 0,
     connections: [],
     writes: 0,
@@ -44,6 +48,7 @@ function reset() {
     pickerLaunches: [],
     interruptedPick: null,
     documentPicks: [],
+    shareAnswers: [],
     shared: [],
     printed: [],
     openedLinks: [],
@@ -53,8 +58,7 @@ function reset() {
     position: { lat: 47.979, lng: -122.2021 },
     lastKnownPosition: null,
   });
-  fs.mkdirSync(state.documents);
-  fs.mkdirSync(state.cache);
+  for (const folder of [state.documents, state.cache, state.provider]) fs.mkdirSync(folder);
 }
 
 /** Breaks the nth write from now: 'fail' breaks that one, 'full' and 'kill' those after it too. */
@@ -94,6 +98,18 @@ function unreadableFile(fileName = 'broken.jpg') {
   return { uri: cacheFile('jpg', 'not a picture'), fileName, mimeType: 'image/jpeg' };
 }
 
+/** Takes each file's content by its name. With nothing queued, the collector cancels. */
+function willPickDocuments(contents) {
+  state.documentPicks.push(Object.entries(contents).map(([name, content]) => ({ name, content })));
+}
+
+/** The next share sheet stays up until the returned step sends its file. */
+function willLeaveShareSheetOpen() {
+  let answer;
+  state.shareAnswers.push(new Promise((resolve) => (answer = resolve)));
+  return () => answer(true);
+}
+
 module.exports = {
   state,
   reset,
@@ -111,7 +127,10 @@ module.exports = {
   cacheFile,
   /** What the camera or the library returns next. With nothing queued, the collector cancels. */
   willPick: (...assets) => void state.picks.push(assets),
-  willPickDocument: (bytes) => void state.documentPicks.push(bytes),
+  willPickDocument: (content, name = 'picked.zip') => willPickDocuments({ [name]: content }),
+  willPickDocuments,
+  willDismissShareSheet: () => void state.shareAnswers.push(false),
+  willLeaveShareSheetOpen,
   mediaPath,
   mediaFiles: () => filesUnder(mediaPath()),
   cacheFiles: () => filesUnder(state.cache),

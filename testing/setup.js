@@ -9,6 +9,7 @@ jest.mock('../node_modules/expo-sqlite/build/SQLiteDevToolsClient', () => ({
 jest.mock('expo-crypto', () => require('./standIns/crypto'));
 jest.mock('expo-document-picker', () => require('./standIns/documentPicker'));
 jest.mock('expo-file-system', () => require('./standIns/fileSystem'));
+jest.mock('expo-file-system/legacy', () => require('./standIns/fileSystem'));
 jest.mock('expo-image-manipulator', () => require('./standIns/imageManipulator'));
 jest.mock('expo-image-picker', () => require('./standIns/imagePicker'));
 jest.mock('expo-linking', () => require('./standIns/linking'));

@@ -4,8 +4,8 @@ import { showDayOf } from '@/catalog/calendar';
 import { tell, withProgress } from '@/components/overlay';
 import { Problem } from '@/components/Problem';
 import { Button, Row, Text } from '@/components/themed';
+import { pickDocument } from '@/device/documents';
 import { deviceLocale } from '@/device/locale';
-import { pickBackupFile } from '@/device/picker';
 import { useSubmit } from '@/hooks/useSubmit';
 import { useBackup, useLastBackupAt } from '@/hooks/useTransfers';
 import { timeAgo } from '@/utils/time';
@@ -32,7 +32,7 @@ export function BackupCard(): ReactNode {
   }
 
   async function restore(): Promise<void> {
-    const uri = await pickBackupFile();
+    const uri = (await pickDocument())?.uri;
     if (!uri) return;
     const { collectionNames, items, files } = await withProgress(
       'Restoring',
