@@ -26,7 +26,8 @@ export function isDate(value: unknown): value is string {
   return (
     typeof value === 'string' &&
     /^[1-9]\d{3}-\d\d-\d\d$/.test(value) &&
-    noonOn(value).getUTCDate() === Number(value.slice(8))
+    // Engines differ in what they refuse: Hermes reads month 13 as the next January.
+    noonOn(value).toJSON() === `${value}T12:00:00.000Z`
   );
 }
 
@@ -35,7 +36,9 @@ export function isTime(value: unknown): value is string {
 }
 
 export function isInstant(value: unknown): value is string {
-  return typeof value === 'string' && /^\d{4}-\d\d-\d\d/.test(value) && !isNaN(Date.parse(value));
+  if (typeof value !== 'string') return false;
+  const [, date, time = '00:00'] = /^(.{10})(?:$|[T ](.{5})(?!:[6-9]))/.exec(value) ?? [];
+  return isDate(date) && isTime(time) && !isNaN(Date.parse(value));
 }
 
 export function showDate(date: string, locale: Locale): string {
