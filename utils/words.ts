@@ -1,5 +1,18 @@
+import { memoize } from 'es-toolkit';
+
+/** Groups a number's digits as this locale does, and keeps them Latin. */
+export const groupedFormat = memoize((tag: string) => new Intl.NumberFormat(`${tag}-u-nu-latn`));
+
+let countLocale = 'en-US';
+
+/** Set at launch: counts are worded in layers that cannot ask the device. */
+export function groupCountsAs(tag: string): void {
+  countLocale = tag;
+}
+
 export function thousands(count: number): string {
-  return String(count).replace(/\B(?=(\d{3})+$)/g, ',');
+  // Formatting crosses into the platform on phones, and most counts have nothing to group.
+  return count < 1000 ? String(count) : groupedFormat(countLocale).format(count);
 }
 
 export function counted(count: number, one: string, many = `${one}s`): string {
