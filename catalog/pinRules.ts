@@ -5,9 +5,19 @@ export const RELOCK_AFTER_MS = 60_000;
 const FIRST_WAIT_MS = 30_000;
 const LONGEST_WAIT_MS = 15 * 60_000;
 
+/** The wall clock can be changed, and the steady clock may stop while the phone sleeps. */
+export interface Moment {
+  wall: number;
+  steady: number;
+  /** On phones. In a browser the steady clock starts again with the page. */
+  countsFromBoot?: boolean;
+}
+
 export interface Attempts {
   failedAttempts: number;
   lockedUntil: string | null;
+  /** When the wait began, on a steady clock that counts from boot. */
+  waitingSince?: number;
 }
 
 export const NO_ATTEMPTS: Attempts = { failedAttempts: 0, lockedUntil: null };
@@ -21,32 +31,39 @@ function waitEarned(failedAttempts: number): number {
   return rounds ? Math.min(FIRST_WAIT_MS * 2 ** (rounds - 1), LONGEST_WAIT_MS) : 0;
 }
 
-const waitingFrom = (now: number, failedAttempts: number): Attempts => ({
+const waitingFrom = (now: Moment, failedAttempts: number): Attempts => ({
   failedAttempts,
-  lockedUntil: new Date(now + waitEarned(failedAttempts)).toISOString(),
+  lockedUntil: new Date(now.wall + waitEarned(failedAttempts)).toISOString(),
+  ...(now.countsFromBoot && { waitingSince: now.steady }),
 });
 
-export function afterWrongTry(attempts: Attempts, now: number): Attempts {
+export function afterWrongTry(attempts: Attempts, now: Moment): Attempts {
   const failedAttempts = attempts.failedAttempts + 1;
   return failedAttempts % TRIES_PER_ROUND
     ? { failedAttempts, lockedUntil: null }
     : waitingFrom(now, failedAttempts);
 }
 
-export function waitLeft({ lockedUntil }: Attempts, now: number): number {
-  return lockedUntil ? Math.max(0, Date.parse(lockedUntil) - now) : 0;
+export function waitLeft(attempts: Attempts, now: Moment): number {
+  const { failedAttempts, lockedUntil, waitingSince } = attempts;
+  if (!lockedUntil) return 0;
+  const left =
+    waitingSince === undefined
+      ? Date.parse(lockedUntil) - now.wall
+      : waitEarned(failedAttempts) - (now.steady - waitingSince);
+  return Math.max(0, left);
 }
 
-/** A clock that was set back must not stretch the wait beyond what was earned. */
-export function withClockChecked(attempts: Attempts, now: number): Attempts {
-  const isStretched = waitLeft(attempts, now) > waitEarned(attempts.failedAttempts);
-  return isStretched ? waitingFrom(now, attempts.failedAttempts) : attempts;
-}
-
-/** The wall clock can be changed, and the steady clock may stop while the phone sleeps. */
-export interface Moment {
-  wall: number;
-  steady: number;
+/** A restart or a clock set back must neither stretch a wait nor bring back one that was served. */
+export function withClockChecked(attempts: Attempts, now: Moment): Attempts {
+  const { failedAttempts, lockedUntil, waitingSince } = attempts;
+  const left = waitLeft(attempts, now);
+  if (!left) return lockedUntil ? { failedAttempts, lockedUntil: null } : attempts;
+  if (left <= waitEarned(failedAttempts)) return attempts;
+  // After a restart, the time since boot has been served at least.
+  return waitingSince === undefined
+    ? waitingFrom(now, failedAttempts)
+    : { ...attempts, waitingSince: 0 };
 }
 
 const CLOCK_SLACK_MS = 2_000;

@@ -12,12 +12,19 @@ export interface FileWriter {
   close(): Promise<void>;
 }
 
+export interface Patch {
+  offset: number;
+  bytes: Uint8Array;
+}
+
 /** What the phone's file system and the browser's both provide. */
 export interface Files {
   /** Moves a temporary file into the media folder and returns its size. */
   adopt(temporaryUri: string, name: string): Promise<number>;
   discardTemporary(uri: string): void;
   copyMedia(from: string, to: string): Promise<void>;
+  /** Overwrites parts of a stored file where they are. */
+  patchMedia(name: string, patches: Iterable<Patch>): Promise<void>;
   hasMedia(name: string): Promise<boolean>;
   /** Ignores a file that has already gone. */
   remove(folder: Folder, name: string): Promise<void>;

@@ -1,4 +1,4 @@
-import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths, type FileHandle } from 'expo-file-system';
 import { cacheDirectory, documentDirectory, readDirectoryAsync } from 'expo-file-system/legacy';
 
 import { NOT_ENOUGH_STORAGE } from '@/utils/errors';
@@ -33,6 +33,12 @@ async function writing<T>(target: File, write: (target: File) => Promise<T> | T)
     const isFull = Paths.availableDiskSpace < NEARLY_FULL_BYTES;
     deleteIfPresent(target);
     throw isFull ? new Error(NOT_ENOUGH_STORAGE, { cause: error }) : error;
+  }
+}
+
+async function writeInSlices(handle: FileHandle, bytes: Uint8Array): Promise<void> {
+  for (let start = 0; start < bytes.length; start += SLICE_BYTES) {
+    await handle.writeBytes(bytes.subarray(start, start + SLICE_BYTES));
   }
 }
 
@@ -79,6 +85,18 @@ export const files: Files = {
   copyMedia: (from, to) =>
     writing(fileIn('media', to), (target) => fileIn('media', from).copy(target)),
 
+  async patchMedia(name, patches) {
+    const handle = fileIn('media', name).open(FileMode.ReadWrite);
+    try {
+      for (const { offset, bytes } of patches) {
+        handle.offset = offset;
+        await writeInSlices(handle, bytes);
+      }
+    } finally {
+      handle.close();
+    }
+  },
+
   hasMedia: async (name) => fileIn('media', name).exists,
 
   remove: async (folder, name) => deleteIfPresent(fileIn(folder, name)),
@@ -100,12 +118,7 @@ export const files: Files = {
       return target.open(FileMode.WriteOnly);
     });
     return {
-      write: (bytes) =>
-        writing(target, async () => {
-          for (let start = 0; start < bytes.length; start += SLICE_BYTES) {
-            await handle.writeBytes(bytes.subarray(start, start + SLICE_BYTES));
-          }
-        }),
+      write: (bytes) => writing(target, () => writeInSlices(handle, bytes)),
       close: async () => handle.close(),
     };
   },

@@ -74,6 +74,21 @@ export const files: Files = {
 
   copyMedia: async (from, to) => writeMedia(to, await fileIn('media', from)),
 
+  async patchMedia(name, patches) {
+    const handle = await (await directory('media')).getFileHandle(name);
+    const writable = await handle.createWritable({ keepExistingData: true });
+    try {
+      for (const { offset, bytes } of patches) {
+        await writable.seek(offset);
+        await writable.write(bytes as Uint8Array<ArrayBuffer>);
+      }
+      await writable.close();
+    } catch (error) {
+      await writable.abort().catch(() => undefined);
+      throw error;
+    }
+  },
+
   hasMedia: async (name) => Boolean(await fileIn('media', name).catch(nullIfMissing)),
 
   async remove(folder, name) {

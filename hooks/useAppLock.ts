@@ -2,18 +2,20 @@ import { useEffect, useState } from 'react';
 import { AppState, Keyboard } from 'react-native';
 
 import { shouldRelock, type Moment } from '@/catalog/pinRules';
+import { thisMoment } from '@/device/clocks';
+import { withdrawOffers } from '@/device/sharing';
 import { silence } from '@/device/sound';
 import { hasPin } from '@/services/pin';
 import { observable } from '@/utils/observable';
 import { until } from '@/utils/until';
+
+import { reportError } from './queryClient';
 
 export interface AppLock {
   /** 'launch' until the first unlock. 'away' covers the screen in the background, before it is known how long that lasts. */
   state: 'launch' | 'locked' | 'away' | 'open';
   unlock(): void;
 }
-
-const thisMoment = (): Moment => ({ wall: Date.now(), steady: performance.now() });
 
 const isOpen = observable(true);
 
@@ -40,6 +42,7 @@ export function useAppLock(): AppLock {
         if (next === 'locked') {
           Keyboard.dismiss();
           silence();
+          withdrawOffers().catch(reportError);
         }
         setState((current) => (current === 'away' ? next : current));
       }

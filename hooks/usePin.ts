@@ -18,12 +18,14 @@ export function useHasPin(): boolean {
 export interface PinGate {
   /** Above zero while wrong tries have shut the keypad. */
   waitSeconds: number;
-  /** Resolves with what is wrong, or with nothing for the right PIN. */
-  tryPin(pin: string): Promise<string | undefined>;
+  /** What was wrong with the latest try. A try that began a wait needs no more words. */
+  error: string | undefined;
+  tryPin(pin: string): Promise<boolean>;
 }
 
 export function usePinGate(): PinGate {
   const [waitSeconds, setWaitSeconds] = useState(0);
+  const [error, setError] = useState<string>();
   const isWaiting = waitSeconds > 0;
 
   useEffect(() => {
@@ -36,14 +38,16 @@ export function usePinGate(): PinGate {
 
   return {
     waitSeconds,
+    error,
     async tryPin(pin) {
-      if (pinError(pin)) return pinError(pin);
+      setError(pinError(pin));
+      if (pinError(pin)) return false;
       const { isCorrect, triesLeft, waitMs } = await checkPin(pin);
       setWaitSeconds(Math.ceil(waitMs / 1000));
-      if (isCorrect) return undefined;
-      return waitMs
-        ? 'Wrong PIN.'
-        : `Wrong PIN. ${counted(triesLeft, 'try', 'tries')} left before a wait.`;
+      if (!isCorrect && !waitMs) {
+        setError(`Wrong PIN. ${counted(triesLeft, 'try', 'tries')} left before a wait.`);
+      }
+      return isCorrect;
     },
   };
 }

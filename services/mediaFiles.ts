@@ -8,6 +8,7 @@ import { readFileNames } from '@/db/media';
 import { newId } from '@/device/crypto';
 import { files } from '@/device/files';
 import type { Job } from '@/utils/job';
+import { asRunningJob } from '@/utils/runningJobs';
 
 const DELETE_BATCH = 200;
 
@@ -39,20 +40,23 @@ export function discardTemporary(uri: string): void {
 }
 
 /** Runs work that adds files and then commits. If it fails, the files it named are removed. */
-export async function addingFiles<T>(
+export function addingFiles<T>(
   work: (nameFile: (extension: string) => string) => Promise<T>,
 ): Promise<T> {
   const named: string[] = [];
-  try {
-    return await work((extension) => {
-      const name = newFileName(extension);
-      named.push(name);
-      return name;
-    });
-  } catch (error) {
-    await deleteFiles(named);
-    throw error;
-  }
+  const nameFile = (extension: string) => {
+    const name = newFileName(extension);
+    named.push(name);
+    return name;
+  };
+  return asRunningJob(async () => {
+    try {
+      return await work(nameFile);
+    } catch (error) {
+      await deleteFiles(named);
+      throw error;
+    }
+  });
 }
 
 /** Removes what a kill left behind. It must start before anything else can add a file. */

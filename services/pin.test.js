@@ -13,7 +13,18 @@ const opens = async (pin) => (await checkPin(pin)).isCorrect;
 const tryWrong = async (count) =>
   (await Promise.all(Array.from({ length: count }, () => checkPin('0000')))).at(-1);
 
+let uptime;
+
+function pass(ms) {
+  moveClock(ms);
+  uptime += ms;
+}
+
+afterEach(() => jest.restoreAllMocks());
+
 beforeEach(async () => {
+  uptime = 3_600_000;
+  jest.spyOn(performance, 'now').mockImplementation(() => uptime);
   setClock('2024-01-02T10:00:00Z');
   await launch();
   await replacePin('', '1234');
@@ -36,9 +47,9 @@ test('five wrong tries lock for 30 s, across a restart, and then the PIN opens',
   await launch();
   expect((await tryWrong(1)).waitMs).toBe(30_000);
   await launch();
-  moveClock(29_999);
+  pass(29_999);
   expect(await opens('1234')).toBe(false);
-  moveClock(1);
+  pass(1);
   expect(await opens('1234')).toBe(true);
   expect((await tryWrong(5)).waitMs).toBe(30_000);
 });
@@ -47,17 +58,26 @@ test('the wait doubles up to 15 minutes, and tries during it do not count', asyn
   const waits = [];
   for (let round = 0; round < 7; round++) {
     waits.push((await tryWrong(8)).waitMs);
-    moveClock(waits.at(-1));
+    pass(waits.at(-1));
   }
   expect(waits.map((ms) => ms / 1000)).toEqual([30, 60, 120, 240, 480, 900, 900]);
 });
 
-test('a clock set back a year leaves the same wait, which then runs out', async () => {
+test.each([2023, 2025])('a clock set to %d leaves the same wait, which runs out', async (year) => {
   await tryWrong(5);
-  setClock('2023-01-02T10:00:00Z');
+  setClock(`${year}-01-02T10:00:00Z`);
   await launch();
   expect(await pinWaitLeft()).toBe(30_000);
-  moveClock(30_000);
+  pass(30_000);
+  expect(await opens('1234')).toBe(true);
+});
+
+test('after the phone restarts, only the time since then counts as served', async () => {
+  await tryWrong(5);
+  uptime = 20_000;
+  await launch();
+  expect(await pinWaitLeft()).toBe(10_000);
+  pass(10_000);
   expect(await opens('1234')).toBe(true);
 });
 
@@ -79,7 +99,7 @@ test('changing or removing needs the current PIN, and wrong tries there count', 
 test('on a full disk tries stay limited and the right PIN still opens', async () => {
   phone.fillDisk();
   expect((await tryWrong(5)).waitMs).toBe(30_000);
-  moveClock(30_000);
+  pass(30_000);
   expect(await opens('1234')).toBe(true);
 });
 

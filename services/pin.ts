@@ -10,6 +10,7 @@ import {
 } from '@/catalog/pinRules';
 import { transact, withSql } from '@/db/connection';
 import { readSetting, writeSetting, type PinRecord } from '@/db/settings';
+import { thisMoment } from '@/device/clocks';
 import { newSalt, sha256 } from '@/device/crypto';
 import { hideFromAppSwitcher } from '@/device/privacy';
 import { keepSecureCopy } from '@/device/secureCopy';
@@ -43,7 +44,7 @@ async function storeAttempts(attempts: Attempts): Promise<void> {
 async function currentAttempts(): Promise<Attempts> {
   const stored =
     unstoredAttempts ?? (await withSql((sql) => readSetting(sql, 'pinAttempts'))) ?? NO_ATTEMPTS;
-  const checked = withClockChecked(stored, Date.now());
+  const checked = withClockChecked(stored, thisMoment());
   if (checked !== stored) await storeAttempts(checked);
   return checked;
 }
@@ -62,21 +63,21 @@ export async function loadPin(): Promise<void> {
 }
 
 export function pinWaitLeft(): Promise<number> {
-  return inTurn(async () => waitLeft(await currentAttempts(), Date.now()));
+  return inTurn(async () => waitLeft(await currentAttempts(), thisMoment()));
 }
 
 export function checkPin(pin: string): Promise<PinCheck> {
   return inTurn(async () => {
     let attempts = await currentAttempts();
     let isCorrect = false;
-    if (!waitLeft(attempts, Date.now())) {
+    if (!waitLeft(attempts, thisMoment())) {
       const record = await withSql((sql) => readSetting(sql, 'pin'));
       isCorrect = !record || (await hashOf(pin, record.pinSalt)) === record.pinHash;
-      attempts = isCorrect ? NO_ATTEMPTS : afterWrongTry(attempts, Date.now());
+      attempts = isCorrect ? NO_ATTEMPTS : afterWrongTry(attempts, thisMoment());
       await storeAttempts(attempts);
     }
     const triesLeft = TRIES_PER_ROUND - (attempts.failedAttempts % TRIES_PER_ROUND);
-    return { isCorrect, triesLeft, waitMs: waitLeft(attempts, Date.now()) };
+    return { isCorrect, triesLeft, waitMs: waitLeft(attempts, thisMoment()) };
   });
 }
 

@@ -6,7 +6,7 @@ const { countWrite, nextFault } = require('./faults');
 const state = require('./state');
 
 const NO_SPACE = 'ENOSPC (No space left on device)';
-const FileMode = { ReadOnly: 'r', WriteOnly: 'w' };
+const FileMode = { ReadOnly: 'r', WriteOnly: 'w', ReadWrite: 'rw' };
 /** Android copies each write into one Java array, and a large one exhausts its heap. */
 const LARGEST_WRITE = 2 ** 20;
 

@@ -1,5 +1,6 @@
 // Its questions are steps of this screen, because ordinary dialogs sit underneath the lock.
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
+import { AppState } from 'react-native';
 
 import { PinField } from '@/components/PinField';
 import { Problem } from '@/components/Problem';
@@ -18,13 +19,10 @@ interface LockViewProps {
 function PinEntry({ onUnlock, onForgot }: { onUnlock(): void; onForgot(): void }): ReactNode {
   const gate = usePinGate();
   const [pin, setPin] = useState('');
-  const [error, setError] = useState<string>();
   const isWaiting = gate.waitSeconds > 0;
   const { submit, failure } = useSubmit(async () => {
     setPin('');
-    const wrong = await gate.tryPin(pin);
-    setError(wrong);
-    if (!wrong) onUnlock();
+    if (await gate.tryPin(pin)) onUnlock();
   });
   return (
     <>
@@ -36,7 +34,7 @@ function PinEntry({ onUnlock, onForgot }: { onUnlock(): void; onForgot(): void }
         label="PIN"
         autoFocus
         value={pin}
-        error={error}
+        error={gate.error}
         waitSeconds={gate.waitSeconds}
         blurOnSubmit={false}
         onChangeText={setPin}
@@ -59,6 +57,11 @@ export function LockView({ onUnlock, onWipe }: LockViewProps): ReactNode {
   const [step, setStep] = useState<'pin' | 'warned' | 'final'>('pin');
   const wiping = useSubmit(onWipe);
   useBackPress(true, () => (step === 'pin' ? leaveApp() : setStep('pin')));
+  // Whoever comes back expects the PIN box, and must not meet the last erase button in its place.
+  useEffect(() => {
+    const leaving = AppState.addEventListener('change', () => setStep('pin'));
+    return () => leaving.remove();
+  }, []);
   const keep = (
     <Button
       label="Keep my data"

@@ -32,10 +32,9 @@ function PinDialog({
           repeated: typed.repeated === typed.next ? undefined : 'The two PINs differ.',
         }
       : {};
-    if (asksCurrent && !found.next && !found.repeated)
-      found.current = await gate.tryPin(typed.current);
     setErrors(found);
     if (Object.values(found).some(Boolean)) return;
+    if (asksCurrent && !(await gate.tryPin(typed.current))) return;
     await replacePin(typed.current, asksNext ? typed.next : null);
     onClose();
   });
@@ -55,6 +54,7 @@ function PinDialog({
           autoFocus
           waitSeconds={gate.waitSeconds}
           {...entry('current')}
+          error={gate.error}
         />
       )}
       {asksNext && (
