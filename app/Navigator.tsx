@@ -49,7 +49,12 @@ export function Navigator({
       <Stack.Navigator
         // In a browser, detaching a screen collapses its list and loses the scroll position.
         detachInactiveScreens={Platform.OS !== 'web'}
-        screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}
+        screenOptions={{
+          headerShown: false,
+          cardStyle: { flex: 1 },
+          // Any wider, and the swipe back takes a drag from the start of a slider.
+          gestureResponseDistance: 20,
+        }}
         screenLayout={({ children, navigation }) => (
           <CrashGuard onLeave={navigation.canGoBack() ? () => navigation.goBack() : undefined}>
             {children}
