@@ -20,5 +20,11 @@ export const LIMITS = {
   photoSide: 4_096,
   thumbnailSide: 480,
   pdfItems: 2_500,
+  sheetRows: 200_000,
+  sheetColumns: 250,
+  /** Of the file, and of a workbook once unpacked. */
+  sheetBytes: 100 * 1024 * 1024,
+  /** Excel's own limit. */
+  excelCellLength: 32_767,
   backupCatalogBytes: 200 * 1024 * 1024,
 } as const;
