@@ -6,7 +6,7 @@ import { displayValue, inputFor, readInput } from './fields';
 import { fromUnits, readNumber, showAmount, toUnits } from './numbers';
 
 const price = aField('number');
-const whole = aField('number', { decimals: 0 });
+const whole = aField('number', { decimals: 0, isMoney: false });
 
 describe.each([ENGLISH, GERMAN])('in $tag', (locale) => {
   test.each([
