@@ -4,6 +4,7 @@ import { stayAwake } from '@/device/awake';
 import { useObservable } from '@/hooks/useObservable';
 import type { Job } from '@/utils/job';
 import { observable, type Observable } from '@/utils/observable';
+import { asRunningJob } from '@/utils/runningJobs';
 
 import { Spinner } from '../Loaded';
 import { Button, Meter, Row, Text } from '../themed';
@@ -51,10 +52,11 @@ export async function withProgress<T>(
     );
   });
   try {
-    return await work({
+    const job: Job = {
       signal: controller.signal,
       onProgress: (done, total) => percent.set(Math.floor((done / total) * 100)),
-    });
+    };
+    return await asRunningJob(() => work(job), controller);
   } finally {
     closeDialog();
   }
