@@ -13,6 +13,7 @@ const UNCOMPILED_PACKAGES = [
   'react-redux',
   '@reduxjs',
   'immer',
+  'hucre',
 ];
 
 // Slow, and they reach no code that differs between the two platforms.

@@ -14,7 +14,7 @@ test.each([
   ['O’Hara', "o'hara"],
   ['a–b—c‑d', 'a-b-c-d'],
   ['ΟΔΥΣΣΕΎΣ', 'οδυσσευσ'],
-  ['ｶﾞﾝﾀﾞﾑ', 'ガンダム'],
+  ['ｶﾞﾝﾀﾞﾑ', 'がんだむ'],
 ])('%s folds to %s', (text, folded) => {
   expect(fold(text)).toBe(folded);
 });

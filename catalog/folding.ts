@@ -9,6 +9,8 @@ const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u2060\ufe0e\ufe0f\ufeff]/g;
 // Marks on other scripts make another letter (が, й, Thai and Indic vowels), so they stay.
 const ACCENTED = /([a-z\u00df-\u024f\u0370-\u03ff])[\u0300-\u036f]+/g;
 const OPTIONAL_MARKS = /[\u0300\u0301\u0591-\u05bd\u05c1\u05c2\u064b-\u0652]/g;
+const KATAKANA = /[\u30a1-\u30f6]/g;
+const TO_HIRAGANA = 0x60;
 const UNDECOMPOSED: Record<string, string> = {
   ß: 'ss',
   ø: 'o',
@@ -34,18 +36,43 @@ function foldUnicode(text: string): string {
     .replace(ACCENTED, '$1')
     .normalize('NFC')
     .replace(OPTIONAL_MARKS, '')
+    .replace(KATAKANA, (kana) => String.fromCharCode(kana.charCodeAt(0) - TO_HIRAGANA))
     .replace(/[ßøæœłđðþıςё]/g, (letter) => UNDECOMPOSED[letter] ?? letter);
 }
 
 export function fold(text: string): string {
-  const folded = PLAIN_ASCII.test(text) ? text.toLowerCase() : foldUnicode(text);
-  return folded.replace(/\s+/g, ' ').trim();
+  return PLAIN_ASCII.test(text) ? text.toLowerCase() : foldUnicode(text);
 }
 
-/** A key whose byte order is natural order: each run of digits is prefixed with its length. */
+// Emoji and % are letters. Without a JIT the Unicode classes are several times slower.
+const WORD = /[\p{L}\p{M}\p{N}\p{So}%]+/gu;
+const ASCII_WORD = /[a-z\d%]+/g;
+const PUNCTUATION = /[^\p{L}\p{M}\p{N}\p{So}%\s]+/gu;
+const ASCII_PUNCTUATION = /[^a-z\d%\s]+/g;
+const SILENT = /['©®]/g;
+
+/** The words of folded text. An apostrophe joins, and other punctuation divides. */
+export function wordsIn(folded: string): string[] {
+  return folded.replace(SILENT, '').match(PLAIN_ASCII.test(folded) ? ASCII_WORD : WORD) ?? [];
+}
+
+export function punctuationIn(folded: string): string[] {
+  return folded.match(PLAIN_ASCII.test(folded) ? ASCII_PUNCTUATION : PUNCTUATION) ?? [];
+}
+
+export const ARTICLES = ['a ', 'an ', 'the '];
+/** Ends the key of a name like A-Wing, whose first word is no article. It sorts before anything. */
+export const NO_ARTICLE = '\u0001';
+const FALSE_ARTICLE = /^[\s"(]*(?:an?|the)[-.&/]/;
+
+/** A key that sorts in natural order: each run of digits is prefixed with its length. */
 export function naturalKey(text: string): string {
-  return fold(text).replace(/0*(\d+)/g, (_, digits: string) => {
-    const length = String(digits.length);
-    return `${length.length}${length}${digits}`;
-  });
+  const folded = fold(text);
+  const key = wordsIn(folded)
+    .join(' ')
+    .replace(/0*(\d+)/g, (_, digits: string) => {
+      const length = String(digits.length);
+      return `${length.length}${length}${digits}`;
+    });
+  return FALSE_ARTICLE.test(folded) ? key + NO_ARTICLE : key;
 }

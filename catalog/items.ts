@@ -65,8 +65,10 @@ export function withMediaIds(
 ): Values {
   const replaced = { ...values };
   for (const field of fields) {
-    const ids = mediaIdsIn(values, [field]);
-    if (ids.length) replaced[field.id] = ids.flatMap(newIdOf);
+    if (!rulesOf(field).mediaKind || !values[field.id]) continue;
+    const ids = mediaIdsIn(values, [field]).flatMap(newIdOf);
+    if (ids.length) replaced[field.id] = ids;
+    else delete replaced[field.id];
   }
   return replaced;
 }

@@ -1,53 +1,80 @@
-// What is stored for search, and how typed words are matched against it.
+// The search rule: what is kept of a text, and what typed words ask of it.
 import { uniq } from 'es-toolkit';
 
 import { LIMITS } from '@/constants/limits';
 import { Refusal } from '@/utils/errors';
 import { cleanText } from '@/utils/words';
 
-import { fold } from './folding';
+import { fold, punctuationIn, wordsIn } from './folding';
 
-/** One typed word. It matches when the text contains any of its spellings. */
-export type Term = string[];
-
-const INNER_PUNCTUATION = /([\p{L}\p{M}\p{N}])(\p{P}+)(?=([\p{L}\p{N}]))/gu;
-const MAY_HAVE_PUNCTUATION = /[^a-z0-9 ][^ ]/;
-const DIGIT = /\d/;
-
-function withoutInnerPunctuation(word: string): string {
-  if (!MAY_HAVE_PUNCTUATION.test(word)) return word;
-  return word.replace(INNER_PUNCTUATION, (_, before: string, marks: string, after: string) => {
-    // 12.5 is not 125, but it is 12,5.
-    const isDecimalMark = /^[.,]$/.test(marks) && DIGIT.test(before) && DIGIT.test(after);
-    return isDecimalMark ? `${before}.` : before;
-  });
+export interface IndexedText {
+  /** Its distinct words and runs of punctuation. */
+  keys: string[];
+  /** Its words in order, each after a space. Null when there are not two to join. */
+  phrase: string | null;
 }
 
-/** The folded text, followed by the bare spelling of each word with punctuation inside. */
-export function searchable(text: string): string {
-  const folded = fold(text);
-  if (!MAY_HAVE_PUNCTUATION.test(folded)) return folded;
-  const bare = folded.split(' ').flatMap((word) => {
-    const spelling = withoutInnerPunctuation(word);
-    return spelling === word ? [] : [spelling];
-  });
-  return [folded, ...bare].join('\n');
+/** Found inside a word, or across words from the start of one. */
+export interface TextTerm {
+  text: string;
+  /** The words as they were spaced, which are also found from inside a word. */
+  spaced?: string[];
 }
 
-export function searchTerms(typed: string): Term[] {
-  const words = uniq(fold(cleanText(typed)).split(' ')).filter(Boolean);
-  if (words.length > LIMITS.searchWords || typed.length > LIMITS.textLength) {
-    throw new Refusal(
-      `Search takes up to ${LIMITS.searchWords} words and ${LIMITS.textLength} characters.`,
-    );
-  }
-  return words
-    .map((word) => word.replace(/^#(?=\d)/, ''))
-    .map((word) => uniq([word, withoutInnerPunctuation(word)]));
+export type Term = TextTerm | { boxNumber: string };
+
+const spokenWords = (folded: string) => wordsIn(folded.replaceAll('&', ' and '));
+
+export function searchWords(text: string): string[] {
+  return spokenWords(fold(text));
 }
 
-/** The typed text as one phrase, for "contains". */
-export function phraseTerm(typed: string): Term {
-  const phrase = fold(cleanText(typed));
-  return uniq([phrase, withoutInnerPunctuation(phrase)]);
+const ONLY_WORDS = /^[a-z\d]+(?: [a-z\d]+)*$/;
+
+export function indexedText(text: string): IndexedText {
+  const lowered = text.toLowerCase();
+  const folded = ONLY_WORDS.test(lowered) ? null : fold(text);
+  const words = folded === null ? lowered.split(' ') : spokenWords(folded);
+  const keys = folded === null ? words : words.concat(punctuationIn(folded));
+  return {
+    keys: keys.length > 1 ? uniq(keys) : keys,
+    phrase: words.length > 1 ? ` ${words.join(' ')}` : null,
+  };
+}
+
+function foldTyped(typed: string): string {
+  if (typed.length > LIMITS.textLength) throw tooLong();
+  return fold(cleanText(typed));
+}
+
+const tooLong = () =>
+  new Refusal(
+    `Search takes up to ${LIMITS.searchWords} words and ${LIMITS.textLength} characters.`,
+  );
+
+const BOX_NUMBER = /#\s*(\d[a-z\d]*)/g;
+
+/** Every term must be found. Where the collection has no box numbers, #57 is the word 57. */
+export function searchTerms(typed: string, hasBoxNumbers: boolean): Term[] {
+  const folded = foldTyped(typed);
+  const numbers: Term[] = [];
+  const rest = hasBoxNumbers
+    ? folded.replace(BOX_NUMBER, (_, boxNumber: string) => (numbers.push({ boxNumber }), ' '))
+    : folded;
+  const words = wordsIn(folded).length ? spokenWords(rest) : punctuationIn(folded);
+  const texts = uniq(words.map((word) => word.replace(/^0+(?=\d)/, '')));
+  if (texts.length + numbers.length > LIMITS.searchWords) throw tooLong();
+  // The longest first, since it leaves the fewest rows for the others.
+  return [
+    ...numbers,
+    ...texts.sort((one, other) => other.length - one.length).map((text) => ({ text })),
+  ];
+}
+
+/** For "contains": the typed words in their order, however they are spaced. */
+export function phraseTerm(typed: string): TextTerm {
+  const folded = foldTyped(typed);
+  if (!wordsIn(folded).length) return { text: punctuationIn(folded).join('') };
+  const words = spokenWords(folded);
+  return { text: words.join(''), ...(words.length > 1 && { spaced: words }) };
 }

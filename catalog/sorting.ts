@@ -79,7 +79,14 @@ export function sortedValue(level: Sortable, item: Item, locale: Locale): string
   return showDayOf(level.id === DATE_ADDED ? item.createdAt : item.updatedAt, locale);
 }
 
-/** Fields start ascending. The two dates start with the newest. */
+/** Money, ratings and the two dates start with the highest or newest. */
 export function startingDirection({ field }: Sortable): Direction {
-  return field ? 'asc' : 'desc';
+  return !field || field.isMoney || rulesOf(field).startsHighest ? 'desc' : 'asc';
+}
+
+/** The sort that choosing this as the first level gives: a series brings its box numbers along. */
+export function sortStartingWith(sortable: Sortable, fields: FieldDef[]): SortChoice[] {
+  const first = { id: sortable.id, direction: startingDirection(sortable) };
+  const number = sortable.field?.role === 'series' && fieldWithRole('boxNumber', fields);
+  return number ? [first, { id: number.id, direction: 'asc' }] : [first];
 }

@@ -130,6 +130,13 @@ export interface Media {
   createdAt: string;
 }
 
+/** An item as it is written: whole, with its media records. */
+export interface ItemRecord extends Item {
+  media: Media[];
+  /** Its row number, which a move or an undo keeps and no other item ever gets. A new item has none. */
+  seq?: number;
+}
+
 export type MediaById = Record<string, Media>;
 
 export interface Locale {

@@ -1,136 +1,133 @@
-// The items table. Every write here also updates the derived tables.
-import { omit } from 'es-toolkit';
+// The items table. Only the write path, db/changes.ts, changes it.
+import { groupBy } from 'es-toolkit';
 
 import type { MediaFiles } from '@/catalog/items';
-import type { FieldDef, Item, Value, Values } from '@/catalog/types';
+import type { FieldDef, Item, ItemRecord, Value } from '@/catalog/types';
+import { advance, giveWay, type Job } from '@/utils/job';
 
 import type { Sql } from './connection';
-import { indexEdit, indexNewItems, indexRemoval } from './indexes';
-import { recordTable } from './records';
+import { readMediaOfItems } from './media';
+import { IN_LIST } from './records';
 
-/** `seq` numbers items in the order they were added. Queries pass these instead of ids. */
+/** `seq` is the item's row number. Queries pass these instead of ids. */
 export interface StoredItem extends Item {
   seq: number;
 }
 
+/** What a list needs to draw an item. */
 export interface ItemRow extends StoredItem {
   files: MediaFiles;
 }
 
-export const BATCH_SIZE = 1_000;
+export type StoredRecord = ItemRecord & StoredItem;
+export type Seqs = Int32Array | number[];
 
-const items = recordTable<Item>(
-  'items',
-  ['id', 'collectionId', 'createdAt', 'updatedAt'],
-  ['values'],
-);
-const STORED_ITEM = `'seq', items.seq, ${items.properties}`;
-
-export function withoutSeq(item: StoredItem): Item {
-  return omit(item, ['seq']);
-}
-
-export function readItem(sql: Sql, id: string): Promise<StoredItem | null> {
-  return sql.json(`SELECT json_object(${STORED_ITEM}) FROM items WHERE id = ?`, [id]);
-}
+export const BATCH_SIZE = 500;
 
 // The values are JSON already: joining them in as text saves SQLite from parsing them.
-const ITEM_ROW = `'{"values":' || "values" || ',' || substr(json_object(
-  'seq', seq, 'id', items.id, 'collectionId', collectionId,
-  'createdAt', createdAt, 'updatedAt', updatedAt,
-  'files', (
-    SELECT json_group_array(json_array(id, localUri, thumbUri))
-    FROM media WHERE itemId = items.id)
-), 2)`;
-// A LEFT JOIN is never reordered, so the rows come in the order of the list.
-const ROWS_IN_ORDER = `
-  SELECT '[' || coalesce(group_concat(coalesce(${ITEM_ROW}, 'null')), '') || ']'
-  FROM json_each(?) AS wanted LEFT JOIN items ON seq = wanted.value`;
+const selectItems = (extra = '') => `
+  SELECT '[' || coalesce(group_concat('{"values":' || "values" || ',' || substr(json_object(
+    'seq', seq, 'id', items.id, 'collectionId', collectionId,
+    'createdAt', createdAt, 'updatedAt', updatedAt ${extra}), 2)), '') || ']' FROM items`;
+const ITEMS = selectItems();
+const ROWS = selectItems(`, 'files', (
+  SELECT json_group_array(json_array(id, localUri, thumbUri)) FROM media WHERE itemId = items.id)`);
+
+async function readInOrder<T extends StoredItem>(sql: Sql, select: string, seqs: Seqs) {
+  const found = await sql.json<T[]>(`${select} WHERE seq ${IN_LIST}`, [`[${seqs.join()}]`]);
+  const bySeq = new Map(found.map((item) => [item.seq, item]));
+  return Array.from(seqs, (seq) => bySeq.get(seq) ?? null);
+}
 
 /** In the order asked for. A row that was deleted meanwhile is null. */
-export function readRows(sql: Sql, seqs: Int32Array | number[]): Promise<(ItemRow | null)[]> {
-  return sql.json(ROWS_IN_ORDER, [`[${seqs.join()}]`]);
+export function readRows(sql: Sql, seqs: Seqs): Promise<(ItemRow | null)[]> {
+  return readInOrder<ItemRow>(sql, ROWS, seqs);
 }
 
-export function readItemsAfter(sql: Sql, collectionId: string, seq: number): Promise<StoredItem[]> {
-  return sql.json(
-    `SELECT json_group_array(json_object(${STORED_ITEM})) FROM (
-       SELECT * FROM items WHERE collectionId = ? AND seq > ? ORDER BY seq LIMIT ${BATCH_SIZE}
-     ) AS items`,
-    [collectionId, seq],
+export async function readItem(sql: Sql, id: string): Promise<StoredItem | null> {
+  return (await sql.json<StoredItem[]>(`${ITEMS} WHERE id = ?`, [id]))[0] ?? null;
+}
+
+export async function readRecord(sql: Sql, id: string): Promise<StoredRecord | null> {
+  const item = await readItem(sql, id);
+  return item && { ...item, media: await readMediaOfItems(sql, [id]) };
+}
+
+/** In the order asked for, without any that were deleted meanwhile. */
+export async function readRecords(sql: Sql, seqs: Seqs): Promise<StoredRecord[]> {
+  const items = (await readInOrder<StoredRecord>(sql, ITEMS, seqs)).filter((item) => item !== null);
+  const media = await readMediaOfItems(
+    sql,
+    items.map(({ id }) => id),
   );
+  const mediaOf = groupBy(media, ({ itemId }) => itemId);
+  for (const item of items) item.media = mediaOf[item.id] ?? [];
+  return items;
 }
 
-/** Visits a collection oldest first, holding one batch at a time. */
-export async function forEachBatch(
+/** Visits the rows a few hundred at a time, with progress, Cancel and turns for the screen. */
+export async function visitRecords(
   sql: Sql,
-  collectionId: string,
-  visit: (batch: StoredItem[], done: number) => Promise<void> | void,
+  seqs: Seqs,
+  job: Job,
+  visit: (records: StoredRecord[]) => Promise<void> | void,
 ): Promise<void> {
-  let [after, done] = [0, 0];
-  for (;;) {
-    const batch = await readItemsAfter(sql, collectionId, after);
-    const last = batch[batch.length - 1];
-    if (!last) return;
-    done += batch.length;
-    after = last.seq;
-    await visit(batch, done);
+  for (let start = 0; start < seqs.length; start += BATCH_SIZE) {
+    await visit(await readRecords(sql, seqs.slice(start, start + BATCH_SIZE)));
+    advance(job, Math.min(start + BATCH_SIZE, seqs.length), seqs.length);
+    await giveWay(job);
   }
 }
 
-export function countItems(sql: Sql, collectionId: string): Promise<number> {
-  return sql.json('SELECT count(*) FROM items WHERE collectionId = ?', [collectionId]);
-}
-
-const pathOf = (field: FieldDef) => `$."${field.id}"`;
-
-/** Every value that items hold in one field. */
-export function readFieldValues(sql: Sql, field: FieldDef): Promise<Value[]> {
+/** Ascending, and from the items themselves, so it needs no index. */
+export function readSeqs(sql: Sql, collectionId: string): Promise<number[]> {
   return sql.json(
-    `SELECT json_group_array(json(held)) FROM (
-       SELECT "values" -> ? AS held FROM items WHERE collectionId = ?
-     ) WHERE held IS NOT NULL`,
-    [pathOf(field), field.collectionId],
+    'SELECT json_group_array(seq) FROM (SELECT seq FROM items WHERE collectionId = ? ORDER BY seq)',
+    [collectionId],
   );
 }
 
-/** Adds new items of one collection, which must be given oldest first. */
-export async function insertItems(sql: Sql, added: Item[], fields: FieldDef[]): Promise<void> {
-  const [first] = added;
-  if (!first) return;
-  await items.put(sql, added);
-  const seqs = await sql.json<number[]>(
-    `SELECT json_group_array(seq) FROM (SELECT seq FROM items ORDER BY seq DESC LIMIT ${added.length})`,
+/** The highest row number ever given out. */
+export async function readLastSeq(sql: Sql): Promise<number> {
+  return (
+    (await sql.json<number | null>("SELECT seq FROM sqlite_sequence WHERE name = 'items'")) ?? 0
   );
-  seqs.reverse();
-  const stored = added.map((item, index) => ({ ...item, seq: seqs[index]! }));
-  await indexNewItems(sql, first.collectionId, stored, fields);
 }
 
-export async function updateItem(
+/** What the rows hold in one field, in the order asked for. */
+export async function readValues(
   sql: Sql,
-  before: StoredItem,
-  after: Item,
-  fields: FieldDef[],
-): Promise<void> {
-  await items.put(sql, [after]);
-  await indexEdit(sql, before, { ...after, seq: before.seq }, fields);
+  field: FieldDef,
+  seqs: Seqs,
+): Promise<(Value | undefined)[]> {
+  const bySeq = await sql.json<Record<number, Value | null>>(
+    `SELECT json_group_object(CAST(seq AS TEXT), "values" -> ?) FROM items WHERE seq ${IN_LIST}`,
+    [`$."${field.id}"`, `[${seqs.join()}]`],
+  );
+  return Array.from(seqs, (seq) => bySeq[seq] ?? undefined);
 }
 
-export async function removeItem(sql: Sql, item: StoredItem, fields: FieldDef[]): Promise<void> {
-  await sql.run('DELETE FROM items WHERE seq = ?', [item.seq]);
-  await indexRemoval(sql, item, fields);
-}
-
-/** For template changes, which rebuild the indexes they affect themselves. */
-export async function overwriteValues(
-  sql: Sql,
-  changed: { seq: number; values: Values }[],
-): Promise<void> {
-  if (!changed.length) return;
+export async function writeItems(sql: Sql, items: StoredItem[]): Promise<void> {
+  if (!items.length) return;
+  const rows = items.map((item) => [
+    item.seq,
+    item.id,
+    item.collectionId,
+    item.createdAt,
+    item.updatedAt,
+    item.values,
+  ]);
   await sql.run(
-    `UPDATE items SET "values" = change.value -> 1
-     FROM json_each(?) AS change WHERE items.seq = change.value ->> 0`,
-    [JSON.stringify(changed.map(({ seq, values }) => [seq, values]))],
+    `INSERT INTO items (seq, id, collectionId, createdAt, updatedAt, "values")
+     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value -> 5
+     FROM json_each(?) WHERE true
+     ON CONFLICT (seq) DO UPDATE SET collectionId = excluded.collectionId,
+       createdAt = excluded.createdAt, updatedAt = excluded.updatedAt, "values" = excluded."values"`,
+    [JSON.stringify(rows)],
   );
+}
+
+/** Their media records follow by cascade. */
+export async function removeItems(sql: Sql, seqs: number[]): Promise<void> {
+  if (seqs.length) await sql.run(`DELETE FROM items WHERE seq ${IN_LIST}`, [JSON.stringify(seqs)]);
 }

@@ -1,123 +1,122 @@
-// Finds the rows that match a search, a filter or a value, from the derived tables alone.
+// Puts a collection's rows through a search or a filter, from the indexes alone.
+import { rulesOf } from '@/catalog/fields';
 import { optionMark } from '@/catalog/fields/choices';
 import type { SortKey } from '@/catalog/fields/rules';
 import type { FieldFilter } from '@/catalog/filters';
-import { MEMBERS_INDEX, SEARCH_INDEX, orderIndex, textIndex } from '@/catalog/indexing';
-import { phraseTerm, type Term } from '@/catalog/search';
-import type { FieldDef } from '@/catalog/types';
+import { CAPTION_INDEX, isSearched, orderIndex, wordIndex } from '@/catalog/index/entries';
+import { rowsIn, spanBetween, type KeyList } from '@/catalog/index/keyList';
+import type { Sieve } from '@/catalog/index/sieve';
+import { admitWordsContaining, joinAsSpaced, joinsSpelling } from '@/catalog/index/wordMatching';
+import { phraseTerm, searchTerms, type Term, type TextTerm } from '@/catalog/search';
+import type { FieldDef, Template } from '@/catalog/types';
+import type { Order } from '@/catalog/views';
+import { deviceLocale } from '@/device/locale';
 
 import type { Sql } from './connection';
-import { INDEX_ID } from './indexes';
+import { readIndexes, readJoined } from './index/read';
+import { asSorted } from './order';
 
-interface Condition {
-  where: string;
-  params: string[];
+export async function readKeys(sql: Sql, field: FieldDef): Promise<KeyList> {
+  return (await readIndexes(sql, field.collectionId, [orderIndex(field.id)]))[0];
 }
 
-// instr, unlike LIKE, has no wildcards to escape.
-function containsAny(column: string, needles: string[]): Condition {
-  return {
-    where: `(${needles.map(() => `instr(${column}, ?)`).join(' OR ') || 'false'})`,
-    params: needles,
-  };
+/** The rows that have a value in the field. */
+export async function readHolders(sql: Sql, field: FieldDef): Promise<number[]> {
+  return (await readKeys(sql, field)).rows;
 }
 
-function allOf(conditions: Condition[]): Condition {
-  return {
-    where: conditions.map(({ where }) => where).join(' AND ') || 'true',
-    params: conditions.flatMap(({ params }) => params),
-  };
+export function searchedIndexes(fields: FieldDef[]): string[] {
+  return [...fields.filter(isSearched).map(({ id }) => wordIndex(id)), CAPTION_INDEX];
 }
 
-// Through JSON, as keys are written, so that both round the same way.
-function keyIs(operator: '=' | '>=' | '<=', bound: SortKey | undefined): Condition[] {
-  return bound === undefined
-    ? []
-    : [{ where: `key ${operator} (? ->> '$')`, params: [JSON.stringify(bound)] }];
+const boxFields = (fields: FieldDef[]) =>
+  fields.filter(({ role }) => role === 'boxNumber' || role === 'boxCode');
+
+export function termsFor(search: string, fields: FieldDef[]): Term[] {
+  return searchTerms(search, boxFields(fields).length > 0);
 }
 
-function readSeqsWhere(
-  sql: Sql,
-  { collectionId }: Pick<FieldDef, 'collectionId'>,
-  index: string,
-  { where, params }: Condition,
-): Promise<number[]> {
-  return sql.json(
-    `SELECT '[' || coalesce(substr(group_concat(seqs, ''), 2), '') || ']'
-     FROM sortKeys WHERE indexId = ${INDEX_ID} AND ${where}`,
-    [collectionId, index, ...params],
-  );
+/** The rows with exactly this box number or code, as typed. */
+export async function readNumbered(sql: Sql, fields: FieldDef[], typed: string): Promise<number[]> {
+  let rows: number[] = [];
+  for (const field of boxFields(fields)) {
+    const rules = rulesOf(field);
+    const parsed = rules.parse(typed, field, deviceLocale());
+    if (parsed.error !== undefined || parsed.value === undefined) continue;
+    const [list, key] = [await readKeys(sql, field), rules.sortKey(parsed.value, field)];
+    rows = rows.concat(rowsIn(list, spanBetween(list, key, key)));
+  }
+  return rows;
 }
 
-/** Oldest first. */
-export function readMembers(sql: Sql, collectionId: string): Promise<number[]> {
-  return readSeqsWhere(sql, { collectionId }, MEMBERS_INDEX, allOf([]));
-}
-
-export function readSearchMatches(
+async function admitText(
   sql: Sql,
   collectionId: string,
+  indexes: string[],
+  { text, spaced }: TextTerm,
+  sieve: Sieve,
+): Promise<void> {
+  const lists = await readIndexes(sql, collectionId, indexes);
+  for (const words of lists) if (!sieve.isFull) admitWordsContaining(text, words, sieve);
+  if (sieve.isFull) return;
+  const joins = lists.flatMap((words, at) =>
+    [
+      ...joinsSpelling(text, words, sieve),
+      ...(spaced ? [joinAsSpaced(spaced, words, sieve)] : []),
+    ].map((join) => ({
+      ...join,
+      index: indexes[at]!,
+    })),
+  );
+  if (joins.length) sieve.admitRows(await readJoined(sql, collectionId, joins));
+}
+
+export async function applySearch(
+  sql: Sql,
+  { collection, fields }: Template,
   terms: Term[],
-): Promise<number[]> {
-  const { where, params } = allOf(terms.map((term) => containsAny('text', term)));
-  // group_concat takes a third less time than json_group_array.
-  return sql.json(
-    `SELECT '[' || coalesce(group_concat(seq), '') || ']'
-     FROM searchText WHERE indexId = ${INDEX_ID} AND ${where}`,
-    [collectionId, SEARCH_INDEX, ...params],
-  );
-}
-
-/** For a checkbox these are the ticked rows, whichever the filter asks for. */
-export function readFilterMatches(sql: Sql, { field, filter }: FieldFilter): Promise<number[]> {
-  if (filter.kind === 'text') {
-    return readSeqsWhere(
-      sql,
-      field,
-      textIndex(field.id),
-      containsAny('key', phraseTerm(filter.text)),
-    );
+  sieve: Sieve,
+): Promise<void> {
+  for (const term of terms) {
+    if ('boxNumber' in term) sieve.admitRows(await readNumbered(sql, fields, term.boxNumber));
+    else await admitText(sql, collection.id, searchedIndexes(fields), term, sieve);
+    sieve.finish();
   }
-  let conditions: Condition[] = [];
-  if (filter.kind === 'choices') {
-    conditions = [
-      containsAny(
-        'key',
-        filter.options.map((option) => optionMark(option, field)),
-      ),
-    ];
-  } else if (filter.kind !== 'checkbox') {
-    conditions = [...keyIs('>=', filter.from), ...keyIs('<=', filter.to)];
-  }
-  return readSeqsWhere(sql, field, orderIndex(field.id), allOf(conditions));
 }
 
-/** The rows that hold this sort key in the field, or any value when no key is given. */
-export function readHolders(sql: Sql, field: FieldDef, key?: SortKey): Promise<number[]> {
-  return readSeqsWhere(sql, field, orderIndex(field.id), allOf(keyIs('=', key)));
-}
-
-/** Each distinct sort key of the field, followed by the rows that hold it. */
-export function readKeys(sql: Sql, field: FieldDef): Promise<[SortKey, ...number[]][]> {
-  return sql.json(
-    `SELECT '[' || coalesce(group_concat('[' || json_quote(key) || seqs || ']'), '') || ']'
-     FROM sortKeys WHERE indexId = ${INDEX_ID}`,
-    [field.collectionId, orderIndex(field.id)],
-  );
-}
-
-/** One row for each of the most used values of a text field that contain the typed text. */
-export function readCommonValueRows(
+export async function applyContains(
   sql: Sql,
   field: FieldDef,
   typed: string,
-  most: number,
-): Promise<number[]> {
-  const { where, params } = containsAny('key', phraseTerm(typed));
-  return sql.json(
-    `SELECT json_group_array(CAST(substr(seqs, 2, 12) AS INTEGER)) FROM (
-       SELECT seqs FROM sortKeys WHERE indexId = ${INDEX_ID} AND ${where}
-       ORDER BY length(seqs) DESC LIMIT ${most})`,
-    [field.collectionId, textIndex(field.id), ...params],
-  );
+  sieve: Sieve,
+): Promise<void> {
+  await admitText(sql, field.collectionId, [wordIndex(field.id)], phraseTerm(typed), sieve);
+  sieve.finish();
+}
+
+export async function applyFilter(
+  sql: Sql,
+  { field, filter }: FieldFilter,
+  order: Order,
+  sieve: Sieve,
+): Promise<void> {
+  if (filter.kind === 'text') return applyContains(sql, field, filter.text, sieve);
+  const list = asSorted(await readKeys(sql, field), field, order);
+  const admitBetween = (from?: SortKey, to?: SortKey) =>
+    sieve.admit(list, spanBetween(list, from, to));
+
+  if (filter.kind === 'checkbox' || filter.kind === 'presence') {
+    if (!(filter.kind === 'checkbox' ? filter.ticked : filter.hasValue))
+      return sieve.exclude(list.rows);
+    admitBetween();
+  } else if (filter.kind === 'choices') {
+    const marks = filter.options.map((option) => optionMark(option, field));
+    list.keys.forEach((key, at) => {
+      if (marks.some((mark) => String(key).includes(mark))) sieve.admit(list, [at, at + 1]);
+    });
+  } else {
+    for (const { from, to } of filter.kind === 'groups' ? filter.groups : [filter])
+      admitBetween(from, to);
+  }
+  sieve.finish();
 }

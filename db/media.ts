@@ -7,7 +7,9 @@ import type { Sql } from './connection';
 import { IN_LIST, recordTable } from './records';
 
 // The collection id is kept beside each record so that a cover is found without a scan.
-const media = recordTable<Media & { collectionId: string }>('media', [
+export type PlacedMedia = Media & { collectionId: string };
+
+const media = recordTable<PlacedMedia>('media', [
   'id',
   'itemId',
   'collectionId',
@@ -28,33 +30,19 @@ export async function readMediaOfItems(sql: Sql, itemIds: string[]): Promise<Med
   return records.map((record) => omit(record, ['collectionId']));
 }
 
-export function writeMedia(sql: Sql, collectionId: string, records: Media[]): Promise<void> {
-  return media.put(
-    sql,
-    records.map((record) => ({ ...record, collectionId })),
-  );
+export function writeMedia(sql: Sql, records: PlacedMedia[]): Promise<void> {
+  return media.put(sql, records);
 }
 
-async function readFileNamesWhere(sql: Sql, where: string, params: string[]): Promise<string[]> {
+/** Of one collection, or of all when none is given. */
+export async function readFileNames(sql: Sql, collectionId?: string): Promise<string[]> {
   const pairs = await sql.json<(string | null)[][]>(
-    `SELECT json_group_array(json_array(localUri, thumbUri)) FROM media WHERE ${where}`,
-    params,
+    `SELECT json_group_array(json_array(localUri, thumbUri)) FROM media ${collectionId ? 'WHERE collectionId = ?' : ''}`,
+    collectionId ? [collectionId] : [],
   );
   return pairs.flat().filter((name) => name !== null);
 }
 
-/** Of one collection, or of all when none is given. */
-export function readFileNames(sql: Sql, collectionId?: string): Promise<string[]> {
-  return collectionId
-    ? readFileNamesWhere(sql, 'collectionId = ?', [collectionId])
-    : readFileNamesWhere(sql, 'true', []);
-}
-
-/** Returns the files to delete once the transaction has committed. */
-export async function removeMedia(sql: Sql, ids: string[]): Promise<string[]> {
-  if (!ids.length) return [];
-  const params = [JSON.stringify(ids)];
-  const files = await readFileNamesWhere(sql, `id ${IN_LIST}`, params);
-  await sql.run(`DELETE FROM media WHERE id ${IN_LIST}`, params);
-  return files;
+export async function removeMedia(sql: Sql, ids: string[]): Promise<void> {
+  if (ids.length) await sql.run(`DELETE FROM media WHERE id ${IN_LIST}`, [JSON.stringify(ids)]);
 }

@@ -1,50 +1,81 @@
-// Combines sort, search and filters into a list of row numbers.
+// Combines sort, search and filters into a list of row numbers, with its groups.
+import type { Amounts } from '@/catalog/amounts';
 import { activeFilters, type Filters } from '@/catalog/filters';
-import { countTrailingEmpties, keepMembers } from '@/catalog/ranking';
-import { searchTerms } from '@/catalog/search';
+import type { Group } from '@/catalog/groups';
+import { Sieve } from '@/catalog/index/sieve';
 import type { Template } from '@/catalog/types';
-import type { Order } from '@/catalog/views';
 
+import { readWorth, worthIndexes } from './amounts';
 import type { Sql } from './connection';
-import { readFilterMatches, readSearchMatches } from './matches';
-import { readOrder } from './order';
+import { applyFilter, applySearch, termsFor } from './matches';
+import { readOrder, type AskedOrder } from './order';
 
 export interface ItemQuery {
   template: Template;
-  order: Order;
+  order: AskedOrder;
   search: string;
   filters: Filters;
+  /** Keeps to these rows, such as a selection. */
+  among?: number[];
 }
 
 export interface QueryResult {
+  /** The matching items' row numbers, in order. They are shared, and must not be changed. */
   seqs: Int32Array;
-  /** How many rows at the end have no value to sort by. */
-  emptyCount: number;
+  /** In order, and none without items. With groups off there is at most the one of the empties. */
+  groups: Group[];
+  /** What the headings add up. Null with groups off, or when no item has an amount. */
+  worth: Amounts | null;
   /** Items in the collection, whatever the search and filters. */
   total: number;
   /** Matches of the search that the filters hide. */
   hiddenByFilters: number;
+  /** No row number is higher. */
+  lastSeq: number;
 }
 
-export async function runQuery(
-  sql: Sql,
-  { template, order, search, filters }: ItemQuery,
-): Promise<QueryResult> {
-  const terms = searchTerms(search);
-  const { seqs: all, lastSeq, ranking } = await readOrder(sql, template, order.sort);
-  const found = terms.length
-    ? keepMembers(all, await readSearchMatches(sql, template.collection.id, terms), lastSeq)
-    : all;
-
-  let seqs = found;
-  for (const active of activeFilters(filters, template.fields)) {
-    const wanted = active.filter.kind !== 'checkbox' || active.filter.ticked;
-    seqs = keepMembers(seqs, await readFilterMatches(sql, active), lastSeq, wanted);
+function regrouped(groups: Group[], starts: number[], count: number): Group[] {
+  const kept: Group[] = [];
+  for (let at = 0; at < groups.length; at++) {
+    const start = starts[at]!;
+    const size = (starts[at + 1] ?? count) - start;
+    if (size) kept.push({ ...groups[at]!, start, count: size });
   }
+  return kept;
+}
+
+export async function runQuery(sql: Sql, query: ItemQuery): Promise<QueryResult> {
+  const { template, order, among } = query;
+  const { fields } = template;
+  const terms = termsFor(query.search, fields);
+  const {
+    seqs: all,
+    lastSeq,
+    groups,
+  } = await readOrder(sql, template, order, order.isGrouped ? worthIndexes(fields) : []);
+  const worth = order.isGrouped ? await readWorth(sql, fields, lastSeq) : null;
+
+  const sieve = new Sieve(lastSeq, all.length);
+  await applySearch(sql, template, terms, sieve);
+  const found = sieve.remaining;
+  for (const active of activeFilters(query.filters, fields))
+    await applyFilter(sql, active, order, sieve);
+  const hiddenByFilters = terms.length ? found - sieve.remaining : 0;
+  if (among) {
+    const wanted = new Set(among);
+    sieve.admitRows(all.filter((seq) => wanted.has(seq)));
+    sieve.finish();
+  }
+  const { rows: seqs, edges } = sieve.sift(
+    all,
+    groups.map(({ start }) => start),
+  );
   return {
     seqs,
-    emptyCount: countTrailingEmpties(seqs, ranking),
+    groups: seqs === all ? groups : regrouped(groups, edges, seqs.length),
+    worth,
     total: all.length,
-    hiddenByFilters: terms.length ? found.length - seqs.length : 0,
+    hiddenByFilters,
+    lastSeq,
   };
 }

@@ -1,4 +1,6 @@
 // The collections and fields tables.
+import { groupBy } from 'es-toolkit';
+
 import type { Collection, FieldDef, Template } from '@/catalog/types';
 import { Refusal } from '@/utils/errors';
 
@@ -36,22 +38,41 @@ const fields = recordTable<FieldDef>(
   ],
 );
 
-export async function readTemplate(sql: Sql, collectionId: string): Promise<Template> {
+export async function findTemplate(sql: Sql, collectionId: string): Promise<Template | undefined> {
   const [collection] = await collections.select(sql, 'WHERE id = ?', [collectionId]);
-  if (!collection) throw new Refusal('This collection no longer exists.');
-  return {
-    collection,
-    fields: await fields.select(sql, 'WHERE collectionId = ? ORDER BY "order"', [collectionId]),
-  };
+  return (
+    collection && {
+      collection,
+      fields: await fields.select(sql, 'WHERE collectionId = ? ORDER BY "order"', [collectionId]),
+    }
+  );
+}
+
+export async function readTemplate(sql: Sql, collectionId: string): Promise<Template> {
+  const template = await findTemplate(sql, collectionId);
+  if (!template) throw new Refusal('This collection no longer exists.');
+  return template;
 }
 
 export async function readAllTemplates(sql: Sql): Promise<Template[]> {
-  const allFields = await fields.select(sql, 'ORDER BY "order"');
+  const fieldsOf = groupBy(
+    await fields.select(sql, 'ORDER BY "order"'),
+    (field) => field.collectionId,
+  );
   return (await collections.select(sql, 'ORDER BY rowid')).map((collection) => ({
     collection,
-    fields: allFields.filter((field) => field.collectionId === collection.id),
+    fields: fieldsOf[collection.id] ?? [],
   }));
 }
+
+/** The first photo of the item that has the newest one. */
+const AUTOMATIC_COVER = `
+  SELECT thumbUri FROM items JOIN fields USING (collectionId)
+  JOIN media ON media.id = "values" ->> ('$."' || fields.id || '"[0]')
+  WHERE type = 'photos' AND items.id = (
+    SELECT itemId FROM media WHERE collectionId = collections.id AND kind = 'photo'
+    ORDER BY createdAt DESC LIMIT 1)
+  ORDER BY "order" LIMIT 1`;
 
 export function readOverviews(sql: Sql): Promise<CollectionOverview[]> {
   return sql.json(`
@@ -60,17 +81,12 @@ export function readOverviews(sql: Sql): Promise<CollectionOverview[]> {
       'draftCount', (SELECT count(*) FROM drafts WHERE collectionId = collections.id),
       'coverThumb', coalesce(
         (SELECT thumbUri FROM media WHERE id = collections.coverMediaId),
-        (SELECT thumbUri FROM media WHERE collectionId = collections.id AND kind = 'photo'
-         ORDER BY createdAt DESC LIMIT 1))))
+        (${AUTOMATIC_COVER}))))
     FROM (SELECT * FROM collections ORDER BY rowid) AS collections`);
 }
 
-export function writeCollection(sql: Sql, collection: Collection): Promise<void> {
-  return collections.put(sql, [collection]);
-}
-
 export async function writeTemplate(sql: Sql, template: Template): Promise<void> {
-  await writeCollection(sql, template.collection);
+  await collections.put(sql, [template.collection]);
   await fields.put(sql, template.fields);
   await sql.run(`DELETE FROM fields WHERE collectionId = ? AND id NOT ${IN_LIST}`, [
     template.collection.id,
@@ -78,8 +94,18 @@ export async function writeTemplate(sql: Sql, template: Template): Promise<void>
   ]);
 }
 
-export function touchCollection(sql: Sql, collectionId: string, now: string): Promise<void> {
-  return sql.run('UPDATE collections SET updatedAt = ? WHERE id = ?', [now, collectionId]);
+/** Dates the collection unless `now` is null, and lets go of a cover that has moved out of it. */
+export function settleCollection(
+  sql: Sql,
+  collectionId: string,
+  now: string | null,
+): Promise<void> {
+  return sql.run(
+    `UPDATE collections SET updatedAt = coalesce(?, updatedAt), coverMediaId = (
+       SELECT id FROM media WHERE id = coverMediaId AND collectionId = collections.id)
+     WHERE id = ?`,
+    [now, collectionId],
+  );
 }
 
 /** Everything that belongs to the collection follows by cascade. */

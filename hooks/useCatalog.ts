@@ -28,11 +28,15 @@ export function useDrafts(collectionId: string): UseQueryResult<collections.Draf
 
 export function useCollectionWrites() {
   return {
-    create: useWrite(collections.createCollection, ['collections']),
-    duplicateTemplate: useWrite(collections.duplicateTemplate, ['collections']),
+    create: useWrite(collections.createCollection, ['collections', 'template']),
+    duplicateTemplate: useWrite(collections.duplicateTemplate, ['collections', 'template']),
     rename: useWrite(collections.renameCollection, ['collections', 'template']),
     chooseCover: useWrite(collections.chooseCover, ['collections', 'template']),
     remove: useWrite(collections.deleteCollection, CATALOG),
     discardDraft: useWrite(discardDraft, ['collections', 'drafts']),
   };
+}
+
+export function useTemplates(): UseQueryResult<Template[]> {
+  return useQuery({ queryKey: ['template', 'all'], queryFn: collections.loadTemplates });
 }

@@ -14,7 +14,7 @@ import { useView } from './useView';
 export type { ItemQuery, ItemRow, Listing };
 
 /** Equal for two queries that differ only in the data behind them. */
-export function questionOf({ template, order, search, filters }: ItemQuery): string {
+export function questionOf({ template, order, search, filters, among }: ItemQuery): string {
   const sort = sortLevels(template.fields, order.sort).map(({ id, direction }) => [id, direction]);
   const { isGrouped, ignoresArticles } = order;
   return JSON.stringify([
@@ -24,6 +24,7 @@ export function questionOf({ template, order, search, filters }: ItemQuery): str
     ignoresArticles,
     search,
     filters,
+    among,
   ]);
 }
 

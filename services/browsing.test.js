@@ -55,7 +55,10 @@ describe('sorting', () => {
     );
     expect(await titlesBy(PRICE, 'asc')).toEqual(['0', '12.25', '12.5', '100', 'empty']);
     expect(await titlesBy(PRICE, 'desc')).toEqual(['100', '12.5', '12.25', '0', 'empty']);
-    expect((await browse(await queryOf(shelf))).emptyCount).toBe(1);
+    expect((await browse(await queryOf(shelf))).groups.at(-1)).toMatchObject({
+      isEmpties: true,
+      count: 1,
+    });
   });
 
   test.each([
@@ -173,7 +176,10 @@ const realData = process.env.REAL_DATA_DIR;
     await expectOrder([level('name', 'text', direction)]);
     await sortShelf(shelf, 'date', direction);
     await expectOrder([level('date', 'date', direction), level('name', 'text', 'asc')]);
-    expect((await browse(await queryOf(shelf))).emptyCount).toBe(140);
+    expect((await browse(await queryOf(shelf))).groups.at(-1)).toMatchObject({
+      isEmpties: true,
+      count: 140,
+    });
   }
 });
 
@@ -249,6 +255,7 @@ describe('filters and totals', () => {
       { text: 'Cat', number: '-5', choices: ['Near mint'], date: '2023-12-31', rating: 5 },
       { text: 'Rat', notes: 'Café in Köln, Spider-Man 2' },
     ]);
+    await changeField(shelf, 'number', { isMoney: true });
     await sortShelf(shelf, 'text');
   });
 

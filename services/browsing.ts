@@ -99,6 +99,10 @@ export interface Listing extends QueryResult {
   rows: RowWindow;
 }
 
+export function listingOf(query: ItemQuery, result: QueryResult): Listing {
+  return { ...result, query, rows: new RowWindow(result.seqs) };
+}
+
 /** Resolves with the `shown` rows already loaded, so that the list never flashes empty. */
 export async function browse(
   query: ItemQuery,
@@ -110,8 +114,8 @@ export async function browse(
     stopIfCancelled({ signal });
     return runQuery(sql, query);
   });
-  const rows = new RowWindow(result.seqs);
+  const listing = listingOf(query, result);
   stopIfCancelled({ signal });
-  await rows.preload(shown);
-  return { ...result, query, rows };
+  await listing.rows.preload(shown);
+  return listing;
 }

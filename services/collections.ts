@@ -1,18 +1,15 @@
 import { hasChanges, type Draft } from '@/catalog/drafts';
-import { filesOf, titleOf } from '@/catalog/items';
+import { titleOf } from '@/catalog/items';
 import { nameError } from '@/catalog/naming';
 import { newCollection, withFields, type FieldSpec } from '@/catalog/templates';
 import type { Collection, Template, Values } from '@/catalog/types';
-import { transact, withSql } from '@/db/connection';
+import { withSql } from '@/db/connection';
 import { readDrafts } from '@/db/drafts';
 import { readItem } from '@/db/items';
-import { readFileNames } from '@/db/media';
 import {
+  readAllTemplates,
   readOverviews,
   readTemplate,
-  removeCollection,
-  writeCollection,
-  writeTemplate,
   type CollectionOverview,
 } from '@/db/templates';
 import { newId } from '@/device/crypto';
@@ -21,7 +18,7 @@ import type { Job } from '@/utils/job';
 import { nowIso } from '@/utils/time';
 import { cleanText } from '@/utils/words';
 
-import { deleteFiles } from './mediaFiles';
+import { write } from './writing';
 
 export type { CollectionOverview };
 
@@ -39,17 +36,24 @@ export function loadTemplate(collectionId: string): Promise<Template> {
   return withSql((sql) => readTemplate(sql, collectionId));
 }
 
-export async function createCollection(name: string, specs: FieldSpec[]): Promise<Template> {
+export function loadTemplates(): Promise<Template[]> {
+  return withSql(readAllTemplates);
+}
+
+/** A collection that is not stored yet. */
+export function newTemplate(name: string, specs: FieldSpec[]): Template {
   const collection = newCollection(newId(), validName(name), nowIso());
-  const fields = specs.map((spec, order) => ({
-    ...spec,
-    id: newId(),
-    collectionId: collection.id,
-    order,
-  }));
-  const template = withFields(collection, fields);
-  await transact((sql) => writeTemplate(sql, template));
-  return template;
+  const collectionId = collection.id;
+  return withFields(
+    collection,
+    specs.map((spec, order) => ({ ...spec, id: newId(), collectionId, order })),
+  );
+}
+
+export async function createCollection(name: string, specs: FieldSpec[]): Promise<Template> {
+  const after = newTemplate(name, specs);
+  await write(() => ({ templates: [{ after }], keepsDates: true }));
+  return after;
 }
 
 /** A new, empty collection with the same fields. */
@@ -58,9 +62,11 @@ export async function duplicateTemplate(collectionId: string, name: string): Pro
 }
 
 function patchCollection(collectionId: string, patch: Partial<Collection>): Promise<void> {
-  return withSql(async (sql) =>
-    writeCollection(sql, { ...(await readTemplate(sql, collectionId)).collection, ...patch }),
-  );
+  return write(async (sql) => {
+    const before = await readTemplate(sql, collectionId);
+    const after = { ...before, collection: { ...before.collection, ...patch } };
+    return { templates: [{ before, after }], keepsDates: true };
+  });
 }
 
 export async function renameCollection(collectionId: string, name: string): Promise<void> {
@@ -71,14 +77,11 @@ export function chooseCover(collectionId: string, coverMediaId: string): Promise
   return patchCollection(collectionId, { coverMediaId });
 }
 
-export async function deleteCollection(collectionId: string, job: Job = {}): Promise<void> {
-  const unusedFiles = await transact(async (sql) => {
-    const drafted = (await readDrafts(sql, collectionId)).flatMap((draft) => filesOf(draft.media));
-    const stored = await readFileNames(sql, collectionId);
-    await removeCollection(sql, collectionId);
-    return [...stored, ...drafted];
-  });
-  await deleteFiles(unusedFiles, job);
+export function deleteCollection(collectionId: string, job: Job = {}): Promise<void> {
+  return write(
+    async (sql) => ({ templates: [{ before: await readTemplate(sql, collectionId) }] }),
+    job,
+  );
 }
 
 export interface DraftSummary {

@@ -6,7 +6,6 @@ import Papa from 'papaparse';
 
 import { csvRows } from '@/catalog/csv';
 import { LIMITS } from '@/constants/limits';
-import { transact } from '@/db/connection';
 import { insertItems } from '@/db/items';
 import {
   EVERY_INPUT,
@@ -25,6 +24,7 @@ import { Cancelled, describeError } from '@/utils/errors';
 
 import { loadTemplate, renameCollection } from './collections';
 import { exportCsv, exportPdf } from './exporting';
+import { write } from './writing';
 import { loadItem } from './items';
 
 let shelf;
@@ -51,7 +51,7 @@ async function addFigures(count) {
     createdAt: new Date().toISOString(),
     updatedAt: new Date().toISOString(),
   }));
-  await transact((sql) => insertItems(sql, items, fields));
+  await write(() => ({ items: items.map((item) => ({ after: { ...item, media: [] } })) }));
 }
 
 beforeEach(async () => {

@@ -64,7 +64,7 @@ describe('at launch', () => {
 
   test('indexes of another version are rebuilt', async () => {
     await withSql(async (sql) => {
-      await sql.run("UPDATE searchText SET text = 'outdated'");
+      await sql.run("UPDATE indexPages SET text = 'outdated'");
       await writeSetting(sql, 'indexVersion', 0);
     });
     await launch();

@@ -1,32 +1,24 @@
 // Opening the catalogue at launch, and wiping it.
-import { INDEX_VERSION } from '@/catalog/indexing';
+import { INDEX_VERSION } from '@/catalog/index/entries';
 import { connect, deleteDatabase, transact, withSql } from '@/db/connection';
 import { readDrafts } from '@/db/drafts';
-import { dropAllIndexes, indexNewItems, markIndexesChanged } from '@/db/indexes';
-import { forEachBatch } from '@/db/items';
+import { forgetIndexes } from '@/db/index/cache';
+import { rebuildDerivedTables } from '@/db/index/rebuild';
 import { migrate } from '@/db/migrations';
-import { readSetting, writeSetting } from '@/db/settings';
-import { readAllTemplates } from '@/db/templates';
+import { readSetting } from '@/db/settings';
 import { files } from '@/device/files';
 import { takeInterruptedPick } from '@/device/picker';
 import { clearImageCaches } from '@/device/privacy';
 import { keepSecureCopy } from '@/device/secureCopy';
+import type { Job } from '@/utils/job';
 
 import { EditorSession } from './editor/session';
 import { noteFailure } from './errorLog';
 import { sweepStrayFiles } from './mediaFiles';
 import { loadPin } from './pin';
 
-export function rebuildIndexes(): Promise<void> {
-  return transact(async (sql) => {
-    await dropAllIndexes(sql);
-    for (const { collection, fields } of await readAllTemplates(sql)) {
-      await forEachBatch(sql, collection.id, (batch) =>
-        indexNewItems(sql, collection.id, batch, fields),
-      );
-    }
-    await writeSetting(sql, 'indexVersion', INDEX_VERSION);
-  });
+export function rebuildIndexes(job?: Job): Promise<void> {
+  return transact((sql) => rebuildDerivedTables(sql, job));
 }
 
 /** Android may have killed the app behind the camera. The picture still belongs to its draft. */
@@ -46,7 +38,7 @@ async function recoverInterruptedPicks(): Promise<void> {
 /** Resolves when the app is usable. `tidied` follows once stray files have been cleared. */
 export async function openCatalog(): Promise<{ tidied: Promise<unknown> }> {
   await connect();
-  markIndexesChanged();
+  forgetIndexes();
   const { wasCreated } = await migrate();
   if ((await withSql((sql) => readSetting(sql, 'indexVersion'))) !== INDEX_VERSION)
     await rebuildIndexes();

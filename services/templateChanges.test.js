@@ -151,7 +151,7 @@ test('reordering never retitles items, and deleting the title field does', async
   await sortShelf(shelf, 'number');
   expect((await loadTemplate(shelf)).fields[0].name).toBe('Nickname');
   expect(await listedTitles(shelf)).toEqual(['Ant', 'Bat', 'Cat']);
-  await removeField('text');
+  await deleteField(await fieldOf(shelf, 'text'), {}, (await fieldOf(shelf, 'Nickname')).id);
   expect(await listedTitles(shelf)).toEqual(['Tiny', 'Untitled', 'Untitled']);
   expect(await listedTitles(shelf, { search: 'bat' })).toEqual([]);
 });

@@ -1,36 +1,36 @@
-// Changes to a template. Each one rewrites items, indexes and drafts in a single transaction.
+// Changes to a template, each with what it does to the items and drafts that use it.
 import { isEqual, omit, pick, sortBy } from 'es-toolkit';
 
 import { holdsValue, withRenamedOptions, withoutField, type Draft } from '@/catalog/drafts';
 import type { FieldEdit } from '@/catalog/fieldForm';
 import { rulesOf } from '@/catalog/fields';
-import { fieldEntries, orderIndex, textIndex } from '@/catalog/indexing';
-import { filesOf, mediaIdsIn } from '@/catalog/items';
+import { indexesAlike } from '@/catalog/index/entries';
+import { mediaIdsIn } from '@/catalog/items';
 import { fieldNameError } from '@/catalog/naming';
-import { TYPE_IS_LOCKED, withFields, type FieldSpec } from '@/catalog/templates';
 import { withRoleMovedTo } from '@/catalog/roles';
-import type { FieldDef, Template, Value } from '@/catalog/types';
-import { transact, withSql, type Sql } from '@/db/connection';
-import { readDrafts, storeDraft } from '@/db/drafts';
-import { addEntries, dropIndexes, writeSearchText } from '@/db/indexes';
-import { countItems, forEachBatch, overwriteValues, readFieldValues } from '@/db/items';
+import { TYPE_IS_LOCKED, withFields, type FieldSpec } from '@/catalog/templates';
+import type { FieldDef, Template, Value, Values } from '@/catalog/types';
+import { withSql, type Sql } from '@/db/connection';
+import { readDrafts } from '@/db/drafts';
+import { readRecord, readValues } from '@/db/items';
 import { readHolders } from '@/db/matches';
-import { removeMedia } from '@/db/media';
-import { readTemplate, writeTemplate } from '@/db/templates';
+import { readTemplate } from '@/db/templates';
 import { newId } from '@/device/crypto';
 import { Refusal } from '@/utils/errors';
-import { advance, type Job } from '@/utils/job';
+import type { Job } from '@/utils/job';
 import { nowIso } from '@/utils/time';
 
-import { deleteFiles } from './mediaFiles';
+import { changing, write, type Batch, type Change } from './writing';
 
 export interface Affected {
   items: number;
   drafts: number;
 }
 
-function saveFields(sql: Sql, { collection }: Template, fields: FieldDef[]): Promise<void> {
-  return writeTemplate(sql, withFields({ ...collection, updatedAt: nowIso() }, fields));
+/** The collection is dated, and its items are not: nobody edited them. */
+function reshaping(before: Template, fields: FieldDef[]): Batch {
+  const after = withFields({ ...before.collection, updatedAt: nowIso() }, fields);
+  return { templates: [{ before, after }], keepsDates: true };
 }
 
 function checkName(name: string, others: FieldDef[]): void {
@@ -55,77 +55,33 @@ async function usageOf(sql: Sql, field: FieldDef): Promise<Affected> {
   return { items: (await readHolders(sql, field)).length, drafts: drafts.length };
 }
 
-/** Returns the files that the drafts have let go of. */
-async function rewriteDrafts(
+async function changingDrafts(
   sql: Sql,
-  collectionId: string,
-  rewrite: (draft: Draft) => Draft,
-): Promise<string[]> {
-  const unused: string[] = [];
-  for (const draft of await readDrafts(sql, collectionId)) {
-    const rewritten = rewrite(draft);
-    await storeDraft(sql, rewritten);
-    unused.push(...filesOf(draft.media.filter((media) => !rewritten.media.includes(media))));
-  }
-  return unused;
+  { collectionId }: FieldDef,
+  change: (draft: Draft) => Promise<Draft> | Draft,
+): Promise<Change<Draft>[]> {
+  const changes: Change<Draft>[] = [];
+  for (const before of await readDrafts(sql, collectionId))
+    changes.push({ before, after: await change(before) });
+  return changes;
 }
 
-interface ItemRewrite {
-  field: FieldDef;
-  fieldsAfter: FieldDef[];
-  /** Absent when the values stay as they are. */
-  convert?: (value: Value) => Value | undefined;
-  affectsSearch: boolean;
-}
-
-async function rewriteItems(
-  sql: Sql,
-  { field, fieldsAfter, convert, affectsSearch }: ItemRewrite,
-  job: Job,
-): Promise<void> {
-  const { collectionId, id } = field;
-  const total = await countItems(sql, collectionId);
-  if (convert) await dropIndexes(sql, collectionId, [orderIndex(id), textIndex(id)]);
-  await forEachBatch(sql, collectionId, async (batch, done) => {
-    let holders = batch.filter(({ values }) => values[id] !== undefined);
-    if (convert) {
-      const before = holders;
-      holders = holders.map((item) => {
-        const value = convert(item.values[id]!);
-        if (isEqual(value, item.values[id])) return item;
-        return {
-          ...item,
-          values: value === undefined ? omit(item.values, [id]) : { ...item.values, [id]: value },
-        };
-      });
-      await overwriteValues(
-        sql,
-        holders.filter((item, index) => item !== before[index]),
-      );
-      await addEntries(
-        sql,
-        collectionId,
-        holders.map(({ seq, values }) => [seq, fieldEntries(values, [field])]),
-      );
-    }
-    if (affectsSearch) await writeSearchText(sql, collectionId, holders, fieldsAfter);
-    advance(job, done, total);
-  });
-}
+const withValue = (values: Values, { id }: FieldDef, value: Value | undefined): Values =>
+  value === undefined ? omit(values, [id]) : { ...values, [id]: value };
 
 export function addField(collectionId: string, spec: FieldSpec): Promise<void> {
-  return transact(async (sql) => {
+  return write(async (sql) => {
     const template = await readTemplate(sql, collectionId);
     checkName(spec.name, template.fields);
     const field = { ...spec, id: newId(), collectionId, order: 0 };
-    await saveFields(sql, template, withRoleMovedTo(field, [...template.fields, field]));
+    return reshaping(template, withRoleMovedTo(field, [...template.fields, field]));
   });
 }
 
 export function reorderFields(collectionId: string, fieldIds: string[]): Promise<void> {
-  return transact(async (sql) => {
+  return write(async (sql) => {
     const template = await readTemplate(sql, collectionId);
-    await saveFields(sql, template, sortBy(template.fields, [({ id }) => fieldIds.indexOf(id)]));
+    return reshaping(template, sortBy(template.fields, [({ id }) => fieldIds.indexOf(id)]));
   });
 }
 
@@ -134,13 +90,14 @@ export function countUsage(field: FieldDef): Promise<Affected> {
   return withSql((sql) => usageOf(sql, field));
 }
 
-const settingsOf = (field: FieldSpec) => pick(field, ['options', 'min', 'max', 'step', 'decimals']);
+const settingsOf = (field: FieldSpec) => pick(field, ['min', 'max', 'step', 'decimals']);
 
 function changesValues(before: FieldDef, { spec, renames }: FieldEdit): boolean {
   // A restored field may carry settings that its type does not use.
   if (before.type !== spec.type || !rulesOf(before).conform) return false;
   const isRenamed = [...renames].some(([from, to]) => from !== to);
-  return isRenamed || !isEqual(settingsOf(before), settingsOf(spec));
+  const keepsOptions = before.options.every((option, at) => spec.options[at] === option);
+  return isRenamed || !keepsOptions || !isEqual(settingsOf(before), settingsOf(spec));
 }
 
 /** How many items and drafts would lose an option, or have a number moved, by this edit. */
@@ -152,13 +109,11 @@ export function countLosses(field: FieldDef, edit: FieldEdit): Promise<Affected>
       : conformed !== before;
   return withSql(async (sql) => {
     if (!changesValues(field, edit)) return { items: 0, drafts: 0 };
-    const [values, drafts] = [
-      await readFieldValues(sql, field),
-      await readDrafts(sql, field.collectionId),
-    ];
+    const values = await readValues(sql, field, await readHolders(sql, field));
+    const drafts = await readDrafts(sql, field.collectionId);
     return {
       items: values.filter((value) =>
-        isLoss(value, rulesOf(field).conform?.(value, after, edit.renames)),
+        isLoss(value, rulesOf(field).conform?.(value!, after, edit.renames)),
       ).length,
       drafts: drafts.filter((draft) =>
         isLoss(
@@ -171,54 +126,65 @@ export function countLosses(field: FieldDef, edit: FieldEdit): Promise<Affected>
 }
 
 export function editField(edited: FieldDef, edit: FieldEdit, job: Job = {}): Promise<void> {
-  return transact(async (sql) => {
-    const { template, field: before, others } = await locate(sql, edited);
-    const field = { ...before, ...edit.spec };
+  return write(async (sql) => {
+    const { template, field: old, others } = await locate(sql, edited);
+    const field = { ...old, ...edit.spec };
     checkName(field.name, others);
-    const fieldsAfter = withRoleMovedTo(
-      field,
-      template.fields.map((other) => (other === before ? field : other)),
-    );
-    await saveFields(sql, template, fieldsAfter);
+    const fields = template.fields.map((other) => (other === old ? field : other));
+    const batch = reshaping(template, withRoleMovedTo(field, fields));
 
-    if (field.type !== before.type) {
-      const { items, drafts } = await usageOf(sql, before);
+    if (field.type !== old.type) {
+      const { items, drafts } = await usageOf(sql, old);
       if (items || drafts) throw new Refusal(TYPE_IS_LOCKED);
-      await rewriteDrafts(sql, field.collectionId, (draft) => withoutField(draft, before));
-      return;
+      return {
+        ...batch,
+        drafts: await changingDrafts(sql, field, (draft) => withoutField(draft, old)),
+      };
     }
-    const convert = changesValues(before, edit)
-      ? (value: Value) => rulesOf(field).conform?.(value, field, edit.renames)
-      : undefined;
-    const affectsSearch =
-      field.searchable !== before.searchable || (field.searchable && Boolean(convert));
-    if (convert || affectsSearch)
-      await rewriteItems(sql, { field, fieldsAfter, convert, affectsSearch }, job);
-    if (convert)
-      await rewriteDrafts(sql, field.collectionId, (draft) =>
+    const isConformed = changesValues(old, edit);
+    if (!isConformed && indexesAlike(old, field)) return batch;
+    const conform = (value: Value) =>
+      isConformed ? rulesOf(field).conform?.(value, field, edit.renames) : value;
+    return {
+      ...batch,
+      items: changing(sql, await readHolders(sql, old), job, (before) => ({
+        before,
+        after: {
+          ...before,
+          values: withValue(before.values, field, conform(before.values[field.id]!)),
+        },
+      })),
+      drafts: await changingDrafts(sql, field, (draft) =>
         withRenamedOptions(draft, field, edit.renames),
-      );
-  });
+      ),
+    };
+  }, job);
 }
 
-export async function deleteField(deleted: FieldDef, job: Job = {}): Promise<void> {
-  const unusedFiles = await transact(async (sql) => {
+/** `successorId` names the field that takes over its role. */
+export function deleteField(deleted: FieldDef, job: Job = {}, successorId?: string): Promise<void> {
+  return write(async (sql) => {
     const { template, field, others } = await locate(sql, deleted);
-    const mediaIds: string[] = [];
-    const convert = (value: Value) =>
-      void mediaIds.push(...mediaIdsIn({ [field.id]: value }, [field]));
-    await saveFields(sql, template, others);
-    await rewriteItems(
-      sql,
-      { field, fieldsAfter: others, convert, affectsSearch: field.searchable },
-      job,
+    const fields = others.map((other) =>
+      other.id === successorId ? { ...other, role: field.role } : other,
     );
-    const drafted = await rewriteDrafts(sql, field.collectionId, (draft) => {
-      // A rotated photo belongs to the draft although the draft never changed the field's list.
-      const { media, ...rest } = withoutField(draft, field);
-      return { ...rest, media: media.filter(({ id }) => !mediaIds.includes(id)) };
-    });
-    return [...(await removeMedia(sql, mediaIds)), ...drafted];
-  });
-  await deleteFiles(unusedFiles, job);
+    const outside = <M extends { id: string }>(media: M[], values: Values = {}) =>
+      media.filter(({ id }) => !mediaIdsIn(values, [field]).includes(id));
+    return {
+      ...reshaping(template, fields),
+      items: changing(sql, await readHolders(sql, field), job, (before) => ({
+        before,
+        after: {
+          ...before,
+          values: withValue(before.values, field, undefined),
+          media: outside(before.media, before.values),
+        },
+      })),
+      drafts: await changingDrafts(sql, field, async (draft) => {
+        // An altered photo belongs to the draft although the draft never changed the field's list.
+        const { media, ...rest } = withoutField(draft, field);
+        return { ...rest, media: outside(media, (await readRecord(sql, draft.itemId))?.values) };
+      }),
+    };
+  }, job);
 }

@@ -1,15 +1,16 @@
 // Reads back everything that is stored, and checks that its parts agree.
 import fs from 'node:fs';
 
-import { omit, sortBy } from 'es-toolkit';
+import { groupBy, mapValues, omit, sortBy, uniq } from 'es-toolkit';
 
 import { rulesOf } from '@/catalog/fields';
+import { joinPages } from '@/catalog/index/pages';
 import { filesOf, mediaIdsIn } from '@/catalog/items';
 import { DEFAULT_VIEW, withFieldIds } from '@/catalog/views';
 import { withSql } from '@/db/connection';
 import { readDrafts } from '@/db/drafts';
-import { forEachBatch } from '@/db/items';
-import { readFileNames, readMediaOfItems } from '@/db/media';
+import { readRecords, readSeqs } from '@/db/items';
+import { readFileNames } from '@/db/media';
 import { readAllTemplates } from '@/db/templates';
 import { readViews } from '@/db/viewChoices';
 import { rebuildIndexes } from '@/services/lifecycle';
@@ -23,10 +24,8 @@ function readShelves() {
     const shelves = [];
     for (const template of await readAllTemplates(sql)) {
       const { id } = template.collection;
-      const items = [];
-      await forEachBatch(sql, id, (batch) => void items.push(...batch));
-      const itemIds = items.map((item) => item.id);
-      const media = await readMediaOfItems(sql, itemIds);
+      const items = await readRecords(sql, await readSeqs(sql, id));
+      const media = items.flatMap((item) => item.media);
       shelves.push({
         ...template,
         view: (await readViews(sql))[id] ?? DEFAULT_VIEW,
@@ -76,23 +75,23 @@ export async function readContents() {
   return (await readShelves()).map(withNamesForIds);
 }
 
-async function readDerivedTables() {
-  const select = (columns, table) =>
-    withSql((sql) =>
-      sql.json(
-        `SELECT json_group_array(json_array(collectionId, name, ${columns}))
-         FROM ${table} LEFT JOIN indexes ON id = indexId`,
-      ),
+/** Each index whole, however it is cut into pages, and each phrase. */
+function readDerivedTables() {
+  return withSql(async (sql) => {
+    const pages = await sql.json(
+      `SELECT json_group_array(json_object('index', collectionId || name, 'page', json(body)))
+       FROM indexPages LEFT JOIN indexes ON indexes.id = indexId`,
     );
-  const keys = (await select('key, seqs', 'sortKeys')).map(([collectionId, name, key, seqs]) => [
-    collectionId,
-    name,
-    key,
-    seqs.split(',').sort(),
-  ]);
-  return [...keys, ...(await select('seq, text', 'searchText'))]
-    .map((row) => JSON.stringify(row))
-    .sort();
+    const phrases = await sql.json(
+      `SELECT json_group_array(json_array(collectionId, name, phrases.id & 4294967295, text))
+       FROM phrases LEFT JOIN indexes ON indexes.id = phrases.id >> 32`,
+    );
+    const lists = mapValues(
+      groupBy(pages, ({ index }) => index),
+      (own) => joinPages(own.map(({ page }) => page)),
+    );
+    return { lists, phrases: phrases.map((row) => JSON.stringify(row)).sort() };
+  });
 }
 
 /** Every listed file has its record, records and files match, and the indexes match a rebuild. */
@@ -104,7 +103,7 @@ export async function expectConsistent() {
   }
   const drafted = shelves.flatMap(({ drafts }) => drafts.flatMap(({ media }) => filesOf(media)));
   const recorded = await withSql((sql) => readFileNames(sql));
-  expect(phone.mediaFiles()).toEqual([...recorded, ...drafted].sort());
+  expect(phone.mediaFiles()).toEqual(uniq([...recorded, ...drafted]).sort());
   expect(await withSql((sql) => sql.json('SELECT count(*) FROM pragma_foreign_key_check'))).toBe(0);
 
   const derived = await readDerivedTables();

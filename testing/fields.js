@@ -8,7 +8,7 @@ export const SEED = 20240102;
 
 const SETTINGS = {
   text: { role: 'title' },
-  number: { decimals: 2, isMoney: true },
+  number: { decimals: 2 },
   choices: { options: ['Mint', 'Near mint', 'Box damage', 'Loose'] },
   slider: { min: -1, max: 1, step: 0.1 },
 };

@@ -1,9 +1,15 @@
 // The order of each type, written plainly and without the app's own sort keys.
 const plainly = (one, other) => (one > other) - (one < other);
 
-/** Runs of digits and single characters. The rules give marks no order, so theirs is Unicode's. */
+/** Runs of digits and single characters, with punctuation as one space between words. */
 const piecesOf = (text) =>
-  text.normalize('NFD').replace(/\p{M}/gu, '').replace(/\s+/g, ' ').toLowerCase().match(/\d+|./gu);
+  text
+    .normalize('NFD')
+    .replace(/\p{M}|['’]/gu, '')
+    .replace(/[\s\p{P}\p{Sm}]+/gu, ' ')
+    .trim()
+    .toLowerCase()
+    .match(/\d+|./gu) ?? [];
 
 function asText(oneText, otherText) {
   const [one, other] = [oneText, otherText].map(piecesOf);

@@ -11,6 +11,7 @@ export const checkbox: RulesOf<'checkbox'> = {
   isValue: (value) => typeof value === 'boolean',
   isEmpty: (ticked) => !ticked,
   sortKey: () => 1,
+  grouping: (_, { name }) => ({ label: () => `${name}: yes` }),
   directions: () => ['Unticked first', 'Ticked first'],
   display: () => 'Yes',
   exportText: () => 'Yes',

@@ -1,6 +1,7 @@
 import type { TintName } from '@/constants/tints';
 
 import type { FieldDef } from '../types';
+import { byValue } from './groupings';
 import { isStrings, joined, same, type RulesOf } from './rules';
 
 /** One character per option, ordered as the template orders them. */
@@ -38,6 +39,7 @@ export const choices: RulesOf<'choices'> = {
       .map((option) => optionMark(option, field))
       .sort()
       .join(''),
+  grouping: byValue,
   directions: ({ options }) =>
     options.length > 1
       ? [`${options[0]} first`, `${options[options.length - 1]} first`]

@@ -1,4 +1,4 @@
-import { isString, type RulesOf } from './rules';
+import { isString, type RulesOf, type SortKey } from './rules';
 import { typedText } from './typedText';
 
 const GREY_HUE = 360;
@@ -15,6 +15,19 @@ function hueAndLightness(hex: string): [number, number] {
   return [sixths * 60, high + low];
 }
 
+const HUE_STEP = 10_000_000;
+const FAMILIES: [belowHue: number, name: string][] = [
+  [15, 'Reds'],
+  [45, 'Oranges'],
+  [70, 'Yellows'],
+  [170, 'Greens'],
+  [255, 'Blues'],
+  [300, 'Purples'],
+  [GREY_HUE, 'Pinks and crimsons'],
+];
+const familyOf = (key: SortKey) =>
+  FAMILIES.find(([belowHue]) => Number(key) < belowHue * HUE_STEP)?.[1] ?? 'Greys';
+
 export const color: RulesOf<'color'> = {
   ...typedText((typed) => {
     const digits = /^#?([\da-f]{3}|[\da-f]{6})$/i.exec(typed)?.[1]?.toUpperCase();
@@ -29,5 +42,6 @@ export const color: RulesOf<'color'> = {
     const [hue, lightness] = hueAndLightness(value);
     return Math.round(hue * 10_000) * 1_000 + lightness;
   },
+  grouping: () => ({ bandOf: familyOf, label: familyOf }),
   directions: () => ['Red to violet, then greys', 'Greys, then violet to red'],
 };

@@ -1,4 +1,5 @@
 import { isDate, showDate } from '../calendar';
+import { byPeriod } from './groupings';
 import type { RulesOf } from './rules';
 import { typedText } from './typedText';
 
@@ -13,6 +14,7 @@ export const date: RulesOf<'date'> = {
   carriesOver: true,
   isValue: isDate,
   sortKey: (value) => value,
+  grouping: (spread) => byPeriod(spread, String),
   directions: () => ['Oldest first', 'Newest first'],
   display: (value, _field, locale) => showDate(value, locale),
 };

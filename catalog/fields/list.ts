@@ -2,6 +2,7 @@ import { LIMITS } from '@/constants/limits';
 import { cleanText } from '@/utils/words';
 
 import { naturalKey } from '../folding';
+import { byLetter } from './groupings';
 import { alphabetical, isStrings, joined, type RulesOf } from './rules';
 import { lengthError } from './typedText';
 
@@ -25,6 +26,7 @@ export const list: RulesOf<'list'> = {
   isValue: isStrings,
   isEmpty: (rows) => !rows.some(cleanText),
   sortKey: (rows) => naturalKey(rows.find(cleanText) ?? ''),
+  grouping: byLetter,
   directions: alphabetical,
   searchText: (rows) => rows.join(' '),
   display: (rows) => rows.join(', '),

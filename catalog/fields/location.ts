@@ -4,7 +4,8 @@ import { cleanText } from '@/utils/words';
 import { naturalKey } from '../folding';
 import { plainNumber } from '../numbers';
 import type { Place } from '../types';
-import { EMPTY, isNumber, isString, type RulesOf } from './rules';
+import { byValueOrLetter } from './groupings';
+import { EMPTY, isNumber, isString, type RulesOf, type SortKey } from './rules';
 import { lengthError } from './typedText';
 
 export type Coordinates = Pick<Place, 'lat' | 'lng'>;
@@ -36,6 +37,8 @@ export function showCoordinates({ lat, lng }: Coordinates, separator = ', '): st
   return `${plainNumber(lat)}${separator}${plainNumber(lng)}`;
 }
 
+const isUnlabelled = (key: SortKey) => String(key).startsWith('b');
+
 export const location: RulesOf<'location'> = {
   label: 'Location',
   icon: 'location',
@@ -58,6 +61,14 @@ export const location: RulesOf<'location'> = {
   },
   sortKey: ({ lat, label }) =>
     label ? `a${naturalKey(label)}` : `b${(90 - lat).toFixed(12).padStart(16, '0')}`,
+  grouping(spread, field) {
+    const byLabel = byValueOrLetter(spread, field);
+    const labelOf = (key: SortKey) => String(key).slice(1);
+    return {
+      bandOf: (key) => (isUnlabelled(key) ? '' : `=${byLabel.bandOf?.(labelOf(key)) ?? key}`),
+      label: (key) => (isUnlabelled(key) ? 'Without a label' : byLabel.label?.(labelOf(key))),
+    };
+  },
   directions: () => ['Label A to Z', 'Label Z to A'],
   searchText: (place) => place.label,
   display: (place) => place.label || showCoordinates(place),

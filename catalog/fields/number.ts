@@ -9,6 +9,7 @@ import {
   showAmount,
   toUnits,
 } from '../numbers';
+import { inRoundBands } from './groupings';
 import { EMPTY, byAmount, isNumber, same, type RulesOf } from './rules';
 
 export const number: RulesOf<'number'> = {
@@ -37,6 +38,7 @@ export const number: RulesOf<'number'> = {
   isValue: isNumber,
   conform: (value, { decimals }) => Number(fromUnits(toUnits(value, decimals), decimals)),
   sortKey: same,
+  grouping: inRoundBands,
   directions: byAmount,
   searchText: (value, field) => plainNumber(value, field.decimals),
   display: (value, field, locale) => showAmount(plainNumber(value, field.decimals), field, locale),

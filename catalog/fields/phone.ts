@@ -1,7 +1,8 @@
-import type { RulesOf } from './rules';
+import type { RulesOf, SortKey } from './rules';
 import { typedText } from './typedText';
 
 const digitsOf = (value: string) => value.replace(/\D/g, '');
+const firstDigit = (key: SortKey) => String(key).charAt(0);
 
 export const phone: RulesOf<'phone'> = {
   ...typedText((typed) => {
@@ -19,6 +20,7 @@ export const phone: RulesOf<'phone'> = {
   label: 'Phone',
   icon: 'call',
   sortKey: digitsOf,
+  grouping: () => ({ bandOf: firstDigit, label: firstDigit }),
   directions: () => ['0 to 9', '9 to 0'],
   searchText: (value) => `${value} ${digitsOf(value)}`,
 };

@@ -1,5 +1,6 @@
 import { counted } from '@/utils/words';
 
+import { byValue } from './groupings';
 import { byAmount, isNumber, same, type RulesOf } from './rules';
 
 export const MAX_STARS = 5;
@@ -13,6 +14,8 @@ export const rating: RulesOf<'rating'> = {
   parse: (input) => ({ value: input ?? undefined }),
   isValue: (value): value is number => isNumber(value) && value >= 0 && value <= MAX_STARS,
   sortKey: same,
+  startsHighest: true,
+  grouping: byValue,
   directions: byAmount,
   display: (value) => counted(value, 'star'),
   exportText: (value) => String(value),

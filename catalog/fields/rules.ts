@@ -13,6 +13,23 @@ export type Parsed<V> = { value: V | undefined; error?: undefined } | { error: s
 /** Old option name to new, for the options that a template change renames. */
 export type Renames = ReadonlyMap<string, string>;
 
+/** What a field holds across its collection, from which its type decides how to group. */
+export interface Spread {
+  /** Distinct, and ascending. */
+  keys: SortKey[];
+  holders: number;
+  locale: Locale;
+  /** Asks for the widest groups, such as years for dates. */
+  isBroad: boolean;
+}
+
+export interface Grouping {
+  /** The same for the neighbouring keys that make one group. Absent: each key is a group. */
+  bandOf?(key: SortKey): SortKey;
+  /** Given a group's lowest key. Without an answer, the heading is that key's value as displayed. */
+  label?(key: SortKey): string | undefined;
+}
+
 export interface FieldRules<V, I> {
   label: string;
   icon: IconName;
@@ -37,8 +54,13 @@ export interface FieldRules<V, I> {
   conform?(value: V, field: FieldDef, renames: Renames): V | undefined;
 
   sortKey(value: V, field: FieldDef): SortKey;
-  /** For values that change with the clock: turns a text key into its number as of now. */
-  keyAsOf?(key: string, now: number): number;
+  /** For values that change with the clock: the keys that start with `prefix`, as of now. */
+  movingKeys?: { prefix: string; asOf(key: string, now: number): string };
+  /** Its text may start with The, A or An, which a sort can ignore. */
+  hasArticles?: boolean;
+  /** Choosing it as a sort puts the highest first. */
+  startsHighest?: boolean;
+  grouping(spread: Spread, field: FieldDef): Grouping;
   /** Ascending and descending, in this type's words. */
   directions(field: FieldDef): [string, string];
 

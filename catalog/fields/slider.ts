@@ -2,6 +2,7 @@ import { clamp } from 'es-toolkit';
 
 import { decimalsOf, editableNumber, plainNumber, readNumber } from '../numbers';
 import type { FieldDef } from '../types';
+import { inRoundBands } from './groupings';
 import { EMPTY, byAmount, isNumber, same, type RulesOf } from './rules';
 
 type Range = Pick<FieldDef, 'min' | 'max' | 'step'>;
@@ -50,6 +51,7 @@ export const slider: RulesOf<'slider'> = {
   isValue: isNumber,
   conform: snap,
   sortKey: same,
+  grouping: inRoundBands,
   directions: byAmount,
   searchText: (value) => plainNumber(value),
   display: (value, _field, locale) => editableNumber(value, 0, locale),

@@ -2,7 +2,7 @@ import { clockTime } from '@/utils/time';
 
 import { isInstant } from '../calendar';
 import type { Stopwatch } from '../types';
-import { isNumber, same, type RulesOf } from './rules';
+import { isNumber, same, type RulesOf, type SortKey } from './rules';
 
 export function elapsedAt({ elapsedMs, runningSince }: Stopwatch, now: number): number {
   return elapsedMs + (runningSince ? Math.max(0, now - Date.parse(runningSince)) : 0);
@@ -10,6 +10,17 @@ export function elapsedAt({ elapsedMs, runningSince }: Stopwatch, now: number): 
 
 const isReset = (value: Stopwatch) => !value.elapsedMs && !value.runningSince;
 const reading = (value: Stopwatch) => clockTime(elapsedAt(value, Date.now()));
+// Text, since a running one's key is, and the keys of a field must compare with each other.
+const keyOf = (elapsedMs: number) => elapsedMs.toFixed(0).padStart(16, '0');
+
+const SPANS: [belowMinutes: number, name: string][] = [
+  [1, 'Under a minute'],
+  [10, '1 to 10 minutes'],
+  [60, '10 minutes to an hour'],
+  [24 * 60, 'An hour to a day'],
+];
+const spanOf = (key: SortKey) =>
+  SPANS.find(([belowMinutes]) => Number(key) < belowMinutes * 60_000)?.[1] ?? 'A day or more';
 
 export const stopwatch: RulesOf<'stopwatch'> = {
   label: 'Stopwatch',
@@ -25,11 +36,17 @@ export const stopwatch: RulesOf<'stopwatch'> = {
   },
   isEmpty: isReset,
   sortKey: (value) =>
-    value.runningSince ? JSON.stringify([value.elapsedMs, value.runningSince]) : value.elapsedMs,
-  keyAsOf(key, now) {
-    const [elapsedMs, runningSince] = JSON.parse(key) as [number, string];
-    return elapsedAt({ elapsedMs, runningSince }, now);
+    value.runningSince
+      ? JSON.stringify([value.elapsedMs, value.runningSince])
+      : keyOf(value.elapsedMs),
+  movingKeys: {
+    prefix: '[',
+    asOf(key, now) {
+      const [elapsedMs, runningSince] = JSON.parse(key) as [number, string];
+      return keyOf(elapsedAt({ elapsedMs, runningSince }, now));
+    },
   },
+  grouping: () => ({ bandOf: spanOf, label: spanOf }),
   directions: () => ['Shortest first', 'Longest first'],
   display: (value) => (value.runningSince ? `${reading(value)}, running` : reading(value)),
   // Always with hours: a spreadsheet reads 12:40 as twelve hours.

@@ -5,5 +5,6 @@ export const text: RulesOf<'text'> = {
   ...typedText(),
   label: 'Text',
   icon: 'text',
+  hasArticles: true,
   carriesOver: true,
 };

@@ -1,6 +1,8 @@
 import { isTime, showTime } from '../calendar';
-import type { RulesOf } from './rules';
+import type { RulesOf, SortKey } from './rules';
 import { typedText } from './typedText';
+
+const hourOf = (key: SortKey) => String(key).slice(0, 2);
 
 export const time: RulesOf<'time'> = {
   ...typedText((value) =>
@@ -12,6 +14,11 @@ export const time: RulesOf<'time'> = {
   singleLine: false,
   isValue: isTime,
   sortKey: (value) => value,
+  grouping: ({ locale }) => ({
+    bandOf: hourOf,
+    label: (key) =>
+      `${showTime(`${hourOf(key)}:00`, locale)} – ${showTime(`${hourOf(key)}:59`, locale)}`,
+  }),
   directions: () => ['Earliest first', 'Latest first'],
   display: (value, _field, locale) => showTime(value, locale),
 };

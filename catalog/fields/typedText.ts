@@ -3,6 +3,7 @@ import { LIMITS } from '@/constants/limits';
 import { characterCount, cleanText, thousands } from '@/utils/words';
 
 import { naturalKey } from '../folding';
+import { byValueOrLetter } from './groupings';
 import { EMPTY, alphabetical, isString, same, type FieldRules, type Parsed } from './rules';
 
 export function lengthError(text: string, limit: number): string | undefined {
@@ -30,6 +31,7 @@ export function typedText(
     isValue: isString,
     isEmpty: (value) => !cleanText(value),
     sortKey: naturalKey,
+    grouping: byValueOrLetter,
     directions: alphabetical,
     searchText: same,
     display: same,

@@ -1,4 +1,5 @@
 // Release 1.1.0: roles, money, option colours, captions, and views in a table of their own.
+// The derived tables are made by the rebuild that follows it.
 import { upgradeDraft, upgradeFields, upgradeView, type FirstChoices } from '@/catalog/upgrade';
 
 import type { Sql } from '../connection';
@@ -13,6 +14,9 @@ const ADDITIONS = `
   ALTER TABLE fields ADD COLUMN isMoney TEXT NOT NULL DEFAULT 'false';
   ALTER TABLE fields ADD COLUMN currency TEXT;
   ALTER TABLE media ADD COLUMN caption TEXT;
+  DROP TABLE sortKeys;
+  DROP TABLE searchText;
+  DROP TABLE indexes;
   CREATE TABLE views (
     collectionId TEXT PRIMARY KEY NOT NULL REFERENCES collections (id) ON DELETE CASCADE,
     body TEXT NOT NULL

@@ -1,5 +1,6 @@
 // Writes every collection and its media to one ZIP, a batch at a time.
 import { ZipWriter } from '@zip.js/zip.js';
+import { chunk, omit } from 'es-toolkit';
 
 import { BACKUP_FORMAT, CATALOG_ENTRY, MEDIA_FOLDER } from '@/catalog/backupFormat';
 import { exportFileName } from '@/catalog/fileNames';
@@ -9,8 +10,8 @@ import { DEFAULT_VIEW } from '@/catalog/views';
 import type { Item, Media, Template } from '@/catalog/types';
 import { LIMITS } from '@/constants/limits';
 import { withSql } from '@/db/connection';
-import { readItemsAfter, withoutSeq } from '@/db/items';
-import { readFileNames, readMediaOfItems } from '@/db/media';
+import { BATCH_SIZE, readRecords, readSeqs } from '@/db/items';
+import { readFileNames } from '@/db/media';
 import { readSetting, writeSetting } from '@/db/settings';
 import { readAllTemplates } from '@/db/templates';
 import { files } from '@/device/files';
@@ -41,27 +42,18 @@ async function visitItems(
   visit: Visit,
 ): Promise<void> {
   for (const { collection, fields } of templates) {
-    for (let after = 0; ;) {
+    for (const seqs of chunk(await withSql((sql) => readSeqs(sql, collection.id)), BATCH_SIZE)) {
       stopIfCancelled(job);
-      const items = await withSql((sql) => readItemsAfter(sql, collection.id, after));
-      const last = items[items.length - 1];
-      if (!last) break;
-      after = last.seq;
-      const media = (
-        await withSql((sql) =>
-          readMediaOfItems(
-            sql,
-            items.map(({ id }) => id),
-          ),
-        )
-      )
+      const items = await withSql((sql) => readRecords(sql, seqs));
+      const media = items
+        .flatMap((item) => item.media)
         .filter(({ localUri }) => !missing.has(localUri))
         .map((record) =>
           missing.has(record.thumbUri ?? '') ? { ...record, thumbUri: null } : record,
         );
       const present = new Set(media.map(({ id }) => id));
       const whole = items.map((item) => ({
-        ...withoutSeq(item),
+        ...omit(item, ['seq', 'media']),
         values: withMediaIds(item.values, fields, (id) => (present.has(id) ? id : [])),
       }));
       await visit(whole, media);

@@ -1,5 +1,5 @@
 // Adds a backup's collections beside the existing ones: files first, then one transaction.
-import { chunk, mapKeys, memoize, sumBy } from 'es-toolkit';
+import { chunk, groupBy, mapKeys, memoize, sumBy } from 'es-toolkit';
 
 import { readCatalog, type BackedUpCollection } from '@/catalog/backupFormat';
 import { extensionOf } from '@/catalog/fileNames';
@@ -7,10 +7,10 @@ import { withMediaIds } from '@/catalog/items';
 import { freeName } from '@/catalog/naming';
 import type { Media } from '@/catalog/types';
 import { withFieldIds } from '@/catalog/views';
+import { applyBatch } from '@/db/changes';
 import { transact, type Sql } from '@/db/connection';
-import { BATCH_SIZE, insertItems } from '@/db/items';
-import { writeMedia } from '@/db/media';
-import { readAllTemplates, writeTemplate } from '@/db/templates';
+import { BATCH_SIZE } from '@/db/items';
+import { readAllTemplates } from '@/db/templates';
 import { writeView } from '@/db/viewChoices';
 import { newId } from '@/device/crypto';
 import { files } from '@/device/files';
@@ -100,13 +100,18 @@ async function insert(
     const isTaken = freeName(collection.name, existing) !== collection.name;
     const name = isTaken ? freeName(collection.name, names) : collection.name;
     names.push(name);
-    await writeTemplate(sql, { collection: { ...collection, name }, fields });
+    const mediaOf = groupBy(media, ({ itemId }) => itemId);
+    await applyBatch(sql, {
+      templates: [{ after: { collection: { ...collection, name }, fields } }],
+      keepsDates: true,
+      async items(apply) {
+        for (const batch of chunk(items, BATCH_SIZE)) {
+          await apply(batch.map((item) => ({ after: { ...item, media: mediaOf[item.id] ?? [] } })));
+          onItems(batch.length);
+        }
+      },
+    });
     await writeView(sql, collection.id, view);
-    for (const batch of chunk(items, BATCH_SIZE)) {
-      await insertItems(sql, batch, fields);
-      onItems(batch.length);
-    }
-    for (const batch of chunk(media, BATCH_SIZE)) await writeMedia(sql, collection.id, batch);
   }
   return names.slice(existing.length);
 }

@@ -31,7 +31,10 @@ jest.mock('expo-image', () => ({
     clearDiskCache: jest.fn(async () => true),
   }),
 }));
-jest.mock('@likashefqet/react-native-image-zoom', () => ({ ImageZoom: 'ImageZoom' }));
+jest.mock('@likashefqet/react-native-image-zoom', () => ({
+  ImageZoom: 'ImageZoom',
+  Zoomable: 'Zoomable',
+}));
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('react-native-maps', () => ({
   __esModule: true,

@@ -141,7 +141,11 @@ const CONTROLS: { [K in FilterKind]: ComponentType<ControlProps<K>> } = {
   dateRange: DateRangeControl,
 };
 
-export function FilterControl({ field, filter, onChange }: ControlProps<FilterKind>): ReactNode {
+export function FilterControl({
+  field,
+  filter,
+  onChange,
+}: Omit<ControlProps<FilterKind>, 'filter'> & { filter: Filter | undefined }): ReactNode {
   const kind = rulesOf(field).filter;
   if (!kind) return null;
   const Control = CONTROLS[kind] as ComponentType<ControlProps<FilterKind>>;

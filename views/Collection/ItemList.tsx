@@ -24,6 +24,8 @@ const CELLS = { list: ListCell, grid: GridCell, table: TableCell };
 const DIVIDER = -1;
 const TILE_WIDTH = 125;
 
+const emptyCountOf = ({ groups }: Listing) => groups.find(({ isEmpties }) => isEmpties)?.count ?? 0;
+
 function Divider({ listing, viewMode }: { listing: Listing; viewMode: ViewMode }): ReactNode {
   const [{ name }] = sortLevels(listing.query.template.fields, listing.query.order.sort);
   // "No purchase price", but "No EU release".
@@ -43,7 +45,7 @@ function Divider({ listing, viewMode }: { listing: Listing; viewMode: ViewMode }
         role="heading"
         aria-level={2}
         flexShrink={1}
-      >{`No ${wording} · ${thousands(listing.emptyCount)}`}</Text>
+      >{`No ${wording} · ${thousands(emptyCountOf(listing))}`}</Text>
       <Column flex={1} height={1} backgroundColor="line" />
     </Row>
   );
@@ -59,7 +61,7 @@ export const ItemList = memo(function ItemList({ listing }: { listing: Listing }
   const { bottom } = useSafeAreaInsets();
   const columns = viewMode === 'grid' ? Math.max(2, Math.floor(width / TILE_WIDTH)) : 1;
   const Cell = CELLS[viewMode];
-  const [count, emptyCount] = [listing.seqs.length, listing.emptyCount];
+  const [count, emptyCount] = [listing.seqs.length, emptyCountOf(listing)];
 
   const positions = useMemo(() => {
     const all = range(count);

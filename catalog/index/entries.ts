@@ -1,0 +1,90 @@
+// What the indexes hold for an item. They can always be rebuilt from these functions.
+import { isEqual } from 'es-toolkit';
+
+import { rulesOf } from '../fields';
+import type { SortKey } from '../fields/rules';
+import { indexedText, type IndexedText } from '../search';
+import { DATE_ADDED, LAST_EDITED } from '../sorting';
+import type { FieldDef, ItemRecord } from '../types';
+
+/** Raise this with any change to folding, sort keys, words or the derived tables. */
+export const INDEX_VERSION = 3;
+
+export const orderIndex = (sortableId: string): string => `order:${sortableId}`;
+export const wordIndex = (fieldId: string): string => `words:${fieldId}`;
+export const CAPTION_INDEX = wordIndex('captions');
+
+/** One index of a collection, and where in an item it looks. */
+export interface IndexSource {
+  name: string;
+  /** Undefined where the item has no entry. */
+  valueIn(item: ItemRecord): unknown;
+  entriesOf(value: never): Pick<IndexedText, 'phrase'> & { keys: SortKey[] };
+}
+
+const oneKey = (key: SortKey) => ({ keys: [key], phrase: null });
+
+export function isSearched(field: FieldDef): boolean {
+  return field.searchable && Boolean(rulesOf(field).searchText);
+}
+
+const hasWords = (field: FieldDef) => isSearched(field) || rulesOf(field).filter === 'text';
+
+function sourcesOfField(field: FieldDef): IndexSource[] {
+  const rules = rulesOf(field);
+  const valueIn = ({ values }: ItemRecord) => values[field.id];
+  const order: IndexSource = {
+    name: orderIndex(field.id),
+    valueIn,
+    entriesOf: (value) => oneKey(rules.sortKey(value, field)),
+  };
+  const words: IndexSource = {
+    name: wordIndex(field.id),
+    valueIn,
+    entriesOf: (value) => indexedText(rules.searchText!(value, field)),
+  };
+  return hasWords(field) ? [order, words] : [order];
+}
+
+const ITEM_SOURCES: IndexSource[] = [
+  ...([DATE_ADDED, LAST_EDITED] as const).map((date) => ({
+    name: orderIndex(date),
+    valueIn: (item: ItemRecord) => item[date],
+    entriesOf: (instant: string) => oneKey(Date.parse(instant)),
+  })),
+  {
+    name: CAPTION_INDEX,
+    valueIn: ({ media }) =>
+      media
+        .flatMap(({ caption }) => caption ?? [])
+        .sort()
+        .join(' ') || undefined,
+    entriesOf: indexedText,
+  },
+];
+
+/** False when the same value would be indexed differently, so that its holders must be written again. */
+export function indexesAlike(before: FieldDef, after: FieldDef): boolean {
+  return (
+    before.type === after.type &&
+    before.decimals === after.decimals &&
+    hasWords(before) === hasWords(after) &&
+    isEqual(before.options, after.options.slice(0, before.options.length))
+  );
+}
+
+/** A collection's indexes on either side of a write. One that is alike is the same object in both. */
+export function sourcesAround(
+  before: FieldDef[],
+  after: FieldDef[],
+): { before: IndexSource[]; after: IndexSource[] } {
+  const sourcesAfter = new Map(after.map((field) => [field, sourcesOfField(field)]));
+  const sourcesBefore = before.flatMap((field) => {
+    const twin = after.find((other) => other.id === field.id && indexesAlike(field, other));
+    return twin ? sourcesAfter.get(twin)! : sourcesOfField(field);
+  });
+  return {
+    before: [...ITEM_SOURCES, ...sourcesBefore],
+    after: [...ITEM_SOURCES, ...[...sourcesAfter.values()].flat()],
+  };
+}

@@ -1,0 +1,126 @@
+// The one shape of every index: distinct keys in order, each with the rows that hold it.
+// These loops run over whole collections without a JIT, so they index arrays and call nothing.
+import { firstPast } from '@/utils/lists';
+
+import type { SortKey } from '../fields/rules';
+
+export interface KeyList {
+  /** Ascending, and all text or all numbers. */
+  keys: SortKey[];
+  /** How many rows hold each key. */
+  sizes: number[];
+  /** The rows of the first key in ascending order, then those of the second, and so on. */
+  rows: number[];
+}
+
+/** By key, the rows that gain it, and negated the rows that lose it. */
+export type KeyChanges = Map<SortKey, number[]>;
+
+/** Indexes into a list's keys. */
+export type KeySpan = [from: number, below: number];
+
+export const emptyList = (): KeyList => ({ keys: [], sizes: [], rows: [] });
+
+const bySize = (one: number, other: number) =>
+  (one < 0 ? -one : one) - (other < 0 ? -other : other);
+
+/** The changes as a list, whose rows keep their signs. */
+export function listOfChanges(changes: KeyChanges): KeyList {
+  const unsorted = [...changes.keys()];
+  // Without a comparator, both sorts stay inside the engine.
+  const keys =
+    typeof unsorted[0] === 'number'
+      ? Array.from(new Float64Array(unsorted as number[]).sort())
+      : unsorted.sort();
+  const list: KeyList = { ...emptyList(), keys };
+  for (const key of keys) {
+    const rows = changes.get(key)!;
+    if (rows.length > 1) rows.sort(bySize);
+    list.sizes.push(rows.length);
+    for (let at = 0; at < rows.length; at++) list.rows.push(rows[at]!);
+  }
+  return list;
+}
+
+export function withChanges(list: KeyList, changes: KeyList): KeyList {
+  const merged = emptyList();
+  const [old, changed, { rows }] = [list.rows, changes.rows, merged];
+  let [oldKey, oldAt, changedKey, changedAt] = [0, 0, 0, 0];
+  while (oldKey < list.keys.length || changedKey < changes.keys.length) {
+    const one = list.keys[oldKey];
+    const other = changes.keys[changedKey];
+    const key = other === undefined || (one !== undefined && one < other) ? one! : other;
+    const oldEnd = one === key ? oldAt + list.sizes[oldKey++]! : oldAt;
+    const changedEnd = other === key ? changedAt + changes.sizes[changedKey++]! : changedAt;
+    const before = rows.length;
+    while (changedAt < changedEnd) {
+      const change = changed[changedAt++]!;
+      const row = change < 0 ? -change : change;
+      while (oldAt < oldEnd && old[oldAt]! < row) rows.push(old[oldAt++]!);
+      if (oldAt < oldEnd && old[oldAt] === row) oldAt++;
+      if (change > 0) rows.push(row);
+    }
+    while (oldAt < oldEnd) rows.push(old[oldAt++]!);
+    if (rows.length === before) continue;
+    merged.keys.push(key);
+    merged.sizes.push(rows.length - before);
+  }
+  return merged;
+}
+
+/** Keeps what is worked out from a list for as long as the list itself is kept. */
+export function derivedFromList<T>(derive: (list: KeyList) => T): (list: KeyList) => T {
+  const known = new WeakMap<KeyList, T>();
+  return (list) => {
+    if (!known.has(list)) known.set(list, derive(list));
+    return known.get(list)!;
+  };
+}
+
+/** Where each key's rows start, and after the last key where they end. */
+export const startsOf = derivedFromList(({ sizes }) => {
+  const count = sizes.length;
+  const starts = new Int32Array(count + 1);
+  for (let at = 0, start = 0; at < count; at++) starts[at + 1] = start += sizes[at]!;
+  return starts;
+});
+
+export function rowsIn(list: KeyList, [from, below]: KeySpan): number[] {
+  return from < below ? list.rows.slice(startsOf(list)[from], startsOf(list)[below]) : [];
+}
+
+/** Both ends are included, and either may be open. */
+export function spanBetween({ keys }: KeyList, from?: SortKey, to?: SortKey): KeySpan {
+  return [
+    from === undefined ? 0 : firstPast(0, keys.length, (at) => keys[at]! >= from),
+    to === undefined ? keys.length : firstPast(0, keys.length, (at) => keys[at]! > to),
+  ];
+}
+
+export function spanStarting(list: KeyList, prefix: string): KeySpan {
+  return spanBetween(list, prefix, `${prefix}\uffff`);
+}
+
+/** The list with the keys that start with one of the prefixes replaced. */
+export function rekeyed(
+  list: KeyList,
+  prefixes: string[],
+  keyFor: (key: string) => string,
+): KeyList {
+  const changes: KeyChanges = new Map();
+  const note = (key: string, rows: number[]) =>
+    changes.set(key, rows.concat(changes.get(key) ?? []));
+  for (const [from, below] of prefixes.map((prefix) => spanStarting(list, prefix))) {
+    for (let at = from; at < below; at++) {
+      const [key, rows] = [list.keys[at] as string, rowsIn(list, [at, at + 1])];
+      const replacement = keyFor(key);
+      if (replacement === key) continue;
+      note(
+        key,
+        rows.map((row) => -row),
+      );
+      note(replacement, rows);
+    }
+  }
+  return changes.size ? withChanges(list, listOfChanges(changes)) : list;
+}

@@ -1,0 +1,51 @@
+import type { Amounts, Numbers } from '@/catalog/amounts';
+import { orderIndex } from '@/catalog/index/entries';
+import { ranksOf } from '@/catalog/index/ranking';
+import { fieldWithRole } from '@/catalog/roles';
+import type { FieldDef } from '@/catalog/types';
+
+import type { Sql } from './connection';
+import { readKeys } from './matches';
+
+async function readNumbers(sql: Sql, field: FieldDef, lastSeq: number): Promise<Numbers> {
+  const list = await readKeys(sql, field);
+  return { field, ranks: ranksOf(list, lastSeq), values: list.keys as number[] };
+}
+
+/** A money field's amounts with their quantities. Without a field they count copies. */
+export async function readAmounts(
+  sql: Sql,
+  fields: FieldDef[],
+  money: FieldDef | undefined,
+  lastSeq: number,
+): Promise<Amounts> {
+  const quantity = fieldWithRole('quantity', fields);
+  return {
+    money: money && (await readNumbers(sql, money, lastSeq)),
+    quantity: quantity && (await readNumbers(sql, quantity, lastSeq)),
+  };
+}
+
+const WORTH_ROLES = ['value', 'paid'] as const;
+
+/** What `readWorth` will ask for, so that it can come with another read. */
+export function worthIndexes(fields: FieldDef[]): string[] {
+  return [...WORTH_ROLES, 'quantity' as const].flatMap((role) => {
+    const field = fieldWithRole(role, fields);
+    return field ? [orderIndex(field.id)] : [];
+  });
+}
+
+/** What a collection's headings add up: Value, or else Paid where no item has a value. */
+export async function readWorth(
+  sql: Sql,
+  fields: FieldDef[],
+  lastSeq: number,
+): Promise<Amounts | null> {
+  for (const role of WORTH_ROLES) {
+    const field = fieldWithRole(role, fields);
+    if (field && (await readKeys(sql, field)).keys.length)
+      return readAmounts(sql, fields, field, lastSeq);
+  }
+  return null;
+}

@@ -1,0 +1,264 @@
+// The one write path. It owns rows, derived tables, media records, covers and dates.
+import { chunk, isEqual } from 'es-toolkit';
+
+import { keyOfDraft, type Draft } from '@/catalog/drafts';
+import { filesOf } from '@/catalog/items';
+import type { ItemRecord, Template } from '@/catalog/types';
+import { advance, giveWay, type Job } from '@/utils/job';
+import { nowIso } from '@/utils/time';
+
+import type { Sql } from './connection';
+import { readDrafts, removeDraft, storeDraft } from './drafts';
+import { forgetIndexes } from './index/cache';
+import { IndexWriter } from './index/writer';
+import {
+  BATCH_SIZE,
+  readLastSeq,
+  removeItems,
+  visitRecords,
+  writeItems,
+  type Seqs,
+  type StoredRecord,
+} from './items';
+import {
+  readFileNames,
+  readMediaOfItems,
+  removeMedia,
+  writeMedia,
+  type PlacedMedia,
+} from './media';
+import { readSetting, writeSetting } from './settings';
+import {
+  findTemplate,
+  readTemplate,
+  removeCollection,
+  settleCollection,
+  writeTemplate,
+} from './templates';
+
+/** Without `before` it is added, and without `after` it is removed. */
+export interface Change<T> {
+  before?: T;
+  after?: T;
+}
+
+/** `before` must have been read in the same transaction. An item may appear once in a batch. */
+export type ItemChange = Change<ItemRecord>;
+
+/** Hands changes over some at a time, so that they need not all be in memory. */
+export type Feed = (apply: (changes: ItemChange[]) => Promise<void>) => Promise<void>;
+
+export interface Batch {
+  /** Where a field's change alters its keys (see `indexesAlike`), `items` must list its holders. */
+  templates?: Change<Template>[];
+  items?: ItemChange[] | Feed;
+  /** A removed item's draft goes with it, unasked. */
+  drafts?: Change<Draft>[];
+  /** Otherwise changed items and their collections are dated now, and count as not backed up. */
+  keepsDates?: boolean;
+}
+
+export interface UndoBatch extends Required<Batch> {
+  items: ItemChange[];
+}
+
+export interface Applied {
+  /** To delete once the transaction has committed and any offer to undo it has ended. */
+  unusedFiles: string[];
+  collectionIds: string[];
+  /** Its items are listed only when asked for. It cannot bring back a removed collection. */
+  undo: UndoBatch;
+}
+
+/** A feed of what `change` makes of each stored row. It answers null to leave one out. */
+export function changing(
+  sql: Sql,
+  seqs: Seqs,
+  job: Job,
+  change: (record: StoredRecord) => ItemChange | null,
+): Feed {
+  return (apply) =>
+    visitRecords(sql, seqs, job, (records) =>
+      apply(records.map(change).filter((one) => one !== null)),
+    );
+}
+
+interface Touched {
+  before: Template | undefined;
+  after: Template | undefined;
+  /** Absent for a collection that is being removed. */
+  indexes: IndexWriter | undefined;
+  drafts: Draft[];
+}
+
+const reversed = <T>({ before, after }: Change<T>): Change<T> => ({ before: after, after: before });
+
+class BatchWriter {
+  private readonly touched = new Map<string, Touched>();
+  private readonly released = new Set<string>();
+  private readonly draftChanges: Change<Draft>[];
+  private readonly undoItems: ItemChange[] = [];
+  private readonly now = nowIso();
+  private lastSeq: number | undefined;
+  private changedItems = 0;
+
+  constructor(
+    private readonly sql: Sql,
+    private readonly batch: Batch,
+    private readonly job: Job,
+    private readonly keepsUndo: boolean,
+  ) {
+    this.draftChanges = [...(batch.drafts ?? [])];
+  }
+
+  async run(): Promise<Applied> {
+    const { templates = [], items = [] } = this.batch;
+    for (const { before, after } of templates) {
+      const { id } = (after ?? before)!.collection;
+      await this.touch(id, await findTemplate(this.sql, id), after);
+      if (after) await writeTemplate(this.sql, after);
+    }
+    for (const { before } of this.draftChanges) this.release(before);
+    if (typeof items === 'function') await items((changes) => this.writeItems(changes, {}));
+    else await this.writeItems(items, this.job);
+    await this.writeDrafts();
+
+    const undoTemplates: Change<Template>[] = [];
+    for (const [id, touched] of this.touched) {
+      await this.settle(id, touched);
+      undoTemplates.push(reversed(touched));
+    }
+    await this.countChanges();
+    const drafts = this.draftChanges.map(reversed);
+    return {
+      unusedFiles: [...this.released],
+      collectionIds: [...this.touched.keys()],
+      undo: { templates: undoTemplates, items: this.undoItems, drafts, keepsDates: true },
+    };
+  }
+
+  private async touch(id: string, before: Template | undefined, after: Template | undefined) {
+    const fields = { before: before?.fields ?? [], after: after?.fields ?? [] };
+    const indexes = after && new IndexWriter(this.sql, id, fields, this.job);
+    this.touched.set(id, { before, after, indexes, drafts: await readDrafts(this.sql, id) });
+  }
+
+  private release(holder: Pick<Draft, 'media'> | undefined): void {
+    if (holder?.media.length) for (const name of filesOf(holder.media)) this.released.add(name);
+  }
+
+  private hold(holder: Pick<Draft, 'media'> | undefined): void {
+    if (!holder?.media.length || !this.released.size) return;
+    for (const name of filesOf(holder.media)) this.released.delete(name);
+  }
+
+  private async writeItems(changes: ItemChange[], job: Job): Promise<void> {
+    let done = 0;
+    for (const some of chunk(changes, BATCH_SIZE)) {
+      const ids = new Set(
+        some.flatMap(({ before, after }) => [before?.collectionId, after?.collectionId]),
+      );
+      for (const id of ids) {
+        if (!id || this.touched.has(id)) continue;
+        const template = await readTemplate(this.sql, id);
+        await this.touch(id, template, template);
+      }
+      this.lastSeq ??= await readLastSeq(this.sql);
+      const stored = some.map((change) => this.accept(change));
+      await this.writeRows(stored);
+      for (const { indexes } of this.touched.values()) await indexes?.keepUp();
+      advance(job, (done += some.length), changes.length);
+      await giveWay(this.job);
+    }
+  }
+
+  /** Numbers and dates the change, and notes all that follows from it. */
+  private accept({ before: given, after: wanted }: ItemChange): Change<StoredRecord> {
+    const before = given as StoredRecord | undefined;
+    const seq = before?.seq ?? (this.batch.keepsDates ? wanted?.seq : undefined) ?? ++this.lastSeq!;
+    const isDated = before && !this.batch.keepsDates;
+    const after = wanted && { ...wanted, seq, updatedAt: isDated ? this.now : wanted.updatedAt };
+    const from = before && this.touched.get(before.collectionId);
+    const to = after && this.touched.get(after.collectionId);
+    if (from === to) from?.indexes?.note(seq, before, after);
+    else {
+      from?.indexes?.note(seq, before, undefined);
+      to?.indexes?.note(seq, undefined, after);
+    }
+    if (before && !after) this.dropDraftOf(before.id, from!.drafts);
+    this.release(before);
+    this.hold(after);
+    this.changedItems++;
+    if (this.keepsUndo) this.undoItems.push({ before: after, after: before });
+    return { before, after };
+  }
+
+  private dropDraftOf(itemId: string, drafts: Draft[]): void {
+    const draft = drafts.find((candidate) => candidate.itemId === itemId);
+    if (!draft || this.draftChanges.some(({ before }) => before?.itemId === itemId)) return;
+    this.draftChanges.push({ before: draft });
+    this.release(draft);
+  }
+
+  private async writeRows(changes: Change<StoredRecord>[]): Promise<void> {
+    const removed: number[] = [];
+    const written: StoredRecord[] = [];
+    const lostMedia: string[] = [];
+    const newMedia: PlacedMedia[] = [];
+    for (const { before, after } of changes) {
+      if (!after) {
+        removed.push(before!.seq);
+        continue;
+      }
+      written.push(after);
+      const { media, collectionId } = after;
+      if (collectionId === before?.collectionId && isEqual(media, before.media)) continue;
+      for (const { id } of before?.media ?? [])
+        if (!media.some((kept) => kept.id === id)) lostMedia.push(id);
+      for (const record of media) newMedia.push({ ...record, itemId: after.id, collectionId });
+    }
+    await removeItems(this.sql, removed);
+    await writeItems(this.sql, written);
+    await removeMedia(this.sql, lostMedia);
+    await writeMedia(this.sql, newMedia);
+  }
+
+  private async writeDrafts(): Promise<void> {
+    for (const { before } of this.draftChanges)
+      if (before) await removeDraft(this.sql, keyOfDraft(before));
+    for (const { after } of this.draftChanges) {
+      if (after) await storeDraft(this.sql, after);
+      this.hold(after);
+    }
+    // A draft's record may name the files of the stored one that it alters.
+    const itemIds = this.draftChanges.flatMap(({ before }) =>
+      before?.media.length ? before.itemId : [],
+    );
+    if (itemIds.length) this.hold({ media: await readMediaOfItems(this.sql, itemIds) });
+  }
+
+  private async settle(id: string, { after, indexes }: Touched): Promise<void> {
+    await indexes?.finish();
+    if (after) return settleCollection(this.sql, id, this.batch.keepsDates ? null : this.now);
+    for (const name of await readFileNames(this.sql, id)) this.released.add(name);
+    for (const draft of await readDrafts(this.sql, id)) this.release(draft);
+    forgetIndexes(id);
+    await removeCollection(this.sql, id);
+  }
+
+  private async countChanges(): Promise<void> {
+    if (this.batch.keepsDates || !this.changedItems) return;
+    const earlier = (await readSetting(this.sql, 'changesSinceBackup')) ?? 0;
+    await writeSetting(this.sql, 'changesSinceBackup', earlier + this.changedItems);
+  }
+}
+
+/** Call it inside a transaction. */
+export function applyBatch(
+  sql: Sql,
+  batch: Batch,
+  job: Job = {},
+  { keepsUndo = false } = {},
+): Promise<Applied> {
+  return new BatchWriter(sql, batch, job, keepsUndo).run();
+}

@@ -1,0 +1,53 @@
+// What has been read or worked out from the indexes, kept across collections until a write outdates it.
+
+/** Each row costs about 20 bytes with its share of keys and ranks. */
+const MOST_ROWS = 3_000_000;
+
+interface Entry {
+  collectionId: string;
+  value: unknown;
+  rows: number;
+}
+
+/** Least recently used first. */
+const entries = new Map<string, Entry>();
+let heldRows = 0;
+
+/** The name under which a collection's latest order is kept. Any change to an index outdates it. */
+export const LATEST_ORDER = 'latest order';
+
+const keyOf = (collectionId: string, name: string) => `${collectionId} ${name}`;
+
+function drop(key: string): void {
+  heldRows -= entries.get(key)?.rows ?? 0;
+  entries.delete(key);
+}
+
+export function recall<T>(collectionId: string, name: string): T | undefined {
+  const key = keyOf(collectionId, name);
+  const entry = entries.get(key);
+  if (entry && entries.delete(key)) entries.set(key, entry);
+  return entry?.value as T | undefined;
+}
+
+export function remember(collectionId: string, name: string, value: unknown, rows: number): void {
+  drop(keyOf(collectionId, name));
+  for (const oldest of entries.keys()) {
+    if (heldRows + rows <= MOST_ROWS) break;
+    drop(oldest);
+  }
+  entries.set(keyOf(collectionId, name), { collectionId, value, rows });
+  heldRows += rows;
+}
+
+export function forgetIndex(collectionId: string, name: string): void {
+  drop(keyOf(collectionId, name));
+  drop(keyOf(collectionId, LATEST_ORDER));
+}
+
+/** Of one collection, or of all when none is given. */
+export function forgetIndexes(collectionId?: string): void {
+  for (const [key, entry] of [...entries]) {
+    if (entry.collectionId === (collectionId ?? entry.collectionId)) drop(key);
+  }
+}

@@ -1,0 +1,90 @@
+// Merges changes into the stored pages that they fall in.
+import { chunk, groupBy } from 'es-toolkit';
+
+import {
+  emptyList,
+  listOfChanges,
+  withChanges,
+  type KeyChanges,
+  type KeyList,
+} from '@/catalog/index/keyList';
+import {
+  comparePageStarts,
+  intoPages,
+  shareOut,
+  startOfPage,
+  type PageStart,
+} from '@/catalog/index/pages';
+import { giveWay, type Job } from '@/utils/job';
+
+import type { Sql } from '../connection';
+import { IN_LIST } from '../records';
+
+const PAGES_AT_ONCE = 200;
+
+interface PageEntry {
+  indexId: number;
+  pageId: number;
+  start: PageStart;
+}
+
+interface Share {
+  indexId: number;
+  /** Null while the index has no page. */
+  pageId: number | null;
+  changes: KeyList;
+}
+
+async function insertPages(sql: Sql, pages: [indexId: number, page: KeyList][], job: Job) {
+  for (const some of chunk(pages, PAGES_AT_ONCE)) {
+    const rows = some.map(([indexId, page]) => [indexId, startOfPage(page), page]);
+    await sql.run(
+      'INSERT INTO indexPages SELECT NULL, value ->> 0, value -> 1, value -> 2 FROM json_each(?)',
+      [JSON.stringify(rows)],
+    );
+    await giveWay(job);
+  }
+}
+
+async function rewrite(sql: Sql, shares: Share[], job: Job): Promise<void> {
+  const ids = [JSON.stringify(shares.map(({ pageId }) => pageId))];
+  const stored = await sql.json<Record<number, KeyList>>(
+    `SELECT '{' || coalesce(group_concat('"' || id || '":' || body), '') || '}'
+     FROM indexPages WHERE id ${IN_LIST}`,
+    ids,
+  );
+  const pages: [number, KeyList][] = [];
+  for (const { indexId, pageId, changes } of shares) {
+    const merged = withChanges(pageId === null ? emptyList() : stored[pageId]!, changes);
+    for (const page of intoPages(merged)) pages.push([indexId, page]);
+    await giveWay(job);
+  }
+  await sql.run(`DELETE FROM indexPages WHERE id ${IN_LIST}`, ids);
+  await insertPages(sql, pages, job);
+}
+
+/** Takes the changes by index id. */
+export async function writePages(
+  sql: Sql,
+  changed: Map<number, KeyChanges>,
+  job: Job,
+): Promise<void> {
+  const entries = await sql.json<PageEntry[]>(
+    `SELECT json_group_array(json_object('indexId', indexId, 'pageId', id, 'start', json(start)))
+     FROM indexPages WHERE indexId ${IN_LIST}`,
+    [JSON.stringify([...changed.keys()])],
+  );
+  const entriesOf = groupBy(entries, ({ indexId }) => indexId);
+  const shares: Share[] = [];
+  for (const [indexId, changes] of changed) {
+    const pages = (entriesOf[indexId] ?? []).sort((one, other) =>
+      comparePageStarts(one.start, other.start),
+    );
+    const starts = pages.map(({ start }) => start);
+    for (const [page, share] of shareOut(listOfChanges(changes), starts)) {
+      shares.push({ indexId, pageId: pages[page]?.pageId ?? null, changes: share });
+    }
+    await giveWay(job);
+  }
+  for (const some of chunk(shares, PAGES_AT_ONCE)) await rewrite(sql, some, job);
+}

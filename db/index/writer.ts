@@ -1,0 +1,138 @@
+// Gathers what one transaction changes in a collection's indexes, and writes it in few passes.
+import type { SortKey } from '@/catalog/fields/rules';
+import { sourcesAround, type IndexSource } from '@/catalog/index/entries';
+import type { KeyChanges } from '@/catalog/index/keyList';
+import type { FieldDef, ItemRecord } from '@/catalog/types';
+import type { Job } from '@/utils/job';
+
+import type { Sql } from '../connection';
+import { IN_LIST } from '../records';
+import { forgetIndex } from './cache';
+import { phraseId } from './tables';
+import { writePages } from './writePages';
+
+/** Each flush may touch every page, so they are few. This bounds what waits in memory. */
+const MOST_WAITING = 1_500_000;
+
+interface Target {
+  name: string;
+  before?: IndexSource;
+  after?: IndexSource;
+  changes: KeyChanges;
+  /** Null removes the row's phrase. */
+  phrases: [seq: number, text: string | null][];
+}
+
+const NOTHING = { keys: [] as SortKey[], phrase: null };
+
+export class IndexWriter {
+  private readonly targets: Target[];
+  private readonly dropped: string[];
+  private ids: Record<string, number> | undefined;
+  private waiting = 0;
+
+  constructor(
+    private readonly sql: Sql,
+    private readonly collectionId: string,
+    fields: { before: FieldDef[]; after: FieldDef[] },
+    private readonly job: Job,
+  ) {
+    const { before, after } = sourcesAround(fields.before, fields.after);
+    this.targets = after.map((source) => ({
+      name: source.name,
+      before: before.find(({ name }) => name === source.name),
+      after: source,
+      changes: new Map(),
+      phrases: [],
+    }));
+    this.dropped = before
+      .map(({ name }) => name)
+      .filter((name) => !after.some((kept) => kept.name === name));
+  }
+
+  /** Either side is absent where the item is not in this collection. */
+  note(seq: number, before: ItemRecord | undefined, after: ItemRecord | undefined): void {
+    for (const target of this.targets) {
+      const old = before && target.before?.valueIn(before);
+      const fresh = after && target.after?.valueIn(after);
+      if (old === fresh && (old === undefined || target.before === target.after)) continue;
+      const lost = old === undefined ? NOTHING : target.before!.entriesOf(old as never);
+      const gained = fresh === undefined ? NOTHING : target.after!.entriesOf(fresh as never);
+      this.noteKeys(target.changes, lost.keys, gained.keys, -seq);
+      this.noteKeys(target.changes, gained.keys, lost.keys, seq);
+      if (lost.phrase !== gained.phrase) target.phrases.push([seq, gained.phrase]);
+    }
+  }
+
+  private noteKeys(changes: KeyChanges, keys: SortKey[], except: SortKey[], change: number): void {
+    const unchanged = keys.length && except.length ? new Set(except) : null;
+    for (let at = 0; at < keys.length; at++) {
+      const key = keys[at]!;
+      if (unchanged?.has(key)) continue;
+      const rows = changes.get(key);
+      if (rows) rows.push(change);
+      else changes.set(key, [change]);
+    }
+    this.waiting += keys.length;
+  }
+
+  private async indexIds(): Promise<Record<string, number>> {
+    if (this.ids) return this.ids;
+    await this.sql.run(
+      'INSERT OR IGNORE INTO indexes (collectionId, name) SELECT ?, value FROM json_each(?)',
+      [this.collectionId, JSON.stringify(this.targets.map(({ name }) => name))],
+    );
+    return (this.ids = await this.sql.json<Record<string, number>>(
+      'SELECT json_group_object(name, id) FROM indexes WHERE collectionId = ?',
+      [this.collectionId],
+    ));
+  }
+
+  /** Call after each few hundred items. */
+  async keepUp(): Promise<void> {
+    const changed = this.targets.filter(({ phrases }) => phrases.length);
+    if (changed.length) {
+      const ids = await this.indexIds();
+      const rows = changed.flatMap(({ name, phrases }) =>
+        phrases.splice(0).map(([seq, text]) => [ids[name], seq, text]),
+      );
+      const id = phraseId('value ->> 0', 'value ->> 1');
+      const run = (source: string, some: unknown[]) =>
+        some.length && this.sql.run(source, [JSON.stringify(some)]);
+      await run(
+        `DELETE FROM phrases WHERE id IN (SELECT ${id} FROM json_each(?))`,
+        rows.filter((row) => !row[2]),
+      );
+      await run(
+        `INSERT OR REPLACE INTO phrases SELECT ${id}, value ->> 2 FROM json_each(?)`,
+        rows.filter((row) => row[2]),
+      );
+    }
+    if (this.waiting > MOST_WAITING) await this.flush();
+  }
+
+  private async flush(): Promise<void> {
+    const changed = this.targets.filter(({ changes }) => changes.size);
+    if (!changed.length) return;
+    const ids = await this.indexIds();
+    for (const { name } of changed) forgetIndex(this.collectionId, name);
+    await writePages(
+      this.sql,
+      new Map(changed.map(({ name, changes }) => [ids[name]!, changes])),
+      this.job,
+    );
+    for (const { changes } of changed) changes.clear();
+    this.waiting = 0;
+  }
+
+  async finish(): Promise<void> {
+    await this.keepUp();
+    await this.flush();
+    if (!this.dropped.length) return;
+    for (const name of this.dropped) forgetIndex(this.collectionId, name);
+    await this.sql.run(`DELETE FROM indexes WHERE collectionId = ? AND name ${IN_LIST}`, [
+      this.collectionId,
+      JSON.stringify(this.dropped),
+    ]);
+  }
+}

@@ -1,0 +1,62 @@
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import type { Group } from '@/catalog/groups';
+import type { FieldDef, Template } from '@/catalog/types';
+import type { Order } from '@/catalog/views';
+import type { Listing } from '@/services/browsing';
+import {
+  countEverywhere,
+  nearSpelling,
+  prepareSearch,
+  repeatingValues,
+  searchEverywhere,
+  type CollectionMatches,
+} from '@/services/searching';
+
+import { reportError } from './queryClient';
+
+/** A change of fields is a write, which refreshes every query of items. */
+const idsOf = (templates: Template[]) => templates.map(({ collection }) => collection.id);
+
+export function useSearchEverywhere(
+  templates: Template[],
+  search: string,
+): UseQueryResult<Listing[]> {
+  return useQuery({
+    queryKey: ['items', 'everywhere', idsOf(templates), search],
+    queryFn: ({ signal }) => searchEverywhere(templates, search, signal),
+    placeholderData: keepPreviousData,
+    structuralSharing: false,
+  });
+}
+
+export function useMatchCounts(templates: Template[], search: string): CollectionMatches[] {
+  const { data } = useQuery({
+    queryKey: ['items', 'counts', idsOf(templates), search],
+    queryFn: ({ signal }) => countEverywhere(templates, search, signal),
+    structuralSharing: false,
+  });
+  return data ?? [];
+}
+
+export function useNearSpelling(templates: Template[], search: string): string | null {
+  const { data } = useQuery({
+    queryKey: ['items', 'spelling', idsOf(templates), search],
+    queryFn: () => nearSpelling(templates, search),
+  });
+  return data ?? null;
+}
+
+export function useRepeatingValues(template: Template, field: FieldDef, order: Order): Group[] {
+  const { data } = useQuery({
+    queryKey: ['items', 'values', field, order.ignoresArticles],
+    queryFn: () => repeatingValues(template, field, order),
+    structuralSharing: false,
+  });
+  return data ?? [];
+}
+
+/** Call it when a search box gains the focus. */
+export function warmUpSearch(templates: Template[]): void {
+  prepareSearch(templates).catch(reportError);
+}

@@ -1,0 +1,146 @@
+// What helps when a search is wider than one collection, or finds nothing in it.
+import { maxBy } from 'es-toolkit';
+
+import { fold } from '@/catalog/folding';
+import type { Group } from '@/catalog/groups';
+import { Sieve } from '@/catalog/index/sieve';
+import { nearSpellings } from '@/catalog/index/wordMatching';
+import { fieldWithRole } from '@/catalog/roles';
+import type { Term } from '@/catalog/search';
+import type { FieldDef, Template } from '@/catalog/types';
+import { DEFAULT_VIEW, type Order } from '@/catalog/views';
+import { withSql, type Sql } from '@/db/connection';
+import { readIndexes } from '@/db/index/read';
+import { readLastSeq } from '@/db/items';
+import { applySearch, searchedIndexes, termsFor } from '@/db/matches';
+import { runQuery } from '@/db/query';
+import { stopIfCancelled } from '@/utils/job';
+
+import { listingOf, type Listing } from './browsing';
+
+/** Enough for the first screen of results. The rest load as they are scrolled to. */
+const PRELOADED_ROWS = 12;
+
+async function countMatches(
+  sql: Sql,
+  template: Template,
+  terms: Term[],
+  lastSeq: number,
+): Promise<number> {
+  const sieve = new Sieve(lastSeq, Infinity);
+  await applySearch(sql, template, terms, sieve);
+  return sieve.remaining;
+}
+
+export interface CollectionMatches {
+  template: Template;
+  count: number;
+}
+
+/** The collections with matches, in the order given. An empty search matches nothing. */
+export function countEverywhere(
+  templates: Template[],
+  search: string,
+  signal?: AbortSignal,
+): Promise<CollectionMatches[]> {
+  return withSql(async (sql) => {
+    const found: CollectionMatches[] = [];
+    const lastSeq = await readLastSeq(sql);
+    for (const template of templates) {
+      stopIfCancelled({ signal });
+      const terms = termsFor(search, template.fields);
+      const count = terms.length && (await countMatches(sql, template, terms, lastSeq));
+      if (count) found.push({ template, count });
+    }
+    return found;
+  });
+}
+
+function byTitle({ fields }: Template): Order {
+  const title = fieldWithRole('title', fields);
+  return {
+    ...DEFAULT_VIEW,
+    isGrouped: false,
+    sort: title ? [{ id: title.id, direction: 'asc' }] : [],
+  };
+}
+
+/** One listing for each collection with matches, by title, with the first rows loaded. */
+export async function searchEverywhere(
+  templates: Template[],
+  search: string,
+  signal?: AbortSignal,
+): Promise<Listing[]> {
+  const listings = await withSql(async (sql) => {
+    const found: Listing[] = [];
+    for (const template of templates) {
+      stopIfCancelled({ signal });
+      if (!termsFor(search, template.fields).length) continue;
+      const query = { template, order: byTitle(template), search, filters: {} };
+      const result = await runQuery(sql, query);
+      if (result.seqs.length) found.push(listingOf(query, result));
+    }
+    return found;
+  });
+  let shown = 0;
+  for (const { rows, seqs } of listings) {
+    if (shown < PRELOADED_ROWS) await rows.preload([]);
+    shown += seqs.length;
+  }
+  return listings;
+}
+
+async function respell(sql: Sql, template: Template, search: string): Promise<string | null> {
+  const terms = termsFor(search, template.fields);
+  const lists = await readIndexes(sql, template.collection.id, searchedIndexes(template.fields));
+  const lastSeq = await readLastSeq(sql);
+  const working: { typed: string; word: string; count: number }[] = [];
+  for (const term of terms) {
+    if (!('text' in term)) continue;
+    for (const word of new Set(lists.flatMap((list) => nearSpellings(term.text, list)))) {
+      const tried = terms.map((other) => (other === term ? { text: word } : other));
+      const count = await countMatches(sql, template, tried, lastSeq);
+      if (count) working.push({ typed: term.text, word, count });
+    }
+  }
+  const best = maxBy(working, ({ count }) => count);
+  return best ? fold(search).replaceAll("'", '').replace(best.typed, best.word).trim() : null;
+}
+
+/** For a search without matches: the same with one letter put right, if that finds something. */
+export function nearSpelling(templates: Template[], search: string): Promise<string | null> {
+  return withSql(async (sql) => {
+    for (const template of templates) {
+      const respelled = await respell(sql, template, search);
+      if (respelled) return respelled;
+    }
+    return null;
+  });
+}
+
+/** The values of a field that repeats, with their counts and filters. None where it does not. */
+export async function repeatingValues(
+  template: Template,
+  field: FieldDef,
+  { ignoresArticles }: Order,
+): Promise<Group[]> {
+  const order: Order = {
+    sort: [{ id: field.id, direction: 'asc' }],
+    isGrouped: true,
+    ignoresArticles,
+  };
+  const { groups } = await withSql((sql) =>
+    runQuery(sql, { template, order, search: '', filters: {} }),
+  );
+  const values = groups.filter(({ isOneValue, isEmpties }) => isOneValue && !isEmpties);
+  return values.some(({ count }) => count > 1) ? values : [];
+}
+
+/** Reads the words that a first keystroke would wait for. */
+export function prepareSearch(templates: Template[]): Promise<unknown> {
+  return Promise.all(
+    templates.map(({ collection, fields }) =>
+      withSql((sql) => readIndexes(sql, collection.id, searchedIndexes(fields))),
+    ),
+  );
+}
