@@ -1,10 +1,12 @@
 // A draft is the unsaved difference from a stored item and its template.
-import { isEqual, mapKeys, omit, uniq } from 'es-toolkit';
+import { isEqual, mapKeys, mapValues, omit, pickBy, uniq } from 'es-toolkit';
+
+import { LIMITS } from '@/constants/limits';
 
 import { inputFor, readInput, rulesOf } from './fields';
 import type { Renames } from './fields/rules';
 import { mediaIdsIn } from './items';
-import { freeName, sameName } from './naming';
+import { OPTIONS_ARE_FULL, freeName, sameName } from './naming';
 import type { FieldDef, Input, Locale, Media, Value, Values } from './types';
 
 export interface Draft {
@@ -88,7 +90,10 @@ export function readDraft(
       input === undefined && kept !== undefined
         ? { value: kept }
         : readInput(field, input === undefined ? rulesOf(field).blank : input, locale);
-    if (parsed.error !== undefined) errors[field.id] = parsed.error;
+    // Another draft may have taken the last place since this one added its option.
+    const excess = field.options.length > LIMITS.options && draft.addedOptions[field.id]?.at(-1);
+    if (excess) errors[field.id] = `${OPTIONS_ARE_FULL} Untick “${excess}” to save.`;
+    else if (parsed.error !== undefined) errors[field.id] = parsed.error;
     else if (parsed.value !== undefined) values[field.id] = parsed.value;
   }
   return { values, errors };
@@ -109,6 +114,15 @@ export function withoutField(draft: Draft, field: FieldDef): Draft {
     media: draft.media.filter(({ id }) => !mediaIds.includes(id)),
     pickingFor: draft.pickingFor === field.id ? null : draft.pickingFor,
   };
+}
+
+/** An option that the draft added lasts only while it is ticked. */
+export function withoutUnchosenOptions(draft: Draft): Draft {
+  const chosen = mapValues(draft.addedOptions, (added, id) =>
+    added.filter((option) => (draft.inputs[id] as string[] | undefined)?.includes(option)),
+  );
+  const addedOptions = pickBy(chosen, (added) => added.length > 0) as Draft['addedOptions'];
+  return isEqual(addedOptions, draft.addedOptions) ? draft : { ...draft, addedOptions };
 }
 
 /** Follows renamed and removed options. Typed text needs no following: Save reads it afresh. */

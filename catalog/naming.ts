@@ -4,9 +4,11 @@ import { characterCount, cleanText } from '@/utils/words';
 
 export const OPTIONS_ARE_FULL = `A field holds up to ${LIMITS.options} options.`;
 
+/** Equal for names that count as the same. */
+export const nameKey = (name: string): string => cleanText(name).normalize('NFC').toLowerCase();
+
 export function sameName(one: string, other: string): boolean {
-  const comparable = (name: string) => cleanText(name).normalize('NFC').toLowerCase();
-  return comparable(one) === comparable(other);
+  return nameKey(one) === nameKey(other);
 }
 
 export function nameError(typed: string, limit: number = LIMITS.nameLength): string | undefined {
@@ -21,9 +23,13 @@ export function fieldNameError(typed: string, taken: string[]): string | undefin
 }
 
 export function optionError(typed: string, others: string[]): string | undefined {
-  if (others.length >= LIMITS.options) return OPTIONS_ARE_FULL;
-  const isTaken = others.some((option) => sameName(option, typed));
-  return isTaken
+  return optionErrorAmong(typed, new Set(others.map(nameKey)));
+}
+
+/** For checking a whole list: `takenKeys` holds the `nameKey` of each option so far. */
+export function optionErrorAmong(typed: string, takenKeys: Set<string>): string | undefined {
+  if (takenKeys.size >= LIMITS.options) return OPTIONS_ARE_FULL;
+  return takenKeys.has(nameKey(typed))
     ? `“${cleanText(typed)}” is already an option.`
     : nameError(typed, LIMITS.optionLength);
 }

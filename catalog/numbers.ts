@@ -2,6 +2,7 @@
 import { memoize } from 'es-toolkit';
 
 import { LIMITS } from '@/constants/limits';
+import { groupedFormat } from '@/utils/words';
 
 import type { FieldDef, Locale } from './types';
 
@@ -70,8 +71,6 @@ export function plainNumber(value: number, decimals = 0): string {
 export function editableNumber(value: number, decimals: number, locale: Locale): string {
   return plainNumber(value, decimals).replace('.', locale.decimalMark);
 }
-
-const groupedFormat = memoize((tag: string) => new Intl.NumberFormat(`${tag}-u-nu-latn`));
 
 function grouped(plain: string, locale: Locale): string {
   const [, sign = '', whole = '', fraction] = /^(-?)(\d+)(?:\.(\d+))?$/.exec(plain) ?? [];

@@ -4,6 +4,7 @@ import type { TintName } from '@/constants/tints';
 import { Refusal } from '@/utils/errors';
 
 import { rulesOf } from './fields';
+import { sameName } from './naming';
 import { withRolesSettled } from './roles';
 import type { Collection, FieldDef, FieldType, Template } from './types';
 
@@ -61,18 +62,60 @@ export const FIGURE_DEFAULT: FieldSpec[] = [
   fieldSpec('Notes', 'notes'),
 ];
 
-export const READY_MADE_DETAILS: FieldSpec[] = [
-  fieldSpec('Where I got it', 'location'),
-  fieldSpec('Gift from', 'text'),
-  fieldSpec('Current value', 'number', { ...MONEY, role: 'value' }),
-  fieldSpec('My rating', 'rating'),
-  fieldSpec('Stored in', 'text'),
-  fieldSpec('Link', 'url'),
-  fieldSpec("Seller's phone", 'phone'),
-  fieldSpec("Seller's email", 'email'),
-  fieldSpec('Video', 'videos'),
-  fieldSpec('Sketch', 'sketch'),
-];
+const withColors = (colors: Record<string, TintName>) => ({
+  options: Object.keys(colors),
+  optionColors: Object.values(colors),
+});
+
+const TITLE = fieldSpec('Name', 'text', { role: 'title' });
+export const BOX_CODE = fieldSpec('Box code', 'text', { role: 'boxCode' });
+
+const DETAILS_BY_TOPIC: Record<string, FieldSpec[]> = {
+  'The figure': [
+    fieldSpec('Box condition', 'choices', {
+      chooseOne: true,
+      ...withColors({
+        Pristine: 'green',
+        'Shelf wear': 'lime',
+        Creased: 'yellow',
+        Crushed: 'orange',
+        'No box': 'red',
+      }),
+    }),
+    fieldSpec('Variant', 'choices', {
+      showInList: true,
+      ...withColors({ Chase: 'yellow', Glow: 'teal', Flocked: 'pink', Metallic: 'blue' }),
+    }),
+    fieldSpec('Exclusive', 'text'),
+    fieldSpec('Quantity', 'number', { role: 'quantity', searchable: false }),
+    fieldSpec('Current value', 'number', { ...MONEY, role: 'value' }),
+    fieldSpec('My rating', 'rating'),
+  ],
+  'Its story': [
+    fieldSpec('Where I got it', 'text'),
+    fieldSpec('Place on the map', 'location'),
+    fieldSpec('Gift from', 'text'),
+    fieldSpec('Stored in', 'text'),
+    fieldSpec('Lent to', 'text'),
+  ],
+  'The seller': [
+    fieldSpec('Link', 'url'),
+    fieldSpec("Seller's phone", 'phone'),
+    fieldSpec("Seller's email", 'email'),
+  ],
+  'More to see': [fieldSpec('Video', 'videos'), fieldSpec('Sketch', 'sketch')],
+};
+
+export const READY_MADE_DETAILS: FieldSpec[] = Object.values(DETAILS_BY_TOPIC).flat();
+
+/** The ready-made details whose name and role are free, by topic. Name leads where there is no title. */
+export function detailsOffered(fields: FieldSpec[]): [topic: string, details: FieldSpec[]][] {
+  const isFree = ({ name, role }: FieldSpec) =>
+    !fields.some((field) => sameName(field.name, name) || (role && field.role === role));
+  return Object.entries({ 'To head each item': [TITLE], ...DETAILS_BY_TOPIC })
+    .map(([topic, details]): [string, FieldSpec[]] => [topic, details.filter(isFree)])
+    .filter(([, details]) => details.length);
+}
 
 /** For ready-made fields, which take the device's currency. */
 export function inCurrency(spec: FieldSpec, currency: string | null): FieldSpec {

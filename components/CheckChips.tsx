@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import type { TintName } from '@/constants/tints';
 import { toggled } from '@/utils/lists';
 
 import { Chip, Row } from './themed';
@@ -9,6 +10,9 @@ interface CheckChipsProps {
   options: string[];
   /** For options that are ids. */
   nameOf?(option: string): string;
+  colorOf?(option: string): TintName | null;
+  /** Ticking one unticks the others. */
+  chooseOne?: boolean;
   selected: string[];
   /** In the order of `options`, so that ticking and unticking again is no change. */
   onChange(selected: string[]): void;
@@ -19,12 +23,14 @@ export function CheckChips({
   label,
   options,
   nameOf = String,
+  colorOf,
+  chooseOne,
   selected,
   onChange,
   children,
 }: CheckChipsProps): ReactNode {
   const toggle = (option: string) => {
-    const next = toggled(selected, option);
+    const next = chooseOne && !selected.includes(option) ? [option] : toggled(selected, option);
     onChange(options.filter((other) => next.includes(other)));
   };
   return (
@@ -34,6 +40,7 @@ export function CheckChips({
           key={option}
           role="checkbox"
           label={nameOf(option)}
+          tint={colorOf?.(option) ?? undefined}
           selected={selected.includes(option)}
           onPress={() => toggle(option)}
         />

@@ -1,95 +1,91 @@
 // The one form that adds or edits a field, from the item editor and from the template editor.
 import { isEqual } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
+import { Keyboard, View } from 'react-native';
 
-import { readFieldForm, toFieldForm, type FieldEdit, type FieldForm } from '@/catalog/fieldForm';
-import { FIELD_RULES, FIELD_TYPES, rulesOf } from '@/catalog/fields';
-import { OPTIONS_ARE_FULL } from '@/catalog/naming';
-import { TYPE_IS_LOCKED, fieldSpec, type FieldSpec } from '@/catalog/templates';
-import { LIMITS } from '@/constants/limits';
+import {
+  readFieldForm,
+  suggestionsFor,
+  toFieldForm,
+  type FieldEdit,
+  type FieldForm,
+} from '@/catalog/fieldForm';
+import { rulesOf } from '@/catalog/fields';
+import { fieldWithRole, rolesFor } from '@/catalog/roles';
+import { fieldSpec, type FieldSpec } from '@/catalog/templates';
 import { SPACE } from '@/constants/theme';
-import { deviceLocale } from '@/device/locale';
-import { SIGNED_KEYPAD } from '@/device/textInput';
+import { deviceCurrency, deviceLocale } from '@/device/locale';
 import { useSubmit } from '@/hooks/useSubmit';
 
-import { FullScreen, choose, confirmLoss } from './overlay';
+import { RoleChoice } from './fieldForm/RoleChoice';
+import { SETTINGS } from './fieldForm/settings';
+import { TypeChoice } from './fieldForm/TypeChoice';
+import { FormScroller } from './FormScroller';
+import { FullScreen, confirmLoss } from './overlay';
 import { Problem } from './Problem';
 import { ScrollBody } from './Screen';
-import { TextRows } from './TextRows';
-import {
-  Button,
-  Card,
-  Column,
-  ErrorText,
-  Icon,
-  Labelled,
-  ListRow,
-  Row,
-  SwitchRow,
-  Text,
-  TextField,
-} from './themed';
+import { Button, Card, Column, Labelled, SwitchRow, Text, TextField } from './themed';
 
 interface FieldFormProps {
   title: string;
   action: string;
   note: string;
   before?: FieldSpec;
-  otherNames: string[];
+  /** The template's other fields. */
+  others: FieldSpec[];
+  /** Offers only the roles that no other field has. */
+  leavesRoles?: boolean;
   isTypeLocked?: boolean;
   /** Resolves with false to keep the form open. */
   onSubmit(edit: FieldEdit): Promise<boolean>;
   onClose(): void;
 }
 
-const RANGE_LABELS = { min: 'Minimum', max: 'Maximum', step: 'Step' } as const;
-
 export function FieldFormScreen({
   title,
   action,
   note,
   before,
-  otherNames,
+  others,
+  leavesRoles,
   isTypeLocked,
   onSubmit,
   onClose,
 }: FieldFormProps): ReactNode {
   const locale = deviceLocale();
-  const [initial] = useState(() => toFieldForm(before ?? fieldSpec('', 'text'), locale));
-  const [form, setForm] = useState(initial);
+  const [initial] = useState(() =>
+    toFieldForm(before ?? fieldSpec('', 'text', { currency: deviceCurrency() }), locale),
+  );
+  const [scroller] = useState(() => new FormScroller());
+  const [entered, setEntered] = useState<Partial<FieldForm>>({});
   const [wasSubmitted, setWasSubmitted] = useState(false);
-  const update = (change: Partial<FieldForm>) => setForm((current) => ({ ...current, ...change }));
+  const update = (change: Partial<FieldForm>) =>
+    setEntered((current) => ({ ...current, ...change }));
+
+  const typed = { ...initial, ...entered };
+  const form = before ? typed : { ...typed, ...suggestionsFor(typed, entered, others) };
   const rules = rulesOf(form);
-  const read = readFieldForm(form, { before, otherNames, locale });
-  const errors = wasSubmitted ? read.errors : {};
+  const Settings = rules.settings && SETTINGS[rules.settings];
+  const otherNames = others.map(({ name }) => name);
+  const { edit, errors } = readFieldForm(form, { before, otherNames, locale });
+  const shownErrors = wasSubmitted ? errors : {};
+  const roles = rolesFor(form.type).filter((role) => !leavesRoles || !fieldWithRole(role, others));
 
   const { submit, failure } = useSubmit(async () => {
     setWasSubmitted(true);
-    if (!Object.values(read.errors).some(Boolean) && (await onSubmit(read.edit))) onClose();
+    if (Object.values(errors).some(Boolean)) {
+      // The cursor would pull the form back to itself.
+      Keyboard.dismiss();
+      scroller.scrollTo(errors.name ? 'name' : 'settings', 'end');
+    } else if (await onSubmit(edit)) onClose();
   });
 
   async function cancel(): Promise<void> {
-    if (
-      isEqual(form, initial) ||
-      (await confirmLoss(
-        'Discard changes?',
-        'This field has changes that are not saved.',
-        'Discard',
-        'Keep editing',
-      ))
-    )
-      onClose();
-  }
-
-  async function chooseType(): Promise<void> {
-    const entries = FIELD_TYPES.map((value) => ({
-      label: FIELD_RULES[value].label,
-      icon: FIELD_RULES[value].icon,
-      selected: value === form.type,
-      value,
-    }));
-    const type = await choose('Type', entries);
-    if (type) update({ type, ...(!rules.searchText && { searchable: true }) });
+    const message = 'This field has changes that are not saved.';
+    const mayClose =
+      isEqual(typed, initial) ||
+      (await confirmLoss('Discard changes?', message, 'Discard', 'Keep editing'));
+    if (mayClose) onClose();
   }
 
   return (
@@ -98,75 +94,45 @@ export function FieldFormScreen({
       onClose={() => void cancel()}
       action={<Button label={action} tone="confirm" onPress={() => submit()} />}
     >
-      <ScrollBody>
-        <Problem error={failure} />
-        <Labelled label="Field name" error={errors.name}>
-          <TextField
-            label="Field name"
-            autoFocus={!before}
-            value={form.name}
-            invalid={Boolean(errors.name)}
-            onChangeText={(name) => update({ name })}
-          />
-        </Labelled>
-        <Labelled label="Type">
-          <ListRow
-            tone="neutral"
-            aria-label={`Type: ${rules.label}`}
-            label={rules.label}
-            icon={rules.icon}
-            disabled={isTypeLocked}
-            onPress={() => void chooseType()}
-          >
-            <Icon name={isTypeLocked ? 'lock-closed' : 'chevron-down'} />
-          </ListRow>
-          {isTypeLocked && (
-            <Text small quiet>
-              {TYPE_IS_LOCKED}
-            </Text>
-          )}
-        </Labelled>
-        {rules.settings === 'options' && (
-          <Labelled label="Options, in the order they sort" error={errors.options}>
-            <TextRows
-              rowName="Option"
-              addLabel="Add option"
-              rows={form.options}
-              most={LIMITS.options}
-              fullMessage={OPTIONS_ARE_FULL}
-              onChange={(options) => update({ options })}
+      {Boolean(failure) && (
+        <Column padding={SPACE.inset} paddingBottom={0} readable>
+          <Problem error={failure} />
+        </Column>
+      )}
+      <ScrollBody ref={(body) => scroller.setScroller(body)}>
+        <View ref={(content) => scroller.setContent(content)} collapsable={false}>
+          <Column gap={SPACE.section}>
+            <View ref={(row) => scroller.setRow('name', row)} collapsable={false}>
+              <Labelled label="Field name" error={shownErrors.name}>
+                <TextField
+                  label="Field name"
+                  autoFocus={!before}
+                  value={form.name}
+                  invalid={Boolean(shownErrors.name)}
+                  onChangeText={(name) => update({ name })}
+                />
+              </Labelled>
+            </View>
+            <TypeChoice
+              type={form.type}
+              isLocked={isTypeLocked}
+              onChange={(type) => update({ type, ...(!rules.searchText && { searchable: true }) })}
             />
-          </Labelled>
-        )}
-        {rules.settings === 'range' && (
-          <Column gap={SPACE.hair}>
-            <Row>
-              {(['min', 'max', 'step'] as const).map((end) => (
-                <Labelled key={end} grow label={RANGE_LABELS[end]}>
-                  <TextField
-                    label={RANGE_LABELS[end]}
-                    keyboardType={SIGNED_KEYPAD}
-                    value={form[end]}
-                    invalid={Boolean(errors.range)}
-                    onChangeText={(typed) => update({ [end]: typed })}
-                  />
-                </Labelled>
-              ))}
-            </Row>
-            <ErrorText>{errors.range}</ErrorText>
+            {roles.length > 0 && (
+              <RoleChoice
+                role={edit.spec.role}
+                offered={roles}
+                others={others}
+                onChange={(role) => update({ role })}
+              />
+            )}
+            {Settings && (
+              <View ref={(row) => scroller.setRow('settings', row)} collapsable={false}>
+                <Settings form={form} spec={edit.spec} errors={shownErrors} update={update} />
+              </View>
+            )}
           </Column>
-        )}
-        {rules.settings === 'decimals' && (
-          <Labelled label="Decimals" error={errors.decimals}>
-            <TextField
-              label="Decimals"
-              keyboardType="number-pad"
-              value={form.decimals}
-              invalid={Boolean(errors.decimals)}
-              onChangeText={(decimals) => update({ decimals })}
-            />
-          </Labelled>
-        )}
+        </View>
         <Card gap={0} padding={SPACE.hair}>
           <SwitchRow
             label="Required"
@@ -182,7 +148,7 @@ export function FieldFormScreen({
             label="Searchable"
             help={rules.searchText ? undefined : 'This type holds no text to search.'}
             disabled={!rules.searchText}
-            isOn={read.edit.spec.searchable}
+            isOn={edit.spec.searchable}
             onChange={(searchable) => update({ searchable })}
           />
         </Card>

@@ -12,7 +12,7 @@ export function ColorDot({ color, size = 30 }: { color: string; size?: number })
       borderRadius={RADIUS.round}
       borderWidth={1}
       borderColor="neutralPressed"
-      style={{ backgroundColor: color }}
+      backgroundColor={color}
     />
   );
 }
@@ -31,7 +31,8 @@ export function Swatches({
       aria-label={name}
       aria-checked={color === selected}
       tone={color === selected ? 'confirm' : 'clear'}
-      style={{ alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.chip }}
+      centered
+      borderRadius={RADIUS.chip}
       onPress={() => onSelect(color)}
     >
       <ColorDot color={color} />

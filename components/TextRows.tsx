@@ -1,71 +1,118 @@
-import { useState, type ReactNode } from 'react';
+import { memo, useCallback, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 
-import type { ListRow } from '@/catalog/types';
-import { newId } from '@/device/crypto';
+import type { OptionRow } from '@/catalog/fieldForm';
 import { SPACE } from '@/constants/theme';
+import { newId } from '@/device/crypto';
 
 import { ReorderList } from './ReorderList';
 import { Button, Column, ErrorText, IconButton, Row, TextField } from './themed';
+import { TintButton } from './TintButton';
 
 interface TextRowsProps {
   /** Such as "Option". Rows are named "Option 1", "Option 2" and so on. */
   rowName: string;
   addLabel: string;
-  rows: ListRow[];
+  rows: OptionRow[];
   most: number;
   fullMessage: string;
-  onChange(rows: ListRow[]): void;
+  hasColors?: boolean;
+  onChange(rows: OptionRow[]): void;
 }
 
-/** Lines of text that can be added, reordered and removed. */
-export function TextRows({
+interface LinesProps extends Pick<TextRowsProps, 'rowName' | 'rows' | 'hasColors'> {
+  addedKey: string | undefined;
+  update(change: (rows: OptionRow[]) => OptionRow[]): void;
+  /** Adds a row if this one is the last, and has text. */
+  continueAfter(key: string): void;
+}
+
+function Lines({
   rowName,
-  addLabel,
   rows,
-  most,
-  fullMessage,
-  onChange,
-}: TextRowsProps): ReactNode {
+  hasColors,
+  addedKey,
+  update,
+  continueAfter,
+}: LinesProps): ReactNode {
+  const nameOf = (_: OptionRow, index: number) => `${rowName} ${index + 1}`;
+  const patch = (key: string, part: Partial<OptionRow>) =>
+    update((current) => current.map((row) => (row.key === key ? { ...row, ...part } : row)));
+  return (
+    <ReorderList
+      rows={rows}
+      keyOf={(row) => row.key}
+      nameOf={nameOf}
+      onReorder={(ordered) =>
+        update((current) => ordered.flatMap(({ key }) => current.filter((row) => row.key === key)))
+      }
+      renderRow={(row, index) => (
+        <Row gap={0}>
+          <TextField
+            grow
+            label={nameOf(row, index)}
+            defaultValue={row.text}
+            autoFocus={row.key === addedKey}
+            returnKeyType="next"
+            onChangeText={(text) => patch(row.key, { text })}
+            onSubmitEditing={() => continueAfter(row.key)}
+          />
+          {hasColors && (
+            <TintButton
+              name={nameOf(row, index)}
+              color={row.color ?? null}
+              onChange={(color) => patch(row.key, { color })}
+            />
+          )}
+          <IconButton
+            label={`Remove ${nameOf(row, index)}`}
+            icon="close"
+            onPress={() => update((current) => current.filter(({ key }) => key !== row.key))}
+          />
+        </Row>
+      )}
+    />
+  );
+}
+
+/** Each box keeps its own text, so a keystroke draws none of the rows again. */
+const SteadyLines = memo(
+  Lines,
+  (before, after) =>
+    before.rowName === after.rowName &&
+    before.rows.length === after.rows.length &&
+    before.rows.every(
+      ({ key, color }, at) => key === after.rows[at]?.key && color === after.rows[at].color,
+    ),
+);
+
+/** Lines of text that can be added, reordered and removed. */
+export function TextRows(props: TextRowsProps): ReactNode {
+  const { rowName, addLabel, rows, most, fullMessage, hasColors } = props;
   const [addedKey, setAddedKey] = useState<string>();
   const isFull = rows.length >= most;
-  const nameOf = (_: ListRow, index: number) => `${rowName} ${index + 1}`;
+  const latest = useRef(props);
+  useLayoutEffect(() => void (latest.current = props));
 
-  function add(): void {
-    if (isFull) return;
+  const update: LinesProps['update'] = useCallback(
+    (change) => latest.current.onChange(change(latest.current.rows)),
+    [],
+  );
+  const add = useCallback(() => {
     const key = newId();
     setAddedKey(key);
-    onChange([...rows, { key, text: '' }]);
-  }
+    update((current) => (current.length < most ? [...current, { key, text: '' }] : current));
+  }, [update, most]);
+  const continueAfter = useCallback(
+    (key: string) => {
+      const last = latest.current.rows.at(-1);
+      if (last?.key === key && last.text.trim()) add();
+    },
+    [add],
+  );
 
   return (
     <Column gap={SPACE.tight}>
-      <ReorderList
-        rows={rows}
-        keyOf={(row) => row.key}
-        nameOf={nameOf}
-        onReorder={onChange}
-        renderRow={(row, index) => (
-          <Row gap={0}>
-            {/* Uncontrolled: the list draws its rows a moment late, which would move the caret. */}
-            <TextField
-              grow
-              label={nameOf(row, index)}
-              defaultValue={row.text}
-              autoFocus={row.key === addedKey}
-              returnKeyType="next"
-              onChangeText={(text) =>
-                onChange(rows.map((other) => (other.key === row.key ? { ...other, text } : other)))
-              }
-              onSubmitEditing={() => index === rows.length - 1 && row.text.trim() && add()}
-            />
-            <IconButton
-              label={`Remove ${nameOf(row, index)}`}
-              icon="close"
-              onPress={() => onChange(rows.filter(({ key }) => key !== row.key))}
-            />
-          </Row>
-        )}
-      />
+      <SteadyLines {...{ rowName, rows, hasColors, addedKey, update, continueAfter }} />
       <Row>
         <Button small label={addLabel} icon="add" disabled={isFull} onPress={add} />
       </Row>

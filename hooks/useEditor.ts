@@ -1,10 +1,15 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useId } from 'react';
+import { useStore } from 'react-redux';
 
 import { fieldWithRole } from '@/catalog/roles';
 import type { FieldDef } from '@/catalog/types';
+import type { Routes } from '@/constants/routes';
+import { canBecomeText, moveToBoxCode, turnIntoText } from '@/services/editor/boxCodes';
 import { findAlreadyOwned, suggestValues, type Owned } from '@/services/editor/hints';
-import { EditorSession } from '@/services/editor/session';
+import { EditorSession, type HeadStart } from '@/services/editor/session';
+import type { AppState } from '@/store';
+import { pinsChanged } from '@/store/pinnedInputs';
 
 import { CATALOG, useRefresh, useWrite } from './queryClient';
 import { useObservable } from './useObservable';
@@ -12,22 +17,54 @@ import { useObservable } from './useObservable';
 export type { Attachments } from '@/services/editor/attachments';
 export type { EditorSession };
 
-/** Opens once for each mounted editor, and is never read again behind its back. */
+/**
+ * Opens once for each round of a mounted editor, and is never read again behind its back. The
+ * round before stays on screen until the next is ready.
+ */
 export function useEditorSession(
-  collectionId: string,
-  itemId?: string,
-): UseQueryResult<EditorSession> {
+  { collectionId, itemId }: Routes['ItemEditor'],
+  headStart: Omit<HeadStart, 'pins'>,
+  round: number,
+): UseQueryResult<{ session: EditorSession; round: number }> {
   const refresh = useRefresh();
+  const store = useStore<AppState>();
   useEffect(() => () => void refresh(['drafts', 'collections']), [refresh]);
   return useQuery({
-    queryKey: ['editor', useId()],
-    queryFn: () => EditorSession.open(collectionId, itemId),
+    queryKey: ['editor', useId(), round],
+    async queryFn() {
+      const pins = store.getState().pinnedInputs.byCollection[collectionId];
+      const session = await EditorSession.open(collectionId, itemId, { ...headStart, pins });
+      if (!itemId) {
+        session.pins.subscribe(() =>
+          store.dispatch(pinsChanged({ collectionId, pins: session.pins.get() })),
+        );
+      }
+      return { session, round };
+    },
+    placeholderData: keepPreviousData,
     structuralSharing: false,
   });
 }
 
 export function useSave(session: EditorSession): EditorSession['save'] {
   return useWrite(() => session.save(), CATALOG);
+}
+
+export interface CodeRemedy {
+  /** Otherwise the code goes to a field of its own. */
+  turnsIntoText: boolean;
+  apply(): unknown;
+}
+
+/** How to keep a box code that this field refuses, once that is known. */
+export function useCodeRemedy(session: EditorSession, field: FieldDef): CodeRemedy | undefined {
+  const turn = useWrite(() => turnIntoText(session, field), CATALOG);
+  const { data: turnsIntoText } = useQuery({
+    queryKey: ['hints', field.id, { canBecomeText: useId() }],
+    queryFn: () => canBecomeText(session, field),
+  });
+  if (turnsIntoText === undefined) return undefined;
+  return { turnsIntoText, apply: turnsIntoText ? turn : () => moveToBoxCode(session, field) };
 }
 
 export function useSuggestions(field: FieldDef, typed: string): string[] {

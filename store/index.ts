@@ -7,6 +7,7 @@ import { noteFailure } from '@/services/errorLog';
 import { loadViews } from '@/services/viewChoices';
 
 import { criteria } from './criteria';
+import { pinnedInputs } from './pinnedInputs';
 import { preferences } from './preferences';
 import { viewKeeper, views, viewsLoaded } from './views';
 
@@ -19,15 +20,16 @@ const storage = {
 };
 
 function createStore() {
-  const persistence = {
-    key: 'preferences',
+  const keptAs = (key: string) => ({
+    key,
     storage,
     timeout: 0,
     writeFailHandler: (error: Error) => void noteFailure(error),
-  };
+  });
   return configureStore({
     reducer: combineReducers({
-      preferences: persistReducer(persistence, preferences.reducer),
+      preferences: persistReducer(keptAs('preferences'), preferences.reducer),
+      pinnedInputs: persistReducer(keptAs('pinnedInputs'), pinnedInputs.reducer),
       criteria: criteria.reducer,
       views: views.reducer,
     }),
@@ -41,7 +43,7 @@ function createStore() {
 export type AppStore = ReturnType<typeof createStore>;
 export type AppState = ReturnType<AppStore['getState']>;
 
-/** Resolves once the stored preferences and views are in it. */
+/** Resolves once the stored preferences, pins and views are in it. */
 export async function loadStore(): Promise<AppStore> {
   const store = createStore();
   store.dispatch(viewsLoaded(await loadViews()));

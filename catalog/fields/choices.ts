@@ -1,3 +1,5 @@
+import { union } from 'es-toolkit';
+
 import type { TintName } from '@/constants/tints';
 
 import type { FieldDef } from '../types';
@@ -11,6 +13,10 @@ export function optionMark(option: string, field: FieldDef): string {
 
 export function colorOfOption(option: string, field: FieldDef): TintName | null {
   return field.optionColors[field.options.indexOf(option)] ?? null;
+}
+
+export function withOptionChosen(selected: string[], option: string, field: FieldDef): string[] {
+  return field.chooseOne ? [option] : union(selected, [option]);
 }
 
 function inTemplateOrder(selected: string[], field: FieldDef): string[] | undefined {

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { colorOfOption } from '@/catalog/fields/choices';
+
 import { CheckChips } from '../CheckChips';
 import { NameDialog, present } from '../overlay';
 import { Chip, Row } from '../themed';
@@ -18,7 +20,14 @@ function ChoicesInput({ field, value, onChange, onAddOption }: InputProps<'choic
       />
     ));
   return (
-    <CheckChips label={field.name} options={field.options} selected={value} onChange={onChange}>
+    <CheckChips
+      label={field.name}
+      options={field.options}
+      colorOf={(option) => colorOfOption(option, field)}
+      chooseOne={field.chooseOne}
+      selected={value}
+      onChange={onChange}
+    >
       {onAddOption && (
         <Chip
           label="New"

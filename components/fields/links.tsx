@@ -30,12 +30,9 @@ function linkViews(
       <Touchable
         role="link"
         aria-label={value}
-        style={{
-          flexDirection: 'row',
-          alignItems: 'center',
-          gap: SPACE.tight,
-          borderRadius: RADIUS.control,
-        }}
+        row
+        gap={SPACE.tight}
+        borderRadius={RADIUS.control}
         onPress={() => runOrTell(`Could not open ${field.name}`, () => openLink(toUrl(value)))}
       >
         <Icon name={rulesOf(field).icon} size={18} color="link" />
@@ -46,7 +43,7 @@ function linkViews(
     );
   }
 
-  return { Input: LinkInput, Display: LinkDisplay };
+  return { Input: LinkInput, Display: LinkDisplay, hasControls: true };
 }
 
 export const url = linkViews('url', 'example.com', (value) =>

@@ -1,6 +1,5 @@
 import { round } from 'es-toolkit';
 import { useEffect, useRef, type ReactNode } from 'react';
-import { Pressable } from 'react-native';
 
 import {
   location as rules,
@@ -17,7 +16,7 @@ import { MapView } from '../map/MapView';
 import { PinDropper } from '../map/PinDropper';
 import { FullScreen, present } from '../overlay';
 import { Problem } from '../Problem';
-import { Button, IconButton, Row, Text, TextField } from '../themed';
+import { Button, IconButton, Row, Text, TextField, Touchable } from '../themed';
 import type { DisplayProps, FieldViews, InputProps } from './types';
 
 /** About ten centimetres. */
@@ -95,6 +94,7 @@ function LocationInput({
 function LocationDisplay({ field, value }: DisplayProps<'location'>): ReactNode {
   const coordinates = showCoordinates(value);
   const pins = [{ ...value, key: coordinates, title: value.label || field.name }];
+  const map = <MapView key={coordinates} pins={pins} height={150} isStill />;
   const openMap = () =>
     present((close) => (
       <FullScreen title={value.label || field.name} closeLabel="Close" onClose={() => close()}>
@@ -110,21 +110,25 @@ function LocationDisplay({ field, value }: DisplayProps<'location'>): ReactNode 
       <Text quiet={Boolean(value.label)} userSelect="text">
         {coordinates}
       </Text>
-      <Pressable
-        {...(missingMapReason()
-          ? { disabled: true }
-          : { role: 'button', 'aria-label': `Open the map of ${field.name}` })}
-        style={({ pressed }) => ({
-          borderRadius: RADIUS.tile,
-          overflow: 'hidden',
-          opacity: pressed ? 0.85 : 1,
-        })}
-        onPress={() => void openMap()}
-      >
-        <MapView key={coordinates} pins={pins} height={150} isStill />
-      </Pressable>
+      {missingMapReason() ? (
+        map
+      ) : (
+        <Touchable
+          fades
+          aria-label={`Open the map of ${field.name}`}
+          borderRadius={RADIUS.tile}
+          overflow="hidden"
+          onPress={() => void openMap()}
+        >
+          {map}
+        </Touchable>
+      )}
     </>
   );
 }
 
-export const location: FieldViews<'location'> = { Input: LocationInput, Display: LocationDisplay };
+export const location: FieldViews<'location'> = {
+  Input: LocationInput,
+  Display: LocationDisplay,
+  hasControls: true,
+};

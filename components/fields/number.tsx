@@ -1,29 +1,35 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { Button, Row } from '../themed';
 import { PlainDisplay } from './PlainDisplay';
 import { TypedInput } from './text';
 import type { FieldViews, InputProps } from './types';
 
+/** Number pads have no minus key, and no letters for a box code such as SE. */
 function NumberInput(props: InputProps<'number'>): ReactNode {
   const { field, value, isActive, onChange } = props;
-  const flipped = value.trimStart().startsWith('-') ? value.replace('-', '') : `-${value}`;
+  const [hasLetters, setHasLetters] = useState(false);
+  const numberPad = field.decimals ? 'decimal-pad' : 'number-pad';
+  const extraKey =
+    field.role === 'boxNumber'
+      ? {
+          label: hasLetters ? '123' : 'ABC',
+          'aria-label': `Type ${hasLetters ? 'digits' : 'letters'} in ${field.name}`,
+          onPress: () => setHasLetters(!hasLetters),
+        }
+      : {
+          label: '±',
+          'aria-label': `Change the sign of ${field.name}`,
+          onPress: () =>
+            onChange(value.trimStart().startsWith('-') ? value.replace('-', '') : `-${value}`),
+        };
   return (
     <Row>
       <TypedInput
         {...props}
-        box={{ grow: true, keyboardType: field.decimals ? 'decimal-pad' : 'number-pad' }}
+        box={{ grow: true, autoCorrect: false, keyboardType: hasLetters ? 'default' : numberPad }}
       />
-      {/* Number pads have no minus key. */}
-      {isActive && (
-        <Button
-          label="±"
-          aria-label={`Change the sign of ${field.name}`}
-          tone="neutral"
-          tabIndex={-1}
-          onPress={() => onChange(flipped)}
-        />
-      )}
+      {isActive && <Button tone="neutral" tabIndex={-1} {...extraKey} />}
     </Row>
   );
 }

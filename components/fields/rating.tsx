@@ -14,12 +14,6 @@ function Star({ isLit, size }: { isLit: boolean; size: number }): ReactNode {
   );
 }
 
-const CENTERED = {
-  alignItems: 'center',
-  justifyContent: 'center',
-  borderRadius: RADIUS.control,
-} as const;
-
 function RatingInput({ field, value, onChange }: InputProps<'rating'>): ReactNode {
   return (
     <Row wrap gap={0}>
@@ -31,7 +25,8 @@ function RatingInput({ field, value, onChange }: InputProps<'rating'>): ReactNod
             aria-label={counted(stars, 'star')}
             aria-checked={value === stars}
             tone={stars === 0 && value === 0 ? 'confirm' : 'clear'}
-            style={CENTERED}
+            centered
+            borderRadius={RADIUS.control}
             onPress={() => onChange(value === stars ? null : stars)}
           >
             {stars ? (

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
-import type { FieldDef } from '@/catalog/types';
+import type { FieldDef, Role } from '@/catalog/types';
+import { FONT, FONT_SIZE } from '@/constants/theme';
 import { useSuggestions } from '@/hooks/useEditor';
 
 import { Chip, ChipLine, TextField, type TextFieldProps } from '../themed';
@@ -8,6 +10,13 @@ import { PlainDisplay } from './PlainDisplay';
 import type { FieldViews, InputProps } from './types';
 
 type Typed = Pick<InputProps<'text'>, 'field' | 'value' | 'invalid' | 'keyboard' | 'onChange'>;
+
+/** Each item has its own, so earlier values are no help. */
+const UNREPEATED: (Role | null)[] = ['title', 'boxNumber', 'boxCode'];
+
+const styles = StyleSheet.create({
+  title: { fontFamily: FONT.bold, fontSize: FONT_SIZE.large },
+});
 
 /** The text box of any type that is typed. */
 export function TypedInput({
@@ -50,7 +59,7 @@ function Suggestions({
             aria-label={`Use ${value}`}
             tone="action"
             tabIndex={-1}
-            style={{ maxWidth: 260 }}
+            maxWidth={260}
             onPress={() => onPick(value)}
           />
         ))}
@@ -64,8 +73,15 @@ function TextInput(props: InputProps<'text'>): ReactNode {
   return (
     <>
       {/* Autocorrect rewrites the names of characters and series. */}
-      <TypedInput {...props} box={{ autoCapitalize: 'words', autoCorrect: false }} />
-      {isActive && field.role !== 'title' && (
+      <TypedInput
+        {...props}
+        box={{
+          autoCapitalize: 'words',
+          autoCorrect: false,
+          style: field.role === 'title' ? styles.title : undefined,
+        }}
+      />
+      {isActive && !UNREPEATED.includes(field.role) && (
         <Suggestions field={field} typed={value} onPick={onChange} />
       )}
     </>

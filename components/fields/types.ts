@@ -39,6 +39,8 @@ interface PropsForValue<V> {
 export interface Views<I, V> {
   Input: ComponentType<PropsForInput<I>>;
   Display: ComponentType<PropsForValue<V>>;
+  /** The display has controls of its own, so a tap on it does not open the editor. */
+  hasControls?: boolean;
 }
 
 export type InputProps<T extends FieldType> = PropsForInput<InputByType[T]>;

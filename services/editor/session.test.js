@@ -206,7 +206,7 @@ describe('details and options added in the editor', () => {
     await launch();
     session = await EditorSession.open(shelf);
     await session.save();
-    expect(await fieldNames()).toHaveLength(18);
+    expect(await fieldNames()).toHaveLength(8 + READY_MADE_DETAILS.length);
     expect((await fieldOf(shelf, 'Condition')).options.at(-1)).toBe('Signed');
     expect(await listedTitles(shelf, { search: 'signed aunt' })).toEqual(['Ranger']);
     await expectConsistent();

@@ -1,21 +1,26 @@
-// One item being edited. Every change goes into its draft, which is stored as it changes.
-import { difference, isEqual, keyBy, omit, union } from 'es-toolkit';
+// One item being edited. Its form holds the inputs, and its draft is stored from them as they change.
+import { cloneDeep, difference, isEqual, keyBy, mapValues, omit, omitBy, union } from 'es-toolkit';
 
 import {
   draftKey,
   emptyDraft,
   fieldsWithDraft,
   hasChanges,
+  holdsValue,
   isUntouched,
   readDraft,
   reconciled,
   withoutField,
+  withoutUnchosenOptions,
   type Draft,
 } from '@/catalog/drafts';
 import { inputFor } from '@/catalog/fields';
+import { withOptionChosen } from '@/catalog/fields/choices';
 import { filesOf } from '@/catalog/items';
 import { freeName, optionError, sameName } from '@/catalog/naming';
-import { withFields, type FieldSpec } from '@/catalog/templates';
+import { fittingPins, type PinnedInputs } from '@/catalog/pinnedInputs';
+import { fieldWithRole, withRolesSettled } from '@/catalog/roles';
+import { checkFieldCount, type FieldSpec } from '@/catalog/templates';
 import type { FieldDef, Input, Media, MediaById, Template, Values } from '@/catalog/types';
 import { withSql } from '@/db/connection';
 import { readStoredDraft, storeDraft } from '@/db/drafts';
@@ -31,6 +36,7 @@ import { cleanText } from '@/utils/words';
 
 import { deleteFiles } from '../mediaFiles';
 import { Attachments, type AttachmentHost } from './attachments';
+import { ItemForm } from './itemForm';
 import { ITEM_IS_GONE, discardDraft, saveDraft } from './saveDraft';
 
 export interface Stored {
@@ -39,15 +45,36 @@ export interface Stored {
   media: Media[];
 }
 
+/** What a new item starts with. None of it counts as a change. */
+export interface HeadStart {
+  pins?: PinnedInputs;
+  title?: string;
+  /** The item saved just before, which fills a field that is pinned while empty. */
+  last?: Values;
+}
+
 export class EditorSession implements AttachmentHost {
   readonly draft: Observable<Draft>;
   /** With the draft's additions. It keeps its identity while only values change. */
   readonly template: Observable<Template>;
   readonly media: Observable<MediaById>;
+  readonly pins: Observable<PinnedInputs>;
+  /** Leaving would lose something that the collector entered. */
+  readonly isChanged = observable(false);
   /** Why the draft could not be stored, while that lasts. */
   readonly storageFailure = observable<unknown>(null);
+  /** When the draft that this session took up was last changed. */
+  readonly restoredFrom: string | null;
   readonly attachments = new Attachments(this);
+  readonly form = new ItemForm({
+    fields: () => this.fields,
+    errorOf: (field, input) =>
+      this.read([field], this.withInput(this.draft.get(), field, input)).errors[field.id],
+    onInput: () => this.takeInputs(),
+  });
 
+  private readonly givenTitle: Draft['inputs'];
+  private readonly last: Values;
   private pendingWrite: Promise<void> | null = null;
   /** The stored draft may still name these, so they stay until it is replaced or gone. */
   private unusedFiles: string[] = [];
@@ -55,17 +82,29 @@ export class EditorSession implements AttachmentHost {
   private hasEnded = false;
 
   private constructor(
-    private readonly stored: Stored,
-    draft: Draft,
-    /** When the draft that this session took up was last changed. */
-    readonly restoredFrom: string | null,
+    public stored: Stored,
+    kept: Draft,
+    { pins = {}, title, last = {} }: HeadStart,
   ) {
-    this.draft = observable(draft);
-    this.template = observable(this.templateWith(draft));
-    this.media = observable(this.mediaWith(draft));
+    this.last = last;
+    this.template = observable(stored.template);
+    this.media = observable(this.mediaWith(kept));
+    this.draft = observable(kept);
+    this.pins = observable(fittingPins(pins, fieldsWithDraft(stored.template.fields, kept)));
+    const titleField = fieldWithRole('title', stored.template.fields);
+    this.givenTitle = titleField && title ? { [titleField.id]: title } : {};
+    this.restoredFrom = hasChanges(kept) ? kept.updatedAt : null;
+    if (!this.restoredFrom) this.draft.set({ ...kept, inputs: this.givenInputs });
+    this.reshape();
+    this.draft.set({ ...kept, inputs: this.changedInputs });
+    this.isChanged.set(Boolean(this.restoredFrom));
   }
 
-  static open(collectionId: string, itemId?: string): Promise<EditorSession> {
+  static open(
+    collectionId: string,
+    itemId?: string,
+    headStart: HeadStart = {},
+  ): Promise<EditorSession> {
     return withSql(async (sql) => {
       const template = await readTemplate(sql, collectionId);
       const item = itemId ? await readItem(sql, itemId) : null;
@@ -75,11 +114,8 @@ export class EditorSession implements AttachmentHost {
       const draft = kept
         ? reconciled(kept, template.fields)
         : emptyDraft(collectionId, itemId ?? newId(), !item, nowIso());
-      return new EditorSession(
-        { template, values: item?.values ?? {}, media },
-        draft,
-        hasChanges(draft) ? draft.updatedAt : null,
-      );
+      const stored = { template, values: item?.values ?? {}, media };
+      return new EditorSession(stored, draft, item ? {} : headStart);
     });
   }
 
@@ -92,30 +128,33 @@ export class EditorSession implements AttachmentHost {
   }
 
   inputOf(field: FieldDef): Input {
-    const changed = this.draft.get().inputs[field.id];
-    return changed === undefined
-      ? inputFor(field, this.stored.values[field.id], deviceLocale())
-      : changed;
-  }
-
-  /** The values and errors that Save would arrive at now. */
-  read(fields = this.fields): ReturnType<typeof readDraft> {
-    return readDraft(this.draft.get(), fields, this.stored.values, deviceLocale());
+    return this.inputIn(this.draft.get(), field);
   }
 
   setInput(field: FieldDef, input: Input): void {
-    this.change((draft) => this.withInput(draft, field, input));
+    this.form.set(field, input);
+  }
+
+  /** The values and errors that Save would arrive at now. */
+  read(fields = this.fields, draft = this.draft.get()): ReturnType<typeof readDraft> {
+    return readDraft(draft, fields, this.stored.values, deviceLocale());
   }
 
   withInput(draft: Draft, field: FieldDef, input: Input): Draft {
-    const untouched = isUntouched(field, input, this.stored.values[field.id], deviceLocale());
     return {
       ...draft,
-      inputs: untouched ? omit(draft.inputs, [field.id]) : { ...draft.inputs, [field.id]: input },
+      inputs: this.isAsStored(field, input)
+        ? omit(draft.inputs, [field.id])
+        : { ...draft.inputs, [field.id]: input },
     };
   }
 
+  isAdded(field: FieldDef): boolean {
+    return this.draft.get().addedFields.some(({ id }) => id === field.id);
+  }
+
   addField(spec: FieldSpec): FieldDef {
+    checkFieldCount(this.fields.length + 1);
     const name = freeName(
       spec.name,
       this.fields.map((field) => field.name),
@@ -136,7 +175,7 @@ export class EditorSession implements AttachmentHost {
     const error = existing ? undefined : optionError(typed, field.options);
     if (error) throw new Refusal(error);
     const option = existing ?? cleanText(typed);
-    const selected = (this.inputOf(field) as string[]).filter((other) => other !== option);
+    const selected = withOptionChosen(this.inputOf(field) as string[], option, field);
     this.change((draft) => {
       const added = existing
         ? {}
@@ -144,28 +183,36 @@ export class EditorSession implements AttachmentHost {
       return this.withInput(
         { ...draft, addedOptions: { ...draft.addedOptions, ...added } },
         field,
-        [...selected, option],
+        selected,
       );
     });
   }
 
+  togglePin(field: FieldDef): void {
+    const pins = this.pins.get();
+    if (!pins[field.id] && !holdsValue(this.draft.get(), field))
+      this.setInput(field, inputFor(field, this.last[field.id], deviceLocale()));
+    this.pins.set(pins[field.id] ? omit(pins, [field.id]) : { ...pins, ...this.pinsOf([field]) });
+    this.takeInputs();
+  }
+
+  /** After a change to the stored template that left this item's values as they were. */
+  async rereadTemplate(): Promise<void> {
+    const template = await withSql((sql) => readTemplate(sql, this.draft.get().collectionId));
+    this.stored = { ...this.stored, template };
+    this.reshape();
+  }
+
+  /** For changes that reach beyond one input. The inputs that they alter go to the form. */
   change(update: (draft: Draft) => Draft): void {
     if (this.hasEnded) return;
     const before = this.draft.get();
-    const draft = { ...update(before), updatedAt: nowIso() };
-    const isReshaped =
-      draft.addedFields !== before.addedFields || draft.addedOptions !== before.addedOptions;
-    // First, since a full template refuses.
-    const template = isReshaped && this.templateWith(draft, this.fields);
-    if (draft.media !== before.media) {
-      // A captioned record names the stored item's files, which only Save may remove.
-      const inUse = filesOf([...this.stored.media, ...draft.media]);
-      this.unusedFiles = difference(union(this.unusedFiles, filesOf(before.media)), inUse);
-      this.media.set(this.mediaWith(draft));
+    const draft = update(before);
+    this.publish(draft);
+    for (const field of this.fields) {
+      if (draft.inputs[field.id] !== before.inputs[field.id])
+        this.form.set(field, this.inputIn(draft, field));
     }
-    this.draft.set(draft);
-    if (template) this.template.set(template);
-    void this.flush();
   }
 
   /** Stores the draft. Changes made while the write waits its turn go with it. */
@@ -174,7 +221,10 @@ export class EditorSession implements AttachmentHost {
       this.pendingWrite = null;
       if (this.hasEnded) return [];
       const unused = difference(this.unusedFiles, this.attachments.heldFiles);
-      await storeDraft(sql, this.draft.get());
+      const draft = this.draft.get();
+      // Behind the camera the app may be killed, and the picture must come back with its pins.
+      const isWorthKeeping = this.isChanged.get() || draft.pickingFor;
+      await storeDraft(sql, isWorthKeeping ? draft : { ...draft, inputs: {} });
       this.unusedFiles = difference(this.unusedFiles, unused);
       return unused;
     }).then(
@@ -194,7 +244,11 @@ export class EditorSession implements AttachmentHost {
     if (this.hasEnded && !this.saving) {
       return Promise.reject(new Refusal('This draft was discarded.'));
     }
-    return (this.saving ??= this.attachments.settled().then(() => this.endWith(saveDraft)));
+    return (this.saving ??= this.attachments.settled().then(async () => {
+      const values = await this.endWith(saveDraft);
+      this.pins.set(this.pinsOf(this.fields.filter(({ id }) => this.pins.get()[id])));
+      return values;
+    }));
   }
 
   /** Resolves once the draft is safely stored, with every import in it. */
@@ -220,19 +274,72 @@ export class EditorSession implements AttachmentHost {
     } catch (error) {
       this.hasEnded = false;
       this.saving = null;
-      void this.flush();
+      this.takeInputs();
       throw error;
     }
   }
 
-  private templateWith(draft: Draft, previous: FieldDef[] = []): Template {
-    const { collection, fields } = this.stored.template;
-    const template = withFields(collection, fieldsWithDraft(fields, draft));
-    // An unchanged field keeps its identity, so that its row is not drawn again.
-    const stable = template.fields.map(
-      (field) => previous.find((old) => old.id === field.id && isEqual(old, field)) ?? field,
+  private inputIn(draft: Draft, field: FieldDef): Input {
+    const changed = draft.inputs[field.id];
+    return changed === undefined
+      ? inputFor(field, this.stored.values[field.id], deviceLocale())
+      : changed;
+  }
+
+  private isAsStored(field: FieldDef, input: Input): boolean {
+    return isUntouched(field, input, this.stored.values[field.id], deviceLocale());
+  }
+
+  private get givenInputs(): Draft['inputs'] {
+    return { ...mapValues(this.pins.get(), ({ input }) => input), ...this.givenTitle };
+  }
+
+  private get changedInputs(): Draft['inputs'] {
+    const inputs = this.fields.map((field) => [field, this.form.get(field)] as const);
+    const changed = inputs.filter(([field, input]) => !this.isAsStored(field, input));
+    return Object.fromEntries(changed.map(([{ id }, input]) => [id, input]));
+  }
+
+  private pinsOf(fields: FieldDef[]): PinnedInputs {
+    return Object.fromEntries(
+      fields.map((field) => [
+        field.id,
+        { type: field.type, input: cloneDeep(this.inputOf(field)) },
+      ]),
     );
-    return { ...template, fields: stable };
+  }
+
+  private takeInputs(): void {
+    if (this.hasEnded) return;
+    this.publish(withoutUnchosenOptions({ ...this.draft.get(), inputs: this.changedInputs }));
+  }
+
+  private publish(draft: Draft): void {
+    const before = this.draft.get();
+    if (draft.media !== before.media) {
+      // A captioned record names the stored item's files, which only Save may remove.
+      const inUse = filesOf([...this.stored.media, ...draft.media]);
+      this.unusedFiles = difference(union(this.unusedFiles, filesOf(before.media)), inUse);
+      this.media.set(this.mediaWith(draft));
+    }
+    this.draft.set({ ...draft, updatedAt: nowIso() });
+    if (draft.addedFields !== before.addedFields || draft.addedOptions !== before.addedOptions)
+      this.reshape();
+    const given = this.givenInputs;
+    const inputs = omitBy(draft.inputs, (input, id) => isEqual(input, given[id]));
+    this.isChanged.set(hasChanges({ ...draft, inputs } as Draft));
+    void this.flush();
+  }
+
+  /** The limit on fields is left to Save, so that a draft opens even if the template has filled up. */
+  private reshape(): void {
+    const { collection, fields } = this.stored.template;
+    // An unchanged field keeps its identity, so that its row is not drawn again.
+    const stable = withRolesSettled(fieldsWithDraft(fields, this.draft.get())).map(
+      (field) => this.fields.find((old) => old.id === field.id && isEqual(old, field)) ?? field,
+    );
+    for (const field of stable) this.form.hold(field, this.inputOf(field));
+    this.template.set({ collection, fields: stable });
   }
 
   private mediaWith(draft: Draft): MediaById {

@@ -1,5 +1,6 @@
-// The bar that rides on the keyboard: camera, library, microphone and "Add a detail".
+// The bar that rides on the keyboard: camera, library, microphone, "Add a detail" and the next item.
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,8 +9,7 @@ import { fieldsHolding } from '@/catalog/items';
 import { fieldSpec } from '@/catalog/templates';
 import type { FieldDef } from '@/catalog/types';
 import { recordInto } from '@/components/media/Recorder';
-import { runOrTell, choose } from '@/components/overlay';
-import { READABLE } from '@/components/Screen';
+import { runOrTell, choose, useBottomBar } from '@/components/overlay';
 import { Button, Column, IconButton, Row } from '@/components/themed';
 import { SPACE, TOUCH } from '@/constants/theme';
 import type { EditorSession } from '@/hooks/useEditor';
@@ -18,16 +18,24 @@ import { askForDetail } from './askForDetail';
 import type { FieldFocus } from './fieldFocus';
 
 export const COMPOSER_HEIGHT = TOUCH + 2 * SPACE.tight;
+/** From this width both of the bar's last buttons have room for words. */
+const ROOM_FOR_WORDS = 375;
 
 export function Composer({
   session,
   focus,
+  onAddAnother,
 }: {
   session: EditorSession;
   focus: FieldFocus;
+  /** Given for a new item. */
+  onAddAnother?(): void;
 }): ReactNode {
   const { bottom } = useSafeAreaInsets();
+  const { width, fontScale } = useWindowDimensions();
+  const isCramped = onAddAnother && width / fontScale < ROOM_FOR_WORDS;
   const { attachments } = session;
+  useBottomBar(COMPOSER_HEIGHT);
 
   /** Uses the one field of this type, asks among several, and adds one that stays only if it is used. */
   function fill(type: 'photos' | 'audio', action: (field: FieldDef) => Promise<void>): void {
@@ -42,7 +50,7 @@ export function Composer({
             )
           : (candidates[0] ?? session.addField(fieldSpec(label, type)));
       if (!field) return;
-      focus.reveal(field.id);
+      focus.reveal(field);
       await action(field);
       await attachments.settled();
       const isUnused = !attachments.idsIn(field).length && !attachments.problems.get()[field.id];
@@ -53,13 +61,13 @@ export function Composer({
   const addDetail = () =>
     runOrTell('Could not add a detail', async () => {
       const spec = await askForDetail(session.fields);
-      if (spec) focus.reveal(session.addField(spec).id);
+      if (spec) focus.reveal(session.addField(spec));
     });
 
   return (
     <KeyboardStickyView offset={{ opened: bottom }}>
       <Column backgroundColor="header" paddingBottom={bottom}>
-        <Row padding={SPACE.tight} paddingHorizontal={SPACE.gap} gap={SPACE.hair} style={READABLE}>
+        <Row padding={SPACE.tight} paddingHorizontal={SPACE.gap} gap={0} readable>
           <IconButton
             label="Take photo"
             icon="camera"
@@ -76,7 +84,22 @@ export function Composer({
             onPress={() => fill('audio', (field) => recordInto(attachments, field))}
           />
           <Row flex={1} justifyContent="flex-end">
-            <Button label="Add a detail" icon="add" onPress={addDetail} />
+            {isCramped ? (
+              <IconButton label="Add a detail" icon="add" tone="action" onPress={addDetail} />
+            ) : (
+              <Button
+                small={Boolean(onAddAnother)}
+                label={onAddAnother ? 'Detail' : 'Add a detail'}
+                aria-label="Add a detail"
+                icon="add"
+                onPress={addDetail}
+              />
+            )}
+            {onAddAnother && (
+              <Column flexShrink={1}>
+                <Button small label="Save and add another" tone="confirm" onPress={onAddAnother} />
+              </Column>
+            )}
           </Row>
         </Row>
       </Column>

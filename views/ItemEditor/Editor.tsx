@@ -1,63 +1,92 @@
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { titleOf } from '@/catalog/items';
 import type { Values } from '@/catalog/types';
-import { runOrTell, confirmLoss } from '@/components/overlay';
 import { Problem } from '@/components/Problem';
-import { READABLE, Screen, ScrollBody, useAppNavigation } from '@/components/Screen';
-import { Button, Card, Column, Row, Text } from '@/components/themed';
+import { Screen, ScrollBody, useAppNavigation } from '@/components/Screen';
+import { Button, Column, Text } from '@/components/themed';
 import { SPACE } from '@/constants/theme';
 import { useSave, type EditorSession } from '@/hooks/useEditor';
-import { useItemForm } from '@/hooks/useItemForm';
 import { useObservable } from '@/hooks/useObservable';
 import { useSubmit } from '@/hooks/useSubmit';
-import { timeAgo } from '@/utils/time';
 
 import { COMPOSER_HEIGHT, Composer } from './Composer';
+import { DraftCard } from './DraftCard';
 import { FieldFocus } from './fieldFocus';
+import { inEditorOrder, leadingField } from './fieldOrder';
 import { FieldRow } from './FieldRow';
+import { HaulSoFar, type Haul } from './HaulSoFar';
+import { useCloseSaved } from './savedNotice';
 import { useLeaveGuard } from './useLeaveGuard';
 
-export interface EditorProps {
+interface EditorProps {
   session: EditorSession;
-  /** The item saved just before this one. */
-  previous: Values | undefined;
-  onRestart(previous?: Values): void;
+  /** The field to open at. */
+  fieldId: string | undefined;
+  haul: Haul | undefined;
+  onAddAnother(saved: Values): void;
+  onStartOver(): void;
 }
 
-export function Editor({ session, previous, onRestart }: EditorProps): ReactNode {
+/** A screenful. The other rows are drawn once these are up. */
+const FIRST_ROWS = 6;
+
+function Rows({ session, focus }: { session: EditorSession; focus: FieldFocus }): ReactNode {
+  const { fields } = useObservable(session.template);
+  const most = useDeferredValue(Infinity, FIRST_ROWS);
+  const leading = leadingField(fields);
+  if (!fields.length) {
+    return <Text quiet>This collection has no fields yet. Add the first detail below.</Text>;
+  }
+  return inEditorOrder(fields)
+    .slice(0, most)
+    .map((field) => (
+      <FieldRow
+        key={field.id}
+        field={field}
+        session={session}
+        focus={focus}
+        isLeading={field === leading}
+      />
+    ));
+}
+
+/** A file may be refused while its field is out of sight. */
+function useRefusalsShown({ attachments: { problems } }: EditorSession, focus: FieldFocus): void {
+  useEffect(() => {
+    let known = problems.get();
+    return problems.subscribe(() => {
+      const before = known;
+      known = problems.get();
+      focus.revealTrouble(({ id }) => id in known && known[id] !== before[id]);
+    });
+  }, [problems, focus]);
+}
+
+export function Editor({
+  session,
+  fieldId,
+  haul,
+  onAddAnother,
+  onStartOver,
+}: EditorProps): ReactNode {
   const navigation = useAppNavigation();
-  const form = useItemForm(session);
   const save = useSave(session);
-  const template = useObservable(session.template);
   const storageFailure = useObservable(session.storageFailure);
-  const [focus] = useState(() => new FieldFocus(session));
+  const [focus] = useState(() => new FieldFocus(session, fieldId));
   const { isNew } = session.draft.get();
+  const closeSaved = useCloseSaved(session);
   useLeaveGuard(session);
+  useRefusalsShown(session, focus);
 
   const saving = useSubmit(async (then: (saved: Values) => void) => {
-    if (!(await session.attachments.settledCleanly()))
-      return focus.revealFirst((id) => id in session.attachments.problems.get());
-    const { errors } = session.read();
-    if (!Object.keys(errors).length) return then(await save());
-    // Only when there is something to show: validating the form renders every field.
-    await form.trigger();
-    focus.revealFirst((id) => id in errors);
+    const { attachments, form } = session;
+    if (!(await attachments.settledCleanly()))
+      return focus.revealTrouble(({ id }) => id in attachments.problems.get());
+    const refused = await form.validate();
+    if (refused.length) return focus.revealTrouble((field) => refused.includes(field));
+    then(await save());
   });
-
-  async function startOver(): Promise<void> {
-    if (
-      !(await confirmLoss(
-        'Discard draft?',
-        'What you entered and did not save will be lost.',
-        'Discard',
-      ))
-    )
-      return;
-    await session.discard();
-    onRestart();
-  }
 
   const failure = saving.failure ?? storageFailure;
   return (
@@ -70,66 +99,27 @@ export function Editor({ session, previous, onRestart }: EditorProps): ReactNode
           aria-label="Save"
           aria-busy={saving.isBusy}
           tone="confirm"
-          onPress={() => saving.submit(() => navigation.goBack())}
+          onPress={() => saving.submit(closeSaved)}
         />
       }
     >
       {Boolean(failure) && (
-        <Column padding={SPACE.inset} paddingBottom={0} style={READABLE}>
+        <Column padding={SPACE.inset} paddingBottom={0} readable>
           <Problem error={failure} />
         </Column>
       )}
       <ScrollBody ref={(scroller) => focus.setScroller(scroller)} barHeight={COMPOSER_HEIGHT}>
-        <View
-          ref={(content) => focus.setContent(content)}
-          collapsable={false}
-          style={{ gap: SPACE.section }}
-        >
-          {session.restoredFrom && (
-            <Card>
-              <Row>
-                <Text
-                  small
-                  flex={1}
-                >{`Your draft from ${timeAgo(session.restoredFrom)} is back.`}</Text>
-                <Button
-                  small
-                  label="Start over"
-                  tone="neutral"
-                  onPress={() => runOrTell('Could not discard the draft', startOver)}
-                />
-              </Row>
-            </Card>
-          )}
-          {previous && (
-            <Text small quiet role="status">{`Saved “${titleOf(previous, template)}”.`}</Text>
-          )}
-          {!template.fields.length && (
-            <Text quiet>
-              This collection has no fields yet. Use “Add a detail” below to add the first.
-            </Text>
-          )}
-          {template.fields.map((field) => (
-            <FieldRow
-              key={field.id}
-              field={field}
-              session={session}
-              control={form.control}
-              focus={focus}
-              previous={previous?.[field.id]}
-            />
-          ))}
-          {isNew && (
-            <Button
-              label="Save and add another"
-              icon="add"
-              tone="confirm"
-              onPress={() => saving.submit(onRestart)}
-            />
-          )}
+        <View ref={(content) => focus.setContent(content)} collapsable={false}>
+          <DraftCard session={session} onDiscarded={onStartOver} />
+          {haul && <HaulSoFar haul={haul} hasPins={Object.keys(session.pins.get()).length > 0} />}
+          <Rows session={session} focus={focus} />
         </View>
       </ScrollBody>
-      <Composer session={session} focus={focus} />
+      <Composer
+        session={session}
+        focus={focus}
+        onAddAnother={isNew ? () => saving.submit(onAddAnother) : undefined}
+      />
     </Screen>
   );
 }

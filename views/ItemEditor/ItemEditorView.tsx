@@ -1,33 +1,46 @@
 import { useState, type ReactNode } from 'react';
 
-import type { Values } from '@/catalog/types';
 import { LoadedScreen } from '@/components/Loaded';
 import type { Routes } from '@/constants/routes';
 import { useEditorSession } from '@/hooks/useEditor';
 
-import { Editor, type EditorProps } from './Editor';
+import { Editor } from './Editor';
+import type { Haul } from './HaulSoFar';
+import { savedMessage } from './savedNotice';
 
-function OpenEditor({
-  collectionId,
-  itemId,
-  ...rest
-}: Routes['ItemEditor'] & Omit<EditorProps, 'session'>): ReactNode {
+/** "Save and add another" and "Start over" each begin a new round with a fresh session. */
+function Rounds(params: Routes['ItemEditor']): ReactNode {
+  const [round, setRound] = useState(0);
+  const [haul, setHaul] = useState<Haul>();
+  const query = useEditorSession(
+    params,
+    haul ? { last: haul.last } : { title: params.title },
+    round,
+  );
   return (
-    <LoadedScreen query={useEditorSession(collectionId, itemId)}>
-      {(session) => <Editor session={session} {...rest} />}
+    <LoadedScreen query={query}>
+      {(opened) => (
+        <Editor
+          key={opened.round}
+          session={opened.session}
+          fieldId={opened.round ? undefined : params.fieldId}
+          haul={haul}
+          onStartOver={() => setRound(opened.round + 1)}
+          onAddAnother={(last) => {
+            if (opened.round !== round) return;
+            setHaul({
+              count: (haul?.count ?? 0) + 1,
+              last,
+              message: savedMessage(opened.session, last),
+            });
+            setRound(round + 1);
+          }}
+        />
+      )}
     </LoadedScreen>
   );
 }
 
-/** "Save and add another" and "Start over" each begin a new round with a fresh session. */
 export function ItemEditorView(params: Routes['ItemEditor']): ReactNode {
-  const [round, setRound] = useState<{ count: number; previous?: Values }>({ count: 0 });
-  return (
-    <OpenEditor
-      key={`${params.collectionId}:${params.itemId}:${round.count}`}
-      {...params}
-      previous={round.previous}
-      onRestart={(previous) => setRound({ count: round.count + 1, previous })}
-    />
-  );
+  return <Rounds key={`${params.collectionId}:${params.itemId}`} {...params} />;
 }

@@ -1,35 +1,39 @@
 import { rulesOf } from '@/catalog/fields';
-import { sameName } from '@/catalog/naming';
-import { READY_MADE_DETAILS, checkFieldCount, type FieldSpec } from '@/catalog/templates';
+import { checkFieldCount, detailsOffered, inCurrency, type FieldSpec } from '@/catalog/templates';
 import type { FieldDef } from '@/catalog/types';
 import { FieldFormScreen } from '@/components/FieldFormScreen';
 import { Sheet, present } from '@/components/overlay';
-import { Button, Chip, Row, Text } from '@/components/themed';
+import { Button, Chip, Labelled, Row, Text } from '@/components/themed';
+import { deviceCurrency } from '@/device/locale';
 
 const NOTE = 'The whole collection gets this field when you save the item.';
 
-/** A ready-made detail, or any name with any type. */
-export async function askForDetail(fields: FieldDef[]): Promise<FieldSpec | undefined> {
+/** A ready-made detail, or any name with any type. It takes no role from a field that has one. */
+export async function askForDetail(
+  fields: FieldDef[],
+  note = NOTE,
+): Promise<FieldSpec | undefined> {
   checkFieldCount(fields.length + 1);
-  const names = fields.map((field) => field.name);
-  const offered = READY_MADE_DETAILS.filter(
-    (spec) => !names.some((name) => sameName(name, spec.name)),
-  );
-
   const picked = await present<FieldSpec | 'custom'>((close) => (
     <Sheet title="Add a detail" closeLabel="Close" onClose={() => close()}>
-      <Text quiet>{NOTE}</Text>
-      <Row wrap>
-        {offered.map((spec) => (
-          <Chip
-            key={spec.name}
-            label={spec.name}
-            icon={rulesOf(spec).icon}
-            onPress={() => close(spec)}
-          />
-        ))}
-      </Row>
+      {detailsOffered(fields).map(([topic, details]) => (
+        <Labelled key={topic} label={topic}>
+          <Row wrap>
+            {details.map((spec) => (
+              <Chip
+                key={spec.name}
+                label={spec.name}
+                icon={rulesOf(spec).icon}
+                onPress={() => close(inCurrency(spec, deviceCurrency()))}
+              />
+            ))}
+          </Row>
+        </Labelled>
+      ))}
       <Button label="Something else" icon="add" onPress={() => close('custom')} />
+      <Text small quiet centered>
+        {note}
+      </Text>
     </Sheet>
   ));
   if (picked !== 'custom') return picked;
@@ -38,8 +42,9 @@ export async function askForDetail(fields: FieldDef[]): Promise<FieldSpec | unde
     <FieldFormScreen
       title="New detail"
       action="Add"
-      note={NOTE}
-      otherNames={names}
+      note={note}
+      others={fields}
+      leavesRoles
       onSubmit={async ({ spec }) => {
         close(spec);
         return true;

@@ -1,72 +1,77 @@
 // Moves the cursor and the scroll position between fields without rendering the form again.
-import { Keyboard, type TextInputInstance, type ViewInstance } from 'react-native';
-import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { isEqual } from 'es-toolkit';
+import { Keyboard, type TextInputInstance } from 'react-native';
 
+import { rulesOf } from '@/catalog/fields';
+import { fieldWithRole } from '@/catalog/roles';
+import type { FieldDef } from '@/catalog/types';
+import { FormScroller, type RowEdge } from '@/components/FormScroller';
 import type { EditorSession } from '@/hooks/useEditor';
 import { observable } from '@/utils/observable';
 
-/** Long enough for the form to have grown by a row that was just added. */
-const SETTLE_MS = 60;
+import { inEditorOrder } from './fieldOrder';
 
-export class FieldFocus {
+export interface Reveal {
+  field: FieldDef;
+  edge: RowEdge;
+}
+
+export class FieldFocus extends FormScroller {
   readonly activeId = observable<string | null>(null);
-  readonly revealing = observable<{ id: string } | null>(null);
-  private readonly rows = new Map<string, ViewInstance | null>();
+  readonly revealing = observable<Reveal | null>(null);
   private readonly boxes = new Map<string, TextInputInstance | null>();
-  private scroller: KeyboardAwareScrollViewRef | null = null;
-  private content: ViewInstance | null = null;
-  /** Takes the cursor when it mounts: the first field of a new item. */
+  /** Takes the cursor when it mounts: a new item's title, or else its first field. */
   readonly openingId: string | undefined;
 
-  constructor(private readonly session: EditorSession) {
-    const isFresh = session.draft.get().isNew && !session.restoredFrom;
-    this.openingId = isFresh ? session.fields[0]?.id : undefined;
-  }
-
-  setScroller(scroller: KeyboardAwareScrollViewRef | null): void {
-    this.scroller = scroller;
-  }
-
-  setContent(content: ViewInstance | null): void {
-    this.content = content;
-  }
-
-  setRow(id: string, row: ViewInstance | null): void {
-    this.rows.set(id, row);
+  constructor(
+    private readonly session: EditorSession,
+    askedId: string | undefined,
+  ) {
+    super();
+    const { fields } = session;
+    const asked = fields.find(({ id }) => id === askedId);
+    if (asked) this.reveal(asked);
+    const isFresh = session.draft.get().isNew && !session.restoredFrom && !asked;
+    this.openingId = isFresh ? (fieldWithRole('title', fields) ?? fields[0])?.id : undefined;
   }
 
   setBox(id: string, box: TextInputInstance | null): void {
     this.boxes.set(id, box);
   }
 
+  /** Passes over fields that a pin has filled. */
   focusAfter(id: string): void {
-    const ids = this.session.fields.map((field) => field.id);
-    const next = ids
-      .slice(ids.indexOf(id) + 1)
-      .map((later) => this.boxes.get(later))
+    const fields = inEditorOrder(this.session.fields);
+    const next = fields
+      .slice(fields.findIndex((field) => field.id === id) + 1)
+      .filter((field) => !this.isFilledByPin(field))
+      .map((field) => this.boxes.get(field.id))
       .find(Boolean);
     if (next) next.focus();
     else Keyboard.dismiss();
   }
 
   /** The field's row answers, which lets this be called before the row exists. */
-  reveal(id: string): void {
-    this.revealing.set({ id });
+  reveal(field: FieldDef, edge: RowEdge = 'start'): void {
+    this.revealing.set({ field, edge });
   }
 
-  bringIntoView(id: string): () => void {
-    this.boxes.get(id)?.focus();
-    const timer = setTimeout(() => {
-      if (!this.content) return;
-      this.rows
-        .get(id)
-        ?.measureLayout(this.content, (_x, y) => this.scroller?.scrollTo({ y, animated: true }));
-    }, SETTLE_MS);
-    return () => clearTimeout(timer);
+  /** Shows the message under the first of these fields. */
+  revealTrouble(troubled: (field: FieldDef) => boolean): void {
+    const first = inEditorOrder(this.session.fields).find(troubled);
+    if (first) this.reveal(first, 'end');
   }
 
-  revealFirst(matches: (id: string) => boolean): void {
-    const first = this.session.fields.find(({ id }) => matches(id));
-    if (first) this.reveal(first.id);
+  bringIntoView({ field, edge }: Reveal): () => void {
+    // A cursor elsewhere, or high in a long note, would pull the form back to itself.
+    const box = edge === 'start' || rulesOf(field).singleLine ? this.boxes.get(field.id) : null;
+    if (box) box.focus();
+    else if (edge === 'end') Keyboard.dismiss();
+    return this.scrollTo(field.id, edge);
+  }
+
+  private isFilledByPin(field: FieldDef): boolean {
+    const isBlank = isEqual(this.session.inputOf(field), rulesOf(field).blank);
+    return field.id in this.session.pins.get() && !isBlank;
   }
 }

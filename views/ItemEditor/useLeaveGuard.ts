@@ -2,7 +2,6 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
 
-import { hasChanges } from '@/catalog/drafts';
 import { ask, runOrTell } from '@/components/overlay';
 import { useAppNavigation } from '@/components/Screen';
 import type { EditorSession } from '@/hooks/useEditor';
@@ -11,7 +10,7 @@ import { useObservable } from '@/hooks/useObservable';
 /** Cancel and every kind of Back ask first, but only when something has changed. */
 export function useLeaveGuard(session: EditorSession): void {
   const navigation = useAppNavigation();
-  const isChanged = useObservable(session.draft, hasChanges);
+  const isChanged = useObservable(session.isChanged);
   const isImporting = useObservable(
     session.attachments.progress,
     (all) => Object.keys(all).length > 0,

@@ -3,13 +3,15 @@ import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { rulesOf } from '@/catalog/fields';
+import { ROLE_RULES } from '@/catalog/roles';
 import type { FieldDef, Template } from '@/catalog/types';
 import { FLOATING_CLEARANCE, FloatingButton } from '@/components/FloatingButton';
 import { LoadedScreen } from '@/components/Loaded';
 import { runOrTell } from '@/components/overlay';
 import { ReorderList } from '@/components/ReorderList';
-import { READABLE, Screen } from '@/components/Screen';
+import { Screen } from '@/components/Screen';
 import { IconButton, ListRow, Row, Text } from '@/components/themed';
+import { READABLE } from '@/components/themed/layout';
 import { LIMITS } from '@/constants/limits';
 import { SPACE } from '@/constants/theme';
 import { useTemplate } from '@/hooks/useCatalog';
@@ -18,8 +20,8 @@ import { useFieldActions } from './useFieldActions';
 
 function summaryOf(field: FieldDef): string {
   const traits = [
-    rulesOf(field).label,
-    field.role === 'title' && 'title',
+    field.isMoney ? ['Money', field.currency].filter(Boolean).join(' in ') : rulesOf(field).label,
+    field.role && ROLE_RULES[field.role].label.toLowerCase(),
     field.required && 'required',
     field.showInList && 'in list',
     field.searchable && 'searchable',
@@ -62,7 +64,7 @@ function Fields({ template }: { template: Template }): ReactNode {
                 label={field.name}
                 help={summaryOf(field)}
                 icon={rulesOf(field).icon}
-                style={{ flex: 1 }}
+                flex={1}
                 onPress={() => runOrTell('Could not open the field', () => actions.edit(field))}
               />
               <IconButton

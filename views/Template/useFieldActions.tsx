@@ -32,8 +32,7 @@ function inWords({ items, drafts }: Affected): string {
 
 export function useFieldActions({ collection, fields }: Template): FieldActions {
   const writes = useTemplateWrites();
-  const namesBut = (field?: FieldDef) =>
-    fields.filter(({ id }) => id !== field?.id).map(({ name }) => name);
+  const fieldsBut = (field: FieldDef) => fields.filter(({ id }) => id !== field.id);
 
   async function applyEdit(field: FieldDef, edit: FieldEdit): Promise<boolean> {
     const { settings } = rulesOf(field);
@@ -55,7 +54,7 @@ export function useFieldActions({ collection, fields }: Template): FieldActions 
           title="New field"
           action="Add"
           note={NOTE}
-          otherNames={namesBut()}
+          others={fields}
           onSubmit={submit}
           onClose={close}
         />
@@ -70,7 +69,7 @@ export function useFieldActions({ collection, fields }: Template): FieldActions 
           action="Save"
           note={NOTE}
           before={field}
-          otherNames={namesBut(field)}
+          others={fieldsBut(field)}
           isTypeLocked={isTypeLocked}
           onSubmit={(edit) => applyEdit(field, edit)}
           onClose={close}

@@ -1,0 +1,74 @@
+// The form that holds an item's inputs and errors. It runs without React, and rows attach to `control`.
+import { yupResolver } from '@hookform/resolvers/yup';
+import { createFormControl, type Resolver } from 'react-hook-form';
+import * as yup from 'yup';
+
+import type { FieldDef, Input } from '@/catalog/types';
+
+type Inputs = Record<string, Input>;
+
+interface FormHost {
+  fields(): FieldDef[];
+  errorOf(field: FieldDef, input: Input): string | undefined;
+  onInput(): void;
+}
+
+/** A restored id may hold dots or brackets, which the form would read as a path. */
+export function inputName({ id }: FieldDef): string {
+  return `field-${id.replace(/[^a-z\d-]/gi, (mark) => `_${mark.charCodeAt(0)}_`)}`;
+}
+
+function resolverFor(host: FormHost): Resolver<Inputs> {
+  const schemaOf = (field: FieldDef) =>
+    yup
+      .mixed()
+      .nullable()
+      .test((input, { createError }) => {
+        const error = host.errorOf(field, input as Input);
+        // As a function, since yup would fill in any ${…} that a field's name holds.
+        return !error || createError({ message: () => error });
+      });
+  return (inputs, context, options) => {
+    const asked = host.fields().filter((field) => options.names?.includes(inputName(field)));
+    const shape = Object.fromEntries(asked.map((field) => [inputName(field), schemaOf(field)]));
+    return (yupResolver(yup.object(shape)) as Resolver<Inputs>)(inputs, context, options);
+  };
+}
+
+export class ItemForm {
+  private readonly form;
+  readonly control;
+
+  constructor(private readonly host: FormHost) {
+    this.form = createFormControl<Inputs>({ resolver: resolverFor(host) });
+    this.control = this.form.control;
+    this.form.subscribe({
+      formState: { values: true },
+      callback: ({ name, type, errors }) => {
+        if (name === undefined) return;
+        host.onInput();
+        // An error clears as it is fixed, but none appears before Save.
+        if (type !== 'blur' && errors?.[name]) void this.form.trigger(name);
+      },
+    });
+  }
+
+  /** A field that the form already holds keeps its input. */
+  hold(field: FieldDef, input: Input): void {
+    if (this.get(field) === undefined) this.form.register(inputName(field), { value: input });
+  }
+
+  get(field: FieldDef): Input {
+    return this.form.getValues(inputName(field));
+  }
+
+  set(field: FieldDef, input: Input): void {
+    this.form.setValue(inputName(field), input);
+  }
+
+  /** Shows each error beside its field, and resolves with those fields. */
+  async validate(): Promise<FieldDef[]> {
+    await this.form.trigger();
+    return this.host.fields().filter((field) => this.form.getFieldState(inputName(field)).invalid);
+  }
+}

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+
+import type { FieldDef } from '@/catalog/types';
+import { runOrTell } from '@/components/overlay';
+import { Button, Card, Text } from '@/components/themed';
+import { useCodeRemedy, type EditorSession } from '@/hooks/useEditor';
+
+interface CodeOfferProps {
+  session: EditorSession;
+  field: FieldDef;
+  code: string;
+}
+
+/** One tap to keep a box code, such as SE or 027a, that the number field refuses. */
+export function CodeOffer({ session, field, code }: CodeOfferProps): ReactNode {
+  const remedy = useCodeRemedy(session, field);
+  if (!remedy) return null;
+  const [reason, label] = remedy.turnsIntoText
+    ? [`As text, ${field.name} takes codes like “${code}” too.`, `Make ${field.name} a text field`]
+    : [`“${code}” is not a number. A box code shows in the number’s place.`, 'Keep as box code'];
+  return (
+    <Card>
+      <Text small>{reason}</Text>
+      <Button
+        small
+        label={label}
+        icon="barcode"
+        onPress={() => runOrTell('Could not keep the code', remedy.apply)}
+      />
+    </Card>
+  );
+}
