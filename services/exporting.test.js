@@ -6,7 +6,6 @@ import Papa from 'papaparse';
 
 import { csvRows } from '@/catalog/csv';
 import { LIMITS } from '@/constants/limits';
-import { insertItems } from '@/db/items';
 import {
   EVERY_INPUT,
   createShelf,

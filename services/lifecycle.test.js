@@ -64,7 +64,7 @@ describe('at launch', () => {
 
   test('indexes of another version are rebuilt', async () => {
     await withSql(async (sql) => {
-      await sql.run("UPDATE indexPages SET text = 'outdated'");
+      await sql.run('DELETE FROM indexPages');
       await writeSetting(sql, 'indexVersion', 0);
     });
     await launch();
