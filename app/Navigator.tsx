@@ -13,6 +13,7 @@ import { silence } from '@/device/sound';
 import { CollectionView } from '@/views/Collection/CollectionView';
 import { CollectionsView } from '@/views/Collections/CollectionsView';
 import { ExportView } from '@/views/Export/ExportView';
+import { ImportView } from '@/views/Import/ImportView';
 import { ItemDetailView } from '@/views/ItemDetail/ItemDetailView';
 import { ItemEditorView } from '@/views/ItemEditor/ItemEditorView';
 import { CollectionMapView } from '@/views/Map/CollectionMapView';
@@ -80,6 +81,7 @@ export function Navigator({
         </Stack.Screen>
         <Stack.Screen name="Totals">{({ route }) => <TotalsView {...route.params} />}</Stack.Screen>
         <Stack.Screen name="Export">{({ route }) => <ExportView {...route.params} />}</Stack.Screen>
+        <Stack.Screen name="Import">{({ route }) => <ImportView {...route.params} />}</Stack.Screen>
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -8,6 +8,7 @@ const config: LinkingOptions<Routes>['config'] = {
   screens: {
     Collections: '',
     Settings: 'settings',
+    Import: 'import',
     Collection: 'collections/:collectionId',
     ItemDetail: 'collections/:collectionId/items/:itemId',
     ItemEditor: 'collections/:collectionId/edit/:itemId?',

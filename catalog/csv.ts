@@ -7,8 +7,13 @@ import type { FieldDef, Values } from './types';
 /** Without it, Excel reads UTF-8 as a legacy code page. */
 const BYTE_ORDER_MARK = '\ufeff';
 
-// What a spreadsheet would run, except a negative number or a pair of coordinates.
-const FORMULA = /^(?!-\d+(?:\.\d+)?(?:,-?\d+(?:\.\d+)?)?$)[=+\-@\t\r]/;
+// What a spreadsheet would run, except a negative number or a pair of coordinates. Text that
+// merely looks guarded is guarded too, so that taking one apostrophe off is always right.
+const FORMULA = /^(?!-\d+(?:\.\d+)?(?:,-?\d+(?:\.\d+)?)?$)'*[=+\-@\t\r]/;
+
+export function withoutFormulaGuard(cell: string): string {
+  return cell[0] === "'" ? cell.replace(/^'(?='*[=+\-@\t\r])/, '') : cell;
+}
 
 function lines(rows: string[][]): string {
   // A lone empty cell needs quotes, or its row reads as a blank line.

@@ -24,6 +24,7 @@ export const LIMITS = {
   sheetColumns: 250,
   /** Of the file, and of a workbook once unpacked. */
   sheetBytes: 100 * 1024 * 1024,
+  zippedPictureBytes: 100 * 1024 * 1024,
   /** Excel's own limit. */
   excelCellLength: 32_767,
   backupCatalogBytes: 200 * 1024 * 1024,

@@ -15,5 +15,7 @@ export type Routes = {
   Map: InCollection;
   Totals: InCollection;
   Export: InCollection & { isOfSelection?: boolean };
+  /** Without a collection, the spreadsheet becomes a new one. */
+  Import: Partial<InCollection>;
   Settings: undefined;
 };

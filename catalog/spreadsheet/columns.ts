@@ -1,0 +1,134 @@
+// Reads each column for where it goes, and makes the fields that this needs.
+import { isEqual } from 'es-toolkit';
+
+import { LIMITS } from '@/constants/limits';
+
+import { freeName } from '../naming';
+import { fieldWithRole } from '../roles';
+import { FIGURE_DEFAULT, type FieldSpec } from '../templates';
+import type { FieldDef, Template } from '../types';
+import type { Destination } from './matching';
+import { newFieldFor } from './newField';
+import { readColumn, styleOf, type ColumnReading, type Context } from './readColumn';
+import type { Question, Style } from './styles';
+import type { Column } from './table';
+
+/** What the collector has decided about one column. */
+export interface ColumnChoice {
+  destination?: Destination;
+  answer?: Partial<Style>;
+}
+
+/** By the column's index. */
+export type ColumnChoices = Record<number, ColumnChoice>;
+
+export interface ColumnPlan extends ColumnChoice, Partial<ColumnReading> {
+  column: Column;
+  destination: Destination;
+  /** Where it goes unless it is skipped or sent elsewhere. */
+  proposed: Destination;
+  field?: FieldDef;
+  question?: Question;
+}
+
+/** The fields of the collection as the import will leave it. */
+export class GrowingTemplate {
+  readonly fields: FieldDef[];
+
+  constructor(
+    readonly before: Template,
+    private readonly newId: () => string,
+  ) {
+    this.fields = [...before.fields];
+  }
+
+  add(spec: FieldSpec, at = this.fields.length): FieldDef {
+    const taken = this.fields.map(({ name }) => name);
+    const field = {
+      ...spec,
+      name: freeName(spec.name, taken),
+      id: this.newId(),
+      collectionId: this.before.collection.id,
+      order: at,
+    };
+    this.fields.splice(at, 0, field);
+    return field;
+  }
+
+  /** Gives a new collection what the default template has and no file should leave it without. */
+  furnish(): void {
+    const { fields } = this;
+    const addUsual = (name: string, at: number) => {
+      const usual = FIGURE_DEFAULT.find((spec) => spec.name === name)!;
+      if (fields.length < LIMITS.fields) this.add(usual, at);
+    };
+    const title = fieldWithRole('title', fields);
+    if (title) fields.unshift(...fields.splice(fields.indexOf(title), 1));
+    else addUsual('Name', 0);
+    if (!fields.some(({ type }) => type === 'notes')) addUsual('Notes', fields.length);
+    if (!fields.some(({ type }) => type === 'photos')) {
+      addUsual('Photos', fields.length - Number(fields.at(-1)?.type === 'notes'));
+    }
+  }
+}
+
+export async function planColumn(
+  wanted: Pick<ColumnPlan, 'column' | 'destination' | 'proposed' | 'answer'>,
+  template: GrowingTemplate,
+  context: Context,
+): Promise<ColumnPlan> {
+  const { column, destination, answer } = wanted;
+  const read = async (field: FieldDef, style: Style) => ({
+    ...wanted,
+    field,
+    ...(await readColumn(column, field, style, context.job)),
+  });
+  if (destination.kind === 'new') {
+    const { style, question } = await styleOf(column, destination.type, answer, context);
+    const field = template.add(await newFieldFor(column, destination, style, context));
+    return { ...(await read(field, style)), question };
+  }
+  const field = template.fields.find(
+    ({ id }) => destination.kind === 'field' && id === destination.fieldId,
+  );
+  if (!field) return wanted;
+  const { style, question } = await styleOf(column, field.type, answer, context);
+  return { ...(await read(field, style)), question };
+}
+
+export function withChoice(
+  choices: ColumnChoices,
+  { index }: Column,
+  choice: ColumnChoice,
+): ColumnChoices {
+  return { ...choices, [index]: { ...choices[index], ...choice } };
+}
+
+/** A field takes one column and a role one field, so whichever column had it gives it up. */
+export function withDestination(
+  choices: ColumnChoices,
+  plans: ColumnPlan[],
+  column: Column,
+  destination: Destination,
+): ColumnChoices {
+  const holder = plans.find(({ field }) =>
+    destination.kind === 'field'
+      ? destination.fieldId === field?.id
+      : destination.kind === 'new' && destination.role && destination.role === field?.role,
+  );
+  const vacated = holder?.field
+    ? withChoice(choices, holder.column, {
+        destination: { kind: 'new', type: holder.field.type, role: null },
+      })
+    : choices;
+  return withChoice(vacated, column, { destination });
+}
+
+/** The columns that read two ways, where the collector has not said which is meant. */
+export function openQuestions(plans: ColumnPlan[]): [ColumnPlan, Question][] {
+  return plans.flatMap((plan) =>
+    plan.question && !plan.question.answers.some(({ style }) => isEqual(style, plan.answer))
+      ? [[plan, plan.question]]
+      : [],
+  );
+}

@@ -1,0 +1,81 @@
+// The settings of a field that is made for a column.
+import { LIMITS } from '@/constants/limits';
+
+import { rulesOf } from '../fields';
+import { fold } from '../folding';
+import { optionError } from '../naming';
+import { decimalsOf } from '../numbers';
+import { ROLE_RULES } from '../roles';
+import { FIGURE_DEFAULT, fieldSpec, type FieldSpec } from '../templates';
+import type { FieldType, Role } from '../types';
+import { readAmount } from './amounts';
+import { cellText } from './cells';
+import { everyInTurns, inTurns } from './inTurns';
+import { splitList } from './lists';
+import { meaningOf, nameKey, namesMoney } from './meanings';
+import { onceFor, type Context } from './readColumn';
+import type { Style } from './styles';
+import type { Column } from './table';
+
+const MONEY_DECIMALS = 2;
+
+async function optionsFor(column: Column, spec: FieldSpec, { job }: Context) {
+  const options = new Map(spec.options.map((option) => [fold(option), option]));
+  await everyInTurns(column.distinct, job, (cell) => {
+    for (const option of splitList(cellText(cell))) {
+      const isNew = !options.has(fold(option)) && options.size < LIMITS.options;
+      if (isNew && !optionError(option, [])) options.set(fold(option), option);
+    }
+    return options.size < LIMITS.options;
+  });
+  return { options: [...options.values()] };
+}
+
+async function decimalsIn(column: Column, { decimalMark }: Style, { job }: Context) {
+  return onceFor(column, ['decimals', decimalMark], async () => {
+    let decimals = 0;
+    await inTurns(column.distinct, job, (cell) => {
+      const own = decimalsOf(readAmount(cell, decimalMark) ?? 0);
+      decimals = Math.max(decimals, Math.min(own, LIMITS.decimals));
+    });
+    return decimals;
+  });
+}
+
+function currencyFor(sign: string, deviceCurrency: string | null): string | null {
+  if (/^[A-Z]{3}$/.test(sign)) return sign;
+  // A dollar sign does not say whose dollar, so only a device that counts in dollars settles it.
+  return !sign || (sign === '$' && deviceCurrency?.endsWith('D')) ? deviceCurrency : null;
+}
+
+async function numberSettings(column: Column, spec: FieldSpec, style: Style, context: Context) {
+  const decimals = await decimalsIn(column, style, context);
+  const isMoney = spec.role
+    ? Boolean(ROLE_RULES[spec.role].isMoney)
+    : Boolean(style.currency) || namesMoney(column.heading);
+  if (!isMoney) return { decimals };
+  return {
+    isMoney,
+    searchable: false,
+    decimals: Math.max(decimals, MONEY_DECIMALS),
+    currency: currencyFor(style.currency, context.currency),
+  };
+}
+
+export async function newFieldFor(
+  column: Column,
+  { type, role }: { type: FieldType; role: Role | null },
+  style: Style,
+  context: Context,
+): Promise<FieldSpec> {
+  const usual = meaningOf(column.heading)?.usual;
+  const name = usual && nameKey(usual.name) === nameKey(column.name) ? usual.name : column.name;
+  const showInList = Boolean(role && FIGURE_DEFAULT.find((own) => own.role === role)?.showInList);
+  const isUsual = usual?.type === type && usual.role === role;
+  const spec = isUsual ? { ...usual, name } : fieldSpec(name, type, { role, showInList });
+
+  const { settings } = rulesOf(spec);
+  if (settings === 'options') return { ...spec, ...(await optionsFor(column, spec, context)) };
+  if (settings !== 'decimals') return spec;
+  return { ...spec, ...(await numberSettings(column, spec, style, context)) };
+}

@@ -1,0 +1,118 @@
+// Proposes a type for a column. It fits every cell, or else it is Text.
+import type { FieldType } from '../types';
+import { isCode, readAmount } from './amounts';
+import { cellText, isPlaceholder } from './cells';
+import { readDuration, readTime } from './clock';
+import { isDayNumber, readDate } from './dates';
+import { everyInTurns } from './inTurns';
+import { splitList } from './lists';
+import { meaningOf, namesCodes, namesDates, namesPhones, namesRatings } from './meanings';
+import { newFieldFor } from './newField';
+import { fileNamesIn, isPictureName, isWebAddress } from './pictures';
+import { readTick } from './readCell';
+import { onceFor, readColumn, styleOf, type Context } from './readColumn';
+import type { Column } from './table';
+
+const FEW_OPTIONS = 12;
+/** How often each value comes up, on average, in a column of choices. */
+const REPEATS = 3;
+const SHORT = 60;
+const LONG = 200;
+
+interface Candidate {
+  type: FieldType;
+  /** A field may accept more than suggests it: a link field takes "Dr.Who". */
+  suits(text: string): boolean;
+  when?(column: Column): boolean;
+}
+
+const always = () => true;
+const isAmount = (text: string) => readAmount(text, '.') !== null;
+const isADate = (text: string) => !!(readDate(text, 'dayFirst') ?? readDate(text, 'monthFirst'));
+const isShortList = (text: string) =>
+  !text.includes('\n') && splitList(text).every(({ length }) => length <= SHORT);
+const someCell = (pattern: RegExp) => (column: Column) =>
+  column.distinct.some((cell) => pattern.test(String(cell)));
+
+function hasFewValues({ distinct, filled }: Column): boolean {
+  if (distinct.length > FEW_OPTIONS ** 2) return false;
+  const { size } = new Set(distinct.flatMap((cell) => splitList(cellText(cell).toLowerCase())));
+  return size > 1 && size <= FEW_OPTIONS && filled >= size * REPEATS;
+}
+
+/** A column of nothing but ones is as likely a count. */
+function isYesOrNo({ distinct, heading }: Column): boolean {
+  return distinct.length > 1 || !isAmount(String(distinct[0])) || heading.endsWith('?');
+}
+
+/** In order of preference. */
+const CANDIDATES: Candidate[] = [
+  { type: 'photos', suits: (text) => fileNamesIn(text).every(isPictureName) },
+  { type: 'rating', suits: always, when: ({ heading }) => namesRatings(heading) },
+  { type: 'checkbox', suits: (text) => readTick(text) !== null, when: isYesOrNo },
+  { type: 'date', suits: isADate, when: ({ heading }) => namesDates(heading) },
+  { type: 'phone', suits: always, when: ({ heading }) => namesPhones(heading) },
+  { type: 'phone', suits: (text) => text[0] === '+' },
+  { type: 'color', suits: (text) => /^#[\da-f]{6}$/i.test(text) },
+  {
+    type: 'number',
+    suits: (text) => isAmount(text) && !isCode(text),
+    when: ({ heading }) => !namesCodes(heading),
+  },
+  { type: 'date', suits: (text) => !isDayNumber(text) && !/^\d+$/.test(text) && isADate(text) },
+  { type: 'time', suits: (text) => readTime(text) !== null },
+  { type: 'stopwatch', suits: (text) => readDuration(text) !== null },
+  { type: 'url', suits: isWebAddress },
+  { type: 'email', suits: (text) => text.includes('@') },
+  {
+    type: 'location',
+    suits: (text) => /^-?\d[\d.]*, ?-?\d[\d.]*$/.test(text),
+    when: someCell(/\.\d\d.*\.\d\d/),
+  },
+  { type: 'choices', suits: (text) => isShortList(text) && !isCode(text), when: hasFewValues },
+  { type: 'list', suits: isShortList, when: someCell(/; /) },
+];
+
+/** What a column with a usual name is tried as first. */
+function candidatesByName({ heading, distinct }: Column): Candidate[] {
+  const usual = meaningOf(heading)?.usual;
+  if (!usual || usual.type === 'photos') return [];
+  if (usual.type === 'choices' && distinct.length > FEW_OPTIONS * 2) return [];
+  const isCount = usual.type === 'number' && !usual.isMoney;
+  const named = { type: usual.type, suits: isCount ? (text: string) => !isCode(text) : always };
+  // A box number that is not a number is still the box number.
+  return isCount ? [named, { type: 'text', suits: always }] : [named];
+}
+
+export async function fitsEveryCell(
+  column: Column,
+  type: FieldType,
+  context: Context,
+): Promise<boolean> {
+  const { style } = await styleOf(column, type, undefined, context);
+  const spec = await newFieldFor(column, { type, role: null }, style, context);
+  return !(await readColumn(column, spec, style, context.job)).misfits;
+}
+
+export function proposeType(column: Column, context: Context): Promise<FieldType> {
+  return onceFor(column, 'type', async () => {
+    const first = column.distinct.find((cell) => !isPlaceholder(cell));
+    const byCells = first === undefined ? [] : CANDIDATES;
+    for (const { type, suits, when = always } of [...candidatesByName(column), ...byCells]) {
+      const isSuited =
+        suits(cellText(first ?? '')) &&
+        when(column) &&
+        (await everyInTurns(
+          column.distinct,
+          context.job,
+          (cell) => suits(cellText(cell)) || isPlaceholder(cell),
+        ));
+      if (isSuited && (await fitsEveryCell(column, type, context))) return type;
+    }
+    const isBrief = (text: string) => text.length <= LONG && !text.includes('\n');
+    const isOneLine = await everyInTurns(column.distinct, context.job, (cell) =>
+      isBrief(String(cell)),
+    );
+    return isOneLine ? 'text' : 'notes';
+  });
+}

@@ -1,0 +1,116 @@
+// Reads a cell into a field. Spellings peculiar to spreadsheets come first, then the type's rules.
+import { memoize } from 'es-toolkit';
+
+import { rulesOf } from '../fields';
+import { MAX_STARS } from '../fields/rating';
+import { fold } from '../folding';
+import { decimalsOf } from '../numbers';
+import type { FieldSpec } from '../templates';
+import type { FieldDef, FieldType, Value } from '../types';
+import { currencyOf, readAmount } from './amounts';
+import { cellText, isPlaceholder, type Cell } from './cells';
+import { readDuration, readTime } from './clock';
+import { readDate } from './dates';
+import { splitList } from './lists';
+import { fileNamesIn } from './pictures';
+import type { Style } from './styles';
+
+/** Null where the field cannot hold the cell, and undefined where the cell stands for nothing. */
+export type Reading = Value | null | undefined;
+
+type Read = (cell: Cell) => Reading;
+type Reader = (field: FieldDef, style: Style) => Read;
+
+const POINT = { tag: 'en', decimalMark: '.' };
+const TICKED = /^(?:yes|y|true|x|1|[✓✔☑✅]\ufe0f?|ja|wahr|oui|vrai|s[iíì]|sim)$/i;
+const UNTICKED = /^(?:no|n|false|0|[✗✘☐❌]|nein|falsch|non|faux|não|nee)$/i;
+
+export function readTick(cell: Cell): boolean | null {
+  if (TICKED.test(String(cell))) return true;
+  return UNTICKED.test(String(cell)) ? false : null;
+}
+
+function accepted(value: Value, field: FieldDef): Reading {
+  const rules = rulesOf(field);
+  const parsed = rules.parse(rules.toInput(value, field, POINT), field, POINT);
+  return parsed.error === undefined ? parsed.value : null;
+}
+
+const asExported: Reader = (field) => (cell) => {
+  const parsed = rulesOf(field).parse(cellText(cell), field, POINT);
+  return parsed.error === undefined ? parsed.value : null;
+};
+
+const number: Reader = (field, style) => (cell) => {
+  const amount = readAmount(cell, style.decimalMark);
+  if (!rulesOf(field).isValue(amount) || decimalsOf(amount as number) > field.decimals) return null;
+  // Nothing is converted, so an amount in another currency is not one of these amounts.
+  const currency = currencyOf(cell);
+  return !currency || currency === style.currency ? amount : null;
+};
+
+const choices: Reader = (field) => {
+  const optionFor = memoize((text: string) =>
+    field.options.includes(text)
+      ? text
+      : field.options.find((option) => fold(option) === fold(text)),
+  );
+  return (cell) => {
+    const text = cellText(cell);
+    const options = [[text], splitList(text), text.split(/ *[;,|/] */)]
+      .map((parts) => parts.map(optionFor))
+      .find((found): found is string[] => found.every(Boolean));
+    if (!options || (field.chooseOne && options.length > 1)) return null;
+    return accepted(options, field);
+  };
+};
+
+const rating: Reader = (_field, style) => (cell) => {
+  const text = cellText(cell).replace(/\ufe0f| ?(?:\/ ?5|stars?)$/gi, '');
+  const drawn = /^([★⭐]*)☆*$/.exec(text)?.[1]?.length;
+  const stars = drawn ?? readAmount(text, style.decimalMark) ?? NaN;
+  return Number.isInteger(stars) && stars >= 0 && stars <= MAX_STARS ? stars : null;
+};
+
+const READERS: Partial<Record<FieldType, Reader>> = {
+  number,
+  choices,
+  rating,
+  text: (field, style) => {
+    const read = asExported(field, style);
+    return (cell) => read(cellText(cell).replace(/\n+/g, ' '));
+  },
+  checkbox: () => readTick,
+  date: (_field, style) => (cell) => readDate(String(cell), style.dateOrder),
+  time: () => (cell) => readTime(String(cell)),
+  slider: (field, style) => (cell) => {
+    const amount = readAmount(cell, style.decimalMark);
+    // The editor snaps to a step, in plain sight. Here that would change a value unseen.
+    return amount !== null && accepted(amount, field) === amount ? amount : null;
+  },
+  stopwatch: (field) => (cell) => {
+    const elapsedMs = readDuration(String(cell));
+    return elapsedMs === null ? null : accepted({ elapsedMs, runningSince: null }, field);
+  },
+  list: (field) => (cell) => accepted(splitList(cellText(cell)), field),
+  location: (field) => (cell) => {
+    const parsed = rulesOf(field).parse({ coordinates: String(cell), label: '' }, field, POINT);
+    return parsed.error === undefined ? parsed.value : null;
+  },
+  photos: (field) => (cell) => accepted(fileNamesIn(cellText(cell)), field),
+};
+
+/** Videos, voice notes and sketches cannot come from a spreadsheet. */
+export const canBeImported = (type: FieldType): boolean =>
+  type in READERS || !rulesOf({ type }).mediaKind;
+
+/** For a photos field, the value is the names of the files. */
+export function cellReader(spec: FieldSpec, style: Style): Read {
+  const field = { id: '', collectionId: '', order: 0, ...spec };
+  const read = (READERS[field.type] ?? asExported)(field, style);
+  const takesFileNames = Boolean(rulesOf(field).mediaKind);
+  return (cell) => {
+    const reading = read(cell);
+    return (reading === null || takesFileNames) && isPlaceholder(cell) ? undefined : reading;
+  };
+}

@@ -1,0 +1,28 @@
+// The rows that an export holds, read a chunk at a time.
+import type { FieldDef } from '@/catalog/types';
+import { withSql } from '@/db/connection';
+import { readRows, type ItemRow } from '@/db/items';
+import { runQuery, type ItemQuery } from '@/db/query';
+import { Refusal } from '@/utils/errors';
+import { advance, giveWay, type Job } from '@/utils/job';
+
+export async function rowsToExport(query: ItemQuery, fields: FieldDef[]): Promise<Int32Array> {
+  if (!fields.length) throw new Refusal('Choose at least one field to export.');
+  const { seqs } = await withSql((sql) => runQuery(sql, query));
+  if (!seqs.length) throw new Refusal('There are no items to export.');
+  return seqs;
+}
+
+export async function* chunksOf(
+  seqs: Int32Array,
+  size: number,
+  job: Job,
+): AsyncGenerator<ItemRow[]> {
+  for (let start = 0; start < seqs.length; start += size) {
+    advance(job, start, seqs.length);
+    await giveWay(job);
+    const rows = await withSql((sql) => readRows(sql, seqs.subarray(start, start + size)));
+    yield rows.filter((row) => row !== null);
+  }
+  advance(job, seqs.length, seqs.length);
+}

@@ -1,0 +1,88 @@
+import { useState, type ReactNode } from 'react';
+
+import { FIELD_RULES, FIELD_TYPES } from '@/catalog/fields';
+import { ROLE_RULES, rolesFor } from '@/catalog/roles';
+import type { ColumnPlan } from '@/catalog/spreadsheet/columns';
+import type { Destination } from '@/catalog/spreadsheet/matching';
+import { canBeImported } from '@/catalog/spreadsheet/readCell';
+import type { FieldDef, FieldType } from '@/catalog/types';
+import { Sheet, type Close } from '@/components/overlay';
+import { Chip, Labelled, Row } from '@/components/themed';
+
+interface Option {
+  label: string;
+  selected: boolean;
+  destination: Destination;
+}
+
+export function DestinationSheet({
+  plan,
+  fields,
+  onClose,
+}: {
+  plan: ColumnPlan;
+  /** Those that the collection has already. */
+  fields: FieldDef[];
+  onClose: Close<Destination>;
+}): ReactNode {
+  const [chosen, setChosen] = useState(plan.destination);
+  const made = chosen.kind === 'new' ? chosen : undefined;
+  const freeRoles = (type: FieldType) =>
+    rolesFor(type).filter((role) => !fields.some((field) => field.role === role));
+
+  const existing = fields
+    .filter(({ type }) => canBeImported(type))
+    .map(({ id, name }): Option => ({
+      label: name,
+      selected: chosen.kind === 'field' && chosen.fieldId === id,
+      destination: { kind: 'field', fieldId: id },
+    }));
+  const types = FIELD_TYPES.filter(canBeImported).map((type): Option => {
+    const role = freeRoles(type).find((free) => free === made?.role) ?? null;
+    return {
+      label: FIELD_RULES[type].label,
+      selected: made?.type === type,
+      destination: { kind: 'new', type, role },
+    };
+  });
+  const roles =
+    made && freeRoles(made.type).length
+      ? [null, ...freeRoles(made.type)].map((role): Option => ({
+          label: role ? ROLE_RULES[role].label : 'Nothing special',
+          selected: made.role === role,
+          destination: { ...made, role },
+        }))
+      : [];
+  const others: Option[] = [
+    { label: 'Skip this column', selected: chosen.kind === 'skip', destination: { kind: 'skip' } },
+  ];
+  if (plan.proposed.kind === 'label') {
+    const selected = chosen.kind === 'label';
+    others.unshift({ label: 'Label of the location', selected, destination: plan.proposed });
+  }
+
+  const groups = { 'Into a field': existing, 'As a new field': types, 'Use as': roles, Or: others };
+  return (
+    <Sheet
+      title={plan.column.name}
+      onClose={() => onClose(chosen === plan.destination ? undefined : chosen)}
+    >
+      {Object.entries(groups)
+        .filter(([, options]) => options.length)
+        .map(([title, options]) => (
+          <Labelled key={title} label={title}>
+            <Row wrap role="radiogroup" aria-label={title}>
+              {options.map(({ destination, ...chip }) => (
+                <Chip
+                  key={chip.label}
+                  role="radio"
+                  {...chip}
+                  onPress={() => setChosen(destination)}
+                />
+              ))}
+            </Row>
+          </Labelled>
+        ))}
+    </Sheet>
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+
+import { displayValue } from '@/catalog/fields';
+import { titleOf } from '@/catalog/items';
+import { ItemFace } from '@/components/media/ItemFace';
+import { Column, Row, Text } from '@/components/themed';
+import { SPACE } from '@/constants/theme';
+import { deviceLocale } from '@/device/locale';
+import type { Preview } from '@/hooks/useImport';
+import { counted } from '@/utils/words';
+
+import { Section, oneLine } from './Section';
+
+const SHOWN = 3;
+const FACE = 52;
+
+export function FirstRows({ preview: { writes, fields } }: { preview: Preview }): ReactNode {
+  if (!writes.length) return null;
+  return (
+    <Section title="First items">
+      {writes.slice(0, SHOWN).map(({ number, values, pictures }) => {
+        const details = fields
+          .filter(({ id, role }) => role !== 'title' && values[id] !== undefined)
+          .map(
+            (field) => `${field.name}: ${displayValue(field, values[field.id], deviceLocale())}`,
+          );
+        const photos = pictures.map(({ files }) => counted(files.length, 'new photo'));
+        return (
+          <Row key={number} testID="import-row" gap={SPACE.inset} alignItems="flex-start">
+            <ItemFace values={values} fields={fields} size={FACE} />
+            <Column flex={1}>
+              <Text bold numberOfLines={2}>
+                {oneLine(titleOf(values, { fields }))}
+              </Text>
+              <Text small quiet numberOfLines={4}>
+                {[...photos, ...details].map(oneLine).join(' · ')}
+              </Text>
+            </Column>
+          </Row>
+        );
+      })}
+    </Section>
+  );
+}

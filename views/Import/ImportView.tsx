@@ -1,0 +1,116 @@
+// The one screen between picking a spreadsheet and having it in a collection.
+import { useState, type ReactNode } from 'react';
+
+import { nameError } from '@/catalog/naming';
+import { EmptyState } from '@/components/EmptyState';
+import { LoadedScreen, Spinner } from '@/components/Loaded';
+import { Screen, ScrollBody } from '@/components/Screen';
+import { Button, Chip, Labelled, Row, Text, TextField } from '@/components/themed';
+import { useOpenImport, usePreview, type OpenImport } from '@/hooks/useImport';
+import { Refusal } from '@/utils/errors';
+import { counted } from '@/utils/words';
+
+import { Columns } from './Columns';
+import { LeftOut, Unread } from './Findings';
+import { FirstRows } from './FirstRows';
+import { BAR_HEIGHT, ImportBar } from './ImportBar';
+import type { PartProps } from './parts';
+import { Pictures } from './Pictures';
+import { AlreadyOwned, ColumnsToKeep, Readings } from './Questions';
+import { Section } from './Section';
+import { useFinishImport } from './useFinishImport';
+import { useImportSpreadsheet } from './useImportSpreadsheet';
+
+const TITLE = 'Import spreadsheet';
+
+function Sheets({ file, choices, choose }: PartProps & { file: OpenImport }): ReactNode {
+  if (file.sheets.length < 2) return null;
+  return (
+    <Labelled label="Sheet">
+      <Row wrap role="radiogroup" aria-label="Sheet">
+        {file.sheets.map((sheet) => (
+          <Chip
+            key={sheet.name}
+            role="radio"
+            label={sheet.name}
+            selected={sheet === choices.sheet}
+            onPress={() =>
+              sheet !== choices.sheet &&
+              choose({ sheet, headerAt: undefined, keepsTotals: undefined, columns: {} })
+            }
+          />
+        ))}
+      </Row>
+    </Labelled>
+  );
+}
+
+function ImportForm({ file, ...part }: PartProps & { file: OpenImport }): ReactNode {
+  const { preview, choices } = part;
+  const { target, table, writes, obstacle } = preview;
+  const [name, setName] = useState(target.template.collection.name);
+  const { submit, failure } = useFinishImport(file, part);
+  const error = nameError(name);
+  const place = target.isNew ? 'a new collection' : `“${target.template.collection.name}”`;
+  return (
+    <Screen title={TITLE} right={preview.choices !== choices && <Spinner label="Reading" />}>
+      <ScrollBody barHeight={BAR_HEIGHT}>
+        <Section title={file.fileName} help={`${counted(table.rows.length, 'row')}, for ${place}`}>
+          {target.isNew && (
+            <Labelled label="Collection name" error={error}>
+              <TextField
+                label="Collection name"
+                value={name}
+                invalid={Boolean(error)}
+                returnKeyType="done"
+                onChangeText={setName}
+              />
+            </Labelled>
+          )}
+          <Sheets file={file} {...part} />
+          {!table.rows.length && <Text>There is nothing under this header to import.</Text>}
+        </Section>
+        <Readings {...part} />
+        <ColumnsToKeep {...part} />
+        <AlreadyOwned {...part} />
+        <FirstRows preview={preview} />
+        <Pictures file={file} {...part} />
+        <Unread preview={preview} />
+        <Columns {...part} />
+        <LeftOut {...part} />
+      </ScrollBody>
+      <ImportBar
+        count={writes.length}
+        failure={obstacle ? new Refusal(obstacle) : failure}
+        onImport={() => submit(name)}
+      />
+    </Screen>
+  );
+}
+
+function OpenFile({ file }: { file: OpenImport }): ReactNode {
+  const { query, ...chosen } = usePreview(file);
+  return (
+    <LoadedScreen query={query}>
+      {(preview) => <ImportForm file={file} preview={preview} {...chosen} />}
+    </LoadedScreen>
+  );
+}
+
+export function ImportView({ collectionId }: { collectionId?: string }): ReactNode {
+  const file = useOpenImport();
+  const { pickAndImport } = useImportSpreadsheet();
+  if (file) return <OpenFile key={file.id} file={file} />;
+  // A link or a browser's reload arrives here without a file.
+  return (
+    <Screen title={TITLE}>
+      <EmptyState
+        icon="document-attach"
+        title="No file is open"
+        help="Choose a CSV, TSV or Excel file."
+      >
+        <Button label="Choose a file" tone="confirm" onPress={() => pickAndImport(collectionId)} />
+      </EmptyState>
+    </Screen>
+  );
+}

@@ -1,0 +1,38 @@
+import { sumBy } from 'es-toolkit';
+import type { ReactNode } from 'react';
+
+import { runOrTell, tell, withProgress } from '@/components/overlay';
+import { Button, Text } from '@/components/themed';
+import { pickDocuments } from '@/device/documents';
+import type { OpenImport } from '@/hooks/useImport';
+import { counted } from '@/utils/words';
+
+import type { PartProps } from './parts';
+import { RowList, Section } from './Section';
+
+export function Pictures({ file, preview, choose }: PartProps & { file: OpenImport }): ReactNode {
+  const { writes, missingPictures, columns } = preview;
+  if (!columns.some(({ field }) => field?.type === 'photos')) return null;
+  const found = sumBy(writes, ({ pictures }) => sumBy(pictures, ({ files }) => files.length));
+
+  const pick = () =>
+    runOrTell('Could not open the pictures', async () => {
+      const documents = await pickDocuments();
+      if (!documents.length) return;
+      const pictures = await withProgress('Looking for pictures', () =>
+        file.pictures.add(documents),
+      );
+      if (pictures.length) choose({ pictures });
+      else await tell('No pictures there', 'Choose picture files, or a ZIP file that holds them.');
+    });
+
+  return (
+    <Section title="Photos" help="Choose the pictures that the rows name, or a ZIP file of them.">
+      <Button label="Choose pictures" icon="images" onPress={pick} />
+      <Text>
+        {`${counted(found, 'picture')} to add, ${counted(missingPictures.length, 'name')} not found.`}
+      </Text>
+      <RowList entries={missingPictures} lineOf={({ row, name }) => [row, name]} />
+    </Section>
+  );
+}

@@ -1,0 +1,70 @@
+import { useState, type ReactNode } from 'react';
+
+import { Button, Card, Column, Text } from '@/components/themed';
+import { SPACE } from '@/constants/theme';
+import { thousands } from '@/utils/words';
+
+const FIRST_LINES = 5;
+const MORE_LINES = 100;
+const LINE_LENGTH = 200;
+
+export const oneLine = (text: string): string => text.slice(0, LINE_LENGTH).replace(/\s+/g, ' ');
+
+export function Section({
+  title,
+  help,
+  children,
+}: {
+  title: string;
+  help?: string;
+  children?: ReactNode;
+}): ReactNode {
+  return (
+    <Card role="group" aria-label={title}>
+      <Column>
+        <Text bold role="heading" aria-level={2}>
+          {title}
+        </Text>
+        {help ? (
+          <Text small quiet>
+            {help}
+          </Text>
+        ) : null}
+      </Column>
+      {children}
+    </Card>
+  );
+}
+
+/** A list by row, which may run to thousands: it shows the first few, and more on request. */
+export function RowList<T>({
+  entries,
+  lineOf,
+}: {
+  entries: T[];
+  lineOf(entry: T): [row: number, text: string];
+}): ReactNode {
+  const [shown, setShown] = useState(FIRST_LINES);
+  const more = Math.min(entries.length - shown, MORE_LINES);
+  return (
+    <Column gap={SPACE.hair}>
+      {entries
+        .slice(0, shown)
+        .map(lineOf)
+        .map(([row, text], at) => (
+          <Text key={at} small numberOfLines={3}>
+            <Text small quiet>{`Row ${thousands(row)}  `}</Text>
+            {oneLine(text)}
+          </Text>
+        ))}
+      {more > 0 && (
+        <Button
+          small
+          tone="neutral"
+          label={`Show ${more} more`}
+          onPress={() => setShown(shown + more)}
+        />
+      )}
+    </Column>
+  );
+}

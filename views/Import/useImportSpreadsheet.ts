@@ -1,0 +1,37 @@
+// The way in: from a picked document to the preview.
+import { runOrTell, withProgress } from '@/components/overlay';
+import { useAppNavigation } from '@/components/Screen';
+import { pickDocument, type PickedDocument } from '@/device/documents';
+import { kindOfDocument, openSpreadsheet } from '@/hooks/useImport';
+
+const FAILED = 'Could not import';
+
+export function useImportSpreadsheet(): {
+  /** Opens the picker. Without a collection, the spreadsheet becomes a new one. */
+  pickAndImport(collectionId?: string): void;
+  /** For Restore. Resolves with whether the document was a spreadsheet. */
+  importIfSpreadsheet(document: PickedDocument): Promise<boolean>;
+} {
+  const navigation = useAppNavigation();
+
+  async function preview(document: PickedDocument, collectionId?: string): Promise<void> {
+    await withProgress('Reading the file', (job) => openSpreadsheet(document, collectionId, job), {
+      cancellable: true,
+    });
+    navigation.navigate('Import', collectionId ? { collectionId } : {});
+  }
+
+  return {
+    pickAndImport: (collectionId) =>
+      runOrTell(FAILED, async () => {
+        const document = await pickDocument();
+        if (!document) return;
+        await preview(document, collectionId);
+      }),
+    async importIfSpreadsheet(document) {
+      if ((await kindOfDocument(document)) !== 'spreadsheet') return false;
+      runOrTell(FAILED, () => preview(document));
+      return true;
+    },
+  };
+}
