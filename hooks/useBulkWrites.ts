@@ -1,0 +1,7 @@
+import { deleteItems } from '@/services/bulk/deleting';
+
+export type { Undo } from '@/services/undo';
+
+export function useBulkWrites() {
+  return { deleteItems };
+}
