@@ -76,7 +76,8 @@ export function openUndo(applied: Applied): Undo {
   }
 
   void endUndo();
-  return (offer = { applied, itemCount: items.length, isOpen, run, end, removes, alters });
+  offer = { applied, itemCount: items.length, isOpen, run, end, removes, alters };
+  return offer;
 }
 
 /** For a later write, before the queue moves on: the undo may be next in it. */

@@ -24,9 +24,12 @@ export async function write(plan: Plan, job: Job = {}): Promise<void> {
 }
 
 export async function writeUndoably(plan: Plan, job: Job = {}): Promise<Undo> {
-  return openUndo(
-    await transact(async (sql) => applyBatch(sql, await plan(sql), job, { keepsUndo: true })),
-  );
+  const done = await transact(async (sql) => {
+    const applied = await applyBatch(sql, await plan(sql), job, { keepsUndo: true });
+    endUndoIfOverwritten(applied);
+    return applied;
+  });
+  return openUndo(done);
 }
 
 /** Stores what the editor holds. */
