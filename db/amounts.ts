@@ -1,15 +1,13 @@
 import type { Amounts, Numbers } from '@/catalog/amounts';
 import { orderIndex } from '@/catalog/index/entries';
-import { ranksOf } from '@/catalog/index/ranking';
 import { fieldWithRole } from '@/catalog/roles';
 import type { FieldDef } from '@/catalog/types';
 
 import type { Sql } from './connection';
 import { readKeys } from './matches';
 
-async function readNumbers(sql: Sql, field: FieldDef, lastSeq: number): Promise<Numbers> {
-  const list = await readKeys(sql, field);
-  return { field, ranks: ranksOf(list, lastSeq), values: list.keys as number[] };
+async function readNumbers(sql: Sql, field: FieldDef): Promise<Numbers> {
+  return { field, list: await readKeys(sql, field) };
 }
 
 /** A money field's amounts with their quantities. Without a field they count copies. */
@@ -21,8 +19,9 @@ export async function readAmounts(
 ): Promise<Amounts> {
   const quantity = fieldWithRole('quantity', fields);
   return {
-    money: money && (await readNumbers(sql, money, lastSeq)),
-    quantity: quantity && (await readNumbers(sql, quantity, lastSeq)),
+    money: money && (await readNumbers(sql, money)),
+    quantity: quantity && (await readNumbers(sql, quantity)),
+    lastRow: lastSeq,
   };
 }
 
