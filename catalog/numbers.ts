@@ -13,7 +13,9 @@ export interface TypedNumber {
   digits: number;
 }
 
-const CURRENCY = String.raw`(?:[A-Z]{0,2}\p{Sc}|#|USD|EUR|GBP|JPY|CAD|AUD|CHF|kr\.?|zł|Kč|Ft|円|元)`;
+const CODES = `USD EUR GBP JPY CAD AUD NZD CHF SEK NOK DKK ISK PLN CZK HUF RON BGN UAH RUB TRY ILS AED SAR ZAR
+  INR CNY RMB HKD TWD KRW SGD MYR THB IDR PHP VND MXN BRL ARS CLP COP PEN`;
+const CURRENCY = String.raw`(?:(?:[A-Z]{1,3} ?)?\p{Sc}(?:US|CA)?|#|${CODES.replace(/\s+/g, '|')}|kr\.?|Fr\.?|Rs\.?|RM|zł|Kč|Ft|円|元)`;
 const AMOUNT = new RegExp(
   String.raw`^([+-]?)\s*${CURRENCY}?\s*([+-]?)([\d.,][\d.,' ]*?)\s*${CURRENCY}?$`,
   'iu',
@@ -21,6 +23,7 @@ const AMOUNT = new RegExp(
 // Threes, or the Indian twos that end in a three.
 const GROUPED = /^[1-9]\d{0,2}([.,' ])(?:(?:\d{3}\1)*|(?:\d{2}\1)+)\d{3}$/;
 
+/** Also fills in the dash that price tags have for no cents, as in 12,- and 12:-. */
 function toAscii(text: string): string {
   return text
     .normalize('NFKC')
@@ -28,6 +31,8 @@ function toAscii(text: string): string {
     .replace(/\u066b/g, '.')
     .replace(/[’\u066c]/g, "'")
     .replace(/[\u2010-\u2015\u2212]/g, '-')
+    .replace(/(\d):-/, '$1')
+    .replace(/(\d[.,])--?(?!\d)/, (_, whole: string) => `${whole}0`)
     .trim();
 }
 

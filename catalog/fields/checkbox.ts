@@ -1,4 +1,4 @@
-import { same, type RulesOf } from './rules';
+import { EMPTY, same, type RulesOf } from './rules';
 
 export const checkbox: RulesOf<'checkbox'> = {
   label: 'Checkbox',
@@ -15,4 +15,8 @@ export const checkbox: RulesOf<'checkbox'> = {
   directions: () => ['Unticked first', 'Ticked first'],
   display: () => 'Yes',
   exportText: () => 'Yes',
+  readExported(text) {
+    if (/^(yes|y|true|1|x|✓)$/i.test(text.trim())) return { value: true };
+    return /^(no|n|false|0|)$/i.test(text.trim()) ? EMPTY : { error: 'Enter Yes or No.' };
+  },
 };

@@ -11,7 +11,6 @@ export const date: RulesOf<'date'> = {
   icon: 'calendar',
   filter: 'dateRange',
   singleLine: false,
-  carriesOver: true,
   isValue: isDate,
   sortKey: (value) => value,
   grouping: (spread) => byPeriod(spread, String),

@@ -6,6 +6,7 @@ import { setClock, setTimeZone } from '@/testing/clock';
 import { ENGLISH, GERMAN, SEED, aField } from '@/testing/fields';
 
 import { FIELD_TYPES, displayValue, inputFor, readInput, rulesOf } from '.';
+import { dialled } from './phone';
 import { lastStep, valueAtStep } from './slider';
 
 const read = (type, input, settings) => readInput(aField(type, settings), input, ENGLISH);
@@ -49,6 +50,22 @@ test.each([
   ['url', 'example.com/pop', 'https://example.com/pop'],
   ['url', 'example.com:8080', 'https://example.com:8080'],
   ['url', ' http://bücher.example/a?b=c#d ', 'http://bücher.example/a?b=c#d'],
+  ['url', 'Deal: Space Ranger https://example.com/d/2Io', 'https://example.com/d/2Io'],
+  ['url', 'Look (https://example.com/a). Nice!', 'https://example.com/a'],
+  ['url', 'See https://example.com/Rex_(toy), too', 'https://example.com/Rex_(toy)'],
+  ['url', '<www.example.com>', 'https://www.example.com'],
+  ['url', '192.168.1.20/pops', 'https://192.168.1.20/pops'],
+  ['email', 'Sam <sam@example.com>', 'sam@example.com'],
+  ['email', 'mailto:sam@example.com', 'sam@example.com'],
+  ['email', 'MAILTO:sam%2Bpop@example.com?subject=Hi', 'sam+pop@example.com'],
+  ['phone', '555.123.4567', '555 123 4567'],
+  ['phone', '+49 30/123456', '+49 30 123456'],
+  ['phone', 'tel:+15551234567', '+15551234567'],
+  ['number', '12,-', 12],
+  ['number', '1.234,– €', 1234],
+  ['number', '120:-', 120],
+  ['number', '120 SEK', 120],
+  ['number', 'US $12.99', 12.99],
   ['color', 'f80', '#FF8800'],
   ['color', '#aBcDeF', '#ABCDEF'],
   ['email', 'o.hara+pop@example.co.uk', 'o.hara+pop@example.co.uk'],
@@ -68,6 +85,10 @@ test.each([
 
 test.each([
   ['url', ['javascript:alert(1)', 'ftp://example.com', 'mailto:a@example.com', 'pop', 'a b.com']],
+  ['url', ['19.99', 'https://19.99', 'javascript:https://example.com a']],
+  ['email', ['a..b@example.com', '.a@example.com', 'A <a@example.com>, B <b@example.com>']],
+  ['number', ['12 cats', '027a', '12-']],
+  ['location', [at(`40°61'N 79°W`), at('40.5° 26 N 79° W'), at('40 26 79 58'), at('geo:1')]],
   ['color', ['#ff', '#ff88', 'orange', '#gggggg']],
   ['email', ['abc', 'a@b', 'a b@example.com', 'a@@example.com']],
   ['phone', ['12345', '1'.repeat(21), '555 0100 ext 2']],
@@ -84,11 +105,96 @@ test.each([
   }
 });
 
+test.each([
+  `40°26'46.3"N 79°58'56.0"W`,
+  '40° 26′ 46.3″ N, 79° 58′ 56″ W',
+  `40°26'46.3", -79°58'56"`,
+  'N 40° 26.767 W 79° 58.933',
+  'n40.446 w79.982',
+  'geo:40.446,-79.982',
+  'geo:40.446,-79.982,250;u=35',
+  'geo:0,0?q=40.446,-79.982(Fair)',
+  'https://maps.example.com/place/Fair/@40.446,-79.982,17z',
+])('the position %s is read', (typed) => {
+  const near = (degrees) => expect.closeTo(degrees, 3);
+  expect(read('location', at(typed)).value).toEqual({
+    lat: near(40.446),
+    lng: near(-79.982),
+    label: '',
+  });
+});
+
+test.each([
+  ['+44 (0)20 7946 0000', '+442079460000'],
+  ['0049 (0) 30 123456', '004930123456'],
+  ['(0)20 7946 0000', '02079460000'],
+])('%s is dialled as %s', (value, number) => {
+  expect(dialled(value)).toBe(number);
+});
+
+test('a choose-one field refuses two', () => {
+  expect(read('choices', ['Mint', 'Loose'], { chooseOne: true }).error).toBe('Choose one option.');
+});
+
+test.each([
+  ['rating', 2.5, false],
+  ['url', 'javascript:alert(1)', false],
+  ['url', `https://19.99/${'a'.repeat(LIMITS.textLength)}`, true],
+  ['email', 'a..b@example.com', true],
+])('a stored %s is judged by its shape alone: %#', (type, value, isValue) => {
+  expect(rulesOf({ type }).isValue(value)).toBe(isValue);
+});
+
+describe('exported text', () => {
+  const readBack = (field, value) =>
+    rulesOf(field).readExported(rulesOf(field).exportText(value, field), field);
+  // The text has no room for a place's label, nor for a stopwatch that runs.
+  const AS_EXPORTED = {
+    location: (place) => ({ ...place, label: '' }),
+    stopwatch: ({ elapsedMs }) => ({ elapsedMs: elapsedMs + 3_599_000, runningSince: null }),
+  };
+
+  test.each(FIELD_TYPES.filter((type) => !rulesOf({ type }).mediaKind))(
+    'of a %s reads back as its value',
+    (type) => {
+      const field = aField(type);
+      expect(rulesOf(field).readExported(' ', field)).toEqual({ value: undefined });
+      fc.assert(
+        fc.property(valueOf(field).map(AS_EXPORTED[type] ?? ((value) => value)), (value) => {
+          expect(readBack(field, value)).toEqual({ value });
+        }),
+        { seed: SEED },
+      );
+    },
+  );
+
+  test('keeps options whole that hold a semicolon', () => {
+    const field = aField('choices', { options: ['Worn; sunned', 'Worn', 'A;B'] });
+    fc.assert(
+      fc.property(
+        valueOf(field),
+        (value) => void expect(readBack(field, value)).toEqual({ value }),
+      ),
+      { seed: SEED },
+    );
+  });
+
+  test.each([
+    ['choices', 'mint;Gone', '“Gone” is not an option of choices.'],
+    ['rating', '2.5', 'Enter a whole number of stars from 0 to 5.'],
+    ['checkbox', 'maybe', 'Enter Yes or No.'],
+    ['stopwatch', '1:99', 'Enter hours, minutes and seconds, like 0:12:40.'],
+  ])('that is no %s is refused', (type, text, error) => {
+    expect(rulesOf({ type }).readExported(text, aField(type))).toEqual({ error });
+  });
+});
+
 describe('limits', () => {
   const filled = (count) => Array.from({ length: count }, (_, index) => `entry ${index}`);
 
   test.each([
     ['text', LIMITS.textLength, (count) => '🚀'.repeat(count), /2,000 characters. This has 1 too/],
+    ['url', LIMITS.textLength - 8, (count) => 'a.org/'.padEnd(count, 'a'), /This has 1 too/],
     ['notes', LIMITS.notesLength, (count) => 'a'.repeat(count), /at most 50,000 characters/],
     ['list', LIMITS.listRows, (count) => rows(filled(count)), /up to 500 rows/],
     ['list', LIMITS.textLength, (count) => rows(['a', 'b'.repeat(count)]), /^Row 2: Use at most/],

@@ -3,7 +3,7 @@ import { cleanText } from '@/utils/words';
 
 import { naturalKey } from '../folding';
 import { byLetter } from './groupings';
-import { alphabetical, isStrings, joined, type RulesOf } from './rules';
+import { EXPORT_LOCALE, alphabetical, isStrings, joined, type RulesOf } from './rules';
 import { lengthError } from './typedText';
 
 export const LIST_IS_FULL = `A list holds up to ${LIMITS.listRows} rows.`;
@@ -31,4 +31,6 @@ export const list: RulesOf<'list'> = {
   searchText: (rows) => rows.join(' '),
   display: (rows) => rows.join(', '),
   exportText: joined,
+  readExported: (text, field) =>
+    list.parse(list.toInput(text.split('; '), field, EXPORT_LOCALE), field, EXPORT_LOCALE),
 };

@@ -1,41 +1,14 @@
 import { LIMITS } from '@/constants/limits';
 import { cleanText } from '@/utils/words';
 
+import { isOnEarth, readCoordinates, showCoordinates } from '../coordinates';
 import { naturalKey } from '../folding';
-import { plainNumber } from '../numbers';
 import type { Place } from '../types';
 import { byValueOrLetter } from './groupings';
-import { EMPTY, isNumber, isString, type RulesOf, type SortKey } from './rules';
+import { EXPORT_LOCALE, EMPTY, isNumber, isString, type RulesOf, type SortKey } from './rules';
 import { lengthError } from './typedText';
 
-export type Coordinates = Pick<Place, 'lat' | 'lng'>;
-
-const DEGREES = String.raw`([+-]?\d+(?:[.,]\d+)?)\s*°?\s*`;
-const PAIR = new RegExp(
-  String.raw`^\(?${DEGREES}([NS])?(?:\s*[,;]\s*|\s+)${DEGREES}([EW])?\)?$`,
-  'i',
-);
-
-const isOnEarth = ({ lat, lng }: Coordinates) => Math.abs(lat) <= 90 && Math.abs(lng) <= 180;
-
-/** Reads "48.85, 2.35", "48,85 2,35" and "48.85° N, 2.35° E". */
-export function readCoordinates(typed: string): Coordinates | null {
-  const text = typed.trim().replace(/\s+/g, ' ').replace(/[−–]/g, '-');
-  // "48,85" is as likely half a position as a whole one.
-  if (/^[+-]?\d+,\d+$/.test(text)) return null;
-  const [, lat, northSouth, lng, eastWest] = PAIR.exec(text) ?? [];
-  if (!lat || !lng) return null;
-  const degrees = (amount: string, side = '') => {
-    const value = Number(amount.replace(',', '.'));
-    return (/[SW]/i.test(side) ? -Math.abs(value) : value) || 0;
-  };
-  const coordinates = { lat: degrees(lat, northSouth), lng: degrees(lng, eastWest) };
-  return isOnEarth(coordinates) ? coordinates : null;
-}
-
-export function showCoordinates({ lat, lng }: Coordinates, separator = ', '): string {
-  return `${plainNumber(lat)}${separator}${plainNumber(lng)}`;
-}
+export { readCoordinates, showCoordinates, type Coordinates } from '../coordinates';
 
 const isUnlabelled = (key: SortKey) => String(key).startsWith('b');
 
@@ -73,4 +46,11 @@ export const location: RulesOf<'location'> = {
   searchText: (place) => place.label,
   display: (place) => place.label || showCoordinates(place),
   exportText: (place) => showCoordinates(place, ','),
+  // With a space, "51,0" cannot be taken for one number.
+  readExported: (text, field) =>
+    location.parse(
+      { coordinates: text.replace(/^(\s*-?\d+),(\d+\s*)$/, '$1, $2'), label: '' },
+      field,
+      EXPORT_LOCALE,
+    ),
 };

@@ -10,7 +10,7 @@ import {
   toUnits,
 } from '../numbers';
 import { inRoundBands } from './groupings';
-import { EMPTY, byAmount, isNumber, same, type RulesOf } from './rules';
+import { EXPORT_LOCALE, EMPTY, byAmount, isNumber, same, type RulesOf } from './rules';
 
 export const number: RulesOf<'number'> = {
   label: 'Number',
@@ -43,4 +43,5 @@ export const number: RulesOf<'number'> = {
   searchText: (value, field) => plainNumber(value, field.decimals),
   display: (value, field, locale) => showAmount(plainNumber(value, field.decimals), field, locale),
   exportText: (value, field) => plainNumber(value, field.decimals),
+  readExported: (text, field) => number.parse(text, field, EXPORT_LOCALE),
 };

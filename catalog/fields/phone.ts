@@ -4,6 +4,11 @@ import { typedText } from './typedText';
 const digitsOf = (value: string) => value.replace(/\D/g, '');
 const firstDigit = (key: SortKey) => String(key).charAt(0);
 
+/** The (0) after a country code is dialled only from within that country. */
+export function dialled(value: string): string {
+  return value.replace(/^(\(?(?:\+|00)[\d )-]+)\(0\)/, '$1').replace(/[^\d+]/g, '');
+}
+
 export const phone: RulesOf<'phone'> = {
   ...typedText((typed) => {
     // Numbers copied from Contacts carry direction marks and non-breaking dashes.
@@ -11,6 +16,8 @@ export const phone: RulesOf<'phone'> = {
       .normalize('NFKC')
       .replace(/\p{Cf}/gu, '')
       .replace(/\p{Pd}/gu, '-')
+      .replace(/^tel:/i, '')
+      .replace(/\s*[./]\s*/g, ' ')
       .trim();
     const { length } = digitsOf(value);
     return /^[\d+() -]+$/.test(value) && length >= 6 && length <= 20

@@ -1,7 +1,7 @@
 import { counted } from '@/utils/words';
 
 import { byValue } from './groupings';
-import { byAmount, isNumber, same, type RulesOf } from './rules';
+import { EMPTY, byAmount, isNumber, same, type RulesOf } from './rules';
 
 export const MAX_STARS = 5;
 
@@ -12,11 +12,19 @@ export const rating: RulesOf<'rating'> = {
   blank: null,
   toInput: same,
   parse: (input) => ({ value: input ?? undefined }),
-  isValue: (value): value is number => isNumber(value) && value >= 0 && value <= MAX_STARS,
+  isValue: (value): value is number =>
+    isNumber(value) && Number.isInteger(value) && value >= 0 && value <= MAX_STARS,
   sortKey: same,
   startsHighest: true,
   grouping: byValue,
   directions: byAmount,
   display: (value) => counted(value, 'star'),
   exportText: (value) => String(value),
+  readExported(text) {
+    if (!text.trim()) return EMPTY;
+    const stars = Number(/^(\d)(?:[.,]0+)?(?: stars?)?$/i.exec(text.trim())?.[1]);
+    return rating.isValue(stars)
+      ? { value: stars }
+      : { error: `Enter a whole number of stars from 0 to ${MAX_STARS}.` };
+  },
 };

@@ -39,15 +39,13 @@ export interface FieldRules<V, I> {
   mediaKind?: MediaKind;
   /** Edited in one line of text, which the keyboard's Next key can reach. */
   singleLine?: boolean;
-  /** "Save and add another" offers the previous item's value. */
-  carriesOver?: boolean;
   /** Never empty: no value means no. It sorts first, and satisfies "required". */
   isYesOrNo?: boolean;
 
   blank: I;
   toInput(value: V, field: FieldDef, locale: Locale): I;
   parse(input: I, field: FieldDef, locale: Locale): Parsed<V>;
-  /** Checks the shape of a value read from a backup. */
+  /** Checks the shape of a value read from a backup, and no rule that the editor might tighten. */
   isValue(value: unknown): value is V;
   isEmpty?(value: V): boolean;
   /** Fits a stored value to the field's changed settings. */
@@ -68,11 +66,16 @@ export interface FieldRules<V, I> {
   searchText?(value: V, field: FieldDef): string;
   display(value: V, field: FieldDef, locale: Locale): string;
   exportText(value: V, field: FieldDef, fileNameOf: (mediaId: string) => string): string;
+  /** Reads `exportText` back. Blank text is empty. Absent for media, whose files are not in the text. */
+  readExported?(text: string, field: FieldDef): Parsed<V>;
 }
 
 export type RulesOf<T extends FieldType> = FieldRules<ValueByType[T], InputByType[T]>;
 
 export const EMPTY = { value: undefined } as const;
+
+/** Exported text has a decimal point, whatever the device's locale. */
+export const EXPORT_LOCALE: Locale = { tag: 'en', decimalMark: '.' };
 
 export const same = <T>(value: T): T => value;
 export const isString = (value: unknown): value is string => typeof value === 'string';

@@ -3,7 +3,7 @@ import { clamp } from 'es-toolkit';
 import { decimalsOf, editableNumber, plainNumber, readNumber } from '../numbers';
 import type { FieldDef } from '../types';
 import { inRoundBands } from './groupings';
-import { EMPTY, byAmount, isNumber, same, type RulesOf } from './rules';
+import { EXPORT_LOCALE, EMPTY, byAmount, isNumber, same, type RulesOf } from './rules';
 
 type Range = Pick<FieldDef, 'min' | 'max' | 'step'>;
 
@@ -56,4 +56,5 @@ export const slider: RulesOf<'slider'> = {
   searchText: (value) => plainNumber(value),
   display: (value, _field, locale) => editableNumber(value, 0, locale),
   exportText: (value) => plainNumber(value),
+  readExported: (text, field) => slider.parse(text, field, EXPORT_LOCALE),
 };

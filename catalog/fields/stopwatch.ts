@@ -2,7 +2,7 @@ import { clockTime } from '@/utils/time';
 
 import { isInstant } from '../calendar';
 import type { Stopwatch } from '../types';
-import { isNumber, same, type RulesOf, type SortKey } from './rules';
+import { EMPTY, isNumber, same, type RulesOf, type SortKey } from './rules';
 
 export function elapsedAt({ elapsedMs, runningSince }: Stopwatch, now: number): number {
   return elapsedMs + (runningSince ? Math.max(0, now - Date.parse(runningSince)) : 0);
@@ -55,4 +55,11 @@ export const stopwatch: RulesOf<'stopwatch'> = {
       /^(\d+):(\d\d)$/,
       (_, minutes: string, seconds: string) => `0:${minutes.padStart(2, '0')}:${seconds}`,
     ),
+  readExported(text) {
+    if (!text.trim()) return EMPTY;
+    const parts = /^(?:(\d{1,7}):)?([0-5]?\d):([0-5]\d)$/.exec(text.trim());
+    if (!parts) return { error: 'Enter hours, minutes and seconds, like 0:12:40.' };
+    const seconds = parts.slice(1).reduce((sum, part) => sum * 60 + Number(part ?? 0), 0);
+    return seconds ? { value: { elapsedMs: seconds * 1000, runningSince: null } } : EMPTY;
+  },
 };

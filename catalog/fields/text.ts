@@ -6,5 +6,4 @@ export const text: RulesOf<'text'> = {
   label: 'Text',
   icon: 'text',
   hasArticles: true,
-  carriesOver: true,
 };

@@ -17,17 +17,22 @@ export function typedText(
   read: (text: string) => Parsed<string> = (value) => ({ value }),
   limit: number = LIMITS.textLength,
 ): Omit<FieldRules<string, string>, 'label' | 'icon'> {
+  function parse(input: string): Parsed<string> {
+    const text = cleanText(input);
+    if (!text) return EMPTY;
+    const tooLong = lengthError(text, limit);
+    const parsed: Parsed<string> = tooLong ? { error: tooLong } : read(text);
+    // Reading may lengthen it, as https:// does a link.
+    if (parsed.error !== undefined) return parsed;
+    const error = lengthError(parsed.value ?? '', limit);
+    return error ? { error } : parsed;
+  }
   return {
     filter: 'text',
     singleLine: true,
     blank: '',
     toInput: same,
-    parse(input) {
-      const text = cleanText(input);
-      if (!text) return EMPTY;
-      const error = lengthError(text, limit);
-      return error ? { error } : read(text);
-    },
+    parse,
     isValue: isString,
     isEmpty: (value) => !cleanText(value),
     sortKey: naturalKey,
@@ -36,5 +41,6 @@ export function typedText(
     searchText: same,
     display: same,
     exportText: same,
+    readExported: parse,
   };
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import type { KeyboardTypeOptions } from 'react-native';
 
 import { rulesOf } from '@/catalog/fields';
+import { dialled } from '@/catalog/fields/phone';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { openLink } from '@/device/links';
 
@@ -49,7 +50,7 @@ function linkViews(
 export const url = linkViews('url', 'example.com', (value) =>
   value.replace(/^https?/i, (scheme) => scheme.toLowerCase()),
 );
-export const phone = linkViews('phone-pad', '', (value) => `tel:${value.replace(/[^\d+]/g, '')}`);
+export const phone = linkViews('phone-pad', '', (value) => `tel:${dialled(value)}`);
 export const email = linkViews(
   'email-address',
   'user@example.com',

@@ -2,11 +2,12 @@ import { round } from 'es-toolkit';
 import { useEffect, useRef, type ReactNode } from 'react';
 
 import {
-  location as rules,
+  DEGREE_DECIMALS,
   readCoordinates,
   showCoordinates,
   type Coordinates,
-} from '@/catalog/fields/location';
+} from '@/catalog/coordinates';
+import { location as rules } from '@/catalog/fields/location';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { missingMapReason } from '@/device/PlatformMap';
 import { currentPosition } from '@/device/position';
@@ -18,9 +19,6 @@ import { FullScreen, present } from '../overlay';
 import { Problem } from '../Problem';
 import { Button, IconButton, Row, Text, TextField, Touchable } from '../themed';
 import type { DisplayProps, FieldViews, InputProps } from './types';
-
-/** About ten centimetres. */
-const DEGREE_DECIMALS = 6;
 
 function LocationInput({
   field,

@@ -16,8 +16,6 @@ import { nowIso } from '@/utils/time';
 import { ITEM_IS_GONE } from '../items';
 import { write, type Batch } from '../writing';
 
-export { ITEM_IS_GONE };
-
 async function planSave(sql: Sql, unsettled: Draft): Promise<Batch & { values: Values }> {
   const stored = await readTemplate(sql, unsettled.collectionId);
   const draft = reconciled(unsettled, stored.fields);

@@ -23,7 +23,7 @@ import { fieldWithRole, withRolesSettled } from '@/catalog/roles';
 import { checkFieldCount, type FieldSpec } from '@/catalog/templates';
 import type { FieldDef, Input, Media, MediaById, Template, Values } from '@/catalog/types';
 import { withSql } from '@/db/connection';
-import { readStoredDraft, storeDraft } from '@/db/drafts';
+import { readStoredDraft } from '@/db/drafts';
 import { readItem } from '@/db/items';
 import { readMediaOfItems } from '@/db/media';
 import { readTemplate } from '@/db/templates';
@@ -34,10 +34,12 @@ import { observable, type Observable } from '@/utils/observable';
 import { nowIso } from '@/utils/time';
 import { cleanText } from '@/utils/words';
 
+import { ITEM_IS_GONE } from '../items';
 import { deleteFiles } from '../mediaFiles';
+import { keepDraft } from '../writing';
 import { Attachments, type AttachmentHost } from './attachments';
 import { ItemForm } from './itemForm';
-import { ITEM_IS_GONE, discardDraft, saveDraft } from './saveDraft';
+import { discardDraft, saveDraft } from './saveDraft';
 
 export interface Stored {
   template: Template;
@@ -224,7 +226,7 @@ export class EditorSession implements AttachmentHost {
       const draft = this.draft.get();
       // Behind the camera the app may be killed, and the picture must come back with its pins.
       const isWorthKeeping = this.isChanged.get() || draft.pickingFor;
-      await storeDraft(sql, isWorthKeeping ? draft : { ...draft, inputs: {} });
+      await keepDraft(sql, isWorthKeeping ? draft : { ...draft, inputs: {} });
       this.unusedFiles = difference(this.unusedFiles, unused);
       return unused;
     }).then(
