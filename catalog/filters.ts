@@ -1,3 +1,5 @@
+import { uniq } from 'es-toolkit';
+
 import { showDate } from './calendar';
 import { rulesOf } from './fields';
 import type { Renames, SortKey } from './fields/rules';
@@ -62,7 +64,7 @@ function describeCondition(filter: Filter, locale: Locale): string {
   if (filter.kind === 'choices') return filter.options.join(' or ');
   if (filter.kind === 'checkbox') return filter.ticked ? 'ticked' : 'not ticked';
   if (filter.kind === 'presence') return filter.hasValue ? 'has a value' : 'is empty';
-  if (filter.kind === 'groups') return filter.groups.map(({ label }) => label).join(' or ');
+  if (filter.kind === 'groups') return uniq(filter.groups.map(({ label }) => label)).join(' or ');
   const [from, to] = [filter.from, filter.to].map((end) =>
     typeof end === 'number' ? editableNumber(end, 0, locale) : end && showDate(end, locale),
   );

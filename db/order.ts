@@ -83,7 +83,7 @@ async function readValueGroups(
   });
 }
 
-async function readGroups(
+export async function readGroups(
   sql: Sql,
   level: SortLevel,
   list: KeyList,

@@ -71,7 +71,7 @@ const AUTOMATIC_COVER = `
   JOIN media ON media.id = "values" ->> ('$."' || fields.id || '"[0]')
   WHERE type = 'photos' AND items.id = (
     SELECT itemId FROM media WHERE collectionId = collections.id AND kind = 'photo'
-    ORDER BY createdAt DESC LIMIT 1)
+    ORDER BY createdAt DESC, id DESC LIMIT 1)
   ORDER BY "order" LIMIT 1`;
 
 export function readOverviews(sql: Sql): Promise<CollectionOverview[]> {
