@@ -1,8 +1,8 @@
 // What stands for an item that has no picture.
 import { TINT_NAMES, type TintName } from '@/constants/tints';
 
-import { fold } from './folding';
 import { UNTITLED, boxNumberOf, seriesOf, titleOf } from './items';
+import { squashed } from './likeness';
 import type { FieldDef, Locale, Values } from './types';
 
 export interface Face {
@@ -17,7 +17,7 @@ const WORD_START = /(?:^|[\s-])[^\p{L}\p{N}\s-]*([\p{L}\p{N}])/gu;
 
 /** The same for every spelling of a series that search takes as equal, and on every device. */
 export function tintOfSeries(series: string): TintName | null {
-  const letters = [...fold(series)];
+  const letters = [...squashed(series)];
   if (!letters.length) return null;
   const hash = letters.reduce((sum, letter) => (sum * 31 + letter.codePointAt(0)!) % 65_521, 0);
   return TINT_NAMES[hash % TINT_NAMES.length]!;

@@ -10,6 +10,13 @@ export interface EncodedImage {
   height: number;
 }
 
+export interface PhotoSpec {
+  full: JpegSpec;
+  thumbnail: JpegSpec;
+}
+
+export type EncodedPhoto = Record<keyof PhotoSpec, EncodedImage>;
+
 export interface VideoFacts {
   durationMs: number | null;
   poster: EncodedImage | null;

@@ -1,27 +1,64 @@
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+// Writes fresh, upright pixels, so no orientation or GPS tag survives.
+import { ImageManipulator, SaveFormat, type SaveOptions } from 'expo-image-manipulator';
 import type { VideoThumbnail } from 'expo-video';
 
-import type { EncodedImage, JpegSpec } from './imageTypes';
+import { pixelsOf, type PhotoEdit } from '@/catalog/photoEdit';
 
-/** Writes fresh, upright pixels, so no orientation or GPS tag survives. */
-export async function encodeJpeg(
+import { files } from './files';
+import type { EncodedImage, EncodedPhoto, JpegSpec, PhotoSpec } from './imageTypes';
+import { mayBeTransparent, onWhite } from './transparency';
+
+/** A decoded 12-megapixel photo takes 48 MB. */
+export const PHOTOS_AT_ONCE = 1;
+
+const asJpeg = ({ quality }: JpegSpec) => ({ format: SaveFormat.JPEG, compress: quality });
+
+async function encode(
   source: string | VideoThumbnail,
-  { longestSide, quality }: JpegSpec,
-  quarterTurns = 0,
+  side: number,
+  options: SaveOptions,
+  edit?: PhotoEdit,
 ): Promise<EncodedImage> {
-  const context = ImageManipulator.manipulate(source, {
-    maxWidth: longestSide,
-    maxHeight: longestSide,
-  });
-  try {
-    if (quarterTurns) context.rotate(quarterTurns * 90);
+  const context = ImageManipulator.manipulate(source, { maxWidth: side, maxHeight: side });
+  const held: { release(): void }[] = [context];
+  const render = async () => {
     const image = await context.renderAsync();
-    try {
-      return await image.saveAsync({ format: SaveFormat.JPEG, compress: quality });
-    } finally {
-      image.release();
-    }
+    held.push(image);
+    return image;
+  };
+  try {
+    if (edit?.quarterTurns) context.rotate(edit.quarterTurns * 90);
+    if (edit) context.crop(pixelsOf(edit.crop, await render()));
+    return await (await render()).saveAsync(options);
   } finally {
-    context.release();
+    held.forEach((object) => object.release());
+  }
+}
+
+export function encodeJpeg(source: string | VideoThumbnail, spec: JpegSpec): Promise<EncodedImage> {
+  return encode(source, spec.longestSide, asJpeg(spec));
+}
+
+async function encodeOpaque(uri: string, spec: JpegSpec, edit?: PhotoEdit): Promise<EncodedImage> {
+  if (!(await mayBeTransparent(uri))) return encode(uri, spec.longestSide, asJpeg(spec), edit);
+  const png = await encode(uri, spec.longestSide, { format: SaveFormat.PNG }, edit);
+  try {
+    return { ...png, uri: await onWhite(png.uri, spec.quality) };
+  } finally {
+    files.discardTemporary(png.uri);
+  }
+}
+
+export async function encodePhoto(
+  uri: string,
+  spec: PhotoSpec,
+  edit?: PhotoEdit,
+): Promise<EncodedPhoto> {
+  const full = await encodeOpaque(uri, spec.full, edit);
+  try {
+    return { full, thumbnail: await encodeJpeg(full.uri, spec.thumbnail) };
+  } catch (error) {
+    files.discardTemporary(full.uri);
+    throw error;
   }
 }

@@ -1,31 +1,60 @@
 // The manipulator's web build encodes a full-size PNG on the way, which blocks typing.
-import type { EncodedImage, JpegSpec } from './imageTypes';
+import { clamp, limitAsync, range } from 'es-toolkit';
+
+import { UNEDITED, type PhotoEdit } from '@/catalog/photoEdit';
+import { Refusal } from '@/utils/errors';
+
+import type { EncodedImage, EncodedPhoto, JpegSpec, PhotoSpec } from './imageTypes';
+import type { EncodingAnswer, EncodingRequest } from './imageWorker';
+
+/** Each holds about 100 MB while it works on a 12-megapixel photo. */
+export const PHOTOS_AT_ONCE = clamp(navigator.hardwareConcurrency - 1, 1, 3);
+
+/** Returns the way to ask it. A worker whose script did not load refuses every request. */
+function startWorker(): (request: EncodingRequest) => Promise<EncodingAnswer> {
+  const worker = new Worker(new URL('./imageWorker', window.location.href));
+  let failure: EncodingAnswer | undefined;
+  let deliver: ((answer: EncodingAnswer) => void) | undefined;
+  worker.onmessage = ({ data }: MessageEvent<EncodingAnswer>) => deliver?.(data);
+  worker.onerror = () => {
+    failure = { error: new Refusal('Pictures cannot be added until the page is reloaded.') };
+    deliver?.(failure);
+  };
+  return (request) =>
+    new Promise((resolve) => {
+      deliver = resolve;
+      if (failure) resolve(failure);
+      else worker.postMessage(request);
+    });
+}
+
+// Started at launch: their script cannot be fetched once the browser has gone offline.
+const idle = range(PHOTOS_AT_ONCE).map(startWorker);
+
+const ask = limitAsync(async (request: EncodingRequest) => {
+  const askWorker = idle.pop()!;
+  const answer = await askWorker(request).finally(() => idle.push(askWorker));
+  if ('error' in answer) throw answer.error;
+  return answer.images.map(({ blob, ...size }) => ({ ...size, uri: URL.createObjectURL(blob) }));
+}, PHOTOS_AT_ONCE);
+
+const blobAt = async (uri: string) => (await fetch(uri)).blob();
 
 export async function encodeJpeg(
-  source: string | HTMLVideoElement,
-  { longestSide, quality }: JpegSpec,
-  quarterTurns = 0,
+  picture: string | HTMLVideoElement,
+  spec: JpegSpec,
 ): Promise<EncodedImage> {
-  const bitmap = await createImageBitmap(
-    typeof source === 'string' ? await (await fetch(source)).blob() : source,
-  );
-  try {
-    const scale = Math.min(1, longestSide / Math.max(bitmap.width, bitmap.height));
-    const scaled = (side: number) => Math.max(1, Math.round(side * scale));
-    const [across, down] = [scaled(bitmap.width), scaled(bitmap.height)];
-    const [width, height] = quarterTurns % 2 ? [down, across] : [across, down];
-    const canvas = new OffscreenCanvas(width, height);
-    const context = canvas.getContext('2d', { alpha: false });
-    if (!context) throw new Error('The browser has no canvas to draw on.');
-    context.fillStyle = 'white';
-    context.fillRect(0, 0, width, height);
-    context.imageSmoothingQuality = 'medium';
-    context.translate(width / 2, height / 2);
-    context.rotate((quarterTurns * Math.PI) / 2);
-    context.drawImage(bitmap, -across / 2, -down / 2, across, down);
-    const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality });
-    return { uri: URL.createObjectURL(blob), width, height };
-  } finally {
-    bitmap.close();
-  }
+  const source = await (typeof picture === 'string' ? blobAt(picture) : createImageBitmap(picture));
+  const [image] = await ask({ source, specs: [spec], edit: UNEDITED });
+  return image!;
+}
+
+export async function encodePhoto(
+  uri: string,
+  spec: PhotoSpec,
+  edit: PhotoEdit = UNEDITED,
+): Promise<EncodedPhoto> {
+  const specs = [spec.full, spec.thumbnail];
+  const [full, thumbnail] = await ask({ source: await blobAt(uri), specs, edit });
+  return { full: full!, thumbnail: thumbnail! };
 }

@@ -34,6 +34,18 @@ function explainRefusal(permission: Permission) {
   };
 }
 
+/** The image picker's web build drops a whole selection for one file of another kind. */
+async function pickInBrowser(kind: 'photo' | 'video'): Promise<PickedFile[]> {
+  const type = kind === 'photo' ? 'image/*' : 'video/*';
+  const { assets } = await DocumentPicker.getDocumentAsync({ type, multiple: true, base64: false });
+  return (assets ?? []).map(({ uri, name, mimeType }) => ({
+    uri,
+    name,
+    mime: mimeType || null,
+    durationMs: null,
+  }));
+}
+
 export async function pickMedia(
   kind: 'photo' | 'video',
   source: PickSource,
@@ -54,6 +66,7 @@ export async function pickMedia(
     const refused = Platform.OS === 'android' ? 'storage' : 'camera';
     return ImagePicker.launchCameraAsync(options).then(pickedFiles, explainRefusal(refused));
   }
+  if (Platform.OS === 'web') return pickInBrowser(kind);
   // The system picker needs no permission, so none is asked for in advance.
   return ImagePicker.launchImageLibraryAsync({
     ...options,
@@ -67,13 +80,4 @@ export async function pickMedia(
 export async function takeInterruptedPick(): Promise<PickedFile[]> {
   const result = await ImagePicker.getPendingResultAsync();
   return result && 'assets' in result ? pickedFiles(result) : [];
-}
-
-export async function pickBackupFile(): Promise<string | null> {
-  // Any type: mail and cloud apps label ZIP files in many ways.
-  const result = await DocumentPicker.getDocumentAsync({
-    copyToCacheDirectory: true,
-    base64: false,
-  });
-  return result.assets?.[0]?.uri ?? null;
 }

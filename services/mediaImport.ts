@@ -1,11 +1,12 @@
 // Turns what the camera, the library, the recorder and the sketch pad produce into stored media.
 import { extensionOf } from '@/catalog/fileNames';
+import type { PhotoEdit } from '@/catalog/photoEdit';
 import type { Media, MediaKind } from '@/catalog/types';
 import { LIMITS } from '@/constants/limits';
 import { newId } from '@/device/crypto';
 import { files } from '@/device/files';
-import { encodeJpeg } from '@/device/images';
-import type { EncodedImage, JpegSpec } from '@/device/imageTypes';
+import { encodeJpeg, encodePhoto } from '@/device/images';
+import type { EncodedImage, EncodedPhoto, JpegSpec, PhotoSpec } from '@/device/imageTypes';
 import type { Take } from '@/device/microphone';
 import type { PickedFile } from '@/device/picker';
 import type { Drawing } from '@/device/sketchTypes';
@@ -15,12 +16,16 @@ import { Refusal, isStorageFull } from '@/utils/errors';
 import { clockTime, nowIso } from '@/utils/time';
 
 import { addingFiles, discardTemporary } from './mediaFiles';
+import { removeVideoPosition } from './videoPosition';
 
 export type NewMedia = Omit<Media, 'itemId'>;
 type NameFile = (extension: string) => string;
 
-const FULL_SIZE: JpegSpec = { longestSide: LIMITS.photoSide, quality: 0.88 };
 const THUMBNAIL: JpegSpec = { longestSide: LIMITS.thumbnailSide, quality: 0.72 };
+const PHOTO: PhotoSpec = {
+  full: { longestSide: LIMITS.photoSide, quality: 0.88 },
+  thumbnail: THUMBNAIL,
+};
 /** Cameras overshoot their limit by a few frames. */
 const VIDEO_TOLERANCE_MS = 1_000;
 
@@ -56,7 +61,8 @@ async function adoptThumbnail(image: EncodedImage, nameFile: NameFile): Promise<
 
 function unreadable(message: string) {
   return (error: unknown): never => {
-    throw isStorageFull(error) ? error : new Refusal(message, { cause: error });
+    const isExplained = error instanceof Refusal || isStorageFull(error);
+    throw isExplained ? error : new Refusal(message, { cause: error });
   };
 }
 
@@ -67,28 +73,33 @@ export async function makeThumbnail(localUri: string, nameFile: NameFile): Promi
   );
 }
 
-function storePhoto(image: EncodedImage): Promise<NewMedia> {
-  const { width, height } = image;
-  return addingFiles(async (nameFile) => {
-    const file = await adoptEncoded(image, nameFile);
-    const thumbUri = await makeThumbnail(file.localUri, nameFile);
-    return record('photo', { ...file, thumbUri, mime: 'image/jpeg', width, height });
-  });
+function storePhoto({ full, thumbnail }: EncodedPhoto) {
+  return addingFiles(async (nameFile) => ({
+    ...(await adoptEncoded(full, nameFile)),
+    thumbUri: await adoptThumbnail(thumbnail, nameFile),
+    mime: 'image/jpeg',
+    width: full.width,
+    height: full.height,
+  })).finally(() => discardTemporary(thumbnail.uri));
 }
 
-export async function importPhoto(picked: PickedFile, name: string): Promise<NewMedia> {
-  const image = await encodeJpeg(picked.uri, FULL_SIZE).catch(
+export async function importPhoto(
+  picked: Pick<PickedFile, 'uri'>,
+  name: string,
+): Promise<NewMedia> {
+  const encoded = await encodePhoto(picked.uri, PHOTO).catch(
     unreadable(`${name} could not be read as a picture.`),
   );
-  return storePhoto(image);
+  return record('photo', await storePhoto(encoded));
 }
 
 /** Keeps the id, so that a photo which is the cover stays the cover. */
-export async function rotatePhoto(photo: Media): Promise<Media> {
-  const turned = await storePhoto(
-    await encodeJpeg(await files.uriOf('media', photo.localUri), FULL_SIZE, 1),
-  );
-  return { ...turned, id: photo.id, itemId: photo.itemId, createdAt: photo.createdAt };
+export async function editedPhoto(photo: Media, edit: PhotoEdit): Promise<Media> {
+  const encoded = await files
+    .uriOf('media', photo.localUri)
+    .then((uri) => encodePhoto(uri, PHOTO, edit))
+    .catch(unreadable('The photo could not be changed: its file is missing or damaged.'));
+  return { ...photo, ...(await storePhoto(encoded)) };
 }
 
 export async function importVideo(picked: PickedFile, name: string): Promise<NewMedia> {
@@ -103,19 +114,19 @@ export async function importVideo(picked: PickedFile, name: string): Promise<New
       `${name} is ${length}. Videos can be up to ${LIMITS.videoMs / 60_000} minutes.`,
     );
   }
-  return addingFiles(async (nameFile) =>
-    record('video', {
-      ...(await adopt(
-        picked.uri,
-        nameFile(extensionOf(picked.uri, extensionOf(picked.name ?? '', 'mp4'))),
-      )),
+  return addingFiles(async (nameFile) => {
+    const extension = extensionOf(picked.uri, extensionOf(picked.name ?? '', 'mp4'));
+    const file = await adopt(picked.uri, nameFile(extension));
+    await removeVideoPosition(file.localUri);
+    return record('video', {
+      ...file,
       thumbUri: facts.poster && (await adoptThumbnail(facts.poster, nameFile)),
       width: facts.poster?.width ?? null,
       height: facts.poster?.height ?? null,
       mime: picked.mime ?? 'video/mp4',
       durationMs,
-    }),
-  );
+    });
+  });
 }
 
 export function importTake({ uri, extension, mime, durationMs }: Take): Promise<NewMedia> {

@@ -1,3 +1,11 @@
+import fs from 'node:fs';
+
+import { keyBy } from 'es-toolkit';
+import fc from 'fast-check';
+
+import { hasChanges } from '@/catalog/drafts';
+import { filesOf } from '@/catalog/items';
+import { WHOLE } from '@/catalog/photoEdit';
 import { FIGURE_DEFAULT, fieldSpec } from '@/catalog/templates';
 import { LIMITS } from '@/constants/limits';
 import {
@@ -6,6 +14,7 @@ import {
   createShelf,
   fillIn,
   launch,
+  listedTitles,
   named,
   saveItem,
   startDraft,
@@ -13,7 +22,8 @@ import {
 } from '@/testing/catalog';
 import { expectConsistent } from '@/testing/contents';
 import phone from '@/testing/phone';
-import { readPicture } from '@/testing/standIns/mediaFormats';
+import { BLACKENED, readPicture } from '@/testing/standIns/mediaFormats';
+import { Skia, loadSkia } from '@/testing/ui/standIns/skia';
 import { describeError } from '@/utils/errors';
 
 import { chooseCover, listCollections } from '../collections';
@@ -30,6 +40,19 @@ const sizeOf = (name) => readPicture(phone.mediaPath(name));
 function pick(field, ...files) {
   phone.willPick(...files);
   return session.attachments.pick(field, 'library');
+}
+
+function turn(times, index = 0) {
+  for (let turns = 0; turns < times; turns++)
+    session.attachments.edits.turn(mediaIn(photos)[index]);
+  return session.attachments.applyEdits(photos);
+}
+
+function cropTo(crop) {
+  const { edits } = session.attachments;
+  const [photo] = mediaIn(photos);
+  edits.want(photo, { ...edits.of(photo).wanted, crop });
+  return session.attachments.applyEdits(photos);
 }
 
 async function editSaved(inputs) {
@@ -80,10 +103,31 @@ describe('photos', () => {
     expect((await backupBytes()).includes('GPS 47.979')).toBe(false);
   });
 
+  test('a transparent one gets white behind it, whatever it is called', async () => {
+    await loadSkia();
+    const surface = Skia.Surface.Make(32, 16);
+    const red = Skia.Paint();
+    red.setColor(Skia.Color('red'));
+    surface.getCanvas().drawRect(Skia.XYWHRect(16, 0, 16, 16), red);
+    const uri = phone.cacheFile('jpeg', surface.makeImageSnapshot().encodeToBytes());
+    await pick(photos, { uri, fileName: 'stock.jpeg', mimeType: 'image/jpeg' });
+
+    const stored = fs.readFileSync(phone.mediaPath(mediaIn(photos)[0].localUri));
+    expect(stored.includes(BLACKENED)).toBe(false);
+    const pixels = Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(stored)).readPixels();
+    const colorAt = (x) => [...pixels.subarray(4 * x, 4 * x + 3)].map((level) => level > 240);
+    expect([colorAt(4), colorAt(28)]).toEqual([
+      [true, true, true],
+      [true, false, false],
+    ]);
+    expect(phone.cacheFiles()).toEqual([]);
+  });
+
   test('one that cannot be read is named, and the others are kept', async () => {
     await pick(photos, phone.photo(), phone.unreadableFile('box.heic'), phone.photo());
     expect(problemsIn(photos)).toEqual(['“box.heic” could not be read as a picture.']);
     expect(mediaIn(photos)).toHaveLength(2);
+    expect(session.attachments.leftOutCount).toBe(1);
     await session.flush();
     await expectConsistent();
   });
@@ -129,7 +173,7 @@ describe('photos', () => {
     const id = await editSaved({ Photos: 2 });
     const [cover] = session.attachments.idsIn(photos);
     await chooseCover(shelf, cover);
-    for (let turn = 0; turn < 3; turn++) await session.attachments.rotate(photos, cover);
+    await turn(3);
     expect((await loadItem(id)).media[cover]).toMatchObject({ width: 4000, height: 3000 });
 
     await session.save();
@@ -174,6 +218,145 @@ describe('photos', () => {
     expect(session.draft.get().pickingFor).toBeNull();
     await expectConsistent();
   });
+});
+
+describe('turning and cropping', () => {
+  const LEFT_HALF = { ...WHOLE, right: 0.5 };
+
+  test('any number of turns is encoded once, and four are no change at all', async () => {
+    await editSaved({ Photos: 1 });
+    const encodings = phone.state.cachedFiles;
+    await turn(4);
+    expect(phone.state.cachedFiles).toBe(encodings);
+    await turn(7);
+    expect(phone.state.cachedFiles - encodings).toBe(['photo', 'thumbnail'].length);
+    await turn(1);
+    expect(hasChanges(session.draft.get())).toBe(false);
+  });
+
+  test('a crop turns with the photo, and can be widened again', async () => {
+    await pick(photos, phone.photo());
+    const [original] = mediaIn(photos);
+    await cropTo(LEFT_HALF);
+    expect(sizeOf(mediaIn(photos)[0].localUri)).toEqual({ width: 2000, height: 3000 });
+    await turn(1);
+    expect(mediaIn(photos)).toMatchObject([{ width: 3000, height: 2000 }]);
+    await turn(3);
+    await cropTo(WHOLE);
+    expect(mediaIn(photos)).toEqual([original]);
+    await cropTo(LEFT_HALF);
+    await session.save();
+    expect(phone.mediaFiles()).toHaveLength(2);
+    await expectConsistent();
+  });
+
+  test('a draft that is set aside keeps only the latest version', async () => {
+    await pick(photos, phone.photo());
+    await cropTo(LEFT_HALF);
+    await session.setAside();
+    await session.attachments.forgetEdits(photos);
+    expect(phone.mediaFiles()).toEqual(filesOf(mediaIn(photos)).sort());
+  });
+
+  test.each([
+    ['its file is missing', (photo) => fs.rmSync(phone.mediaPath(photo.localUri)), /is missing/],
+    ['the disk is full', phone.fillDisk, /^Not enough storage/],
+  ])('when %s, the photo stays as it was and the reason is given', async (_, harm, reason) => {
+    await editSaved({ Photos: 1 });
+    const [photo] = mediaIn(photos);
+    harm(photo);
+    await turn(1);
+    expect(problemsIn(photos)).toEqual([expect.stringMatching(reason)]);
+    expect(mediaIn(photos)).toEqual([photo]);
+    expect(session.attachments.edits.isWaiting(photo.id)).toBe(false);
+  });
+});
+
+describe('captions', () => {
+  const caption = (text) =>
+    session.attachments.setCaption(photos, session.attachments.idsIn(photos)[0], text);
+
+  test('are tidied, survive a turn, and are found by search', async () => {
+    await editSaved({ Photos: 1 });
+    await saveItem(shelf, { Name: 'Other' });
+    caption('  crease,\n top left ');
+    await turn(1);
+    await session.save();
+    expect(mediaIn(photos)).toMatchObject([{ caption: 'crease, top left', width: 3000 }]);
+    expect(await listedTitles(shelf, { search: 'crease' })).toEqual(['Ranger']);
+  });
+
+  test('have a limit, and one that is taken back leaves no draft', async () => {
+    await editSaved({ Photos: 1 });
+    caption('🚀'.repeat(LIMITS.captionLength));
+    expect(() => caption('x'.repeat(LIMITS.captionLength + 1))).toThrow('at most 200');
+    caption(' ');
+    expect(hasChanges(session.draft.get())).toBe(false);
+  });
+});
+
+describe('a removal', () => {
+  const removeAt = (index) =>
+    session.attachments.removeUndoably(photos, session.attachments.idsIn(photos)[index]);
+
+  test('keeps a new photo’s files only while it can be undone', async () => {
+    await fillIn(session, { Photos: 3 });
+    const before = mediaIn(photos);
+    const removal = removeAt(1);
+    await session.flush();
+    removal.undo();
+    await session.flush();
+    expect(mediaIn(photos)).toEqual(before);
+    await expectConsistent();
+
+    removeAt(1).confirm();
+    await session.flush();
+    expect(phone.mediaFiles()).toHaveLength(4);
+  });
+
+  test('cannot be undone into a field that has filled up', async () => {
+    await fillIn(session, { Photos: 1 });
+    const removal = removeAt(0);
+    await fillIn(session, { Photos: LIMITS.mediaPerField });
+    expect(removal.undo).toThrow('up to 30 files');
+  });
+});
+
+test('whatever is done to a draft’s photos, Save keeps what was shown and Discard what was stored', async () => {
+  const step = fc.tuple(
+    fc.constantFrom('add', 'turn', 'crop', 'caption', 'remove', 'undo'),
+    fc.nat(),
+  );
+  const property = fc.asyncProperty(
+    fc.array(step, { maxLength: 10 }),
+    fc.boolean(),
+    async (steps, saves) => {
+      const id = await editSaved({ Photos: 2 });
+      const { attachments } = session;
+      const stored = mediaIn(photos);
+      let removal;
+      for (const [action, number] of steps) {
+        const index = number % mediaIn(photos).length;
+        const photo = mediaIn(photos)[index];
+        if (action === 'add') await pick(photos, phone.photo());
+        else if (action === 'undo') removal?.undo();
+        else if (!photo) continue;
+        else if (action === 'turn') await turn(1 + (number % 3), index);
+        else if (action === 'crop') await cropTo({ ...WHOLE, top: (number % 3) / 4 });
+        else if (action === 'caption') attachments.setCaption(photos, photo.id, `${number}`);
+        else {
+          removal?.confirm();
+          removal = attachments.removeUndoably(photos, photo.id);
+        }
+        await session.flush();
+      }
+      const expected = saves ? mediaIn(photos) : stored;
+      await (saves ? session.save() : session.discard());
+      expect((await loadItem(id)).media).toEqual(keyBy(expected, (media) => media.id));
+      await expectConsistent();
+    },
+  );
+  await fc.assert(property, { seed: 13, numRuns: 40 });
 });
 
 describe('videos', () => {

@@ -1,5 +1,5 @@
-// Brings media into a draft, one file at a time, while the collector carries on typing.
-import { omit } from 'es-toolkit';
+// Adds, changes and removes a draft's media while the collector carries on typing.
+import { isEqual, limitAsync, noop, omit, sum } from 'es-toolkit';
 
 import type { Draft } from '@/catalog/drafts';
 import { MEDIA_FIELD_IS_FULL } from '@/catalog/fields/media';
@@ -7,29 +7,26 @@ import { rulesOf } from '@/catalog/fields';
 import { filesOf } from '@/catalog/items';
 import type { FieldDef, Input, Media, MediaById } from '@/catalog/types';
 import { LIMITS } from '@/constants/limits';
+import { newId } from '@/device/crypto';
+import { PHOTOS_AT_ONCE } from '@/device/images';
 import type { Drawing } from '@/device/sketchTypes';
 import type { Take } from '@/device/microphone';
 import { pickMedia, type PickSource, type PickedFile } from '@/device/picker';
 import { Refusal } from '@/utils/errors';
 import { observable, type Observable } from '@/utils/observable';
-import { oneAtATime } from '@/utils/queue';
-import { cleanText, counted } from '@/utils/words';
+import { characterCount, cleanText, counted } from '@/utils/words';
 
 import { deleteFiles, discardTemporary } from '../mediaFiles';
-import {
-  importPhoto,
-  importSketch,
-  importTake,
-  importVideo,
-  rotatePhoto,
-  type NewMedia,
-} from '../mediaImport';
+import { importPhoto, importSketch, importTake, importVideo, type NewMedia } from '../mediaImport';
+import { FieldWork } from './fieldWork';
+import { PhotoEdits } from './photoEdits';
 
 /** What attaching needs of the draft that holds the files. */
 export interface AttachmentHost {
   readonly draft: Observable<Draft>;
   /** The stored item's records and the draft's. */
   readonly media: Observable<MediaById>;
+  readonly stored: { media: Media[] };
   readonly fields: FieldDef[];
   readonly isClosed: boolean;
   inputOf(field: FieldDef): Input;
@@ -39,47 +36,69 @@ export interface AttachmentHost {
   flush(): Promise<void>;
 }
 
-export interface Progress {
-  done: number;
-  total: number;
+/** A file on its way in. It has the id that its record will have. */
+export interface Arrival {
+  id: string;
+  /** The picked photo itself, which can be shown before it is stored. */
+  previewUri?: string;
 }
 
-export class Attachments {
-  /** By field id, while files are on their way in. */
-  readonly progress = observable<Record<string, Progress>>({});
-  /** By field id: what went wrong in the latest attempt. */
-  readonly problems = observable<Record<string, unknown[]>>({});
-  private readonly enqueue = oneAtATime();
+export interface Removal {
+  undo(): void;
+  /** Gives up the way back, and with it any file that only the draft had. */
+  confirm(): void;
+}
 
-  constructor(private readonly host: AttachmentHost) {}
+/** As many as are in view at once. Each costs the screen a decoding of the whole photo. */
+const PREVIEWS = 2;
+
+const without = <T extends { id: string }>(list: T[], id: string) =>
+  list.filter((entry) => entry.id !== id);
+
+export class Attachments extends FieldWork {
+  /** By field id, in the order they will stand. */
+  readonly arrivals = observable<Record<string, Arrival[]>>({});
+  readonly edits = new PhotoEdits();
+  private readonly refusals = new Map<string, number>();
+  private readonly undoable = new Set<Media>();
+  private readonly inTurn = limitAsync(
+    (produce: () => Promise<NewMedia | undefined>) => produce(),
+    PHOTOS_AT_ONCE,
+  );
+
+  constructor(private readonly host: AttachmentHost) {
+    super();
+  }
 
   get media(): Observable<MediaById> {
     return this.host.media;
+  }
+
+  /** Files that have left the draft but may return to it. */
+  get heldFiles(): string[] {
+    return filesOf([...this.undoable, ...this.edits.originals]);
+  }
+
+  /** How many of the files last picked for each field could not be used. */
+  get leftOutCount(): number {
+    return sum([...this.refusals.values()]);
   }
 
   idsIn(field: FieldDef): string[] {
     return this.host.inputOf(field) as string[];
   }
 
+  arrivalsIn(field: FieldDef): Arrival[] {
+    return this.arrivals.get()[field.id] ?? [];
+  }
+
   roomIn(field: FieldDef): number {
-    const { done = 0, total = 0 } = this.progress.get()[field.id] ?? {};
-    return LIMITS.mediaPerField - this.idsIn(field).length - (total - done);
-  }
-
-  async settled(): Promise<void> {
-    do await this.enqueue(() => Promise.resolve());
-    while (Object.keys(this.progress.get()).length);
-  }
-
-  /** False if a file failed during the wait: leaving now would hide that from the collector. */
-  async settledCleanly(): Promise<boolean> {
-    const before = this.problems.get();
-    await this.settled();
-    return this.problems.get() === before;
+    return LIMITS.mediaPerField - this.idsIn(field).length - this.arrivalsIn(field).length;
   }
 
   async pick(field: FieldDef, source: PickSource): Promise<void> {
     this.problems.set(omit(this.problems.get(), [field.id]));
+    this.refusals.delete(field.id);
     let picked: PickedFile[] = [];
     try {
       if (this.roomIn(field) <= 0) throw new Refusal(MEDIA_FIELD_IS_FULL);
@@ -99,19 +118,20 @@ export class Attachments {
   /** A file that cannot be used is named, and the others are kept. */
   async addPicked(field: FieldDef, picked: PickedFile[]): Promise<void> {
     this.host.change((draft) => ({ ...draft, pickingFor: null }));
+    const refuse = (error: unknown, count = 1): undefined => {
+      this.refusals.set(field.id, (this.refusals.get(field.id) ?? 0) + count);
+      this.report(field, error);
+    };
     const room = Math.max(0, this.roomIn(field));
-    if (picked.length > room) {
-      this.report(
-        field,
-        new Refusal(`${MEDIA_FIELD_IS_FULL} ${counted(picked.length - room, 'file')} did not fit.`),
-      );
+    const excess = picked.length - room;
+    if (excess > 0) {
+      refuse(new Refusal(`${MEDIA_FIELD_IS_FULL} ${counted(excess, 'file')} did not fit.`), excess);
     }
-    const importFile = rulesOf(field).mediaKind === 'video' ? importVideo : importPhoto;
+    const isVideo = rulesOf(field).mediaKind === 'video';
     const imports = picked.slice(0, room).map((file, index) => {
       const name = file.name ? `“${file.name}”` : `File ${index + 1}`;
-      return this.add(field, () =>
-        importFile(file, name).catch((error: unknown) => void this.report(field, error)),
-      );
+      const produce = () => (isVideo ? importVideo : importPhoto)(file, name).catch(refuse);
+      return this.add(field, produce, !isVideo && index < PREVIEWS ? file.uri : undefined);
     });
     await Promise.all(imports);
     for (const { uri } of picked) discardTemporary(uri);
@@ -125,100 +145,117 @@ export class Attachments {
     return this.add(field, () => importSketch(drawing));
   }
 
-  /** Resolves with nothing if the draft or the field went away meanwhile. */
-  private add(
-    field: FieldDef,
-    produce: () => Promise<NewMedia | undefined>,
-  ): Promise<Media | undefined> {
-    return this.track(field, async () => {
-      const produced = await produce();
-      if (!produced) return undefined;
-      const media = { ...produced, itemId: this.host.draft.get().itemId };
-      return this.keep(field, media, () => [...this.idsIn(field), media.id]);
-    });
-  }
-
-  async rotate(field: FieldDef, id: string): Promise<void> {
-    await this.track(field, async () => {
-      const photo = this.host.media.get()[id];
-      return photo && this.keep(field, await rotatePhoto(photo), () => this.idsIn(field));
-    });
+  /** Encodes each photo of the field that was turned or cropped since its last encoding. */
+  async applyEdits(field: FieldDef): Promise<void> {
+    const waiting = this.idsIn(field).filter((id) => this.edits.isWaiting(id));
+    await Promise.all(waiting.map((id) => this.track(field, () => this.applyEdit(field, id))));
   }
 
   /** Blank text removes the caption. */
   setCaption(field: FieldDef, id: string, text: string): void {
     const caption = cleanText(text).replace(/\s+/g, ' ') || null;
-    if (caption && caption.length > LIMITS.captionLength) {
+    if (caption && characterCount(caption) > LIMITS.captionLength) {
       throw new Refusal(`Use at most ${LIMITS.captionLength} characters.`);
     }
-    const media = this.host.media.get()[id];
-    if (!media || media.caption === caption || !this.idsIn(field).includes(id)) return;
-    this.host.change((draft) => ({
-      ...draft,
-      media: [...draft.media.filter((other) => other.id !== id), { ...media, caption }],
-    }));
-  }
-
-  /** Files that have left the draft but may return to it. */
-  get heldFiles(): string[] {
-    return [];
+    const media = this.recordIn(field, id);
+    if (media) this.put(field, { ...media, caption });
   }
 
   /** A stored file stays on disk until Save. */
   remove(field: FieldDef, id: string): void {
     const ids = this.idsIn(field).filter((other) => other !== id);
     this.host.change((draft) =>
+      this.host.withInput({ ...draft, media: without(draft.media, id) }, field, ids),
+    );
+  }
+
+  /** Nothing, if it has already gone. */
+  removeUndoably(field: FieldDef, id: string): Removal | undefined {
+    const [media, place] = [this.recordIn(field, id), this.idsIn(field).indexOf(id)];
+    if (!media) return undefined;
+    this.undoable.add(media);
+    this.remove(field, id);
+    return {
+      undo: () => {
+        if (!this.undoable.delete(media) || !this.isOpen(field)) return;
+        if (this.roomIn(field) <= 0) throw new Refusal(MEDIA_FIELD_IS_FULL);
+        const ids = this.idsIn(field);
+        this.put(field, media, [...ids.slice(0, place), id, ...ids.slice(place)]);
+        void this.applyEdits(field);
+      },
+      confirm: () => {
+        if (!this.undoable.delete(media)) return;
+        this.edits.forget([id]);
+        void this.host.flush();
+      },
+    };
+  }
+
+  /** For a field that leaves the screen: its photos' earlier versions can go. */
+  async forgetEdits(field: FieldDef): Promise<void> {
+    const ids = this.idsIn(field).filter((id) => id in this.edits.all.get());
+    if (!ids.length) return;
+    await this.settled();
+    this.edits.forget(ids);
+    await this.host.flush();
+  }
+
+  /** Files are made side by side, and join the draft in order, unless it went away meanwhile. */
+  private add(
+    field: FieldDef,
+    produce: () => Promise<NewMedia | undefined>,
+    previewUri?: string,
+  ): Promise<Media | undefined> {
+    const id = newId();
+    this.setArrivals(field, [...this.arrivalsIn(field), { id, previewUri }]);
+    const producing = this.inTurn(async () => (this.isOpen(field) ? produce() : undefined));
+    // Its failure is met below, when its turn comes.
+    producing.catch(noop);
+    return this.track(field, async () => {
+      const [outcome] = await Promise.allSettled([producing]);
+      this.setArrivals(field, without(this.arrivalsIn(field), id));
+      if (outcome.status === 'rejected') throw outcome.reason;
+      if (!outcome.value) return undefined;
+      const media = { ...outcome.value, id, itemId: this.host.draft.get().itemId };
+      if (!this.isOpen(field)) return void (await deleteFiles(filesOf([media])));
+      this.put(field, media, [...this.idsIn(field), id]);
+      return media;
+    });
+  }
+
+  private async applyEdit(field: FieldDef, id: string): Promise<void> {
+    const photo = this.recordIn(field, id);
+    if (!photo || !this.edits.isWaiting(id)) return;
+    const keep = (version: Media) => {
+      const current = this.recordIn(field, id);
+      if (current) this.put(field, { ...version, caption: current.caption });
+      return Boolean(current);
+    };
+    await this.edits.apply(photo, keep).catch((error: unknown) => this.report(field, error));
+  }
+
+  /** A record that is as it is stored has no place in the draft. */
+  private put(field: FieldDef, media: Media, ids = this.idsIn(field)): void {
+    const changed = this.host.stored.media.some((stored) => isEqual(stored, media)) ? [] : [media];
+    this.host.change((draft) =>
       this.host.withInput(
-        { ...draft, media: draft.media.filter((media) => media.id !== id) },
+        { ...draft, media: [...without(draft.media, media.id), ...changed] },
         field,
         ids,
       ),
     );
   }
 
-  private async keep(
-    field: FieldDef,
-    media: Media,
-    idsAfter: () => string[],
-  ): Promise<Media | undefined> {
-    const ids = idsAfter();
-    if (!this.isOpen(field) || !ids.includes(media.id)) {
-      await deleteFiles(filesOf([media]));
-      return undefined;
-    }
-    this.host.change((draft) => {
-      const others = draft.media.filter(({ id }) => id !== media.id);
-      return this.host.withInput({ ...draft, media: [...others, media] }, field, ids);
-    });
-    return media;
+  private recordIn(field: FieldDef, id: string): Media | undefined {
+    const isThere = this.isOpen(field) && this.idsIn(field).includes(id);
+    return isThere ? this.host.media.get()[id] : undefined;
   }
 
   private isOpen(field: FieldDef): boolean {
     return !this.host.isClosed && this.host.fields.some(({ id }) => id === field.id);
   }
 
-  private track<T>(field: FieldDef, work: () => Promise<T>): Promise<T | undefined> {
-    this.count(field, { done: 0, total: 1 });
-    return this.enqueue(async () => {
-      try {
-        return this.isOpen(field) ? await work() : undefined;
-      } finally {
-        this.count(field, { done: 1, total: 0 });
-      }
-    });
-  }
-
-  private count(field: FieldDef, more: Progress): void {
-    const all = this.progress.get();
-    const done = (all[field.id]?.done ?? 0) + more.done;
-    const total = (all[field.id]?.total ?? 0) + more.total;
-    this.progress.set(
-      done < total ? { ...all, [field.id]: { done, total } } : omit(all, [field.id]),
-    );
-  }
-
-  private report(field: FieldDef, error: unknown): void {
-    const all = this.problems.get();
-    this.problems.set({ ...all, [field.id]: [...(all[field.id] ?? []), error] });
+  private setArrivals(field: FieldDef, arrivals: Arrival[]): void {
+    this.arrivals.set({ ...this.arrivals.get(), [field.id]: arrivals });
   }
 }

@@ -1,29 +1,50 @@
-// Follows a picture's size through scaling and turning. Each result has bytes of its own.
+// Follows a picture's size through scaling, turning and cropping. Each result has bytes of its own.
+// A PNG comes out as it went in, and as a JPEG it says that its clear pixels went black.
+const fs = require('node:fs');
+
 const { countWrite } = require('./faults');
-const { NO_SPACE, cacheFile } = require('./fileSystem');
-const { jpegBytes, readPicture } = require('./mediaFormats');
+const { NO_SPACE, cacheFile, pathOf } = require('./fileSystem');
+const { BLACKENED, isTransparentPng, jpegBytes, readPicture } = require('./mediaFormats');
 const state = require('./state');
 
+const SaveFormat = { JPEG: 'jpeg', PNG: 'png' };
+
+function cropped(size, { originX, originY, width, height }) {
+  const isInside = originX + width <= size.width && originY + height <= size.height;
+  // As Android's Bitmap.createBitmap does.
+  if (!isInside || width < 1 || height < 1 || originX < 0 || originY < 0) {
+    throw new Error('Invalid crop options have been passed');
+  }
+  return { width, height };
+}
+
 function manipulate(source, { maxWidth = Infinity, maxHeight = Infinity } = {}) {
-  let degrees = 0;
+  const steps = [];
   return {
-    rotate: (by) => void (degrees += by),
+    rotate: (degrees) =>
+      steps.push((size) => (degrees % 180 ? { width: size.height, height: size.width } : size)),
+    crop: (rectangle) => steps.push((size) => cropped(size, rectangle)),
     release() {},
     async renderAsync() {
-      const size = typeof source === 'string' ? readPicture(source) : source;
-      const scale = Math.min(1, maxWidth / size.width, maxHeight / size.height);
-      const sides = [size.width, size.height].map((side) => Math.round(side * scale));
-      const [width, height] = degrees % 180 ? sides.reverse() : sides;
+      const whole = typeof source === 'string' ? readPicture(source) : source;
+      const original = typeof source === 'string' && fs.readFileSync(pathOf(source));
+      const scale = Math.min(1, maxWidth / whole.width, maxHeight / whole.height);
+      const size = steps.reduce((before, step) => step(before), {
+        width: Math.round(whole.width * scale),
+        height: Math.round(whole.height * scale),
+      });
       return {
+        ...size,
         release() {},
-        async saveAsync() {
+        async saveAsync({ format }) {
           countWrite(NO_SPACE);
-          const bytes = jpegBytes({ width, height, comment: `encoded ${state.cachedFiles}` });
-          return { uri: cacheFile('jpg', bytes), width, height };
+          if (format === SaveFormat.PNG) return { uri: cacheFile('png', original), ...size };
+          const comment = `encoded ${state.cachedFiles} ${original && isTransparentPng(original) ? BLACKENED : ''}`;
+          return { uri: cacheFile('jpg', jpegBytes({ ...size, comment })), ...size };
         },
       };
     },
   };
 }
 
-module.exports = { ImageManipulator: { manipulate }, SaveFormat: { JPEG: 'jpeg' } };
+module.exports = { ImageManipulator: { manipulate }, SaveFormat };

@@ -19,10 +19,12 @@ function jpegBytes({ width, height, comment }) {
   ]);
 }
 
+const isPng = (bytes) => bytes.toString('latin1', 1, 4) === 'PNG';
+
 /** Reads the size of any JPEG or PNG, and throws for other files. */
 function readPicture(uri) {
   const bytes = fs.readFileSync(pathOf(uri));
-  if (bytes.toString('latin1', 1, 4) === 'PNG') {
+  if (isPng(bytes)) {
     return { width: bytes.readUInt32BE(16), height: bytes.readUInt32BE(20) };
   }
   for (let at = 2; bytes[0] === 0xff && bytes[at] === 0xff; at += 2 + bytes.readUInt16BE(at + 2)) {
@@ -33,9 +35,16 @@ function readPicture(uri) {
   throw new Error('Could not load the image');
 }
 
+/** What Android's JPEG encoder makes of clear pixels. */
+const BLACKENED = 'black where it was clear';
+const PNG_COLOR_TYPE = { at: 25, alpha: 4 };
+
+const isTransparentPng = (bytes) =>
+  isPng(bytes) && Boolean(bytes[PNG_COLOR_TYPE.at] & PNG_COLOR_TYPE.alpha);
+
 const videoBytes = (facts) => JSON.stringify(facts);
 
 /** Returns { durationMs, width, height }, and throws for a file that is no video. */
 const readVideo = (uri) => JSON.parse(fs.readFileSync(pathOf(uri), 'utf8'));
 
-module.exports = { jpegBytes, readPicture, videoBytes, readVideo };
+module.exports = { BLACKENED, isTransparentPng, jpegBytes, readPicture, videoBytes, readVideo };
