@@ -3,7 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 
 import { claimSpeaker } from './sound';
 
-export function VideoScreen({ uri }: { uri: string }): ReactNode {
+export function VideoScreen({ uri, onFail }: { uri: string; onFail(): void }): ReactNode {
   const player = useVideoPlayer(uri);
   useEffect(() => {
     const pause = () => player.pause();
@@ -18,6 +18,13 @@ export function VideoScreen({ uri }: { uri: string }): ReactNode {
       leaveSpeaker();
     };
   }, [player]);
+  useEffect(() => {
+    const subscription = player.addListener(
+      'statusChange',
+      ({ status }) => status === 'error' && onFail(),
+    );
+    return () => subscription.remove();
+  }, [player, onFail]);
   // The system's full-screen player would sit above the PIN lock.
   return (
     <VideoView

@@ -1,16 +1,50 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  queryOptions,
+  skipToken,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useEffect } from 'react';
 
-import type { ItemQuery } from '@/services/browsing';
+import type { ItemQuery, ItemRow, Listing } from '@/services/browsing';
 import { deleteItem, duplicateItem, loadItem, type ItemWithMedia } from '@/services/items';
 import { listPins, type ItemPin } from '@/services/places';
+import { shareItem } from '@/services/sharingItems';
 import { computeTotals, type Totals } from '@/services/totals';
+import { observable } from '@/utils/observable';
 
-import { CATALOG, useWrite } from './queryClient';
+import { CATALOG, reportError, useWrite } from './queryClient';
+import { useObservable } from './useObservable';
 
+export { shareItem };
 export type { ItemPin, ItemWithMedia, Totals };
 
+const itemQuery = (itemId: string | undefined) =>
+  queryOptions({
+    queryKey: ['items', 'one', itemId],
+    queryFn: itemId ? () => loadItem(itemId) : skipToken,
+  });
+
+/** Keeps the item before until this one has loaded, so that a page never goes blank between two. */
 export function useItem(itemId: string): UseQueryResult<ItemWithMedia> {
-  return useQuery({ queryKey: ['items', 'one', itemId], queryFn: () => loadItem(itemId) });
+  return useQuery({ ...itemQuery(itemId), placeholderData: keepPreviousData });
+}
+
+const NO_PAGES: Listing['rows']['pages'] = observable<ReadonlyMap<number, (ItemRow | null)[]>>(
+  new Map(),
+);
+
+/** The id of a listing's item, which is also read ahead. Undefined past either end. */
+export function useItemAt(listing: Listing | undefined, index: number): string | undefined {
+  const rows = listing?.seqs[index] === undefined ? undefined : listing.rows;
+  const id = useObservable(rows?.pages ?? NO_PAGES, () => rows?.rowAt(index)?.id);
+  useEffect(() => {
+    rows?.reach(index).catch(reportError);
+    return rows?.hold(index);
+  }, [rows, index]);
+  useQuery({ ...itemQuery(id), notifyOnChangeProps: [] });
+  return id;
 }
 
 export function usePins(collectionId: string): UseQueryResult<ItemPin[]> {

@@ -83,10 +83,7 @@ function storePhoto({ full, thumbnail }: EncodedPhoto) {
   })).finally(() => discardTemporary(thumbnail.uri));
 }
 
-export async function importPhoto(
-  picked: Pick<PickedFile, 'uri'>,
-  name: string,
-): Promise<NewMedia> {
+export async function importPhoto(picked: PickedFile, name: string): Promise<NewMedia> {
   const encoded = await encodePhoto(picked.uri, PHOTO).catch(
     unreadable(`${name} could not be read as a picture.`),
   );

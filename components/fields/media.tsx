@@ -1,23 +1,30 @@
 // Photos, videos, sketches and voice notes: the same frame around different previews and buttons.
-import type { ReactNode } from 'react';
+import { intersection, union } from 'es-toolkit';
+import { useEffect, type ReactNode } from 'react';
 
+import { rulesOf } from '@/catalog/fields';
 import { MEDIA_FIELD_IS_FULL } from '@/catalog/fields/media';
 import type { IconName } from '@/catalog/fields/rules';
-import type { FieldDef, Media, MediaById } from '@/catalog/types';
-
-import { RADIUS, SPACE } from '@/constants/theme';
+import type { FieldDef } from '@/catalog/types';
+import { SPACE } from '@/constants/theme';
 import type { Attachments } from '@/hooks/useEditor';
 import { useObservable } from '@/hooks/useObservable';
+import { counted } from '@/utils/words';
 
 import { Spinner } from '../Loaded';
+import { DraftViewer } from '../media/DraftViewer';
 import { Gallery } from '../media/Gallery';
+import { Invitation, SourceRow, SourceTile, type SourceButton } from '../media/MediaSources';
 import { MediaStrip } from '../media/MediaStrip';
 import { recordInto } from '../media/Recorder';
 import { SketchPad } from '../media/SketchPad';
+import { recordsOf, slidesOf, type Slide } from '../media/slides';
+import { useDraftSlides } from '../media/useDraftSlides';
+import { useRemoval } from '../media/useRemoval';
 import { VoiceNote } from '../media/VoiceNote';
-import { runOrTell, present } from '../overlay';
+import { present } from '../overlay';
 import { Problem } from '../Problem';
-import { Button, Row, Text } from '../themed';
+import { Row, Text } from '../themed';
 import type { DisplayProps, FieldViews, InputProps } from './types';
 
 interface Source {
@@ -27,93 +34,127 @@ interface Source {
 }
 
 type AttachingProps = InputProps<'photos'> & { attachments: Attachments };
-type PreviewProps = AttachingProps & { media: Media[] };
+type PreviewProps = AttachingProps & {
+  slides: Slide[];
+  buttons: SourceButton[];
+  onRemove(id: string, name: string): void;
+};
 
-const recordsOf = (ids: string[], byId: MediaById) => ids.flatMap((id) => byId[id] ?? []);
+const TILE_HEIGHT = { leading: 208, other: 136 };
 
-function Strip({ field, media, attachments, onChange }: PreviewProps): ReactNode {
+function Strip(props: PreviewProps): ReactNode {
+  const { field, slides, buttons, attachments, isLeading, onChange, onRemove } = props;
+  const arrivals = useObservable(attachments.arrivals, (all) => all[field.id]) ?? [];
+  const noun = rulesOf(field).mediaKind ?? 'file';
+  if (!slides.length && !arrivals.length) {
+    return isLeading ? (
+      <Invitation buttons={buttons} noun={noun} />
+    ) : (
+      <SourceRow buttons={buttons} />
+    );
+  }
+
+  // Files may have come or gone during a drag.
+  function reorder(ids: string[]): void {
+    const current = attachments.idsIn(field);
+    onChange(union(intersection(ids, current), current));
+  }
+
+  const open = (start: number, reveal: (index: number) => void) =>
+    present((close) => (
+      <DraftViewer
+        attachments={attachments}
+        field={field}
+        start={start}
+        onIndex={reveal}
+        onMakeFirst={({ id }) => {
+          reorder([id]);
+          reveal(0);
+        }}
+        onRemove={({ id }) => onRemove(id, noun)}
+        onClose={() => close()}
+      />
+    ));
+
+  const height = isLeading ? TILE_HEIGHT.leading : TILE_HEIGHT.other;
   return (
     <MediaStrip
-      name={field.name}
-      media={media}
-      onReorder={(ordered) => {
-        // A file that arrived during the drag is not in `ordered`, and must stay.
-        const ids = ordered.map(({ id }) => id);
-        const current = attachments.idsIn(field);
-        onChange([
-          ...ids.filter((id) => current.includes(id)),
-          ...current.filter((id) => !ids.includes(id)),
-        ]);
-      }}
-      onRemove={({ id }) => attachments.remove(field, id)}
-      onRotate={({ id }) =>
-        runOrTell('Could not rotate the photo', () => attachments.rotate(field, id))
-      }
-    />
+      slides={slides}
+      arrivals={arrivals}
+      height={height}
+      firstNote={isLeading && slides.length > 1 ? 'Thumbnail' : undefined}
+      onOpen={(index, reveal) => void open(index, reveal)}
+      onReorder={reorder}
+      onRemove={({ media }) => onRemove(media.id, noun)}
+    >
+      <SourceTile buttons={buttons} height={height} />
+    </MediaStrip>
   );
 }
 
-function VoiceNotes({
-  field,
-  media,
-  onRemove,
-}: {
-  field: FieldDef;
-  media: Media[];
-  onRemove?(id: string): void;
-}): ReactNode {
-  return media.map((note, index) => (
-    <VoiceNote
-      key={note.id}
-      name={`${field.name} ${index + 1}`}
-      media={note}
-      onRemove={onRemove && (() => onRemove(note.id))}
-    />
-  ));
+function VoiceNotes({ slides, buttons, onRemove }: PreviewProps): ReactNode {
+  return (
+    <>
+      {slides.map(({ media, name }) => (
+        <VoiceNote
+          key={media.id}
+          name={name}
+          media={media}
+          onRemove={() => onRemove(media.id, 'voice note')}
+        />
+      ))}
+      <SourceRow buttons={buttons} />
+    </>
+  );
+}
+
+function Status({ field, value, attachments }: AttachingProps): ReactNode {
+  const progress = useObservable(attachments.progress, (all) => all[field.id]);
+  const isAdding = useObservable(attachments.arrivals, (all) => Boolean(all[field.id]?.length));
+  const { mediaKind = 'file' } = rulesOf(field);
+  if (progress && isAdding) {
+    return (
+      <Row marginTop={mediaKind === 'audio' ? 0 : -SPACE.gap}>
+        <Spinner label="Adding files" />
+        <Text small>{`Adding ${progress.done + 1} of ${progress.total}`}</Text>
+      </Row>
+    );
+  }
+  const isCounted = mediaKind !== 'audio' && value.length > 1;
+  const count = counted(value.length, mediaKind, mediaKind === 'sketch' ? 'sketches' : undefined);
+  const hint = isCounted && `${count} · Hold one to move it`;
+  const status = attachments.roomIn(field) <= 0 ? MEDIA_FIELD_IS_FULL : hint;
+  return (
+    status && (
+      <Text small quiet marginTop={isCounted ? -SPACE.gap : 0}>
+        {status}
+      </Text>
+    )
+  );
 }
 
 function mediaInput(Previews: (props: PreviewProps) => ReactNode, sources: Source[]) {
   function Attaching(props: AttachingProps): ReactNode {
-    const { field, value, attachments } = props;
-    const media = recordsOf(value, useObservable(attachments.media));
-    const progress = useObservable(attachments.progress, (all) => all[field.id]);
+    const { field, attachments } = props;
+    const slides = useDraftSlides(attachments, field);
     const problems = useObservable(attachments.problems, (all) => all[field.id]);
-    const isFull = attachments.roomIn(field) <= 0;
+    const isFull = useObservable(attachments.arrivals, () => attachments.roomIn(field) <= 0);
+    const remove = useRemoval(attachments, field);
+    useEffect(() => () => void attachments.forgetEdits(field), [attachments, field]);
+    const buttons = sources.map(({ label, icon, open }) => ({
+      label,
+      'aria-label': `${label} for ${field.name}`,
+      icon,
+      disabled: isFull,
+      onPress: () => void open(attachments, field),
+    }));
     return (
       <>
-        {media.length > 0 && <Previews {...props} media={media} />}
-        <Row wrap>
-          {sources.map(({ label, icon, open }) => (
-            <Button
-              key={label}
-              small
-              label={label}
-              aria-label={`${label} for ${field.name}`}
-              icon={icon}
-              disabled={isFull}
-              onPress={() => void open(attachments, field)}
-            />
-          ))}
-          {progress && (
-            <Row
-              backgroundColor="neutral"
-              borderRadius={RADIUS.round}
-              paddingHorizontal={SPACE.gap}
-              paddingVertical={SPACE.tight}
-            >
-              <Spinner label="Adding files" />
-              <Text small>{`Adding ${progress.done + 1} of ${progress.total}`}</Text>
-            </Row>
-          )}
-        </Row>
-        {isFull && (
-          <Text small quiet>
-            {MEDIA_FIELD_IS_FULL}
-          </Text>
-        )}
         {problems?.map((error, index) => (
           <Problem key={index} error={error} />
         ))}
+        <Previews {...props} slides={slides} buttons={buttons} onRemove={remove} />
+        <Status {...props} />
       </>
     );
   }
@@ -122,25 +163,15 @@ function mediaInput(Previews: (props: PreviewProps) => ReactNode, sources: Sourc
   };
 }
 
-function GalleryDisplay({ field, value, media, onMakeCover }: DisplayProps<'photos'>): ReactNode {
-  const records = recordsOf(value, media);
-  const action =
-    records[0]?.kind === 'photo' ? { label: 'Make collection cover', run: onMakeCover } : undefined;
-  return (
-    records.length > 0 && (
-      <Gallery key={value.join()} name={field.name} media={records} action={action} />
-    )
-  );
+function GalleryDisplay({ field, value, media }: DisplayProps<'photos'>): ReactNode {
+  const slides = slidesOf(field.name, recordsOf(value, media));
+  return slides.length > 0 && <Gallery key={value.join()} slides={slides} share={1 / 3} />;
 }
 
 function AudioDisplay({ field, value, media }: DisplayProps<'audio'>): ReactNode {
-  return <VoiceNotes field={field} media={recordsOf(value, media)} />;
-}
-
-function AudioPreviews({ field, media, attachments }: PreviewProps): ReactNode {
-  return (
-    <VoiceNotes field={field} media={media} onRemove={(id) => attachments.remove(field, id)} />
-  );
+  return slidesOf(field.name, recordsOf(value, media)).map((note) => (
+    <VoiceNote key={note.media.id} name={note.name} media={note.media} />
+  ));
 }
 
 const pickers = (cameraIcon: IconName): Source[] => [
@@ -168,19 +199,17 @@ const sketchPad: Source = {
     )),
 };
 
-export const photos: FieldViews<'photos'> = {
-  Input: mediaInput(Strip, pickers('camera')),
+const pictures = (sources: Source[]): FieldViews<'photos'> => ({
+  Input: mediaInput(Strip, sources),
   Display: GalleryDisplay,
-};
-export const videos: FieldViews<'videos'> = {
-  Input: mediaInput(Strip, pickers('videocam')),
-  Display: GalleryDisplay,
-};
-export const sketch: FieldViews<'sketch'> = {
-  Input: mediaInput(Strip, [sketchPad]),
-  Display: GalleryDisplay,
-};
+  hasControls: true,
+});
+
+export const photos = pictures(pickers('camera'));
+export const videos = pictures(pickers('videocam'));
+export const sketch = pictures([sketchPad]);
 export const audio: FieldViews<'audio'> = {
-  Input: mediaInput(AudioPreviews, [{ label: 'Record', icon: 'mic', open: recordInto }]),
+  Input: mediaInput(VoiceNotes, [{ label: 'Record', icon: 'mic', open: recordInto }]),
   Display: AudioDisplay,
+  hasControls: true,
 };

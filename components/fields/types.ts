@@ -1,13 +1,6 @@
 import type { ComponentType } from 'react';
 
-import type {
-  FieldDef,
-  FieldType,
-  InputByType,
-  Media,
-  MediaById,
-  ValueByType,
-} from '@/catalog/types';
+import type { FieldDef, FieldType, InputByType, MediaById, ValueByType } from '@/catalog/types';
 import type { Attachments } from '@/hooks/useEditor';
 
 import type { TextFieldProps } from '../themed';
@@ -33,7 +26,6 @@ interface PropsForValue<V> {
   field: FieldDef;
   value: V;
   media: MediaById;
-  onMakeCover(photo: Media): void;
 }
 
 export interface Views<I, V> {

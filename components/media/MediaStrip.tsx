@@ -1,91 +1,156 @@
-// The editor's previews. Hold one to drag it; the first is the item's thumbnail.
-import type { ReactNode } from 'react';
-import { Pressable, type ViewStyle } from 'react-native';
+// The editor's previews. Hold one to drag it. Nothing is drawn over them but a video's length.
+import { clamp, sumBy } from 'es-toolkit';
+import { Image } from 'expo-image';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 
-import type { IconName } from '@/catalog/fields/rules';
-import type { Media } from '@/catalog/types';
-import { RADIUS, SPACE } from '@/constants/theme';
+import type { Size } from '@/catalog/photoEdit';
+import { RADIUS, SPACE, TOUCH } from '@/constants/theme';
+import type { Attachments } from '@/hooks/useEditor';
 import { moved } from '@/utils/lists';
 
-import { Column, Icon, Touchable } from '../themed';
+import { Column, Icon, IconButton, Row, Text, Touchable } from '../themed';
 import { useDragging } from '../useDragging';
-import { viewMedia } from './MediaViewer';
-import { Picture } from './Picture';
-import { VideoBadge, tileLabel } from './VideoBadge';
+import { SlidePicture } from './SlidePicture';
+import { labelOf, shapeOf, type Slide } from './slides';
+
+type Arrival = ReturnType<Attachments['arrivalsIn']>[number];
 
 interface MediaStripProps {
-  name: string;
-  media: Media[];
-  onReorder(media: Media[]): void;
-  onRemove(media: Media): void;
-  onRotate(media: Media): void;
+  slides: Slide[];
+  arrivals: Arrival[];
+  height: number;
+  /** Said under the first tile when it has no caption. */
+  firstNote?: string;
+  /** `reveal` scrolls the strip to a tile. */
+  onOpen(index: number, reveal: (index: number) => void): void;
+  onReorder(ids: string[]): void;
+  onRemove(slide: Slide): void;
+  /** Stands after the last tile. */
+  children: ReactNode;
 }
 
-const TILE = 128;
+type Entry = Arrival & { size: Size; slide?: Slide };
+
+/** Width over height. A tile has its picture's shape, short of a sliver or a banner. */
+const SHAPES = { narrowest: 0.6, usual: 0.75, widest: 4 / 3 };
 const MOVES = [
   { name: 'earlier', label: 'Move earlier' },
   { name: 'later', label: 'Move later' },
 ];
+const styles = StyleSheet.create({ line: { gap: SPACE.tight } });
 
-function CornerButton({
-  label,
-  icon,
-  corner,
-  onPress,
-}: {
-  label: string;
-  icon: IconName;
-  corner: ViewStyle;
-  onPress(): void;
-}): ReactNode {
+function ArrivingTile({ previewUri, size }: Entry): ReactNode {
   return (
-    <Touchable
-      aria-label={label}
-      onPress={onPress}
-      style={{
-        position: 'absolute',
-        alignItems: 'center',
-        justifyContent: 'center',
-        borderRadius: RADIUS.round,
-        ...corner,
-      }}
+    <Column
+      testID="arriving"
+      {...size}
+      centered
+      overflow="hidden"
+      borderRadius={RADIUS.chip}
+      backgroundColor="input"
     >
-      <Column padding={6} borderRadius={RADIUS.round} backgroundColor="neutral">
-        <Icon name={icon} size={18} />
-      </Column>
-    </Touchable>
+      <Icon name="hourglass" size={24} color="neutralPressed" />
+      {previewUri && (
+        <Image
+          source={{ uri: previewUri }}
+          accessibilityLabel=""
+          cachePolicy="none"
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </Column>
   );
 }
 
 export function MediaStrip({
-  name,
-  media,
+  slides,
+  arrivals,
+  height,
+  firstNote,
+  onOpen,
   onReorder,
   onRemove,
-  onRotate,
+  children,
 }: MediaStripProps): ReactNode {
   const scroller = useAnimatedRef<Animated.ScrollView>();
   const dragging = useDragging();
-  const moveTo = (from: number, to: number) => onReorder(moved(media, from, Math.max(0, to)));
-  const makeFirst =
-    media.length > 1
-      ? { label: 'Make first', run: (chosen: Media) => moveTo(media.indexOf(chosen), 0) }
-      : undefined;
+  const sized = (shape = SHAPES.usual) => ({
+    width: Math.round(height * clamp(shape, SHAPES.narrowest, SHAPES.widest)),
+    height,
+  });
+  const entries: Entry[] = [
+    ...slides.map((slide) => ({ id: slide.media.id, size: sized(shapeOf(slide)), slide })),
+    ...arrivals.map((arrival) => ({ ...arrival, size: sized() })),
+  ];
+  const ids = entries.map(({ id }) => id);
+
+  /** Leaves the edge of the tile before in view, to show that there is one. */
+  const offsetOf = (index: number) =>
+    Math.max(0, sumBy(entries.slice(0, index), ({ size }) => size.width + SPACE.tight) - TOUCH);
+  const reveal = (index: number) => scroller.current?.scrollTo({ x: offsetOf(index) });
+
+  // A new tile can be scrolled to only once the strip has grown to hold it.
+  const knownIds = useRef(ids);
+  const awaitedId = useRef<string>(undefined);
+  useEffect(() => {
+    awaitedId.current = ids.find((id) => !knownIds.current.includes(id)) ?? awaitedId.current;
+    knownIds.current = ids;
+  });
+  function revealAwaited(contentWidth: number): void {
+    const index = ids.indexOf(awaitedId.current ?? '');
+    if (index < 0) return;
+    reveal(index);
+    if (contentWidth > offsetOf(entries.length) + 2 * TOUCH) awaitedId.current = undefined;
+  }
+
+  function tile({ size }: Entry, slide: Slide, index: number): ReactNode {
+    return (
+      <Column width={size.width}>
+        <Touchable
+          aria-label={labelOf(slide)}
+          fades
+          accessibilityActions={MOVES}
+          onAccessibilityAction={({ nativeEvent: { actionName } }) =>
+            onReorder(moved(ids, index, Math.max(0, index + (actionName === 'later' ? 1 : -1))))
+          }
+          onPress={dragging.unlessDragged(() => onOpen(index, reveal))}
+        >
+          <SlidePicture slide={slide} size={size} radius={RADIUS.chip} fit="cover" />
+        </Touchable>
+        <Row gap={0} height={TOUCH} paddingLeft={SPACE.hair}>
+          <Text small quiet flex={1} numberOfLines={1} maxFontSizeMultiplier={1.5}>
+            {slide.media.caption ?? (index ? '' : firstNote)}
+          </Text>
+          <IconButton
+            label={`Remove ${slide.name}`}
+            icon="trash-outline"
+            size={18}
+            color="quiet"
+            onPress={dragging.unlessDragged(() => onRemove(slide))}
+          />
+        </Row>
+      </Column>
+    );
+  }
 
   return (
     <Animated.ScrollView
       ref={scroller}
+      testID="media-strip"
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.line}
+      onContentSizeChange={revealAwaited}
     >
       <Sortable.Grid
-        data={media}
+        data={entries}
         keyExtractor={({ id }) => id}
         rows={1}
-        rowHeight={TILE}
+        rowHeight={height + TOUCH}
         columnGap={SPACE.tight}
         scrollableRef={scroller}
         autoScrollDirection="horizontal"
@@ -97,45 +162,13 @@ export function MediaStrip({
         onOrderChange={dragging.noteMovement}
         onDragEnd={({ data, fromIndex, toIndex }) => {
           dragging.drop(fromIndex !== toIndex);
-          onReorder(data);
+          onReorder(data.map(({ id }) => id));
         }}
-        renderItem={({ item, index }) => (
-          <Column width={TILE} height={TILE}>
-            <Pressable
-              role="button"
-              aria-label={tileLabel(name, media, index)}
-              accessibilityActions={MOVES}
-              onAccessibilityAction={({ nativeEvent }) =>
-                moveTo(index, index + (nativeEvent.actionName === 'later' ? 1 : -1))
-              }
-              onPress={dragging.unlessDragged(() =>
-                viewMedia({ name, media, start: index, action: makeFirst }),
-              )}
-              style={({ pressed }) => ({ flex: 1, opacity: pressed ? 0.85 : 1 })}
-            >
-              <Picture
-                file={item.thumbUri}
-                style={{ flex: 1, borderRadius: RADIUS.chip, pointerEvents: 'none' }}
-              />
-              <VideoBadge media={item} />
-            </Pressable>
-            <CornerButton
-              label={`Remove ${name} ${index + 1}`}
-              icon="close"
-              corner={{ top: 0, right: 0 }}
-              onPress={() => onRemove(item)}
-            />
-            {item.kind === 'photo' && (
-              <CornerButton
-                label={`Rotate ${name} ${index + 1}`}
-                icon="refresh"
-                corner={{ bottom: 0, right: 0 }}
-                onPress={() => onRotate(item)}
-              />
-            )}
-          </Column>
-        )}
+        renderItem={({ item, index }) =>
+          item.slide ? tile(item, item.slide, index) : <ArrivingTile {...item} />
+        }
       />
+      {children}
     </Animated.ScrollView>
   );
 }

@@ -1,8 +1,8 @@
 import { Image } from 'expo-image';
 import { memo, useState, type ReactNode } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { useMediaFile } from '@/hooks/useMediaUri';
+import { useMediaFile, useMediaUri } from '@/hooks/useMediaUri';
 
 import { Icon, usePalette } from '../themed';
 
@@ -12,8 +12,10 @@ export type Fit = 'cover' | 'contain';
 interface PictureProps {
   /** A name in the media folder. */
   file: string | null | undefined;
+  /** A smaller version, shown while the file loads. */
+  preview?: string | null;
   fit?: Fit;
-  style: ViewStyle;
+  style: StyleProp<ViewStyle>;
   /** Shown when there is no file, or it cannot be read. */
   children?: ReactNode;
 }
@@ -25,11 +27,13 @@ const styles = StyleSheet.create({
 /** Hidden from screen readers: the control around it carries the name. */
 export const Picture = memo(function Picture({
   file,
+  preview,
   fit = 'cover',
   style,
   children = <Icon name="cube" size={24} color="neutralPressed" />,
 }: PictureProps): ReactNode {
   const { uri, isMissing } = useMediaFile(file);
+  const previewUri = useMediaUri(preview);
   const [unreadable, setUnreadable] = useState<string>();
   const { input } = usePalette();
   const hasNothing = !file || isMissing || unreadable === file;
@@ -41,6 +45,8 @@ export const Picture = memo(function Picture({
         <Image
           testID="picture"
           source={{ uri }}
+          placeholder={previewUri && { uri: previewUri }}
+          placeholderContentFit={fit}
           recyclingKey={file}
           cachePolicy="memory"
           contentFit={fit}

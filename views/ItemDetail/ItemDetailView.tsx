@@ -1,50 +1,49 @@
-import type { ReactNode } from 'react';
+import { type ReactNode } from 'react';
 
-import { showDayOf } from '@/catalog/calendar';
-import { titleOf } from '@/catalog/items';
-import type { Media, Template } from '@/catalog/types';
-import { viewsOf } from '@/components/fields';
+import type { FieldDef, Media, Template } from '@/catalog/types';
 import { LoadedScreen } from '@/components/Loaded';
-import { runOrTell, confirmLoss, tell, withProgress } from '@/components/overlay';
+import { BottomBar } from '@/components/media/BottomBar';
+import { runOrTell, tell } from '@/components/overlay';
 import { Screen, ScrollBody, useAppNavigation } from '@/components/Screen';
-import { Button, IconButton, Labelled, Text } from '@/components/themed';
+import { Button, Column, IconButton, ListRow, Row, Text } from '@/components/themed';
+import { useDragging } from '@/components/useDragging';
 import type { Routes } from '@/constants/routes';
-import { deviceLocale } from '@/device/locale';
-import { useCollectionWrites, useTemplate } from '@/hooks/useCatalog';
-import { useItem, useItemWrites, type ItemWithMedia } from '@/hooks/useItems';
+import { TOUCH } from '@/constants/theme';
+import { useCollectionWrites, useDrafts, useTemplate } from '@/hooks/useCatalog';
+import { useItem, type ItemWithMedia } from '@/hooks/useItems';
+import { timeAgo } from '@/utils/time';
+import { thousands } from '@/utils/words';
 
-function Detail({
-  template,
-  item,
-  media,
-  isCopy,
-}: ItemWithMedia & { template: Template; isCopy?: boolean }): ReactNode {
-  const { id: itemId, collectionId, values } = item;
+import { ItemPage } from './ItemPage';
+import { Swipeable } from './Swipeable';
+import { useItemMenu } from './useItemMenu';
+import { useNeighbours } from './useNeighbours';
+
+interface DetailProps {
+  template: Template;
+  shown: ItemWithMedia;
+  isCopy?: boolean;
+}
+
+function Detail({ template, shown, isCopy }: DetailProps): ReactNode {
+  const { id: itemId, collectionId } = shown.item;
   const navigation = useAppNavigation();
-  const writes = useItemWrites();
+  const openMenu = useItemMenu(template, shown);
   const { chooseCover } = useCollectionWrites();
-  const title = titleOf(values, template);
-  const [added, edited] = [item.createdAt, item.updatedAt].map((instant) =>
-    showDayOf(instant, deviceLocale()),
-  );
+  const { index, count, previousId, nextId } = useNeighbours(template, shown.item.seq);
+  const waiting = useDrafts(collectionId).data?.find(({ draft }) => draft.itemId === itemId);
+  const swiping = useDragging();
 
-  async function duplicate(): Promise<void> {
-    const copyId = await withProgress('Duplicating', () => writes.duplicate(itemId));
-    navigation.replace('ItemDetail', { collectionId, itemId: copyId, isCopy: true });
-  }
+  const stepTo = (id?: string) =>
+    id ? () => navigation.setParams({ itemId: id, isCopy: undefined }) : undefined;
+  const [toPrevious, toNext] = [stepTo(previousId), stepTo(nextId)];
 
-  async function remove(): Promise<void> {
-    if (
-      !(await confirmLoss(
-        `Delete “${title}”?`,
-        'Its photos and recordings go with it. This cannot be undone.',
-        'Delete item',
-      ))
-    )
-      return;
-    await writes.remove(itemId);
-    navigation.goBack();
-  }
+  const edit = (field?: FieldDef) =>
+    navigation.navigate('ItemEditor', {
+      collectionId,
+      itemId,
+      ...(field && { fieldId: field.id }),
+    });
 
   const makeCover = (photo: Media) =>
     runOrTell('Could not set the cover', async () => {
@@ -52,49 +51,69 @@ function Detail({
       await tell('Cover set', `This photo is now the cover of “${template.collection.name}”.`);
     });
 
-  const actions = (
-    <>
-      <IconButton
-        label="Delete"
-        icon="trash"
-        onPress={() => runOrTell('Could not delete the item', remove)}
-      />
-      <IconButton
-        label="Duplicate"
-        icon="copy"
-        onPress={() => runOrTell('Could not duplicate the item', duplicate)}
-      />
-      <Button
-        label="Edit"
-        icon="pencil"
-        onPress={() => navigation.navigate('ItemEditor', { collectionId, itemId })}
-      />
-    </>
-  );
+  const place =
+    index === undefined
+      ? 'Not in the current list'
+      : `${thousands(index + 1)} of ${thousands(count ?? 0)}`;
 
   return (
-    <Screen right={actions}>
-      <ScrollBody>
-        {isCopy && <Text quiet>This is the new copy. The original is unchanged.</Text>}
-        <Text heading role="heading" aria-level={2} userSelect="text">
-          {title}
-        </Text>
-        {template.fields.map((field) => {
-          const value = values[field.id];
-          if (value === undefined || field.role === 'title') return null;
-          const { Display } = viewsOf(field);
-          return (
-            <Labelled key={field.id} label={field.name}>
-              <Display field={field} value={value} media={media} onMakeCover={makeCover} />
-            </Labelled>
-          );
-        })}
-        <Text small quiet>
-          {item.createdAt === item.updatedAt
-            ? `Added ${added}`
-            : `Added ${added} · Edited ${edited}`}
-        </Text>
-      </ScrollBody>
+    <Screen
+      right={
+        <>
+          <Button label="Edit" icon="pencil" onPress={() => edit()} />
+          <IconButton label="Menu" icon="ellipsis-horizontal" onPress={openMenu} />
+        </>
+      }
+    >
+      <Column flex={1} overflow="hidden">
+        <Swipeable
+          pageKey={itemId}
+          onPrevious={toPrevious}
+          onNext={toNext}
+          onMove={swiping.noteMovement}
+        >
+          <ScrollBody key={itemId} barHeight={TOUCH}>
+            {isCopy && <Text quiet>This is the new copy. The original is unchanged.</Text>}
+            {waiting && (
+              <ListRow
+                tone="action"
+                icon="create"
+                label="Continue draft"
+                help={`Unsaved changes, ${timeAgo(waiting.draft.updatedAt)}`}
+                onPress={() => edit()}
+              />
+            )}
+            <ItemPage
+              item={shown.item}
+              media={shown.media}
+              fields={template.fields}
+              onEdit={(field) => swiping.unlessDragged(() => edit(field))()}
+              onMakeCover={makeCover}
+            />
+          </ScrollBody>
+        </Swipeable>
+      </Column>
+      <BottomBar>
+        <Row>
+          <IconButton
+            label="Previous item"
+            icon="chevron-back"
+            width={72}
+            disabled={!toPrevious}
+            onPress={toPrevious}
+          />
+          <Text testID="item-place" quiet centered flex={1} aria-live="polite">
+            {count === undefined ? '' : place}
+          </Text>
+          <IconButton
+            label="Next item"
+            icon="chevron-forward"
+            width={72}
+            disabled={!toNext}
+            onPress={toNext}
+          />
+        </Row>
+      </BottomBar>
     </Screen>
   );
 }
@@ -105,7 +124,7 @@ export function ItemDetailView({ collectionId, itemId, isCopy }: Routes['ItemDet
     <LoadedScreen query={template}>
       {(loaded) => (
         <LoadedScreen query={item}>
-          {(found) => <Detail template={loaded} isCopy={isCopy} {...found} />}
+          {(shown) => <Detail template={loaded} shown={shown} isCopy={isCopy} />}
         </LoadedScreen>
       )}
     </LoadedScreen>

@@ -1,0 +1,78 @@
+// Slides that follow a finger sideways. Its owner holds the index.
+import { clamp } from 'es-toolkit';
+import { useCallback, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  Carousel,
+  type CarouselPanGesture,
+  type CarouselRef,
+} from 'react-native-reanimated-carousel';
+
+import type { Size } from '@/catalog/photoEdit';
+
+import type { Slide } from './slides';
+
+interface PagerProps {
+  slides: Slide[];
+  size: Size;
+  index: number;
+  onIndex(index: number): void;
+  /** While the slides are between two places. */
+  onMove?(): void;
+  isStill?: boolean;
+  /** The height at the bottom where a finger belongs to the slide's own controls. */
+  controlsHeight?: number;
+  children(slide: Slide, index: number): ReactElement;
+}
+
+const SWIPE_START = 10;
+
+export function Pager({
+  slides,
+  size,
+  index,
+  onIndex,
+  onMove,
+  isStill,
+  controlsHeight = 0,
+  children,
+}: PagerProps): ReactNode {
+  const carousel = useRef<CarouselRef>(null);
+  const [start] = useState(index);
+  const nearest = useRef(index);
+  useEffect(() => {
+    const distance = Math.abs(index - nearest.current);
+    if (distance) carousel.current?.scrollTo({ index, animated: distance === 1 });
+  }, [index]);
+
+  // A vertical swipe belongs to the page, and two fingers to the zoom.
+  const configure = useCallback(
+    (pan: CarouselPanGesture) => {
+      pan.activeOffsetX([-SWIPE_START, SWIPE_START]).maxPointers(1);
+      pan.hitSlop({ bottom: -controlsHeight }).config.touchAction = 'pan-y';
+    },
+    [controlsHeight],
+  );
+
+  function follow(progress: number): void {
+    if (Math.abs(progress - Math.round(progress)) > 0.02) onMove?.();
+    const reached = clamp(Math.round(progress), 0, slides.length - 1);
+    if (reached !== nearest.current) onIndex((nearest.current = reached));
+  }
+
+  return (
+    <Carousel
+      ref={carousel}
+      // Ids, since a slide that changed during a swipe would send the carousel back.
+      data={slides.map(({ media }) => media.id)}
+      keyExtractor={(id) => id}
+      defaultIndex={start}
+      loop={false}
+      renderWindowSize={3}
+      scrollEnabled={slides.length > 1 && !isStill}
+      style={size}
+      onConfigurePanGesture={configure}
+      onProgressChange={follow}
+      renderItem={(info) => children(slides[info.index]!, info.index)}
+    />
+  );
+}

@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+import type { ImageStyle } from 'react-native';
+
+import { fitted, turnedSize, type Size } from '@/catalog/photoEdit';
+import { PAPER, SPACE } from '@/constants/theme';
+
+import { Column, Icon, Text } from '../themed';
+import { Picture, type Fit } from './Picture';
+import { shapeOf, type Slide } from './slides';
+import { VideoBadge } from './VideoBadge';
+
+/** Makes a view of the turned size fill `size` once it has been turned about its middle. */
+export function turnedInto(size: Size, turns = 0): ImageStyle {
+  const { width, height } = turnedSize(size, turns);
+  return {
+    position: 'absolute',
+    left: (size.width - width) / 2,
+    top: (size.height - height) / 2,
+    width,
+    height,
+    transform: [{ rotate: `${turns * 90}deg` }],
+  };
+}
+
+/** The whole picture in the room there is. One of unknown shape gets all the room. */
+export function frameFor(slide: Slide, room: Size): Size {
+  const shape = shapeOf(slide);
+  return shape ? fitted({ width: shape, height: 1 }, room) : room;
+}
+
+export function MissingFile(): ReactNode {
+  return (
+    <Column centered gap={SPACE.hair} padding={SPACE.hair}>
+      <Icon name="alert-circle" size={24} color="quiet" />
+      <Text small quiet centered>
+        File missing
+      </Text>
+    </Column>
+  );
+}
+
+interface SlidePictureProps {
+  slide: Slide;
+  size: Size;
+  radius?: number;
+  fit?: Fit;
+  /** Loads the file itself, and not its thumbnail. */
+  isSharp?: boolean;
+}
+
+export function SlidePicture({
+  slide: { media, turns },
+  size,
+  radius = 0,
+  fit = 'contain',
+  isSharp,
+}: SlidePictureProps): ReactNode {
+  const { kind, localUri, thumbUri } = media;
+  const file = kind === 'video' ? thumbUri : (!isSharp && thumbUri) || localUri;
+  const isSketch = kind === 'sketch';
+  return (
+    <Column {...size} pointerEvents="none" overflow="hidden" borderRadius={radius}>
+      <Picture
+        file={file}
+        preview={file === thumbUri ? null : thumbUri}
+        fit={isSketch ? 'contain' : fit}
+        style={[turnedInto(size, turns), isSketch && { backgroundColor: PAPER }]}
+      >
+        {file ? <MissingFile /> : <Icon name="videocam" size={24} color="quiet" />}
+      </Picture>
+      {/* Paper and white stock pictures would run into the page. */}
+      <Column covers borderWidth={radius && 1} borderColor="line" borderRadius={radius} />
+      <VideoBadge media={media} />
+    </Column>
+  );
+}

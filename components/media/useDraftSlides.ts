@@ -1,0 +1,16 @@
+import type { FieldDef } from '@/catalog/types';
+import type { Attachments } from '@/hooks/useEditor';
+import { useObservable } from '@/hooks/useObservable';
+
+import { recordsOf, slidesOf, type Slide } from './slides';
+
+/** A field's media as the draft has them, with turns shown before they are encoded. */
+export function useDraftSlides(attachments: Attachments, field: FieldDef): Slide[] {
+  const byId = useObservable(attachments.media);
+  const edits = useObservable(attachments.edits.all);
+  return slidesOf(field.name, recordsOf(attachments.idsIn(field), byId)).map((slide) => {
+    const editing = edits[slide.media.id];
+    const turns = editing ? editing.wanted.quarterTurns - editing.applied.quarterTurns : 0;
+    return { ...slide, turns: (turns + 4) % 4 };
+  });
+}
