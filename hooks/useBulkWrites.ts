@@ -1,7 +1,33 @@
-import { deleteItems } from '@/services/bulk/deleting';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useId } from 'react';
 
+import type { Forecast } from '@/catalog/bulk/passage';
+import type { Holdings } from '@/catalog/bulk/setting';
+import type { FieldDef } from '@/catalog/types';
+import type { Chosen } from '@/services/bulk/chosen';
+import { forecastMove, type Move } from '@/services/bulk/moving';
+import { loadHoldings } from '@/services/bulk/setting';
+
+// These refresh nothing by themselves: a screen may have to leave before its item does.
+export { deleteItems } from '@/services/bulk/deleting';
+export { copyItems, moveItems, type Destination, type Moved } from '@/services/bulk/moving';
+export { setField } from '@/services/bulk/setting';
 export type { Undo } from '@/services/undo';
+export type { Chosen };
 
-export function useBulkWrites() {
-  return { deleteItems };
+// The chosen rows stay the same while a sheet is open, and are too many to be part of a key.
+
+export function useHoldings(chosen: Chosen, field: FieldDef): UseQueryResult<Holdings> {
+  return useQuery({
+    queryKey: ['holdings', useId(), field.id],
+    queryFn: () => loadHoldings(chosen, field),
+    structuralSharing: false,
+  });
+}
+
+export function useForecast(move: Move): UseQueryResult<Forecast> {
+  return useQuery({
+    queryKey: ['forecast', useId(), move.to, move.addsMissing],
+    queryFn: ({ signal }) => forecastMove(move, { signal }),
+  });
 }

@@ -50,6 +50,18 @@ export function SelectionBar({ template }: { template: Template }): ReactNode {
     <Column backgroundColor="header" paddingBottom={bottom}>
       <Row padding={SPACE.tight} paddingHorizontal={SPACE.gap} readable>
         <Action
+          label="Set field"
+          icon="create"
+          disabled={disabled}
+          onPress={() => actions.setField(target())}
+        />
+        <Action
+          label="Move"
+          icon="arrow-redo"
+          disabled={disabled}
+          onPress={() => actions.move(target())}
+        />
+        <Action
           label="Export"
           icon="share"
           disabled={disabled}

@@ -1,11 +1,18 @@
 // What can be done to a selection, or to one item, each with its question, progress and Undo.
-import type { Template } from '@/catalog/types';
-import { confirmLoss, runOrTell } from '@/components/overlay';
+import { fieldWithRole } from '@/catalog/roles';
+import type { Collection, Template } from '@/catalog/types';
+import { confirmLoss, present, runOrTell } from '@/components/overlay';
 import { withProgressIfLong } from '@/components/overlay/withProgressIfLong';
+import { useAppNavigation } from '@/components/Screen';
 import { useUndoOffer } from '@/components/useUndoOffer';
+import type { Routes } from '@/constants/routes';
 import { CATALOG, useRefresh } from '@/hooks/queryClient';
-import { useBulkWrites } from '@/hooks/useBulkWrites';
+import { deleteItems, type Undo } from '@/hooks/useBulkWrites';
 import { counted } from '@/utils/words';
+
+import { MoveSheet, type MoveDone } from './MoveSheet';
+import { SetFieldSheet } from './SetFieldSheet';
+import type { FieldSet } from './SettingForm';
 
 export interface Target {
   template: Template;
@@ -13,32 +20,82 @@ export interface Target {
   /** Names a single item. */
   title?: string;
   /** Called once the change is stored, before the screens show it. */
-  onDone?(): void;
+  onDone?(outcome: { hasLeft: boolean }): void;
 }
 
-export function useItemActions() {
-  const writes = useBulkWrites();
+interface MoveTarget extends Target {
+  /** Skips the picker. */
+  to?: Collection;
+  /** Opens a single item's editor, if that is asked for. By default it is pushed. */
+  open?(route: Routes['ItemEditor']): void;
+}
+
+export interface ItemActions {
+  setField(target: Target): void;
+  move(target: MoveTarget): void;
+  remove(target: Target): void;
+}
+
+const chosenIn = ({ template, seqs }: Target) => ({ collectionId: template.collection.id, seqs });
+const nameOf = ({ title, seqs }: Target) => (title ? `“${title}”` : counted(seqs.length, 'item'));
+
+function editorAtPrice({
+  template: { collection, fields },
+  itemId,
+}: MoveDone): Routes['ItemEditor'] {
+  const field =
+    fieldWithRole('paid', fields) ?? fields.find(({ isMoney, type }) => isMoney || type === 'date');
+  return { collectionId: collection.id, itemId, fieldId: field?.id };
+}
+
+/** Call it from a screen. */
+export function useItemActions(): ItemActions {
+  const navigation = useAppNavigation();
   const refresh = useRefresh();
   const offerUndo = useUndoOffer();
 
-  const remove = ({ template, seqs, title, onDone }: Target) =>
-    runOrTell('Could not delete', async () => {
-      const what = title ? `“${title}”` : counted(seqs.length, 'item');
-      if (
-        !(await confirmLoss(
-          `Delete ${what}?`,
-          'Photos and recordings go too. You can undo this for a few seconds.',
-          title ? 'Delete item' : `Delete ${what}`,
-        ))
-      )
-        return;
-      const undo = await withProgressIfLong('Deleting', (job) =>
-        writes.deleteItems({ collectionId: template.collection.id, seqs }, job),
-      );
-      onDone?.();
-      await refresh(CATALOG);
-      offerUndo(`Deleted ${what}`, undo);
-    });
+  async function finish(target: Target, message: string, undo: Undo, hasLeft: boolean) {
+    target.onDone?.({ hasLeft });
+    await refresh(CATALOG);
+    offerUndo(message, undo);
+  }
 
-  return { remove };
+  async function setField(target: Target): Promise<void> {
+    const done = await present<FieldSet>((close) => (
+      <SetFieldSheet template={target.template} chosen={chosenIn(target)} onClose={close} />
+    ));
+    if (done) await finish(target, done.message, done.undo, false);
+  }
+
+  async function move({ to, open, ...target }: MoveTarget): Promise<void> {
+    const suggested = to && { to: { collectionId: to.id }, name: to.name };
+    const done = await present<MoveDone>((close) => (
+      <MoveSheet
+        chosen={chosenIn(target)}
+        what={nameOf(target)}
+        suggested={suggested}
+        onClose={close}
+      />
+    ));
+    if (!done) return;
+    await finish(target, done.message, done.undo, !done.isCopy);
+    if (!done.opensItem) return;
+    if (open) open(editorAtPrice(done));
+    else navigation.push('ItemEditor', editorAtPrice(done));
+  }
+
+  async function remove(target: Target): Promise<void> {
+    const what = nameOf(target);
+    const warning = 'Photos and recordings go too. You can undo this for a few seconds.';
+    const action = target.title ? 'Delete item' : `Delete ${what}`;
+    if (!(await confirmLoss(`Delete ${what}?`, warning, action))) return;
+    const undo = await withProgressIfLong('Deleting', (job) => deleteItems(chosenIn(target), job));
+    await finish(target, `Deleted ${what}`, undo, true);
+  }
+
+  return {
+    setField: (target) => runOrTell('Could not set the field', () => setField(target)),
+    move: (target) => runOrTell('Could not move', () => move(target)),
+    remove: (target) => runOrTell('Could not delete', () => remove(target)),
+  };
 }

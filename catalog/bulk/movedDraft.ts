@@ -1,0 +1,65 @@
+// An item's unsaved changes, restated for the collection that it moves to.
+import { difference } from 'es-toolkit';
+
+import { fieldsWithDraft, reconciled, type Draft } from '../drafts';
+import { inputFor, rulesOf } from '../fields';
+import { notesFieldOf, withNoteLines } from '../keptInNotes';
+import { freeName } from '../naming';
+import type { FieldDef, Input, Template } from '../types';
+import { fitter } from './fitting';
+import type { Passage, PassageChoices } from './passage';
+
+/** Undefined where the other field cannot hold all of it. */
+function inputAcross(input: Input, from: FieldDef, to: FieldDef, { locale }: PassageChoices) {
+  // Save reads it afresh, and says so if it does not suit.
+  if (from.type === to.type) return input;
+  const parsed = rulesOf(from).parse(input, from, locale);
+  if (parsed.error !== undefined) return undefined;
+  if (parsed.value === undefined) return rulesOf(to).blank;
+  const { value, isWhole } = fitter(from, to)(parsed.value);
+  return isWhole ? inputFor(to, value, locale) : undefined;
+}
+
+/** What has no place there becomes a detail that the draft adds. `lines` are what the item's notes gained. */
+export function movedDraft(
+  given: Draft,
+  source: Template,
+  passage: Passage,
+  lines: string[],
+  choices: PassageChoices,
+): Draft {
+  const { collection, fields } = passage.template;
+  const draft = reconciled(given, source.fields);
+  const moved: Draft = {
+    ...draft,
+    collectionId: collection.id,
+    inputs: {},
+    addedFields: [],
+    addedOptions: {},
+    pickingFor: null,
+  };
+  for (const from of fieldsWithDraft(source.fields, draft)) {
+    const input = draft.inputs[from.id];
+    const isAdded = draft.addedFields.some(({ id }) => id === from.id);
+    if (input === undefined && !isAdded) continue;
+    const to = passage.partnerOf(from.id);
+    const across = to && input !== undefined ? inputAcross(input, from, to, choices) : undefined;
+    if (to && across !== undefined) {
+      moved.inputs[to.id] = across;
+      const isChoice = rulesOf(to).settings === 'options';
+      const missing = isChoice ? difference(across as string[], to.options) : [];
+      if (missing.length) moved.addedOptions[to.id] = missing;
+      continue;
+    }
+    const taken = [...fields, ...moved.addedFields].map(({ name }) => name);
+    const id = choices.newId();
+    const name = freeName(from.name, taken);
+    moved.addedFields.push({ ...from, id, name, collectionId: collection.id, required: false });
+    if (input !== undefined) moved.inputs[id] = input;
+  }
+  // Saving the draft's notes replaces the item's.
+  const notesId = notesFieldOf(fields)?.id ?? '';
+  const typedNotes = moved.inputs[notesId] as string | undefined;
+  if (typedNotes !== undefined) moved.inputs[notesId] = withNoteLines(typedNotes, lines);
+  return reconciled(moved, fields);
+}

@@ -1,0 +1,42 @@
+// Which field of another collection stands for each of this one's.
+import { rulesOf } from '../fields';
+import { sameName } from '../naming';
+import type { FieldDef } from '../types';
+
+type Match = (from: FieldDef, to: FieldDef) => boolean;
+
+/** Nothing is converted, so an amount under another currency's label would be wrong. */
+export const currenciesDiffer: Match = (from, to) =>
+  Boolean(from.isMoney && to.isMoney && from.currency && to.currency) &&
+  from.currency !== to.currency;
+
+const holdsFiles = (field: FieldDef) => Boolean(rulesOf(field).mediaKind);
+
+const areNamesakes: Match = (from, to) => sameName(from.name, to.name) && !(from.role && to.role);
+
+/** The name of an amount that has come from a collection with another currency. */
+export const labelledName = ({ name, currency }: FieldDef): string => `${name} (${currency})`;
+
+/** By preference. */
+const MATCHES: Match[] = [
+  (from, to) => from.role !== null && from.role === to.role,
+  (from, to) => areNamesakes(from, to) && from.type === to.type,
+  (from, to) => from.isMoney && to.isMoney && sameName(labelledName(from), to.name),
+  (from, to) => areNamesakes(from, to) && !holdsFiles(from) && !holdsFiles(to),
+  (from, to) => holdsFiles(from) && from.type === to.type,
+];
+
+/** By the id of the field that is left. No field is in two pairs. */
+export function pairFields(source: FieldDef[], target: FieldDef[]): Map<string, FieldDef> {
+  const pairs = new Map<string, FieldDef>();
+  const free = new Set(target);
+  for (const matches of MATCHES) {
+    for (const from of source.filter(({ id }) => !pairs.has(id))) {
+      const to = [...free].find((other) => matches(from, other) && !currenciesDiffer(from, other));
+      if (!to) continue;
+      pairs.set(from.id, to);
+      free.delete(to);
+    }
+  }
+  return pairs;
+}

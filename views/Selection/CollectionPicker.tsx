@@ -1,0 +1,81 @@
+import { useState, type ReactNode } from 'react';
+
+import { fold } from '@/catalog/folding';
+import { nameError, sameName } from '@/catalog/naming';
+import { Picture } from '@/components/media/Picture';
+import { NameDialog, present } from '@/components/overlay';
+import { Problem } from '@/components/Problem';
+import { Column, ListRow, TextField } from '@/components/themed';
+import { RADIUS, SPACE, TOUCH } from '@/constants/theme';
+import type { Destination } from '@/hooks/useBulkWrites';
+import { useOverviews } from '@/hooks/useCatalog';
+import { Refusal } from '@/utils/errors';
+import { cleanText, counted } from '@/utils/words';
+
+export interface Picked {
+  to: Destination;
+  name: string;
+}
+
+const COVER = { width: TOUCH, height: TOUCH, borderRadius: RADIUS.tile };
+
+/** What is typed finds a collection, or names a new one. */
+export function CollectionPicker({
+  exceptId,
+  onPick,
+}: {
+  exceptId: string;
+  onPick(picked: Picked): void;
+}): ReactNode {
+  const [typed, setTyped] = useState('');
+  const { data: all = [], error } = useOverviews();
+  const sought = cleanText(typed);
+  const found = all.filter(({ id, name }) => id !== exceptId && fold(name).includes(fold(sought)));
+  const isNewName = !nameError(sought) && !all.some(({ name }) => sameName(name, sought));
+
+  function pickNew(given: string): void {
+    const refusal = nameError(given);
+    if (refusal) throw new Refusal(refusal);
+    onPick({ to: { newName: given }, name: cleanText(given) });
+  }
+  const askName = () =>
+    present((close) => (
+      <NameDialog
+        title="New collection"
+        label="Collection name"
+        action="Continue"
+        initial={sought}
+        onSubmit={pickNew}
+        onClose={close}
+      />
+    ));
+
+  return (
+    <Column gap={SPACE.tight}>
+      <TextField
+        label="Find or name a collection"
+        placeholder="Find or name a collection"
+        autoCorrect={false}
+        returnKeyType="search"
+        onChangeText={setTyped}
+      />
+      <Problem error={error} />
+      {found.map(({ id, name, itemCount, coverThumb }) => (
+        <ListRow
+          key={id}
+          label={name}
+          help={counted(itemCount, 'item')}
+          onPress={() => onPick({ to: { collectionId: id }, name })}
+        >
+          <Picture file={coverThumb} style={COVER} />
+        </ListRow>
+      ))}
+      <ListRow
+        label={isNewName ? `New collection “${sought}”` : 'New collection'}
+        icon="add"
+        tone="action"
+        onPress={() => (isNewName ? pickNew(sought) : void askName())}
+      />
+    </Column>
+  );
+}

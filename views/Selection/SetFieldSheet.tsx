@@ -1,0 +1,66 @@
+import { useState, type ReactNode } from 'react';
+
+import { isSettable } from '@/catalog/bulk/setting';
+import { rulesOf } from '@/catalog/fields';
+import type { FieldDef, Template } from '@/catalog/types';
+import { Sheet, runOrTell, type Close } from '@/components/overlay';
+import { Button, Chip, Row } from '@/components/themed';
+import { newId } from '@/device/crypto';
+import type { Chosen } from '@/hooks/useBulkWrites';
+import { Refusal } from '@/utils/errors';
+import { counted } from '@/utils/words';
+
+import { askForDetail } from '../ItemEditor/askForDetail';
+import { SettingForm, type FieldSet } from './SettingForm';
+
+interface SetFieldSheetProps {
+  template: Template;
+  chosen: Chosen;
+  onClose: Close<FieldSet>;
+}
+
+export function SetFieldSheet({ template, chosen, onClose }: SetFieldSheetProps): ReactNode {
+  const [field, setField] = useState<FieldDef>();
+  const { fields } = template;
+
+  async function addDetail(): Promise<void> {
+    const spec = await askForDetail(fields, 'The whole collection gets this field when you apply.');
+    if (!spec) return;
+    if (!isSettable(spec))
+      throw new Refusal('Pictures and recordings are added one item at a time, in its editor.');
+    setField({ ...spec, id: newId(), collectionId: chosen.collectionId, order: fields.length });
+  }
+
+  return (
+    <Sheet
+      title={`Set field on ${counted(chosen.seqs.length, 'item')}`}
+      closeLabel="Cancel"
+      isPinned={Boolean(field)}
+      onClose={() => onClose()}
+    >
+      <Row wrap role="radiogroup" aria-label="Field">
+        {/* The others make way, so that the input and Apply fit above the keyboard. */}
+        {(field ? [field] : fields.filter(isSettable)).map((one) => (
+          <Chip
+            key={one.id}
+            role="radio"
+            label={one.name}
+            icon={rulesOf(one).icon}
+            selected={one === field}
+            onPress={() => setField(one)}
+          />
+        ))}
+        {field && <Chip label="Another field" tone="action" onPress={() => setField(undefined)} />}
+      </Row>
+      {field ? (
+        <SettingForm key={field.id} chosen={chosen} field={field} onApplied={onClose} />
+      ) : (
+        <Button
+          label="Add a detail"
+          icon="add"
+          onPress={() => runOrTell('Could not add a detail', addDetail)}
+        />
+      )}
+    </Sheet>
+  );
+}

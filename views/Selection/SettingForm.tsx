@@ -1,0 +1,135 @@
+// The field's own input, what applying it would do, and Apply.
+import { useState, type ReactNode } from 'react';
+
+import { mustHoldValue, outcomeOf, type Outcome, type Setting } from '@/catalog/bulk/setting';
+import { rulesOf } from '@/catalog/fields';
+import { withOptionChosen } from '@/catalog/fields/choices';
+import { optionError } from '@/catalog/naming';
+import type { FieldDef, Input } from '@/catalog/types';
+import { viewsOf } from '@/components/fields';
+import { withProgressIfLong } from '@/components/overlay/withProgressIfLong';
+import { Problem } from '@/components/Problem';
+import { Button, Column, ErrorText, Text } from '@/components/themed';
+import { SPACE } from '@/constants/theme';
+import { deviceLocale } from '@/device/locale';
+import { setField, useHoldings, type Chosen, type Undo } from '@/hooks/useBulkWrites';
+import { useSubmit } from '@/hooks/useSubmit';
+import { Refusal } from '@/utils/errors';
+import { cleanText, counted, thousands } from '@/utils/words';
+
+import { RadioChips } from './RadioChips';
+
+export interface FieldSet {
+  message: string;
+  undo: Undo;
+}
+
+type Mode = 'Set' | 'Add' | 'Remove' | 'Clear';
+
+function modesFor(field: FieldDef): Mode[] {
+  const { settings, isYesOrNo } = rulesOf(field);
+  const byOption: Mode[] = settings === 'options' && !field.chooseOne ? ['Add', 'Remove'] : [];
+  return isYesOrNo || mustHoldValue(field) ? ['Set', ...byOption] : ['Set', ...byOption, 'Clear'];
+}
+
+/** An empty input asks for nothing: clearing has to be chosen. */
+function readSetting(
+  mode: Mode,
+  field: FieldDef,
+  input: Input,
+): { setting?: Setting; error?: string } {
+  if (mode === 'Clear') return { setting: { kind: 'set', value: undefined } };
+  const rules = rulesOf(field);
+  const parsed = rules.parse(input, field, deviceLocale());
+  if (parsed.error !== undefined) return { error: parsed.error };
+  const { value } = parsed;
+  if (value === undefined && !rules.isYesOrNo) return {};
+  if (mode === 'Set') return { setting: { kind: 'set', value } };
+  return { setting: { kind: mode === 'Add' ? 'add' : 'remove', options: value as string[] } };
+}
+
+function inWords({ changed, replaced, spared }: Outcome, mode: Mode, { name }: FieldDef): string {
+  const holders = replaced === 1 ? 'holds' : 'hold';
+  return [
+    changed ? `${counted(changed, 'item')} will change.` : 'No item will change.',
+    mode === 'Set' && replaced && `${thousands(replaced)} ${holders} another value now.`,
+    spared && `${thousands(spared)} will not, because ${name} is required.`,
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+interface SettingFormProps {
+  chosen: Chosen;
+  field: FieldDef;
+  onApplied(done: FieldSet): void;
+}
+
+export function SettingForm({ chosen, field: given, onApplied }: SettingFormProps): ReactNode {
+  const [field, setGrown] = useState(given);
+  const [mode, setMode] = useState<Mode>('Set');
+  const [input, setInput] = useState(rulesOf(given).blank);
+  const [showsError, setShowsError] = useState(false);
+  const holdings = useHoldings(chosen, field);
+  const { Input } = viewsOf(field);
+  const modes = modesFor(field);
+  const { setting, error } = readSetting(mode, field, input);
+  const outcome = setting && holdings.data && outcomeOf(holdings.data, field, setting);
+  const canApply = Boolean(error ?? outcome?.changed);
+
+  const { submit, isBusy, failure } = useSubmit(async () => {
+    setShowsError(Boolean(error));
+    if (!setting || !canApply) return;
+    const undo = await withProgressIfLong(`Setting ${field.name}`, (job) =>
+      setField(chosen, field, setting, job),
+    );
+    const verb = mode === 'Clear' ? 'Cleared' : mode === 'Set' ? 'Set' : 'Changed';
+    onApplied({ message: `${verb} ${field.name} on ${counted(undo.itemCount, 'item')}`, undo });
+  });
+
+  function addOption(typed: string): void {
+    const refusal = optionError(typed, field.options);
+    if (refusal) throw new Refusal(refusal);
+    const option = cleanText(typed);
+    setGrown({ ...field, options: [...field.options, option] });
+    setInput(withOptionChosen(input as string[], option, field));
+  }
+
+  return (
+    <>
+      {modes.length > 1 && (
+        <RadioChips label="Change" options={modes} selected={mode} onChange={setMode} />
+      )}
+      {mode !== 'Clear' && (
+        <Column gap={SPACE.tight}>
+          <Input
+            field={field}
+            value={input}
+            invalid={showsError && Boolean(error)}
+            isActive
+            keyboard={{
+              autoFocus: true,
+              ...(rulesOf(field).singleLine && { returnKeyType: 'done' }),
+            }}
+            onAddOption={mode === 'Remove' ? undefined : addOption}
+            onChange={setInput}
+          />
+          <ErrorText>{showsError ? error : undefined}</ErrorText>
+        </Column>
+      )}
+      {outcome && (
+        <Text quiet role="status" aria-live="polite">
+          {inWords(outcome, mode, field)}
+        </Text>
+      )}
+      <Problem error={failure ?? holdings.error} />
+      <Button
+        label={`Apply to ${counted(outcome?.changed || chosen.seqs.length, 'item')}`}
+        icon="checkmark"
+        tone="confirm"
+        disabled={isBusy || !canApply}
+        onPress={() => submit()}
+      />
+    </>
+  );
+}
