@@ -12,13 +12,12 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 
 import { CrashGuard } from '@/components/CrashGuard';
-import { EmptyState } from '@/components/EmptyState';
-import { Button, Column } from '@/components/themed';
+import { Column } from '@/components/themed';
 import { AppTheme } from '@/components/themed/AppTheme';
 import { FONT } from '@/constants/theme';
-import { useBoot } from '@/hooks/useBoot';
+import { useBoot, type Boot } from '@/hooks/useBoot';
 import { useStoreValue } from '@/hooks/useStore';
-import { describeError } from '@/utils/errors';
+import { OpenFailure, Updating } from '@/views/Opening/OpeningView';
 
 import { LockGate, type LockGateProps } from './LockGate';
 
@@ -36,17 +35,24 @@ function Themed(props: LockGateProps): ReactNode {
   );
 }
 
-function OpenFailure({ error, onRetry }: { error: unknown; onRetry(): void }): ReactNode {
+function Booted({ boot }: { boot: Exclude<Boot, { phase: 'opening' }> }): ReactNode {
+  if (boot.phase === 'ready') {
+    return (
+      <StoreProvider store={boot.store}>
+        <QueryClientProvider client={boot.queryClient}>
+          <Themed wasReplaced={boot.wasReplaced} followsLoss={boot.followsLoss} />
+        </QueryClientProvider>
+      </StoreProvider>
+    );
+  }
   return (
     <AppTheme choice="system">
       <Column flex={1} backgroundColor="canvas">
-        <EmptyState
-          icon="alert-circle"
-          title="The catalogue could not be opened"
-          help={`${describeError(error)}\nNothing was erased.`}
-        >
-          <Button label="Try again" icon="refresh" onPress={onRetry} />
-        </EmptyState>
+        {boot.phase === 'failed' ? (
+          <OpenFailure error={boot.error} />
+        ) : (
+          <Updating percent={boot.percent} />
+        )}
       </Column>
     </AppTheme>
   );
@@ -54,7 +60,7 @@ function OpenFailure({ error, onRetry }: { error: unknown; onRetry(): void }): R
 
 export function App(): ReactNode {
   const [fontsLoaded, fontFailure] = useFonts(FONTS);
-  const { boot, wasWiped, retry, wipe } = useBoot();
+  const boot = useBoot();
   const isSettled = (fontsLoaded || fontFailure !== null) && boot.phase !== 'opening';
 
   useEffect(() => {
@@ -63,18 +69,10 @@ export function App(): ReactNode {
 
   if (!isSettled) return null;
   return (
-    <GestureHandlerRootView style={{ flex: 1 }}>
+    <GestureHandlerRootView>
       <SafeAreaProvider>
         <KeyboardProvider>
-          {boot.phase === 'failed' ? (
-            <OpenFailure error={boot.error} onRetry={retry} />
-          ) : (
-            <StoreProvider store={boot.store}>
-              <QueryClientProvider client={boot.queryClient}>
-                <Themed wasWiped={wasWiped} onWipe={wipe} />
-              </QueryClientProvider>
-            </StoreProvider>
-          )}
+          <Booted boot={boot} />
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

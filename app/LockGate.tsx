@@ -6,16 +6,15 @@ import { OverlayHost } from '@/components/overlay/OverlayHost';
 import { Column } from '@/components/themed';
 import { Veil } from '@/device/Veil';
 import { useAppLock } from '@/hooks/useAppLock';
+import { wipe, type Ready } from '@/hooks/useBoot';
 import { LockView } from '@/views/Lock/LockView';
+import { AfterLoss } from '@/views/Opening/AfterLoss';
 
 import { Navigator } from './Navigator';
 
-export interface LockGateProps {
-  wasWiped: boolean;
-  onWipe(): Promise<void>;
-}
+export type LockGateProps = Pick<Ready, 'wasReplaced' | 'followsLoss'>;
 
-export function LockGate({ wasWiped, onWipe }: LockGateProps): ReactNode {
+export function LockGate({ wasReplaced, followsLoss }: LockGateProps): ReactNode {
   const { state, unlock } = useAppLock();
   const [startedLocked] = useState(state === 'launch');
   const isCovered = state !== 'open';
@@ -24,14 +23,15 @@ export function LockGate({ wasWiped, onWipe }: LockGateProps): ReactNode {
       {state !== 'launch' && (
         <Veil inert={isCovered} hidden={isCovered}>
           <OverlayHost isLocked={isCovered}>
-            <Navigator ignoresLaunchLink={startedLocked || wasWiped} isLocked={isCovered} />
+            <Navigator ignoresLaunchLink={startedLocked || wasReplaced} isLocked={isCovered} />
+            {followsLoss && <AfterLoss />}
           </OverlayHost>
         </Veil>
       )}
       {(state === 'launch' || state === 'locked') && (
         <Veil inert={false}>
           <LockView
-            onWipe={onWipe}
+            onWipe={wipe}
             onUnlock={() => {
               Keyboard.dismiss();
               unlock();

@@ -21,6 +21,8 @@ interface Settings {
   lastBackupAt: string;
   /** Items added, changed or deleted since the last backup that is known to be kept. */
   changesSinceBackup: number;
+  /** What lay in the media folder when this database was created: an earlier one owned it. */
+  setAsideFiles: string[];
   [reduxState: `persist:${string}`]: string;
 }
 

@@ -1,37 +1,65 @@
 import type { QueryClient } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 
 import { openCatalog, wipeEverything } from '@/services/lifecycle';
+import { setCatalogAside } from '@/services/recovery';
 import { loadStore, type AppStore } from '@/store';
+import { observable } from '@/utils/observable';
 
 import { createQueryClient } from './queryClient';
+import { useObservable } from './useObservable';
+
+export interface Ready {
+  phase: 'ready';
+  store: AppStore;
+  queryClient: QueryClient;
+  /** The address that the app was opened at belongs to a catalogue that has gone. */
+  wasReplaced: boolean;
+  /** It was created just now, beside the files of one that was lost. */
+  followsLoss: boolean;
+}
 
 export type Boot =
   | { phase: 'opening' }
+  | { phase: 'updating'; percent: number }
   | { phase: 'failed'; error: unknown }
-  | { phase: 'ready'; store: AppStore; queryClient: QueryClient };
+  | Ready;
 
-export function useBoot(): { boot: Boot; wasWiped: boolean; retry(): void; wipe(): Promise<void> } {
-  const [boot, setBoot] = useState<Boot>({ phase: 'opening' });
-  const [wasWiped, setWasWiped] = useState(false);
-  const isOpening = boot.phase === 'opening';
+const boot = observable<Boot>({ phase: 'opening' });
 
+const fail = (error: unknown) => boot.set({ phase: 'failed', error });
+
+async function open(wasReplaced: boolean): Promise<void> {
+  boot.set({ phase: 'opening' });
+  const { followsLoss } = await openCatalog({
+    onProgress: (done, total) =>
+      boot.set({ phase: 'updating', percent: Math.floor((done / total) * 100) }),
+  });
+  const store = await loadStore();
+  boot.set({ phase: 'ready', store, queryClient: createQueryClient(), wasReplaced, followsLoss });
+}
+
+export function retry(): void {
+  open(false).catch(fail);
+}
+
+export async function wipe(): Promise<void> {
+  await wipeEverything();
+  open(true).catch(fail);
+}
+
+/** Sets a damaged catalogue aside and opens a new one. */
+export function startAgain(): void {
+  boot.set({ phase: 'opening' });
+  setCatalogAside()
+    .then(() => open(true))
+    .catch(fail);
+}
+
+export function useBoot(): Boot {
   useEffect(() => {
-    if (!isOpening) return;
-    openCatalog()
-      .then(loadStore)
-      .then(
-        (store) => setBoot({ phase: 'ready', store, queryClient: createQueryClient() }),
-        (error: unknown) => setBoot({ phase: 'failed', error }),
-      );
-  }, [isOpening]);
-
-  const retry = () => setBoot({ phase: 'opening' });
-  async function wipe(): Promise<void> {
-    await wipeEverything();
-    setWasWiped(true);
     retry();
-  }
-
-  return { boot, wasWiped, retry, wipe };
+    return () => boot.set({ phase: 'opening' });
+  }, []);
+  return useObservable(boot);
 }

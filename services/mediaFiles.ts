@@ -1,12 +1,11 @@
 // Naming, copying and clearing up the files in the media folder.
 import { attempt, chunk, delay } from 'es-toolkit';
 
-import { filesOf } from '@/catalog/items';
 import { withSql } from '@/db/connection';
-import { readDrafts } from '@/db/drafts';
-import { readFileNames } from '@/db/media';
+import { findStrayFiles } from '@/db/strayFiles';
 import { newId } from '@/device/crypto';
 import { files } from '@/device/files';
+import { Refusal } from '@/utils/errors';
 import type { Job } from '@/utils/job';
 import { asRunningJob } from '@/utils/runningJobs';
 
@@ -14,6 +13,9 @@ const DELETE_BATCH = 200;
 
 /** Set while a sweep runs: a file being imported has no record yet. */
 let namedDuringSweep: Set<string> | null = null;
+
+/** Set while a backup copies files: what is deleted meanwhile is still in its snapshot. */
+let heldDeletions: string[][] | null = null;
 
 /** Names are never reused, so a cached picture is never a stale one. */
 function newFileName(extension: string): string {
@@ -24,6 +26,7 @@ function newFileName(extension: string): string {
 
 /** Never fails: the change has already committed, and the next sweep takes what is left. */
 export async function deleteFiles(names: string[], { onProgress }: Job = {}): Promise<void> {
+  if (heldDeletions) return void heldDeletions.push(names);
   let done = 0;
   for (const batch of chunk(names, DELETE_BATCH)) {
     await Promise.allSettled(batch.map((name) => files.remove('media', name)));
@@ -31,6 +34,17 @@ export async function deleteFiles(names: string[], { onProgress }: Job = {}): Pr
     onProgress?.(done, names.length);
     // Deleting is synchronous on phones, so the screen needs a turn.
     if (done < names.length) await delay(0);
+  }
+}
+
+export async function withDeletionsHeld<T>(work: () => Promise<T>): Promise<T> {
+  if (heldDeletions) throw new Refusal('A backup is already being made.');
+  const held = (heldDeletions = []);
+  try {
+    return await work();
+  } finally {
+    heldDeletions = null;
+    await deleteFiles(held.flat());
   }
 }
 
@@ -64,11 +78,8 @@ export async function sweepStrayFiles(): Promise<void> {
   const spared = (namedDuringSweep = new Set<string>());
   try {
     const present = await files.list('media');
-    const inUse = await withSql(async (sql) => {
-      const drafted = (await readDrafts(sql)).flatMap((draft) => filesOf(draft.media));
-      return new Set([...(await readFileNames(sql)), ...drafted]);
-    });
-    await deleteFiles(present.filter((name) => !inUse.has(name) && !spared.has(name)));
+    const strays = await withSql((sql) => findStrayFiles(sql, present));
+    await deleteFiles(strays.filter((name) => !spared.has(name)));
   } finally {
     namedDuringSweep = null;
   }

@@ -131,6 +131,7 @@ module.exports = {
   willPickDocuments,
   willDismissShareSheet: () => void state.shareAnswers.push(false),
   willLeaveShareSheetOpen,
+  databasePath: () => path.join(state.documents, 'SQLite', 'catalog.db'),
   mediaPath,
   mediaFiles: () => filesUnder(mediaPath()),
   cacheFiles: () => filesUnder(state.cache),

@@ -1,11 +1,13 @@
 // The schema. A released migration is never edited: add another to the end.
 import { Refusal } from '@/utils/errors';
 
-import { disconnect, transact, withSql } from '../connection';
+import { disconnect, transact, withSql, type Sql } from '../connection';
+import { FILE_LAYOUT } from '../space';
 import { first } from './first';
 import { second } from './second';
 
 const MIGRATIONS = [first, second];
+export const DATABASE_VERSION = MIGRATIONS.length;
 
 const CONNECTION_SETTINGS = `
   PRAGMA foreign_keys = ON;
@@ -15,22 +17,25 @@ const CONNECTION_SETTINGS = `
   PRAGMA cache_size = -32000;
   PRAGMA temp_store = MEMORY;`;
 
-export async function migrate(): Promise<{ wasCreated: boolean }> {
+/** Zero for a database that is still empty. One from a newer release is refused untouched. */
+export async function readVersion(): Promise<number> {
   const version = await withSql((sql) => sql.json<number>('PRAGMA user_version'));
-  if (version > MIGRATIONS.length) {
-    // So that nothing, the error log included, writes to it.
-    await disconnect();
-    throw new Refusal(
-      'This catalogue was saved by a newer version of the app. Update the app to open it.',
-    );
-  }
-  await withSql((sql) => sql.exec(CONNECTION_SETTINGS));
-  for (const [index, migration] of MIGRATIONS.entries()) {
-    if (index < version) continue;
-    await transact(async (sql) => {
-      await migration(sql);
-      await sql.exec(`PRAGMA user_version = ${index + 1}`);
-    });
-  }
-  return { wasCreated: version === 0 };
+  if (version <= MIGRATIONS.length) return version;
+  // So that nothing, the error log included, writes to it.
+  await disconnect();
+  throw new Refusal(
+    'This catalogue was saved by a newer version of the app. Update the app to open it.',
+  );
+}
+
+/** All or nothing, together with `fill`, which is given a database that has just been created. */
+export async function migrate(fill?: (sql: Sql) => Promise<void>): Promise<void> {
+  const version = await readVersion();
+  await withSql((sql) => sql.exec((version ? '' : FILE_LAYOUT) + CONNECTION_SETTINGS));
+  if (version === MIGRATIONS.length) return;
+  await transact(async (sql) => {
+    for (const migration of MIGRATIONS.slice(version)) await migration(sql);
+    if (!version) await fill?.(sql);
+    await sql.exec(`PRAGMA user_version = ${MIGRATIONS.length}`);
+  });
 }

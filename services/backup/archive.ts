@@ -1,76 +1,118 @@
-// Opens a backup's ZIP. Entries are looked up by name and never written under it.
-import { Uint8ArrayWriter, ZipReader, type FileEntry } from '@zip.js/zip.js';
+// Reads a backup's ZIP. Entries are looked up by name and never written under it.
+import { ZipReader, type FileEntry } from '@zip.js/zip.js';
 
-import { CATALOG_ENTRY, MEDIA_FOLDER, NOT_A_BACKUP } from '@/catalog/backupFormat';
+import { BACKUP_FORMAT, CATALOG_ENTRY, MEDIA_FOLDER } from '@/catalog/backupFormat';
 import { LIMITS } from '@/constants/limits';
 import type { FileReader } from '@/device/fileTypes';
-import type { Write } from '@/device/writeFile';
-import { Refusal, messageOf } from '@/utils/errors';
+import { Refusal } from '@/utils/errors';
+import { giveWay, type Job } from '@/utils/job';
+import { listReader } from '@/utils/jsonLists';
 
-import { ZipSource, zipSink } from './zip';
+import { ZipSource, zipSink, type WriteBytes } from './zip';
+
+const NOT_A_BACKUP = 'This file is not a backup made by this app.';
+const CUT_SHORT = 'This backup is cut short or damaged. Copy the file again, then retry.';
+const LISTS = ['collections', 'fields', 'items', 'media'];
+
+/** Thrown for an entry whose bytes are not the ones that were packed. */
+class Spoilt extends Error {}
+
+export interface PackedFile {
+  /** Inside the media folder. */
+  name: string;
+  unpack(write: WriteBytes): Promise<void>;
+}
 
 export interface Archive {
-  catalogJson: string;
-  hasMedia(name: string): boolean;
-  extractMedia(name: string, write: Write): Promise<unknown>;
+  /** Resolves with false if the text has changed since it was packed. */
+  readCatalog(visit: (list: string, record: unknown) => void): Promise<boolean>;
+  mediaFiles(): AsyncGenerator<PackedFile>;
 }
 
-const CUT_SHORT = 'This backup is cut short or damaged. Copy the file again, then retry.';
-const VERIFIED = { checkCrc32: true };
-
-function unreadable(entry: FileEntry) {
-  return (error: unknown): never => {
-    throw new Refusal(
-      `This backup is damaged: “${entry.filename}” cannot be read. ${messageOf(error)}.`,
-    );
-  };
-}
-
-async function listFiles(file: FileReader): Promise<Map<string, FileEntry>> {
-  try {
-    const entries = await new ZipReader(new ZipSource(file)).getEntries();
-    return new Map(
-      entries.flatMap((entry) =>
-        entry.directory ? [] : [[entry.filename.replaceAll('\\', '/'), entry]],
-      ),
-    );
-  } catch (error) {
+/** One at a time: each entry takes 6 kB for as long as it is held. */
+async function* entriesOf(file: FileReader, job: Job): AsyncGenerator<[string, FileEntry]> {
+  const entries = new ZipReader(new ZipSource(file)).getEntriesGenerator();
+  const refuse = async (cause: unknown): Promise<never> => {
     const start = file.size < 2 ? '' : String.fromCharCode(...(await file.read(0, 2)));
-    throw new Refusal(start === 'PK' ? CUT_SHORT : NOT_A_BACKUP, { cause: error });
+    throw new Refusal(start === 'PK' ? CUT_SHORT : NOT_A_BACKUP, { cause });
+  };
+  for (;;) {
+    await giveWay(job);
+    const { done, value: entry } = await entries.next().catch(refuse);
+    if (done) return;
+    if (!entry.directory) yield [entry.filename.replaceAll('\\', '/'), entry];
   }
 }
 
-export async function openArchive(file: FileReader): Promise<Archive> {
-  const entries = await listFiles(file);
-  // Unpacked and zipped again, a backup gains a folder around it.
-  const [path] = [...entries.keys()]
-    .filter((name) => `/${name}`.endsWith(`/${CATALOG_ENTRY}`))
-    .sort((one, other) => one.length - other.length);
-  const catalog = path && entries.get(path);
-  if (!catalog) throw new Refusal(NOT_A_BACKUP);
+async function unpack(entry: FileEntry, write: WriteBytes, checkCrc32 = true) {
+  let latestWrite = Promise.resolve();
+  const sink = zipSink((bytes) => (latestWrite = write(bytes)));
+  await entry.getData(sink, { checkCrc32 }).catch(async (cause: unknown) => {
+    // A write that failed or was cancelled throws here, and is no fault of the backup.
+    await latestWrite;
+    throw new Spoilt(entry.filename, { cause });
+  });
+}
+
+/** Unpacked and zipped again, a backup gains a folder around it. */
+async function findCatalog(file: FileReader, job: Job): Promise<[string, FileEntry]> {
+  let found: [folder: string, entry: FileEntry] | undefined;
+  for await (const [path, entry] of entriesOf(file, job)) {
+    if (!`/${path}`.endsWith(`/${CATALOG_ENTRY}`)) continue;
+    const folder = path.slice(0, -CATALOG_ENTRY.length);
+    if (!found || folder.length < found[0].length) found = [folder, entry];
+    if (!folder) break;
+  }
+  if (!found) throw new Refusal(NOT_A_BACKUP);
+  return found;
+}
+
+function checkOutline(outline: Record<string, unknown> | null): void {
+  if (!outline) throw new Refusal(CUT_SHORT);
+  if (typeof outline.format !== 'number' || outline.format < 1) throw new Refusal(NOT_A_BACKUP);
+  if (outline.format > BACKUP_FORMAT) {
+    throw new Refusal(
+      'This backup was made by a newer version of the app. Update the app to restore it.',
+    );
+  }
+  if (!LISTS.every((list) => Array.isArray(outline[list]))) throw new Refusal(CUT_SHORT);
+}
+
+export async function openArchive(file: FileReader, job: Job): Promise<Archive> {
+  const [folder, catalog] = await findCatalog(file, job);
   if (catalog.uncompressedSize > LIMITS.backupCatalogBytes) {
     throw new Refusal(
       `This backup has more than the ${LIMITS.backupCatalogBytes / 2 ** 20} MB of text that can be restored.`,
     );
   }
-  const mediaEntry = (name: string) =>
-    entries.get(path.slice(0, -CATALOG_ENTRY.length) + MEDIA_FOLDER + name);
   return {
-    catalogJson: new TextDecoder().decode(
-      await catalog.getData(new Uint8ArrayWriter(), VERIFIED).catch(unreadable(catalog)),
-    ),
-    hasMedia: (name) => Boolean(mediaEntry(name)),
-    async extractMedia(name, write) {
-      const entry = mediaEntry(name);
-      if (!entry)
-        throw new Refusal(`This backup is damaged: the file “${name}” is missing from it.`);
-      let latestWrite = Promise.resolve();
-      const sink = zipSink((bytes) => (latestWrite = write(bytes)));
-      return entry.getData(sink, VERIFIED).catch(async (error: unknown) => {
-        // A write that failed or was cancelled throws here, and is no fault of the backup.
-        await latestWrite;
-        return unreadable(entry)(error);
-      });
+    async readCatalog(visit) {
+      const [reader, decoder] = [listReader(visit), new TextDecoder()];
+      const read = (bytes: Uint8Array) => {
+        reader.push(decoder.decode(bytes, { stream: true }));
+        return giveWay(job);
+      };
+      // Checked in a pass of its own: zip.js holds back the end of an entry that fails.
+      const isIntact = await unpack(catalog, () => giveWay(job)).then(() => true, ifSpoilt(false));
+      await unpack(catalog, read, false).catch(ifSpoilt(undefined));
+      checkOutline(reader.end() as Record<string, unknown> | null);
+      return isIntact;
     },
+
+    async *mediaFiles() {
+      const prefix = folder + MEDIA_FOLDER;
+      for await (const [path, entry] of entriesOf(file, job)) {
+        if (!path.startsWith(prefix)) continue;
+        yield { name: path.slice(prefix.length), unpack: (write) => unpack(entry, write) };
+      }
+    },
+  };
+}
+
+/** For `catch`: any other failure is the device's, and stops the restore. */
+export function ifSpoilt<T>(instead: T): (error: unknown) => T {
+  return (error) => {
+    if (error instanceof Spoilt) return instead;
+    throw error;
   };
 }

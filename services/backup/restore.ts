@@ -1,145 +1,121 @@
 // Adds a backup's collections beside the existing ones: files first, then one transaction.
-import { chunk, groupBy, mapKeys, memoize, sumBy } from 'es-toolkit';
+import { chunk, sumBy, uniq } from 'es-toolkit';
 
-import { readCatalog, type BackedUpCollection } from '@/catalog/backupFormat';
-import { extensionOf } from '@/catalog/fileNames';
-import { withMediaIds } from '@/catalog/items';
+import type { BackedUpCollection } from '@/catalog/backupFormat';
+import { BackupReading } from '@/catalog/backupReading';
+import { renewed } from '@/catalog/backupRenewing';
 import { freeName } from '@/catalog/naming';
-import type { Media } from '@/catalog/types';
-import { withFieldIds } from '@/catalog/views';
-import { applyBatch } from '@/db/changes';
-import { transact, type Sql } from '@/db/connection';
+import type { Sql } from '@/db/connection';
 import { BATCH_SIZE } from '@/db/items';
 import { readAllTemplates } from '@/db/templates';
 import { writeView } from '@/db/viewChoices';
 import { newId } from '@/device/crypto';
 import { files } from '@/device/files';
-import { writeFile } from '@/device/writeFile';
-import { isStorageFull } from '@/utils/errors';
-import { advance, type Job } from '@/utils/job';
+import type { FileReader } from '@/device/fileTypes';
+import { Cancelled, Refusal } from '@/utils/errors';
+import { advance, stopIfCancelled, type Job } from '@/utils/job';
 
 import { addingFiles, discardTemporary } from '../mediaFiles';
-import { makeThumbnail } from '../mediaImport';
-import { openArchive, type Archive } from './archive';
-import { cancellable } from './zip';
+import { write, type Batch } from '../writing';
+import { openArchive } from './archive';
+import { unpackMedia } from './unpacking';
+
+export interface RestoreJob extends Job {
+  /** Asked before anything is added. Without it, a damaged backup is refused. */
+  acceptsLosses?(losses: string[]): Promise<boolean>;
+}
 
 export interface Restored {
   collectionNames: string[];
   items: number;
+  drafts: number;
   files: number;
 }
 
-/** Opening a file costs more than filling a small one, so several are under way at once. */
-const FILES_AT_ONCE = 8;
+const CHANGED_TEXT = 'Some of its text, which may be restored with a mistake in it';
 
-function withNewIds({
-  collection,
-  fields,
-  view,
-  items,
-  media,
-}: BackedUpCollection): BackedUpCollection {
-  const collectionId = newId();
-  const fieldIds = new Map(fields.map(({ id }) => [id, newId()]));
-  const [itemId, mediaId] = [memoize((_: string) => newId()), memoize((_: string) => newId())];
-  const fieldId = (id: string) => fieldIds.get(id) ?? id;
-  const cover = media.find(({ id }) => id === collection.coverMediaId);
+/** A name that is taken gets a number. The backup's own collections may share one. */
+async function giveFreeNames(sql: Sql, shelves: BackedUpCollection[]): Promise<void> {
+  const existing = (await readAllTemplates(sql)).map(({ collection }) => collection.name);
+  for (const { collection } of shelves) {
+    if (freeName(collection.name, existing) === collection.name) continue;
+    const restored = shelves.map((shelf) => shelf.collection.name);
+    collection.name = freeName(collection.name, [...existing, ...restored]);
+  }
+}
+
+function batchOf(sql: Sql, shelves: BackedUpCollection[], onItems: (count: number) => void): Batch {
+  const copies = shelves.map((shelf) => renewed(shelf, newId));
   return {
-    collection: {
-      ...collection,
-      id: collectionId,
-      coverMediaId: cover ? mediaId(cover.id) : null,
+    keepsDates: true,
+    templates: copies.map(({ template }) => ({ after: template })),
+    drafts: copies.flatMap(({ drafts }) => drafts.map((after) => ({ after }))),
+    async items(apply) {
+      for (const [at, { template, view, renewItem }] of copies.entries()) {
+        await writeView(sql, template.collection.id, view);
+        for (const some of chunk(shelves[at]!.items, BATCH_SIZE)) {
+          await apply(some.map((item) => ({ after: renewItem(item) })));
+          onItems(some.length);
+        }
+      }
     },
-    view: withFieldIds(view, fieldId),
-    fields: fields.map((field) => ({ ...field, id: fieldId(field.id), collectionId })),
-    items: items.map((item) => ({
-      ...item,
-      id: itemId(item.id),
-      collectionId,
-      values: mapKeys(withMediaIds(item.values, fields, mediaId), (_, id) => fieldId(id)),
-    })),
-    media: media.map((record) => ({
-      ...record,
-      id: mediaId(record.id),
-      itemId: itemId(record.itemId),
-    })),
   };
 }
 
-/** Points the record at its files under their new names. */
-async function extract(
-  archive: Archive,
-  record: Media,
-  nameFile: (extension: string) => string,
-  job: Job,
-) {
-  const copyOut = async (entry: string) => {
-    const name = nameFile(extensionOf(entry, 'bin'));
-    await writeFile('media', name, (write) => archive.extractMedia(entry, cancellable(write, job)));
-    return name;
-  };
-  const packedThumbnail =
-    record.thumbUri && archive.hasMedia(record.thumbUri) ? record.thumbUri : null;
-  record.localUri = await copyOut(record.localUri);
-  record.thumbUri = packedThumbnail && (await copyOut(packedThumbnail));
-  if (record.thumbUri || !record.mime.startsWith('image/')) return;
-  record.thumbUri = await makeThumbnail(record.localUri, nameFile).catch((error: unknown) => {
-    if (isStorageFull(error)) throw error;
-    return null;
+async function agreeToLosses(losses: string[], canRestoreRest: boolean, job: RestoreJob) {
+  if (!losses.length) return;
+  if (!canRestoreRest || !job.acceptsLosses) {
+    throw new Refusal(`This backup is damaged. This cannot be read: ${losses[0]}.`);
+  }
+  if (!(await job.acceptsLosses(losses))) throw new Cancelled();
+  stopIfCancelled(job);
+}
+
+async function restoreFrom(file: FileReader, job: RestoreJob): Promise<Restored> {
+  const archive = await openArchive(file, job);
+  const reading = new BackupReading();
+  const isIntact = await archive.readCatalog((list, record) => reading.add(list, record));
+  const shelves = await reading.finish(job);
+  const items = sumBy(shelves, (shelf) => shelf.items.length);
+  const countMedia = () =>
+    sumBy(shelves, (shelf) => sumBy(shelf.items, ({ media }) => media.length));
+  // Most records have two files, and a file takes longer than an item.
+  const fileSteps = 4 * countMedia();
+  let itemsDone = 0;
+
+  return addingFiles(async (nameFile) => {
+    const lostFiles = await unpackMedia(archive, shelves, nameFile, {
+      signal: job.signal,
+      onProgress: (done, total) =>
+        job.onProgress?.((done / total) * fileSteps, fileSteps + items || 1),
+    });
+    const losses = uniq([...reading.losses, ...lostFiles, ...(isIntact ? [] : [CHANGED_TEXT])]);
+    await agreeToLosses(losses, shelves.length > 0, job);
+    await write(async (sql) => {
+      await giveFreeNames(sql, shelves);
+      return batchOf(sql, shelves, (count) =>
+        advance(job, fileSteps + (itemsDone += count), fileSteps + items),
+      );
+    }, job);
+    return {
+      collectionNames: shelves.map(({ collection }) => collection.name),
+      items,
+      drafts: sumBy(shelves, ({ drafts }) => drafts.length),
+      files: countMedia(),
+    };
   });
 }
 
-async function insert(
-  sql: Sql,
-  restored: BackedUpCollection[],
-  onItems: (count: number) => void,
-): Promise<string[]> {
-  const names = (await readAllTemplates(sql)).map(({ collection }) => collection.name);
-  const existing = [...names];
-  for (const { collection, fields, view, items, media } of restored) {
-    const isTaken = freeName(collection.name, existing) !== collection.name;
-    const name = isTaken ? freeName(collection.name, names) : collection.name;
-    names.push(name);
-    const mediaOf = groupBy(media, ({ itemId }) => itemId);
-    await applyBatch(sql, {
-      templates: [{ after: { collection: { ...collection, name }, fields } }],
-      keepsDates: true,
-      async items(apply) {
-        for (const batch of chunk(items, BATCH_SIZE)) {
-          await apply(batch.map((item) => ({ after: { ...item, media: mediaOf[item.id] ?? [] } })));
-          onItems(batch.length);
-        }
-      },
-    });
-    await writeView(sql, collection.id, view);
-  }
-  return names.slice(existing.length);
-}
-
-export async function restoreBackup(uri: string, job: Job = {}): Promise<Restored> {
-  const file = await files.openReader(uri);
+export async function restoreBackup(uri: string, job: RestoreJob = {}): Promise<Restored> {
+  let file: FileReader | undefined;
   try {
-    const archive = await openArchive(file);
-    const restored = readCatalog(archive.catalogJson).map(withNewIds);
-    const media = restored.flatMap((collection) => collection.media);
-    const items = sumBy(restored, (collection) => collection.items.length);
-    let done = 0;
-    const step = (count: number) => advance(job, (done += count), media.length + items);
-
-    return await addingFiles(async (nameFile) => {
-      for (const batch of chunk(media, FILES_AT_ONCE)) {
-        // Every write must have ended before a failure clears the new files away.
-        const outcomes = await Promise.allSettled(
-          batch.map((record) => extract(archive, record, nameFile, job)),
-        );
-        for (const outcome of outcomes) if (outcome.status === 'rejected') throw outcome.reason;
-        step(batch.length);
-      }
-      const collectionNames = await transact((sql) => insert(sql, restored, step));
-      return { collectionNames, items, files: media.length };
-    });
+    file = await files.openReader(uri);
+    return await restoreFrom(file, job);
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    throw new Refusal(`${error.message} Nothing was changed.`, { cause: error });
   } finally {
-    file.close();
+    file?.close();
     discardTemporary(uri);
   }
 }

@@ -6,6 +6,9 @@ module.exports = {
     requireAlive();
     state.keychain.set(key, value);
   },
+  async getItemAsync(key) {
+    return state.keychain.get(key) ?? null;
+  },
   async deleteItemAsync(key) {
     requireAlive();
     state.keychain.delete(key);

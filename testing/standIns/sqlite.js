@@ -57,6 +57,8 @@ class NativeDatabase {
       state.connections.push(this.opened);
       // Off by default on phones.
       this.opened.pragma('foreign_keys = OFF');
+      // better-sqlite3 alone forbids writing to the schema.
+      this.opened.unsafeMode(true);
       // A test's kill is no power cut, so nothing need reach the disk.
       if (state.skipsSync) this.opened.pragma('synchronous = OFF');
     }
@@ -126,6 +128,6 @@ module.exports = {
     }
     if (!fs.existsSync(file)) throw new Error(`Database '${databasePath}' not found`);
     countWrite();
-    fs.rmSync(file);
+    for (const suffix of ['', '-wal', '-shm']) fs.rmSync(file + suffix, { force: true });
   },
 };

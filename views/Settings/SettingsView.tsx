@@ -15,6 +15,7 @@ import { counted } from '@/utils/words';
 
 import { BackupCard } from './BackupCard';
 import { PinCard } from './PinCard';
+import { DamageCard, SetAsideCard } from './RecoveryCards';
 import { SettingsCard } from './SettingsCard';
 
 const THEMES = ['light', 'dark', 'system', ...ACCENTS] as const;
@@ -57,7 +58,7 @@ function ErrorLogCard(): ReactNode {
       <SwitchRow
         label="Crash reports"
         isOn={isOn}
-        style={{ paddingHorizontal: 0 }}
+        paddingHorizontal={0}
         onChange={(next) => runOrTell('Could not change the setting', () => setOn(next))}
       />
       {isOn && (
@@ -78,6 +79,8 @@ export function SettingsView(): ReactNode {
       <ScrollBody>
         <ThemeCard />
         <BackupCard />
+        <DamageCard />
+        <SetAsideCard />
         <PinCard />
         <ErrorLogCard />
         <SettingsCard

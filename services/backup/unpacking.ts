@@ -1,0 +1,120 @@
+// Copies a backup's media into the media folder under new names, and points their records at them.
+import type { BackedUpCollection } from '@/catalog/backupFormat';
+import { draftPlace, itemPlace } from '@/catalog/backupReading';
+import { extensionOf } from '@/catalog/fileNames';
+import { filesOf } from '@/catalog/items';
+import type { Media, MediaKind } from '@/catalog/types';
+import { files } from '@/device/files';
+import { writeFile } from '@/device/writeFile';
+import { isStorageFull } from '@/utils/errors';
+import { giveWay, type Job } from '@/utils/job';
+
+import { deleteFiles } from '../mediaFiles';
+import { makeThumbnail } from '../mediaImport';
+import { ifSpoilt, type Archive, type PackedFile } from './archive';
+import { cancellable } from './zip';
+
+type NameFile = (extension: string) => string;
+
+/** By a file's name in the backup. `name` is null until the file has been unpacked whole. */
+type Copies = Map<string, { name: string | null; mediaId: string | null }>;
+
+/** Opening a file costs more than filling a small one, so several are under way at once. */
+const FILES_AT_ONCE = 8;
+
+const KIND_WORDS: Record<MediaKind, string> = {
+  photo: 'a photo',
+  video: 'a video',
+  sketch: 'a sketch',
+  audio: 'a voice note',
+};
+
+async function copyOut(archive: Archive, copies: Copies, nameFile: NameFile, job: Job) {
+  const packed = archive.mediaFiles();
+  const failures: unknown[] = [];
+  let done = 0;
+
+  async function copyOne(file: PackedFile): Promise<void> {
+    const copy = copies.get(file.name);
+    // An empty name marks a file that is under way, should the ZIP list it twice.
+    if (copy?.name !== null) return;
+    copy.name = '';
+    const name = nameFile(extensionOf(file.name, 'bin'));
+    copy.name = await writeFile('media', name, (write) =>
+      file.unpack(cancellable(write, job)),
+    ).then(() => name, ifSpoilt(null));
+    job.onProgress?.((done += 1), copies.size);
+  }
+
+  async function work(): Promise<void> {
+    for await (const file of packed) {
+      if (failures.length) return;
+      await copyOne(file);
+    }
+  }
+
+  // Every write must have ended before a failure clears the new files away.
+  await Promise.all(
+    Array.from({ length: FILES_AT_ONCE }, () =>
+      work().catch((error: unknown) => failures.push(error)),
+    ),
+  );
+  if (failures.length) throw failures[0];
+}
+
+function placer(copies: Copies, nameFile: NameFile) {
+  /** A draft may share a file with the record that it changes. Any other record needs its own. */
+  async function claim(packedName: string | null, { id }: Media): Promise<string | null> {
+    const copy = packedName === null ? undefined : copies.get(packedName);
+    if (!copy?.name) return null;
+    if ((copy.mediaId ??= id) === id) return copy.name;
+    const name = nameFile(extensionOf(copy.name, 'bin'));
+    await files.copyMedia(copy.name, name);
+    return name;
+  }
+
+  /** False for a record whose file is missing or spoilt. A thumbnail can be made again. */
+  return async (record: Media): Promise<boolean> => {
+    const localUri = await claim(record.localUri, record);
+    if (!localUri) return false;
+    record.localUri = localUri;
+    record.thumbUri = await claim(record.thumbUri, record);
+    if (record.thumbUri || !record.mime.startsWith('image/')) return true;
+    record.thumbUri = await makeThumbnail(localUri, nameFile).catch((error: unknown) => {
+      if (isStorageFull(error)) throw error;
+      return null;
+    });
+    return true;
+  };
+}
+
+/** Changes the records in place, and drops those without a file. Returns what was lost. */
+export async function unpackMedia(
+  archive: Archive,
+  shelves: BackedUpCollection[],
+  nameFile: NameFile,
+  job: Job,
+): Promise<string[]> {
+  const copies: Copies = new Map();
+  for (const { media } of shelves.flatMap(({ items, drafts }) => [...items, ...drafts])) {
+    for (const name of filesOf(media)) copies.set(name, { name: null, mediaId: null });
+  }
+  await copyOut(archive, copies, nameFile, job);
+
+  const place = placer(copies, nameFile);
+  const losses: string[] = [];
+  for (const shelf of shelves) {
+    for (const holder of [...shelf.items, ...shelf.drafts]) {
+      await giveWay(job);
+      for (const record of holder.media) {
+        if (await place(record)) continue;
+        const where = 'values' in holder ? itemPlace(holder.values, shelf) : draftPlace(shelf);
+        losses.push(`${where}: ${KIND_WORDS[record.kind]}`);
+        holder.media = holder.media.filter((other) => other !== record);
+      }
+    }
+  }
+  const unclaimed = [...copies.values()].filter(({ mediaId }) => mediaId === null);
+  await deleteFiles(unclaimed.flatMap(({ name }) => name ?? []));
+  return losses;
+}
