@@ -2,17 +2,15 @@ import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react
 import { useEffect, useId } from 'react';
 import { useStore } from 'react-redux';
 
-import { fieldWithRole } from '@/catalog/roles';
 import type { FieldDef } from '@/catalog/types';
 import type { Routes } from '@/constants/routes';
 import { canBecomeText, moveToBoxCode, turnIntoText } from '@/services/editor/boxCodes';
-import { findAlreadyOwned, suggestValues, type Owned } from '@/services/editor/hints';
+import { suggestValues } from '@/services/editor/hints';
 import { EditorSession, type HeadStart } from '@/services/editor/session';
 import type { AppState } from '@/store';
 import { pinsChanged } from '@/store/pinnedInputs';
 
 import { CATALOG, useRefresh, useWrite } from './queryClient';
-import { useObservable } from './useObservable';
 
 export type { Attachments } from '@/services/editor/attachments';
 export type { EditorSession };
@@ -71,22 +69,6 @@ export function useSuggestions(field: FieldDef, typed: string): string[] {
   const { data } = useQuery({
     queryKey: ['hints', field.id, typed],
     queryFn: () => suggestValues(field, typed),
-    placeholderData: keepPreviousData,
-  });
-  return data ?? [];
-}
-
-export function useAlreadyOwned(session: EditorSession, titleField: FieldDef): Owned[] {
-  const valueOf = (field?: FieldDef) => field && session.read([field]).values[field.id];
-  const title = useObservable(session.draft, () => valueOf(titleField) as string | undefined);
-  const number = useObservable(
-    session.draft,
-    () => valueOf(fieldWithRole('boxNumber', session.fields)) as number | undefined,
-  );
-  const { itemId } = session.draft.get();
-  const { data } = useQuery({
-    queryKey: ['hints', itemId, title, number],
-    queryFn: () => (title ? findAlreadyOwned({ itemId, title, number }) : []),
     placeholderData: keepPreviousData,
   });
   return data ?? [];

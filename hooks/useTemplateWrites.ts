@@ -3,7 +3,7 @@ import { useDispatch } from 'react-redux';
 import type { FieldEdit } from '@/catalog/fieldForm';
 import type { FieldDef } from '@/catalog/types';
 import * as changes from '@/services/templateChanges';
-import { optionsChanged } from '@/store/criteria';
+import { filterSet, optionsChanged } from '@/store/criteria';
 import type { Job } from '@/utils/job';
 
 import { CATALOG, useWrite } from './queryClient';
@@ -15,6 +15,7 @@ export function useTemplateWrites() {
   const editAndFollow = async (field: FieldDef, edit: FieldEdit, job: Job) => {
     await changes.editField(field, edit, job);
     const { collectionId, id: fieldId } = field;
+    if (edit.spec.type !== field.type) dispatch(filterSet({ collectionId, fieldId, filter: null }));
     dispatch(
       optionsChanged({
         collectionId,

@@ -1,3 +1,5 @@
+import { range } from 'es-toolkit';
+
 import { READY_MADE_DETAILS, fieldSpec } from '@/catalog/templates';
 import { LIMITS } from '@/constants/limits';
 import {
@@ -150,6 +152,39 @@ describe('a draft', () => {
   });
 });
 
+describe('pins', () => {
+  async function openPinned(inputs) {
+    const first = await startDraft(shelf, inputs);
+    for (const name of Object.keys(inputs)) first.togglePin(named(first.fields, name));
+    await first.flush();
+    return EditorSession.open(shelf, undefined, { pins: first.pins.get() });
+  }
+
+  test('alone are no draft, and are saved with the item', async () => {
+    const session = await openPinned({ Series: 'Toys', 'Purchase price': '12,5' });
+    await fillIn(await fillIn(session, { Name: 'R' }), { Name: '' });
+    expect([session.isChanged.get(), await draftTitles()]).toEqual([false, []]);
+    await (await fillIn(session, { Name: 'Rex' })).save();
+    expect(await valuesOf(itemIdOf(session))).toEqual({
+      Name: 'Rex',
+      Series: 'Toys',
+      'Purchase price': 12.5,
+    });
+  });
+
+  test('are part of a draft that holds anything else', async () => {
+    await fillIn(await openPinned({ Series: 'Toys' }), { Name: 'Rex' });
+    await launch();
+    expect(inputOf(await EditorSession.open(shelf), 'Series')).toBe('Toys');
+  });
+
+  test('never fill a stored item that is edited', async () => {
+    const id = await saveItem(shelf, { Name: 'Rex' });
+    const { pins } = await openPinned({ Series: 'Toys' });
+    expect(inputOf(await EditorSession.open(shelf, id, { pins: pins.get() }), 'Series')).toBe('');
+  });
+});
+
 describe('discarding', () => {
   test('deletes what the draft added and nothing else', async () => {
     const id = await saveItem(shelf, { Name: 'Ranger', Photos: 2 });
@@ -219,6 +254,30 @@ describe('details and options added in the editor', () => {
     expect(named(session.fields, 'Condition').options).toHaveLength(4);
   });
 
+  test('an option that is added and unticked again is dropped', async () => {
+    const session = await startDraft(shelf, {});
+    for (const option of ['Signed', 'Typo'])
+      session.addOption(named(session.fields, 'Condition'), option);
+    await (await fillIn(session, { Name: 'Ranger', Condition: ['Signed'] })).save();
+    expect((await fieldOf(shelf, 'Condition')).options.slice(4)).toEqual(['Signed']);
+  });
+
+  test('two drafts that each add the 200th option do not overfill the field', async () => {
+    const options = range(LIMITS.options - 1).map(String);
+    shelf = await createShelf([fieldSpec('Tag', 'choices', { options })]);
+    const id = await saveItem(shelf, { Tag: ['1'] });
+    const [first, second] = [await startDraft(shelf, {}, id), await startDraft(shelf, {})];
+    first.addOption(first.fields[0], 'First');
+    second.addOption(second.fields[0], 'Second');
+    await first.save();
+    await expect(second.save()).rejects.toThrow('up to 200 options. Untick “Second” to save.');
+
+    const reopened = await EditorSession.open(shelf);
+    expect(await reopened.form.validate()).toHaveLength(1);
+    await (await fillIn(reopened, { Tag: ['First'] })).save();
+    expect((await fieldOf(shelf, 'Tag')).options).toEqual([...options, 'First']);
+  });
+
   test('removing an added detail removes its files', async () => {
     const session = await startDraft(shelf, {});
     const field = session.addField(fieldSpec('Voice notes', 'audio'));
@@ -270,5 +329,10 @@ describe('details and options added in the editor', () => {
     await addField(shelf, fieldSpec('Meanwhile', 'text'));
     await expect(session.save()).rejects.toThrow('up to 50 fields');
     await expect(loadItem(itemIdOf(session))).rejects.toThrow('no longer exists');
+
+    const reopened = await EditorSession.open(shelf);
+    reopened.removeAddedField(reopened.fields.at(-1));
+    await reopened.save();
+    expect(await listedTitles(shelf)).toEqual(['Ranger']);
   });
 });

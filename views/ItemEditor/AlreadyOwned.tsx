@@ -1,20 +1,87 @@
-import type { ReactNode } from 'react';
+// Shows the stored items that are the figure being entered. It never stands in the way of Save.
+import { useIsFocused } from '@react-navigation/native';
+import { memo, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 
-import type { FieldDef } from '@/catalog/types';
-import { Text } from '@/components/themed';
-import { useAlreadyOwned, type EditorSession } from '@/hooks/useEditor';
+import { boxNumberOf, filesWithId, leadingMediaId, seriesOf, titleOf } from '@/catalog/items';
+import { ItemFace } from '@/components/media/ItemFace';
+import { useAppNavigation } from '@/components/Screen';
+import { Card, Column, Icon, Row, Text, Touchable, useTint } from '@/components/themed';
+import { RADIUS, SPACE } from '@/constants/theme';
+import { deviceLocale } from '@/device/locale';
+import type { EditorSession } from '@/hooks/useEditor';
+import { useSameFigures, type SameFigure } from '@/hooks/useSameFigures';
+import { thousands } from '@/utils/words';
 
-export function AlreadyOwned({
-  session,
-  field,
-}: {
-  session: EditorSession;
-  field: FieldDef;
-}): ReactNode {
-  const places = useAlreadyOwned(session, field).map(({ collectionName, count }) =>
-    count > 1 ? `${collectionName} (${count})` : collectionName,
-  );
+const MOST_SHOWN = 3;
+const FACE_SIZE = 56;
+
+function Match({ template, item }: SameFigure): ReactNode {
+  const navigation = useAppNavigation();
+  const { fields, collection } = template;
+  const { values } = item;
+  const title = titleOf(values, template);
+  const facts = [seriesOf, boxNumberOf]
+    .map((factOf) => factOf(values, fields, deviceLocale()))
+    .filter(Boolean)
+    .join(' · ');
+  const place = `In ${collection.name}`;
+  function look(): void {
+    Keyboard.dismiss();
+    navigation.push('ItemDetail', { collectionId: collection.id, itemId: item.id });
+  }
   return (
-    places.length > 0 && <Text small quiet role="status">{`Already in ${places.join(', ')}`}</Text>
+    <Touchable
+      row
+      tone="card"
+      gap={SPACE.gap}
+      padding={SPACE.tight}
+      borderRadius={RADIUS.control}
+      aria-label={['Look at ' + title, facts, place].filter(Boolean).join(', ')}
+      onPress={look}
+    >
+      <ItemFace
+        values={values}
+        fields={fields}
+        file={filesWithId(leadingMediaId(values, fields), item.files).thumbUri}
+        size={FACE_SIZE}
+      />
+      <Column flex={1}>
+        <Text bold numberOfLines={1}>
+          {title}
+        </Text>
+        {[facts, place].filter(Boolean).map((line) => (
+          <Text key={line} small quiet numberOfLines={1}>
+            {line}
+          </Text>
+        ))}
+      </Column>
+      <Icon name="chevron-forward" color="quiet" />
+    </Touchable>
   );
 }
+
+export const AlreadyOwned = memo(function AlreadyOwned({
+  session,
+}: {
+  session: EditorSession;
+}): ReactNode {
+  const matches = useSameFigures(session, useIsFocused());
+  const { fill } = useTint('yellow');
+  if (!matches.length) return null;
+  const unshown = matches.length - MOST_SHOWN;
+  return (
+    <Card testID="already-owned" backgroundColor={fill} padding={SPACE.tight} gap={SPACE.tight}>
+      <Row role="status" aria-live="polite" paddingHorizontal={SPACE.tight}>
+        <Icon name="copy" size={16} />
+        <Text small bold flex={1}>
+          Already owned
+        </Text>
+        {unshown > 0 && <Text small>{`and ${thousands(unshown)} more`}</Text>}
+      </Row>
+      {matches.slice(0, MOST_SHOWN).map((match) => (
+        <Match key={match.item.id} {...match} />
+      ))}
+    </Card>
+  );
+});

@@ -75,7 +75,7 @@ export const FieldRow = memo(function FieldRow({
         />
         <ErrorText>{error}</ErrorText>
         {code && <CodeOffer session={session} field={field} code={code} />}
-        {field.role === 'title' && <AlreadyOwned session={session} field={field} />}
+        {field.role === 'title' && <AlreadyOwned session={session} />}
       </Column>
     </View>
   );

@@ -1,10 +1,12 @@
 // Adding, editing and deleting a field, each with the warning it calls for.
 import type { FieldEdit } from '@/catalog/fieldForm';
 import { rulesOf } from '@/catalog/fields';
+import { UNTITLED } from '@/catalog/items';
+import { ROLE_RULES, rolesFor } from '@/catalog/roles';
 import { checkFieldCount } from '@/catalog/templates';
 import type { FieldDef, Template } from '@/catalog/types';
 import { FieldFormScreen } from '@/components/FieldFormScreen';
-import { confirmLoss, present, withProgress } from '@/components/overlay';
+import { choose, confirmLoss, present, withProgress } from '@/components/overlay';
 import { useTemplateWrites, type Affected } from '@/hooks/useTemplateWrites';
 import { counted } from '@/utils/words';
 
@@ -28,6 +30,23 @@ function inWords({ items, drafts }: Affected): string {
   return [items && counted(items, 'item'), drafts && counted(drafts, 'draft')]
     .filter(Boolean)
     .join(' and ');
+}
+
+/** Resolves with null for no successor, and with nothing if the question was dismissed. */
+async function askForNextTitle(others: FieldDef[]): Promise<FieldDef | null | undefined> {
+  const candidates = others.filter(({ type }) => rolesFor(type).includes('title'));
+  if (!candidates.length) return null;
+  return choose<FieldDef | null>('Which field becomes the title?', [
+    ...candidates.map((value) => ({
+      label: value.name,
+      help: value.role
+        ? `It stops being the ${ROLE_RULES[value.role].label.toLowerCase()}.`
+        : undefined,
+      icon: rulesOf(value).icon,
+      value,
+    })),
+    { label: 'No title', help: `Items show as “${UNTITLED}”.`, icon: 'remove', value: null },
+  ]);
 }
 
 export function useFieldActions({ collection, fields }: Template): FieldActions {
@@ -78,13 +97,15 @@ export function useFieldActions({ collection, fields }: Template): FieldActions 
     },
 
     async remove(field) {
+      const successor = field.role === 'title' ? await askForNextTitle(fieldsBut(field)) : null;
+      if (successor === undefined) return;
       const usage = await writes.countUsage(field);
       const files = rulesOf(field).mediaKind ? ' and their files' : '';
       const message = isAny(usage)
         ? `It holds values in ${inWords(usage)}. Those values${files} will be deleted. This cannot be undone.`
         : 'No item has a value in this field.';
       if (await confirmLoss(`Delete “${field.name}”?`, message, 'Delete field')) {
-        await withProgress('Deleting', (job) => writes.remove(field, job));
+        await withProgress('Deleting', (job) => writes.remove(field, job, successor?.id));
       }
     },
 
