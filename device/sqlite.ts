@@ -14,6 +14,8 @@ export interface Sqlite {
   run(source: string, params?: Params): Promise<void>;
   /** The first cell of the first row, read as JSON. Null when there is no row. */
   json<T>(source: string, params?: Params): Promise<T>;
+  /** The same cell as it stands. */
+  text(source: string, params?: Params): Promise<string>;
   close(): Promise<void>;
 }
 
@@ -53,7 +55,7 @@ export async function openSqlite(name: string): Promise<Sqlite> {
     if (statement) await release(statement);
   }
 
-  async function json<T>(source: string, params: Params = []): Promise<T> {
+  async function text(source: string, params: Params = []): Promise<string> {
     const prepared = idle.get(source);
     // Out of the map while it runs, so that two reads at once never share a cursor.
     idle.delete(source);
@@ -62,7 +64,7 @@ export async function openSqlite(name: string): Promise<Sqlite> {
     if (idle.has(source)) await release(statement);
     else idle.set(source, statement);
     if (idle.size > KEPT_STATEMENTS) await forget(idle.keys().next().value!);
-    return JSON.parse(String(cell)) as T;
+    return String(cell);
   }
 
   return {
@@ -72,7 +74,8 @@ export async function openSqlite(name: string): Promise<Sqlite> {
       await firstCell(statement, params);
       await release(statement);
     },
-    json,
+    text,
+    json: async <T>(source: string, params?: Params) => JSON.parse(await text(source, params)) as T,
     async close() {
       for (const source of [...idle.keys()]) await forget(source);
       await database.closeAsync();
