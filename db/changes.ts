@@ -1,32 +1,19 @@
 // The one write path. It owns rows, derived tables, media records, covers and dates.
-import { chunk, isEqual } from 'es-toolkit';
+import { chunk } from 'es-toolkit';
 
 import { keyOfDraft, type Draft } from '@/catalog/drafts';
 import { filesOf } from '@/catalog/items';
-import type { ItemRecord, Template } from '@/catalog/types';
+import type { Template } from '@/catalog/types';
 import { advance, giveWay, type Job } from '@/utils/job';
 import { nowIso } from '@/utils/time';
 
+import type { Applied, Batch, Change, ItemChange } from './batch';
 import type { Sql } from './connection';
 import { readDrafts, removeDraft, storeDraft } from './drafts';
 import { forgetIndexes } from './index/cache';
 import { IndexWriter } from './index/writer';
-import {
-  BATCH_SIZE,
-  readLastSeq,
-  removeItems,
-  visitRecords,
-  writeItems,
-  type Seqs,
-  type StoredRecord,
-} from './items';
-import {
-  readFileNames,
-  readMediaOfItems,
-  removeMedia,
-  writeMedia,
-  type PlacedMedia,
-} from './media';
+import { BATCH_SIZE, readLastSeq, type StoredRecord } from './items';
+import { readFileNames, readMediaOfItems } from './media';
 import { readSetting, writeSetting } from './settings';
 import {
   findTemplate,
@@ -35,53 +22,7 @@ import {
   settleCollection,
   writeTemplate,
 } from './templates';
-
-/** Without `before` it is added, and without `after` it is removed. */
-export interface Change<T> {
-  before?: T;
-  after?: T;
-}
-
-/** `before` must have been read in the same transaction. An item may appear once in a batch. */
-export type ItemChange = Change<ItemRecord>;
-
-/** Hands changes over some at a time, so that they need not all be in memory. */
-export type Feed = (apply: (changes: ItemChange[]) => Promise<void>) => Promise<void>;
-
-export interface Batch {
-  /** Where a field's change alters its keys (see `indexesAlike`), `items` must list its holders. */
-  templates?: Change<Template>[];
-  items?: ItemChange[] | Feed;
-  /** A removed item's draft goes with it, unasked. */
-  drafts?: Change<Draft>[];
-  /** Otherwise changed items and their collections are dated now, and count as not backed up. */
-  keepsDates?: boolean;
-}
-
-export interface UndoBatch extends Required<Batch> {
-  items: ItemChange[];
-}
-
-export interface Applied {
-  /** To delete once the transaction has committed and any offer to undo it has ended. */
-  unusedFiles: string[];
-  collectionIds: string[];
-  /** Its items are listed only when asked for. It cannot bring back a removed collection. */
-  undo: UndoBatch;
-}
-
-/** A feed of what `change` makes of each stored row. It answers null to leave one out. */
-export function changing(
-  sql: Sql,
-  seqs: Seqs,
-  job: Job,
-  change: (record: StoredRecord) => ItemChange | null,
-): Feed {
-  return (apply) =>
-    visitRecords(sql, seqs, job, (records) =>
-      apply(records.map(change).filter((one) => one !== null)),
-    );
-}
+import { writeRecords } from './writeRecords';
 
 interface Touched {
   before: Template | undefined;
@@ -165,7 +106,7 @@ class BatchWriter {
       }
       this.lastSeq ??= await readLastSeq(this.sql);
       const stored = some.map((change) => this.accept(change));
-      await this.writeRows(stored);
+      await writeRecords(this.sql, stored);
       for (const { indexes } of this.touched.values()) await indexes?.keepUp();
       advance(job, (done += some.length), changes.length);
       await giveWay(this.job);
@@ -198,29 +139,6 @@ class BatchWriter {
     if (!draft || this.draftChanges.some(({ before }) => before?.itemId === itemId)) return;
     this.draftChanges.push({ before: draft });
     this.release(draft);
-  }
-
-  private async writeRows(changes: Change<StoredRecord>[]): Promise<void> {
-    const removed: number[] = [];
-    const written: StoredRecord[] = [];
-    const lostMedia: string[] = [];
-    const newMedia: PlacedMedia[] = [];
-    for (const { before, after } of changes) {
-      if (!after) {
-        removed.push(before!.seq);
-        continue;
-      }
-      written.push(after);
-      const { media, collectionId } = after;
-      if (collectionId === before?.collectionId && isEqual(media, before.media)) continue;
-      for (const { id } of before?.media ?? [])
-        if (!media.some((kept) => kept.id === id)) lostMedia.push(id);
-      for (const record of media) newMedia.push({ ...record, itemId: after.id, collectionId });
-    }
-    await removeItems(this.sql, removed);
-    await writeItems(this.sql, written);
-    await removeMedia(this.sql, lostMedia);
-    await writeMedia(this.sql, newMedia);
   }
 
   private async writeDrafts(): Promise<void> {

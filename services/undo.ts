@@ -2,7 +2,8 @@
 import { isEqual } from 'es-toolkit';
 
 import { keyOfDraft, type Draft } from '@/catalog/drafts';
-import { applyBatch, type Applied } from '@/db/changes';
+import type { Applied } from '@/db/batch';
+import { applyBatch } from '@/db/changes';
 import { transact } from '@/db/connection';
 import { Refusal } from '@/utils/errors';
 import type { Job } from '@/utils/job';

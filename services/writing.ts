@@ -1,6 +1,7 @@
 // Every change to the catalogue: one transaction, then its files, and on request a way back.
 import type { Draft } from '@/catalog/drafts';
-import { applyBatch, type Batch } from '@/db/changes';
+import type { Batch } from '@/db/batch';
+import { applyBatch } from '@/db/changes';
 import { transact, type Sql } from '@/db/connection';
 import { storeDraft } from '@/db/drafts';
 import type { Job } from '@/utils/job';
@@ -8,7 +9,7 @@ import type { Job } from '@/utils/job';
 import { deleteFiles } from './mediaFiles';
 import { endUndoIfOverwritten, endUndoIfStranding, openUndo, type Undo } from './undo';
 
-export { changing, type Batch, type Change, type Feed, type ItemChange } from '@/db/changes';
+export { changing, type Batch, type Change, type Feed, type ItemChange } from '@/db/batch';
 export { endUndo, type Undo } from './undo';
 
 /** It runs inside the transaction, so what it reads is what gets changed. */

@@ -1,0 +1,54 @@
+// What a write asks for, and what it leaves behind.
+import type { Draft } from '@/catalog/drafts';
+import type { ItemRecord, Template } from '@/catalog/types';
+import type { Job } from '@/utils/job';
+
+import type { Sql } from './connection';
+import { visitRecords, type Seqs, type StoredRecord } from './items';
+
+/** Without `before` it is added, and without `after` it is removed. */
+export interface Change<T> {
+  before?: T;
+  after?: T;
+}
+
+/** `before` must have been read in the same transaction. An item may appear once in a batch. */
+export type ItemChange = Change<ItemRecord>;
+
+/** Hands changes over some at a time, so that they need not all be in memory. */
+export type Feed = (apply: (changes: ItemChange[]) => Promise<void>) => Promise<void>;
+
+export interface Batch {
+  /** Where a field's change alters its keys (see `indexesAlike`), `items` must list its holders. */
+  templates?: Change<Template>[];
+  items?: ItemChange[] | Feed;
+  /** A removed item's draft goes with it, unasked. */
+  drafts?: Change<Draft>[];
+  /** Otherwise changed items and their collections are dated now, and count as not backed up. */
+  keepsDates?: boolean;
+}
+
+export interface UndoBatch extends Required<Batch> {
+  items: ItemChange[];
+}
+
+export interface Applied {
+  /** To delete once the transaction has committed and any offer to undo it has ended. */
+  unusedFiles: string[];
+  collectionIds: string[];
+  /** Its items are listed only when asked for. It cannot bring back a removed collection. */
+  undo: UndoBatch;
+}
+
+/** A feed of what `change` makes of each stored row. It answers null to leave one out. */
+export function changing(
+  sql: Sql,
+  seqs: Seqs,
+  job: Job,
+  change: (record: StoredRecord) => ItemChange | null,
+): Feed {
+  return (apply) =>
+    visitRecords(sql, seqs, job, (records) =>
+      apply(records.map(change).filter((one) => one !== null)),
+    );
+}

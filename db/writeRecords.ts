@@ -1,0 +1,30 @@
+// Stores changed items in their two tables: the rows, and the media records that differ.
+import { isEqual } from 'es-toolkit';
+
+import type { Change } from './batch';
+import type { Sql } from './connection';
+import { removeItems, writeItems, type StoredRecord } from './items';
+import { removeMedia, writeMedia, type PlacedMedia } from './media';
+
+export async function writeRecords(sql: Sql, changes: Change<StoredRecord>[]): Promise<void> {
+  const removed: number[] = [];
+  const written: StoredRecord[] = [];
+  const lostMedia: string[] = [];
+  const newMedia: PlacedMedia[] = [];
+  for (const { before, after } of changes) {
+    if (!after) {
+      removed.push(before!.seq);
+      continue;
+    }
+    written.push(after);
+    const { media, collectionId } = after;
+    if (collectionId === before?.collectionId && isEqual(media, before.media)) continue;
+    for (const { id } of before?.media ?? [])
+      if (!media.some((kept) => kept.id === id)) lostMedia.push(id);
+    for (const record of media) newMedia.push({ ...record, itemId: after.id, collectionId });
+  }
+  await removeItems(sql, removed);
+  await writeItems(sql, written);
+  await removeMedia(sql, lostMedia);
+  await writeMedia(sql, newMedia);
+}
