@@ -77,14 +77,15 @@ function Amounts({ form, spec, errors, update }: SettingsProps): ReactNode {
   const example = showAmount(plainNumber(EXAMPLE_AMOUNT, decimals), spec, deviceLocale());
   return (
     <Column gap={SPACE.section}>
-      <SwitchRow
-        tone="card"
-        label="Money"
-        help="Amounts of money are added up in Totals."
-        isOn={spec.isMoney}
-        disabled={Boolean(spec.role && ROLE_RULES[spec.role].isMoney)}
-        onChange={(isMoney) => update({ isMoney })}
-      />
+      {!(spec.role && ROLE_RULES[spec.role].isMoney) && (
+        <SwitchRow
+          tone="card"
+          label="Money"
+          help="Amounts of money are added up in Totals."
+          isOn={spec.isMoney}
+          onChange={(isMoney) => update({ isMoney })}
+        />
+      )}
       <Column gap={SPACE.hair}>
         <Row>
           <Labelled grow label="Decimals">

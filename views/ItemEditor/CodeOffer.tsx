@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import type { FieldDef } from '@/catalog/types';
 import { runOrTell } from '@/components/overlay';
 import { Button, Card, Text } from '@/components/themed';
+import { SPACE } from '@/constants/theme';
 import { useCodeRemedy, type EditorSession } from '@/hooks/useEditor';
 
 interface CodeOfferProps {
@@ -17,9 +18,9 @@ export function CodeOffer({ session, field, code }: CodeOfferProps): ReactNode {
   if (!remedy) return null;
   const [reason, label] = remedy.turnsIntoText
     ? [`As text, ${field.name} takes codes like “${code}” too.`, `Make ${field.name} a text field`]
-    : [`“${code}” is not a number. A box code shows in the number’s place.`, 'Keep as box code'];
+    : [`As a box code, “${code}” shows in the number’s place.`, 'Keep as box code'];
   return (
-    <Card>
+    <Card padding={SPACE.gap} gap={SPACE.tight}>
       <Text small>{reason}</Text>
       <Button
         small

@@ -10,8 +10,8 @@ import { fieldSpec } from '@/catalog/templates';
 import type { FieldDef } from '@/catalog/types';
 import { recordInto } from '@/components/media/Recorder';
 import { runOrTell, choose, useBottomBar } from '@/components/overlay';
-import { Button, Column, IconButton, Row } from '@/components/themed';
-import { SPACE, TOUCH } from '@/constants/theme';
+import { Button, Column, IconButton, Row, Text, Touchable } from '@/components/themed';
+import { RADIUS, SPACE, TOUCH } from '@/constants/theme';
 import type { EditorSession } from '@/hooks/useEditor';
 
 import { askForDetail } from './askForDetail';
@@ -96,9 +96,19 @@ export function Composer({
               />
             )}
             {onAddAnother && (
-              <Column flexShrink={1}>
-                <Button small label="Save and add another" tone="confirm" onPress={onAddAnother} />
-              </Column>
+              <Touchable
+                centered
+                tone="confirm"
+                aria-label="Save and add another"
+                flexShrink={1}
+                paddingHorizontal={SPACE.gap}
+                borderRadius={RADIUS.control}
+                onPress={onAddAnother}
+              >
+                <Text small centered numberOfLines={2} maxFontSizeMultiplier={1.15}>
+                  Save and add another
+                </Text>
+              </Touchable>
             )}
           </Row>
         </Row>

@@ -1,10 +1,10 @@
 import { useDeferredValue, useEffect, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 
 import type { Values } from '@/catalog/types';
 import { Problem } from '@/components/Problem';
 import { Screen, ScrollBody, useAppNavigation } from '@/components/Screen';
-import { Button, Column, Text } from '@/components/themed';
+import { Button, Column, Row, Text } from '@/components/themed';
 import { SPACE } from '@/constants/theme';
 import { useSave, type EditorSession } from '@/hooks/useEditor';
 import { useObservable } from '@/hooks/useObservable';
@@ -13,7 +13,7 @@ import { useSubmit } from '@/hooks/useSubmit';
 import { COMPOSER_HEIGHT, Composer } from './Composer';
 import { DraftCard } from './DraftCard';
 import { FieldFocus } from './fieldFocus';
-import { inEditorOrder, leadingField } from './fieldOrder';
+import { inEditorOrder, leadingField, pairedFields } from './fieldOrder';
 import { FieldRow } from './FieldRow';
 import { HaulSoFar, type Haul } from './HaulSoFar';
 import { useCloseSaved } from './savedNotice';
@@ -30,25 +30,34 @@ interface EditorProps {
 
 /** A screenful. The other rows are drawn once these are up. */
 const FIRST_ROWS = 6;
+/** Beyond this scale two fields do not fit side by side. */
+const LARGE_TEXT = 1.15;
 
 function Rows({ session, focus }: { session: EditorSession; focus: FieldFocus }): ReactNode {
   const { fields } = useObservable(session.template);
   const most = useDeferredValue(Infinity, FIRST_ROWS);
+  const { fontScale } = useWindowDimensions();
   const leading = leadingField(fields);
   if (!fields.length) {
     return <Text quiet>This collection has no fields yet. Add the first detail below.</Text>;
   }
-  return inEditorOrder(fields)
-    .slice(0, most)
-    .map((field) => (
-      <FieldRow
-        key={field.id}
-        field={field}
-        session={session}
-        focus={focus}
-        isLeading={field === leading}
-      />
-    ));
+  const ordered = inEditorOrder(fields);
+  const pair =
+    fontScale > LARGE_TEXT ? [] : pairedFields(ordered.filter((field) => !session.isAdded(field)));
+  return (
+    <Row wrap alignItems="flex-start" gap={0} columnGap={SPACE.gap}>
+      {ordered.slice(0, most).map((field) => (
+        <FieldRow
+          key={field.id}
+          field={field}
+          session={session}
+          focus={focus}
+          isLeading={field === leading}
+          isPaired={pair.includes(field)}
+        />
+      ))}
+    </Row>
+  );
 }
 
 /** A file may be refused while its field is out of sight. */
@@ -58,7 +67,7 @@ function useRefusalsShown({ attachments: { problems } }: EditorSession, focus: F
     return problems.subscribe(() => {
       const before = known;
       known = problems.get();
-      focus.revealTrouble(({ id }) => id in known && known[id] !== before[id]);
+      focus.revealFirst(({ id }) => id in known && known[id] !== before[id]);
     });
   }, [problems, focus]);
 }
@@ -82,9 +91,9 @@ export function Editor({
   const saving = useSubmit(async (then: (saved: Values) => void) => {
     const { attachments, form } = session;
     if (!(await attachments.settledCleanly()))
-      return focus.revealTrouble(({ id }) => id in attachments.problems.get());
+      return focus.revealFirst(({ id }) => id in attachments.problems.get());
     const refused = await form.validate();
-    if (refused.length) return focus.revealTrouble((field) => refused.includes(field));
+    if (refused.length) return focus.revealFirst((field) => refused.includes(field), 'end');
     then(await save());
   });
 
@@ -109,7 +118,11 @@ export function Editor({
         </Column>
       )}
       <ScrollBody ref={(scroller) => focus.setScroller(scroller)} barHeight={COMPOSER_HEIGHT}>
-        <View ref={(content) => focus.setContent(content)} collapsable={false}>
+        <View
+          ref={(content) => focus.setContent(content)}
+          collapsable={false}
+          onLayout={() => focus.follow()}
+        >
           <DraftCard session={session} onDiscarded={onStartOver} />
           {haul && <HaulSoFar haul={haul} hasPins={Object.keys(session.pins.get()).length > 0} />}
           <Rows session={session} focus={focus} />

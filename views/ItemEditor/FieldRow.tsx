@@ -1,6 +1,6 @@
 // One field of the editor. It watches only its own input, so a keystroke renders nothing else.
 import { memo, useCallback, useLayoutEffect, type ReactNode } from 'react';
-import { View, type TextInputInstance } from 'react-native';
+import { StyleSheet, View, type TextInputInstance } from 'react-native';
 
 import { refusedCode } from '@/catalog/boxCodes';
 import { rulesOf } from '@/catalog/fields';
@@ -23,25 +23,34 @@ interface FieldRowProps {
   session: EditorSession;
   focus: FieldFocus;
   isLeading: boolean;
+  isPaired: boolean;
 }
+
+const styles = StyleSheet.create({
+  whole: { width: '100%' },
+  wide: { flexGrow: 4, flexBasis: 140, minWidth: 0 },
+  narrow: { flexGrow: 1, flexBasis: 130, minWidth: 0 },
+});
 
 export const FieldRow = memo(function FieldRow({
   field,
   session,
   focus,
   isLeading,
+  isPaired,
 }: FieldRowProps): ReactNode {
   const { id } = field;
   const { Input } = viewsOf(field);
   const { value, error, onChange } = useItemInput(session, field);
   const isActive = useObservable(focus.activeId, (activeId) => activeId === id);
   const code = refusedCode(field, value, deviceLocale());
+  const share = field.role === 'series' ? styles.wide : styles.narrow;
 
   const revealing = useObservable(focus.revealing, (request) =>
     request?.field.id === id ? request : null,
   );
   useLayoutEffect(() => {
-    if (revealing) return focus.bringIntoView(revealing);
+    if (revealing) focus.bringIntoView(revealing);
   }, [revealing, focus]);
 
   const keyboard: Partial<TextFieldProps> = {
@@ -57,7 +66,12 @@ export const FieldRow = memo(function FieldRow({
   };
 
   return (
-    <View ref={(row) => focus.setRow(id, row)} collapsable={false} testID="field-row">
+    <View
+      ref={(row) => focus.setRow(id, row)}
+      collapsable={false}
+      testID="field-row"
+      style={isPaired && !error && !code ? share : styles.whole}
+    >
       {(!isLeading || field.required || session.isAdded(field)) && (
         <FieldHeading field={field} session={session} />
       )}

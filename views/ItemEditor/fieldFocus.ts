@@ -56,18 +56,17 @@ export class FieldFocus extends FormScroller {
     this.revealing.set({ field, edge });
   }
 
-  /** Shows the message under the first of these fields. */
-  revealTrouble(troubled: (field: FieldDef) => boolean): void {
-    const first = inEditorOrder(this.session.fields).find(troubled);
-    if (first) this.reveal(first, 'end');
+  revealFirst(matches: (field: FieldDef) => boolean, edge?: RowEdge): void {
+    const first = inEditorOrder(this.session.fields).find(matches);
+    if (first) this.reveal(first, edge);
   }
 
-  bringIntoView({ field, edge }: Reveal): () => void {
+  bringIntoView({ field, edge }: Reveal): void {
     // A cursor elsewhere, or high in a long note, would pull the form back to itself.
     const box = edge === 'start' || rulesOf(field).singleLine ? this.boxes.get(field.id) : null;
     if (box) box.focus();
-    else if (edge === 'end') Keyboard.dismiss();
-    return this.scrollTo(field.id, edge);
+    else Keyboard.dismiss();
+    this.scrollTo(field.id, edge);
   }
 
   private isFilledByPin(field: FieldDef): boolean {

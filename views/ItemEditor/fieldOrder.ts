@@ -1,3 +1,4 @@
+import { rulesOf } from '@/catalog/fields';
 import { fieldsHolding } from '@/catalog/items';
 import { fieldWithRole } from '@/catalog/roles';
 import type { FieldDef } from '@/catalog/types';
@@ -16,4 +17,10 @@ export function inEditorOrder(fields: FieldDef[]): FieldDef[] {
     .filter((field) => field !== leading && field !== code)
     .flatMap((field) => (code && field === number ? [field, code] : field));
   return leading ? [leading, ...rest] : rest;
+}
+
+/** A typed series and the number that follows it share a line, as they do on the box. */
+export function pairedFields(ordered: FieldDef[]): FieldDef[] {
+  const at = ordered.findIndex((field) => field.role === 'series' && rulesOf(field).singleLine);
+  return at >= 0 && ordered[at + 1]?.role === 'boxNumber' ? ordered.slice(at, at + 2) : [];
 }

@@ -1,32 +1,42 @@
 // Says "Saved" once the editor has closed, since the sort or a search may put the item out of sight.
-import { useEffect } from 'react';
+import { NavigationContainerRefContext } from '@react-navigation/native';
+import { useContext } from 'react';
 
 import { titleOf } from '@/catalog/items';
 import type { Values } from '@/catalog/types';
 import { showNotice } from '@/components/overlay';
 import { useAppNavigation } from '@/components/Screen';
 import type { EditorSession } from '@/hooks/useEditor';
-
-let takeDown: (() => void) | undefined;
+import { counted } from '@/utils/words';
 
 export function savedMessage(session: EditorSession, values: Values): string {
-  return `Saved “${titleOf(values, session)}”`;
+  const { leftOutCount } = session.attachments;
+  const omission = leftOutCount ? ` without ${counted(leftOutCount, 'file')}` : '';
+  return `Saved “${titleOf(values, session)}”${omission}`;
 }
 
 /** Returns what closes the editor after a save. */
 export function useCloseSaved(session: EditorSession): (values: Values) => void {
   const navigation = useAppNavigation();
-  // The last item's notice would cover this one's form.
-  useEffect(() => takeDown?.(), []);
+  const root = useContext(NavigationContainerRefContext);
 
   return (values) => {
     const { collectionId, itemId } = session.draft.get();
-    const isItemBehind = navigation.getState().routes.at(-2)?.name === 'ItemDetail';
+    const behind = navigation.getState().routes.at(-2);
+    const isItemBehind = behind?.name === 'ItemDetail';
     const view = () => navigation.navigate('ItemDetail', { collectionId, itemId });
     navigation.goBack();
-    if (!isItemBehind) {
-      const message = savedMessage(session, values);
-      takeDown = showNotice({ message, action: { label: 'View', run: view } });
-    }
+    if (isItemBehind && !session.attachments.leftOutCount) return;
+
+    const takeDown = showNotice({
+      message: savedMessage(session, values),
+      action: isItemBehind ? undefined : { label: 'View', run: view },
+    });
+    // It belongs to the screen that the editor returned to.
+    const stopWatching = root?.addListener('state', () => {
+      if (root.getCurrentRoute()?.key === behind?.key) return;
+      takeDown();
+      stopWatching?.();
+    });
   };
 }
