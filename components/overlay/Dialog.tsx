@@ -1,52 +1,69 @@
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { RADIUS, SPACE } from '@/constants/theme';
+import { SPACE } from '@/constants/theme';
 
-import { Text, usePalette } from '../themed';
+import { Card, Column, Text } from '../themed';
 import { Backdrop } from './Backdrop';
 import { ModalView, type ModalProps } from './ModalView';
 import { useNoticeRoom } from './noticeRoom';
 import { useOverlayFrame } from './OverlayHost';
 
+interface DialogProps extends ModalProps {
+  /** Its buttons, which stay in view while the rest scrolls. */
+  actions?: ReactNode;
+}
+
+const styles = StyleSheet.create({
+  room: { flex: 1 },
+  scroller: { flexGrow: 0 },
+  content: { paddingHorizontal: SPACE.section, gap: SPACE.inset },
+});
+
 /** A tap outside does nothing, so that typed text is never lost to it. */
-export function Dialog({ title, onClose, children }: ModalProps): ReactNode {
+export function Dialog({ title, actions, onClose, children }: DialogProps): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
-  const { card } = usePalette();
   useOverlayFrame(onClose);
   useNoticeRoom('none');
   return (
     <ModalView title={title} onClose={onClose}>
       <Backdrop />
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={{
-          flex: 1,
-          marginTop: top,
-          marginBottom: bottom,
-          marginHorizontal: SPACE.section,
-          alignItems: 'center',
-          justifyContent: 'center',
-        }}
-      >
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          style={{
-            flexGrow: 0,
-            width: '100%',
-            maxWidth: 400,
-            borderRadius: RADIUS.card,
-            backgroundColor: card,
-          }}
-          contentContainerStyle={{ padding: SPACE.section, gap: SPACE.inset }}
+      <KeyboardAvoidingView behavior="padding" style={styles.room}>
+        <Column
+          flex={1}
+          centered
+          paddingTop={top + SPACE.tight}
+          paddingBottom={bottom + SPACE.tight}
+          paddingHorizontal={SPACE.section}
         >
-          <Text bold large role="heading" aria-level={2}>
-            {title}
-          </Text>
-          {children}
-        </ScrollView>
+          <Card
+            width="100%"
+            maxWidth={400}
+            flexShrink={1}
+            minHeight={0}
+            paddingVertical={SPACE.section}
+            paddingHorizontal={0}
+            gap={SPACE.inset}
+          >
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              style={styles.scroller}
+              contentContainerStyle={styles.content}
+            >
+              <Text bold large role="heading" aria-level={2} numberOfLines={4}>
+                {title}
+              </Text>
+              {children}
+            </ScrollView>
+            {actions && (
+              <Column paddingHorizontal={SPACE.section} gap={SPACE.tight}>
+                {actions}
+              </Column>
+            )}
+          </Card>
+        </Column>
       </KeyboardAvoidingView>
     </ModalView>
   );

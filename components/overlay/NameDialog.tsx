@@ -32,7 +32,16 @@ export function NameDialog({
     onClose();
   });
   return (
-    <Dialog title={title} onClose={onClose}>
+    <Dialog
+      title={title}
+      onClose={onClose}
+      actions={
+        <Row wrap>
+          <Button label="Cancel" tone="neutral" grow onPress={onClose} />
+          <Button label={action} tone="confirm" grow onPress={() => submit()} />
+        </Row>
+      }
+    >
       <Labelled label={label} error={failure ? describeError(failure) : undefined}>
         <TextField
           label={label}
@@ -45,10 +54,6 @@ export function NameDialog({
         />
       </Labelled>
       {children}
-      <Row wrap>
-        <Button label="Cancel" tone="neutral" grow onPress={onClose} />
-        <Button label={action} tone="confirm" grow onPress={() => submit()} />
-      </Row>
     </Dialog>
   );
 }

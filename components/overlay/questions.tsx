@@ -1,6 +1,5 @@
 // Questions and messages, each answered through a promise.
 import type { IconName } from '@/catalog/fields/rules';
-import { SPACE } from '@/constants/theme';
 import { reportError } from '@/hooks/queryClient';
 import { Cancelled, describeError } from '@/utils/errors';
 
@@ -22,13 +21,14 @@ export function ask<T>(
   answers: Answer<T>[],
 ): Promise<T | undefined> {
   return present<T>((close) => (
-    <Dialog title={title} onClose={() => close()}>
+    <Dialog
+      title={title}
+      onClose={() => close()}
+      actions={answers.map(({ label, tone, value }) => (
+        <Button key={label} label={label} tone={tone} onPress={() => close(value)} />
+      ))}
+    >
       <Text>{message}</Text>
-      <Column gap={SPACE.tight}>
-        {answers.map(({ label, tone, value }) => (
-          <Button key={label} label={label} tone={tone} onPress={() => close(value)} />
-        ))}
-      </Column>
     </Dialog>
   ));
 }
