@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import { useId, type ReactNode } from 'react';
 import { Pressable, type PressableProps, type ViewStyle } from 'react-native';
 
 import { TOUCH, type Palette } from '@/constants/theme';
 
 import { usePalette } from './AppTheme';
+import { isStrayTap } from './doubleTap';
 import { splitLayout, type LayoutProps } from './layout';
 
 /** Each tone has one meaning. `clear` and `card` are surfaces that only show a press. */
@@ -15,6 +16,8 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
   fill?: string;
   /** Shows a press by fading, for content such as a picture that hides the tone. */
   fades?: boolean;
+  /** Names a control that is meant for quick taps although each one redraws or renames it. */
+  repeatsAs?: string;
   style?: ViewStyle;
   children?: ReactNode;
 }
@@ -33,14 +36,20 @@ export function Touchable({
   fades = Boolean(fill),
   style,
   disabled,
+  repeatsAs,
+  onPress,
   ...props
 }: TouchableProps): ReactNode {
   const palette = usePalette();
   const [layout, rest] = splitLayout(props);
+  const id = useId();
+  // A button that changes its name, as Record does to Stop, is another control.
+  const control = repeatsAs ?? `${id} ${rest['aria-label']}`;
   return (
     <Pressable
       role="button"
       disabled={disabled}
+      onPress={onPress && ((press) => (isStrayTap(press, control) ? undefined : onPress(press)))}
       style={({ pressed }) => [
         {
           minWidth: TOUCH,
