@@ -88,6 +88,7 @@ export function paletteOf(scheme: Scheme, accent?: Accent): Palette {
 
 export const BACKDROP = 'rgba(0, 0, 0, 0.5)';
 export const PAPER = '#FFFFFF';
+export const PAPER_HINT = '#737373';
 
 export const SWATCHES = {
   Black: '#171717',

@@ -14,6 +14,7 @@ import { PAPER } from '@/constants/theme';
 import type { Drawing, SketchCanvasProps, Stroke } from './sketchTypes';
 
 const PNG_SCALE = 2;
+const FILL = { flex: 1 };
 
 function rasterise(strokes: Stroke[], across: number, down: number): Drawing {
   const [width, height] = [Math.round(across * PNG_SCALE), Math.round(down * PNG_SCALE)];
@@ -47,7 +48,7 @@ export default function SkiaSketch({ strokes, handle }: SketchCanvasProps): Reac
     [strokes],
   );
   return (
-    <Canvas style={{ flex: 1 }}>
+    <Canvas style={FILL}>
       <Fill color={PAPER} />
       {strokes.map(({ path, color, width }, index) => (
         <Path

@@ -1,0 +1,124 @@
+import type { ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { PAPER, RADIUS, SPACE, SWATCHES, TOUCH } from '@/constants/theme';
+
+import { useBottomBar } from '../overlay';
+import { Swatches } from '../Swatches';
+import { ChipLine, Column, Icon, Row, Touchable } from '../themed';
+import type { Ink } from './SketchPaper';
+
+export interface Pen extends Ink {
+  erases: boolean;
+}
+
+const WIDTHS = { Thin: 2, Medium: 6, Thick: 14 };
+const ERASER_FACTOR = 3;
+
+export const FIRST_PEN: Pen = { color: SWATCHES.Black, width: WIDTHS.Medium, erases: false };
+
+export function inkOf({ color, width, erases }: Pen): Ink {
+  return erases ? { color: PAPER, width: width * ERASER_FACTOR } : { color, width };
+}
+
+function Segments({ label, children }: { label: string; children: ReactNode }): ReactNode {
+  return (
+    <Row
+      role="radiogroup"
+      aria-label={label}
+      gap={0}
+      borderRadius={RADIUS.chip}
+      backgroundColor="input"
+    >
+      {children}
+    </Row>
+  );
+}
+
+interface SegmentProps {
+  label: string;
+  selected: boolean;
+  onPress(): void;
+  children: ReactNode;
+}
+
+function Segment({ label, selected, ...rest }: SegmentProps): ReactNode {
+  return (
+    <Touchable
+      role="radio"
+      aria-label={label}
+      aria-checked={selected}
+      tone={selected ? 'confirm' : 'clear'}
+      centered
+      width={TOUCH + SPACE.gap}
+      borderRadius={RADIUS.chip}
+      {...rest}
+    />
+  );
+}
+
+/** The icon font has no eraser. */
+function Eraser(): ReactNode {
+  return (
+    <Column
+      width={22}
+      height={13}
+      rotate="-45deg"
+      borderRadius={3}
+      borderWidth={2}
+      borderColor="text"
+    >
+      <Column flex={1} marginLeft={6} backgroundColor="text" />
+    </Column>
+  );
+}
+
+export function SketchTools({ pen, onChange }: { pen: Pen; onChange(pen: Pen): void }): ReactNode {
+  const { bottom } = useSafeAreaInsets();
+  useBottomBar(2 * TOUCH + 3 * SPACE.tight);
+  const change = (settings: Partial<Pen>) => onChange({ ...pen, ...settings });
+  return (
+    <Column backgroundColor="header" paddingBottom={bottom}>
+      <Column
+        readable
+        paddingVertical={SPACE.tight}
+        paddingHorizontal={SPACE.gap}
+        gap={SPACE.tight}
+      >
+        <Row justifyContent="space-between">
+          <Segments label="Tool">
+            <Segment label="Pen" selected={!pen.erases} onPress={() => change({ erases: false })}>
+              <Icon name="pencil" size={22} />
+            </Segment>
+            <Segment label="Eraser" selected={pen.erases} onPress={() => change({ erases: true })}>
+              <Eraser />
+            </Segment>
+          </Segments>
+          <Segments label="Width">
+            {Object.entries(WIDTHS).map(([name, width]) => (
+              <Segment
+                key={name}
+                label={name}
+                selected={width === pen.width}
+                onPress={() => change({ width })}
+              >
+                <Column
+                  width={26}
+                  height={width}
+                  borderRadius={RADIUS.round}
+                  backgroundColor="text"
+                />
+              </Segment>
+            ))}
+          </Segments>
+        </Row>
+        <ChipLine>
+          <Swatches
+            selected={pen.erases ? undefined : pen.color}
+            onSelect={(color) => change({ color, erases: false })}
+          />
+        </ChipLine>
+      </Column>
+    </Column>
+  );
+}

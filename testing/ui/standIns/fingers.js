@@ -1,0 +1,86 @@
+// Touches as the phones report them, to React Native's responders and to gesture-handler.
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import {
+  createGestureController,
+  getByGestureTestId,
+} from 'react-native-gesture-handler/jest-utils';
+
+/** Where the view under test stands on the page. Points are given from its corner. */
+const CORNER = { x: 25, y: 140 };
+
+const layOut = (element, size) =>
+  fireEvent(element, 'layout', { nativeEvent: { layout: { x: 0, y: 0, ...size } } });
+
+/** Lays out a responder, and returns `down`, `move` and `up` for any number of fingers on it. */
+export async function fingersOn(testId, size) {
+  const touches = new Map();
+  await layOut(screen.getByTestId(testId), size);
+
+  function touchAt([x, y], identifier) {
+    const page = { identifier, pageX: CORNER.x + x, pageY: CORNER.y + y };
+    const isOutside = x < 0 || y < 0 || x > size.width || y > size.height;
+    // Android measures from whichever view is under the finger: here one of 44 points around it.
+    return Platform.OS === 'android' && isOutside
+      ? { ...page, locationX: 22, locationY: 22 }
+      : { ...page, locationX: x, locationY: y };
+  }
+
+  const send = (handler, touch) =>
+    act(() => {
+      const nativeEvent = { ...touch, changedTouches: [touch], touches: [...touches.values()] };
+      screen.getByTestId(testId).props[handler]?.({ nativeEvent });
+    });
+
+  const fingers = {
+    async down(point, finger = 0) {
+      touches.set(finger, touchAt(point, finger));
+      if (touches.size === 1) await send('onResponderGrant', touches.get(finger));
+      await send('onResponderStart', touches.get(finger));
+    },
+    async move(point, finger = 0) {
+      touches.set(finger, touchAt(point, finger));
+      await send('onResponderMove', touches.get(finger));
+    },
+    async up(finger = 0) {
+      const touch = touches.get(finger);
+      touches.delete(finger);
+      await send('onResponderEnd', touch);
+      if (!touches.size) await send('onResponderRelease', touch);
+    },
+    async stroke(first, ...rest) {
+      await fingers.down(first);
+      for (const point of rest) await fingers.move(point);
+      await fingers.up();
+    },
+  };
+  return fingers;
+}
+
+const isBeyond = (distance, start = -Infinity, end = Infinity) =>
+  distance < start || distance > end;
+
+/** One finger on a slider. As on a phone, a drag counts only once its own thresholds say so. */
+export async function slide(label, width, first, ...rest) {
+  await layOut(screen.getByLabelText(label), { width, height: 44 });
+  const name = `${rest.length ? 'drag' : 'tap'} ${label}`;
+  const { config } = getByGestureTestId(name);
+  const gesture = createGestureController(name);
+  const send = (step, [x, y]) =>
+    act(() => gesture[step]({ x, y, absoluteX: CORNER.x + x, absoluteY: CORNER.y + y }));
+  await send('begin', first);
+  let isActive = !rest.length;
+  if (isActive) await send('activate', first);
+  for (const point of rest) {
+    const [dx, dy] = [point[0] - first[0], point[1] - first[1]];
+    if (isActive) await send('update', point);
+    else if (isBeyond(dy, config.failOffsetYStart, config.failOffsetYEnd)) break;
+    else if ((isActive = isBeyond(dx, config.activeOffsetXStart, config.activeOffsetXEnd)))
+      await send('activate', point);
+  }
+  await send(isActive ? 'end' : 'fail', rest.at(-1) ?? first);
+}
+
+/** A press with the place and the time that a real one carries. */
+export const pressAt = (element, [pageX, pageY]) =>
+  fireEvent(element, 'press', { nativeEvent: { pageX, pageY, timestamp: performance.now() } });
