@@ -33,7 +33,7 @@ function SliderInput(props: InputProps<'slider'>): ReactNode {
           {...props}
           box={{
             keyboardType: field.min < 0 ? SIGNED_KEYPAD : 'decimal-pad',
-            style: { width: 80 },
+            width: 80,
             onBlur: () => isOffStep && onChange(show(snapped)),
           }}
         />

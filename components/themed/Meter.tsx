@@ -1,25 +1,30 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { RADIUS } from '@/constants/theme';
 
+import { usePalette } from './AppTheme';
 import { Column } from './Stacks';
 
+interface MeterProps {
+  share: number;
+  height?: number;
+  color?: string;
+}
+
 /** A bar filled to `share`, from 0 to 1. Text beside it gives the figure. */
-export function Meter({ share, testID }: { share: number; testID?: string }): ReactNode {
+export function Meter({ share, height = 8, color }: MeterProps): ReactNode {
+  const { progress } = usePalette();
+  // In a browser Tamagui would keep a style rule for every width that the bar has had.
+  const filled = { height, width: `${share * 100}%`, backgroundColor: color ?? progress } as const;
   return (
     <Column
-      height={8}
       borderRadius={RADIUS.round}
-      backgroundColor="neutral"
+      backgroundColor="neutralPressed"
       overflow="hidden"
       aria-hidden
     >
-      <Column
-        testID={testID}
-        height={8}
-        backgroundColor="progress"
-        width={`${Math.round(share * 100)}%`}
-      />
+      <View style={filled} />
     </Column>
   );
 }

@@ -1,10 +1,19 @@
+// Every touch is placed by where it is on the track at that moment, so no measure can go stale.
 import { clamp } from 'es-toolkit';
-import type { ReactNode } from 'react';
-import { Platform, type AccessibilityActionEvent } from 'react-native';
-import { Slider } from 'tamagui';
+import { useRef, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  GestureDetector,
+  useCompetingGestures,
+  usePanGesture,
+  useTapGesture,
+} from 'react-native-gesture-handler';
 
 import { RADIUS, TOUCH } from '@/constants/theme';
+import { adjustable } from '@/device/adjustable';
 
+import { usePalette } from './AppTheme';
+import { Meter } from './Meter';
 import { Column } from './Stacks';
 
 interface StepSliderProps {
@@ -15,11 +24,19 @@ interface StepSliderProps {
   /** What a screen reader says for the current step. */
   spoken: string;
   isUnset?: boolean;
+  thumbSize?: number;
+  /** Drawn in place of the plain bar. */
+  track?: ReactNode;
   onChange(step: number): void;
 }
 
-const THUMB = 24;
-const SWIPES_ACROSS = 20;
+/** A finger that goes this far sideways slides, and one that goes up or down first scrolls. */
+const INTENT = 8;
+
+const styles = StyleSheet.create({
+  surface: { flex: 1, height: TOUCH, justifyContent: 'center', borderRadius: RADIUS.control },
+  thumb: { position: 'absolute', borderRadius: RADIUS.round },
+});
 
 export function StepSlider({
   label,
@@ -27,48 +44,59 @@ export function StepSlider({
   last,
   spoken,
   isUnset,
+  thumbSize = 24,
+  track,
   onChange,
 }: StepSliderProps): ReactNode {
-  const adjustable = Platform.OS !== 'web' && {
-    accessible: true,
-    accessibilityActions: [{ name: 'increment' }, { name: 'decrement' }],
-    onAccessibilityAction({ nativeEvent }: AccessibilityActionEvent) {
-      const stride =
-        Math.ceil(last / SWIPES_ACROSS) * (nativeEvent.actionName === 'increment' ? 1 : -1);
-      onChange(clamp(step + stride, 0, last));
-    },
-  };
+  const width = useRef(0);
+
+  function moveTo(wanted: number): void {
+    const next = clamp(Math.round(wanted), 0, last);
+    // Touching an unset slider at its start moves nothing, yet sets it.
+    if (next !== step || isUnset) onChange(next);
+  }
+
+  const follow = ({ x }: { x: number }) =>
+    moveTo(((x - thumbSize / 2) / Math.max(1, width.current - thumbSize)) * last);
+  const drag = usePanGesture({
+    testID: `drag ${label}`,
+    disableReanimated: true,
+    activeOffsetX: [-INTENT, INTENT],
+    failOffsetY: [-INTENT, INTENT],
+    onActivate: follow,
+    onUpdate: follow,
+  });
+  const tap = useTapGesture({
+    testID: `tap ${label}`,
+    disableReanimated: true,
+    maxDistance: INTENT,
+    onActivate: follow,
+  });
+  const share = step / last;
+  const thumb = {
+    left: `${share * 100}%`,
+    marginLeft: -thumbSize / 2,
+    width: thumbSize,
+    height: thumbSize,
+    backgroundColor: usePalette()[isUnset ? 'quiet' : 'progress'],
+  } as const;
+
   return (
-    <Column flex={1} paddingHorizontal={THUMB / 2}>
-      <Slider
-        height={TOUCH}
-        justifyContent="center"
-        max={last}
-        value={[step]}
-        onValueChange={([next = 0]) => onChange(next)}
-        // Touching an unset slider at its start moves nothing, yet sets it.
-        onSlideStart={(_, touched) => isUnset && onChange(clamp(Math.round(touched), 0, last))}
+    <GestureDetector gesture={useCompetingGestures(drag, tap)} touchAction="pan-y">
+      <View
+        role="slider"
+        aria-label={label}
+        aria-valuetext={spoken}
+        collapsable={false}
+        style={styles.surface}
+        onLayout={({ nativeEvent }) => void (width.current = nativeEvent.layout.width)}
+        {...adjustable(step, last, moveTo)}
       >
-        <Slider.Track
-          height={6}
-          flexGrow={0}
-          borderRadius={RADIUS.round}
-          backgroundColor="neutralPressed"
-        >
-          <Slider.TrackActive height={6} borderRadius={RADIUS.round} backgroundColor="progress" />
-        </Slider.Track>
-        <Slider.Thumb
-          index={0}
-          aria-label={label}
-          aria-valuetext={spoken}
-          width={THUMB}
-          height={THUMB}
-          borderWidth={0}
-          borderRadius={RADIUS.round}
-          backgroundColor={isUnset ? 'quiet' : 'progress'}
-          {...adjustable}
-        />
-      </Slider>
-    </Column>
+        <Column marginHorizontal={thumbSize / 2} justifyContent="center" pointerEvents="none">
+          {track ?? <Meter share={share} height={thumbSize / 4} />}
+          <View style={[styles.thumb, thumb]} />
+        </Column>
+      </View>
+    </GestureDetector>
   );
 }

@@ -4,17 +4,11 @@ import { createFont, createTamagui } from 'tamagui';
 
 import { ACCENTS, FONT, FONT_SIZE, paletteOf, type Palette } from '@/constants/theme';
 
-// The slider, one of Tamagui's own components, looks for these names.
+// Tamagui itself looks for these two names.
 const themeOf = (palette: Palette) => ({
   ...palette,
   background: palette.canvas,
   color: palette.text,
-  'background-hover': palette.progress,
-  'background-press': palette.progress,
-  'border-color': palette.line,
-  'border-color-hover': palette.line,
-  'border-color-press': palette.line,
-  'outline-color': palette.quiet,
 });
 
 const tinted = (['light', 'dark'] as const).flatMap((scheme) =>

@@ -1,0 +1,84 @@
+import { screen } from '@testing-library/react-native';
+
+import { fieldSpec } from '@/catalog/templates';
+import {
+  control,
+  maybeControl,
+  openNewItem,
+  openShelf,
+  settle,
+  tap,
+  textBox,
+  type,
+  wait,
+} from '@/testing/ui/app';
+import { pressAt, slide } from '@/testing/ui/standIns/fingers';
+
+describe('a slider', () => {
+  // Its track runs from 12 to 212, so a step is 20 wide.
+  const slideShine = (...points) => slide('Shine slider', 224, ...points);
+  const shine = () => textBox('Shine').props.value;
+
+  beforeEach(() => openNewItem([], [fieldSpec('Shine', 'slider', { min: 0, max: 10, step: 1 })]));
+
+  test('follows the finger along its own track, and stops at the ends', async () => {
+    await slideShine([12, 20], [40, 22], [152, 60]);
+    expect(shine()).toBe('7');
+    await slideShine([152, 20], [170, 20], [400, 20]);
+    expect(shine()).toBe('10');
+  });
+
+  test('is set by a tap, even at its start', async () => {
+    await slideShine([5, 20]);
+    expect(shine()).toBe('0');
+    await slideShine([72, 20]);
+    expect(shine()).toBe('3');
+  });
+
+  test('keeps its value when a scroll starts on it', async () => {
+    await type('Shine', '10');
+    await slideShine([52, 20], [55, 35], [90, 200]);
+    expect(shine()).toBe('10');
+  });
+});
+
+describe('the second of two taps', () => {
+  const SPOT = [300, 700];
+
+  async function tapAt(name, point, thenMs) {
+    await pressAt(control(name), point);
+    await wait(thenMs);
+  }
+
+  async function isEditorOpenAfter(gapMs, point) {
+    await openShelf();
+    await tapAt('Add item', SPOT, gapMs);
+    await tapAt('Cancel', point, 0);
+    await settle();
+    return maybeControl('Add a detail') !== null;
+  }
+
+  test('is ignored by a control that has just come under the finger', async () => {
+    expect(await isEditorOpenAfter(200, [306, 692])).toBe(true);
+  });
+
+  test.each([
+    ['a moment later', 450, SPOT],
+    ['somewhere else', 200, [256, 700]],
+  ])('counts %s', async (_when, gapMs, point) => {
+    expect(await isEditorOpenAfter(gapMs, point)).toBe(false);
+  });
+
+  test('counts on the same control, unless that has become another', async () => {
+    await openNewItem([], [fieldSpec('Boxed', 'checkbox')]);
+    const boxed = () => screen.getByLabelText('Boxed');
+    for (const isOn of [true, false, true]) {
+      await pressAt(boxed(), SPOT);
+      expect(boxed().props.accessibilityState.checked).toBe(isOn);
+    }
+    await tap('Record voice note');
+    await tapAt('Pause', SPOT, 100);
+    await tapAt('Resume', SPOT, 0);
+    expect(control('Resume')).toBeVisible();
+  });
+});
