@@ -1,26 +1,26 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, type ViewStyle } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 
 import { SPACE } from '@/constants/theme';
 import { describeError } from '@/utils/errors';
 
 import { EmptyState } from './EmptyState';
 import { Screen } from './Screen';
-import { Button, usePalette } from './themed';
+import { Button, Column, usePalette } from './themed';
 
-export function Spinner({
-  label = 'Loading',
-  style,
-}: {
-  label?: string;
-  style?: ViewStyle;
-}): ReactNode {
-  return <ActivityIndicator aria-label={label} color={usePalette().progress} style={style} />;
+export function Spinner({ label = 'Loading' }: { label?: string }): ReactNode {
+  return <ActivityIndicator aria-label={label} color={usePalette().progress} />;
 }
 
 export function Pending({ query }: { query: UseQueryResult<unknown> }): ReactNode {
-  if (!query.error) return <Spinner style={{ margin: SPACE.page }} />;
+  if (!query.error) {
+    return (
+      <Column padding={SPACE.page}>
+        <Spinner />
+      </Column>
+    );
+  }
   return (
     <EmptyState
       icon="alert-circle"

@@ -68,13 +68,15 @@ interface BodyProps {
   ref?: Ref<KeyboardAwareScrollViewRef>;
 }
 
+const FILL = { flex: 1 };
+
 export function ScrollBody({ children, barHeight = 0, ref }: BodyProps): ReactNode {
   const { bottom } = useSafeAreaInsets();
   return (
     <KeyboardAwareScrollView
       ref={ref}
       tabIndex={0}
-      style={{ flex: 1 }}
+      style={FILL}
       // Leaves room under the caret for an error or a line of suggestions.
       bottomOffset={barHeight + TOUCH + SPACE.page}
       keyboardShouldPersistTaps="handled"

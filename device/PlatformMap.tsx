@@ -14,6 +14,8 @@ export interface PlatformMapProps<P extends MapPin> {
   onMapPress?(at: { lat: number; lng: number }): void;
 }
 
+const FILL = { flex: 1 };
+
 /** Why there is no map here, if there is none. Android crashes on mounting one without a key. */
 export function missingMapReason(): string | null {
   const hasKey =
@@ -34,9 +36,9 @@ export function PlatformMap<P extends MapPin>({
 }: PlatformMapProps<P>): ReactNode {
   return (
     // Android's map ignores pointerEvents, and a tap on a still one would open Google Maps.
-    <View style={{ flex: 1 }} pointerEvents={isStill ? 'none' : 'auto'}>
+    <View style={FILL} pointerEvents={isStill ? 'none' : 'auto'}>
       <NativeMap
-        style={{ flex: 1 }}
+        style={FILL}
         initialRegion={initialRegion}
         liteMode={isStill}
         // Android's toolbar offers directions, and the map is a view only.

@@ -7,7 +7,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { Pending } from '@/components/Loaded';
 import { LongList } from '@/components/LongList';
 import { MapView } from '@/components/map/MapView';
-import { READABLE, Screen, useAppNavigation } from '@/components/Screen';
+import { Screen, useAppNavigation } from '@/components/Screen';
 import { ListRow } from '@/components/themed';
 import { SPACE } from '@/constants/theme';
 import { usePins, type ItemPin } from '@/hooks/useItems';
@@ -26,7 +26,7 @@ export function CollectionMapView({ collectionId }: { collectionId: string }): R
         <EmptyState
           icon="location"
           title="No locations yet"
-          help="Edit an item, tap “Add a detail” and choose “Where I got it”."
+          help="Edit an item, tap “Add a detail” and choose “Place on the map”."
         />
       );
     }
@@ -43,7 +43,7 @@ export function CollectionMapView({ collectionId }: { collectionId: string }): R
               icon="location"
               label={pin.title}
               help={`${pin.fieldName}: ${pin.label || showCoordinates(pin)}`}
-              style={READABLE}
+              readable
               onPress={() => open(pin)}
             />
           )}
