@@ -1,5 +1,5 @@
 // The recorder's state machine. It ends a take itself whenever the take could otherwise be lost.
-import { delay } from 'es-toolkit';
+import { clamp, delay } from 'es-toolkit';
 import {
   requestRecordingPermissionsAsync,
   type AudioRecorder,
@@ -21,14 +21,15 @@ export interface Take {
   extension: string;
   mime: string;
   durationMs: number;
-  ending: 'stopped' | 'limit' | 'interrupted';
+  levels: number[];
+  ending: 'stopped' | 'limit' | 'interrupted' | 'cancelled';
 }
 
 export interface MicrophoneState {
   phase: 'idle' | 'starting' | 'recording' | 'paused' | 'stopping';
   durationMs: number;
-  /** From 0 to 1. */
-  level: number;
+  /** How loud it was at each poll, from 0 to 1. */
+  levels: number[];
 }
 
 export interface MicrophoneEvents {
@@ -40,7 +41,7 @@ const POLL_MS = 100;
 const STALLED_POLLS = 10;
 const QUIETEST_DB = -60;
 const OUTCOME_WAIT_MS = 1_000;
-const IDLE: MicrophoneState = { phase: 'idle', durationMs: 0, level: 0 };
+const IDLE: MicrophoneState = { phase: 'idle', durationMs: 0, levels: [] };
 const FORMAT =
   Platform.OS === 'web'
     ? { extension: 'webm', mime: 'audio/webm' }
@@ -80,7 +81,7 @@ export class Microphone {
       this.recorder.record({ forDuration: LIMITS.audioMs / 1000 });
       this.update({ phase: 'recording' });
       this.watch();
-      if (this.isAbandoned) await this.stop('interrupted');
+      if (this.isAbandoned) await this.stop('cancelled');
     } catch (error) {
       await this.unprepare().catch(() => undefined);
       await setAudioMode('playback').catch(() => undefined);
@@ -97,7 +98,7 @@ export class Microphone {
   pause(): void {
     if (this.state.get().phase !== 'recording') return;
     this.recorder.pause();
-    this.update({ phase: 'paused', level: 0 });
+    this.update({ phase: 'paused' });
   }
 
   resume(): void {
@@ -113,7 +114,7 @@ export class Microphone {
       this.state.get().durationMs,
       this.recorder.getStatus().durationMillis,
     );
-    this.update({ phase: 'stopping', level: 0 });
+    this.update({ phase: 'stopping' });
     try {
       if (hasFinished) await this.unprepare();
       else {
@@ -130,6 +131,7 @@ export class Microphone {
         uri,
         // At the limit the last poll came just before the end.
         durationMs: ending === 'limit' ? LIMITS.audioMs : Math.min(durationMs, LIMITS.audioMs),
+        levels: this.state.get().levels,
         ending,
       });
     } catch (error) {
@@ -177,9 +179,10 @@ export class Microphone {
   private poll(): void {
     if (this.state.get().phase !== 'recording') return;
     const { isRecording, durationMillis, metering = QUIETEST_DB } = this.recorder.getStatus();
+    const { durationMs, levels } = this.state.get();
     this.update({
-      durationMs: Math.max(this.state.get().durationMs, durationMillis),
-      level: Math.min(1, Math.max(0, 1 - metering / QUIETEST_DB)),
+      durationMs: Math.max(durationMs, durationMillis),
+      levels: [...levels, clamp(1 - metering / QUIETEST_DB, 0, 1)],
     });
     // A phone call pauses the recorder without any event.
     this.stalledPolls = isRecording ? 0 : this.stalledPolls + 1;

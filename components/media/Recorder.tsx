@@ -1,134 +1,148 @@
-// Each take goes into the draft the moment it ends. Keep and Discard only decide which one stays.
 import { useEffect, useState, type ReactNode } from 'react';
 
 import { MEDIA_FIELD_IS_FULL } from '@/catalog/fields/media';
-import type { FieldDef, Media } from '@/catalog/types';
+import type { FieldDef } from '@/catalog/types';
 import { LIMITS } from '@/constants/limits';
-import { SPACE } from '@/constants/theme';
+import { RADIUS, SPACE } from '@/constants/theme';
 import { tick } from '@/device/haptics';
 import type { Take } from '@/device/microphone';
 import { useMicrophone } from '@/device/useMicrophone';
 import type { Attachments } from '@/hooks/useEditor';
+import { useMediaUri } from '@/hooks/useMediaUri';
 import { useObservable } from '@/hooks/useObservable';
-import { clockTime } from '@/utils/time';
+import { useTakes, type HeardTake } from '@/hooks/useTakes';
 import { until } from '@/utils/until';
 
-import { Spinner } from '../Loaded';
-import { Sheet, present, tell } from '../overlay';
+import { Sheet, confirmLoss, present, tell } from '../overlay';
 import { Problem } from '../Problem';
-import { Button, Column, Meter, Row, Text } from '../themed';
-import { VoiceNote } from './VoiceNote';
+import { Button, Column, Labelled, Row, Text, TextField } from '../themed';
+import { Playback } from './Playback';
+import { RecordingPanel } from './RecordingPanel';
 
-const ENDINGS: Record<Take['ending'], string> = {
-  stopped: '',
+const ENDINGS: Partial<Record<Take['ending'], string>> = {
   limit: `Recording stopped at the limit of ${LIMITS.audioMs / 60_000} minutes.`,
   interrupted: 'Recording was interrupted. What was recorded is here.',
 };
 
-function Recorder({
-  attachments,
-  field,
-  onClose,
-}: {
+function remarkOn({ take, stored, replaced }: HeardTake): string {
+  if (!stored) return 'This take is not saved yet. It waits here while you make room.';
+  const replacing = replaced && 'This take replaces the one before. Discard goes back to that one.';
+  return [ENDINGS[take.ending], replacing].filter(Boolean).join(' ');
+}
+
+function TakeCard({ heard }: { heard: HeardTake }): ReactNode {
+  const { take, stored } = heard;
+  const storedUri = useMediaUri(stored?.localUri);
+  const remark = remarkOn(heard);
+  return (
+    <>
+      {remark ? <Text quiet>{remark}</Text> : null}
+      <Column backgroundColor="input" borderRadius={RADIUS.card} padding={SPACE.gap}>
+        <Playback
+          name="this take"
+          uri={stored ? storedUri : take.uri}
+          durationMs={take.durationMs}
+          levels={take.levels}
+        />
+      </Column>
+    </>
+  );
+}
+
+interface RecorderProps {
   attachments: Attachments;
   field: FieldDef;
   onClose(): void;
-}): ReactNode {
-  const [takes, setTakes] = useState<{ media: Media; ending: Take['ending'] }[]>([]);
-  const [failure, setFailure] = useState<unknown>(null);
+}
+
+function Recorder({ attachments, field, onClose }: RecorderProps): ReactNode {
+  const takes = useTakes(attachments, field);
   const microphone = useMicrophone({
-    onFailure: setFailure,
-    onTake: (take) =>
-      void attachments
-        .addTake(field, take)
-        .then(
-          (media) => media && setTakes((earlier) => [...earlier, { media, ending: take.ending }]),
-          setFailure,
-        ),
+    onTake: (take) => void takes.add(take),
+    onFailure: (error) => takes.setFailure(error),
   });
-  const { phase, durationMs, level } = useObservable(microphone.state);
-  const isStoring = useObservable(attachments.progress, (all) => field.id in all);
-  const latest = takes[takes.length - 1];
+  const isIdle = useObservable(microphone.state, ({ phase }) => phase === 'idle');
+  const { takes: heard, isStoring, failure } = useObservable(takes.state);
+  const [name, setName] = useState('');
+  const latest = heard.at(-1);
 
   useEffect(() => void microphone.start().then(tick), [microphone]);
 
   function record(): void {
-    setFailure(null);
+    takes.setFailure(null);
     void microphone.start().then(tick);
   }
 
-  function keep(): void {
-    for (const { media } of takes.slice(0, -1)) attachments.remove(field, media.id);
+  function leave(): void {
+    takes.nameLatest(name);
+    takes.end();
     onClose();
+  }
+
+  async function cancel(): Promise<void> {
+    await microphone.stop('cancelled');
+    // Android fails to stop a very short take, which is of no interest here.
+    takes.setFailure(null);
+    if (!takes.latest) leave();
   }
 
   function discard(): void {
-    if (latest) attachments.remove(field, latest.media.id);
-    setTakes(takes.slice(0, -1));
-    if (takes.length <= 1) onClose();
+    takes.discardLatest();
+    if (!takes.latest) leave();
   }
 
   async function close(): Promise<void> {
-    await microphone.abandon();
-    // Stop may have been tapped a moment ago, and its take is still on the way.
-    await until(microphone.state, (state) => state.phase !== 'stopping');
-    onClose();
-  }
-
-  function body(): ReactNode {
-    if (phase === 'recording' || phase === 'paused') {
-      const isPaused = phase === 'paused';
-      return (
-        <Column gap={SPACE.inset}>
-          <Column alignItems="center">
-            <Text bold fontSize={44} role="timer" fontVariant={['tabular-nums']}>
-              {clockTime(durationMs)}
-            </Text>
-            <Text
-              small
-              quiet
-            >{`${isPaused ? 'Paused' : 'Recording'} · up to ${clockTime(LIMITS.audioMs)}`}</Text>
-          </Column>
-          <Meter testID="level" share={level} />
-          <Row>
-            <Button
-              grow
-              label={isPaused ? 'Resume' : 'Pause'}
-              icon={isPaused ? 'mic' : 'pause'}
-              onPress={() => (isPaused ? microphone.resume() : microphone.pause())}
-            />
-            <Button
-              grow
-              label="Stop"
-              icon="stop"
-              tone="confirm"
-              onPress={() => void microphone.stop()}
-            />
-          </Row>
-        </Column>
-      );
+    if (latest && !latest.stored) {
+      const question = ['Discard this take?', 'It could not be saved yet.'] as const;
+      if (!(await confirmLoss(...question, 'Discard', 'Go back'))) return;
+      takes.discardLatest();
     }
-    if (phase !== 'idle' || isStoring) return <Spinner />;
-    if (!latest) return <Button label="Record" icon="mic" onPress={record} />;
-    return (
-      <Column gap={SPACE.inset}>
-        {ENDINGS[latest.ending] ? <Text quiet>{ENDINGS[latest.ending]}</Text> : null}
-        <VoiceNote key={latest.media.id} name="this take" media={latest.media} />
-        <Row wrap>
-          <Button grow label="Discard" icon="trash" tone="danger" onPress={discard} />
-          <Button grow label="Record again" icon="mic" onPress={record} />
-        </Row>
-        <Button label="Keep" icon="checkmark" tone="confirm" onPress={keep} />
-      </Column>
-    );
+    await microphone.stop();
+    // Stop may have been tapped a moment ago, and its take is still on the way.
+    await until(microphone.state, ({ phase }) => phase !== 'stopping');
+    await until(takes.state, (state) => !state.isStoring);
+    if (takes.latest?.stored !== null) leave();
   }
 
   return (
     <Sheet title="Voice note" closeLabel="Close" isPinned onClose={() => void close()}>
       <Problem error={failure} />
-      <Column minHeight={180} justifyContent="center">
-        {body()}
-      </Column>
+      {!latest || !isIdle || isStoring ? (
+        <RecordingPanel
+          microphone={microphone}
+          isStoring={isStoring}
+          onRecord={record}
+          onCancel={() => void cancel()}
+        />
+      ) : (
+        <Column key={latest.take.uri} gap={SPACE.inset}>
+          <TakeCard heard={latest} />
+          <Labelled label="Name (optional)">
+            <TextField
+              label="Voice note name"
+              placeholder="Where I found it"
+              value={name}
+              maxLength={LIMITS.captionLength}
+              returnKeyType="done"
+              onChangeText={setName}
+            />
+          </Labelled>
+          <Row wrap>
+            <Button grow label="Discard" icon="trash" tone="danger" onPress={discard} />
+            {latest.stored && <Button grow label="Record again" icon="mic" onPress={record} />}
+          </Row>
+          {latest.stored ? (
+            <Button label="Keep" icon="checkmark" tone="confirm" onPress={leave} />
+          ) : (
+            <Button
+              label="Try again"
+              icon="refresh"
+              tone="confirm"
+              onPress={() => void takes.storeAgain()}
+            />
+          )}
+        </Column>
+      )}
     </Sheet>
   );
 }

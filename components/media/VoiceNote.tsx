@@ -2,63 +2,67 @@ import type { ReactNode } from 'react';
 
 import { showDayOf } from '@/catalog/calendar';
 import type { Media } from '@/catalog/types';
-import { RADIUS, SPACE } from '@/constants/theme';
+import { RADIUS, SPACE, TOUCH } from '@/constants/theme';
 import { deviceLocale } from '@/device/locale';
-import { useSoundPlayer } from '@/device/useSoundPlayer';
+import { useIsFileMissing } from '@/hooks/useIsFileMissing';
 import { useMediaUri } from '@/hooks/useMediaUri';
-import { clockTime } from '@/utils/time';
 
-import { runOrTell } from '../overlay';
-import { Column, ErrorText, IconButton, Row, StepSlider, Text } from '../themed';
+import { NameDialog, present } from '../overlay';
+import { Column, Icon, IconButton, Row, Text } from '../themed';
+import { Playback } from './Playback';
 
-const SEEK_STEP_MS = 200;
-
-export function VoiceNote({
-  name,
-  media,
-  onRemove,
-}: {
+interface VoiceNoteProps {
+  /** Its place in its field, which names its controls. */
   name: string;
   media: Media;
+  onRename?(text: string): void;
   onRemove?(): void;
-}): ReactNode {
+}
+
+export function VoiceNote({ name, media, onRename, onRemove }: VoiceNoteProps): ReactNode {
   const uri = useMediaUri(media.localUri);
-  const player = useSoundPlayer(uri);
-  const durationMs = Math.max(media.durationMs ?? 0, player.positionMs);
-  const time = `${clockTime(player.positionMs)} / ${clockTime(durationMs)}`;
+  const isMissing = useIsFileMissing(media.localUri);
+  const day = showDayOf(media.createdAt, deviceLocale());
+
+  const askForName = (onSubmit: (text: string) => void) =>
+    present((close) => (
+      <NameDialog
+        title="Name this voice note"
+        label="Voice note name"
+        action="Save name"
+        initial={media.caption ?? ''}
+        onSubmit={onSubmit}
+        onClose={() => close()}
+      />
+    ));
+
   return (
-    <Column backgroundColor="input" borderRadius={RADIUS.chip} padding={SPACE.tight}>
-      <Row>
-        <IconButton
-          label={`${player.isPlaying ? 'Pause' : 'Play'} ${name}`}
-          icon={player.isPlaying ? 'pause' : 'play'}
-          tone="card"
-          disabled={!uri}
-          style={{ borderRadius: RADIUS.round }}
-          onPress={() =>
-            player.isPlaying ? player.pause() : runOrTell('Could not play', player.play)
-          }
-        />
-        <StepSlider
-          label={`Position in ${name}`}
-          step={Math.round(player.positionMs / SEEK_STEP_MS)}
-          last={Math.max(1, Math.ceil(durationMs / SEEK_STEP_MS))}
-          spoken={time}
-          onChange={(step) => player.seek(Math.min(step * SEEK_STEP_MS, durationMs))}
-        />
+    <Column backgroundColor="card" borderRadius={RADIUS.chip} padding={SPACE.gap} gap={SPACE.hair}>
+      <Row gap={0}>
+        <Column flex={1} paddingLeft={SPACE.hair}>
+          {media.caption ? <Text bold>{media.caption}</Text> : null}
+          <Text small quiet>{`Recorded ${day}`}</Text>
+        </Column>
+        {onRename && (
+          <IconButton
+            label={`Rename ${name}`}
+            icon="pencil"
+            size={18}
+            onPress={() => void askForName(onRename)}
+          />
+        )}
         {onRemove && <IconButton label={`Remove ${name}`} icon="close" onPress={onRemove} />}
       </Row>
-      <Row justifyContent="space-between" paddingHorizontal={SPACE.tight}>
-        <Text small quiet>
-          {time}
-        </Text>
-        <Text small quiet>
-          {showDayOf(media.createdAt, deviceLocale())}
-        </Text>
-      </Row>
-      <ErrorText>
-        {player.hasFailed ? 'This recording cannot be played on this device.' : undefined}
-      </ErrorText>
+      {isMissing ? (
+        <Row minHeight={TOUCH} paddingLeft={SPACE.hair}>
+          <Icon name="alert-circle" color="error" />
+          <Text small flex={1}>
+            This recording’s file is missing. A backup may still have it.
+          </Text>
+        </Row>
+      ) : (
+        <Playback name={name} uri={uri} durationMs={media.durationMs ?? 0} />
+      )}
     </Column>
   );
 }

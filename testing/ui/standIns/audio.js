@@ -177,9 +177,11 @@ export const audio = {
   recorders: new Set(),
   players: new Set(),
   playing: () => [...audio.players].filter(({ playing }) => playing).map(({ uri }) => uri),
-  /** What the background or a call does: everything pauses, and recorders send no event. */
+  /** What the background does, and a call on iOS: everything pauses, and recorders send no event. */
   suspend: () => [...audio.recorders, ...audio.players].forEach((each) => each.suspend()),
   wake: () => [...audio.recorders, ...audio.players].forEach((each) => each.wake()),
+  /** Android's recorder knows nothing of a call, and goes on recording silence. */
+  ring: () => (isIos ? audio.suspend() : audio.players.forEach((player) => player.suspend())),
   crashRecorders: () => audio.recorders.forEach((recorder) => recorder.crash()),
   reset: () => Object.assign(audio, INITIAL),
 };
