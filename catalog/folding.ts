@@ -9,6 +9,8 @@ const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u2060\ufe0e\ufe0f\ufeff]/g;
 // Marks on other scripts make another letter (が, й, Thai and Indic vowels), so they stay.
 const ACCENTED = /([a-z\u00df-\u024f\u0370-\u03ff])[\u0300-\u036f]+/g;
 const OPTIONAL_MARKS = /[\u0300\u0301\u0591-\u05bd\u05c1\u05c2\u064b-\u0652]/g;
+// SQLite and JavaScript order these differently, or cannot carry them.
+const UNSORTABLE = /[\0\ue000-\uffff\p{Surrogate}]/gu;
 const KATAKANA = /[\u30a1-\u30f6]/g;
 const TO_HIRAGANA = 0x60;
 const UNDECOMPOSED: Record<string, string> = {
@@ -36,6 +38,7 @@ function foldUnicode(text: string): string {
     .replace(ACCENTED, '$1')
     .normalize('NFC')
     .replace(OPTIONAL_MARKS, '')
+    .replace(UNSORTABLE, '□')
     .replace(KATAKANA, (kana) => String.fromCharCode(kana.charCodeAt(0) - TO_HIRAGANA))
     .replace(/[ßøæœłđðþıςё]/g, (letter) => UNDECOMPOSED[letter] ?? letter);
 }

@@ -5,7 +5,7 @@ import { rulesOf } from './fields';
 import { byPeriod } from './fields/groupings';
 import type { Grouping, SortKey, Spread } from './fields/rules';
 import type { Filter } from './filters';
-import type { KeyList, KeySpan } from './index/keyList';
+import type { KeyList } from './index/keyList';
 import type { Sortable } from './sorting';
 
 export interface Group {
@@ -21,10 +21,11 @@ export interface Group {
   filter: Filter;
 }
 
-export interface Band {
-  span: KeySpan;
+export interface Bands {
+  /** Where each band starts among the keys, and after the last where they end. */
+  edges: number[];
   /** Undefined where the value itself is the heading. */
-  label: string | undefined;
+  labels: (string | undefined)[];
 }
 
 function localMonth(instant: SortKey): string {
@@ -36,22 +37,25 @@ function groupingOf({ field }: Sortable, spread: Spread): Grouping {
   return field ? rulesOf(field).grouping(spread, field) : byPeriod(spread, localMonth);
 }
 
-/** From the lowest key up. Each band's end is found by halving, so few keys are looked at. */
+/** Found by halving, so that few keys are looked at. */
+function endOfBand(keys: SortKey[], from: number, bandOf: (key: SortKey) => SortKey): number {
+  const band = bandOf(keys[from]!);
+  return firstPast(from + 1, keys.length, (at) => bandOf(keys[at]!) !== band);
+}
+
+/** From the lowest key up. */
 export function bandsOf(
   sortable: Sortable,
   { keys, rows }: KeyList,
   wishes: Pick<Spread, 'locale' | 'isBroad'>,
-): Band[] {
-  if (!keys.length) return [];
+): Bands {
+  const bands: Bands = { edges: [0], labels: [] };
+  if (!keys.length) return bands;
   const { bandOf, label } = groupingOf(sortable, { ...wishes, keys, holders: rows.length });
-  const bands: Band[] = [];
   for (let from = 0; from < keys.length;) {
-    const band = bandOf?.(keys[from]!);
-    const below = bandOf
-      ? firstPast(from + 1, keys.length, (at) => bandOf(keys[at]!) !== band)
-      : from + 1;
-    bands.push({ span: [from, below], label: label?.(keys[from]!) });
-    from = below;
+    bands.labels.push(label?.(keys[from]!));
+    from = bandOf ? endOfBand(keys, from, bandOf) : from + 1;
+    bands.edges.push(from);
   }
   return bands;
 }

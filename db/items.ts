@@ -100,11 +100,14 @@ export async function readValues(
   field: FieldDef,
   seqs: Seqs,
 ): Promise<(Value | undefined)[]> {
-  const bySeq = await sql.json<Record<number, Value | null>>(
-    `SELECT json_group_object(CAST(seq AS TEXT), "values" -> ?) FROM items WHERE seq ${IN_LIST}`,
+  const found = await sql.json<(number | Value | null)[]>(
+    `SELECT '[' || coalesce(group_concat(wanted.key || ',' || ("values" -> ?)), '') || ']'
+     FROM json_each(?) AS wanted CROSS JOIN items ON seq = wanted.value`,
     [`$."${field.id}"`, `[${seqs.join()}]`],
   );
-  return Array.from(seqs, (seq) => bySeq[seq] ?? undefined);
+  const values = new Array<Value | undefined>(seqs.length).fill(undefined);
+  for (let at = 0; at < found.length; at += 2) values[found[at] as number] = found[at + 1] as Value;
+  return values;
 }
 
 export async function writeItems(sql: Sql, items: StoredItem[]): Promise<void> {

@@ -13,16 +13,16 @@ import type { Order } from '@/catalog/views';
 import { deviceLocale } from '@/device/locale';
 
 import type { Sql } from './connection';
-import { readIndexes, readJoined } from './index/read';
+import { readIndex, readIndexRows, readIndexes, readJoined } from './index/read';
 import { asSorted } from './order';
 
-export async function readKeys(sql: Sql, field: FieldDef): Promise<KeyList> {
-  return (await readIndexes(sql, field.collectionId, [orderIndex(field.id)]))[0];
+export function readKeys(sql: Sql, field: FieldDef): Promise<KeyList> {
+  return readIndex(sql, field.collectionId, orderIndex(field.id));
 }
 
 /** The rows that have a value in the field. */
-export async function readHolders(sql: Sql, field: FieldDef): Promise<number[]> {
-  return (await readKeys(sql, field)).rows;
+export function readHolders(sql: Sql, field: FieldDef): Promise<number[]> {
+  return readIndexRows(sql, field.collectionId, orderIndex(field.id));
 }
 
 export function searchedIndexes(fields: FieldDef[]): string[] {
@@ -101,7 +101,7 @@ export async function applyFilter(
   sieve: Sieve,
 ): Promise<void> {
   if (filter.kind === 'text') return applyContains(sql, field, filter.text, sieve);
-  const list = asSorted(await readKeys(sql, field), field, order);
+  const list = asSorted(await readKeys(sql, field), field, filter.kind === 'groups' ? filter : order);
   const admitBetween = (from?: SortKey, to?: SortKey) =>
     sieve.admit(list, spanBetween(list, from, to));
 

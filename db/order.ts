@@ -2,17 +2,17 @@
 import { displayValue, rulesOf } from '@/catalog/fields';
 import { ARTICLES, NO_ARTICLE } from '@/catalog/folding';
 import { bandsOf, emptiesLabel, type Group } from '@/catalog/groups';
-import { orderIndex } from '@/catalog/index/entries';
+import { MEMBER_INDEX, orderIndex } from '@/catalog/index/entries';
 import { derivedFromList, rekeyed, startsOf, type KeyList } from '@/catalog/index/keyList';
-import { orderRows } from '@/catalog/index/ranking';
-import { DATE_ADDED, sortLevels, type SortLevel } from '@/catalog/sorting';
+import { orderBy, withEmptiesLast, type RankedLevel } from '@/catalog/index/ranking';
+import { sortLevels, type SortLevel } from '@/catalog/sorting';
 import type { FieldDef, Template } from '@/catalog/types';
 import type { Order } from '@/catalog/views';
 import { deviceLocale } from '@/device/locale';
 
 import type { Sql } from './connection';
 import { LATEST_ORDER, recall, remember } from './index/cache';
-import { readIndexes } from './index/read';
+import { countIndexRows, readIndex, readIndexRows } from './index/read';
 import { readLastSeq, readValues } from './items';
 
 export interface AskedOrder extends Order {
@@ -37,7 +37,7 @@ const withoutArticles = derivedFromList((list) =>
 export function asSorted(
   list: KeyList,
   field: FieldDef | undefined,
-  { ignoresArticles }: Order,
+  { ignoresArticles }: { ignoresArticles?: boolean },
 ): KeyList {
   const { movingKeys, hasArticles } = field
     ? rulesOf(field)
@@ -51,34 +51,25 @@ const isYesOrNo = ({ field }: SortLevel) => Boolean(field && rulesOf(field).isYe
 const emptiesLead = (level: SortLevel) => isYesOrNo(level) && level.direction === 'asc';
 
 /** From the lowest key up, and not yet placed. */
-async function readValueGroups(
-  sql: Sql,
-  level: SortLevel,
-  list: KeyList,
-  isBroad: boolean,
-): Promise<Group[]> {
-  const [{ field }, starts, locale] = [level, startsOf(list), deviceLocale()];
-  const bands = bandsOf(level, list, { locale, isBroad });
-  const isByValue = field && bands.some(({ label }) => label === undefined);
-  const values = isByValue
-    ? await readValues(
-        sql,
-        field,
-        bands.map(({ span }) => list.rows[starts[span[0]]!]!),
-      )
-    : [];
-  return bands.map(({ span, label: named }, at) => {
+async function readValueGroups(sql: Sql, level: SortLevel, list: KeyList, order: AskedOrder): Promise<Group[]> {
+  const { field } = level;
+  const { keys, rows } = list;
+  const { ignoresArticles, isBroad = false } = order;
+  const [starts, locale, isTick] = [startsOf(list), deviceLocale(), isYesOrNo(level)];
+  const { edges, labels } = bandsOf(level, list, { locale, isBroad });
+  const isByValue = field && labels.includes(undefined);
+  const values = isByValue ? await readValues(sql, field, labels.map((_, at) => rows[starts[edges[at]!]!]!)) : [];
+  return labels.map((named, at) => {
+    const from = edges[at]!;
+    const below = edges[at + 1]!;
     const label = named ?? displayValue(field!, values[at], locale);
     return {
       label,
       start: 0,
-      count: starts[span[1]]! - starts[span[0]]!,
-      isOneValue: named === undefined || isYesOrNo(level),
+      count: starts[below]! - starts[from]!,
+      isOneValue: named === undefined || isTick,
       isEmpties: false,
-      filter: {
-        kind: 'groups',
-        groups: [{ label, from: list.keys[span[0]]!, to: list.keys[span[1] - 1]! }],
-      },
+      filter: { kind: 'groups', groups: [{ label, from: keys[from]!, to: keys[below - 1]! }], ignoresArticles },
     };
   });
 }
@@ -102,7 +93,7 @@ export async function readGroups(
       : { kind: 'presence', hasValue: false },
   };
   if (!order.isGrouped) return unset.isEmpties && unset.count ? [unset] : [];
-  const groups = await readValueGroups(sql, level, list, order.isBroad ?? false);
+  const groups = await readValueGroups(sql, level, list, order);
   if (level.direction === 'desc') groups.reverse();
   if (unset.count) groups.splice(emptiesLead(level) ? 0 : groups.length, 0, unset);
   let start = 0;
@@ -113,37 +104,36 @@ export async function readGroups(
   return groups;
 }
 
-/** `alsoNeeded` names indexes to fetch in the same read. */
-export async function readOrder(
-  sql: Sql,
-  { collection: { id }, fields }: Template,
-  order: AskedOrder,
-  alsoNeeded: string[] = [],
-): Promise<Ordered> {
+async function readRanked(sql: Sql, collectionId: string, level: SortLevel, order: Order): Promise<RankedLevel> {
+  const list = asSorted(await readIndex(sql, collectionId, orderIndex(level.id)), level.field, order);
+  return { list, direction: level.direction, emptiesFirst: emptiesLead(level) };
+}
+
+/** Its stored rows are already in its order. */
+function isAsStored(level: SortLevel, { ignoresArticles }: Order): boolean {
+  const rules = level.field && rulesOf(level.field);
+  const isRekeyed = rules?.movingKeys || (rules?.hasArticles && ignoresArticles);
+  return level.direction === 'asc' && !emptiesLead(level) && !isRekeyed;
+}
+
+export async function readOrder(sql: Sql, { collection: { id }, fields }: Template, order: AskedOrder): Promise<Ordered> {
   const levels = sortLevels(fields, order.sort);
   const question = JSON.stringify([levels, order.isGrouped, order.isBroad, order.ignoresArticles]);
   const known = recall<Ordered & { question: string }>(id, LATEST_ORDER);
   if (known?.question === question) return known;
 
-  const names = levels.map((level) => orderIndex(level.id));
-  const [byAge, ...stored] = await readIndexes(sql, id, [
-    orderIndex(DATE_ADDED),
-    ...names,
-    ...alsoNeeded,
-  ]);
-  const ranked = levels.map((level, at) => ({
-    list: asSorted(stored[at]!, level.field, order),
-    direction: level.direction,
-    emptiesFirst: emptiesLead(level),
-  }));
-  const lastSeq = await readLastSeq(sql);
-  const seqs = orderRows(byAge, ranked, lastSeq);
-  const ordered = {
-    seqs,
-    lastSeq,
-    groups: await readGroups(sql, levels[0], ranked[0]!.list, seqs.length, order),
-  };
+  const [lastSeq, total] = [await readLastSeq(sql), await countIndexRows(sql, id, MEMBER_INDEX)];
+  const first = await readRanked(sql, id, levels[0], order);
+  // From the last level to the first, each keeping the order of its ties.
+  const waiting = first.list.keys.length === total ? levels.slice(0, 1) : [...levels];
+  const startsSorted = isAsStored(waiting[waiting.length - 1]!, order);
+  const start = await readIndexRows(sql, id, startsSorted ? orderIndex(waiting.pop()!.id) : MEMBER_INDEX);
+  let seqs: Int32Array = start.length === total ? new Int32Array(start) : withEmptiesLast(start, await readIndexRows(sql, id, MEMBER_INDEX), lastSeq);
+  for (const level of waiting.reverse()) {
+    seqs = orderBy(seqs, level === levels[0] ? first : await readRanked(sql, id, level, order), lastSeq);
+  }
+  const ordered = { seqs, lastSeq, groups: await readGroups(sql, levels[0], first.list, total, order) };
   const followsClock = levels.some(({ field }) => field && rulesOf(field).movingKeys);
-  if (!followsClock) remember(id, LATEST_ORDER, { ...ordered, question }, seqs.length);
+  if (!followsClock) remember(id, LATEST_ORDER, { ...ordered, question }, total);
   return ordered;
 }

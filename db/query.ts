@@ -5,7 +5,7 @@ import type { Group } from '@/catalog/groups';
 import { Sieve } from '@/catalog/index/sieve';
 import type { Template } from '@/catalog/types';
 
-import { readWorth, worthIndexes } from './amounts';
+import { readWorth } from './amounts';
 import type { Sql } from './connection';
 import { applyFilter, applySearch, termsFor } from './matches';
 import { readOrder, type AskedOrder } from './order';
@@ -52,7 +52,7 @@ export async function runQuery(sql: Sql, query: ItemQuery): Promise<QueryResult>
     seqs: all,
     lastSeq,
     groups,
-  } = await readOrder(sql, template, order, order.isGrouped ? worthIndexes(fields) : []);
+  } = await readOrder(sql, template, order);
   const worth = order.isGrouped ? await readWorth(sql, fields, lastSeq) : null;
 
   const sieve = new Sieve(lastSeq, all.length);

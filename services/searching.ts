@@ -7,12 +7,14 @@ import { Sieve } from '@/catalog/index/sieve';
 import { nearSpellings } from '@/catalog/index/wordMatching';
 import { fieldWithRole } from '@/catalog/roles';
 import type { Term } from '@/catalog/search';
+import { sortLevels } from '@/catalog/sorting';
 import type { FieldDef, Template } from '@/catalog/types';
 import { DEFAULT_VIEW, type Order } from '@/catalog/views';
 import { withSql, type Sql } from '@/db/connection';
 import { readIndexes } from '@/db/index/read';
 import { readLastSeq } from '@/db/items';
-import { applySearch, searchedIndexes, termsFor } from '@/db/matches';
+import { applySearch, readKeys, searchedIndexes, termsFor } from '@/db/matches';
+import { asSorted, readGroups } from '@/db/order';
 import { runQuery } from '@/db/query';
 import { stopIfCancelled } from '@/utils/job';
 
@@ -124,15 +126,13 @@ export async function repeatingValues(
   field: FieldDef,
   { ignoresArticles }: Order,
 ): Promise<Group[]> {
-  const order: Order = {
-    sort: [{ id: field.id, direction: 'asc' }],
-    isGrouped: true,
-    ignoresArticles,
-  };
-  const { groups } = await withSql((sql) =>
-    runQuery(sql, { template, order, search: '', filters: {} }),
-  );
-  const values = groups.filter(({ isOneValue, isEmpties }) => isOneValue && !isEmpties);
+  const [level] = sortLevels(template.fields, [{ id: field.id, direction: 'asc' }]);
+  const order = { ...DEFAULT_VIEW, ignoresArticles };
+  const groups = await withSql(async (sql) => {
+    const list = asSorted(await readKeys(sql, field), field, order);
+    return readGroups(sql, level, list, list.rows.length, order);
+  });
+  const values = groups.filter(({ isOneValue }) => isOneValue);
   return values.some(({ count }) => count > 1) ? values : [];
 }
 

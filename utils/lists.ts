@@ -10,7 +10,8 @@ export function toggled<T>(list: readonly T[], entry: T): T[] {
 
 /** The first index in the range at which `isPast` holds. It must then hold for all that follow. */
 export function firstPast(from: number, to: number, isPast: (index: number) => boolean): number {
-  let [low, high] = [from, to];
+  let low = from;
+  let high = to;
   while (low < high) {
     const middle = (low + high) >>> 1;
     if (isPast(middle)) high = middle;

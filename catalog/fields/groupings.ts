@@ -13,8 +13,7 @@ const BANDS = 12;
 export const byValue = (): Grouping => ({});
 
 function initialOf(key: SortKey): string {
-  const [initial = ''] = String(key).slice(0, 2);
-  return initial < 'a' ? '#' : initial;
+  return (key as string) < 'a' ? '#' : String.fromCodePoint((key as string).codePointAt(0)!);
 }
 
 export const byLetter = (): Grouping => ({

@@ -12,6 +12,8 @@ export const INDEX_VERSION = 3;
 
 export const orderIndex = (sortableId: string): string => `order:${sortableId}`;
 export const wordIndex = (fieldId: string): string => `words:${fieldId}`;
+/** One key that every item holds, so it lists the rows oldest first. */
+export const MEMBER_INDEX = 'members';
 export const CAPTION_INDEX = wordIndex('captions');
 
 /** One index of a collection, and where in an item it looks. */
@@ -47,6 +49,7 @@ function sourcesOfField(field: FieldDef): IndexSource[] {
 }
 
 const ITEM_SOURCES: IndexSource[] = [
+  { name: MEMBER_INDEX, valueIn: () => 0, entriesOf: oneKey },
   ...([DATE_ADDED, LAST_EDITED] as const).map((date) => ({
     name: orderIndex(date),
     valueIn: (item: ItemRecord) => item[date],

@@ -2,9 +2,9 @@
 import { firstPast } from '@/utils/lists';
 
 import type { SortKey } from '../fields/rules';
-import { emptyList, startsOf, type KeyList } from './keyList';
+import { startsOf, type KeyList, type KeySpan } from './keyList';
 
-export const ROWS_PER_PAGE = 512;
+export const ROWS_PER_PAGE = 1024;
 
 /** The key and row that a page begins with. */
 export type PageStart = [key: SortKey, row: number];
@@ -37,22 +37,39 @@ export function intoPages(list: KeyList): KeyList[] {
     : Array.from({ length: count }, (_, page) => cut(list, edge(page), edge(page + 1)));
 }
 
-/** Takes the pages in any order, and uses them up. */
-export function joinPages(pages: KeyList[]): KeyList {
-  pages.sort((one, other) => comparePageStarts(startOfPage(one), startOfPage(other)));
-  // From the end, so that a key which fills several pages gathers in the first of them.
-  for (let at = pages.length - 1; at > 0; at--) {
-    const [{ keys, sizes }, next] = [pages[at - 1]!, pages[at]!];
-    if (keys[keys.length - 1] !== next.keys[0]) continue;
-    next.keys.shift();
-    sizes[sizes.length - 1]! += next.sizes.shift()!;
+/** A page as it is stored. Each part joins onto the next page's as it stands. */
+export interface PageText {
+  /** Numbers, or else text that ends each key with a line break: splitting is quicker than parsing. */
+  keys: string;
+  sizes: string;
+  rows: string;
+}
+
+export function textOfPage({ keys, sizes, rows }: KeyList): PageText {
+  const isText = typeof keys[0] === 'string';
+  return { keys: isText ? `${keys.join('\n')}\n` : `,${keys.join()}`, sizes: `,${sizes.join()}`, rows: `,${rows.join()}` };
+}
+
+export const numbersIn = (text: string): number[] => JSON.parse(`[${text.slice(1)}]`) as number[];
+
+/** Takes consecutive pages run together, and how many keys each has. */
+export function listOfPages(text: PageText, keyCounts: number[] = []): KeyList {
+  const isText = text.keys.endsWith('\n');
+  const keys: SortKey[] = isText ? text.keys.slice(0, -1).split('\n') : numbersIn(text.keys);
+  const sizes = numbersIn(text.sizes);
+  // A key that fills several pages is listed in each, and gathers in the last of them.
+  const kept: KeySpan[] = [];
+  let [from, edge] = [0, 0];
+  for (const count of keyCounts) {
+    edge += count;
+    if (keys[edge - 1] !== keys[edge]) continue;
+    sizes[edge]! += sizes[edge - 1]!;
+    kept.push([from, edge - 1]);
+    from = edge;
   }
-  const { keys, sizes, rows } = emptyList();
-  return {
-    keys: keys.concat(...pages.map((page) => page.keys)),
-    sizes: sizes.concat(...pages.map((page) => page.sizes)),
-    rows: rows.concat(...pages.map((page) => page.rows)),
-  };
+  const once = <T>(all: T[]) =>
+    kept.length ? ([] as T[]).concat(...kept.map((span) => all.slice(...span)), all.slice(from)) : all;
+  return { keys: once(keys), sizes: once(sizes), rows: numbersIn(text.rows) };
 }
 
 /** Shares changes out among the pages that begin at `starts`. The first page takes what precedes it. */

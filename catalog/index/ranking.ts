@@ -25,8 +25,12 @@ export interface RankedLevel {
 }
 
 /** A stable counting sort of all of a collection's rows. */
-function orderBy(rows: Int32Array, level: RankedLevel, lastRow: number): Int32Array {
+export function orderBy(rows: Int32Array, level: RankedLevel, lastRow: number): Int32Array {
   const { list, direction, emptiesFirst } = level;
+  if (list.keys.length === rows.length) {
+    const tieless = new Int32Array(list.rows);
+    return direction === 'asc' ? tieless : tieless.reverse();
+  }
   const ranks = ranksOf(list, lastRow);
   const holders = list.rows.length;
   const next = new Int32Array(list.keys.length + 2);
@@ -37,31 +41,25 @@ function orderBy(rows: Int32Array, level: RankedLevel, lastRow: number): Int32Ar
   const given = direction === 'asc' ? rows : rows.slice().reverse();
   const ordered = new Int32Array(rows.length);
   for (let at = 0, count = given.length; at < count; at++) {
-    const row = given[at]!;
-    ordered[next[ranks[row]!]!++] = row;
+    ordered[next[ranks[given[at]!]!]!++] = given[at]!;
   }
-  const parts = [ordered.subarray(0, holders), ordered.subarray(holders)] as const;
-  if (direction === 'desc') parts.forEach((part) => part.reverse());
+  const [valued, empties] = [ordered.subarray(0, holders), ordered.subarray(holders)];
+  if (direction === 'desc') for (const part of [valued, empties]) part.reverse();
   if (!emptiesFirst) return ordered;
   const turned = new Int32Array(rows.length);
-  turned.set(parts[1]);
-  turned.set(parts[0], parts[1].length);
+  turned.set(empties);
+  turned.set(valued, empties.length);
   return turned;
 }
 
-/** `byAge` lists every row, and settles the ties that the levels leave. */
-export function orderRows(byAge: KeyList, levels: RankedLevel[], lastRow: number): Int32Array {
-  const tieless = levels.findIndex(({ list }) => list.keys.length === byAge.rows.length);
-  if (tieless < 0) {
-    return levels.reduceRight<Int32Array>(
-      (rows, level) => orderBy(rows, level, lastRow),
-      new Int32Array(byAge.rows),
-    );
+/** An index's rows as they stand, then the members that it lacks: an ascending order with no sorting. */
+export function withEmptiesLast(holders: number[], members: number[], lastRow: number): Int32Array {
+  const ordered = new Int32Array(members.length);
+  ordered.set(holders);
+  const isHolder = new Uint8Array(lastRow + 1);
+  for (let at = 0, count = holders.length; at < count; at++) isHolder[holders[at]!] = 1;
+  for (let at = 0, next = holders.length, count = members.length; at < count; at++) {
+    if (!isHolder[members[at]!]) ordered[next++] = members[at]!;
   }
-  const { list, direction } = levels[tieless]!;
-  const base = new Int32Array(list.rows);
-  if (direction === 'desc') base.reverse();
-  return levels
-    .slice(0, tieless)
-    .reduceRight<Int32Array>((rows, level) => orderBy(rows, level, lastRow), base);
+  return ordered;
 }

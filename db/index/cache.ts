@@ -16,6 +16,8 @@ let heldRows = 0;
 /** The name under which a collection's latest order is kept. Any change to an index outdates it. */
 export const LATEST_ORDER = 'latest order';
 
+export const rowsOnly = (index: string): string => `rows of ${index}`;
+
 const keyOf = (collectionId: string, name: string) => `${collectionId} ${name}`;
 
 function drop(key: string): void {
@@ -41,8 +43,7 @@ export function remember(collectionId: string, name: string, value: unknown, row
 }
 
 export function forgetIndex(collectionId: string, name: string): void {
-  drop(keyOf(collectionId, name));
-  drop(keyOf(collectionId, LATEST_ORDER));
+  for (const outdated of [name, rowsOnly(name), LATEST_ORDER]) drop(keyOf(collectionId, outdated));
 }
 
 /** Of one collection, or of all when none is given. */

@@ -1,39 +1,50 @@
-import { uniq } from 'es-toolkit';
-
 import type { KeyList } from '@/catalog/index/keyList';
-import { joinPages } from '@/catalog/index/pages';
+import { listOfPages, numbersIn } from '@/catalog/index/pages';
 import type { Join } from '@/catalog/index/wordMatching';
 
 import type { Sql } from '../connection';
-import { recall, remember } from './cache';
-import { phraseId } from './tables';
+import { recall, remember, rowsOnly } from './cache';
+import { PAGE_ORDER, phraseId } from './tables';
 
-const PAGES_BY_NAME = `
-  SELECT '{' || group_concat(json_quote(wanted.value) || ':[' || coalesce((
-    SELECT group_concat(body) FROM indexes JOIN indexPages ON indexId = indexes.id
-    WHERE collectionId = ? AND name = wanted.value), '') || ']') || '}'
-  FROM json_each(?) AS wanted`;
+const INDEX_ID = '(SELECT id FROM indexes WHERE collectionId = ? AND name = ?)';
+const fromPages = (columns: string) =>
+  `FROM (SELECT ${columns} FROM indexPages WHERE indexId = ${INDEX_ID} ORDER BY ${PAGE_ORDER})`;
+const joined = (column: string) => `coalesce(group_concat("${column}", ''), '')`;
 
-/** One list for each name, in one read. The lists are shared, and must not be changed. */
-export async function readIndexes<N extends string[]>(
-  sql: Sql,
-  collectionId: string,
-  names: [...N],
-): Promise<{ [I in keyof N]: KeyList }> {
-  const lists = new Map(names.map((name) => [name, recall<KeyList>(collectionId, name)]));
-  const missing = uniq(names).filter((name) => !lists.get(name));
-  if (missing.length) {
-    const pages = await sql.json<Record<string, KeyList[]>>(PAGES_BY_NAME, [
-      collectionId,
-      JSON.stringify(missing),
-    ]);
-    for (const name of missing) {
-      const list = joinPages(pages[name]!);
-      lists.set(name, list);
-      remember(collectionId, name, list, list.rows.length);
-    }
-  }
-  return names.map((name) => lists.get(name)) as { [I in keyof N]: KeyList };
+const WHOLE = `SELECT json_group_array(keyCount) || '|' || ${joined('rows')} || '|' || ${joined('sizes')}
+  || '|' || ${joined('keys')} ${fromPages('keyCount, "rows", sizes, keys')}`;
+const ROWS = `SELECT ${joined('rows')} ${fromPages('"rows"')}`;
+
+/** The list is shared, and must not be changed. */
+export async function readIndex(sql: Sql, collectionId: string, name: string): Promise<KeyList> {
+  const known = recall<KeyList>(collectionId, name);
+  if (known) return known;
+  const text = await sql.text(WHOLE, [collectionId, name]);
+  // The keys come last, since they may hold the bar themselves.
+  const [counts = '', rows = '', sizes = ''] = text.split('|', 3);
+  const keys = text.slice(counts.length + rows.length + sizes.length + 3);
+  const list = listOfPages({ keys, sizes, rows }, JSON.parse(counts) as number[]);
+  remember(collectionId, name, list, list.rows.length);
+  return list;
+}
+
+export async function readIndexes(sql: Sql, collectionId: string, names: string[]): Promise<KeyList[]> {
+  const lists: KeyList[] = [];
+  for (const name of names) lists.push(recall(collectionId, name) ?? (await readIndex(sql, collectionId, name)));
+  return lists;
+}
+
+/** An index's rows in key order, for when its keys do not matter. */
+export async function readIndexRows(sql: Sql, collectionId: string, name: string): Promise<number[]> {
+  const known = recall<KeyList>(collectionId, name)?.rows ?? recall<number[]>(collectionId, rowsOnly(name));
+  if (known) return known;
+  const rows = numbersIn(await sql.text(ROWS, [collectionId, name]));
+  remember(collectionId, rowsOnly(name), rows, rows.length);
+  return rows;
+}
+
+export function countIndexRows(sql: Sql, collectionId: string, name: string): Promise<number> {
+  return sql.json(`SELECT total(rowCount) FROM indexPages WHERE indexId = ${INDEX_ID}`, [collectionId, name]);
 }
 
 /** The rows whose phrase really has the words of its join side by side. */

@@ -7,6 +7,8 @@ export const DERIVED_TABLES = ['phrases', 'indexPages', 'indexes'];
 /** A phrase's id is its index's id in the high half and its item's row number in the low. */
 export const phraseId = (indexId: string, seq: string): string => `((${indexId}) << 32 | (${seq}))`;
 
+export const PAGE_ORDER = 'start ->> 0, start ->> 1';
+
 const SCHEMA = `
   CREATE TABLE indexes (
     id INTEGER PRIMARY KEY,
@@ -18,9 +20,13 @@ const SCHEMA = `
     id INTEGER PRIMARY KEY,
     indexId INTEGER NOT NULL REFERENCES indexes (id) ON DELETE CASCADE,
     start TEXT NOT NULL,
-    body TEXT NOT NULL
+    keyCount INTEGER NOT NULL,
+    rowCount INTEGER NOT NULL,
+    "rows" TEXT NOT NULL,
+    sizes TEXT NOT NULL,
+    keys TEXT NOT NULL
   );
-  CREATE INDEX pagesByIndex ON indexPages (indexId, start);
+  CREATE INDEX pagesInOrder ON indexPages (indexId, ${PAGE_ORDER});
   CREATE TABLE phrases (id INTEGER PRIMARY KEY, text TEXT NOT NULL);
   CREATE TRIGGER dropPhrases AFTER DELETE ON indexes BEGIN
     DELETE FROM phrases WHERE id > ${phraseId('old.id', '0')} AND id < ${phraseId('old.id + 1', '0')};

@@ -11,8 +11,11 @@ import {
 import {
   comparePageStarts,
   intoPages,
+  listOfPages,
   shareOut,
   startOfPage,
+  textOfPage,
+  type PageText,
   type PageStart,
 } from '@/catalog/index/pages';
 import { giveWay, type Job } from '@/utils/job';
@@ -20,7 +23,7 @@ import { giveWay, type Job } from '@/utils/job';
 import type { Sql } from '../connection';
 import { IN_LIST } from '../records';
 
-const PAGES_AT_ONCE = 200;
+const PAGES_AT_ONCE = 100;
 
 interface PageEntry {
   indexId: number;
@@ -37,9 +40,13 @@ interface Share {
 
 async function insertPages(sql: Sql, pages: [indexId: number, page: KeyList][], job: Job) {
   for (const some of chunk(pages, PAGES_AT_ONCE)) {
-    const rows = some.map(([indexId, page]) => [indexId, startOfPage(page), page]);
+    const rows = some.map(([indexId, page]) => {
+      const text = textOfPage(page);
+      return [indexId, startOfPage(page), page.keys.length, page.rows.length, text.rows, text.sizes, text.keys];
+    });
     await sql.run(
-      'INSERT INTO indexPages SELECT NULL, value ->> 0, value -> 1, value -> 2 FROM json_each(?)',
+      `INSERT INTO indexPages SELECT NULL, value ->> 0, value -> 1, value ->> 2, value ->> 3,
+         value ->> 4, value ->> 5, value ->> 6 FROM json_each(?)`,
       [JSON.stringify(rows)],
     );
     await giveWay(job);
@@ -48,14 +55,14 @@ async function insertPages(sql: Sql, pages: [indexId: number, page: KeyList][], 
 
 async function rewrite(sql: Sql, shares: Share[], job: Job): Promise<void> {
   const ids = [JSON.stringify(shares.map(({ pageId }) => pageId))];
-  const stored = await sql.json<Record<number, KeyList>>(
-    `SELECT '{' || coalesce(group_concat('"' || id || '":' || body), '') || '}'
+  const stored = await sql.json<Record<number, PageText>>(
+    `SELECT json_group_object(CAST(id AS TEXT), json_object('keys', keys, 'sizes', sizes, 'rows', "rows"))
      FROM indexPages WHERE id ${IN_LIST}`,
     ids,
   );
   const pages: [number, KeyList][] = [];
   for (const { indexId, pageId, changes } of shares) {
-    const merged = withChanges(pageId === null ? emptyList() : stored[pageId]!, changes);
+    const merged = withChanges(pageId === null ? emptyList() : listOfPages(stored[pageId]!), changes);
     for (const page of intoPages(merged)) pages.push([indexId, page]);
     await giveWay(job);
   }
