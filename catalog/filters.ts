@@ -16,7 +16,11 @@ export interface KeyRange {
 /** Any field takes `presence` and `groups`. The other kinds go with a type's `filter`. */
 export type Filter =
   | { kind: 'presence'; hasValue: boolean }
-  | { kind: 'groups'; groups: KeyRange[]; /** As the sort was when its keys were taken. */ ignoresArticles?: boolean }
+  | {
+      kind: 'groups';
+      groups: KeyRange[];
+      /** As the sort was when its keys were taken. */ ignoresArticles?: boolean;
+    }
   | { kind: 'text'; text: string }
   | { kind: 'choices'; options: string[] }
   | { kind: 'checkbox'; ticked: boolean }

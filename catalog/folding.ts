@@ -63,19 +63,17 @@ export function punctuationIn(folded: string): string[] {
   return folded.match(PLAIN_ASCII.test(folded) ? ASCII_PUNCTUATION : PUNCTUATION) ?? [];
 }
 
-export const ARTICLES = ['a ', 'an ', 'the '];
-/** Ends the key of a name like A-Wing, whose first word is no article. It sorts before anything. */
-export const NO_ARTICLE = '\u0001';
-const FALSE_ARTICLE = /^[\s"(]*(?:an?|the)[-.&/]/;
+/** Drops a leading The, A or An. The A of A-Wing is no article. */
+export function withoutArticle(text: string): string {
+  return text.replace(/^[\s"“(]*(?:the|an?)\s+(?=\S)/i, '');
+}
 
 /** A key that sorts in natural order: each run of digits is prefixed with its length. */
 export function naturalKey(text: string): string {
-  const folded = fold(text);
-  const key = wordsIn(folded)
+  return wordsIn(fold(text))
     .join(' ')
     .replace(/0*(\d+)/g, (_, digits: string) => {
       const length = String(digits.length);
       return `${length.length}${length}${digits}`;
     });
-  return FALSE_ARTICLE.test(folded) ? key + NO_ARTICLE : key;
 }

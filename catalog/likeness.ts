@@ -1,6 +1,6 @@
 // Whether two entries are the same figure, going by title, series and box number.
 import { rulesOf } from './fields';
-import { ARTICLES, naturalKey } from './folding';
+import { naturalKey, withoutArticle } from './folding';
 import { fieldWithRole } from './roles';
 import { searchWords } from './search';
 import type { FieldDef, Role, Values } from './types';
@@ -26,12 +26,10 @@ export function likenessOf(values: Values, fields: FieldDef[]): Likeness {
   };
 }
 
-const FILLERS = new RegExp(`^(?:${ARTICLES.join('|')})| and(?= )|[ \u0001]`, 'gm');
-
 /** Takes natural keys, one to a line, and drops what people space, join or leave out as they like. */
-export const squashKeys = (keys: string): string => keys.replace(FILLERS, '');
+export const squashKeys = (keys: string): string => keys.replace(/ and(?= )| /g, '');
 
-export const squashed = (text: string): string => squashKeys(naturalKey(text));
+export const squashed = (text: string): string => squashKeys(naturalKey(withoutArticle(text)));
 
 function hasWordsOf(title: string, other: string): boolean {
   const [words, wanted] = [searchWords(title), searchWords(other)];

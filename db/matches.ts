@@ -14,7 +14,7 @@ import { deviceLocale } from '@/device/locale';
 
 import type { Sql } from './connection';
 import { readIndex, readIndexRows, readIndexes, readJoined } from './index/read';
-import { asSorted } from './order';
+import { readSortKeys } from './order';
 
 export function readKeys(sql: Sql, field: FieldDef): Promise<KeyList> {
   return readIndex(sql, field.collectionId, orderIndex(field.id));
@@ -101,7 +101,7 @@ export async function applyFilter(
   sieve: Sieve,
 ): Promise<void> {
   if (filter.kind === 'text') return applyContains(sql, field, filter.text, sieve);
-  const list = asSorted(await readKeys(sql, field), field, filter.kind === 'groups' ? filter : order);
+  const list = await readSortKeys(sql, field, filter.kind === 'groups' ? filter : order);
   const admitBetween = (from?: SortKey, to?: SortKey) =>
     sieve.admit(list, spanBetween(list, from, to));
 

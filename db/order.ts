@@ -1,9 +1,8 @@
 // A collection's full order and its groups, kept between keystrokes until the data or the sort changes.
 import { displayValue, rulesOf } from '@/catalog/fields';
-import { ARTICLES, NO_ARTICLE } from '@/catalog/folding';
 import { bandsOf, emptiesLabel, type Group } from '@/catalog/groups';
-import { MEMBER_INDEX, orderIndex } from '@/catalog/index/entries';
-import { derivedFromList, rekeyed, startsOf, type KeyList } from '@/catalog/index/keyList';
+import { MEMBER_INDEX, orderIndex, sortIndex } from '@/catalog/index/entries';
+import { rekeyed, startsOf, type KeyList } from '@/catalog/index/keyList';
 import { orderBy, withEmptiesLast, type RankedLevel } from '@/catalog/index/ranking';
 import { sortLevels, type SortLevel } from '@/catalog/sorting';
 import type { FieldDef, Template } from '@/catalog/types';
@@ -27,38 +26,43 @@ export interface Ordered {
   groups: Group[];
 }
 
-const withoutArticles = derivedFromList((list) =>
-  rekeyed(list, ARTICLES, (key) =>
-    key.endsWith(NO_ARTICLE) ? key : key.slice(key.indexOf(' ') + 1),
-  ),
-);
-
 /** The keys that a field sorts by at this moment, which are the ones that its groups name. */
-export function asSorted(
-  list: KeyList,
-  field: FieldDef | undefined,
+export async function readSortKeys(
+  sql: Sql,
+  field: FieldDef,
   { ignoresArticles }: { ignoresArticles?: boolean },
-): KeyList {
-  const { movingKeys, hasArticles } = field
-    ? rulesOf(field)
-    : ({} as Partial<ReturnType<typeof rulesOf>>);
-  const now = Date.now();
-  if (movingKeys) return rekeyed(list, [movingKeys.prefix], (key) => movingKeys.asOf(key, now));
-  return hasArticles && ignoresArticles ? withoutArticles(list) : list;
+): Promise<KeyList> {
+  const list = await readIndex(sql, field.collectionId, sortIndex(field, ignoresArticles));
+  const [{ movingKeys }, now] = [rulesOf(field), Date.now()];
+  return movingKeys ? rekeyed(list, movingKeys.prefix, (key) => movingKeys.asOf(key, now)) : list;
 }
 
+const indexOf = ({ id, field }: SortLevel, { ignoresArticles }: Order) =>
+  field ? sortIndex(field, ignoresArticles) : orderIndex(id);
+const followsClock = ({ field }: SortLevel) => Boolean(field && rulesOf(field).movingKeys);
 const isYesOrNo = ({ field }: SortLevel) => Boolean(field && rulesOf(field).isYesOrNo);
 const emptiesLead = (level: SortLevel) => isYesOrNo(level) && level.direction === 'asc';
 
 /** From the lowest key up, and not yet placed. */
-async function readValueGroups(sql: Sql, level: SortLevel, list: KeyList, order: AskedOrder): Promise<Group[]> {
+async function readValueGroups(
+  sql: Sql,
+  level: SortLevel,
+  list: KeyList,
+  order: AskedOrder,
+): Promise<Group[]> {
   const { field } = level;
   const { keys, rows } = list;
   const { ignoresArticles, isBroad = false } = order;
   const [starts, locale, isTick] = [startsOf(list), deviceLocale(), isYesOrNo(level)];
   const { edges, labels } = bandsOf(level, list, { locale, isBroad });
   const isByValue = field && labels.includes(undefined);
-  const values = isByValue ? await readValues(sql, field, labels.map((_, at) => rows[starts[edges[at]!]!]!)) : [];
+  const values = isByValue
+    ? await readValues(
+        sql,
+        field,
+        labels.map((_, at) => rows[starts[edges[at]!]!]!),
+      )
+    : [];
   return labels.map((named, at) => {
     const from = edges[at]!;
     const below = edges[at + 1]!;
@@ -69,7 +73,11 @@ async function readValueGroups(sql: Sql, level: SortLevel, list: KeyList, order:
       count: starts[below]! - starts[from]!,
       isOneValue: named === undefined || isTick,
       isEmpties: false,
-      filter: { kind: 'groups', groups: [{ label, from: keys[from]!, to: keys[below - 1]! }], ignoresArticles },
+      filter: {
+        kind: 'groups',
+        groups: [{ label, from: keys[from]!, to: keys[below - 1]! }],
+        ignoresArticles,
+      },
     };
   });
 }
@@ -104,19 +112,27 @@ export async function readGroups(
   return groups;
 }
 
-async function readRanked(sql: Sql, collectionId: string, level: SortLevel, order: Order): Promise<RankedLevel> {
-  const list = asSorted(await readIndex(sql, collectionId, orderIndex(level.id)), level.field, order);
+async function readRanked(
+  sql: Sql,
+  collectionId: string,
+  level: SortLevel,
+  order: Order,
+): Promise<RankedLevel> {
+  const list = await (level.field
+    ? readSortKeys(sql, level.field, order)
+    : readIndex(sql, collectionId, indexOf(level, order)));
   return { list, direction: level.direction, emptiesFirst: emptiesLead(level) };
 }
 
 /** Its stored rows are already in its order. */
-function isAsStored(level: SortLevel, { ignoresArticles }: Order): boolean {
-  const rules = level.field && rulesOf(level.field);
-  const isRekeyed = rules?.movingKeys || (rules?.hasArticles && ignoresArticles);
-  return level.direction === 'asc' && !emptiesLead(level) && !isRekeyed;
-}
+const isAsStored = (level: SortLevel) =>
+  level.direction === 'asc' && !emptiesLead(level) && !followsClock(level);
 
-export async function readOrder(sql: Sql, { collection: { id }, fields }: Template, order: AskedOrder): Promise<Ordered> {
+export async function readOrder(
+  sql: Sql,
+  { collection: { id }, fields }: Template,
+  order: AskedOrder,
+): Promise<Ordered> {
   const levels = sortLevels(fields, order.sort);
   const question = JSON.stringify([levels, order.isGrouped, order.isBroad, order.ignoresArticles]);
   const known = recall<Ordered & { question: string }>(id, LATEST_ORDER);
@@ -126,14 +142,30 @@ export async function readOrder(sql: Sql, { collection: { id }, fields }: Templa
   const first = await readRanked(sql, id, levels[0], order);
   // From the last level to the first, each keeping the order of its ties.
   const waiting = first.list.keys.length === total ? levels.slice(0, 1) : [...levels];
-  const startsSorted = isAsStored(waiting[waiting.length - 1]!, order);
-  const start = await readIndexRows(sql, id, startsSorted ? orderIndex(waiting.pop()!.id) : MEMBER_INDEX);
-  let seqs: Int32Array = start.length === total ? new Int32Array(start) : withEmptiesLast(start, await readIndexRows(sql, id, MEMBER_INDEX), lastSeq);
+  const startsSorted = isAsStored(waiting[waiting.length - 1]!);
+  const start = await readIndexRows(
+    sql,
+    id,
+    startsSorted ? indexOf(waiting.pop()!, order) : MEMBER_INDEX,
+  );
+  let seqs: Int32Array =
+    start.length === total
+      ? new Int32Array(start)
+      : withEmptiesLast(start, await readIndexRows(sql, id, MEMBER_INDEX), lastSeq);
   for (const level of waiting.reverse()) {
-    seqs = orderBy(seqs, level === levels[0] ? first : await readRanked(sql, id, level, order), lastSeq);
+    seqs = orderBy(
+      seqs,
+      level === levels[0] ? first : await readRanked(sql, id, level, order),
+      lastSeq,
+    );
   }
-  const ordered = { seqs, lastSeq, groups: await readGroups(sql, levels[0], first.list, total, order) };
-  const followsClock = levels.some(({ field }) => field && rulesOf(field).movingKeys);
-  if (!followsClock) remember(id, LATEST_ORDER, { ...ordered, question }, total);
+  const ordered = {
+    seqs,
+    lastSeq,
+    groups: await readGroups(sql, levels[0], first.list, total, order),
+  };
+  if (!levels.some(followsClock)) remember(id, LATEST_ORDER, { ...ordered, question }, total);
   return ordered;
 }
+
+export const asSorted = (list: KeyList, _field: FieldDef, _order: Order): KeyList => list;

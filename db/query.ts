@@ -48,11 +48,7 @@ export async function runQuery(sql: Sql, query: ItemQuery): Promise<QueryResult>
   const { template, order, among } = query;
   const { fields } = template;
   const terms = termsFor(query.search, fields);
-  const {
-    seqs: all,
-    lastSeq,
-    groups,
-  } = await readOrder(sql, template, order);
+  const { seqs: all, lastSeq, groups } = await readOrder(sql, template, order);
   const worth = order.isGrouped ? await readWorth(sql, fields, lastSeq) : null;
 
   const sieve = new Sieve(lastSeq, all.length);

@@ -6,6 +6,7 @@ import type { Collection, Template, Values } from '@/catalog/types';
 import { withSql } from '@/db/connection';
 import { readDrafts } from '@/db/drafts';
 import { readItem } from '@/db/items';
+import { releaseSpace } from '@/db/space';
 import {
   readAllTemplates,
   readOverviews,
@@ -77,11 +78,12 @@ export function chooseCover(collectionId: string, coverMediaId: string): Promise
   return patchCollection(collectionId, { coverMediaId });
 }
 
-export function deleteCollection(collectionId: string, job: Job = {}): Promise<void> {
-  return write(
+export async function deleteCollection(collectionId: string, job: Job = {}): Promise<void> {
+  await write(
     async (sql) => ({ templates: [{ before: await readTemplate(sql, collectionId) }] }),
     job,
   );
+  await releaseSpace();
 }
 
 export interface DraftSummary {

@@ -13,8 +13,8 @@ import { DEFAULT_VIEW, type Order } from '@/catalog/views';
 import { withSql, type Sql } from '@/db/connection';
 import { readIndexes } from '@/db/index/read';
 import { readLastSeq } from '@/db/items';
-import { applySearch, readKeys, searchedIndexes, termsFor } from '@/db/matches';
-import { asSorted, readGroups } from '@/db/order';
+import { applySearch, searchedIndexes, termsFor } from '@/db/matches';
+import { readGroups, readSortKeys } from '@/db/order';
 import { runQuery } from '@/db/query';
 import { stopIfCancelled } from '@/utils/job';
 
@@ -129,7 +129,7 @@ export async function repeatingValues(
   const [level] = sortLevels(template.fields, [{ id: field.id, direction: 'asc' }]);
   const order = { ...DEFAULT_VIEW, ignoresArticles };
   const groups = await withSql(async (sql) => {
-    const list = asSorted(await readKeys(sql, field), field, order);
+    const list = await readSortKeys(sql, field, order);
     return readGroups(sql, level, list, list.rows.length, order);
   });
   const values = groups.filter(({ isOneValue }) => isOneValue);

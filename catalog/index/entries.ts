@@ -3,6 +3,7 @@ import { isEqual } from 'es-toolkit';
 
 import { rulesOf } from '../fields';
 import type { SortKey } from '../fields/rules';
+import { withoutArticle } from '../folding';
 import { indexedText, type IndexedText } from '../search';
 import { DATE_ADDED, LAST_EDITED } from '../sorting';
 import type { FieldDef, ItemRecord } from '../types';
@@ -11,10 +12,16 @@ import type { FieldDef, ItemRecord } from '../types';
 export const INDEX_VERSION = 3;
 
 export const orderIndex = (sortableId: string): string => `order:${sortableId}`;
+const bareOrderIndex = (fieldId: string) => `bare order:${fieldId}`;
 export const wordIndex = (fieldId: string): string => `words:${fieldId}`;
 /** One key that every item holds, so it lists the rows oldest first. */
 export const MEMBER_INDEX = 'members';
 export const CAPTION_INDEX = wordIndex('captions');
+
+/** The index that a field sorts by, with or without its leading articles. */
+export function sortIndex(field: FieldDef, ignoresArticles = false): string {
+  return (ignoresArticles && rulesOf(field).hasArticles ? bareOrderIndex : orderIndex)(field.id);
+}
 
 /** One index of a collection, and where in an item it looks. */
 export interface IndexSource {
@@ -45,7 +52,12 @@ function sourcesOfField(field: FieldDef): IndexSource[] {
     valueIn,
     entriesOf: (value) => indexedText(rules.searchText!(value, field)),
   };
-  return hasWords(field) ? [order, words] : [order];
+  const bareOrder: IndexSource = {
+    name: bareOrderIndex(field.id),
+    valueIn,
+    entriesOf: (text) => order.entriesOf(withoutArticle(text) as never),
+  };
+  return [order, ...(rules.hasArticles ? [bareOrder] : []), ...(hasWords(field) ? [words] : [])];
 }
 
 const ITEM_SOURCES: IndexSource[] = [

@@ -1,5 +1,7 @@
 // The one shape of every index: distinct keys in order, each with the rows that hold it.
 // These loops run over whole collections without a JIT, so they index arrays and call nothing.
+import { range } from 'es-toolkit';
+
 import { firstPast } from '@/utils/lists';
 
 import type { SortKey } from '../fields/rules';
@@ -101,26 +103,17 @@ export function spanStarting(list: KeyList, prefix: string): KeySpan {
   return spanBetween(list, prefix, `${prefix}\uffff`);
 }
 
-/** The list with the keys that start with one of the prefixes replaced. */
-export function rekeyed(
-  list: KeyList,
-  prefixes: string[],
-  keyFor: (key: string) => string,
-): KeyList {
+/** The list with the keys that start with `prefix` replaced by keys that do not. */
+export function rekeyed(list: KeyList, prefix: string, keyFor: (key: string) => string): KeyList {
   const changes: KeyChanges = new Map();
-  const note = (key: string, rows: number[]) =>
-    changes.set(key, rows.concat(changes.get(key) ?? []));
-  for (const [from, below] of prefixes.map((prefix) => spanStarting(list, prefix))) {
-    for (let at = from; at < below; at++) {
-      const [key, rows] = [list.keys[at] as string, rowsIn(list, [at, at + 1])];
-      const replacement = keyFor(key);
-      if (replacement === key) continue;
-      note(
-        key,
-        rows.map((row) => -row),
-      );
-      note(replacement, rows);
-    }
+  for (const at of range(...spanStarting(list, prefix))) {
+    const [key, rows] = [list.keys[at] as string, rowsIn(list, [at, at + 1])];
+    const replacement = keyFor(key);
+    changes.set(
+      key,
+      rows.map((row) => -row),
+    );
+    changes.set(replacement, rows.concat(changes.get(replacement) ?? []));
   }
   return changes.size ? withChanges(list, listOfChanges(changes)) : list;
 }

@@ -47,7 +47,11 @@ export interface PageText {
 
 export function textOfPage({ keys, sizes, rows }: KeyList): PageText {
   const isText = typeof keys[0] === 'string';
-  return { keys: isText ? `${keys.join('\n')}\n` : `,${keys.join()}`, sizes: `,${sizes.join()}`, rows: `,${rows.join()}` };
+  return {
+    keys: isText ? `${keys.join('\n')}\n` : `,${keys.join()}`,
+    sizes: `,${sizes.join()}`,
+    rows: `,${rows.join()}`,
+  };
 }
 
 export const numbersIn = (text: string): number[] => JSON.parse(`[${text.slice(1)}]`) as number[];
@@ -68,7 +72,9 @@ export function listOfPages(text: PageText, keyCounts: number[] = []): KeyList {
     from = edge;
   }
   const once = <T>(all: T[]) =>
-    kept.length ? ([] as T[]).concat(...kept.map((span) => all.slice(...span)), all.slice(from)) : all;
+    kept.length
+      ? ([] as T[]).concat(...kept.map((span) => all.slice(...span)), all.slice(from))
+      : all;
   return { keys: once(keys), sizes: once(sizes), rows: numbersIn(text.rows) };
 }
 

@@ -28,15 +28,25 @@ export async function readIndex(sql: Sql, collectionId: string, name: string): P
   return list;
 }
 
-export async function readIndexes(sql: Sql, collectionId: string, names: string[]): Promise<KeyList[]> {
+export async function readIndexes(
+  sql: Sql,
+  collectionId: string,
+  names: string[],
+): Promise<KeyList[]> {
   const lists: KeyList[] = [];
-  for (const name of names) lists.push(recall(collectionId, name) ?? (await readIndex(sql, collectionId, name)));
+  for (const name of names)
+    lists.push(recall(collectionId, name) ?? (await readIndex(sql, collectionId, name)));
   return lists;
 }
 
 /** An index's rows in key order, for when its keys do not matter. */
-export async function readIndexRows(sql: Sql, collectionId: string, name: string): Promise<number[]> {
-  const known = recall<KeyList>(collectionId, name)?.rows ?? recall<number[]>(collectionId, rowsOnly(name));
+export async function readIndexRows(
+  sql: Sql,
+  collectionId: string,
+  name: string,
+): Promise<number[]> {
+  const known =
+    recall<KeyList>(collectionId, name)?.rows ?? recall<number[]>(collectionId, rowsOnly(name));
   if (known) return known;
   const rows = numbersIn(await sql.text(ROWS, [collectionId, name]));
   remember(collectionId, rowsOnly(name), rows, rows.length);
@@ -44,7 +54,10 @@ export async function readIndexRows(sql: Sql, collectionId: string, name: string
 }
 
 export function countIndexRows(sql: Sql, collectionId: string, name: string): Promise<number> {
-  return sql.json(`SELECT total(rowCount) FROM indexPages WHERE indexId = ${INDEX_ID}`, [collectionId, name]);
+  return sql.json(`SELECT total(rowCount) FROM indexPages WHERE indexId = ${INDEX_ID}`, [
+    collectionId,
+    name,
+  ]);
 }
 
 /** The rows whose phrase really has the words of its join side by side. */

@@ -11,11 +11,15 @@ import { resetDerivedTables } from './tables';
 import { IndexWriter } from './writer';
 
 /** Makes the derived tables anew from the items. Run it in a transaction. */
-export async function rebuildDerivedTables(sql: Sql, job: Job = {}): Promise<void> {
+export async function rebuildDerivedTables(
+  sql: Sql,
+  job: Job = {},
+  seqsOf = readSeqs,
+): Promise<void> {
   await resetDerivedTables(sql);
   const collections = [];
   for (const { collection, fields } of await readAllTemplates(sql)) {
-    collections.push({ id: collection.id, fields, seqs: await readSeqs(sql, collection.id) });
+    collections.push({ id: collection.id, fields, seqs: await seqsOf(sql, collection.id) });
   }
   const total = sumBy(collections, ({ seqs }) => seqs.length);
   let done = 0;

@@ -42,7 +42,15 @@ async function insertPages(sql: Sql, pages: [indexId: number, page: KeyList][], 
   for (const some of chunk(pages, PAGES_AT_ONCE)) {
     const rows = some.map(([indexId, page]) => {
       const text = textOfPage(page);
-      return [indexId, startOfPage(page), page.keys.length, page.rows.length, text.rows, text.sizes, text.keys];
+      return [
+        indexId,
+        startOfPage(page),
+        page.keys.length,
+        page.rows.length,
+        text.rows,
+        text.sizes,
+        text.keys,
+      ];
     });
     await sql.run(
       `INSERT INTO indexPages SELECT NULL, value ->> 0, value -> 1, value ->> 2, value ->> 3,
@@ -62,7 +70,10 @@ async function rewrite(sql: Sql, shares: Share[], job: Job): Promise<void> {
   );
   const pages: [number, KeyList][] = [];
   for (const { indexId, pageId, changes } of shares) {
-    const merged = withChanges(pageId === null ? emptyList() : listOfPages(stored[pageId]!), changes);
+    const merged = withChanges(
+      pageId === null ? emptyList() : listOfPages(stored[pageId]!),
+      changes,
+    );
     for (const page of intoPages(merged)) pages.push([indexId, page]);
     await giveWay(job);
   }

@@ -1,5 +1,5 @@
 // What the editor can tell from the items already stored.
-import { countBy, uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit';
 
 import { fold } from '@/catalog/folding';
 import { derivedFromList, rowsIn, startsOf } from '@/catalog/index/keyList';
@@ -10,7 +10,7 @@ import type { FieldDef, Template } from '@/catalog/types';
 import { withSql, type Sql } from '@/db/connection';
 import { readLastSeq, readRows, readValues, type ItemRow } from '@/db/items';
 import { applyContains, readKeys, readNumbered } from '@/db/matches';
-import { readAllTemplates } from '@/db/templates';
+import { readSortKeys } from '@/db/order';
 import { cleanText } from '@/utils/words';
 
 const MOST_SUGGESTIONS = 6;
@@ -50,7 +50,7 @@ export interface SameFigure {
 const squashedKeys = derivedFromList(({ keys }) => squashKeys(keys.join('\n')).split('\n'));
 
 async function readNamesakes(sql: Sql, titleField: FieldDef, title: string): Promise<number[]> {
-  const list = await readKeys(sql, titleField);
+  const list = await readSortKeys(sql, titleField, { ignoresArticles: true });
   const [keys, wanted] = [squashedKeys(list), squashed(title)];
   let rows: number[] = [];
   for (let at = keys.indexOf(wanted); at >= 0; at = keys.indexOf(wanted, at + 1)) {
@@ -84,24 +84,4 @@ export function findSameFigures(
       return isOwned ? [{ template, item }] : [];
     });
   });
-}
-
-export type Owned = { collectionName: string; count: number };
-export async function findAlreadyOwned({
-  itemId,
-  title,
-  number,
-}: {
-  itemId: string;
-  title: string;
-  number: number | undefined;
-}): Promise<Owned[]> {
-  const found = await findSameFigures(
-    await withSql(readAllTemplates),
-    { title, series: '', number: String(number ?? '') },
-    itemId,
-  );
-  return Object.entries(countBy(found, ({ template }) => template.collection.name)).map(
-    ([collectionName, count]) => ({ collectionName, count }),
-  );
 }
