@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { RADIUS, SPACE } from '@/constants/theme';
+import { SPACE } from '@/constants/theme';
 
+import { useBottomBar } from './overlay';
 import { Icon, Text, Touchable } from './themed';
 
 const SIZE = 58;
@@ -20,25 +21,23 @@ export function FloatingButton({
   onPress(): void;
 }): ReactNode {
   const { bottom, right } = useSafeAreaInsets();
+  useBottomBar(SIZE + SPACE.section);
   return (
     <Touchable
       aria-label={label}
       tone="confirm"
       onPress={onPress}
-      style={{
-        position: 'absolute',
-        right: right + SPACE.section,
-        bottom: bottom + SPACE.section,
-        minWidth: SIZE,
-        minHeight: SIZE,
-        flexDirection: 'row',
-        alignItems: 'center',
-        justifyContent: 'center',
-        gap: SPACE.hair,
-        paddingHorizontal: showsLabel ? SPACE.section : 0,
-        borderRadius: RADIUS.round,
-        boxShadow: '0 2px 8px rgba(0, 0, 0, 0.25)',
-      }}
+      row
+      centered
+      round
+      raised
+      position="absolute"
+      right={right + SPACE.section}
+      bottom={bottom + SPACE.section}
+      minWidth={SIZE}
+      minHeight={SIZE}
+      gap={SPACE.hair}
+      paddingHorizontal={showsLabel ? SPACE.section : 0}
     >
       <Icon name="add" size={showsLabel ? 22 : 30} />
       {showsLabel && <Text>{label}</Text>}

@@ -1,28 +1,154 @@
+// FlashList lays out every entry it is given, and takes the first ones to be 200 high. So it gets
+// only those down to where the list has been, and a blank of the right height stands for the rest.
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useMemo, useState, type ReactNode, type Ref } from 'react';
+import {
+  useCallback,
+  useImperativeHandle,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import { Platform, View } from 'react-native';
 
-const MEASURED_ROWS = 60;
+import { useObservable } from '@/hooks/useObservable';
+import { observable, type Observable } from '@/utils/observable';
+
+/** More than the tallest screen shows of the lowest rows. */
+const FIRST_REACH = 50;
+const LOOK_AHEAD = 150;
 /** The phones' default. The browser's is twice that, and every row drawn ahead delays a sort. */
 const DRAW_DISTANCE = 250;
+const NOT_ANCHORED = { disabled: true };
+const STICKING = { useNativeDriver: Platform.OS !== 'web' };
 
-/**
- * FlashList takes the rows it is first given to be 200 high and never corrects the far ones, which
- * puts the scroll bar out. So the bulk follows once some have been measured.
- */
+export interface LongListRef {
+  jumpTo(index: number): void;
+}
+
+interface LongListProps<T> extends Omit<FlashListProps<T>, 'data' | 'onScroll'> {
+  /** An array, or something that makes its entries when they are asked for. */
+  data: { length: number; slice(from: 0, to: number): T[] };
+  /** When it changes, the list goes back to its top. */
+  subject?: string;
+  /** Read once, when the list appears. */
+  startIndex?: number;
+  onTopChange?(entry: T): void;
+  ref?: Ref<LongListRef>;
+}
+
+function Blank({ height }: { height: Observable<number> }): ReactNode {
+  return <View style={{ height: useObservable(height) }} />;
+}
+
+/** At the top, a sticky heading would lie on its own original and be read out twice. */
+function OnceScrolled(props: { isScrolled: Observable<boolean>; children: ReactNode }): ReactNode {
+  return useObservable(props.isScrolled) && props.children;
+}
+
 export function LongList<T>({
   data,
+  subject,
+  startIndex,
+  stickyHeaderIndices,
+  renderItem,
+  onTopChange,
+  ref,
   ...rest
-}: FlashListProps<T> & { data: T[]; ref?: Ref<FlashListRef<T>> }): ReactNode {
-  const [isMeasured, setIsMeasured] = useState(false);
-  const given = useMemo(
-    () => (isMeasured ? data : data.slice(0, MEASURED_ROWS)),
-    [isMeasured, data],
+}: LongListProps<T>): ReactNode {
+  const list = useRef<FlashListRef<T>>(null);
+  const [blankHeight] = useState(() => observable(0));
+  const [isScrolled] = useState(() => observable(false));
+  /** A jump that has not arrived. Its entry moves as the ones above it are measured. */
+  const jump = useRef<{ index: number; offset?: number }>(
+    startIndex ? { index: startIndex } : null,
   );
+
+  const [reached, setReached] = useState({ subject, count: FIRST_REACH });
+  if (reached.subject !== subject) setReached({ subject, count: FIRST_REACH });
+  const given = useMemo(() => data.slice(0, reached.count), [data, reached.count]);
+  const sticky = useMemo(
+    () => stickyHeaderIndices?.filter((index) => index < given.length),
+    [stickyHeaderIndices, given.length],
+  );
+
+  const meanHeight = () => list.current!.getChildContainerDimensions().height / given.length;
+
+  /** False where the entries after `index` have yet to be given. */
+  function reach(index: number): boolean {
+    if (Math.min(index + FIRST_REACH, data.length) <= given.length) return true;
+    setReached({ subject, count: Math.ceil(index) + LOOK_AHEAD });
+    return false;
+  }
+
+  function pursueJump(): void {
+    if (!jump.current || !list.current) return;
+    const index = Math.min(jump.current.index, data.length - 1);
+    const layout = reach(index) && list.current.getLayout(index);
+    if (!layout) return;
+    // One point past the edge, which rounding to pixels cannot undo.
+    const offset = index && layout.y + 1;
+    const visible = list.current.computeVisibleIndices();
+    const isInView = index >= visible.startIndex && index <= visible.endIndex;
+    if (isInView && offset === jump.current.offset) jump.current = null;
+    else {
+      jump.current.offset = offset;
+      list.current.scrollToOffset({ offset, animated: false });
+    }
+  }
+
+  useImperativeHandle(ref, () => ({
+    jumpTo(index) {
+      jump.current = { index };
+      pursueJump();
+    },
+  }));
+
+  useLayoutEffect(() => {
+    const flashList = list.current;
+    return () => {
+      jump.current = null;
+      if (isScrolled.get()) flashList?.scrollToOffset({ offset: 0, animated: false });
+    };
+  }, [subject, isScrolled]);
+
+  const renderEntry = useCallback<NonNullable<typeof renderItem>>(
+    (info) =>
+      info.target === 'StickyHeader' ? (
+        <OnceScrolled isScrolled={isScrolled}>{renderItem?.(info)}</OnceScrolled>
+      ) : (
+        (renderItem?.(info) ?? null)
+      ),
+    [renderItem, isScrolled],
+  );
+  const footer = useMemo(() => <Blank height={blankHeight} />, [blankHeight]);
+
   return (
     <FlashList
+      ref={list}
       data={given}
+      renderItem={renderEntry}
+      stickyHeaderIndices={sticky}
+      stickyHeaderConfig={STICKING}
       drawDistance={DRAW_DISTANCE}
-      onLoad={() => setIsMeasured(true)}
+      maintainVisibleContentPosition={NOT_ANCHORED}
+      keyboardShouldPersistTaps="handled"
+      ListFooterComponent={footer}
+      onCommitLayoutEffect={() => {
+        if (!given.length || !list.current) return;
+        blankHeight.set(Math.round((data.length - given.length) * meanHeight()));
+        pursueJump();
+      }}
+      onScrollBeginDrag={() => void (jump.current = null)}
+      onScroll={({ nativeEvent: { contentOffset } }) => {
+        isScrolled.set(contentOffset.y > 0);
+        if (!given.length || !list.current) return;
+        if (contentOffset.y > 0) reach(contentOffset.y / meanHeight());
+        const top = given[list.current.getFirstVisibleIndex()];
+        if (top) onTopChange?.(top);
+      }}
       {...rest}
     />
   );

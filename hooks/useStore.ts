@@ -1,6 +1,7 @@
+import { useMemo } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
-import type { Filter } from '@/catalog/filters';
+import type { Filter, Filters } from '@/catalog/filters';
 import type { AppState } from '@/store';
 import {
   NO_CRITERIA,
@@ -16,6 +17,11 @@ export function useCriteria(collectionId: string): Criteria {
   return useStoreValue((state) => state.criteria[collectionId] ?? NO_CRITERIA);
 }
 
+/** For what a keystroke in the search need not redraw. */
+export function useFilters(collectionId: string): Filters {
+  return useStoreValue((state) => (state.criteria[collectionId] ?? NO_CRITERIA).filters);
+}
+
 export interface CriteriaActions {
   setSearch(search: string): void;
   setFilter(fieldId: string, filter: Filter | null): void;
@@ -24,9 +30,12 @@ export interface CriteriaActions {
 
 export function useCriteriaActions(collectionId: string): CriteriaActions {
   const dispatch = useDispatch();
-  return {
-    setSearch: (search) => dispatch(searchTyped({ collectionId, search })),
-    setFilter: (fieldId, filter) => dispatch(filterSet({ collectionId, fieldId, filter })),
-    clearFilters: () => dispatch(filtersCleared({ collectionId })),
-  };
+  return useMemo(
+    () => ({
+      setSearch: (search) => dispatch(searchTyped({ collectionId, search })),
+      setFilter: (fieldId, filter) => dispatch(filterSet({ collectionId, fieldId, filter })),
+      clearFilters: () => dispatch(filtersCleared({ collectionId })),
+    }),
+    [dispatch, collectionId],
+  );
 }

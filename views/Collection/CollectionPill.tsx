@@ -1,15 +1,20 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import type { Collection } from '@/catalog/types';
 import { showMenu } from '@/components/overlay';
-import { useAppNavigation } from '@/components/Screen';
 import { Icon, Text, Touchable } from '@/components/themed';
-import { RADIUS, SPACE } from '@/constants/theme';
+import { SPACE } from '@/constants/theme';
 import { useOverviews } from '@/hooks/useCatalog';
 import { counted } from '@/utils/words';
 
-export function CollectionPill({ collection }: { collection: Collection }): ReactNode {
-  const navigation = useAppNavigation();
+import { useSwitchCollection } from './useSwitchCollection';
+
+export const CollectionPill = memo(function CollectionPill({
+  collection,
+}: {
+  collection: Collection;
+}): ReactNode {
+  const switchTo = useSwitchCollection(collection.id);
   const { data: all = [] } = useOverviews();
   const switchCollection = () =>
     showMenu(
@@ -18,21 +23,18 @@ export function CollectionPill({ collection }: { collection: Collection }): Reac
         label: name,
         help: counted(itemCount, 'item'),
         selected: id === collection.id,
-        value: () => navigation.setParams({ collectionId: id }),
+        value: () => switchTo(id),
       })),
     );
   return (
     <Touchable
       tone="current"
       aria-label={`Switch collection: ${collection.name}`}
-      style={{
-        flexShrink: 1,
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: SPACE.hair,
-        paddingHorizontal: SPACE.inset,
-        borderRadius: RADIUS.round,
-      }}
+      row
+      round
+      flexShrink={1}
+      gap={SPACE.hair}
+      paddingHorizontal={SPACE.inset}
       onPress={switchCollection}
     >
       <Text bold numberOfLines={1} flexShrink={1}>
@@ -41,4 +43,4 @@ export function CollectionPill({ collection }: { collection: Collection }): Reac
       <Icon name="chevron-down" size={16} />
     </Touchable>
   );
-}
+});

@@ -1,14 +1,14 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { runOrTell, confirmLoss, showMenu } from '@/components/overlay';
-import { READABLE, useAppNavigation } from '@/components/Screen';
+import { useAppNavigation } from '@/components/Screen';
 import { IconButton, ListRow, Row } from '@/components/themed';
 import { SPACE } from '@/constants/theme';
 import { useCollectionWrites, useDrafts, type DraftSummary } from '@/hooks/useCatalog';
 import { timeAgo } from '@/utils/time';
 
 /** One line however many there are, so that drafts never crowd out the shelf. */
-export function Drafts({ collectionId }: { collectionId: string }): ReactNode {
+export const Drafts = memo(function Drafts({ collectionId }: { collectionId: string }): ReactNode {
   const navigation = useAppNavigation();
   const { data: drafts = [] } = useDrafts(collectionId);
   const { discardDraft } = useCollectionWrites();
@@ -38,13 +38,13 @@ export function Drafts({ collectionId }: { collectionId: string }): ReactNode {
   }
 
   return (
-    <Row paddingHorizontal={SPACE.inset} paddingBottom={SPACE.tight} gap={0} style={READABLE}>
+    <Row paddingHorizontal={SPACE.inset} paddingBottom={SPACE.tight} gap={0} readable>
       {drafts.length > 1 ? (
         <ListRow
           tone="action"
           icon="create"
           label={`${drafts.length} unsaved drafts`}
-          style={{ flex: 1 }}
+          flex={1}
           onPress={() => showMenu('Unsaved drafts', entries)}
         />
       ) : (
@@ -54,7 +54,7 @@ export function Drafts({ collectionId }: { collectionId: string }): ReactNode {
             icon={entry.icon}
             label={entry.label}
             help={entry.help}
-            style={{ flex: 1 }}
+            flex={1}
             onPress={entry.value}
           />
           <IconButton
@@ -66,4 +66,4 @@ export function Drafts({ collectionId }: { collectionId: string }): ReactNode {
       )}
     </Row>
   );
-}
+});

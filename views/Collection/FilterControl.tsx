@@ -3,21 +3,18 @@ import { useState, type ComponentType, type ReactNode } from 'react';
 
 import { isDate } from '@/catalog/calendar';
 import { rulesOf } from '@/catalog/fields';
+import { colorOfOption } from '@/catalog/fields/choices';
 import type { FilterKind } from '@/catalog/fields/rules';
 import type { Filter } from '@/catalog/filters';
 import { editableNumber, readNumber } from '@/catalog/numbers';
-import type { FieldDef } from '@/catalog/types';
 import { CalendarField } from '@/components/CalendarField';
 import { CheckChips } from '@/components/CheckChips';
 import { Chip, Column, ErrorText, Row, Text, TextField } from '@/components/themed';
 import { deviceLocale } from '@/device/locale';
 import { SIGNED_KEYPAD } from '@/device/textInput';
 
-interface ControlProps<K extends FilterKind> {
-  field: FieldDef;
-  filter: Extract<Filter, { kind: K }> | undefined;
-  onChange(filter: Filter | null): void;
-}
+import type { ControlProps } from './filterProps';
+import { TextFilter } from './TextFilter';
 
 const ENDS = ['from', 'to'] as const;
 
@@ -27,24 +24,12 @@ function backwardsError<T>(from: T | undefined, to: T | undefined): string | und
     : undefined;
 }
 
-function TextControl({ field, filter, onChange }: ControlProps<'text'>): ReactNode {
-  return (
-    <TextField
-      label={`${field.name} contains`}
-      placeholder="Contains"
-      autoCapitalize="none"
-      autoCorrect={false}
-      defaultValue={filter?.text}
-      onChangeText={(text) => onChange({ kind: 'text', text })}
-    />
-  );
-}
-
 function ChoicesControl({ field, filter, onChange }: ControlProps<'choices'>): ReactNode {
   return (
     <CheckChips
       label={field.name}
       options={field.options}
+      colorOf={(option) => colorOfOption(option, field)}
       selected={filter?.options ?? []}
       onChange={(options) => onChange({ kind: 'choices', options })}
     />
@@ -134,26 +119,17 @@ function DateRangeControl({ field, filter, onChange }: ControlProps<'dateRange'>
 }
 
 const CONTROLS: { [K in FilterKind]: ComponentType<ControlProps<K>> } = {
-  text: TextControl,
+  text: TextFilter,
   choices: ChoicesControl,
   checkbox: CheckboxControl,
   numberRange: NumberRangeControl,
   dateRange: DateRangeControl,
 };
 
-export function FilterControl({
-  field,
-  filter,
-  onChange,
-}: Omit<ControlProps<FilterKind>, 'filter'> & { filter: Filter | undefined }): ReactNode {
-  const kind = rulesOf(field).filter;
+export function FilterControl({ filter, ...props }: ControlProps<Filter['kind']>): ReactNode {
+  const kind = rulesOf(props.field).filter;
   if (!kind) return null;
-  const Control = CONTROLS[kind] as ComponentType<ControlProps<FilterKind>>;
-  return (
-    <Control
-      field={field}
-      filter={filter?.kind === kind ? filter : undefined}
-      onChange={onChange}
-    />
-  );
+  const Control = CONTROLS[kind] as ComponentType<ControlProps<Filter['kind']>>;
+  const isOwn = filter?.kind === kind || (kind === 'text' && filter?.kind === 'groups');
+  return <Control {...props} filter={isOwn ? filter : undefined} />;
 }

@@ -1,12 +1,98 @@
-import { useState, type ReactNode } from 'react';
+import { sortBy } from 'es-toolkit';
+import { memo, useState, type ReactNode } from 'react';
 
 import { rulesOf } from '@/catalog/fields';
-import type { Template } from '@/catalog/types';
+import { activeFilters, type Filter } from '@/catalog/filters';
+import type { FieldDef, Template } from '@/catalog/types';
 import { Sheet } from '@/components/overlay';
-import { Button, Labelled, Text } from '@/components/themed';
-import { useCriteria, useCriteriaActions } from '@/hooks/useStore';
+import { Button, Chip, Column, Row, Text } from '@/components/themed';
+import { SPACE, TOUCH } from '@/constants/theme';
+import { useItemQuery, useListing } from '@/hooks/useListing';
+import { useCriteriaActions, useFilters } from '@/hooks/useStore';
 
 import { FilterControl } from './FilterControl';
+import { countOf } from './rowText';
+
+const PRESENCES = [
+  [true, 'Has a value'],
+  [false, 'Is empty'],
+] as const;
+
+const FieldFilter = memo(function FieldFilter({
+  template,
+  field,
+  filter,
+}: {
+  template: Template;
+  field: FieldDef;
+  filter: Filter | undefined;
+}): ReactNode {
+  const { setFilter } = useCriteriaActions(template.collection.id);
+  // A field has one filter, so choosing its presence starts its control afresh.
+  const [turn, setTurn] = useState(0);
+  const presence = ([hasValue, label]: (typeof PRESENCES)[number]) => {
+    const selected = filter?.kind === 'presence' && filter.hasValue === hasValue;
+    return (
+      <Chip
+        key={label}
+        role="checkbox"
+        label={label}
+        aria-label={`${field.name} ${label.toLowerCase()}`}
+        selected={selected}
+        tone={selected ? 'confirm' : 'clear'}
+        paddingHorizontal={SPACE.tight}
+        onPress={() => {
+          setFilter(field.id, selected ? null : { kind: 'presence', hasValue });
+          setTurn(turn + 1);
+        }}
+      />
+    );
+  };
+  return (
+    <Column gap={SPACE.tight} paddingTop={SPACE.hair} borderTopWidth={1} borderColor="line">
+      <Row gap={SPACE.hair} minHeight={TOUCH}>
+        <Text bold flex={1} numberOfLines={2}>
+          {field.name}
+        </Text>
+        {!rulesOf(field).isYesOrNo && PRESENCES.map(presence)}
+      </Row>
+      <FilterControl
+        key={turn}
+        template={template}
+        field={field}
+        filter={filter}
+        onChange={(next) => setFilter(field.id, next)}
+      />
+    </Column>
+  );
+});
+
+/** Chips first: they are the usual filters, and need no keyboard. */
+function rankOf(field: FieldDef): number {
+  const { filter } = rulesOf(field);
+  if (filter === 'choices' || filter === 'checkbox') return 0;
+  return field.role === 'series' ? 1 : 2;
+}
+
+function Outcome({ template, onClear }: { template: Template; onClear(): void }): ReactNode {
+  const query = useItemQuery(template);
+  const { data: listing } = useListing(query);
+  return (
+    <Row>
+      <Text quiet flex={1} aria-live="polite">
+        {listing && `Showing ${countOf(listing)}`}
+      </Text>
+      <Button
+        small
+        label="Clear all"
+        icon="close"
+        tone="clear"
+        disabled={!activeFilters(query.filters, template.fields).length}
+        onPress={onClear}
+      />
+    </Row>
+  );
+}
 
 export function FilterSheet({
   template,
@@ -15,40 +101,29 @@ export function FilterSheet({
   template: Template;
   onClose(): void;
 }): ReactNode {
-  const { filters } = useCriteria(template.collection.id);
-  const { setFilter, clearFilters } = useCriteriaActions(template.collection.id);
+  const filters = useFilters(template.collection.id);
+  const { clearFilters } = useCriteriaActions(template.collection.id);
   // The controls hold half-typed bounds of their own, so clearing starts them afresh.
   const [clearings, setClearings] = useState(0);
-  const filterable = template.fields.filter((field) => rulesOf(field).filter);
-  // Chips first: they are the usual filters, and need no keyboard.
-  const isTapped = ({ type }: (typeof filterable)[number]) =>
-    Number(['choices', 'checkbox'].includes(rulesOf({ type }).filter ?? ''));
-  filterable.sort((one, other) => isTapped(other) - isTapped(one));
-
+  const clear = () => {
+    clearFilters();
+    setClearings(clearings + 1);
+  };
   return (
-    <Sheet title="Filter" onClose={onClose}>
-      {filterable.map((field) => (
-        <Labelled key={`${field.id}:${clearings}`} label={field.name}>
-          <FilterControl
-            field={field}
-            filter={filters[field.id]}
-            onChange={(filter) => setFilter(field.id, filter)}
-          />
-        </Labelled>
-      ))}
-      {filterable.length ? (
-        <Button
-          label="Clear all"
-          icon="close"
-          tone="neutral"
-          onPress={() => {
-            clearFilters();
-            setClearings(clearings + 1);
-          }}
+    <Sheet
+      title="Filter"
+      header={<Outcome template={template} onClear={clear} />}
+      onClose={onClose}
+    >
+      {sortBy(template.fields, [rankOf]).map((field) => (
+        <FieldFilter
+          key={`${field.id}:${clearings}`}
+          template={template}
+          field={field}
+          filter={filters[field.id]}
         />
-      ) : (
-        <Text quiet>This template has no fields to filter by.</Text>
-      )}
+      ))}
+      {!template.fields.length && <Text quiet>This template has no fields to filter by.</Text>}
     </Sheet>
   );
 }

@@ -1,117 +1,130 @@
-// The list, grid and table. FlashList is given only positions; each cell loads its own row.
-import type { FlashListRef } from '@shopify/flash-list';
+// The list, grid and table. The list is given only positions, and each cell loads its own row.
 import { range } from 'es-toolkit';
-import { memo, useLayoutEffect, useMemo, useRef, type ReactNode } from 'react';
-import { ScrollView, View, useWindowDimensions } from 'react-native';
+import {
+  memo,
+  useCallback,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { sortLevels } from '@/catalog/sorting';
-
-import type { ViewMode } from '@/catalog/types';
+import type { Group } from '@/catalog/groups';
 import { FLOATING_CLEARANCE } from '@/components/FloatingButton';
-import { LongList } from '@/components/LongList';
-import { READABLE } from '@/components/Screen';
-import { Column, Row, Text } from '@/components/themed';
+import { LongList, type LongListRef } from '@/components/LongList';
 import { SPACE } from '@/constants/theme';
+import { reportError } from '@/hooks/queryClient';
 import { questionOf, type Listing } from '@/hooks/useListing';
 import { useView } from '@/hooks/useView';
-import { thousands } from '@/utils/words';
+import { observable } from '@/utils/observable';
 
 import { GridCell, ListCell, TILE_GUTTER } from './cells';
-import { TableCell, TableHeading, tableWidth } from './table';
+import { GroupHeading } from './GroupHeading';
+import { JumpIndex } from './JumpIndex';
+import { Lines, typeOfLine, type Line, type Section } from './lines';
+import { Fixed, Table, TableCell } from './table';
 
-const CELLS = { list: ListCell, grid: GridCell, table: TableCell };
-const DIVIDER = -1;
-const TILE_WIDTH = 125;
+type Stretch = Section & Pick<Group, 'isOneValue'>;
 
-const emptyCountOf = ({ groups }: Listing) => groups.find(({ isEmpties }) => isEmpties)?.count ?? 0;
+const TILE_WIDTHS = { small: 112, large: 190 };
+const FEWEST_TILES = { small: 3, large: 2 };
+const GRID_MARGIN = SPACE.inset - TILE_GUTTER;
+/** A list with fewer lines is crossed in a swipe or two. */
+const LINES_WORTH_AN_INDEX = 20;
 
-function Divider({ listing, viewMode }: { listing: Listing; viewMode: ViewMode }): ReactNode {
-  const [{ name }] = sortLevels(listing.query.template.fields, listing.query.order.sort);
-  // "No purchase price", but "No EU release".
-  const wording = /^\p{Lu}(?!\p{Lu}| )/u.test(name)
-    ? name.charAt(0).toLowerCase() + name.slice(1)
-    : name;
-  return (
-    <Row
-      paddingHorizontal={viewMode === 'grid' ? TILE_GUTTER : SPACE.inset}
-      paddingTop={SPACE.inset}
-      paddingBottom={SPACE.tight}
-      style={viewMode === 'list' ? READABLE : undefined}
-    >
-      <Text
-        small
-        quiet
-        role="heading"
-        aria-level={2}
-        flexShrink={1}
-      >{`No ${wording} · ${thousands(emptyCountOf(listing))}`}</Text>
-      <Column flex={1} height={1} backgroundColor="line" />
-    </Row>
-  );
+const styles = StyleSheet.create({
+  body: { flex: 1 },
+  tiles: { flexDirection: 'row', paddingHorizontal: GRID_MARGIN },
+});
+
+/** With groups off, what stands before the empties has no heading. */
+function stretchesOf({ groups, seqs }: Listing): Stretch[] {
+  const count = groups[0]?.start ?? seqs.length;
+  return count ? [{ start: 0, count, isOneValue: false }, ...groups] : groups;
 }
 
 /** Drawn from the listing's own template, so that a new sort draws the rows once, not twice. */
 export const ItemList = memo(function ItemList({ listing }: { listing: Listing }): ReactNode {
   const { template } = listing.query;
-  const view = useView(template.collection.id);
-  const { viewMode } = view;
-  const list = useRef<FlashListRef<number>>(null);
+  const { viewMode, gridSize } = useView(template.collection.id);
+  const list = useRef<LongListRef>(null);
   const { width, fontScale } = useWindowDimensions();
-  const { bottom } = useSafeAreaInsets();
-  const columns = viewMode === 'grid' ? Math.max(2, Math.floor(width / TILE_WIDTH)) : 1;
-  const Cell = CELLS[viewMode];
-  const [count, emptyCount] = [listing.seqs.length, emptyCountOf(listing)];
+  const { bottom, left, right } = useSafeAreaInsets();
+  const room = width - left - right;
+  const abreast =
+    viewMode === 'grid'
+      ? Math.max(FEWEST_TILES[gridSize], Math.floor(room / TILE_WIDTHS[gridSize]))
+      : 1;
+  const lines = useMemo(() => new Lines(stretchesOf(listing), abreast), [listing, abreast]);
 
-  const positions = useMemo(() => {
-    const all = range(count);
-    if (emptyCount) all.splice(count - emptyCount, 0, DIVIDER);
-    return all;
-  }, [count, emptyCount]);
-
+  /** The position of the first item in view, which outlasts a change of view. */
+  const [top] = useState(() => observable(0));
   const question = questionOf(listing.query);
-  useLayoutEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [question]);
+  useLayoutEffect(() => top.set(0), [top, question]);
+
+  const renderLine = useCallback(
+    ({ item: { section, start, count } }: { item: Line<Stretch> }) => {
+      if (!count) {
+        const heading = (
+          <GroupHeading listing={listing} group={section as Group} isNarrow={viewMode === 'list'} />
+        );
+        return viewMode === 'table' ? <Fixed width={room}>{heading}</Fixed> : heading;
+      }
+      if (viewMode === 'list') return <ListCell listing={listing} index={start} group={section} />;
+      if (viewMode === 'table') return <TableCell listing={listing} index={start} />;
+      return (
+        <View style={styles.tiles}>
+          {range(count).map((place) => (
+            <GridCell
+              key={place}
+              listing={listing}
+              index={start + place}
+              group={section}
+              width={(room - 2 * GRID_MARGIN) / abreast}
+              isLarge={gridSize === 'large'}
+            />
+          ))}
+        </View>
+      );
+    },
+    [listing, viewMode, gridSize, room, abreast],
+  );
+
+  function jumpTo(position: number): void {
+    listing.rows.reach(position).catch(reportError);
+    list.current?.jumpTo(lines.lineAt(position));
+  }
 
   const items = (
     <LongList
-      key={`${viewMode} ${fontScale}`}
+      key={`${viewMode} ${abreast} ${fontScale}`}
       ref={list}
-      data={positions}
-      numColumns={columns}
-      extraData={listing}
-      getItemType={(position) => (position === DIVIDER ? 'divider' : 'item')}
-      overrideItemLayout={
-        columns > 1
-          ? (layout, position) => void (layout.span = position === DIVIDER ? columns : 1)
-          : undefined
-      }
-      renderItem={({ item: position }) =>
-        position === DIVIDER ? (
-          <Divider listing={listing} viewMode={viewMode} />
-        ) : (
-          <Cell listing={listing} index={position} />
-        )
-      }
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
+      data={lines}
+      subject={question}
+      startIndex={lines.lineAt(Math.min(top.get(), listing.seqs.length - 1))}
+      stickyHeaderIndices={lines.headings}
+      getItemType={typeOfLine}
+      renderItem={renderLine}
+      onTopChange={({ start }) => top.set(start)}
       keyboardDismissMode="on-drag"
-      contentContainerStyle={{
-        paddingBottom: FLOATING_CLEARANCE + bottom,
-        paddingHorizontal: viewMode === 'grid' ? SPACE.gap : 0,
-      }}
+      contentContainerStyle={{ paddingBottom: FLOATING_CLEARANCE + bottom }}
     />
   );
-  if (viewMode !== 'table') return items;
   return (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ flexGrow: 1 }}
-    >
-      <View style={{ flexGrow: 1, width: tableWidth(template, view) }}>
-        <TableHeading template={template} />
-        {items}
-      </View>
-    </ScrollView>
+    <View style={styles.body}>
+      {viewMode === 'table' ? (
+        <Table template={template} room={room}>
+          {items}
+        </Table>
+      ) : (
+        items
+      )}
+      {lines.sections.length > 1 && lines.length >= LINES_WORTH_AN_INDEX && (
+        <JumpIndex lines={lines} top={top} onJump={jumpTo} />
+      )}
+    </View>
   );
 });

@@ -1,25 +1,34 @@
-import { memo, useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
+// Low, so that the list shows each choice as it is made.
+import {
+  memo,
+  useCallback,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 
 import {
-  directionWords,
-  sortLevels,
-  sortablesOf,
-  startingDirection,
-  type SortLevel,
-  type Sortable,
-} from '@/catalog/sorting';
+  chosenLevels,
+  recentSortsOf,
+  sortName,
+  sortedBy,
+  withDirection,
+  withFieldAt,
+  withoutLevel,
+} from '@/catalog/sortChoices';
+import { directionWords, sortablesOf, type SortLevel, type Sortable } from '@/catalog/sorting';
 import type { Direction, Template } from '@/catalog/types';
+import type { SortChoice } from '@/catalog/views';
 import { Sheet } from '@/components/overlay';
-import { Button, Column, ListRow, RadioRow, Row, Text } from '@/components/themed';
-import { useTemplate } from '@/hooks/useCatalog';
+import { Chip, ChipLine, Column, Row, SwitchRow } from '@/components/themed';
+import { SPACE } from '@/constants/theme';
 import { useChooseView, useView } from '@/hooks/useView';
 
-const DIRECTIONS = [
-  ['asc', 'Ascending'],
-  ['desc', 'Descending'],
-] as const;
+import { DirectionChoice, LevelTabs } from './SortLevels';
 
-/** A choice redraws two of these rows, however many fields there are. */
+/** A choice redraws two of these, however many fields there are. */
 const FieldChoice = memo(function FieldChoice({
   sortable,
   selected,
@@ -30,7 +39,8 @@ const FieldChoice = memo(function FieldChoice({
   onPick(sortable: Sortable): void;
 }): ReactNode {
   return (
-    <RadioRow
+    <Chip
+      role="radio"
       label={sortable.name}
       icon={sortable.icon}
       selected={selected}
@@ -39,107 +49,145 @@ const FieldChoice = memo(function FieldChoice({
   );
 });
 
-function SortChoices({ template, onClose }: { template: Template; onClose(): void }): ReactNode {
-  const chooseView = useChooseView(template.collection.id);
-  const [isSecond, setIsSecond] = useState(false);
-  // A direction picked in this sheet holds for the next field too.
-  const pickedDirection = useRef<Direction>(undefined);
-  const sortables = useMemo(() => sortablesOf(template.fields), [template.fields]);
-
-  const { sort } = useView(template.collection.id);
-  const [first, second] = sortLevels(template.fields, sort);
-  const level = isSecond ? second : first;
-  const apply = useCallback(
-    (id: string, direction: Direction) =>
-      chooseView({
-        sort: isSecond
-          ? [
-              { id: first.id, direction: first.direction },
-              { id, direction },
-            ]
-          : [{ id, direction }, ...sort.slice(1)],
-      }),
-    [chooseView, isSecond, first.id, first.direction, sort],
-  );
-  const pick = useCallback(
-    (sortable: Sortable) =>
-      apply(sortable.id, pickedDirection.current ?? startingDirection(sortable)),
-    [apply],
-  );
-
-  const tab = (label: string, forSecond: boolean, shown: SortLevel | undefined) => (
-    <Column flex={1} gap={2}>
-      <Button
-        label={label}
-        tone={forSecond === isSecond ? 'action' : 'neutral'}
-        aria-expanded={forSecond === isSecond}
-        onPress={() => {
-          setIsSecond(forSecond);
-          pickedDirection.current = undefined;
-        }}
-      />
-      <Text small quiet centered numberOfLines={1}>
-        {shown?.name ?? 'Oldest item first'}
-      </Text>
-    </Column>
-  );
-
-  const header = (
-    <>
-      <Row alignItems="stretch">
-        {tab('First by', false, first)}
-        {tab('Then by', true, second)}
-      </Row>
-      {level && (
-        <Row role="radiogroup" aria-label="Direction" alignItems="stretch">
-          {DIRECTIONS.map(([direction, label]) => (
-            <ListRow
-              key={direction}
-              role="radio"
-              label={label}
-              help={directionWords({ ...level, direction })}
-              aria-checked={direction === level.direction}
-              tone={direction === level.direction ? 'confirm' : 'neutral'}
-              style={{ flex: 1 }}
-              onPress={() => {
-                pickedDirection.current = direction;
-                apply(level.id, direction);
-              }}
-            />
-          ))}
-        </Row>
-      )}
-    </>
-  );
-
+const RecentSorts = memo(function RecentSorts({
+  sorts,
+  onPick,
+}: {
+  sorts: SortLevel[][];
+  onPick(sort: SortChoice[]): void;
+}): ReactNode {
   return (
-    <Sheet title="Sort" header={header} onClose={onClose}>
-      <Column role="radiogroup" aria-label="Field">
-        {sortables
-          .filter(({ id }) => !isSecond || id !== first.id)
-          .map((sortable) => (
-            <FieldChoice
-              key={sortable.id}
-              sortable={sortable}
-              selected={sortable.id === level?.id}
-              onPick={pick}
-            />
-          ))}
-      </Column>
-      <Text small quiet>
-        Items without a value come last in both directions.
-      </Text>
-    </Sheet>
+    <ChipLine>
+      {sorts.map((sort) => (
+        <Chip
+          key={sortName(sort)}
+          label={sortName(sort)}
+          aria-label={`Recent sort: ${sortName(sort)}, ${directionWords(sort[0]!)}`}
+          icon="time"
+          tone="action"
+          onPress={() => onPick(sort)}
+        />
+      ))}
+    </ChipLine>
   );
-}
+});
 
-export function SortSheet({
+const Switches = memo(function Switches({
   collectionId,
-  onClose,
+  isGrouped,
+  ignoresArticles,
 }: {
   collectionId: string;
+  isGrouped: boolean;
+  ignoresArticles: boolean;
+}): ReactNode {
+  const chooseView = useChooseView(collectionId);
+  return (
+    <Column>
+      <SwitchRow
+        label="Group under headings"
+        help="Items without a value come last either way."
+        isOn={isGrouped}
+        onChange={(isOn) => chooseView({ isGrouped: isOn })}
+      />
+      <SwitchRow
+        label="Ignore The, A and An"
+        help="The Joker sorts under J."
+        isOn={ignoresArticles}
+        onChange={(isOn) => chooseView({ ignoresArticles: isOn })}
+      />
+    </Column>
+  );
+});
+
+export function SortSheet({
+  template,
+  onClose,
+}: {
+  template: Template;
   onClose(): void;
 }): ReactNode {
-  const { data: template } = useTemplate(collectionId);
-  return template && <SortChoices template={template} onClose={onClose} />;
+  const { collection, fields } = template;
+  const view = useView(collection.id);
+  const chooseView = useChooseView(collection.id);
+  // What was only tried in the sheet does not count as a recent sort.
+  const [opened] = useState(view);
+  const recentSorts = useMemo(() => recentSortsOf(opened, fields), [opened, fields]);
+  const sortables = useMemo(() => sortablesOf(fields), [fields]);
+  const levels = chosenLevels(fields, view.sort);
+  const [openAt, setOpenAt] = useState(0);
+  const level = levels[openAt];
+  /** A direction that is chosen before the level's field holds for that field. */
+  const early = useRef<{ direction?: Direction } | null>({});
+
+  const apply = useCallback(
+    (sort: SortChoice[]) => chooseView(sortedBy(sort, opened, fields)),
+    [chooseView, opened, fields],
+  );
+  const pickRecent = useCallback(
+    (sort: SortChoice[]) => {
+      apply(sort);
+      onClose();
+    },
+    [apply, onClose],
+  );
+
+  const latest = useRef({ levels, openAt });
+  useLayoutEffect(() => void (latest.current = { levels, openAt }));
+  const pick = useCallback(
+    (sortable: Sortable) => {
+      const sort = withFieldAt(latest.current.levels, latest.current.openAt, sortable, fields);
+      const direction = early.current?.direction;
+      early.current = null;
+      apply(direction ? withDirection(sort, sortable.id, direction) : sort);
+      setOpenAt(sort.findIndex(({ id }) => id === sortable.id));
+    },
+    [apply, fields],
+  );
+
+  function open(at: number): void {
+    early.current = {};
+    setOpenAt(at);
+  }
+
+  return (
+    <Sheet title="Sort" isLow onClose={onClose}>
+      {recentSorts.length > 0 && <RecentSorts sorts={recentSorts} onPick={pickRecent} />}
+      <Column gap={SPACE.gap}>
+        <LevelTabs
+          levels={levels}
+          openAt={openAt}
+          onOpen={open}
+          onRemove={(at) => {
+            apply(withoutLevel(levels, at));
+            open(at - 1);
+          }}
+        />
+        <DirectionChoice
+          level={level}
+          onChange={(direction) => {
+            early.current &&= { direction };
+            apply(withDirection(levels, level!.id, direction));
+          }}
+        />
+        <Row wrap role="radiogroup" aria-label="Field">
+          {sortables
+            .filter(({ id }) => openAt === 0 || id !== levels[0].id)
+            .map((sortable) => (
+              <FieldChoice
+                key={sortable.id}
+                sortable={sortable}
+                selected={sortable.id === level?.id}
+                onPick={pick}
+              />
+            ))}
+        </Row>
+      </Column>
+      <Switches
+        collectionId={collection.id}
+        isGrouped={view.isGrouped}
+        ignoresArticles={view.ignoresArticles}
+      />
+    </Sheet>
+  );
 }

@@ -1,11 +1,12 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import type { IconName } from '@/catalog/fields/rules';
 import { activeFilters, describeFilter } from '@/catalog/filters';
-import { directionWords, sortLevels } from '@/catalog/sorting';
-import type { ViewMode } from '@/catalog/types';
+import { chosenLevels, sortName } from '@/catalog/sortChoices';
+import { directionWords } from '@/catalog/sorting';
+import type { Template } from '@/catalog/types';
+import type { View } from '@/catalog/views';
 import { present, showMenu } from '@/components/overlay';
-import { READABLE } from '@/components/Screen';
 import {
   Chip,
   ChipLine,
@@ -15,87 +16,47 @@ import {
   ListRow,
   Row,
   Text,
-  TextField,
   Touchable,
 } from '@/components/themed';
-import { RADIUS, SPACE, TOUCH } from '@/constants/theme';
+import { RADIUS, SPACE } from '@/constants/theme';
 import { deviceLocale } from '@/device/locale';
-import { useChooseView, useView } from '@/hooks/useView';
 import type { ItemQuery, Listing } from '@/hooks/useListing';
-import { useCriteriaActions } from '@/hooks/useStore';
-import { counted, thousands } from '@/utils/words';
+import { warmUpSearch } from '@/hooks/useSearching';
+import { useCriteriaActions, useFilters } from '@/hooks/useStore';
+import { useChooseView, useView } from '@/hooks/useView';
+import { counted } from '@/utils/words';
 
 import { ColumnsSheet } from './ColumnsSheet';
 import { FilterSheet } from './FilterSheet';
+import { countOf } from './rowText';
+import { SearchBox } from './SearchBox';
+import { ARROWS } from './SortLevels';
 import { SortSheet } from './SortSheet';
 
-const VIEWS: Record<ViewMode, { label: string; icon: IconName }> = {
-  list: { label: 'List', icon: 'list' },
-  grid: { label: 'Grid', icon: 'grid' },
-  table: { label: 'Table', icon: 'reader' },
-};
+const VIEWS: { label: string; icon: IconName; choice: Partial<View> }[] = [
+  { label: 'List', icon: 'list', choice: { viewMode: 'list' } },
+  { label: 'Grid', icon: 'apps', choice: { viewMode: 'grid', gridSize: 'small' } },
+  { label: 'Large grid', icon: 'grid', choice: { viewMode: 'grid', gridSize: 'large' } },
+  { label: 'Table', icon: 'reader', choice: { viewMode: 'table' } },
+];
 
-function countOf({ seqs, total }: Listing): string {
-  return seqs.length === total
-    ? counted(total, 'item')
-    : `${thousands(seqs.length)} of ${thousands(total)}`;
-}
-
-function SearchBox({
-  search,
-  onChange,
-}: {
-  search: string;
-  onChange(search: string): void;
-}): ReactNode {
-  return (
-    <Column justifyContent="center">
-      <TextField
-        label="Search"
-        placeholder="Search"
-        returnKeyType="search"
-        autoCapitalize="none"
-        autoCorrect={false}
-        value={search}
-        style={{ paddingLeft: 38, paddingRight: TOUCH }}
-        onChangeText={onChange}
-      />
-      <Column position="absolute" left={SPACE.gap} pointerEvents="none">
-        <Icon name="search" size={18} color="quiet" />
-      </Column>
-      {search !== '' && (
-        <IconButton
-          label="Clear search"
-          icon="close-circle"
-          style={{ position: 'absolute', right: 0 }}
-          onPress={() => onChange('')}
-        />
-      )}
-    </Column>
-  );
-}
-
-export function Toolbar({
-  query,
-  listing,
-}: {
-  query: ItemQuery;
-  listing: Listing | undefined;
-}): ReactNode {
-  const { template, search } = query;
+const Controls = memo(function Controls({ template }: { template: Template }): ReactNode {
   const collectionId = template.collection.id;
-  const { viewMode } = useView(collectionId);
-  const { setSearch, setFilter, clearFilters } = useCriteriaActions(collectionId);
+  const view = useView(collectionId);
   const chooseView = useChooseView(collectionId);
-  const filters = activeFilters(query.filters, template.fields);
-  const [sort] = sortLevels(template.fields, query.order.sort);
+  const isFiltered = activeFilters(useFilters(collectionId), template.fields).length > 0;
+  const levels = chosenLevels(template.fields, view.sort);
+  const shown = VIEWS.find(
+    ({ choice }) =>
+      choice.viewMode === view.viewMode && (choice.gridSize ?? view.gridSize) === view.gridSize,
+  )!;
 
   const switchView = () =>
     showMenu('View', [
-      ...(Object.keys(VIEWS) as ViewMode[]).map((mode) => ({
-        ...VIEWS[mode],
-        selected: mode === viewMode,
-        value: () => chooseView({ viewMode: mode }),
+      ...VIEWS.map(({ choice, ...entry }) => ({
+        ...entry,
+        selected: choice === shown.choice,
+        value: () => chooseView(choice),
       })),
       {
         label: 'Table columns',
@@ -106,70 +67,83 @@ export function Toolbar({
     ]);
 
   return (
-    <Column
-      paddingHorizontal={SPACE.inset}
-      paddingTop={SPACE.gap}
-      paddingBottom={SPACE.hair}
-      gap={SPACE.hair}
-      style={READABLE}
-    >
-      <SearchBox search={search} onChange={setSearch} />
+    <>
+      <Touchable
+        aria-label={`Sort: ${sortName(levels)}, ${directionWords(levels[0])}`}
+        row
+        flexShrink={1}
+        gap={SPACE.hair}
+        paddingHorizontal={SPACE.gap}
+        borderRadius={RADIUS.control}
+        onPress={() =>
+          void present((close) => <SortSheet template={template} onClose={() => close()} />)
+        }
+      >
+        <Icon name={ARROWS[levels[0].direction]} size={16} />
+        <Text small numberOfLines={1} flexShrink={1}>
+          {sortName(levels)}
+        </Text>
+      </Touchable>
+      <IconButton
+        label="Filter"
+        icon="filter"
+        tone={isFiltered ? 'confirm' : 'clear'}
+        onPress={() =>
+          void present((close) => <FilterSheet template={template} onClose={() => close()} />)
+        }
+      />
+      <IconButton label={`View: ${shown.label}`} icon={shown.icon} onPress={switchView} />
+    </>
+  );
+});
+
+const FilterChips = memo(function FilterChips({ template }: { template: Template }): ReactNode {
+  const filters = activeFilters(useFilters(template.collection.id), template.fields);
+  const { setFilter } = useCriteriaActions(template.collection.id);
+  if (!filters.length) return null;
+  return (
+    <ChipLine>
+      {filters.map((active) => {
+        const label = describeFilter(active, deviceLocale());
+        return (
+          <Chip
+            key={active.field.id}
+            label={label}
+            aria-label={`Remove filter ${label}`}
+            icon="close"
+            tone="confirm"
+            maxWidth={280}
+            onPress={() => setFilter(active.field.id, null)}
+          />
+        );
+      })}
+    </ChipLine>
+  );
+});
+
+export function Toolbar({
+  query: { template, search },
+  listing,
+}: {
+  query: ItemQuery;
+  listing: Listing | undefined;
+}): ReactNode {
+  const { setSearch, clearFilters } = useCriteriaActions(template.collection.id);
+  return (
+    <Column paddingHorizontal={SPACE.inset} paddingTop={SPACE.gap} gap={SPACE.hair} readable>
+      <SearchBox
+        label="Search"
+        search={search}
+        onChange={setSearch}
+        onFocus={() => warmUpSearch([template])}
+      />
       <Row gap={0}>
         <Text small quiet testID="item-count" flexGrow={1} flexShrink={0} aria-live="polite">
           {listing && countOf(listing)}
         </Text>
-        <Touchable
-          aria-label={`Sort: ${sort.name}, ${directionWords(sort)}`}
-          style={{
-            flexShrink: 1,
-            flexDirection: 'row',
-            alignItems: 'center',
-            gap: SPACE.hair,
-            paddingHorizontal: SPACE.gap,
-            borderRadius: RADIUS.control,
-          }}
-          onPress={() =>
-            void present((close) => (
-              <SortSheet collectionId={collectionId} onClose={() => close()} />
-            ))
-          }
-        >
-          <Icon name={sort.direction === 'asc' ? 'arrow-up' : 'arrow-down'} size={16} />
-          <Text small numberOfLines={1} flexShrink={1}>
-            {sort.name}
-          </Text>
-        </Touchable>
-        <IconButton
-          label="Filter"
-          icon="filter"
-          tone={filters.length ? 'confirm' : 'clear'}
-          onPress={() =>
-            void present((close) => <FilterSheet template={template} onClose={() => close()} />)
-          }
-        />
-        <IconButton
-          label={`View: ${VIEWS[viewMode].label}`}
-          icon={VIEWS[viewMode].icon}
-          onPress={switchView}
-        />
+        <Controls template={template} />
       </Row>
-      {filters.length > 0 && (
-        <ChipLine>
-          {filters.map((active) => {
-            const label = describeFilter(active, deviceLocale());
-            return (
-              <Chip
-                key={active.field.id}
-                label={label}
-                aria-label={`Remove filter ${label}`}
-                icon="close"
-                tone="confirm"
-                onPress={() => setFilter(active.field.id, null)}
-              />
-            );
-          })}
-        </ChipLine>
-      )}
+      <FilterChips template={template} />
       {listing && listing.hiddenByFilters > 0 && (
         <ListRow
           icon="eye"

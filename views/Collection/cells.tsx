@@ -1,128 +1,124 @@
+// An item as a row of the list and as a tile of the grid.
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { briefValue, filesWithId, leadingMediaId, titleOf } from '@/catalog/items';
-import { sortLevels, sortedValue } from '@/catalog/sorting';
-import { Picture } from '@/components/media/Picture';
-import { READABLE, useAppNavigation } from '@/components/Screen';
-import { Touchable } from '@/components/themed';
+import { filesWithId, leadingMediaId } from '@/catalog/items';
+import { OptionLabel } from '@/components/fields/OptionLabel';
+import { ItemFace } from '@/components/media/ItemFace';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { deviceLocale } from '@/device/locale';
-import { useRow, type ItemRow, type Listing } from '@/hooks/useListing';
+import { useRow } from '@/hooks/useListing';
 
 import { CellText } from './CellText';
-
-export interface CellProps {
-  listing: Listing;
-  index: number;
-}
+import { ItemTouchable, useIsTicked, type CellProps } from './ItemTouchable';
+import { dotted, rowTextOf, type RowText } from './rowText';
+import { Tick } from './Tick';
 
 export const TILE_GUTTER = 3;
-const THUMBNAIL = 60;
-/** A row shows one line of each value, so more than this is never seen. */
-const VISIBLE_CHARACTERS = 200;
-
-export function oneLine(text: string): string {
-  return text.slice(0, VISIBLE_CHARACTERS).replace(/\s+/g, ' ');
-}
-
-function describe(row: ItemRow | undefined, { query: { template, order } }: Listing) {
-  if (!row) return { title: ' ', details: '', sorted: '', thumbnail: null };
-  const { fields } = template;
-  const titleId = fields.find(({ role }) => role === 'title')?.id;
-  const [level] = sortLevels(fields, order.sort);
-  const isShownElsewhere = (id: string) => id === titleId || id === level.id;
-  const details = fields
-    .filter(({ id, showInList }) => showInList && !isShownElsewhere(id))
-    .map((field) => briefValue(field, row.values, deviceLocale()));
-  const pictureId = leadingMediaId(row.values, fields);
-  return {
-    title: oneLine(titleOf(row.values, template)),
-    details: oneLine(details.filter(Boolean).join(' · ')),
-    sorted: level.id === titleId ? '' : oneLine(sortedValue(level, row, deviceLocale())),
-    thumbnail: filesWithId(pictureId, row.files).thumbUri,
-  };
-}
-
-/** Keeps its size while its row loads, so that nothing jumps. */
-export function ItemTouchable({
-  row,
-  style,
-  children,
-}: {
-  row: ItemRow | undefined;
-  style: ViewStyle;
-  children: ReactNode;
-}): ReactNode {
-  const navigation = useAppNavigation();
-  return (
-    <Touchable
-      testID={row && 'item-row'}
-      aria-label={row ? undefined : 'Loading'}
-      style={style}
-      onPress={() =>
-        row && navigation.navigate('ItemDetail', { collectionId: row.collectionId, itemId: row.id })
-      }
-    >
-      {children}
-    </Touchable>
-  );
-}
+/** About that of a figure's box. */
+const UPRIGHT = 3 / 4;
+const THUMBNAIL_WIDTH = 54;
+/** Holds a line's height. */
+const BLANK = '\u00a0';
+const LOADING: RowText = { title: BLANK, boxNumber: '', details: '', sorted: '' };
 
 const styles = StyleSheet.create({
   row: {
-    ...READABLE,
-    minHeight: 76,
-    flexDirection: 'row',
-    alignItems: 'center',
+    minHeight: 80,
     gap: SPACE.inset,
     paddingHorizontal: SPACE.inset,
-    paddingVertical: SPACE.tight,
+    paddingVertical: SPACE.hair,
   },
-  thumbnail: { width: THUMBNAIL, height: THUMBNAIL, borderRadius: RADIUS.thumbnail },
-  words: { flex: 1 },
-  sorted: { maxWidth: '30%', textAlign: 'right' },
-  tile: { padding: TILE_GUTTER, paddingBottom: SPACE.tight, borderRadius: RADIUS.tile },
-  square: { width: '100%', aspectRatio: 1, borderRadius: RADIUS.tile, marginBottom: SPACE.hair },
+  thumbnail: { width: THUMBNAIL_WIDTH, aspectRatio: UPRIGHT },
+  words: { flex: 1, gap: 2 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.tight },
+  title: { flex: 1 },
+  shrinking: { flexShrink: 1 },
+  whole: { flexShrink: 0, maxWidth: '100%' },
+  option: { maxWidth: '50%' },
+  sorted: { maxWidth: '40%', textAlign: 'right' },
+  tile: { padding: TILE_GUTTER, paddingBottom: SPACE.gap, borderRadius: RADIUS.tile },
+  face: {
+    width: '100%',
+    aspectRatio: UPRIGHT,
+    borderRadius: RADIUS.tile,
+    marginBottom: SPACE.hair,
+  },
+  caption: { flexDirection: 'row', gap: SPACE.hair },
+  corner: { position: 'absolute', top: SPACE.gap, left: SPACE.gap },
 });
 
-export const ListCell = memo(function ListCell({ listing, index }: CellProps): ReactNode {
-  const row = useRow(listing, index);
-  const { title, details, sorted, thumbnail } = describe(row, listing);
+function useCell(cell: CellProps) {
+  const { query } = cell.listing;
+  const { fields } = query.template;
+  const row = useRow(cell.listing, cell.index);
+  const file = row && filesWithId(leadingMediaId(row.values, fields), row.files).thumbUri;
+  return {
+    touch: { cell, item: row, isTicked: useIsTicked(cell) },
+    face: { values: row?.values, fields, file },
+    titleId: row && 'item-title',
+    ...(row ? rowTextOf(row, query, cell.group, deviceLocale()) : LOADING),
+  };
+}
+
+export const ListCell = memo(function ListCell(cell: CellProps): ReactNode {
+  const { touch, face, titleId, title, boxNumber, details, option, sorted } = useCell(cell);
+  const facts = dotted(boxNumber, details);
   return (
-    <ItemTouchable row={row} style={styles.row}>
-      <Picture file={thumbnail} style={styles.thumbnail} />
+    <ItemTouchable {...touch} readable row style={styles.row}>
+      <Tick isOn={touch.isTicked} />
+      <ItemFace {...face} size={THUMBNAIL_WIDTH} style={styles.thumbnail} />
       <View style={styles.words}>
-        <CellText bold testID={row && 'item-title'} numberOfLines={2}>
-          {title}
-        </CellText>
-        {details !== '' && (
-          <CellText small quiet numberOfLines={1}>
-            {details}
+        <View style={styles.line}>
+          <CellText bold testID={titleId} numberOfLines={2} style={styles.title}>
+            {title}
           </CellText>
-        )}
+          {sorted !== '' && (
+            <CellText small style={styles.sorted} numberOfLines={2}>
+              {sorted}
+            </CellText>
+          )}
+        </View>
+        <View style={styles.line}>
+          {facts !== '' && (
+            <CellText small quiet numberOfLines={1} style={styles.shrinking}>
+              {facts}
+            </CellText>
+          )}
+          {option && (
+            <View style={styles.option}>
+              <OptionLabel small {...option} />
+            </View>
+          )}
+        </View>
       </View>
-      {sorted !== '' && (
-        <CellText small quiet style={styles.sorted} numberOfLines={2}>
-          {sorted}
-        </CellText>
-      )}
     </ItemTouchable>
   );
 });
 
-export const GridCell = memo(function GridCell({ listing, index }: CellProps): ReactNode {
-  const row = useRow(listing, index);
-  const { title, details, sorted, thumbnail } = describe(row, listing);
+export const GridCell = memo(function GridCell({
+  width,
+  isLarge,
+  ...cell
+}: CellProps & { width: number; isLarge: boolean }): ReactNode {
+  const { touch, face, titleId, title, boxNumber, details, option, sorted } = useCell(cell);
   return (
-    <ItemTouchable row={row} style={styles.tile}>
-      <Picture file={thumbnail} style={styles.square} />
-      <CellText small bold testID={row && 'item-title'} numberOfLines={1}>
+    <ItemTouchable {...touch} fades width={width} style={styles.tile}>
+      <ItemFace {...face} size={width} style={styles.face} />
+      <Tick isOn={touch.isTicked} style={styles.corner} />
+      <CellText small={!isLarge} bold testID={titleId} numberOfLines={1}>
         {title}
       </CellText>
-      <CellText small quiet numberOfLines={1}>
-        {sorted || details || '\u00a0'}
-      </CellText>
+      <View style={styles.caption}>
+        {boxNumber !== '' && (
+          <CellText small numberOfLines={1} style={styles.whole}>
+            {boxNumber}
+          </CellText>
+        )}
+        <CellText small quiet numberOfLines={1} style={styles.shrinking}>
+          {sorted || details || option?.option || BLANK}
+        </CellText>
+      </View>
     </ItemTouchable>
   );
 });

@@ -1,26 +1,35 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { showDayOf } from '@/catalog/calendar';
 import { freeName } from '@/catalog/naming';
 import { Picture } from '@/components/media/Picture';
 import { NameDialog, confirmLoss, present, showMenu, withProgress } from '@/components/overlay';
-import { READABLE, useAppNavigation } from '@/components/Screen';
+import { useAppNavigation } from '@/components/Screen';
 import { Column, IconButton, Row, Text, Touchable } from '@/components/themed';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { tick } from '@/device/haptics';
+import { deviceLocale } from '@/device/locale';
 import { useCollectionWrites, type CollectionOverview } from '@/hooks/useCatalog';
-import { timeAgo } from '@/utils/time';
 import { counted } from '@/utils/words';
 
-const COVER = 56;
+const styles = StyleSheet.create({ cover: { width: 60, height: 80, borderRadius: RADIUS.tile } });
 
-export function CollectionRow({ collection }: { collection: CollectionOverview }): ReactNode {
+interface CollectionRowProps {
+  collection: CollectionOverview;
+  /** Such as "worth $80.00". */
+  value: string | undefined;
+  takenNames: string[];
+}
+
+export function CollectionRow({ collection, value, takenNames }: CollectionRowProps): ReactNode {
   const { id, name, itemCount, draftCount, coverThumb, updatedAt } = collection;
   const navigation = useAppNavigation();
   const writes = useCollectionWrites();
-  const contents = [
-    counted(itemCount, 'item'),
-    ...(draftCount ? [counted(draftCount, 'draft')] : []),
-  ];
+  const items = counted(itemCount, 'item');
+  const drafts = draftCount ? [counted(draftCount, 'draft')] : [];
+  const facts = [items, ...drafts, ...(value ? [value] : [])];
+  const updated = `Updated ${showDayOf(updatedAt, deviceLocale())}`;
 
   const askName = (
     title: string,
@@ -40,7 +49,10 @@ export function CollectionRow({ collection }: { collection: CollectionOverview }
     ));
 
   async function remove(): Promise<void> {
-    const message = `This deletes its ${contents.join(' and ')}, with every photo and recording. It cannot be undone.`;
+    const contents = [...(itemCount ? [items] : []), ...drafts].join(' and ');
+    const message = contents
+      ? `This deletes its ${contents}, with every photo and recording. It cannot be undone.`
+      : 'It is empty, so only its template is lost.';
     if (await confirmLoss(`Delete “${name}”?`, message, 'Delete collection')) {
       await withProgress('Deleting', (job) => writes.remove(id, job));
     }
@@ -59,7 +71,7 @@ export function CollectionRow({ collection }: { collection: CollectionOverview }
         help: 'A new, empty collection with the same fields',
         icon: 'copy',
         value: () =>
-          askName('Duplicate template', 'Create collection', freeName(name, [name]), (typed) =>
+          askName('Duplicate template', 'Create collection', freeName(name, takenNames), (typed) =>
             writes.duplicateTemplate(id, typed),
           ),
       },
@@ -72,42 +84,33 @@ export function CollectionRow({ collection }: { collection: CollectionOverview }
       borderRadius={RADIUS.card}
       marginBottom={SPACE.tight}
       gap={0}
-      style={READABLE}
+      readable
     >
       <Touchable
-        aria-label={`${name}, ${contents.join(', ')}, ${timeAgo(updatedAt)}`}
-        style={{
-          flex: 1,
-          flexDirection: 'row',
-          alignItems: 'center',
-          gap: SPACE.inset,
-          padding: SPACE.inset,
-          paddingRight: 0,
-          borderRadius: RADIUS.card,
-        }}
+        aria-label={[name, ...facts, updated].join(', ')}
+        row
+        flex={1}
+        gap={SPACE.inset}
+        padding={SPACE.gap}
+        paddingLeft={SPACE.inset}
+        paddingRight={0}
+        borderRadius={RADIUS.card}
         onPress={() => navigation.navigate('Collection', { collectionId: id })}
         onLongPress={() => {
           tick();
           openMenu();
         }}
       >
-        <Column flex={1} gap={SPACE.hair}>
-          <Text bold numberOfLines={2}>
+        <Column flex={1} gap={2}>
+          <Text bold large numberOfLines={2}>
             {name}
           </Text>
-          <Row wrap justifyContent="space-between" rowGap={0}>
-            <Text small quiet>
-              {contents.join(' · ')}
-            </Text>
-            <Text small quiet>
-              {timeAgo(updatedAt)}
-            </Text>
-          </Row>
+          <Text small>{facts.join(' · ')}</Text>
+          <Text small quiet>
+            {updated}
+          </Text>
         </Column>
-        <Picture
-          file={coverThumb}
-          style={{ width: COVER, height: COVER, borderRadius: RADIUS.tile }}
-        />
+        <Picture file={coverThumb} style={styles.cover} />
       </Touchable>
       <IconButton label={`Actions for ${name}`} icon="ellipsis-vertical" onPress={openMenu} />
     </Row>

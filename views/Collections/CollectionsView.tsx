@@ -1,52 +1,81 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useState, type ReactNode } from 'react';
 
 import { EmptyState } from '@/components/EmptyState';
-import { FloatingButton, FLOATING_CLEARANCE } from '@/components/FloatingButton';
+import { FloatingButton } from '@/components/FloatingButton';
 import { Pending } from '@/components/Loaded';
 import { present } from '@/components/overlay';
 import { Screen, useAppNavigation } from '@/components/Screen';
-import { Button, IconButton } from '@/components/themed';
+import { Button, Column, IconButton } from '@/components/themed';
 import { SPACE } from '@/constants/theme';
-import { useOverviews } from '@/hooks/useCatalog';
+import { useOverviews, useTemplates, type CollectionOverview } from '@/hooks/useCatalog';
+import { warmUpSearch } from '@/hooks/useSearching';
+import { SearchBox } from '@/views/Collection/SearchBox';
 
-import { CollectionRow } from './CollectionRow';
+import { CollectionList, ImportButton } from './CollectionList';
 import { CreateDialog } from './CreateDialog';
+import { SearchResults } from './SearchResults';
+
+const create = () => void present((close) => <CreateDialog onClose={() => close()} />);
+
+function FirstSteps(): ReactNode {
+  return (
+    <EmptyState
+      icon="albums"
+      title="No collections yet"
+      help="Start one for your shelf or your wishlist. Everything stays on this device."
+    >
+      <Column gap={SPACE.tight} marginTop={SPACE.tight} minWidth={240}>
+        <Button label="Create" icon="add" tone="confirm" onPress={create} />
+        <ImportButton tone="neutral" />
+      </Column>
+    </EmptyState>
+  );
+}
+
+function Shelves({ collections }: { collections: CollectionOverview[] }): ReactNode {
+  const [search, setSearch] = useState('');
+  const templates = useTemplates();
+
+  function body(): ReactNode {
+    if (!search.trim()) {
+      return (
+        <>
+          <CollectionList collections={collections} />
+          <FloatingButton label="Create" showsLabel onPress={create} />
+        </>
+      );
+    }
+    if (!templates.data) return <Pending query={templates} />;
+    return <SearchResults templates={templates.data} search={search} onRespell={setSearch} />;
+  }
+
+  return (
+    <>
+      <Column
+        paddingHorizontal={SPACE.inset}
+        paddingTop={SPACE.gap}
+        paddingBottom={SPACE.hair}
+        readable
+      >
+        <SearchBox
+          label="Search all collections"
+          search={search}
+          onChange={setSearch}
+          onFocus={() => warmUpSearch(templates.data ?? [])}
+        />
+      </Column>
+      {body()}
+    </>
+  );
+}
 
 export function CollectionsView(): ReactNode {
   const navigation = useAppNavigation();
-  const { bottom } = useSafeAreaInsets();
   const query = useOverviews();
-  const create = () => void present((close) => <CreateDialog onClose={() => close()} />);
 
   function body(): ReactNode {
     if (!query.data) return <Pending query={query} />;
-    if (!query.data.length) {
-      return (
-        <EmptyState
-          icon="albums"
-          title="No collections yet"
-          help="Start one for your shelf or your wishlist. Everything stays on this device."
-        >
-          <Button label="Create" icon="add" tone="confirm" onPress={create} />
-        </EmptyState>
-      );
-    }
-    return (
-      <>
-        <FlashList
-          data={query.data}
-          keyExtractor={({ id }) => id}
-          renderItem={({ item }) => <CollectionRow collection={item} />}
-          contentContainerStyle={{
-            padding: SPACE.inset,
-            paddingBottom: FLOATING_CLEARANCE + bottom,
-          }}
-        />
-        <FloatingButton label="Create" showsLabel onPress={create} />
-      </>
-    );
+    return query.data.length ? <Shelves collections={query.data} /> : <FirstSteps />;
   }
 
   return (

@@ -1,0 +1,61 @@
+import { range } from 'es-toolkit';
+import { useState, type ReactNode } from 'react';
+
+import { Sheet } from '@/components/overlay';
+import { Chip, Row, Text } from '@/components/themed';
+import { thousands } from '@/utils/words';
+
+import { MOST_CHIPS, countedLabel, withLabelContaining } from './groupChips';
+import type { Section } from './lines';
+import { SearchBox } from './SearchBox';
+
+/** More than there are letters. */
+const WORTH_A_SEARCH = 30;
+
+export const labelOf = ({ label }: Section): string => label ?? 'Top';
+
+/** Evenly spread, with the first and the last. */
+function spread<T>(all: T[], most: number): T[] {
+  if (all.length <= most) return all;
+  return range(most).map((at) => all[Math.round((at * (all.length - 1)) / (most - 1))]!);
+}
+
+interface JumpSheetProps {
+  sections: Section[];
+  current: Section;
+  onJump(position: number): void;
+  onClose(): void;
+}
+
+export function JumpSheet({ sections, current, onJump, onClose }: JumpSheetProps): ReactNode {
+  const [search, setSearch] = useState('');
+  const found = withLabelContaining(search, sections);
+  const shown = spread(found, MOST_CHIPS);
+  const header = sections.length > WORTH_A_SEARCH && (
+    <SearchBox label="Find a group" search={search} onChange={setSearch} />
+  );
+  return (
+    <Sheet title="Jump to" closeLabel="Close" header={header} onClose={onClose}>
+      {shown.length < found.length && (
+        <Text small quiet>
+          {`${shown.length} of ${thousands(found.length)} groups. Type a name for any other.`}
+        </Text>
+      )}
+      {!found.length && <Text quiet>No group has that name.</Text>}
+      <Row wrap>
+        {shown.map((section) => (
+          <Chip
+            key={section.start}
+            testID="jump-stop"
+            label={countedLabel(labelOf(section), section.count)}
+            tone={section === current ? 'confirm' : 'neutral'}
+            onPress={() => {
+              onJump(section.start);
+              onClose();
+            }}
+          />
+        ))}
+      </Row>
+    </Sheet>
+  );
+}

@@ -1,0 +1,95 @@
+// What a collection shows in place of its items: that it has none, or that none match.
+import type { ReactNode } from 'react';
+
+import { activeFilters } from '@/catalog/filters';
+import { fieldWithRole } from '@/catalog/roles';
+import { EmptyState } from '@/components/EmptyState';
+import { Button } from '@/components/themed';
+import { useTemplates } from '@/hooks/useCatalog';
+import type { Listing } from '@/hooks/useListing';
+import { useMatchCounts } from '@/hooks/useSearching';
+import { useCriteriaActions } from '@/hooks/useStore';
+import { thousands } from '@/utils/words';
+import { useImportSpreadsheet } from '@/views/Import/useImportSpreadsheet';
+
+import { NoMatches } from './NoMatches';
+import { useSwitchCollection } from './useSwitchCollection';
+
+interface NothingListedProps {
+  listing: Listing;
+  onAdd(title?: string): void;
+}
+
+function MatchesElsewhere({
+  collectionId,
+  search,
+}: {
+  collectionId: string;
+  search: string;
+}): ReactNode {
+  const { data: templates = [] } = useTemplates();
+  const switchTo = useSwitchCollection(collectionId);
+  const others = templates.filter(({ collection }) => collection.id !== collectionId);
+  return useMatchCounts(others, search).map(({ template: { collection }, count }) => (
+    <Button
+      key={collection.id}
+      label={`${thousands(count)} in ${collection.name}`}
+      icon="albums"
+      onPress={() => switchTo(collection.id)}
+    />
+  ));
+}
+
+export function NothingListed({ listing, onAdd }: NothingListedProps): ReactNode {
+  const { template, search, filters } = listing.query;
+  const collectionId = template.collection.id;
+  const { setSearch, clearFilters } = useCriteriaActions(collectionId);
+  const { pickAndImport } = useImportSpreadsheet();
+  const elsewhere = <MatchesElsewhere collectionId={collectionId} search={search} />;
+
+  if (!listing.total) {
+    return (
+      <EmptyState
+        icon="cube"
+        title="No items"
+        help="Add your first figure, with its photos, condition and notes."
+      >
+        <Button label="Add" icon="add" tone="confirm" onPress={() => onAdd()} />
+        <Button
+          label="Import a list"
+          icon="document-attach"
+          tone="clear"
+          onPress={() => pickAndImport(collectionId)}
+        />
+        {elsewhere}
+      </EmptyState>
+    );
+  }
+
+  const isOnlyHidden = listing.hiddenByFilters > 0;
+  const isFiltered = activeFilters(filters, template.fields).length > 0;
+  const isSearched = search.trim() !== '' && !isOnlyHidden;
+  return (
+    <NoMatches
+      search={isSearched ? search : ''}
+      searched={[template]}
+      help={
+        isFiltered && !isSearched ? 'Try fewer filters.' : 'Check the spelling, or try fewer words.'
+      }
+      elsewhere={elsewhere}
+      onRespell={setSearch}
+      onAdd={fieldWithRole('title', template.fields) && onAdd}
+    >
+      <Button
+        label="Clear filters"
+        icon="close"
+        tone="neutral"
+        onPress={() => {
+          clearFilters();
+          // Where only the filters hide the matches, the search is worth keeping.
+          if (!isOnlyHidden) setSearch('');
+        }}
+      />
+    </NoMatches>
+  );
+}

@@ -1,0 +1,70 @@
+// What a row or a tile says of its item: what tells it apart, and nothing that its heading says.
+import { rulesOf } from '@/catalog/fields';
+import type { Group } from '@/catalog/groups';
+import { briefValue, titleOf } from '@/catalog/items';
+import { sortLevels, sortedValue } from '@/catalog/sorting';
+import type { FieldDef, Item, Locale } from '@/catalog/types';
+import type { ItemQuery, Listing } from '@/hooks/useListing';
+import { counted, thousands } from '@/utils/words';
+
+export interface RowText {
+  title: string;
+  /** Kept apart, so that it is never cut short. */
+  boxNumber: string;
+  details: string;
+  /** The first listed choice that has one option, which is drawn on its colour. */
+  option?: { field: FieldDef; option: string };
+  /** The value that puts the item in its place, unless that is said elsewhere. */
+  sorted: string;
+}
+
+/** A row shows one line of each value, so more than this is never seen. */
+const VISIBLE_CHARACTERS = 200;
+
+export function oneLine(text: string): string {
+  return text.slice(0, VISIBLE_CHARACTERS).replace(/\s+/g, ' ');
+}
+
+export const dotted = (...parts: (string | undefined)[]): string =>
+  parts.filter(Boolean).join(' · ');
+
+export function rowTextOf(
+  item: Item,
+  { template, order }: ItemQuery,
+  group: Pick<Group, 'isOneValue'> | undefined,
+  locale: Locale,
+): RowText {
+  const { fields } = template;
+  const levels = sortLevels(fields, order.sort);
+  const headedId = group?.isOneValue ? levels[0].id : undefined;
+  const listed = fields.filter(
+    ({ id, role, showInList }) => showInList && role !== 'title' && id !== headedId,
+  );
+  const brief = (field: FieldDef | undefined) =>
+    field ? briefValue(field, item.values, locale) : '';
+  const optionsIn = (field: FieldDef) => (item.values[field.id] as string[] | undefined) ?? [];
+
+  const number = listed.find(({ role }) => role === 'boxNumber');
+  const series = listed.find(({ role }) => role === 'series');
+  const colored = listed.find(
+    (field) =>
+      field !== series && rulesOf(field).settings === 'options' && optionsIn(field).length === 1,
+  );
+  const level = levels.find(({ id }) => id !== headedId && order.sort.some((by) => by.id === id));
+  const isSaid = [number, series, colored].some((field) => field && field.id === level?.id);
+  const sortedBy = isSaid || level?.field?.role === 'title' ? undefined : level;
+  const rest = listed.filter((field) => ![number, colored, sortedBy?.field].includes(field));
+  return {
+    title: oneLine(titleOf(item.values, template)),
+    boxNumber: oneLine(brief(number)),
+    details: oneLine(dotted(...rest.map(brief))),
+    option: colored && { field: colored, option: optionsIn(colored)[0]! },
+    sorted: sortedBy ? oneLine(sortedValue(sortedBy, item, locale)) : '',
+  };
+}
+
+export function countOf({ seqs, total }: Listing): string {
+  return seqs.length === total
+    ? counted(total, 'item')
+    : `${thousands(seqs.length)} of ${thousands(total)}`;
+}

@@ -1,0 +1,48 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { FLOATING_CLEARANCE } from '@/components/FloatingButton';
+import { Button, type ButtonProps } from '@/components/themed';
+import { SPACE } from '@/constants/theme';
+import type { CollectionOverview } from '@/hooks/useCatalog';
+import { useCollectionValues } from '@/hooks/useCollectionValues';
+import { useImportSpreadsheet } from '@/views/Import/useImportSpreadsheet';
+
+import { CollectionRow } from './CollectionRow';
+
+export function ImportButton(props: Partial<ButtonProps>): ReactNode {
+  const { pickAndImport } = useImportSpreadsheet();
+  return (
+    <Button
+      label="Import spreadsheet"
+      icon="document-attach"
+      onPress={() => pickAndImport()}
+      {...props}
+    />
+  );
+}
+
+export function CollectionList({ collections }: { collections: CollectionOverview[] }): ReactNode {
+  const { bottom } = useSafeAreaInsets();
+  const values = useCollectionValues(true);
+  const names = collections.map(({ name }) => name);
+  return (
+    <FlashList
+      data={collections}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => (
+        <CollectionRow collection={item} value={values[item.id]} takenNames={names} />
+      )}
+      ListFooterComponent={<ImportButton small tone="clear" alignSelf="center" />}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={{
+        padding: SPACE.inset,
+        paddingTop: SPACE.tight,
+        paddingBottom: FLOATING_CLEARANCE + bottom,
+      }}
+    />
+  );
+}

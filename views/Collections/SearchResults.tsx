@@ -1,0 +1,115 @@
+// The matches in every collection, each under its collection's name.
+import { useMemo, type ReactNode } from 'react';
+import { useDispatch } from 'react-redux';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { fieldWithRole } from '@/catalog/roles';
+import type { Template } from '@/catalog/types';
+import { Pending } from '@/components/Loaded';
+import { LongList } from '@/components/LongList';
+import { choose, runOrTell } from '@/components/overlay';
+import { useAppNavigation } from '@/components/Screen';
+import { Icon, Touchable, usePalette } from '@/components/themed';
+import { SPACE } from '@/constants/theme';
+import type { Listing } from '@/hooks/useListing';
+import { useSearchEverywhere } from '@/hooks/useSearching';
+import { searchTyped } from '@/store/criteria';
+import { counted } from '@/utils/words';
+import { ListCell } from '@/views/Collection/cells';
+import { HeadingWords } from '@/views/Collection/GroupHeading';
+import { Lines, typeOfLine, type Line, type Section } from '@/views/Collection/lines';
+import { NoMatches } from '@/views/Collection/NoMatches';
+
+type Found = Section & { listing: Listing };
+
+function CollectionHeading({ listing: { query, seqs } }: { listing: Listing }): ReactNode {
+  const navigation = useAppNavigation();
+  const dispatch = useDispatch();
+  const { canvas } = usePalette();
+  const { id: collectionId, name } = query.template.collection;
+  return (
+    <Touchable
+      aria-label={`Open ${name}: ${counted(seqs.length, 'match', 'matches')}`}
+      fill={canvas}
+      row
+      readable
+      paddingHorizontal={SPACE.inset}
+      onPress={() => {
+        dispatch(searchTyped({ collectionId, search: query.search }));
+        navigation.navigate('Collection', { collectionId });
+      }}
+    >
+      <HeadingWords label={name} count={seqs.length} />
+      <Icon name="chevron-forward" size={16} color="quiet" />
+    </Touchable>
+  );
+}
+
+function renderLine({ item: { section, start, count } }: { item: Line<Found> }) {
+  const { listing } = section;
+  return count ? (
+    <ListCell listing={listing} index={start} />
+  ) : (
+    <CollectionHeading listing={listing} />
+  );
+}
+
+function Matches({ listings }: { listings: Listing[] }): ReactNode {
+  const { bottom } = useSafeAreaInsets();
+  const lines = useMemo(
+    () =>
+      new Lines<Found>(
+        listings.map((listing) => ({
+          listing,
+          label: listing.query.template.collection.name,
+          start: 0,
+          count: listing.seqs.length,
+        })),
+      ),
+    [listings],
+  );
+  return (
+    <LongList
+      data={lines}
+      subject={listings[0]?.query.search}
+      stickyHeaderIndices={lines.headings}
+      getItemType={typeOfLine}
+      renderItem={renderLine}
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={{ paddingBottom: bottom + SPACE.inset }}
+    />
+  );
+}
+
+interface SearchResultsProps {
+  templates: Template[];
+  search: string;
+  onRespell(search: string): void;
+}
+
+export function SearchResults({ templates, search, onRespell }: SearchResultsProps): ReactNode {
+  const navigation = useAppNavigation();
+  const query = useSearchEverywhere(templates, search);
+  const titled = templates.filter(({ fields }) => fieldWithRole('title', fields));
+
+  async function add(title: string): Promise<void> {
+    const entries = titled.map(({ collection }) => ({
+      label: collection.name,
+      value: collection.id,
+    }));
+    const collectionId = entries.length > 1 ? await choose('Add to', entries) : entries[0]!.value;
+    if (collectionId) navigation.navigate('ItemEditor', { collectionId, title });
+  }
+
+  if (!query.data || query.error) return <Pending query={query} />;
+  if (query.data.length) return <Matches listings={query.data} />;
+  return (
+    <NoMatches
+      search={search}
+      searched={templates}
+      help="Nothing like it in any collection."
+      onRespell={onRespell}
+      onAdd={titled.length ? (title) => runOrTell('Could not add', () => add(title)) : undefined}
+    />
+  );
+}
