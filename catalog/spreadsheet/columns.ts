@@ -3,11 +3,14 @@ import { isEqual } from 'es-toolkit';
 
 import { LIMITS } from '@/constants/limits';
 
+import { rulesOf } from '../fields';
 import { freeName } from '../naming';
 import { fieldWithRole } from '../roles';
 import { FIGURE_DEFAULT, type FieldSpec } from '../templates';
 import type { FieldDef, Template } from '../types';
+import { cellText } from './cells';
 import type { Destination } from './matching';
+import { meaningOf } from './meanings';
 import { newFieldFor } from './newField';
 import { readColumn, styleOf, type ColumnReading, type Context } from './readColumn';
 import type { Question, Style } from './styles';
@@ -72,6 +75,18 @@ export class GrowingTemplate {
   }
 }
 
+/** One odd cell makes Text of a column of prices or dates, which deserves a word. */
+async function whyText(column: Column, context: Context): Promise<string | undefined> {
+  const usual = meaningOf(column.heading)?.usual;
+  if (!usual || !(usual.isMoney || usual.type === 'date')) return undefined;
+  const { style } = await styleOf(column, usual.type, undefined, context);
+  const { readings } = await readColumn(column, usual, style, context.job);
+  const odd = column.distinct.find((cell) => readings.get(cell) === null);
+  if (odd === undefined) return undefined;
+  const { label } = rulesOf(usual);
+  return `A ${label} field cannot hold “${cellText(odd).slice(0, LIMITS.nameLength)}”. Choose ${label} to keep such cells in the notes instead.`;
+}
+
 export async function planColumn(
   wanted: Pick<ColumnPlan, 'column' | 'destination' | 'proposed' | 'answer'>,
   template: GrowingTemplate,
@@ -86,7 +101,8 @@ export async function planColumn(
   if (destination.kind === 'new') {
     const { style, question } = await styleOf(column, destination.type, answer, context);
     const field = template.add(await newFieldFor(column, destination, style, context));
-    return { ...(await read(field, style)), question };
+    const plan = { ...(await read(field, style)), question };
+    return field.type === 'text' ? { ...plan, remark: await whyText(column, context) } : plan;
   }
   const field = template.fields.find(
     ({ id }) => destination.kind === 'field' && id === destination.fieldId,

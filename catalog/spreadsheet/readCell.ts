@@ -2,7 +2,7 @@
 import { memoize } from 'es-toolkit';
 
 import { rulesOf } from '../fields';
-import { MAX_STARS } from '../fields/rating';
+import { EXPORT_LOCALE, type Parsed } from '../fields/rules';
 import { fold } from '../folding';
 import { decimalsOf } from '../numbers';
 import type { FieldSpec } from '../templates';
@@ -21,7 +21,6 @@ export type Reading = Value | null | undefined;
 type Read = (cell: Cell) => Reading;
 type Reader = (field: FieldDef, style: Style) => Read;
 
-const POINT = { tag: 'en', decimalMark: '.' };
 const TICKED = /^(?:yes|y|true|x|1|[✓✔☑✅]\ufe0f?|ja|wahr|oui|vrai|s[iíì]|sim)$/i;
 const UNTICKED = /^(?:no|n|false|0|[✗✘☐❌]|nein|falsch|non|faux|não|nee)$/i;
 
@@ -30,16 +29,17 @@ export function readTick(cell: Cell): boolean | null {
   return UNTICKED.test(String(cell)) ? false : null;
 }
 
+const readingOf = (parsed: Parsed<Value> | undefined): Reading =>
+  parsed && parsed.error === undefined ? parsed.value : null;
+
 function accepted(value: Value, field: FieldDef): Reading {
   const rules = rulesOf(field);
-  const parsed = rules.parse(rules.toInput(value, field, POINT), field, POINT);
-  return parsed.error === undefined ? parsed.value : null;
+  return readingOf(rules.parse(rules.toInput(value, field, EXPORT_LOCALE), field, EXPORT_LOCALE));
 }
 
-const asExported: Reader = (field) => (cell) => {
-  const parsed = rulesOf(field).parse(cellText(cell), field, POINT);
-  return parsed.error === undefined ? parsed.value : null;
-};
+function readExported(text: string, field: FieldDef): Reading {
+  return readingOf(rulesOf(field).readExported?.(text, field));
+}
 
 const number: Reader = (field, style) => (cell) => {
   const amount = readAmount(cell, style.decimalMark);
@@ -57,29 +57,23 @@ const choices: Reader = (field) => {
   );
   return (cell) => {
     const text = cellText(cell);
-    const options = [[text], splitList(text), text.split(/ *[;,|/] */)]
+    const options = [splitList(text), text.split(/ *[;,|/] */)]
       .map((parts) => parts.map(optionFor))
       .find((found): found is string[] => found.every(Boolean));
-    if (!options || (field.chooseOne && options.length > 1)) return null;
-    return accepted(options, field);
+    return options ? accepted(options, field) : readExported(text, field);
   };
 };
 
-const rating: Reader = (_field, style) => (cell) => {
-  const text = cellText(cell).replace(/\ufe0f| ?(?:\/ ?5|stars?)$/gi, '');
-  const drawn = /^([★⭐]*)☆*$/.exec(text)?.[1]?.length;
-  const stars = drawn ?? readAmount(text, style.decimalMark) ?? NaN;
-  return Number.isInteger(stars) && stars >= 0 && stars <= MAX_STARS ? stars : null;
+const rating: Reader = (field) => (cell) => {
+  const text = cellText(cell).replace(/\ufe0f| ?\/ ?5$/g, '');
+  return readExported(String(/^(?=.)([★⭐]*)☆*$/.exec(text)?.[1]?.length ?? text), field);
 };
 
 const READERS: Partial<Record<FieldType, Reader>> = {
   number,
   choices,
   rating,
-  text: (field, style) => {
-    const read = asExported(field, style);
-    return (cell) => read(cellText(cell).replace(/\n+/g, ' '));
-  },
+  text: (field) => (cell) => readExported(cellText(cell).replace(/\n+/g, ' '), field),
   checkbox: () => readTick,
   date: (_field, style) => (cell) => readDate(String(cell), style.dateOrder),
   time: () => (cell) => readTime(String(cell)),
@@ -90,24 +84,23 @@ const READERS: Partial<Record<FieldType, Reader>> = {
   },
   stopwatch: (field) => (cell) => {
     const elapsedMs = readDuration(String(cell));
-    return elapsedMs === null ? null : accepted({ elapsedMs, runningSince: null }, field);
+    return elapsedMs === null
+      ? readExported(String(cell), field)
+      : accepted({ elapsedMs, runningSince: null }, field);
   },
   list: (field) => (cell) => accepted(splitList(cellText(cell)), field),
-  location: (field) => (cell) => {
-    const parsed = rulesOf(field).parse({ coordinates: String(cell), label: '' }, field, POINT);
-    return parsed.error === undefined ? parsed.value : null;
-  },
   photos: (field) => (cell) => accepted(fileNamesIn(cellText(cell)), field),
 };
 
 /** Videos, voice notes and sketches cannot come from a spreadsheet. */
 export const canBeImported = (type: FieldType): boolean =>
-  type in READERS || !rulesOf({ type }).mediaKind;
+  type in READERS || Boolean(rulesOf({ type }).readExported);
 
 /** For a photos field, the value is the names of the files. */
 export function cellReader(spec: FieldSpec, style: Style): Read {
   const field = { id: '', collectionId: '', order: 0, ...spec };
-  const read = (READERS[field.type] ?? asExported)(field, style);
+  const read =
+    READERS[field.type]?.(field, style) ?? ((cell: Cell) => readExported(cellText(cell), field));
   const takesFileNames = Boolean(rulesOf(field).mediaKind);
   return (cell) => {
     const reading = read(cell);

@@ -3,11 +3,12 @@ import type { Job } from '@/utils/job';
 
 import { fold } from '../folding';
 import { readAmount } from './amounts';
-import { isFilled, type Cell } from './cells';
+import { isFilled, isPlaceholder, type Cell } from './cells';
 import { inTurns } from './inTurns';
 
 const LABEL =
   /^(?:(?:grand |sub-?)?total[se]?(?: (?:paid|value|cost|price|spent|items))?|sum|summe|gesamt(?:summe)?|insgesamt|totaal|suma|somme|合計) ?:?$/;
+const COUNT = /^\d+ \p{L}+$/u;
 const HALF_A_CENT = 0.005;
 
 async function amountsIn(rows: Cell[][], column: number, job: Job) {
@@ -23,8 +24,10 @@ async function amountsIn(rows: Cell[][], column: number, job: Job) {
 }
 
 export async function isTotalsRow(row: Cell[], above: Cell[][], job: Job): Promise<boolean> {
-  const isWord = (cell: Cell) => isFilled(cell) && readAmount(cell, '.') === null;
+  const isWord = (cell: Cell) =>
+    isFilled(cell) && !isPlaceholder(cell) && readAmount(cell, '.') === null;
   const [label, ...otherWords] = row.filter(isWord).map(String);
+  if (!otherWords.every((words) => COUNT.test(words))) return false;
   const isLabelled = label !== undefined && LABEL.test(fold(label));
   // Without a label it must stand out by having no words at all.
   if (!isLabelled && (label !== undefined || !above.at(-1)?.some(isWord))) return false;
@@ -35,7 +38,7 @@ export async function isTotalsRow(row: Cell[], above: Cell[][], job: Job): Promi
     const { count, sum, largest } = await amountsIn(above, column, job);
     const isSum = count > (isLabelled ? 0 : 1) && Math.abs(total - sum) < HALF_A_CENT;
     // A total may be out of date, or count the rows.
-    const isLikeSum = !otherWords.length && (total >= largest || total === above.length);
+    const isLikeSum = total >= largest || total === above.length;
     if (isSum || (isLabelled && isLikeSum)) return true;
   }
   return false;

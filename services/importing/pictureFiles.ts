@@ -15,7 +15,7 @@ import type { Job } from '@/utils/job';
 import { cancellable, zipSink } from '../backup/zip';
 import { discardTemporary } from '../mediaFiles';
 import { importPhoto, type NewMedia } from '../mediaImport';
-import { entriesOf } from './zipEntries';
+import { filesIn } from './zipEntries';
 
 export interface PictureFile {
   /** With its folders, where it comes from a ZIP. */
@@ -74,8 +74,11 @@ export class PicturePile {
     if (isPictureName(name)) return [{ name, store: () => photoFrom(uri, name) }];
     const reader = await files.openReader(uri);
     this.readers.push(reader);
-    return ((await entriesOf(reader, name)) ?? [])
-      .filter(({ filename }) => isPictureName(filename) && !MAC_TWIN.test(filename))
-      .map((entry) => ({ name: entry.filename, store: (job) => storeEntry(entry, job) }));
+    const pictures: PictureFile[] = [];
+    for await (const entry of filesIn(reader, name)) {
+      if (!isPictureName(entry.filename) || MAC_TWIN.test(entry.filename)) continue;
+      pictures.push({ name: entry.filename, store: (job) => storeEntry(entry, job) });
+    }
+    return pictures;
   }
 }

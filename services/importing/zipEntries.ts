@@ -3,6 +3,7 @@ import { ZipReader, type FileEntry } from '@zip.js/zip.js';
 import { files } from '@/device/files';
 import type { FileReader } from '@/device/fileTypes';
 import { Refusal } from '@/utils/errors';
+import { giveWay } from '@/utils/job';
 
 import { ZipSource } from '../backup/zip';
 
@@ -20,16 +21,20 @@ export async function withReader<T>(
   }
 }
 
-/** Null for a file that is no ZIP. */
-export async function entriesOf(file: FileReader, name: string): Promise<FileEntry[] | null> {
-  const source = new ZipSource(file);
-  const start = await source.readUint8Array(0, ZIP_SIGNATURE.length);
-  if (String.fromCharCode(...start) !== ZIP_SIGNATURE) return null;
+export async function isZip(file: FileReader): Promise<boolean> {
+  const start = await new ZipSource(file).readUint8Array(0, ZIP_SIGNATURE.length);
+  return String.fromCharCode(...start) === ZIP_SIGNATURE;
+}
+
+/** None for a file that is no ZIP. One at a time, since a backup can have 100,000. */
+export async function* filesIn(file: FileReader, name: string): AsyncGenerator<FileEntry> {
+  if (!(await isZip(file))) return;
   try {
-    return (await new ZipReader(source).getEntries()).filter((entry) => !entry.directory);
-  } catch (error) {
-    throw new Refusal(`“${name}” is cut short or damaged. Copy it again, then retry.`, {
-      cause: error,
-    });
+    for await (const entry of new ZipReader(new ZipSource(file)).getEntriesGenerator()) {
+      await giveWay();
+      if (!entry.directory) yield entry;
+    }
+  } catch (cause) {
+    throw new Refusal(`“${name}” is cut short or damaged. Copy it again, then retry.`, { cause });
   }
 }

@@ -1,8 +1,8 @@
 // The way out: asks what is still open, imports, and ends in the collection with Undo on offer.
 import { openQuestions, withChoice } from '@/catalog/spreadsheet/columns';
-import { choose as chooseFrom, showNotice, tell, withProgress } from '@/components/overlay';
+import { choose as chooseFrom, tell, withProgress } from '@/components/overlay';
 import { useAppNavigation } from '@/components/Screen';
-import { CATALOG, useRefresh } from '@/hooks/queryClient';
+import { useUndoOffer } from '@/components/useUndoOffer';
 import { useStoreImport, type Imported, type OpenImport } from '@/hooks/useImport';
 import { useSubmit, type Submission } from '@/hooks/useSubmit';
 import { counted } from '@/utils/words';
@@ -23,7 +23,7 @@ export function useFinishImport(
 ): Submission<[name: string]> {
   const navigation = useAppNavigation();
   const storeImport = useStoreImport();
-  const refresh = useRefresh();
+  const offerUndo = useUndoOffer();
 
   /** Resolves with nothing if the collector leaves a question unanswered. */
   async function answered() {
@@ -44,7 +44,6 @@ export function useFinishImport(
   return useSubmit(async (name: string) => {
     const settled = await answered();
     if (!settled) return;
-    const { isNew } = file.latest.target;
     const imported = await withProgress(
       'Importing',
       async (job) => storeImport(await file.preview(settled, { signal: job.signal }), name, job),
@@ -61,17 +60,6 @@ export function useFinishImport(
       index: 1,
       routes: [{ name: 'Collections' }, { name: 'Collection', params: { collectionId } }],
     });
-    showNotice({
-      message: summaryOf(imported),
-      onEnd: undo.end,
-      action: {
-        label: 'Undo',
-        async run() {
-          await withProgress('Undoing', undo.run);
-          if (isNew) navigation.popToTop();
-          await refresh(CATALOG);
-        },
-      },
-    });
+    offerUndo(summaryOf(imported), undo);
   });
 }

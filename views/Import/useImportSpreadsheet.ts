@@ -1,4 +1,5 @@
 // The way in: from a picked document to the preview.
+import { useRestore } from '@/components/backup/useRestore';
 import { runOrTell, withProgress } from '@/components/overlay';
 import { useAppNavigation } from '@/components/Screen';
 import { pickDocument, type PickedDocument } from '@/device/documents';
@@ -7,12 +8,13 @@ import { kindOfDocument, openSpreadsheet } from '@/hooks/useImport';
 const FAILED = 'Could not import';
 
 export function useImportSpreadsheet(): {
-  /** Opens the picker. Without a collection, the spreadsheet becomes a new one. */
+  /** Opens the picker. Without a collection, the spreadsheet becomes a new one. A backup is restored. */
   pickAndImport(collectionId?: string): void;
   /** For Restore. Resolves with whether the document was a spreadsheet. */
   importIfSpreadsheet(document: PickedDocument): Promise<boolean>;
 } {
   const navigation = useAppNavigation();
+  const restore = useRestore();
 
   async function preview(document: PickedDocument, collectionId?: string): Promise<void> {
     await withProgress('Reading the file', (job) => openSpreadsheet(document, collectionId, job), {
@@ -26,7 +28,8 @@ export function useImportSpreadsheet(): {
       runOrTell(FAILED, async () => {
         const document = await pickDocument();
         if (!document) return;
-        await preview(document, collectionId);
+        if ((await kindOfDocument(document)) !== 'backup') return preview(document, collectionId);
+        runOrTell('Could not restore', () => restore(document));
       }),
     async importIfSpreadsheet(document) {
       if ((await kindOfDocument(document)) !== 'spreadsheet') return false;
