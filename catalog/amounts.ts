@@ -48,7 +48,7 @@ function scaleRows({ money, quantity, lastRow }: Amounts): Float64Array {
         while (at < end) units[rows[at++]!] = each;
       } else {
         const copies = round((keys[key] as number) * copyScale);
-        for (; at < end; at++) units[rows[at]!] = (units[rows[at]!]! / copyScale) * copies;
+        for (; at < end; at++) units[rows[at]!] = round(units[rows[at]!]! / copyScale) * copies;
       }
     }
   }

@@ -1,16 +1,7 @@
-// What Totals and a PDF's summary say of some rows, worked out from the indexes alone.
-import { sumBy } from 'es-toolkit';
+// The counts and sums that Totals and a PDF's summary lead with.
+import { counted, thousands } from '@/utils/words';
 
-import type { TintName } from '@/constants/tints';
-import { counted } from '@/utils/words';
-
-import { gainOf, sumFrom, sumOf, type Amounts, type Sum } from './amounts';
-import { rulesOf } from './fields';
-import { colorOfOption, optionMark } from './fields/choices';
-import type { Filter } from './filters';
-import type { Group } from './groups';
-import { rowsIn, spanBetween, type KeyList } from './index/keyList';
-import { sameName } from './naming';
+import { gainOf, sumOf, type Amounts, type Sum } from './amounts';
 import { showAmount } from './numbers';
 import { ROLE_RULES, fieldWithRole } from './roles';
 import type { FieldDef, Locale } from './types';
@@ -27,38 +18,6 @@ export interface Figures {
   money: MoneyTotal[];
   /** Null without both Paid and Value, or when their currencies differ. */
   gain: MoneyTotal | null;
-}
-
-export interface Bar {
-  label: string;
-  count: number;
-  /** Null where there is no money to add up. */
-  amount: Sum | null;
-  /** On the chart's field, this shows the bar's items alone. */
-  filter: Filter;
-  isEmpties: boolean;
-  tint?: TintName;
-}
-
-export interface Chart {
-  field: FieldDef;
-  /** What the amounts add up. */
-  money: FieldDef | undefined;
-  bars: Bar[];
-}
-
-/** The rows that the search and filters leave. */
-export interface Listed {
-  seqs: Int32Array;
-  /** By row, 1 for those in `seqs`. Null when that is the whole collection. */
-  marks: Uint8Array | null;
-}
-
-export function listedOf(seqs: Int32Array, total: number, lastRow: number): Listed {
-  if (seqs.length === total) return { seqs, marks: null };
-  const marks = new Uint8Array(lastRow + 1);
-  for (let at = 0, count = seqs.length; at < count; at++) marks[seqs[at]!] = 1;
-  return { seqs, marks };
 }
 
 export function moneyFieldsOf(fields: FieldDef[]): FieldDef[] {
@@ -82,14 +41,36 @@ export function showGain(gain: MoneyTotal, locale: Locale): string {
   return `${gain.units > 0n ? '+' : ''}${showTotal(gain, locale)}`;
 }
 
-/** "4 copies", or nothing while each item is one copy. */
-export function showCopies({ count, copies }: Figures): string {
-  return Number(copies) === count ? '' : counted(Number(copies), 'copy', 'copies');
+/** "9 of 600 items, 11 copies". Copies are left out while each item is one. */
+export function showCount({ count, copies }: Figures, total: number): string {
+  const items = `${count === total ? '' : `${thousands(count)} of `}${counted(total, 'item')}`;
+  const held = Number(copies);
+  return held === count ? items : `${items}, ${counted(held, 'copy', 'copies')}`;
+}
+
+export const showGainBasis = ({ holders }: MoneyTotal): string =>
+  `On the ${counted(holders, 'item')} with a price and a value`;
+
+/** "136 without a value". */
+export function showLacking({ field, holders }: MoneyTotal, count: number): string {
+  const lacked = { paid: 'a price', value: 'a value' }[field.role as string] ?? field.name;
+  return `${thousands(count - holders)} without ${lacked}`;
 }
 
 /** A field without a currency is taken to be in the other's. */
-export const differInCurrency = (one: FieldDef, other: FieldDef): boolean =>
+const differInCurrency = (one: FieldDef, other: FieldDef): boolean =>
   Boolean(one.currency && other.currency && one.currency !== other.currency);
+
+/** Why there is no gain to show, where the collector can do something about it. */
+export function whyNoGain({ money }: Figures): string | null {
+  const fields = money.map(({ field }) => field);
+  const [paid, value] = [fieldWithRole('paid', fields), fieldWithRole('value', fields)];
+  if (!paid) return null;
+  if (!value) return 'Add the detail “Current value” to an item to see its value and gain.';
+  return differInCurrency(paid, value)
+    ? `No gain is shown, since you paid in ${paid.currency} and the value is in ${value.currency}.`
+    : null;
+}
 
 function gainAmong(money: Amounts[], rows: Int32Array): MoneyTotal | null {
   const [paid, value] = ['paid', 'value'].map((role) =>
@@ -108,101 +89,4 @@ export function figuresOf(copies: Amounts, money: Amounts[], rows: Int32Array): 
     money: money.map((amounts) => totalOf(amounts, rows)),
     gain: gainAmong(money, rows),
   };
-}
-
-function addedUp(bars: Bar[]): Pick<Sum, 'units' | 'holders'> & { count: number } {
-  return {
-    count: sumBy(bars, ({ count }) => count),
-    units: bars.reduce((units, { amount }) => units + (amount?.units ?? 0n), 0n),
-    holders: sumBy(bars, ({ amount }) => amount?.holders ?? 0),
-  };
-}
-
-/** What a chart's bars add up, and the sum of that over all the listed rows. */
-export type Measure = { amounts: Amounts; whole: Sum } | null;
-
-/** A bar for each of the list's groups that has listed rows. */
-export function barsOf(groups: Group[], list: KeyList, listed: Listed, measure: Measure): Bar[] {
-  const { seqs, marks } = listed;
-  const bars = groups.map(({ label, filter, isEmpties }): Bar => {
-    const range = filter.kind === 'groups' && filter.groups[0];
-    const held = range ? rowsIn(list, spanBetween(list, range.from, range.to)) : [];
-    const rows = marks ? held.filter((row) => marks[row]) : held;
-    const amount = measure && sumOf(measure.amounts, rows);
-    return { label, filter, isEmpties, count: rows.length, amount };
-  });
-  // No index lists the rows without a value: they are what the other bars leave.
-  const rest = bars.find(({ filter }) => filter.kind !== 'groups');
-  if (rest) {
-    const { count, units, holders } = addedUp(bars);
-    rest.count = seqs.length - count;
-    rest.amount =
-      measure &&
-      sumFrom(measure.amounts, measure.whole.units - units, measure.whole.holders - holders);
-  }
-  return bars.filter(({ count }) => count > 0);
-}
-
-/** Joins a choices field's bars by option, so an item with two options counts under both. */
-export function barsByOption(bars: Bar[], field: FieldDef, measure: Measure): Bar[] {
-  const byOption = field.options.map((option): Bar => {
-    const mark = optionMark(option, field);
-    const { count, units, holders } = addedUp(
-      bars.filter(
-        ({ filter }) => filter.kind === 'groups' && String(filter.groups[0]!.from).includes(mark),
-      ),
-    );
-    return {
-      label: option,
-      count,
-      amount: measure && sumFrom(measure.amounts, units, holders),
-      filter: { kind: 'choices', options: [option] },
-      isEmpties: false,
-      tint: colorOfOption(option, field) ?? undefined,
-    };
-  });
-  return [...byOption.filter(({ count }) => count), ...bars.filter(({ isEmpties }) => isEmpties)];
-}
-
-/** Names have no order worth keeping, so theirs go from the largest down. The empties stay last. */
-export function inReadingOrder(bars: Bar[], field: FieldDef): Bar[] {
-  if (field.role !== 'series' && rulesOf(field).filter !== 'text') return bars;
-  const sized = bars.map((bar) => ({
-    bar,
-    size: bar.isEmpties ? -Infinity : Number(bar.amount?.units ?? 0),
-  }));
-  return sized
-    .sort((one, other) => other.size - one.size || other.bar.count - one.bar.count)
-    .map(({ bar }) => bar);
-}
-
-/** Each bar's length from 0 to 1: by amount, or by count where no bar has one. */
-export function sharesOf(bars: Bar[], measure: 'amount' | 'count'): number[] {
-  const byAmount = measure === 'amount' && bars.some(({ amount }) => amount && amount.units > 0n);
-  const sizes = bars.map(({ amount, count }) => (byAmount ? Number(amount!.units) : count));
-  const largest = sizes.reduce((most, size) => Math.max(most, size), 1);
-  return sizes.map((size) => Math.max(0, size) / largest);
-}
-
-/** The listed rows with the highest amounts for one copy, highest first. */
-export function highestRows({ rows }: KeyList, { marks }: Listed, most: number): number[] {
-  const highest: number[] = [];
-  for (let at = rows.length - 1; at >= 0 && highest.length < most; at--) {
-    if (!marks || marks[rows[at]!]) highest.push(rows[at]!);
-  }
-  return highest;
-}
-
-export function firstBreakdownField(fields: FieldDef[]): FieldDef | undefined {
-  return (
-    fieldWithRole('series', fields) ??
-    fields.find((field) => !field.role && rulesOf(field).filter === 'text') ??
-    fields[0]
-  );
-}
-
-/** No role marks the day of purchase: it is the date field of that name, or else the first. */
-export function purchaseDateField(fields: FieldDef[]): FieldDef | undefined {
-  const dates = fields.filter((field) => rulesOf(field).filter === 'dateRange');
-  return dates.find(({ name }) => sameName(name, 'Purchase date')) ?? dates[0];
 }

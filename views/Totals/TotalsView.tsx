@@ -1,66 +1,103 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
-import { showDecimal } from '@/catalog/numbers';
+import { describeConditions } from '@/catalog/conditions';
+import { rulesOf } from '@/catalog/fields';
+import type { Chart } from '@/catalog/charts';
 import type { Template } from '@/catalog/types';
+import { EmptyState } from '@/components/EmptyState';
 import { LoadedScreen, Pending } from '@/components/Loaded';
-import { Screen, ScrollBody } from '@/components/Screen';
-import { Column, Labelled, Meter, Row, Text } from '@/components/themed';
-import { SPACE } from '@/constants/theme';
+import { runOrTell, showMenu } from '@/components/overlay';
+import { Screen, ScrollBody, useAppNavigation } from '@/components/Screen';
+import { Button } from '@/components/themed';
 import { deviceLocale } from '@/device/locale';
 import { useTemplate } from '@/hooks/useCatalog';
-import { useTotals, type Totals } from '@/hooks/useItems';
 import { useItemQuery } from '@/hooks/useListing';
-import { counted, thousands } from '@/utils/words';
+import { useCriteriaActions } from '@/hooks/useStore';
+import { filterForBar, useTotals } from '@/hooks/useTotals';
 
-function Lacking({ count }: { count: number }): ReactNode {
-  return count > 0 && <Text small quiet>{`${counted(count, 'item')} without one`}</Text>;
-}
+import { BarList } from './BarList';
+import type { OpenBar } from './barWords';
+import { Headline } from './Headline';
+import { MostValuable } from './MostValuable';
+import { Section } from './Section';
+import { Spending } from './Spending';
 
-function Figures({ count, total, amounts, choices }: Totals): ReactNode {
+const hasValues = ({ bars }: Chart) => bars.some(({ isEmpties }) => !isEmpties);
+
+function Body({ template }: { template: Template }): ReactNode {
+  const { collection, fields } = template;
+  const navigation = useAppNavigation();
+  const { setFilter } = useCriteriaActions(collection.id);
+  const [breakdownId, setBreakdownId] = useState<string>();
+  const query = useItemQuery(template);
+  const answer = useTotals(query, breakdownId);
+  if (!answer.data) return <Pending query={answer} />;
+
+  const { count, total, breakdown, spending, choices, highest } = answer.data;
+  if (!count) {
+    const help = total ? 'Nothing matches the search and filters.' : 'Add an item to see totals.';
+    return <EmptyState icon="stats-chart" title="Nothing to add up" help={help} />;
+  }
+
+  const open: OpenBar = (field, bar) =>
+    runOrTell('The items could not be shown', async () => {
+      setFilter(field.id, await filterForBar(query, field, bar));
+      navigation.popTo('Collection', { collectionId: collection.id });
+    });
+
+  const chooseBreakdown = () =>
+    showMenu(
+      'Break down by',
+      fields.map((field) => ({
+        label: field.name,
+        icon: rulesOf(field).icon,
+        selected: field.id === breakdown?.field.id,
+        value: () => setBreakdownId(field.id),
+      })),
+    );
+
   return (
-    <Column gap={SPACE.section}>
-      <Labelled label={count === total ? 'In this collection' : 'Matching the search and filters'}>
-        <Text heading>{counted(count, 'item')}</Text>
-      </Labelled>
-      {amounts.map(({ field, sum, lacking }) => (
-        <Labelled key={field.id} label={field.name}>
-          <Text heading>{showDecimal(sum, deviceLocale())}</Text>
-          <Lacking count={lacking} />
-        </Labelled>
+    <ScrollBody>
+      <Headline
+        totals={answer.data}
+        conditions={describeConditions(query, deviceLocale())}
+        onOpen={open}
+      />
+      {breakdown && (
+        <Section
+          title={`By ${breakdown.field.name}`}
+          help={breakdown.money?.name}
+          action={
+            <Button
+              small
+              label="Change"
+              aria-label="Change the breakdown"
+              onPress={chooseBreakdown}
+            />
+          }
+        >
+          <BarList key={breakdown.field.id} chart={breakdown} measure="amount" onOpen={open} />
+        </Section>
+      )}
+      {spending && <Spending chart={spending} onOpen={open} />}
+      {choices.filter(hasValues).map((chart) => (
+        <Section key={chart.field.id} title={chart.field.name} help={chart.money?.name}>
+          <BarList chart={chart} measure="count" onOpen={open} />
+        </Section>
       ))}
-      {choices.map(({ field, options, lacking }) => (
-        <Labelled key={field.id} label={field.name}>
-          {options.map(({ option, count: holders }) => (
-            <Column key={option} gap={2} paddingBottom={SPACE.hair}>
-              <Row>
-                <Text flex={1}>{option}</Text>
-                <Text>{thousands(holders)}</Text>
-              </Row>
-              <Meter share={count && holders / count} />
-            </Column>
-          ))}
-          <Lacking count={lacking} />
-        </Labelled>
-      ))}
-    </Column>
-  );
-}
-
-function Summary({ template }: { template: Template }): ReactNode {
-  const totals = useTotals(useItemQuery(template));
-  return (
-    <Screen title="Totals">
-      <ScrollBody>
-        {totals.data ? <Figures {...totals.data} /> : <Pending query={totals} />}
-      </ScrollBody>
-    </Screen>
+      {highest && <MostValuable {...highest} fields={fields} />}
+    </ScrollBody>
   );
 }
 
 export function TotalsView({ collectionId }: { collectionId: string }): ReactNode {
   return (
     <LoadedScreen query={useTemplate(collectionId)}>
-      {(template) => <Summary template={template} />}
+      {(template) => (
+        <Screen title="Totals">
+          <Body template={template} />
+        </Screen>
+      )}
     </LoadedScreen>
   );
 }

@@ -1,0 +1,92 @@
+import type { ReactNode } from 'react';
+
+import {
+  moneyLabel,
+  showCount,
+  showGain,
+  showGainBasis,
+  showLacking,
+  showTotal,
+  whyNoGain,
+} from '@/catalog/totals';
+import { Card, Column, Row, Text } from '@/components/themed';
+import { SPACE, type ColorName } from '@/constants/theme';
+import { deviceLocale } from '@/device/locale';
+import type { Totals } from '@/hooks/useTotals';
+
+import type { OpenBar } from './barWords';
+import { OpeningRow } from './OpeningRow';
+
+interface FigureProps {
+  label: string;
+  amount: string;
+  color?: ColorName;
+  children?: ReactNode;
+}
+
+function Figure({ label, amount, color = 'text', children }: FigureProps): ReactNode {
+  return (
+    <Card flexGrow={1} minWidth={140} maxWidth="100%" padding={SPACE.hair} gap={0}>
+      <Column padding={SPACE.gap} paddingBottom={children ? 0 : SPACE.gap}>
+        <Text small quiet>
+          {label}
+        </Text>
+        <Text heading color={color}>
+          {amount}
+        </Text>
+      </Column>
+      {children}
+    </Card>
+  );
+}
+
+interface HeadlineProps {
+  totals: Totals;
+  /** The search and filters, in words. */
+  conditions: string[];
+  onOpen: OpenBar;
+}
+
+export function Headline({ totals, conditions, onOpen }: HeadlineProps): ReactNode {
+  const { count, total, money, gain } = totals;
+  const locale = deviceLocale();
+  const note = whyNoGain(totals);
+  return (
+    <Column gap={SPACE.gap}>
+      <Column paddingHorizontal={SPACE.hair}>
+        <Text heading>{showCount(totals, total)}</Text>
+        <Text quiet>{conditions.join('; ') || 'In this collection'}</Text>
+      </Column>
+      <Row wrap alignItems="stretch" gap={SPACE.gap}>
+        {money.map((sum) => {
+          const { field, holders } = sum;
+          const label = showLacking(sum, count);
+          const filter = { kind: 'presence', hasValue: false } as const;
+          return (
+            <Figure key={field.id} label={moneyLabel(field)} amount={showTotal(sum, locale)}>
+              {holders < count && (
+                <OpeningRow label={label} onPress={() => onOpen(field, { label, filter })} />
+              )}
+            </Figure>
+          );
+        })}
+        {gain && gain.holders > 0 && (
+          <Figure
+            label="Gain"
+            amount={showGain(gain, locale)}
+            color={gain.units < 0n ? 'error' : 'on'}
+          >
+            <Text small quiet padding={SPACE.gap} paddingTop={0}>
+              {showGainBasis(gain)}
+            </Text>
+          </Figure>
+        )}
+      </Row>
+      {note && (
+        <Text small quiet paddingHorizontal={SPACE.hair}>
+          {note}
+        </Text>
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,73 @@
+import { useRef, type ComponentRef, type ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { fromUnits, showAmount, toUnits } from '@/catalog/numbers';
+import { sharesOf, type Bar, type Chart } from '@/catalog/charts';
+import { Column, Text, Touchable, useTint } from '@/components/themed';
+import { RADIUS, SPACE } from '@/constants/theme';
+import { deviceLocale } from '@/device/locale';
+
+import { barInWords, type OpenBar } from './barWords';
+import { OpeningRow } from './OpeningRow';
+import { Section } from './Section';
+
+const TALLEST = 110;
+
+const styles = StyleSheet.create({ years: { flexGrow: 1 } });
+
+/** Cents would make each column half as wide again. */
+function wholeAmountOf({ amount }: Bar, { money }: Chart): string {
+  if (!money || !amount?.holders) return '';
+  return showAmount(fromUnits(toUnits(Number(amount.sum), 0), 0), money, deviceLocale());
+}
+
+export function Spending({ chart, onOpen }: { chart: Chart; onOpen: OpenBar }): ReactNode {
+  const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
+  const { strong } = useTint('blue');
+  const years = chart.bars.filter(({ isEmpties }) => !isEmpties);
+  const undated = chart.bars.find(({ isEmpties }) => isEmpties);
+  const shares = sharesOf(years, 'amount');
+  if (!years.some(({ amount }) => amount?.holders)) return null;
+  return (
+    <Section title="Spending by year" help={`By ${chart.field.name}`}>
+      <ScrollView
+        ref={scroller}
+        horizontal
+        contentContainerStyle={styles.years}
+        // The latest years matter most.
+        onContentSizeChange={() => scroller.current?.scrollToEnd({ animated: false })}
+      >
+        {years.map((bar, at) => (
+          <Touchable
+            key={bar.label}
+            aria-label={barInWords(bar, chart)}
+            onPress={() => onOpen(chart.field, bar)}
+            flexGrow={1}
+            alignItems="center"
+            justifyContent="flex-end"
+            gap={SPACE.hair}
+            padding={SPACE.hair}
+            borderRadius={RADIUS.chip}
+          >
+            <Text small>{wholeAmountOf(bar, chart)}</Text>
+            <Column
+              width={30}
+              height={Math.max(2, shares[at]! * TALLEST)}
+              borderRadius={RADIUS.thumbnail}
+              backgroundColor={strong}
+            />
+            <Text small quiet>
+              {bar.label}
+            </Text>
+          </Touchable>
+        ))}
+      </ScrollView>
+      {undated && (
+        <OpeningRow
+          label={barInWords(undated, chart)}
+          onPress={() => onOpen(chart.field, undated)}
+        />
+      )}
+    </Section>
+  );
+}

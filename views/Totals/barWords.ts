@@ -1,0 +1,17 @@
+import { showAmount } from '@/catalog/numbers';
+import type { Bar, Chart } from '@/catalog/charts';
+import type { FieldDef } from '@/catalog/types';
+import { deviceLocale } from '@/device/locale';
+import { counted } from '@/utils/words';
+
+export type OpenBar = (field: FieldDef, bar: Pick<Bar, 'label' | 'filter'>) => void;
+
+/** Empty where none of the bar's items has an amount. */
+export function amountOf({ amount }: Bar, { money }: Chart): string {
+  return money && amount?.holders ? showAmount(amount.sum, money, deviceLocale()) : '';
+}
+
+/** What a screen reader says in place of the drawing. */
+export function barInWords(bar: Bar, chart: Chart): string {
+  return [bar.label, counted(bar.count, 'item'), amountOf(bar, chart)].filter(Boolean).join(', ');
+}
