@@ -2,15 +2,23 @@
 import type { FieldDef } from '@/catalog/types';
 import { withSql } from '@/db/connection';
 import { readRows, type ItemRow } from '@/db/items';
-import { runQuery, type ItemQuery } from '@/db/query';
+import { runQuery, type ItemQuery, type QueryResult } from '@/db/query';
 import { Refusal } from '@/utils/errors';
 import { advance, giveWay, type Job } from '@/utils/job';
 
-export async function rowsToExport(query: ItemQuery, fields: FieldDef[]): Promise<Int32Array> {
+export async function listToExport(query: ItemQuery, fields: FieldDef[]): Promise<QueryResult> {
   if (!fields.length) throw new Refusal('Choose at least one field to export.');
-  const { seqs } = await withSql((sql) => runQuery(sql, query));
-  if (!seqs.length) throw new Refusal('There are no items to export.');
-  return seqs;
+  const listed = await withSql((sql) => runQuery(sql, query));
+  if (!listed.seqs.length) throw new Refusal('There are no items to export.');
+  return listed;
+}
+
+export async function rowsToExport(query: ItemQuery, fields: FieldDef[]): Promise<Int32Array> {
+  return (await listToExport(query, fields)).seqs;
+}
+
+export async function countToExport(query: ItemQuery): Promise<number> {
+  return (await withSql((sql) => runQuery(sql, query))).seqs.length;
 }
 
 export async function* chunksOf(

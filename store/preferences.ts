@@ -1,18 +1,37 @@
 // Choices that outlast the app's run.
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import type { LayoutName } from '@/catalog/pdf/layouts';
 import type { ThemeChoice } from '@/constants/theme';
 
-export type ExportFormat = 'csv' | 'pdf';
+export type ExportFormat = 'csv' | 'excel' | 'pdf';
 
-interface Preferences {
-  theme: ThemeChoice;
+interface ExportChoices {
   exportFormat: ExportFormat;
-  /** The fields left out, by collection, so that a field added later is exported too. */
-  omittedFromExport: Record<string, string[]>;
+  pdfLayout: LayoutName;
+  pdfHasAllPhotos: boolean;
+  pdfOwner: string;
 }
 
-const initialState: Preferences = { theme: 'system', exportFormat: 'csv', omittedFromExport: {} };
+/** Only what differs from a checklist's usual fields is kept, so a field added later starts as usual. */
+interface FieldChoices {
+  omittedFromExport: Record<string, string[]>;
+  addedToExport: Record<string, string[]>;
+}
+
+interface Preferences extends ExportChoices, FieldChoices {
+  theme: ThemeChoice;
+}
+
+const initialState: Preferences = {
+  theme: 'system',
+  exportFormat: 'csv',
+  pdfLayout: 'blocks',
+  pdfHasAllPhotos: false,
+  pdfOwner: '',
+  omittedFromExport: {},
+  addedToExport: {},
+};
 
 export const preferences = createSlice({
   name: 'preferences',
@@ -21,16 +40,17 @@ export const preferences = createSlice({
     themeChosen(state, { payload }: PayloadAction<ThemeChoice>) {
       state.theme = payload;
     },
-    exportFormatChosen(state, { payload }: PayloadAction<ExportFormat>) {
-      state.exportFormat = payload;
+    exportChosen(state, { payload }: PayloadAction<Partial<ExportChoices>>) {
+      Object.assign(state, payload);
     },
-    exportFieldsOmitted(
+    exportFieldsChosen(
       state,
-      { payload }: PayloadAction<{ collectionId: string; fieldIds: string[] }>,
+      { payload }: PayloadAction<{ checklist: string; omitted: string[]; added: string[] }>,
     ) {
-      state.omittedFromExport[payload.collectionId] = payload.fieldIds;
+      state.omittedFromExport[payload.checklist] = payload.omitted;
+      state.addedToExport[payload.checklist] = payload.added;
     },
   },
 });
 
-export const { themeChosen, exportFormatChosen, exportFieldsOmitted } = preferences.actions;
+export const { themeChosen, exportChosen, exportFieldsChosen } = preferences.actions;

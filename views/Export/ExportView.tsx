@@ -1,69 +1,84 @@
 import { useState, type ReactNode } from 'react';
 import { useDispatch } from 'react-redux';
 
-import { activeFilters, describeFilter } from '@/catalog/filters';
+import { describeConditions } from '@/catalog/conditions';
+import { pictureFields } from '@/catalog/pdf/layouts';
 import type { Template } from '@/catalog/types';
 import { FieldChecklist } from '@/components/FieldChecklist';
 import { LoadedScreen } from '@/components/Loaded';
 import { withProgress } from '@/components/overlay';
 import { Problem } from '@/components/Problem';
 import { Screen, ScrollBody } from '@/components/Screen';
-import { Button, Card, Labelled, RadioRow, SwitchRow, Text } from '@/components/themed';
+import { Button, Card, Column, Labelled, RadioRow, SwitchRow, Text } from '@/components/themed';
 import { LIMITS } from '@/constants/limits';
+import type { Routes } from '@/constants/routes';
 import { SPACE } from '@/constants/theme';
 import { deviceLocale } from '@/device/locale';
 import { useTemplate } from '@/hooks/useCatalog';
-import { useItemQuery, useListing } from '@/hooks/useListing';
-import { useCriteria, useStoreValue } from '@/hooks/useStore';
+import { EXPORTERS, useExportCount, useExportFields } from '@/hooks/useExport';
+import { useItemQuery } from '@/hooks/useListing';
+import { useSelectedSeqs } from '@/hooks/useSelection';
+import { useStoreValue } from '@/hooks/useStore';
 import { useSubmit } from '@/hooks/useSubmit';
-import { EXPORTERS, shareWhenUnlocked } from '@/hooks/useTransfers';
+import { shareWhenUnlocked } from '@/hooks/useTransfers';
 import { NO_CRITERIA } from '@/store/criteria';
-import { exportFieldsOmitted, exportFormatChosen } from '@/store/preferences';
+import { exportChosen } from '@/store/preferences';
 import { counted, thousands } from '@/utils/words';
 
+import { LayoutChoice, OwnerLine } from './PdfOptions';
+
 const FORMATS = [
-  { format: 'csv', label: 'CSV', icon: 'grid', help: 'One row per item, for a spreadsheet' },
+  { format: 'csv', label: 'CSV', icon: 'list', help: 'One row per item, for any spreadsheet' },
+  {
+    format: 'excel',
+    label: 'Excel',
+    icon: 'grid',
+    help: 'Real numbers and dates, and codes that keep their zeros',
+  },
   {
     format: 'pdf',
     label: 'PDF',
     icon: 'document',
-    help: `One block per item with its first photo, up to ${thousands(LIMITS.pdfItems)} items`,
+    help: `Totals and photos, up to ${thousands(LIMITS.pdfItems)} items`,
   },
 ] as const;
 
-function ExportForm({ template }: { template: Template }): ReactNode {
-  const collectionId = template.collection.id;
-  const dispatch = useDispatch();
-  const { exportFormat, omittedFromExport } = useStoreValue((state) => state.preferences);
-  const criteria = useCriteria(collectionId);
-  const [appliesFilter, setAppliesFilter] = useState(true);
-  const query = { ...useItemQuery(template), ...(appliesFilter ? criteria : NO_CRITERIA) };
-  const count = useListing(query).data?.seqs.length;
-  const fields = template.fields.filter(({ id }) => !omittedFromExport[collectionId]?.includes(id));
-  const conditions = [
-    ...(criteria.search.trim() ? [`Search: “${criteria.search.trim()}”`] : []),
-    ...activeFilters(criteria.filters, template.fields).map((active) =>
-      describeFilter(active, deviceLocale()),
-    ),
-  ];
+interface ExportFormProps {
+  template: Template;
+  isOfSelection?: boolean;
+}
 
+function ExportForm({ template, isOfSelection }: ExportFormProps): ReactNode {
+  const dispatch = useDispatch();
+  const preferences = useStoreValue((state) => state.preferences);
+  const { exportFormat, pdfLayout, pdfHasAllPhotos, pdfOwner } = preferences;
+  const layout = exportFormat === 'pdf' ? pdfLayout : null;
+  const { offered, chosen, choose } = useExportFields(template, layout);
+
+  const shown = useItemQuery(template);
+  const selected = useSelectedSeqs(template.collection.id);
+  const conditions = describeConditions(shown, deviceLocale());
+  const [appliesFilter, setAppliesFilter] = useState(true);
+  const whole = { ...shown, ...NO_CRITERIA };
+  // A selection can span several searches.
+  const query = isOfSelection ? { ...whole, among: selected } : appliesFilter ? shown : whole;
+  const count = useExportCount(query);
+
+  // A refusal is about the choices that it was given, and goes when they change.
+  const choices = JSON.stringify([exportFormat, layout, chosen.map(({ id }) => id), appliesFilter]);
+  const [tried, setTried] = useState('');
   const { submit, failure } = useSubmit(async () => {
+    setTried(choices);
+    const pdf = { layout: pdfLayout, hasAllPhotos: pdfHasAllPhotos, owner: pdfOwner };
     const share = await withProgress(
       'Exporting',
-      (job) => EXPORTERS[exportFormat](query, fields, job),
+      (job) => EXPORTERS[exportFormat](query, chosen, job, pdf),
       { cancellable: true },
     );
     await shareWhenUnlocked(share);
   });
 
-  const chooseFields = (chosenIds: string[]) =>
-    dispatch(
-      exportFieldsOmitted({
-        collectionId,
-        fieldIds: template.fields.map(({ id }) => id).filter((id) => !chosenIds.includes(id)),
-      }),
-    );
-
+  const offersAllPhotos = layout === 'blocks' && pictureFields(chosen).length > 0;
   return (
     <Screen title="Export">
       <ScrollBody>
@@ -73,40 +88,58 @@ function ExportForm({ template }: { template: Template }): ReactNode {
               key={format}
               {...row}
               selected={format === exportFormat}
-              onPress={() => dispatch(exportFormatChosen(format))}
+              onPress={() => dispatch(exportChosen({ exportFormat: format }))}
             />
           ))}
         </Card>
+        {layout && <LayoutChoice layout={layout} />}
         <Labelled label="Fields">
           <FieldChecklist
-            fields={template.fields}
-            chosenIds={fields.map(({ id }) => id)}
-            onChange={chooseFields}
+            fields={offered}
+            chosenIds={chosen.map(({ id }) => id)}
+            onChange={choose}
           />
         </Labelled>
-        <Card padding={SPACE.tight}>
-          <SwitchRow
-            label="Apply the current filter"
-            help={conditions.join('; ') || 'No search or filter is set'}
-            disabled={!conditions.length}
-            isOn={appliesFilter && conditions.length > 0}
-            onChange={setAppliesFilter}
-          />
-        </Card>
-        {count !== undefined && (
-          <Text quiet>{`${counted(count, 'item')}, in the current sort order.`}</Text>
+        {layout && <OwnerLine />}
+        {(offersAllPhotos || !isOfSelection) && (
+          <Card gap={0} padding={SPACE.tight}>
+            {offersAllPhotos && (
+              <SwitchRow
+                label="All photos"
+                help="Otherwise only the first of each item"
+                isOn={pdfHasAllPhotos}
+                onChange={(isOn) => dispatch(exportChosen({ pdfHasAllPhotos: isOn }))}
+              />
+            )}
+            {!isOfSelection && (
+              <SwitchRow
+                label="Apply the current filter"
+                help={conditions.join('; ') || 'No search or filter is set'}
+                disabled={!conditions.length}
+                isOn={appliesFilter && conditions.length > 0}
+                onChange={setAppliesFilter}
+              />
+            )}
+          </Card>
         )}
-        <Problem error={failure} />
-        <Button label="Export and share" icon="share" tone="confirm" onPress={() => submit()} />
+        <Column gap={SPACE.gap}>
+          {count !== undefined && (
+            <Text quiet>
+              {`${counted(count, isOfSelection ? 'selected item' : 'item')}, in the current sort order.`}
+            </Text>
+          )}
+          <Problem error={tried === choices && failure} />
+          <Button label="Export and share" icon="share" tone="confirm" onPress={() => submit()} />
+        </Column>
       </ScrollBody>
     </Screen>
   );
 }
 
-export function ExportView({ collectionId }: { collectionId: string }): ReactNode {
+export function ExportView({ collectionId, isOfSelection }: Routes['Export']): ReactNode {
   return (
     <LoadedScreen query={useTemplate(collectionId)}>
-      {(template) => <ExportForm template={template} />}
+      {(template) => <ExportForm template={template} isOfSelection={isOfSelection} />}
     </LoadedScreen>
   );
 }

@@ -1,0 +1,68 @@
+// The page that is printed to PDF. In this folder, all that the collector typed goes through `escape`.
+import { escape } from 'es-toolkit';
+
+/** A document as a stream of pieces, so that a printer can take any run of them at a time. */
+export interface Printable {
+  title: string;
+  /** Each is an item or a row of items, with the heading that it comes under if it is the first. */
+  pieces: AsyncIterable<string>;
+  /** The run that starts the document has the summary above it. */
+  toBody(pieces: string[], isStart: boolean): string;
+}
+
+/** Stands in each part of a piece, where a printer can put a link that tells it the part's page. */
+export const MARK = '<!--mark-->';
+
+// WebKit ignores `break-after`, so a heading shares one unbroken box with its first item.
+const STYLE = `
+@page { margin: 16mm; }
+body { margin: 0; color: #171717; font: 9.5pt/1.35 -apple-system, Roboto, Helvetica, Arial, sans-serif; overflow-wrap: anywhere; -webkit-print-color-adjust: exact; }
+h1, h2, h3, p, dl, dd, figure { margin: 0; }
+table { border-collapse: collapse; }
+th, td { padding: 0; font-weight: normal; text-align: left; vertical-align: top; }
+td, .long { white-space: pre-wrap; }
+img { display: block; object-fit: contain; }
+section, tbody { position: relative; }
+th, dt, small, figcaption, .quiet { color: #555; }
+.whole { break-inside: avoid; page-break-inside: avoid; }
+
+header { padding-bottom: 4mm; }
+h1 { font-size: 22pt; }
+header p { margin-top: 1mm; font-size: 11pt; }
+header dl { display: flex; flex-wrap: wrap; gap: 3mm; margin-top: 4mm; }
+header dl div { flex: 1 0 36mm; padding: 3mm; border-radius: 2mm; background: #f2f2f2; }
+header dd { font-size: 15pt; font-weight: bold; }
+small { display: block; font-size: 8.5pt; font-weight: normal; }
+
+.group { display: flex; flex-wrap: wrap; justify-content: space-between; align-items: baseline; column-gap: 4mm; padding: 3mm 0 1mm; border-bottom: 1pt solid #171717; }
+h2 { font-size: 13pt; }
+
+article { display: flex; gap: 5mm; padding: 1.5mm 0; border-top: 0.5pt solid #ccc; }
+.group + article { border-top: 0; }
+article > div { flex: 1; min-width: 0; }
+article > img { flex: none; width: 44mm; height: 44mm; object-position: right top; }
+h3 { margin-bottom: 1mm; font-size: 11.5pt; }
+article th { width: 32mm; min-width: 32mm; padding-right: 3mm; }
+p.long { padding-bottom: 2mm; }
+.long b { display: block; color: #555; font-weight: normal; }
+figure { display: inline-block; width: 25%; padding: 0 2mm 2mm 0; box-sizing: border-box; vertical-align: top; font-size: 8.5pt; }
+figure img { width: 100%; height: 44mm; object-position: left top; }
+
+.items { width: 100%; table-layout: fixed; font-size: 8.5pt; }
+.items thead th { font-weight: bold; vertical-align: bottom; }
+.items thead th, .item td { padding: 0.8mm 2mm 0.8mm 0; }
+.item td { border-top: 0.5pt solid #ccc; }
+.items td.long { padding: 0 0 1.5mm 4mm; }
+.items .number { padding-right: 3mm; text-align: right; }
+.items img { width: 10mm; height: 10mm; }
+
+.tiles { display: flex; padding-top: 2mm; }
+.tiles > div { width: 25%; padding: 0 1.5mm; box-sizing: border-box; font-size: 8.5pt; text-align: center; }
+.tiles img, .face { width: 100%; height: 42mm; margin-bottom: 1mm; }
+.face { border-radius: 2mm; font-size: 20pt; font-weight: bold; line-height: 42mm; }
+.tiles h3 { margin: 0; font-size: 9.5pt; }`;
+
+/** `style` is what one printer adds. */
+export function pdfDocument(title: string, body: string, style: string): string {
+  return `<!DOCTYPE html><html><head><meta charset="utf-8"><title>${escape(title)}</title><style>${STYLE}${style}</style></head><body>${body}</body></html>`;
+}

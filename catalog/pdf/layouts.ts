@@ -1,0 +1,183 @@
+// The three ways of setting items on a page.
+import { escape, partition, sum } from 'es-toolkit';
+
+import { LIMITS } from '@/constants/limits';
+import { paletteOf } from '@/constants/theme';
+import { TINTS } from '@/constants/tints';
+import { Refusal } from '@/utils/errors';
+
+import { faceOf } from '../face';
+import { displayValue, rulesOf } from '../fields';
+import { briefValue, mediaIdsIn, fieldsHolding, titleOf } from '../items';
+import type { FieldDef, Locale, Values } from '../types';
+import { MARK } from './document';
+
+export type LayoutName = 'blocks' | 'table' | 'sheet';
+
+export interface Picture {
+  uri: string;
+  caption: string | null;
+}
+
+export interface Entry {
+  values: Values;
+  pictures: Picture[];
+}
+
+export interface Layout {
+  /** How many items stand side by side in one piece. */
+  across: number;
+  /** `heading` is HTML, and empty but for the first piece of a group. */
+  piece(entries: Entry[], heading: string): string;
+  around(pieces: string): string;
+}
+
+/** Past this, a value runs on under its item and may break across pages. */
+const LONG = { characters: 160, lines: 4 };
+
+const isLong = (text: string) =>
+  text.length > LONG.characters || text.split('\n').length > LONG.lines;
+const isWritten = (field: FieldDef) => !rulesOf(field).mediaKind;
+
+/** Photos lead, then sketches. */
+export const pictureFields = (fields: FieldDef[]): FieldDef[] => [
+  ...fieldsHolding('photo', fields),
+  ...fieldsHolding('sketch', fields),
+];
+
+export const pictureIdsOf = (values: Values, fields: FieldDef[]): string[] =>
+  mediaIdsIn(values, pictureFields(fields));
+
+/** Paper cannot show a video or a voice note. */
+export const isPrintable = (field: FieldDef): boolean =>
+  isWritten(field) || pictureFields([field]).length > 0;
+
+interface Fact {
+  field: FieldDef;
+  text: string;
+}
+
+const factsOf = (values: Values, fields: FieldDef[], locale: Locale): Fact[] =>
+  fields.map((field) => ({ field, text: displayValue(field, values[field.id], locale) }));
+
+const inFull = ({ field, text }: Fact) => `<b>${escape(field.name)}</b>${escape(text)}`;
+const image = (picture: Picture | undefined) =>
+  picture ? `<img alt="" src="${escape(picture.uri)}">` : '';
+
+/** The title as a heading, if it is among the fields, and the other fields that hold text. */
+function titleAndRest(fields: FieldDef[]): [(values: Values) => string, FieldDef[]] {
+  const [title, rest] = partition(fields.filter(isWritten), ({ role }) => role === 'title');
+  return [
+    (values) => (title.length ? `<h3>${escape(titleOf(values, { fields }))}</h3>` : ''),
+    rest,
+  ];
+}
+
+function blocks(fields: FieldDef[], locale: Locale): Layout {
+  const [titleIn, rest] = titleAndRest(fields);
+  function block({ values, pictures: [first, ...others] }: Entry, heading: string): string {
+    const facts = factsOf(values, rest, locale).filter(({ text }) => text);
+    const [long, short] = partition(facts, ({ text }) => isLong(text));
+    const rows = short.map(
+      ({ field, text }) => `<tr><th>${escape(field.name)}</th><td>${escape(text)}</td></tr>`,
+    );
+    const below = [
+      ...long.map((fact) => `<p class="long">${inFull(fact)}</p>`),
+      ...others.map(
+        (picture) =>
+          `<figure class="whole">${image(picture)}<figcaption>${escape(picture.caption ?? '')}</figcaption></figure>`,
+      ),
+    ];
+    const article = `<article><div>${titleIn(values)}<table>${rows.join('')}</table></div>${image(first)}</article>`;
+    return `<section>${MARK}<div class="whole">${heading}${article}</div>${below.join('')}</section>`;
+  }
+  return { across: 1, piece: ([entry], heading) => block(entry!, heading), around: String };
+}
+
+const isNumeric = (field: FieldDef) => rulesOf(field).settings === 'decimals';
+
+function shareOfWidth(field: FieldDef): number {
+  if (field.role === 'title') return 5;
+  return rulesOf(field).filter === 'text' ? 4 : isNumeric(field) && !field.isMoney ? 2.3 : 3;
+}
+
+function table(fields: FieldDef[], locale: Locale): Layout {
+  const columns = fields.filter(isWritten);
+  if (columns.length > LIMITS.pdfColumns) {
+    throw new Refusal(
+      `A table holds up to ${LIMITS.pdfColumns} columns, and this would have ${columns.length}. Untick some fields, or choose Blocks.`,
+    );
+  }
+  const hasPictures = pictureFields(fields).length > 0;
+  const shares = [...(hasPictures ? [2.2] : []), ...columns.map(shareOfWidth)];
+  const widths = shares.map(
+    (share) => `<col width="${((100 * share) / sum(shares)).toFixed(1)}%">`,
+  );
+  const cell = (tag: string, field: FieldDef, html: string) =>
+    `<${tag}${isNumeric(field) ? ' class="number"' : ''}>${html}</${tag}>`;
+  const wide = (html: string, look = '') =>
+    `<tr><td colspan="${shares.length}" class="${look}">${html}</td></tr>`;
+  const names = columns.map((field) => cell('th', field, escape(field.name)));
+
+  function row({ values, pictures }: Entry, heading: string): string {
+    const facts = factsOf(values, columns, locale);
+    const cells = facts.map(({ field, text }) =>
+      cell('td', field, isLong(text) ? '<span class="quiet">See below</span>' : escape(text)),
+    );
+    if (hasPictures) cells.unshift(`<td>${image(pictures[0])}</td>`);
+    const long = facts.filter(({ text }) => isLong(text));
+    return [
+      `<tbody class="whole">${heading && wide(heading)}<tr class="item">${cells.join('').replace('</td>', `${MARK}</td>`)}</tr></tbody>`,
+      ...long.map((fact) => `<tbody>${wide(MARK + inFull(fact), 'long')}</tbody>`),
+    ].join('');
+  }
+  return {
+    across: 1,
+    piece: ([entry], heading) => row(entry!, heading),
+    around: (pieces) =>
+      `<table class="items">${widths.join('')}<thead><tr>${hasPictures ? '<th></th>' : ''}${names.join('')}</tr></thead>${pieces}</table>`,
+  };
+}
+
+function sheet(fields: FieldDef[], locale: Locale): Layout {
+  const [titleIn, rest] = titleAndRest(fields);
+  const hasPictures = pictureFields(fields).length > 0;
+  function face(values: Values): string {
+    const { text, tint } = faceOf(values, fields, locale);
+    const fill = tint ? TINTS[tint].light.fill : paletteOf('light').neutral;
+    return `<div class="face" style="background: ${fill}">${escape(text)}</div>`;
+  }
+  function tile({ values, pictures }: Entry): string {
+    const facts = rest.map((field) => briefValue(field, values, locale)).filter(Boolean);
+    const letters = [...facts.join(' · ')];
+    const line = letters.slice(0, LONG.characters).join('');
+    const picture = hasPictures ? image(pictures[0]) || face(values) : '';
+    return `<div>${picture}${titleIn(values)}<p class="quiet">${escape(line)}${letters.length > LONG.characters ? '…' : ''}</p></div>`;
+  }
+  return {
+    across: 4,
+    piece: (entries, heading) =>
+      `<section class="whole">${MARK}${heading}<div class="tiles">${entries.map(tile).join('')}</div></section>`,
+    around: String,
+  };
+}
+
+export const LAYOUTS: Record<LayoutName, (fields: FieldDef[], locale: Locale) => Layout> = {
+  blocks,
+  table,
+  sheet,
+};
+
+/** Which fields start out ticked. A sheet is for a friend, so it has only what describes the figure. */
+export const IS_USUAL_IN: Record<LayoutName, (field: FieldDef) => boolean> = {
+  blocks: () => true,
+  table: (field) =>
+    isWritten(field) &&
+    Boolean(
+      field.role || field.showInList || field.isMoney || rulesOf(field).filter === 'dateRange',
+    ),
+  sheet: (field) =>
+    ['title', 'series', 'boxNumber'].includes(field.role ?? '') ||
+    rulesOf(field).mediaKind === 'photo' ||
+    (field.showInList && rulesOf(field).filter === 'choices'),
+};

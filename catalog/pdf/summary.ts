@@ -1,0 +1,70 @@
+// What a PDF says of all its items at the top, and of each group above it.
+import { escape } from 'es-toolkit';
+
+import { counted } from '@/utils/words';
+
+import { showDate } from '../calendar';
+import type { Group } from '../groups';
+import type { Sortable } from '../sorting';
+import {
+  moneyLabel,
+  showCount,
+  showGain,
+  showGainBasis,
+  showLacking,
+  showTotal,
+  type Figures,
+  type MoneyTotal,
+} from '../totals';
+import type { Locale } from '../types';
+
+export interface Summary {
+  name: string;
+  date: string;
+  owner: string;
+  figures: Figures;
+  /** Items in the collection, printed or not. */
+  total: number;
+  /** What leaves the others out, in words. */
+  conditions: string[];
+}
+
+function figure(label: string, amount: string, note: string): string {
+  return `<div><dt>${escape(label)}</dt><dd>${escape(amount)}<small>${escape(note)}</small></dd></div>`;
+}
+
+export function pdfSummary(summary: Summary, locale: Locale): string {
+  const { name, date, owner, figures, total, conditions } = summary;
+  const { count, money, gain } = figures;
+  const lines = [
+    owner && `Owner: ${owner}`,
+    `${showDate(date, locale)} · ${showCount(figures, total)}`,
+    conditions.join('; '),
+  ].map((line) => line && `<p>${escape(line)}</p>`);
+  const sums = money
+    .filter(({ holders }) => holders)
+    .map((sum) =>
+      figure(
+        moneyLabel(sum.field),
+        showTotal(sum, locale),
+        sum.holders < count ? showLacking(sum, count) : '',
+      ),
+    );
+  if (gain?.holders) sums.push(figure('Gain', showGain(gain, locale), showGainBasis(gain)));
+  const list = sums.length ? `<dl>${sums.join('')}</dl>` : '';
+  return `<header><h1>${escape(name)}</h1>${lines.join('')}${list}</header>`;
+}
+
+export function pdfGroupHeading(
+  { label, count, isOneValue }: Group,
+  sortedBy: Sortable,
+  subtotals: MoneyTotal[],
+  locale: Locale,
+): string {
+  // On paper nothing else says what "2024" or "10 – 19.99" is of.
+  const isPlain = isOneValue || sortedBy.field?.role === 'title';
+  const facts = subtotals
+    .filter(({ holders }) => holders)
+    .map((sum) => `${moneyLabel(sum.field)} ${showTotal(sum, locale)}`);
+  return `<div class="group"><h2>${escape(isPlain ? label : `${sortedBy.name}: ${label}`)}</h2><p>${escape([counted(count, 'item'), ...facts].join(' · '))}</p></div>`;
+}

@@ -1,0 +1,62 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { partition } from 'es-toolkit';
+import { useDispatch } from 'react-redux';
+
+import { IS_USUAL_IN, isPrintable, type LayoutName } from '@/catalog/pdf/layouts';
+import type { FieldDef, Template } from '@/catalog/types';
+import type { ItemQuery } from '@/services/browsing';
+import { countToExport } from '@/services/exportedRows';
+import { exportExcel } from '@/services/exportExcel';
+import { exportCsv } from '@/services/exporting';
+import { exportPdf } from '@/services/exportPdf';
+import { exportFieldsChosen } from '@/store/preferences';
+
+import { questionOf } from './useListing';
+import { useStoreValue } from './useStore';
+
+export const EXPORTERS = { csv: exportCsv, excel: exportExcel, pdf: exportPdf };
+
+export function useExportCount(query: ItemQuery): number | undefined {
+  return useQuery({
+    queryKey: ['items', 'count', questionOf(query), query.template.fields],
+    queryFn: () => countToExport(query),
+    placeholderData: keepPreviousData,
+  }).data;
+}
+
+export interface ExportFields {
+  offered: FieldDef[];
+  chosen: FieldDef[];
+  choose(ids: string[]): void;
+}
+
+/** The spreadsheets, which have no layout, share one checklist with blocks. The others have their own. */
+export function useExportFields(
+  { collection, fields }: Template,
+  layout: LayoutName | null,
+): ExportFields {
+  const dispatch = useDispatch();
+  const checklist = layout && layout !== 'blocks' ? `${collection.id} ${layout}` : collection.id;
+  const omitted = useStoreValue(({ preferences }) => preferences.omittedFromExport[checklist]);
+  const added = useStoreValue(({ preferences }) => preferences.addedToExport[checklist]);
+  const isUsual = IS_USUAL_IN[layout ?? 'blocks'];
+  const isTicked = (field: FieldDef) =>
+    isUsual(field) ? !omitted?.includes(field.id) : Boolean(added?.includes(field.id));
+  const offered = layout ? fields.filter(isPrintable) : fields;
+  return {
+    offered,
+    chosen: offered.filter(isTicked),
+    choose(ids) {
+      const [ticked, unticked] = partition(fields, (field) =>
+        offered.includes(field) ? ids.includes(field.id) : isTicked(field),
+      );
+      dispatch(
+        exportFieldsChosen({
+          checklist,
+          omitted: unticked.filter(isUsual).map(({ id }) => id),
+          added: ticked.filter((field) => !isUsual(field)).map(({ id }) => id),
+        }),
+      );
+    },
+  };
+}
