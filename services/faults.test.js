@@ -1,9 +1,12 @@
 // Breaks each write of each operation in turn, restarts, and looks at what is left.
 import fs from 'node:fs';
 
+import { mapValues } from 'es-toolkit';
+
 import { fieldSpec } from '@/catalog/templates';
 import { withSql } from '@/db/connection';
 import { writeSetting } from '@/db/settings';
+import { copyAll, deleteAll, moveAll, setAll } from '@/testing/bulk';
 import {
   backupBytes,
   changeField,
@@ -17,30 +20,38 @@ import {
   startDraft,
 } from '@/testing/catalog';
 import { moveClock, setClock } from '@/testing/clock';
-import { expectConsistent, readContents } from '@/testing/contents';
+import { expectConsistent, readContents, readExactly } from '@/testing/contents';
 import phone from '@/testing/phone';
 import { describeError } from '@/utils/errors';
 
 import { backUp } from './backup/backUp';
-import { deleteCollection } from './collections';
+import { chooseCover, deleteCollection } from './collections';
 import { EditorSession } from './editor/session';
-import { deleteItem, duplicateItem } from './items';
+import { duplicateItem, loadItem } from './items';
 import { openCatalog } from './lifecycle';
 import { addField, deleteField } from './templateChanges';
 
 const FAULTS = ['fail', 'full', 'kill'];
 
-let shelf, itemId, backup;
+let shelf, sold, itemId, both, backup;
 
 const inEditor = (edits, act) => async () =>
   act(await EditorSession.open(shelf, edits ? itemId : undefined));
+
+const UNDOABLE = {
+  'deleting items': () => deleteAll(both),
+  'setting a field': () => setAll(both, 'Series', { kind: 'set', value: 'Marvel' }),
+  'moving items': async () => (await moveAll(both, sold)).undo,
+  'moving items to a new collection': async () => (await moveAll(both, { newName: 'Box' })).undo,
+  'copying items': async () => (await copyAll(both, sold)).undo,
+};
 
 const OPERATIONS = {
   'saving a new item': inEditor(false, (session) => session.save()),
   'saving an edit': inEditor(true, (session) => session.save()),
   'discarding a draft': inEditor(true, (session) => session.discard()),
   'duplicating an item': () => duplicateItem(itemId),
-  'deleting an item': () => deleteItem(itemId),
+  ...mapValues(UNDOABLE, (act) => async () => (await act()).end()),
   'creating a collection': () => createShelf(undefined, 'Wishlist'),
   'deleting a collection': () => deleteCollection(shelf),
   'adding a field': () => addField(shelf, fieldSpec('Size', 'text')),
@@ -106,8 +117,10 @@ describe.each(FAULTS)('with the fault “%s” at every write', (fault) => {
       shelf = await createShelf();
       const inputs = { Name: 'Ranger', Condition: ['Mint'], 'Purchase price': '9.5', Photos: 2 };
       itemId = await saveItem(shelf, inputs);
-      await saveItem(shelf, { ...inputs, Photos: 0 });
+      both = [itemId, await saveItem(shelf, { ...inputs, Photos: 0 })];
+      await chooseCover(shelf, Object.keys((await loadItem(itemId)).media)[0]);
       backup = await backupBytes();
+      sold = await createShelf([fieldSpec('Purchase price', 'number')], 'Sold');
       await startDraft(shelf, { ...inputs, Name: 'New', Photos: 1 });
       const edit = await startDraft(shelf, { Name: 'Edited', Photos: 1 }, itemId);
       edit.addField(fieldSpec('Voice notes', 'audio'));
@@ -134,6 +147,30 @@ describe.each(FAULTS)('with the fault “%s” at every write', (fault) => {
           }
           await launch();
           expect([before, after]).toContainEqual(await readContents());
+          await expectConsistent();
+        },
+      });
+    });
+
+    test.each(Object.keys(UNDOABLE))('undoing %s is wholly done, or not at all', (name) => {
+      let undo, old, done;
+      return atEveryWrite(fault, {
+        async prepare() {
+          await prepare();
+          old = await readExactly();
+          undo = await UNDOABLE[name]();
+          done = await readExactly();
+        },
+        operation: () => undo.run().then(undo.end),
+        async check(error, nth) {
+          if (fault !== 'kill' && error) {
+            expect([nth, await readExactly()]).toEqual([nth, done]);
+            phone.mend();
+            await undo.run();
+          }
+          await undo.end();
+          await launch();
+          expect(fault === 'kill' ? [old, done] : [old]).toContainEqual(await readExactly());
           await expectConsistent();
         },
       });

@@ -1,9 +1,11 @@
+import { choose, deleteItem } from '@/testing/bulk';
 import { EVERY_INPUT, createShelf, launch, saveItem, startDraft } from '@/testing/catalog';
 import { expectConsistent, readContents } from '@/testing/contents';
 import { EVERY_TYPE } from '@/testing/fields';
 import phone from '@/testing/phone';
 
-import { deleteItem, duplicateItem } from './items';
+import { deleteItems } from './bulk/deleting';
+import { ITEM_IS_GONE, duplicateItem } from './items';
 
 let shelf, itemId;
 
@@ -22,9 +24,11 @@ test('a copy keeps every value and file after the original is deleted', async ()
   await expectConsistent();
 });
 
-test('deleting an item leaves no file or draft, and deleting it again does nothing', async () => {
+test('deleting an item leaves no file or draft, and deleting it again is refused', async () => {
   await startDraft(shelf, { photos: 3 }, itemId);
-  await Promise.all([deleteItem(itemId), deleteItem(itemId)]);
+  const chosen = await choose([itemId]);
+  await deleteItem(itemId);
+  await expect(deleteItems(chosen)).rejects.toThrow(ITEM_IS_GONE);
   expect(await readContents()).toMatchObject([{ items: [], drafts: [] }]);
   expect(phone.mediaFiles()).toEqual([]);
   await expectConsistent();

@@ -2,8 +2,8 @@
 import fc from 'fast-check';
 
 import { rulesOf } from '@/catalog/fields';
-import { DATE_ADDED } from '@/catalog/sorting';
 import { inputOf, seededDraw, valueOrEmpty, word } from '@/testing/arbitraries';
+import { copyAll, deleteAll, deleteItem, moveAll, setAll } from '@/testing/bulk';
 import {
   backupBytes,
   changeField,
@@ -17,12 +17,12 @@ import {
   startDraft,
 } from '@/testing/catalog';
 import { moveClock, setClock } from '@/testing/clock';
-import { expectConsistent, readContents } from '@/testing/contents';
+import { expectConsistent, readContents, readExactly } from '@/testing/contents';
 import { EVERY_TYPE } from '@/testing/fields';
 import { inReferenceOrder } from '@/testing/referenceOrder';
 
-import { deleteCollection, listCollections, loadTemplate } from './collections';
-import { deleteItem, duplicateItem } from './items';
+import { chooseCover, deleteCollection, listCollections, loadTemplate } from './collections';
+import { duplicateItem, loadItem } from './items';
 import { addField, deleteField, reorderFields } from './templateChanges';
 
 const OPERATION_COUNT = Number(process.env.MODEL_OPERATIONS ?? 400);
@@ -81,8 +81,104 @@ const ITEM_OPERATIONS = {
   }),
 };
 
+/** Each runs `act`, and then either undoes it exactly or has the model `follow`. */
+const inBatch = (plan) => async () => {
+  if (!model.items.length) return;
+  const items = draw(
+    fc.subarray(model.items, { minLength: 1, maxLength: Math.min(5, model.items.length) }),
+  );
+  const { act, follow } = plan(
+    items,
+    items.map(({ id }) => id),
+  );
+  const before = await readExactly();
+  const undo = await act();
+  moveClock(500);
+  const isUndone = draw(fc.boolean());
+  if (isUndone) await undo.run();
+  await undo.end();
+  if (isUndone) expect(await readExactly()).toEqual(before);
+  else await follow();
+  await expectSameContents();
+};
+
+const idsIn = async (shelf) =>
+  (await readExactly()).shelves
+    .find(({ collection }) => collection.id === shelf)
+    .items.map(({ id }) => id);
+
+/** Into a collection with only some of the fields, or a new one. If it is not undone, they come back. */
+const thereAndBack = (send, arrive) => async () => {
+  const other = await createShelf(
+    someFields().map((spec) => ({ ...spec, options: [] })),
+    'Other',
+  );
+  await inBatch((items, ids) => {
+    let there;
+    return {
+      async act() {
+        const moved = await send(ids, draw(fc.boolean()) ? other : { newName: 'Box' });
+        there = moved.template.collection.id;
+        return moved.undo;
+      },
+      async follow() {
+        const arrived = await idsIn(there);
+        await (await moveAll(arrived, model.shelf)).undo.end();
+        if (there !== other) await deleteCollection(there);
+        arrive(items, arrived, ids);
+      },
+    };
+  })();
+  await deleteCollection(other);
+};
+
+const BATCH_OPERATIONS = {
+  set: inBatch((items, ids) => {
+    const field = draw.oneOf(model.fields.filter((one) => !rulesOf(one).mediaKind));
+    const value = draw(valueOrEmpty(field));
+    return {
+      act: () => setAll(ids, field.name, { kind: 'set', value }),
+      follow: () => items.forEach((item) => (item.values[field.name] = value)),
+    };
+  }),
+  addOrRemoveOption: inBatch((items, ids) => {
+    const { name, options } = fieldOfType('choices');
+    const [option, kind] = [draw.oneOf(options), draw.oneOf(['add', 'remove'])];
+    return {
+      act: () => setAll(ids, name, { kind, options: [option] }),
+      follow() {
+        for (const { values } of items) {
+          const chosen = new Set(values[name]);
+          chosen[kind === 'add' ? 'add' : 'delete'](option);
+          values[name] = chosen.size ? options.filter((one) => chosen.has(one)) : undefined;
+        }
+      },
+    };
+  }),
+  delete: inBatch((items, ids) => ({
+    act: () => deleteAll(ids),
+    follow() {
+      model.items = model.items.filter((item) => !items.includes(item));
+      for (const id of ids) model.drafts.delete(id);
+    },
+  })),
+  move: thereAndBack(moveAll, (_, arrived, ids) => expect(arrived).toEqual(ids)),
+  copy: whileRoom(
+    thereAndBack(copyAll, (items, arrived) =>
+      model.items.push(
+        ...items.map(({ values }, at) => ({ id: arrived[at], values: { ...values } })),
+      ),
+    ),
+  ),
+};
+
 const RARER_OPERATIONS = {
   relaunch: launch,
+
+  chooseCover: withItem(async ({ id }) => {
+    const photo = Object.values((await loadItem(id)).media).find(({ kind }) => kind === 'photo');
+    if (photo) await chooseCover(model.shelf, photo.id);
+  }),
 
   async replaceField() {
     const field = draw.oneOf(model.fields);
@@ -118,10 +214,10 @@ const RARER_OPERATIONS = {
     await restoreFrom(await backupBytes());
     await deleteCollection(model.shelf);
     model.shelf = (await listCollections())[0].id;
-    model.drafts.clear();
-    await sortShelf(model.shelf, DATE_ADDED);
-    const rows = await listedRows(model.shelf);
-    model.items = model.items.map((item, index) => ({ ...item, id: rows[index].id }));
+    const ids = await idsIn(model.shelf);
+    const copyId = (id) => ids[model.items.findIndex((item) => item.id === id)] ?? id;
+    model.drafts = new Map([...model.drafts].map(([key, values]) => [copyId(key), values]));
+    model.items = model.items.map((item, index) => ({ ...item, id: ids[index] }));
   },
 };
 
@@ -170,7 +266,7 @@ test(
 
     for (let step = 1; step <= OPERATION_COUNT; step++) {
       moveClock(500);
-      const operations = draw(fc.nat(5)) ? ITEM_OPERATIONS : RARER_OPERATIONS;
+      const operations = [RARER_OPERATIONS, BATCH_OPERATIONS][draw(fc.nat(5))] ?? ITEM_OPERATIONS;
       await draw.oneOf(Object.values(operations))();
       await expectSameListing();
       if (step % FULL_CHECK_EVERY === 0) await expectSameContents();

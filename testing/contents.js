@@ -1,20 +1,20 @@
 // Reads back everything that is stored, and checks that its parts agree.
 import fs from 'node:fs';
 
-import { groupBy, mapValues, omit, sortBy, uniq } from 'es-toolkit';
+import { omit, sortBy, uniq } from 'es-toolkit';
 
 import { rulesOf } from '@/catalog/fields';
-import { joinPages } from '@/catalog/index/pages';
 import { filesOf, mediaIdsIn } from '@/catalog/items';
 import { DEFAULT_VIEW, withFieldIds } from '@/catalog/views';
 import { withSql } from '@/db/connection';
 import { readDrafts } from '@/db/drafts';
 import { readRecords, readSeqs } from '@/db/items';
 import { readFileNames } from '@/db/media';
-import { readAllTemplates } from '@/db/templates';
+import { readAllTemplates, readOverviews } from '@/db/templates';
 import { readViews } from '@/db/viewChoices';
 import { rebuildIndexes } from '@/services/lifecycle';
 
+import { readDerivedTables } from './derivedTables';
 import phone from './phone';
 
 const bytesOf = (name) => name && fs.readFileSync(phone.mediaPath(name), 'base64');
@@ -75,23 +75,17 @@ export async function readContents() {
   return (await readShelves()).map(withNamesForIds);
 }
 
-/** Each index whole, however it is cut into pages, and each phrase. */
-function readDerivedTables() {
-  return withSql(async (sql) => {
-    const pages = await sql.json(
-      `SELECT json_group_array(json_object('index', collectionId || name, 'page', json(body)))
-       FROM indexPages LEFT JOIN indexes ON indexes.id = indexId`,
-    );
-    const phrases = await sql.json(
-      `SELECT json_group_array(json_array(collectionId, name, phrases.id & 4294967295, text))
-       FROM phrases LEFT JOIN indexes ON indexes.id = phrases.id >> 32`,
-    );
-    const lists = mapValues(
-      groupBy(pages, ({ index }) => index),
-      (own) => joinPages(own.map(({ page }) => page)),
-    );
-    return { lists, phrases: phrases.map((row) => JSON.stringify(row)).sort() };
-  });
+/** With every id, row number, date, cover and file name, for what must come back exactly. */
+export async function readExactly() {
+  const shelves = (await readShelves()).map(({ items, media, drafts, ...shelf }) => ({
+    ...shelf,
+    items: items.map((item) => omit(item, ['media'])),
+    media: sortBy(media, ['id']),
+    drafts: sortBy(drafts, ['itemId']),
+  }));
+  const names = shelves.flatMap(({ media, drafts }) => [media, ...drafts.map((one) => one.media)]);
+  const files = names.flatMap(filesOf).map(bytesOf);
+  return { shelves, files, overviews: await withSql(readOverviews) };
 }
 
 /** Every listed file has its record, records and files match, and the indexes match a rebuild. */
