@@ -14,6 +14,7 @@ import {
 import { Platform, View } from 'react-native';
 
 import { useObservable } from '@/hooks/useObservable';
+import { firstPast } from '@/utils/lists';
 import { observable, type Observable } from '@/utils/observable';
 
 /** More than the tallest screen shows of the lowest rows. */
@@ -83,13 +84,29 @@ export function LongList<T>({
     return false;
   }
 
+  /** The height of the sticky heading that lies over this entry when it is at the top. */
+  function coverOver(index: number): number {
+    const heading = sticky?.[firstPast(0, sticky.length, (at) => sticky[at]! > index) - 1] ?? index;
+    return heading === index ? 0 : (list.current!.getLayout(heading)?.height ?? 0);
+  }
+
+  /** The first entry of which at least half is in view. */
+  function topAt(offset: number): T | undefined {
+    const first = list.current!.getFirstVisibleIndex();
+    const isSeen = (index: number) => {
+      const layout = list.current!.getLayout(index);
+      return !layout || layout.y + layout.height / 2 > offset + coverOver(index);
+    };
+    return given[[first, first + 1].find(isSeen) ?? first + 2];
+  }
+
   function pursueJump(): void {
     if (!jump.current || !list.current) return;
     const index = Math.min(jump.current.index, data.length - 1);
     const layout = reach(index) && list.current.getLayout(index);
     if (!layout) return;
     // One point past the edge, which rounding to pixels cannot undo.
-    const offset = index && layout.y + 1;
+    const offset = index && layout.y - coverOver(index) + 1;
     const visible = list.current.computeVisibleIndices();
     const isInView = index >= visible.startIndex && index <= visible.endIndex;
     if (isInView && offset === jump.current.offset) jump.current = null;
@@ -146,8 +163,8 @@ export function LongList<T>({
         isScrolled.set(contentOffset.y > 0);
         if (!given.length || !list.current) return;
         if (contentOffset.y > 0) reach(contentOffset.y / meanHeight());
-        const top = given[list.current.getFirstVisibleIndex()];
-        if (top) onTopChange?.(top);
+        const top = onTopChange && topAt(contentOffset.y);
+        if (top) onTopChange(top);
       }}
       {...rest}
     />

@@ -5,8 +5,8 @@ import { rulesOf } from '@/catalog/fields';
 import { activeFilters, type Filter } from '@/catalog/filters';
 import type { FieldDef, Template } from '@/catalog/types';
 import { Sheet } from '@/components/overlay';
-import { Button, Chip, Column, Row, Text } from '@/components/themed';
-import { SPACE, TOUCH } from '@/constants/theme';
+import { Button, Column, Icon, Row, Text, Touchable } from '@/components/themed';
+import { RADIUS, SPACE, TOUCH } from '@/constants/theme';
 import { useItemQuery, useListing } from '@/hooks/useListing';
 import { useCriteriaActions, useFilters } from '@/hooks/useStore';
 
@@ -33,28 +33,38 @@ const FieldFilter = memo(function FieldFilter({
   const presence = ([hasValue, label]: (typeof PRESENCES)[number]) => {
     const selected = filter?.kind === 'presence' && filter.hasValue === hasValue;
     return (
-      <Chip
+      <Touchable
         key={label}
         role="checkbox"
-        label={label}
         aria-label={`${field.name} ${label.toLowerCase()}`}
-        selected={selected}
-        tone={selected ? 'confirm' : 'clear'}
-        paddingHorizontal={SPACE.tight}
+        aria-checked={selected}
+        fades
+        centered
         onPress={() => {
           setFilter(field.id, selected ? null : { kind: 'presence', hasValue });
           setTurn(turn + 1);
         }}
-      />
+      >
+        <Row
+          gap={2}
+          paddingHorizontal={SPACE.gap}
+          paddingVertical={SPACE.hair}
+          borderRadius={RADIUS.chip}
+          backgroundColor={selected ? 'confirm' : 'input'}
+        >
+          {selected && <Icon name="checkmark" size={14} />}
+          <Text small>{label}</Text>
+        </Row>
+      </Touchable>
     );
   };
   return (
     <Column gap={SPACE.tight} paddingTop={SPACE.hair} borderTopWidth={1} borderColor="line">
-      <Row gap={SPACE.hair} minHeight={TOUCH}>
-        <Text bold flex={1} numberOfLines={2}>
+      <Row wrap gap={SPACE.hair} minHeight={TOUCH}>
+        <Text bold flexGrow={1} flexShrink={1}>
           {field.name}
         </Text>
-        {!rulesOf(field).isYesOrNo && PRESENCES.map(presence)}
+        {!rulesOf(field).isYesOrNo && <Row gap={SPACE.hair}>{PRESENCES.map(presence)}</Row>}
       </Row>
       <FilterControl
         key={turn}

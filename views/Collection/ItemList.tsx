@@ -108,7 +108,10 @@ export const ItemList = memo(function ItemList({ listing }: { listing: Listing }
       stickyHeaderIndices={lines.headings}
       getItemType={typeOfLine}
       renderItem={renderLine}
-      onTopChange={({ start }) => top.set(start)}
+      onTopChange={({ start, count }) => {
+        // Within one line of tiles the item stays the same, or each change of view would drift.
+        if (top.get() < start || top.get() >= start + count) top.set(start);
+      }}
       keyboardDismissMode="on-drag"
       contentContainerStyle={{ paddingBottom: FLOATING_CLEARANCE + bottom }}
     />

@@ -1,4 +1,5 @@
 import { createContext, useContext, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 
 import type { Group } from '@/catalog/groups';
 import { useAppNavigation } from '@/components/Screen';
@@ -43,8 +44,8 @@ export function ItemTouchable({ cell, item, isTicked, ...rest }: ItemTouchablePr
   return (
     <Touchable
       testID={item && 'item-row'}
-      role={isSelecting ? 'checkbox' : 'button'}
-      aria-checked={isTicked}
+      // It stays a button: a browser would replace the element, and lose the finger that holds it.
+      {...{ [Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected']: isTicked }}
       aria-label={item ? undefined : 'Loading'}
       tone={isTicked ? 'confirm' : 'clear'}
       onPress={isSelecting ? toggle : open}

@@ -2,7 +2,7 @@ import { range } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 
 import { Sheet } from '@/components/overlay';
-import { Chip, Row, Text } from '@/components/themed';
+import { Chip, Column, Row, Text } from '@/components/themed';
 import { thousands } from '@/utils/words';
 
 import { MOST_CHIPS, countedLabel, withLabelContaining } from './groupChips';
@@ -29,10 +29,32 @@ interface JumpSheetProps {
 
 export function JumpSheet({ sections, current, onJump, onClose }: JumpSheetProps): ReactNode {
   const [search, setSearch] = useState('');
-  const found = withLabelContaining(search, sections);
+  const isLong = sections.length > WORTH_A_SEARCH;
+  const found = withLabelContaining(
+    search,
+    sections.filter(({ isEmpties }) => !isLong || !isEmpties),
+  );
   const shown = spread(found, MOST_CHIPS);
-  const header = sections.length > WORTH_A_SEARCH && (
-    <SearchBox label="Find a group" search={search} onChange={setSearch} />
+  const stop = (section: Section) => (
+    <Chip
+      key={section.start}
+      testID="jump-stop"
+      label={countedLabel(labelOf(section), section.count)}
+      tone={section === current ? 'confirm' : 'neutral'}
+      onPress={() => {
+        onJump(section.start);
+        onClose();
+      }}
+    />
+  );
+  // In a long list the empties would be below the fold.
+  const header = isLong && (
+    <Row>
+      <Column flex={1}>
+        <SearchBox label="Find" search={search} onChange={setSearch} />
+      </Column>
+      <Row maxWidth="45%">{sections.filter(({ isEmpties }) => isEmpties).map(stop)}</Row>
+    </Row>
   );
   return (
     <Sheet title="Jump to" closeLabel="Close" header={header} onClose={onClose}>
@@ -42,20 +64,7 @@ export function JumpSheet({ sections, current, onJump, onClose }: JumpSheetProps
         </Text>
       )}
       {!found.length && <Text quiet>No group has that name.</Text>}
-      <Row wrap>
-        {shown.map((section) => (
-          <Chip
-            key={section.start}
-            testID="jump-stop"
-            label={countedLabel(labelOf(section), section.count)}
-            tone={section === current ? 'confirm' : 'neutral'}
-            onPress={() => {
-              onJump(section.start);
-              onClose();
-            }}
-          />
-        ))}
-      </Row>
+      <Row wrap>{shown.map(stop)}</Row>
     </Sheet>
   );
 }

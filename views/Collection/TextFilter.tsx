@@ -34,6 +34,7 @@ function Values({ template, field, filter, onChange }: TextFilterProps): ReactNo
 
   const toggle = (value: Group) =>
     onChange({
+      ...value.filter,
       kind: 'groups',
       groups: isChosen(value)
         ? chosen.filter(({ label }) => label !== value.label)

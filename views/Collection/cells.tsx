@@ -1,11 +1,11 @@
 // An item as a row of the list and as a tile of the grid.
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 
 import { filesWithId, leadingMediaId } from '@/catalog/items';
 import { OptionLabel } from '@/components/fields/OptionLabel';
 import { ItemFace } from '@/components/media/ItemFace';
-import { RADIUS, SPACE } from '@/constants/theme';
+import { FONT_SIZE, LINE_HEIGHT, RADIUS, SPACE } from '@/constants/theme';
 import { deviceLocale } from '@/device/locale';
 import { useRow } from '@/hooks/useListing';
 
@@ -37,7 +37,7 @@ const styles = StyleSheet.create({
   whole: { flexShrink: 0, maxWidth: '100%' },
   option: { maxWidth: '50%' },
   sorted: { maxWidth: '40%', textAlign: 'right' },
-  tile: { padding: TILE_GUTTER, paddingBottom: SPACE.gap, borderRadius: RADIUS.tile },
+  tile: { padding: TILE_GUTTER, borderRadius: RADIUS.tile },
   face: {
     width: '100%',
     aspectRatio: UPRIGHT,
@@ -47,6 +47,13 @@ const styles = StyleSheet.create({
   caption: { flexDirection: 'row', gap: SPACE.hair },
   corner: { position: 'absolute', top: SPACE.gap, left: SPACE.gap },
 });
+
+/** Room for a title of two lines, so that every line of tiles is as high as the next. */
+const captionHeight = (isLarge: boolean) =>
+  (2 * FONT_SIZE[isLarge ? 'body' : 'small'] + FONT_SIZE.small) *
+    LINE_HEIGHT *
+    PixelRatio.getFontScale() +
+  SPACE.hair;
 
 function useCell(cell: CellProps) {
   const { query } = cell.listing;
@@ -106,18 +113,20 @@ export const GridCell = memo(function GridCell({
     <ItemTouchable {...touch} fades width={width} style={styles.tile}>
       <ItemFace {...face} size={width} style={styles.face} />
       <Tick isOn={touch.isTicked} style={styles.corner} />
-      <CellText small={!isLarge} bold testID={titleId} numberOfLines={1}>
-        {title}
-      </CellText>
-      <View style={styles.caption}>
-        {boxNumber !== '' && (
-          <CellText small numberOfLines={1} style={styles.whole}>
-            {boxNumber}
-          </CellText>
-        )}
-        <CellText small quiet numberOfLines={1} style={styles.shrinking}>
-          {sorted || details || option?.option || BLANK}
+      <View style={{ minHeight: captionHeight(isLarge) }}>
+        <CellText small={!isLarge} bold testID={titleId} numberOfLines={2}>
+          {title}
         </CellText>
+        <View style={styles.caption}>
+          {boxNumber !== '' && (
+            <CellText small numberOfLines={1} style={styles.whole}>
+              {boxNumber}
+            </CellText>
+          )}
+          <CellText small quiet numberOfLines={1} style={styles.shrinking}>
+            {sorted || details || option?.option || BLANK}
+          </CellText>
+        </View>
       </View>
     </ItemTouchable>
   );

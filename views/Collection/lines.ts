@@ -7,6 +7,7 @@ export interface Section {
   count: number;
   /** Without one, the section has no heading. */
   label?: string;
+  isEmpties?: boolean;
 }
 
 export interface Line<S> {

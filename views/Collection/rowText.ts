@@ -1,8 +1,9 @@
 // What a row or a tile says of its item: what tells it apart, and nothing that its heading says.
 import { rulesOf } from '@/catalog/fields';
 import type { Group } from '@/catalog/groups';
-import { briefValue, titleOf } from '@/catalog/items';
-import { sortLevels, sortedValue } from '@/catalog/sorting';
+import { boxNumberOf, briefValue, titleOf } from '@/catalog/items';
+import { fieldWithRole } from '@/catalog/roles';
+import { DATE_ADDED, sortLevels, sortedValue } from '@/catalog/sorting';
 import type { FieldDef, Item, Locale } from '@/catalog/types';
 import type { ItemQuery, Listing } from '@/hooks/useListing';
 import { counted, thousands } from '@/utils/words';
@@ -40,24 +41,27 @@ export function rowTextOf(
   const listed = fields.filter(
     ({ id, role, showInList }) => showInList && role !== 'title' && id !== headedId,
   );
-  const brief = (field: FieldDef | undefined) =>
-    field ? briefValue(field, item.values, locale) : '';
+  const brief = (field: FieldDef) => briefValue(field, item.values, locale);
   const optionsIn = (field: FieldDef) => (item.values[field.id] as string[] | undefined) ?? [];
 
   const number = listed.find(({ role }) => role === 'boxNumber');
+  // A box code stands in for a missing number.
+  const boxNumber =
+    number || !fieldWithRole('boxNumber', fields) ? boxNumberOf(item.values, fields, locale) : '';
   const series = listed.find(({ role }) => role === 'series');
   const colored = listed.find(
     (field) =>
       field !== series && rulesOf(field).settings === 'options' && optionsIn(field).length === 1,
   );
-  const level = levels.find(({ id }) => id !== headedId && order.sort.some((by) => by.id === id));
+  const isUsual = levels[0].id === DATE_ADDED && levels[0].direction === 'desc';
+  const level = isUsual ? undefined : levels.find(({ id }) => id !== headedId);
   const isSaid = [number, series, colored].some((field) => field && field.id === level?.id);
   const sortedBy = isSaid || level?.field?.role === 'title' ? undefined : level;
   const rest = listed.filter((field) => ![number, colored, sortedBy?.field].includes(field));
   return {
     title: oneLine(titleOf(item.values, template)),
-    boxNumber: oneLine(brief(number)),
-    details: oneLine(dotted(...rest.map(brief))),
+    boxNumber: oneLine(boxNumber),
+    details: oneLine(dotted(...rest.map(brief).filter((text) => text !== boxNumber))),
     option: colored && { field: colored, option: optionsIn(colored)[0]! },
     sorted: sortedBy ? oneLine(sortedValue(sortedBy, item, locale)) : '',
   };

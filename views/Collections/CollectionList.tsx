@@ -2,8 +2,9 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { BackupReminder } from '@/components/backup/BackupReminder';
 import { FLOATING_CLEARANCE } from '@/components/FloatingButton';
-import { Button, type ButtonProps } from '@/components/themed';
+import { Button, Column, type ButtonProps } from '@/components/themed';
 import { SPACE } from '@/constants/theme';
 import type { CollectionOverview } from '@/hooks/useCatalog';
 import { useCollectionValues } from '@/hooks/useCollectionValues';
@@ -34,7 +35,12 @@ export function CollectionList({ collections }: { collections: CollectionOvervie
       renderItem={({ item }) => (
         <CollectionRow collection={item} value={values[item.id]} takenNames={names} />
       )}
-      ListFooterComponent={<ImportButton small tone="clear" alignSelf="center" />}
+      ListFooterComponent={
+        <Column readable gap={SPACE.tight}>
+          <BackupReminder />
+          <ImportButton small tone="clear" alignSelf="center" />
+        </Column>
+      }
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

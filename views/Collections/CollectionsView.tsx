@@ -3,13 +3,14 @@ import { useState, type ReactNode } from 'react';
 import { EmptyState } from '@/components/EmptyState';
 import { FloatingButton } from '@/components/FloatingButton';
 import { Pending } from '@/components/Loaded';
-import { present } from '@/components/overlay';
+import { present, runOrTell } from '@/components/overlay';
 import { Screen, useAppNavigation } from '@/components/Screen';
 import { Button, Column, IconButton } from '@/components/themed';
 import { SPACE } from '@/constants/theme';
 import { useOverviews, useTemplates, type CollectionOverview } from '@/hooks/useCatalog';
 import { warmUpSearch } from '@/hooks/useSearching';
 import { SearchBox } from '@/views/Collection/SearchBox';
+import { usePickAndRestore } from '@/views/Settings/usePickAndRestore';
 
 import { CollectionList, ImportButton } from './CollectionList';
 import { CreateDialog } from './CreateDialog';
@@ -18,6 +19,7 @@ import { SearchResults } from './SearchResults';
 const create = () => void present((close) => <CreateDialog onClose={() => close()} />);
 
 function FirstSteps(): ReactNode {
+  const pickAndRestore = usePickAndRestore();
   return (
     <EmptyState
       icon="albums"
@@ -26,7 +28,12 @@ function FirstSteps(): ReactNode {
     >
       <Column gap={SPACE.tight} marginTop={SPACE.tight} minWidth={240}>
         <Button label="Create" icon="add" tone="confirm" onPress={create} />
-        <ImportButton tone="neutral" />
+        <Button
+          label="Restore backup"
+          icon="archive"
+          onPress={() => runOrTell('Could not restore', pickAndRestore)}
+        />
+        <ImportButton />
       </Column>
     </EmptyState>
   );
