@@ -13,7 +13,14 @@ export const word = fc.oneof(
   fc.constantFrom('wave', 'Wave', 'Émile', 'emile', 'apple', 'Zed', 'über', 'SE', 'яблоко', '日本'),
   fc.constantFrom('2', '10', '02', '027a', '27', '12345678901', 'a9', 'a10'),
 );
-const phrase = fc.array(word, { minLength: 1, maxLength: 3 }).map((words) => words.join(' '));
+const lead = fc.oneof(
+  { arbitrary: fc.constant(''), weight: 3 },
+  fc.constantFrom('The ', 'a ', 'A-', '"', '¡'),
+);
+const gap = fc.constantFrom(' ', ' ', '. ', '-', ': ');
+const phrase = fc
+  .tuple(lead, fc.array(word, { minLength: 1, maxLength: 3 }), gap)
+  .map(([start, words, between]) => start + words.join(between));
 const handle = joined('', fc.constantFrom('a', 'B', 'ab'), fc.constantFrom(1, 2, 10));
 const channel = fc.constantFrom('00', '33', '80', 'FF');
 const fileCount = () => between(1, 2);

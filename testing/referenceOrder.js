@@ -61,9 +61,13 @@ const COMPARATORS = {
   stopwatch: by(elapsed),
 };
 
-function compareAt({ field, direction }, one, other) {
+const bare = (text) => text?.replace(/^(the|an?) /i, '');
+
+export function compareAt({ field, direction, ignoresArticles }, one, other) {
   const unset = field.type === 'checkbox' ? false : undefined;
-  const [a, b] = [one, other].map(({ values }) => values[field.name] ?? unset);
+  const [a, b] = [one, other]
+    .map(({ values }) => values[field.name] ?? unset)
+    .map((value) => (ignoresArticles && field.type === 'text' ? bare(value) : value));
   if (a === undefined || b === undefined) return (a === undefined) - (b === undefined);
   const compare = COMPARATORS[field.type] ?? plainly;
   return compare(a, b, field) * (direction === 'asc' ? 1 : -1);

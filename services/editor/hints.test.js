@@ -1,6 +1,7 @@
 import { createShelf, fieldOf, launch, saveItem, saveItems } from '@/testing/catalog';
 
-import { findAlreadyOwned, suggestValues } from './hints';
+import { loadTemplates } from '../collections';
+import { findSameFigures, suggestValues } from './hints';
 
 let shelf;
 
@@ -21,16 +22,43 @@ test('suggestions start with what was typed, most used first', async () => {
   expect(await suggestValues(series, 'Pokémon')).toEqual([]);
 });
 
-test('a namesake in any collection is found, unless its Number differs', async () => {
-  const [itemId] = await saveItems(shelf, [
-    { Name: 'Ranger', Number: '57' },
-    { Name: 'ranger', Number: '58' },
-  ]);
-  await saveItem(await createShelf(undefined, 'Wishlist'), { Name: 'Ranger' });
-  const inWishlist = { collectionName: 'Wishlist', count: 1 };
-  expect(await findAlreadyOwned({ itemId, title: 'Ranger', number: 57 })).toEqual([inWishlist]);
-  expect(await findAlreadyOwned({ itemId: 'new', title: 'RANGER' })).toEqual([
-    { collectionName: 'Shelf', count: 2 },
-    inWishlist,
-  ]);
+test('suggestions rank by use, however long the row numbers have grown', async () => {
+  const used = [...Array(4).fill('Early'), ...Array(96).fill(''), ...Array(3).fill('Late')];
+  await saveItems(
+    shelf,
+    used.map((Series) => ({ Name: 'Figure', Series })),
+  );
+  expect(await suggestValues(await fieldOf(shelf, 'Series'), '')).toEqual(['Early', 'Late']);
+});
+
+describe('the same figure', () => {
+  async function ownedIn([title, series = '', number = ''], itemId = 'new') {
+    const found = await findSameFigures(await loadTemplates(), { title, series, number }, itemId);
+    return found.map(({ template }) => template.collection.name);
+  }
+
+  test.each([
+    [['Batman', 'DC Heroes', '1'], ['Batman', 'Batman 1966', '1'], false],
+    [['Batman', 'DC Heroes', '1'], ['Batman', 'dc-heroes', '2'], false],
+    [['Batman', 'DC Heroes', '1'], ['Robin', 'DC Heroes', '1'], false],
+    [['Batman', 'DC Heroes', '1'], ['BATMAN'], true],
+    [['Spider-Man'], ['Spiderman', 'Marvel', '3'], true],
+    [['Lilo & Stitch'], ['Lilo and Stitch'], true],
+    [['The Joker'], ['Joker'], true],
+    [['Gandalf the White', 'Rings', '845'], ['Gandalf White', 'Rings', '0845'], true],
+    [['Gandalf the White', 'Rings'], ['Gandalf', 'Rings'], false],
+  ])(
+    'owning %j, %j is reported: %s',
+    async ([Name, Series = '', Number = ''], entered, isOwned) => {
+      await saveItem(shelf, { Name, Series, Number });
+      expect(await ownedIn(entered)).toEqual(isOwned ? ['Shelf'] : []);
+    },
+  );
+
+  test('is found in any collection, and is never the item itself', async () => {
+    const itemId = await saveItem(shelf, { Name: 'Ranger' });
+    await saveItem(await createShelf(undefined, 'Wishlist'), { Name: 'Ranger' });
+    expect(await ownedIn(['Ranger'])).toEqual(['Shelf', 'Wishlist']);
+    expect(await ownedIn(['Ranger'], itemId)).toEqual(['Wishlist']);
+  });
 });

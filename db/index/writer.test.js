@@ -1,0 +1,69 @@
+import { range, sortBy } from 'es-toolkit';
+import fc from 'fast-check';
+
+import { orderIndex } from '@/catalog/index/entries';
+import { ROWS_PER_PAGE } from '@/catalog/index/pages';
+import { fieldSpec } from '@/catalog/templates';
+import { loadTemplate } from '@/services/collections';
+import { changing, write } from '@/services/writing';
+import { seededDraw } from '@/testing/arbitraries';
+import { createShelf, launch } from '@/testing/catalog';
+import { expectConsistent } from '@/testing/contents';
+
+import { withSql } from '../connection';
+import { readRecords, readSeqs } from '../items';
+import { readIndex } from './read';
+
+const NOW = '2024-01-02T10:00:00.000Z';
+const LETTERS = ['a', 'b', 'я', '日', '𠮷'];
+
+test('indexes of many pages list what the items hold, after any batches', async () => {
+  await launch();
+  await withSql((sql) => sql.exec('PRAGMA reverse_unordered_selects = ON'));
+  const shelf = await createShelf([fieldSpec('text', 'text'), fieldSpec('number', 'number')]);
+  const { fields } = await loadTemplate(shelf);
+  const draw = seededDraw();
+  // Some keys fill several pages, and some are held once.
+  const valuesFor = (at, spread) => ({
+    [fields[0].id]: LETTERS[(at * at) % Math.min(spread, 5)] + LETTERS[(at % spread) % 5],
+    ...(at % 7 && { [fields[1].id]: ((at * 7919) % spread) / 4 - 1 }),
+  });
+  const stored = () => withSql(async (sql) => readRecords(sql, await readSeqs(sql, shelf)));
+
+  for (const step of range(8)) {
+    const [spread, every] = [draw.oneOf([1, 2, 50, 5000]), draw(fc.integer({ min: 1, max: 900 }))];
+    const added = range(step % 2 ? 3 : ROWS_PER_PAGE).map((at) => ({
+      after: {
+        id: `${step} ${at}`,
+        collectionId: shelf,
+        values: valuesFor(at, spread),
+        media: [],
+        createdAt: NOW,
+        updatedAt: NOW,
+      },
+    }));
+    await write(() => ({ items: added }));
+    await write(async (sql) => ({
+      items: changing(sql, await readSeqs(sql, shelf), {}, (before) => {
+        if (before.seq % every < every / 8)
+          return before.seq % 3
+            ? { before, after: { ...before, values: valuesFor(before.seq, spread) } }
+            : { before };
+        return null;
+      }),
+    }));
+
+    for (const { id } of fields) {
+      const holders = (await stored()).filter(({ values }) => id in values);
+      const { keys, sizes, rows } = await withSql((sql) => readIndex(sql, shelf, orderIndex(id)));
+      const expected = sortBy(holders, [({ values }) => values[id], 'seq']);
+      expect(rows).toEqual(expected.map(({ seq }) => seq));
+      expect(keys.flatMap((key, at) => Array(sizes[at]).fill(key))).toEqual(
+        expected.map(({ values }) => values[id]),
+      );
+      expect(new Set(keys).size).toBe(keys.length);
+    }
+  }
+  expect((await stored()).length).toBeGreaterThan(3 * ROWS_PER_PAGE);
+  await expectConsistent();
+});
