@@ -1,5 +1,5 @@
 // What a heading promises about the items under it, written without the app's own keys.
-import { compareAt } from './referenceOrder';
+import { compareAt, hueThenLightness } from './referenceOrder';
 
 const MONTHS =
   'January February March April May June July August September October November December'.split(
@@ -20,19 +20,19 @@ function inBand(label, value) {
   return value >= from && value <= to;
 }
 
+const FAMILIES = Object.entries({
+  Reds: 15,
+  Oranges: 45,
+  Yellows: 70,
+  Greens: 170,
+  Blues: 255,
+  Purples: 300,
+  'Pinks and crimsons': 360,
+});
+
 function inColorFamily(label, hex) {
-  const [red, green, blue] = hex.match(/\w\w/g).map((pair) => parseInt(pair, 16));
-  if (red === green && green === blue) return label === 'Greys';
-  const top = Math.max(red, green, blue);
-  const leads = {
-    Reds: [red],
-    Oranges: [red],
-    Yellows: [red, green],
-    Greens: [green],
-    Blues: [green, blue],
-    Purples: [blue],
-  };
-  return (leads[label] ?? (label.startsWith('Pinks') ? [red] : [])).includes(top);
+  const [hue] = hueThenLightness(hex);
+  return label === (FAMILIES.find(([, below]) => hue < below)?.[0] ?? 'Greys');
 }
 
 const PROMISES = {

@@ -31,7 +31,7 @@ function inTurn(one, other) {
   return at < 0 || at >= other.length ? one.length - other.length : one[at] - other[at];
 }
 
-function hueThenLightness(hex) {
+export function hueThenLightness(hex) {
   const channels = hex.match(/\w\w/g).map((pair) => parseInt(pair, 16));
   const [high, low] = [Math.max(...channels), Math.min(...channels)];
   if (high === low) return [Infinity, high];
