@@ -8,7 +8,7 @@ import {
 import { useEffect } from 'react';
 
 import type { ItemQuery, ItemRow, Listing } from '@/services/browsing';
-import { deleteItem, duplicateItem, loadItem, type ItemWithMedia } from '@/services/items';
+import { duplicateItem, loadItem, type ItemWithMedia } from '@/services/items';
 import { listPins, type ItemPin } from '@/services/places';
 import { shareItem } from '@/services/sharingItems';
 import { computeTotals, type Totals } from '@/services/totals';
@@ -59,6 +59,6 @@ export function useTotals(query: ItemQuery): UseQueryResult<Totals> {
   return useQuery({ queryKey: ['items', 'totals', query], queryFn: () => computeTotals(query) });
 }
 
-export function useItemWrites() {
-  return { duplicate: useWrite(duplicateItem, CATALOG), remove: useWrite(deleteItem, CATALOG) };
+export function useDuplicate(): typeof duplicateItem {
+  return useWrite(duplicateItem, CATALOG);
 }

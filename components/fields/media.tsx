@@ -92,7 +92,7 @@ function Strip(props: PreviewProps): ReactNode {
   );
 }
 
-function VoiceNotes({ slides, buttons, onRemove }: PreviewProps): ReactNode {
+function VoiceNotes({ field, attachments, slides, buttons, onRemove }: PreviewProps): ReactNode {
   return (
     <>
       {slides.map(({ media, name }) => (
@@ -100,6 +100,7 @@ function VoiceNotes({ slides, buttons, onRemove }: PreviewProps): ReactNode {
           key={media.id}
           name={name}
           media={media}
+          onRename={(text) => attachments.setCaption(field, media.id, text)}
           onRemove={() => onRemove(media.id, 'voice note')}
         />
       ))}

@@ -123,6 +123,7 @@ export function Gallery({ slides, share, onMakeCover }: GalleryProps): ReactNode
         {(slide, at) => (
           <Touchable
             aria-label={labelOf(slide)}
+            tabIndex={at === index ? 0 : -1}
             flex={1}
             centered
             fades

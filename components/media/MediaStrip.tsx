@@ -92,19 +92,18 @@ export function MediaStrip({
     Math.max(0, sumBy(entries.slice(0, index), ({ size }) => size.width + SPACE.tight) - TOUCH);
   const reveal = (index: number) => scroller.current?.scrollTo({ x: offsetOf(index) });
 
-  // A new tile can be scrolled to only once the strip has grown to hold it.
+  // The strip grows in steps as tiles are measured, so a new one is followed until it is touched.
   const knownIds = useRef(ids);
   const awaitedId = useRef<string>(undefined);
   useEffect(() => {
     awaitedId.current = ids.find((id) => !knownIds.current.includes(id)) ?? awaitedId.current;
     knownIds.current = ids;
   });
-  function revealAwaited(contentWidth: number): void {
+  function revealAwaited(): void {
     const index = ids.indexOf(awaitedId.current ?? '');
-    if (index < 0) return;
-    reveal(index);
-    if (contentWidth > offsetOf(entries.length) + 2 * TOUCH) awaitedId.current = undefined;
+    if (index >= 0) reveal(index);
   }
+  const stopFollowing = () => void (awaitedId.current = undefined);
 
   function tile({ size }: Entry, slide: Slide, index: number): ReactNode {
     return (
@@ -145,6 +144,8 @@ export function MediaStrip({
       showsHorizontalScrollIndicator={false}
       contentContainerStyle={styles.line}
       onContentSizeChange={revealAwaited}
+      onTouchStart={stopFollowing}
+      onPointerDown={stopFollowing}
     >
       <Sortable.Grid
         data={entries}

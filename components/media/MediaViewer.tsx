@@ -127,15 +127,13 @@ export function MediaViewer({
             {(slide) => {
               const Page = slide.media.kind === 'video' ? VideoPage : PicturePage;
               return (
-                <Column flex={1} overflow="hidden">
-                  <Page
-                    key={resets}
-                    slide={slide}
-                    room={room}
-                    isShown={slide === shown}
-                    onZoom={setIsZoomed}
-                  />
-                </Column>
+                <Page
+                  key={resets}
+                  slide={slide}
+                  room={room}
+                  isShown={slide === shown}
+                  onZoom={setIsZoomed}
+                />
               );
             }}
           </Pager>

@@ -1,6 +1,7 @@
 // Slides that follow a finger sideways. Its owner holds the index.
 import { clamp } from 'es-toolkit';
-import { useCallback, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import {
   Carousel,
   type CarouselPanGesture,
@@ -8,6 +9,7 @@ import {
 } from 'react-native-reanimated-carousel';
 
 import type { Size } from '@/catalog/photoEdit';
+import { exposeSlide } from '@/device/exposeSlide';
 
 import type { Slide } from './slides';
 
@@ -21,10 +23,11 @@ interface PagerProps {
   isStill?: boolean;
   /** The height at the bottom where a finger belongs to the slide's own controls. */
   controlsHeight?: number;
-  children(slide: Slide, index: number): ReactElement;
+  children(slide: Slide, index: number): ReactNode;
 }
 
 const SWIPE_START = 10;
+const styles = StyleSheet.create({ slide: { flex: 1, overflow: 'hidden' } });
 
 export function Pager({
   slides,
@@ -72,7 +75,11 @@ export function Pager({
       style={size}
       onConfigurePanGesture={configure}
       onProgressChange={follow}
-      renderItem={(info) => children(slides[info.index]!, info.index)}
+      renderItem={({ index: at }) => (
+        <View ref={(content) => exposeSlide(content, at === index)} style={styles.slide}>
+          {children(slides[at]!, at)}
+        </View>
+      )}
     />
   );
 }

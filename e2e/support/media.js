@@ -17,14 +17,14 @@ function exif(orientation) {
   return Buffer.concat([Buffer.from([0xff, 0xe1, 0, body.length + 2]), body]);
 }
 
-/** Seen upright it is 3:2, white, with `color` in its top left quarter. */
+/** Seen upright it is `shape` times as wide as high, white, with `color` in its top left quarter. */
 async function photo(
   page,
-  { color = 'red', orientation = 1, width = 600, name = 'photo.jpg' } = {},
+  { color = 'red', orientation = 1, width = 600, shape = 1.5, name = 'photo.jpg' } = {},
 ) {
   const base64 = await page.evaluate(
-    ([color, orientation, width]) => {
-      const [across, down] = orientation > 4 ? [width / 1.5, width] : [width, width / 1.5];
+    ([color, orientation, width, shape]) => {
+      const [across, down] = orientation > 4 ? [width / shape, width] : [width, width / shape];
       const canvas = Object.assign(document.createElement('canvas'), {
         width: across,
         height: down,
@@ -47,7 +47,7 @@ async function photo(
       context.fillRect((right * across) / 2, (bottom * down) / 2, across / 2, down / 2);
       return canvas.toDataURL('image/jpeg').split(',')[1];
     },
-    [color, orientation, width],
+    [color, orientation, width, shape],
   );
   const jpeg = Buffer.from(base64, 'base64');
   return {
@@ -55,6 +55,16 @@ async function photo(
     mimeType: 'image/jpeg',
     buffer: Buffer.concat([jpeg.subarray(0, 2), exif(orientation), jpeg.subarray(2)]),
   };
+}
+
+/** The same scene as `photo`, with nothing at all where that is white. */
+async function transparentPng(page) {
+  const base64 = await page.evaluate(() => {
+    const canvas = Object.assign(document.createElement('canvas'), { width: 600, height: 400 });
+    Object.assign(canvas.getContext('2d'), { fillStyle: 'red' }).fillRect(0, 0, 300, 200);
+    return canvas.toDataURL().split(',')[1];
+  });
+  return { name: 'stock.png', mimeType: 'image/png', buffer: Buffer.from(base64, 'base64') };
 }
 
 async function video(page) {
@@ -112,4 +122,4 @@ async function expectUpright(image, color = 'red') {
   }).toPass({ timeout: 15_000 });
 }
 
-module.exports = { GPS_MARK, photo, video, inspect, expectUpright };
+module.exports = { GPS_MARK, photo, transparentPng, video, inspect, expectUpright };

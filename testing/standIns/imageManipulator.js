@@ -9,6 +9,15 @@ const state = require('./state');
 
 const SaveFormat = { JPEG: 'jpeg', PNG: 'png' };
 
+let hold;
+
+/** Keeps every picture waiting, as a large one does, until `release` is called. */
+function holdEncoder() {
+  let release;
+  hold = new Promise((resolve) => (release = resolve));
+  return { release };
+}
+
 function cropped(size, { originX, originY, width, height }) {
   const isInside = originX + width <= size.width && originY + height <= size.height;
   // As Android's Bitmap.createBitmap does.
@@ -26,6 +35,7 @@ function manipulate(source, { maxWidth = Infinity, maxHeight = Infinity } = {}) 
     crop: (rectangle) => steps.push((size) => cropped(size, rectangle)),
     release() {},
     async renderAsync() {
+      await hold;
       const whole = typeof source === 'string' ? readPicture(source) : source;
       const original = typeof source === 'string' && fs.readFileSync(pathOf(source));
       const scale = Math.min(1, maxWidth / whole.width, maxHeight / whole.height);
@@ -47,4 +57,4 @@ function manipulate(source, { maxWidth = Infinity, maxHeight = Infinity } = {}) 
   };
 }
 
-module.exports = { ImageManipulator: { manipulate }, SaveFormat };
+module.exports = { ImageManipulator: { manipulate }, SaveFormat, holdEncoder };

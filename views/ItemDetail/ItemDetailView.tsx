@@ -119,7 +119,9 @@ function Detail({ template, shown, isCopy }: DetailProps): ReactNode {
 }
 
 export function ItemDetailView({ collectionId, itemId, isCopy }: Routes['ItemDetail']): ReactNode {
-  const [template, item] = [useTemplate(collectionId), useItem(itemId)];
+  const item = useItem(itemId);
+  // Undoing a move can take the item to another collection while its page is open.
+  const template = useTemplate(item.data?.item.collectionId ?? collectionId);
   return (
     <LoadedScreen query={template}>
       {(loaded) => (

@@ -2,19 +2,28 @@ import { AppState } from 'react-native';
 
 import { titleOf } from '@/catalog/items';
 import type { Template } from '@/catalog/types';
-import { confirmLoss, runOrTell, showMenu, showNotice, withProgress } from '@/components/overlay';
+import { runOrTell, showMenu, showNotice, withProgress } from '@/components/overlay';
 import { useAppNavigation } from '@/components/Screen';
-import { shareItem, useItemWrites, type ItemWithMedia } from '@/hooks/useItems';
+import { shareItem, useDuplicate, type ItemWithMedia } from '@/hooks/useItems';
+
+import { useItemActions, type Target } from '../Selection/useItemActions';
 
 /** Returns what opens the menu. */
 export function useItemMenu(template: Template, shown: ItemWithMedia): () => void {
-  const { id: itemId, collectionId, values } = shown.item;
+  const { id: itemId, collectionId, values, seq } = shown.item;
   const navigation = useAppNavigation();
-  const writes = useItemWrites();
+  const duplicateItem = useDuplicate();
+  const actions = useItemActions();
   const title = titleOf(values, template);
+  const target: Target = {
+    template,
+    seqs: [seq],
+    title,
+    onDone: ({ hasLeft }) => hasLeft && navigation.goBack(),
+  };
 
   async function duplicate(): Promise<void> {
-    const copyId = await withProgress('Duplicating', () => writes.duplicate(itemId));
+    const copyId = await withProgress('Duplicating', () => duplicateItem(itemId));
     navigation.replace('ItemDetail', { collectionId, itemId: copyId, isCopy: true });
   }
 
@@ -30,13 +39,6 @@ export function useItemMenu(template: Template, shown: ItemWithMedia): () => voi
     }).finally(() => watch.remove());
   }
 
-  async function remove(): Promise<void> {
-    const message = 'Its photos and recordings go with it.';
-    if (!(await confirmLoss(`Delete “${title}”?`, message, 'Delete item'))) return;
-    await writes.remove(itemId);
-    navigation.goBack();
-  }
-
   const telling = (failure: string, action: () => Promise<void>) => () =>
     runOrTell(failure, action);
   return () =>
@@ -46,12 +48,8 @@ export function useItemMenu(template: Template, shown: ItemWithMedia): () => voi
         icon: 'copy',
         value: telling('Could not duplicate the item', duplicate),
       },
+      { label: 'Move', icon: 'arrow-forward', value: () => actions.move(target) },
       { label: 'Share', icon: 'share', value: telling('Could not share the item', share) },
-      {
-        label: 'Delete',
-        icon: 'trash',
-        destructive: true,
-        value: telling('Could not delete the item', remove),
-      },
+      { label: 'Delete', icon: 'trash', destructive: true, value: () => actions.remove(target) },
     ]);
 }
