@@ -8,6 +8,9 @@ import { useTint } from './AppTheme';
 import { Button, type ButtonProps } from './Button';
 import { Dot } from './Stacks';
 
+/** Makes a dot as wide as the tick, so that ticking a chip does not move its neighbours. */
+const DOT_MARGIN = 3;
+
 export interface ChipProps extends ButtonProps {
   selected?: boolean;
   /** Fills the chip, or is a dot on one that could be selected and is not. */
@@ -27,7 +30,7 @@ export function Chip({ selected, tint, icon, ...rest }: ChipProps): ReactNode {
       borderRadius={RADIUS.chip}
       {...rest}
     >
-      {tint && selected === false && <Dot backgroundColor={strong} />}
+      {tint && selected === false && <Dot backgroundColor={strong} marginHorizontal={DOT_MARGIN} />}
     </Button>
   );
 }
