@@ -39,7 +39,8 @@ function readShelves() {
 }
 
 function withNamesForIds({ collection, fields, view, items, media, drafts }) {
-  const nameOf = (id) => fields.find((field) => field.id === id)?.name ?? id;
+  const known = [...fields, ...drafts.flatMap(({ addedFields }) => addedFields)];
+  const nameOf = (id) => known.find((field) => field.id === id)?.name ?? id;
   const fileOf = (mediaId, records = media) => {
     const record = records.find(({ id }) => id === mediaId);
     if (!record) return mediaId;
@@ -49,7 +50,7 @@ function withNamesForIds({ collection, fields, view, items, media, drafts }) {
   const byName = (values, records) =>
     Object.fromEntries(
       Object.entries(values).map(([id, value]) => {
-        const field = fields.find((candidate) => candidate.id === id);
+        const field = known.find((candidate) => candidate.id === id);
         const isMedia = field && rulesOf(field).mediaKind;
         return [nameOf(id), isMedia ? value.map((mediaId) => fileOf(mediaId, records)) : value];
       }),
