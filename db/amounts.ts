@@ -1,5 +1,4 @@
 import type { Amounts, Numbers } from '@/catalog/amounts';
-import { orderIndex } from '@/catalog/index/entries';
 import { fieldWithRole } from '@/catalog/roles';
 import type { FieldDef } from '@/catalog/types';
 
@@ -26,14 +25,6 @@ export async function readAmounts(
 }
 
 const WORTH_ROLES = ['value', 'paid'] as const;
-
-/** What `readWorth` will ask for, so that it can come with another read. */
-export function worthIndexes(fields: FieldDef[]): string[] {
-  return [...WORTH_ROLES, 'quantity' as const].flatMap((role) => {
-    const field = fieldWithRole(role, fields);
-    return field ? [orderIndex(field.id)] : [];
-  });
-}
 
 /** What a collection's headings add up: Value, or else Paid where no item has a value. */
 export async function readWorth(

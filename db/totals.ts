@@ -11,8 +11,8 @@ import type { FieldDef } from '@/catalog/types';
 import { readAmounts } from './amounts';
 import type { Sql } from './connection';
 import { readLastSeq } from './items';
-import { applyFilter, readKeys } from './matches';
-import { asSorted, readGroups } from './order';
+import { applyFilter } from './matches';
+import { readGroups, readSortKeys } from './order';
 import type { ItemQuery, QueryResult } from './query';
 
 /** The amounts of each money field among `shown`. Copies are counted from all `fields`. */
@@ -47,7 +47,7 @@ export async function readBars(
   measure: Measure,
 ): Promise<Bar[]> {
   const [level] = sortLevels([field], [{ id: field.id, direction: 'asc' }]);
-  const list = asSorted(await readKeys(sql, field), field, order);
+  const list = await readSortKeys(sql, field, order);
   const asked = { ...order, isGrouped: true, isBroad: true };
   return barsOf(await readGroups(sql, level, list, listed.total, asked), list, listed, measure);
 }
@@ -60,7 +60,7 @@ export async function readOverlap(
   standing: Filter,
   { filter, label }: Pick<Bar, 'label' | 'filter'>,
 ): Promise<Filter> {
-  const list = asSorted(await readKeys(sql, field), field, order);
+  const list = await readSortKeys(sql, field, order);
   const sieve = new Sieve(await readLastSeq(sql), Infinity);
   await applyFilter(sql, { field, filter }, order, sieve);
   const alone = sieve.remaining;
@@ -75,5 +75,5 @@ export async function readOverlap(
     if (passes(at - 1)) groups[groups.length - 1]!.to = key;
     else groups.push({ label, from: key, to: key });
   });
-  return { kind: 'groups', groups };
+  return { kind: 'groups', groups, ignoresArticles: order.ignoresArticles };
 }
