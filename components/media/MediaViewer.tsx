@@ -34,19 +34,21 @@ interface PageProps {
   slide: Slide;
   room: Size;
   isShown: boolean;
+  isZoomed: boolean;
   onZoom(isZoomed: boolean): void;
 }
 
-function PicturePage({ slide, room, onZoom }: PageProps): ReactNode {
+function PicturePage({ slide, room, isZoomed, onZoom }: PageProps): ReactNode {
   const scale = useSharedValue(1);
   useAnimatedReaction(
     () => scale.get() > 1.01,
-    (isZoomed, was) => {
-      if (isZoomed !== Boolean(was)) scheduleOnRN(onZoom, isZoomed);
+    (is, was) => {
+      if (is !== Boolean(was)) scheduleOnRN(onZoom, is);
     },
   );
   return (
-    <Zoomable scale={scale} maxScale={6} isDoubleTapEnabled>
+    // In a browser its pan would take the swipe to the next picture.
+    <Zoomable scale={scale} maxScale={6} isPanEnabled={isZoomed} isDoubleTapEnabled>
       <Column flex={1} centered accessible role="img" aria-label={labelOf(slide)}>
         <SlidePicture slide={slide} size={frameFor(slide, room)} isSharp />
       </Column>
@@ -132,6 +134,7 @@ export function MediaViewer({
                   slide={slide}
                   room={room}
                   isShown={slide === shown}
+                  isZoomed={isZoomed}
                   onZoom={setIsZoomed}
                 />
               );
