@@ -72,6 +72,8 @@ export async function rebuildDespiteDamage(sql: Sql, job: Job = {}): Promise<str
     readable.set(collection.id, seqs);
     if (!isWhole) damaged.push(collection.name);
   }
-  await inTransaction(sql, () => rebuildDerivedTables(sql, job));
+  await inTransaction(sql, () =>
+    rebuildDerivedTables(sql, job, async (_, id) => readable.get(id) ?? []),
+  );
   return damaged;
 }

@@ -33,6 +33,7 @@ test('back up, wipe and restore gives the same values and bytes for all 20 types
   const [csv, contents] = [await exportedCsv(), Object.values(await app.storedFiles()).sort()];
   await app.setPin('1234');
   const buffer = await fs.readFile(await (await app.download('Back up')).path());
+  await app.tap('Yes, it is saved');
   await expect(app.text('Last backup made')).toBeVisible();
   expect(buffer.includes(GPS_MARK)).toBe(false);
 

@@ -94,7 +94,7 @@ describe('with a filled catalogue', () => {
     await expectConsistent();
   });
 
-  test.each(["UPDATE indexPages SET body = '[{'", 'DROP TABLE phrases'])(
+  test.each([`UPDATE indexPages SET "rows" = ',['`, 'DROP TABLE phrases'])(
     'so is “%s”',
     async (spoil) => {
       await withSql((sql) => sql.exec(spoil));

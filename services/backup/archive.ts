@@ -20,6 +20,7 @@ class Spoilt extends Error {}
 export interface PackedFile {
   /** Inside the media folder. */
   name: string;
+  size: number;
   unpack(write: WriteBytes): Promise<void>;
 }
 
@@ -103,7 +104,11 @@ export async function openArchive(file: FileReader, job: Job): Promise<Archive> 
       const prefix = folder + MEDIA_FOLDER;
       for await (const [path, entry] of entriesOf(file, job)) {
         if (!path.startsWith(prefix)) continue;
-        yield { name: path.slice(prefix.length), unpack: (write) => unpack(entry, write) };
+        yield {
+          name: path.slice(prefix.length),
+          size: entry.uncompressedSize,
+          unpack: (write) => unpack(entry, write),
+        };
       }
     },
   };

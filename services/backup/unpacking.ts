@@ -8,6 +8,7 @@ import { files } from '@/device/files';
 import { writeFile } from '@/device/writeFile';
 import { isStorageFull } from '@/utils/errors';
 import { giveWay, type Job } from '@/utils/job';
+import { oneAtATime } from '@/utils/queue';
 
 import { deleteFiles } from '../mediaFiles';
 import { makeThumbnail } from '../mediaImport';
@@ -20,7 +21,9 @@ type NameFile = (extension: string) => string;
 type Copies = Map<string, { name: string | null; mediaId: string | null }>;
 
 /** Opening a file costs more than filling a small one, so several are under way at once. */
-const FILES_AT_ONCE = 8;
+const FILES_AT_ONCE = 32;
+/** Larger ones take turns: their time goes on the checksum, which holds the screen up. */
+const SMALL_BYTES = 64 * 1024;
 
 const KIND_WORDS: Record<MediaKind, string> = {
   photo: 'a photo',
@@ -32,12 +35,13 @@ const KIND_WORDS: Record<MediaKind, string> = {
 async function copyOut(archive: Archive, copies: Copies, nameFile: NameFile, job: Job) {
   const packed = archive.mediaFiles();
   const failures: unknown[] = [];
+  const inTurn = oneAtATime();
   let done = 0;
 
   async function copyOne(file: PackedFile): Promise<void> {
     const copy = copies.get(file.name);
     // An empty name marks a file that is under way, should the ZIP list it twice.
-    if (copy?.name !== null) return;
+    if (copy?.name !== null || failures.length) return;
     copy.name = '';
     const name = nameFile(extensionOf(file.name, 'bin'));
     copy.name = await writeFile('media', name, (write) =>
@@ -49,7 +53,7 @@ async function copyOut(archive: Archive, copies: Copies, nameFile: NameFile, job
   async function work(): Promise<void> {
     for await (const file of packed) {
       if (failures.length) return;
-      await copyOne(file);
+      await (file.size > SMALL_BYTES ? inTurn(() => copyOne(file)) : copyOne(file));
     }
   }
 

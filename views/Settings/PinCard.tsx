@@ -47,7 +47,22 @@ function PinDialog({
   });
 
   return (
-    <Dialog title={TITLES[purpose]} onClose={onClose}>
+    <Dialog
+      title={TITLES[purpose]}
+      onClose={onClose}
+      actions={
+        <Row wrap>
+          <Button grow label="Cancel" tone="neutral" onPress={onClose} />
+          <Button
+            grow
+            label={asksNext ? 'Save PIN' : 'Remove'}
+            tone={asksNext ? 'confirm' : 'danger'}
+            disabled={gate.waitSeconds > 0}
+            onPress={() => submit()}
+          />
+        </Row>
+      }
+    >
       {asksCurrent && (
         <PinField
           label="Current PIN"
@@ -68,16 +83,6 @@ function PinDialog({
         </>
       )}
       <Problem error={failure} />
-      <Row wrap>
-        <Button grow label="Cancel" tone="neutral" onPress={onClose} />
-        <Button
-          grow
-          label={asksNext ? 'Save PIN' : 'Remove'}
-          tone={asksNext ? 'confirm' : 'danger'}
-          disabled={gate.waitSeconds > 0}
-          onPress={() => submit()}
-        />
-      </Row>
     </Dialog>
   );
 }

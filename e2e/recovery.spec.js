@@ -1,0 +1,94 @@
+// A full disk and a damaged database, in the browser's own storage.
+const fs = require('node:fs/promises');
+
+const { backupOf } = require('./support/backup');
+const { photo } = require('./support/media');
+const { expect, test } = require('./support/test');
+
+/** Leaves the origin this much room, or with no figure its usual quota. */
+async function leaveRoom(page, bytes) {
+  const origin = new URL(page.url()).origin;
+  const tools = (page.quotaTools ??= await page.context().newCDPSession(page));
+  const { usage } = await tools.send('Storage.getUsageAndQuota', { origin });
+  await tools.send('Storage.overrideQuotaForOrigin', { origin, quotaSize: bytes && usage + bytes });
+}
+
+test('a full disk during Restore or Save says so, and both work once there is room', async ({
+  app,
+  page,
+}) => {
+  const notes = (at) => `${at} `.repeat(9_000);
+  const rows = Array.from({ length: 200 }, (_, at) => ({ Name: `Rex ${at}`, Notes: notes(at) }));
+  const fields = [
+    { name: 'Name', type: 'text' },
+    { name: 'Notes', type: 'notes' },
+  ];
+  const backup = await backupOf(fields, rows);
+  await app.createCollection('Wishlist');
+  await expect(app.button(/^Wishlist, /)).toBeVisible();
+  await leaveRoom(page, 1_000);
+  // The browser grants room in advance to a file that is open.
+  await page.reload();
+  await app.tap('Settings');
+  await app.upload('Restore backup', backup);
+  await expect(page.getByRole('alert')).toContainText('Not enough storage');
+
+  await app.tap('Back', /^Wishlist, /, 'Add item');
+  await app.fill({ Name: 'Ranger', Notes: notes(1234) });
+  await leaveRoom(page, 1);
+  await app.tap('Save');
+  await expect(page.getByRole('alert').last()).toContainText('Not enough storage');
+
+  await leaveRoom(page);
+  await app.save();
+  await app.tap('Back', 'Settings');
+  await app.upload('Restore backup', backup);
+  await app.tap('OK', 'Back');
+  await page.reload();
+  await expect(app.button(/^Wishlist, 1 item/)).toBeVisible();
+  await expect(app.button(/^Shelf, 200 items/)).toBeVisible();
+
+  const usage = () => page.evaluate(async () => (await navigator.storage.estimate()).usage);
+  expect(await usage()).toBeGreaterThan(5e6);
+  await app.tap('Actions for Shelf', 'Delete', 'Delete collection');
+  await expect(app.button(/^Shelf, /)).toHaveCount(0);
+  await page.reload();
+  await expect.poll(usage).toBeLessThan(2.5e6);
+});
+
+test('a database with its header zeroed is set aside behind its PIN', async ({ app, page }) => {
+  await app.startShelf();
+  await app.tap('Add item');
+  await app.fill({ Name: 'Ranger' });
+  await app.upload('Choose photos', [await photo(page)]);
+  await app.save();
+  await app.tap('Back');
+  await app.setPin('1234');
+  const buffer = await fs.readFile(await (await app.download('Back up')).path());
+
+  // Another page of the same origin, where the database is not open.
+  await page.goto('/metadata.json');
+  await expect(() =>
+    page.evaluate(async () => {
+      const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
+      for await (const handle of pool.values()) {
+        if (!(await (await handle.getFile()).text()).startsWith('/catalog.db\0')) continue;
+        const writable = await handle.createWritable({ keepExistingData: true });
+        await writable.write({ type: 'write', position: 4096, data: new Uint8Array(100) });
+        await writable.close();
+      }
+    }),
+  ).toPass();
+  await page.goto('/');
+  await app.tap('Set aside and start again');
+  await app.enterPin('1234');
+  await app.upload('Restore a backup', { name: 'backup.zip', mimeType: 'application/zip', buffer });
+  await app.tap('OK');
+  await page.reload();
+  await app.enterPin('1234');
+  await expect(app.button(/^Shelf, 1 item/)).toBeVisible();
+  await app.tap('Settings');
+  await expect(app.text('3 files')).toBeVisible();
+  const setAside = await fs.readFile(await (await app.download('Share as ZIP')).path());
+  expect(setAside.includes('Ranger')).toBe(true);
+});
