@@ -167,5 +167,3 @@ export async function readOrder(
   if (!levels.some(followsClock)) remember(id, LATEST_ORDER, { ...ordered, question }, total);
   return ordered;
 }
-
-export const asSorted = (list: KeyList, _field: FieldDef, _order: Order): KeyList => list;

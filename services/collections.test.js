@@ -1,10 +1,13 @@
+import { deleteItem } from '@/testing/bulk';
 import {
   createShelf,
   fieldOf,
+  fillIn,
   launch,
   listedTitles,
   saveItem,
   startDraft,
+  valuesOf,
 } from '@/testing/catalog';
 import { moveClock, setClock } from '@/testing/clock';
 import { expectConsistent, readContents } from '@/testing/contents';
@@ -19,7 +22,7 @@ import {
   loadTemplate,
   renameCollection,
 } from './collections';
-import { deleteItem, loadItem } from './items';
+import { loadItem } from './items';
 import { listPins } from './places';
 import { reorderFields } from './templateChanges';
 
@@ -53,6 +56,16 @@ test('a duplicated template has the same fields and title, and no items', async 
   await duplicateTemplate(shelf, 'Wishlist');
   const [original, copy] = await readContents();
   expect(copy).toMatchObject({ fields: original.fields, items: [] });
+});
+
+test('the automatic cover is an item’s first photo', async () => {
+  const session = await startDraft(shelf, { Name: 'Ranger', Photos: 1 });
+  moveClock(1000);
+  await (await fillIn(session, { Photos: 2 })).save();
+  const { itemId } = session.draft.get();
+  const [first] = (await valuesOf(itemId)).Photos;
+  const { thumbUri } = (await loadItem(itemId)).media[first];
+  expect(await listCollections()).toMatchObject([{ coverThumb: thumbUri }]);
 });
 
 test('the cover is the chosen photo, and the newest once that is deleted', async () => {

@@ -8,6 +8,7 @@ import { DATE_ADDED, LAST_EDITED } from '@/catalog/sorting';
 import { fieldSpec } from '@/catalog/templates';
 import { withSql } from '@/db/connection';
 import { inputOf, seededDraw, valueOrEmpty } from '@/testing/arbitraries';
+import { deleteItem } from '@/testing/bulk';
 import {
   chooseView,
   createShelf,
@@ -25,7 +26,7 @@ import { expectTrueGroups } from '@/testing/referenceGroups';
 import { inReferenceOrder } from '@/testing/referenceOrder';
 
 import { browse } from './browsing';
-import { deleteItem, duplicateItem } from './items';
+import { duplicateItem } from './items';
 
 const DIRECTIONS = ['asc', 'desc'];
 const PRICE = 'Purchase price';
