@@ -1,0 +1,165 @@
+import { screen } from '@testing-library/react-native';
+import { writeXlsx } from 'hucre/xlsx';
+
+import { listCollections } from '@/services/collections';
+import { backupBytes } from '@/testing/catalog';
+import { csv, itemsIn } from '@/testing/importing';
+import phone from '@/testing/phone';
+import { jpegBytes } from '@/testing/standIns/mediaFormats';
+import {
+  alerts,
+  control,
+  givenShelf,
+  maybeControl,
+  openApp,
+  openShelf,
+  select,
+  settle,
+  tap,
+  tapAll,
+  textsOf,
+  tick,
+  titles,
+  type,
+} from '@/testing/ui/app';
+
+const FIGURES = csv('Name,Series,Paid', 'Owl,Woods,5', 'Eel,Sea,7.50');
+
+async function pick(content, name = 'Attic.csv', button = 'Import spreadsheet') {
+  phone.willPickDocument(content, name);
+  await tap(button);
+  await settle();
+}
+
+async function preview(content, name) {
+  await openApp();
+  await pick(content, name);
+}
+
+const stored = async () => itemsIn((await listCollections())[0].id);
+
+test('a file becomes a collection named after it, and Undo takes it back', async () => {
+  await preview(FIGURES);
+  expect(textsOf('import-row')[0]).toContain('OwlSeries: Woods · Paid: 5.00');
+  expect(control('Paid: New Number field, used as Paid')).toBeTruthy();
+  await tap('Import 2 items');
+  expect(titles().sort()).toEqual(['Eel', 'Owl']);
+  expect(await listCollections()).toMatchObject([{ name: 'Attic' }]);
+
+  await tap('Undo');
+  expect(screen.getByText('No collections yet')).toBeTruthy();
+});
+
+test('into a collection, owned rows are skipped unless they are to update', async () => {
+  const { shelf } = await openShelf([{ Name: 'Owl', Number: '3' }]);
+  await tap('Menu');
+  await pick(FIGURES);
+  expect(control('Import 1 item')).toBeTruthy();
+  await select('Update those items');
+  await tap('Import 2 items');
+  expect(textsOf('notice')[0]).toContain('Updated 1 item, and added 1 item');
+  expect((await itemsIn(shelf))[0]).toEqual({
+    Name: 'Owl',
+    Number: 3,
+    Series: 'Woods',
+    'Purchase price': 5,
+  });
+
+  await tap('Menu');
+  await pick(FIGURES);
+  expect(screen.getByText('2 rows are already owned')).toBeTruthy();
+  expect(control('Import 0 items')).toBeDisabled();
+});
+
+test('nothing is imported until a date that reads two ways is settled', async () => {
+  await preview(csv('Name,Bought,Sold', 'Owl,03/04/2024,05/06/2024'));
+  await select('May 6, 2024');
+  await tapAll('Import 1 item', 'Close');
+  expect(await listCollections()).toEqual([]);
+  await tapAll('Import 1 item', 'Apr 3, 2024');
+  expect(await stored()).toEqual([{ Name: 'Owl', Bought: '2024-04-03', Sold: '2024-05-06' }]);
+});
+
+test('the sheet, the header, a column and the name can be changed', async () => {
+  const sheets = [
+    { name: 'Shelf', rows: [['Name'], ['Fox']] },
+    {
+      name: 'Wishlist',
+      rows: [
+        ['Old', 'list', 'here'],
+        ['Who', 'Spent', 'Junk'],
+        ['Owl', 5, 'a'],
+        ['Eel', 'a gift', 'b'],
+      ],
+    },
+  ];
+  await preview(await writeXlsx({ sheets }), 'Lists.xlsx');
+  await select('Wishlist');
+  await tap('Header: row 1');
+  await select('Row 2');
+  await tap(/^Spent: /);
+  await select('Number');
+  await select('Paid');
+  await tapAll('Done', /^Junk: /);
+  await select('Skip this column');
+  await tap('Done');
+  expect(screen.getByText(/Row 4\s+Spent: a gift/)).toBeTruthy();
+
+  await type('Collection name', ' ');
+  await tap('Import 2 items');
+  expect(alerts()).toContain('Enter a name.');
+  await type('Collection name', 'Wanted');
+  await tap('Import 2 items');
+  expect(await stored()).toEqual([
+    { Who: 'Owl', Spent: 5 },
+    { Who: 'Eel', Notes: 'Spent: a gift' },
+  ]);
+});
+
+test('pictures are picked in the preview, which lists the names not found', async () => {
+  await preview(csv('Name,Photo', 'Owl,owl.jpg', 'Eel,eel.jpg'));
+  await pick(jpegBytes({ width: 40, height: 30, comment: '' }), 'OWL.jpg', 'Choose pictures');
+  expect(screen.getByText('1 picture to add, 1 name not found.')).toBeTruthy();
+  await tap('Import 2 items');
+  expect((await stored())[0].Photo).toHaveLength(1);
+});
+
+test('of more than 50 columns, those to keep are ticked', async () => {
+  const facts = Array.from({ length: 51 }, (_, at) => `Fact ${at}`);
+  await preview(csv(`Name,${facts}`, `Owl,${facts.map((_, at) => at + 2)}`));
+  await tick('Fact 0');
+  await tick('Fact 50');
+  await tap('Import 1 item');
+  const [item] = await stored();
+  expect([item['Fact 0'], item['Fact 50']]).toEqual([undefined, 52]);
+});
+
+test('a full disk leaves the preview as it was, to try again', async () => {
+  await preview(FIGURES);
+  phone.fillDisk();
+  await tap('Import 2 items');
+  expect(alerts()[0]).toContain('Not enough storage');
+  phone.mend();
+  await tap('Import 2 items');
+  expect(titles()).toHaveLength(2);
+});
+
+test('a file that cannot be read is explained where it was picked', async () => {
+  await preview(Buffer.from('Name\nZoë\n', 'latin1'));
+  expect(screen.getByText(/not UTF-8/)).toBeTruthy();
+  await tap('OK');
+  expect(maybeControl('Create')).toBeTruthy();
+});
+
+test('a spreadsheet given to Restore is previewed', async () => {
+  await openApp();
+  await pick(FIGURES, 'Attic.CSV', 'Restore backup');
+  expect(control('Import 2 items')).toBeTruthy();
+});
+
+test('a backup given to Import is restored, whatever it is called', async () => {
+  await givenShelf([{ Name: 'Owl', Photos: 1 }]);
+  await preview(await backupBytes(), 'Attic.xlsx');
+  await settle();
+  expect(screen.getByText('Backup restored')).toBeTruthy();
+});
