@@ -1,4 +1,5 @@
 // What fingers do and a mouse does not: scrolls, double taps and a second touch.
+const { photo } = require('./support/media');
 const { expect, test } = require('./support/test');
 const { Touch } = require('./support/touch');
 
@@ -90,6 +91,26 @@ test('every sketch tool and width is in view on a small phone', async ({ app, pa
 });
 
 test.describe('a double tap', () => {
+  test('removes one photo, and on Save does not reopen the editor', async ({ app, page }) => {
+    const touch = new Touch(page);
+    await openEditor(app);
+    await app.upload('Choose photos', await Promise.all([1, 2, 3].map(() => photo(page))));
+    await app.expectFileCount(6);
+    await touch.doubleTap(app.button('Remove Photos 1'), 300);
+    await app.save();
+    await app.openItem('Robot');
+    await expect(app.button('Photos 1 of 2')).toBeVisible();
+
+    await app.tap('Edit');
+    await app.fill({ Name: 'Tin robot' });
+    const { x, y, height } = await app.button('Save').boundingBox();
+    // Edit stands under the left end of Save.
+    await touch.doubleTap({ x: x + 6, y: y + height / 2 }, 350);
+    await page.waitForTimeout(500);
+    await expect(app.control('heading', 'Tin robot')).toBeVisible();
+    await expect(app.button('Add a detail')).toBeHidden();
+  });
+
   test('on Keep does not go on to save the item', async ({ app, page }) => {
     await openSketchPad(app);
     await app.draw();

@@ -82,8 +82,9 @@ export function StepSlider({
   } as const;
 
   return (
-    <GestureDetector gesture={useCompetingGestures(drag, tap)} touchAction="pan-y">
+    <GestureDetector gesture={useCompetingGestures(drag, tap)}>
       <View
+        testID="step-slider"
         role="slider"
         aria-label={label}
         aria-valuetext={spoken}
