@@ -1,15 +1,15 @@
 // Naming, copying and clearing up the files in the media folder.
-import { attempt, chunk, delay } from 'es-toolkit';
+import { attempt, chunk } from 'es-toolkit';
 
 import { withSql } from '@/db/connection';
 import { findStrayFiles } from '@/db/strayFiles';
 import { newId } from '@/device/crypto';
 import { files } from '@/device/files';
 import { Refusal } from '@/utils/errors';
-import type { Job } from '@/utils/job';
+import { giveWay, type Job } from '@/utils/job';
 import { asRunningJob } from '@/utils/runningJobs';
 
-const DELETE_BATCH = 200;
+const DELETE_BATCH = 25;
 
 /** Set while a sweep runs: a file being imported has no record yet. */
 let namedDuringSweep: Set<string> | null = null;
@@ -33,7 +33,7 @@ export async function deleteFiles(names: string[], { onProgress }: Job = {}): Pr
     done += batch.length;
     onProgress?.(done, names.length);
     // Deleting is synchronous on phones, so the screen needs a turn.
-    if (done < names.length) await delay(0);
+    if (done < names.length) await giveWay();
   }
 }
 

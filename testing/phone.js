@@ -50,6 +50,7 @@ function reset() {
     documentPicks: [],
     shareAnswers: [],
     shared: [],
+    printAnswers: [],
     printed: [],
     openedLinks: [],
     canOpenLinks: true,

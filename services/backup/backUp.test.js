@@ -2,6 +2,7 @@ import fs from 'node:fs';
 
 import { range } from 'es-toolkit';
 
+import { deleteItem } from '@/testing/bulk';
 import {
   EVERY_INPUT,
   backupBytes,
@@ -18,7 +19,7 @@ import phone from '@/testing/phone';
 import { unzipped } from '@/testing/zip';
 import { Cancelled } from '@/utils/errors';
 
-import { deleteItem, loadItem } from '../items';
+import { loadItem } from '../items';
 import { replacePin } from '../pin';
 import { backUp, loadBackupState } from './backUp';
 

@@ -16,6 +16,7 @@ import { readRecords, readSeqs } from '@/db/items';
 import { readAllTemplates } from '@/db/templates';
 import { readViews } from '@/db/viewChoices';
 import { inputOf, seededDraw, valueOrEmpty } from '@/testing/arbitraries';
+import { deleteItem } from '@/testing/bulk';
 import {
   backupBytes,
   chooseView,
@@ -34,7 +35,7 @@ import phone from '@/testing/phone';
 
 import { chooseCover } from '../collections';
 import { EditorSession } from '../editor/session';
-import { deleteItem, duplicateItem } from '../items';
+import { duplicateItem } from '../items';
 import { deleteField } from '../templateChanges';
 
 const ID = /[\da-f]{8}-[\da-f-]{27}/g;
