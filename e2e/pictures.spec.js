@@ -103,7 +103,7 @@ test('a swipe turns the gallery on a picture, the item beside it, and scrolls fr
   await addPhotos(app, 1);
   await app.tap('Add a detail', 'Video');
   await app.upload('Library for Video', await video(page));
-  await app.fill({ Notes: 'A line.\n'.repeat(12) });
+  await app.fill({ Notes: 'A line.\n'.repeat(14) });
   await app.save();
   await app.addItem({ Name: 'Knight' });
   await app.openItem('Knight');
@@ -120,6 +120,7 @@ test('a swipe turns the gallery on a picture, the item beside it, and scrolls fr
   await expect(place).toHaveText('2 of 2');
 
   await expectToScrollUp(app.control('heading', 'Robot'), app.button('Photos 1 of 1'));
+  await expectToScrollUp(app.control('heading', 'Robot'), app.control('heading', 'Robot'));
   await touch.swipe(app.button(/^Notes:/), { dx: 170 });
   await expect(place).toHaveText('1 of 2');
   await touch.doubleTap(app.button('Next item'));
