@@ -1,13 +1,14 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useId } from 'react';
-import { useStore } from 'react-redux';
+import { useDispatch, useStore } from 'react-redux';
 
-import type { FieldDef } from '@/catalog/types';
+import type { FieldDef, Values } from '@/catalog/types';
 import type { Routes } from '@/constants/routes';
 import { canBecomeText, moveToBoxCode, turnIntoText } from '@/services/editor/boxCodes';
 import { suggestValues } from '@/services/editor/hints';
 import { EditorSession, type HeadStart } from '@/services/editor/session';
 import type { AppState } from '@/store';
+import { filterSet } from '@/store/criteria';
 import { pinsChanged } from '@/store/pinnedInputs';
 
 import { CATALOG, useRefresh, useWrite } from './queryClient';
@@ -44,8 +45,17 @@ export function useEditorSession(
   });
 }
 
-export function useSave(session: EditorSession): EditorSession['save'] {
-  return useWrite(() => session.save(), CATALOG);
+/** Long enough for the next item's form to be up. */
+const CATCH_UP_MS = 250;
+
+/** Resolves once the screens behind show the item, unless another item is to follow at once. */
+export function useSave(session: EditorSession): (addsAnother: boolean) => Promise<Values> {
+  const refresh = useRefresh();
+  const saveAndRefresh = useWrite(() => session.save(), CATALOG);
+  return (addsAnother) =>
+    addsAnother
+      ? session.save().finally(() => setTimeout(() => void refresh(CATALOG), CATCH_UP_MS))
+      : saveAndRefresh();
 }
 
 export interface CodeRemedy {
@@ -56,7 +66,11 @@ export interface CodeRemedy {
 
 /** How to keep a box code that this field refuses, once that is known. */
 export function useCodeRemedy(session: EditorSession, field: FieldDef): CodeRemedy | undefined {
-  const turn = useWrite(() => turnIntoText(session, field), CATALOG);
+  const dispatch = useDispatch();
+  const turn = useWrite(async () => {
+    await turnIntoText(session, field);
+    dispatch(filterSet({ collectionId: field.collectionId, fieldId: field.id, filter: null }));
+  }, CATALOG);
   const { data: turnsIntoText } = useQuery({
     queryKey: ['hints', field.id, { canBecomeText: useId() }],
     queryFn: () => canBecomeText(session, field),

@@ -3,7 +3,7 @@ const { expect } = require('@playwright/test');
 const { photo, video } = require('./media');
 
 const READY_MADE = [
-  'Where I got it',
+  'Place on the map',
   'My rating',
   'Link',
   "Seller's phone",
@@ -31,8 +31,8 @@ async function fillAllTypes(app, { title = 'Space Ranger', photos } = {}) {
     'Purchase price': '$1,234.50',
     'Purchase date': '2024-01-02',
     Notes: 'Signed, "mint" sleeve\nSecond line 🚀',
-    'Where I got it label': 'Camden Market',
-    'Where I got it': '51.5413, -0.1466',
+    'Place on the map label': 'Camden Market',
+    'Place on the map': '51.5413, -0.1466',
     Link: 'example.com/pop',
     "Seller's phone": '+44 (20) 7946-0000',
     "Seller's email": 'seller@example.com',

@@ -1,32 +1,32 @@
 // The two ways to keep a box code that Number refuses.
 import { fieldWithRole } from '@/catalog/roles';
-import { BOX_CODE } from '@/catalog/templates';
+import { BOX_CODE, TYPE_IS_LOCKED, withFields } from '@/catalog/templates';
 import type { FieldDef } from '@/catalog/types';
+import { withSql } from '@/db/connection';
+import { readHolders } from '@/db/matches';
+import { readTemplate } from '@/db/templates';
+import { Refusal } from '@/utils/errors';
 
-import { countUsage, editField } from '../templateChanges';
+import { write } from '../writing';
 import type { EditorSession } from './session';
 
-/** True while nothing but the session's own draft has a value in the field. */
+const AS_TEXT = { type: 'text', decimals: 0, isMoney: false, currency: null } as const;
+
+/** Drafts are no obstacle: they hold a number as it was typed, which is text already. */
 export async function canBecomeText(session: EditorSession, field: FieldDef): Promise<boolean> {
-  if (session.isAdded(field)) return false;
-  await session.flush();
-  const { items, drafts } = await countUsage(field);
-  return !items && drafts <= 1;
+  return !session.isAdded(field) && !(await withSql((sql) => readHolders(sql, field))).length;
 }
 
 /** Changes the template at once, whatever becomes of the draft. */
 export async function turnIntoText(session: EditorSession, field: FieldDef): Promise<void> {
-  const typed = session.inputOf(field);
-  // A field's type is locked while any draft has a value in it.
-  session.setInput(field, '');
-  try {
-    await session.flush();
-    const spec = { ...field, type: 'text' as const, decimals: 0, isMoney: false, currency: null };
-    await editField(field, { spec, renames: new Map() });
-    await session.rereadTemplate();
-  } finally {
-    session.setInput(field, typed);
-  }
+  await write(async (sql) => {
+    if ((await readHolders(sql, field)).length) throw new Refusal(TYPE_IS_LOCKED);
+    const before = await readTemplate(sql, field.collectionId);
+    const fields = before.fields.map((own) => (own.id === field.id ? { ...own, ...AS_TEXT } : own));
+    return { templates: [{ before, after: withFields(before.collection, fields) }] };
+  });
+  await session.rereadTemplate();
+  session.form.recheck(field);
 }
 
 export function moveToBoxCode(session: EditorSession, field: FieldDef): void {

@@ -44,11 +44,11 @@ export class ItemForm {
     this.control = this.form.control;
     this.form.subscribe({
       formState: { values: true },
-      callback: ({ name, type, errors }) => {
-        if (name === undefined) return;
+      callback: ({ name }) => {
+        const field = host.fields().find((candidate) => inputName(candidate) === name);
+        if (!field) return;
         host.onInput();
-        // An error clears as it is fixed, but none appears before Save.
-        if (type !== 'blur' && errors?.[name]) void this.form.trigger(name);
+        this.recheck(field);
       },
     });
   }
@@ -66,9 +66,18 @@ export class ItemForm {
     this.form.setValue(inputName(field), input);
   }
 
+  /** An error clears as it is fixed, but none appears before Save. */
+  recheck(field: FieldDef): void {
+    if (this.isRefused(field)) void this.form.trigger(inputName(field));
+  }
+
   /** Shows each error beside its field, and resolves with those fields. */
   async validate(): Promise<FieldDef[]> {
     await this.form.trigger();
-    return this.host.fields().filter((field) => this.form.getFieldState(inputName(field)).invalid);
+    return this.host.fields().filter((field) => this.isRefused(field));
+  }
+
+  private isRefused(field: FieldDef): boolean {
+    return this.form.getFieldState(inputName(field)).invalid;
   }
 }

@@ -2,6 +2,7 @@ import { range } from 'es-toolkit';
 
 import { READY_MADE_DETAILS, fieldSpec } from '@/catalog/templates';
 import { LIMITS } from '@/constants/limits';
+import { deleteItem } from '@/testing/bulk';
 import {
   EVERY_INPUT,
   createShelf,
@@ -21,8 +22,9 @@ import phone from '@/testing/phone';
 import { describeError } from '@/utils/errors';
 
 import { listCollections, listDrafts, loadTemplate } from '../collections';
-import { deleteItem, loadItem } from '../items';
+import { loadItem } from '../items';
 import { addField } from '../templateChanges';
+import { turnIntoText } from './boxCodes';
 import { discardDraft } from './saveDraft';
 import { EditorSession } from './session';
 
@@ -150,6 +152,13 @@ describe('a draft', () => {
     await fillIn(await startDraft(shelf, { Name: 'Rang' }, id), { Name: 'Ranger' });
     expect(await listCollections()).toMatchObject([{ draftCount: 0 }]);
   });
+});
+
+test('a Save that overtakes making Number text never drops the code', async () => {
+  const session = await startDraft(shelf, { Name: 'Ranger', Number: 'SE' });
+  await Promise.all([turnIntoText(session, named(session.fields, 'Number')), session.save()]);
+  expect(await valuesOf(itemIdOf(session))).toEqual({ Name: 'Ranger', Number: 'SE' });
+  await expectConsistent();
 });
 
 describe('pins', () => {

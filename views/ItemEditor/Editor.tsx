@@ -88,13 +88,15 @@ export function Editor({
   useLeaveGuard(session);
   useRefusalsShown(session, focus);
 
-  const saving = useSubmit(async (then: (saved: Values) => void) => {
+  const saving = useSubmit(async (addsAnother: boolean) => {
     const { attachments, form } = session;
     if (!(await attachments.settledCleanly()))
       return focus.revealFirst(({ id }) => id in attachments.problems.get());
     const refused = await form.validate();
     if (refused.length) return focus.revealFirst((field) => refused.includes(field), 'end');
-    then(await save());
+    const saved = await save(addsAnother);
+    if (addsAnother) onAddAnother(saved);
+    else closeSaved(saved);
   });
 
   const failure = saving.failure ?? storageFailure;
@@ -108,7 +110,7 @@ export function Editor({
           aria-label="Save"
           aria-busy={saving.isBusy}
           tone="confirm"
-          onPress={() => saving.submit(closeSaved)}
+          onPress={() => saving.submit(false)}
         />
       }
     >
@@ -131,7 +133,7 @@ export function Editor({
       <Composer
         session={session}
         focus={focus}
-        onAddAnother={isNew ? () => saving.submit(onAddAnother) : undefined}
+        onAddAnother={isNew ? () => saving.submit(true) : undefined}
       />
     </Screen>
   );

@@ -10,7 +10,7 @@ import { Column, ErrorText, type TextFieldProps } from '@/components/themed';
 import { SPACE } from '@/constants/theme';
 import { deviceLocale } from '@/device/locale';
 import type { EditorSession } from '@/hooks/useEditor';
-import { useItemInput } from '@/hooks/useItemInput';
+import { useItemInput, type ItemInput } from '@/hooks/useItemInput';
 import { useObservable } from '@/hooks/useObservable';
 
 import { AlreadyOwned } from './AlreadyOwned';
@@ -32,16 +32,18 @@ const styles = StyleSheet.create({
   narrow: { flexGrow: 1, flexBasis: 130, minWidth: 0 },
 });
 
-export const FieldRow = memo(function FieldRow({
+const Drawn = memo(function Drawn({
   field,
   session,
   focus,
   isLeading,
   isPaired,
-}: FieldRowProps): ReactNode {
+  value,
+  error,
+  onChange,
+}: FieldRowProps & ItemInput): ReactNode {
   const { id } = field;
   const { Input } = viewsOf(field);
-  const { value, error, onChange } = useItemInput(session, field);
   const isActive = useObservable(focus.activeId, (activeId) => activeId === id);
   const code = refusedCode(field, value, deviceLocale());
   const share = field.role === 'series' ? styles.wide : styles.narrow;
@@ -93,4 +95,9 @@ export const FieldRow = memo(function FieldRow({
       </Column>
     </View>
   );
+});
+
+/** Validation notifies every row, and only those whose error changed are drawn again. */
+export const FieldRow = memo(function FieldRow(props: FieldRowProps): ReactNode {
+  return <Drawn {...props} {...useItemInput(props.session, props.field)} />;
 });

@@ -97,7 +97,7 @@ describe('a figure that is already owned', () => {
     expect(titles()).toHaveLength(4);
   });
 
-  test('shows its photo, and can be looked at without losing the draft', async () => {
+  test('shows its photo, and can be looked at and moved without losing the draft', async () => {
     await givenShelf();
     await saveItem(await createShelf(undefined, 'Attic'), { Name: 'Rex', Photos: 1 });
     await openApp();
@@ -108,6 +108,9 @@ describe('a figure that is already owned', () => {
     expect(control('Edit')).toBeVisible();
     await tap('Back');
     expect(textBox('Notes')).toHaveDisplayValue('From the fair');
+
+    await tapAll('Move here: Rex, from Attic', 'Move 1 item');
+    expect(control('Look at Rex, In Shelf')).toBeVisible();
   });
 });
 
