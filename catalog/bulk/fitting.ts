@@ -67,6 +67,7 @@ function optionFitter(from: FieldDef, to: FieldDef): (value: Value) => Fit {
 
 function throughText(value: Value, from: FieldDef, to: FieldDef): Fit {
   const text = exported(value, from);
+  if (rulesOf(to).singleLine && text.includes('\n')) return NO_FIT;
   const read = rulesOf(to).readExported?.(text, to);
   if (!read || read.error !== undefined || read.value === undefined) return NO_FIT;
   // A slider snaps to its nearest step.
