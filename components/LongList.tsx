@@ -109,11 +109,19 @@ export function LongList<T>({
     const offset = index && layout.y - coverOver(index) + 1;
     const visible = list.current.computeVisibleIndices();
     const isInView = index >= visible.startIndex && index <= visible.endIndex;
-    if (isInView && offset === jump.current.offset) jump.current = null;
-    else {
-      jump.current.offset = offset;
+    if (!isInView || offset !== jump.current.offset)
       list.current.scrollToOffset({ offset, animated: false });
-    }
+    jump.current = isInView ? null : { index, offset };
+  }
+
+  /**
+   * FlashList takes jumps in a row for a fling, and draws where that would end. Its own way of going
+   * to an entry stops that, and draws nothing on the way once the list is already there.
+   */
+  function settleJump(arrivedAt: number): void {
+    const { index, offset } = jump.current ?? {};
+    if (index && offset && Math.abs(arrivedAt - offset) < 1)
+      void list.current!.scrollToIndex({ index, viewOffset: 1 - coverOver(index) });
   }
 
   useImperativeHandle(ref, () => ({
@@ -163,6 +171,7 @@ export function LongList<T>({
         isScrolled.set(contentOffset.y > 0);
         if (!given.length || !list.current) return;
         if (contentOffset.y > 0) reach(contentOffset.y / meanHeight());
+        settleJump(contentOffset.y);
         const top = onTopChange && topAt(contentOffset.y);
         if (top) onTopChange(top);
       }}

@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
@@ -18,6 +19,11 @@ const styles = StyleSheet.create({
   bold: { fontFamily: FONT.bold },
 });
 
+/** A browser compiles a style that is not in a sheet again at every render. */
+export const colored = memoize((color: string) =>
+  StyleSheet.create({ text: { color }, fill: { backgroundColor: color } }),
+);
+
 /** The themed Text works its styles out at every render, which a screenful of rows cannot afford. */
 export function CellText({ small, bold, quiet, style, ...rest }: CellTextProps): ReactNode {
   const color = usePalette()[quiet ? 'quiet' : 'text'];
@@ -26,7 +32,7 @@ export function CellText({ small, bold, quiet, style, ...rest }: CellTextProps):
       style={[
         small ? styles.small : styles.body,
         bold ? styles.bold : styles.regular,
-        { color },
+        colored(color).text,
         style,
       ]}
       {...rest}

@@ -1,5 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useEffect, type ReactNode } from 'react';
+import { memo, useEffect, type ReactNode } from 'react';
 
 import type { Template } from '@/catalog/types';
 import { FloatingButton } from '@/components/FloatingButton';
@@ -10,6 +10,7 @@ import { useTemplate } from '@/hooks/useCatalog';
 import { useItemQuery, useListing } from '@/hooks/useListing';
 import { endSelection, useIsSelecting } from '@/hooks/useSelection';
 import { useCriteriaActions } from '@/hooks/useStore';
+import { useView } from '@/hooks/useView';
 import { SelectionBar } from '@/views/Selection/SelectionBar';
 
 import { CollectionMenu } from './CollectionMenu';
@@ -21,6 +22,16 @@ import { NothingListed } from './NothingListed';
 import { SelectAll, SelectedCount } from './selecting';
 import { Toolbar } from './Toolbar';
 
+const AddButton = memo(function AddButton({ collectionId }: { collectionId: string }): ReactNode {
+  const navigation = useAppNavigation();
+  return (
+    <FloatingButton
+      label="Add item"
+      onPress={() => navigation.navigate('ItemEditor', { collectionId })}
+    />
+  );
+});
+
 function Shelf({ template }: { template: Template }): ReactNode {
   const { collection } = template;
   const collectionId = collection.id;
@@ -29,6 +40,7 @@ function Shelf({ template }: { template: Template }): ReactNode {
   const result = useListing(query);
   const listing = result.data;
   const { setSearch } = useCriteriaActions(collectionId);
+  const { viewMode, gridSize } = useView(collectionId);
   const isSelecting = useIsSelecting(collectionId);
 
   usePreventRemove(isSelecting, endSelection);
@@ -46,7 +58,7 @@ function Shelf({ template }: { template: Template }): ReactNode {
   function body(): ReactNode {
     if (!listing || result.error) return <Pending query={result} />;
     if (!listing.seqs.length) return <NothingListed listing={listing} onAdd={addItem} />;
-    return <ItemList listing={listing} />;
+    return <ItemList listing={listing} viewMode={viewMode} gridSize={gridSize} />;
   }
 
   const header = isSelecting
@@ -67,7 +79,7 @@ function Shelf({ template }: { template: Template }): ReactNode {
       {isSelecting ? (
         <SelectionBar template={template} />
       ) : (
-        <FloatingButton label="Add item" onPress={() => addItem()} />
+        <AddButton collectionId={collectionId} />
       )}
     </Screen>
   );

@@ -11,7 +11,7 @@ import type { Listing } from '@/hooks/useListing';
 import { selectRows, useAreSelected } from '@/hooks/useSelection';
 import { thousands } from '@/utils/words';
 
-import { CellText } from './CellText';
+import { CellText, colored } from './CellText';
 import { IsSelecting } from './ItemTouchable';
 import { oneLine } from './rowText';
 import { TICK_SIZE, Tick } from './Tick';
@@ -44,7 +44,7 @@ export function HeadingWords({ label, count, sum }: HeadingProps): ReactNode {
         {oneLine(label)}
       </CellText>
       <CellText quiet>{`\u00a0· ${thousands(count)}`}</CellText>
-      <View style={[styles.rule, { backgroundColor: line }]} />
+      <View style={[styles.rule, colored(line).fill]} />
       {sum ? <CellText small quiet>{` ${sum}`}</CellText> : null}
     </View>
   );
@@ -97,7 +97,7 @@ export const GroupHeading = memo(function GroupHeading({
   const seqs = useMemo(() => listing.seqs.subarray(start, start + count), [listing, start, count]);
   const total = useMemo(() => worth && totalOf(worth, seqs), [worth, seqs]);
   return (
-    <View style={[styles.bar, isNarrow && READABLE, { backgroundColor: canvas }]}>
+    <View style={[styles.bar, isNarrow && READABLE, colored(canvas).fill]}>
       {isSelecting && <View style={styles.tickRoom} />}
       <HeadingWords
         label={label}

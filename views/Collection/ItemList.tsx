@@ -13,12 +13,12 @@ import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Group } from '@/catalog/groups';
+import type { View as ViewChoices } from '@/catalog/views';
 import { FLOATING_CLEARANCE } from '@/components/FloatingButton';
 import { LongList, type LongListRef } from '@/components/LongList';
 import { SPACE } from '@/constants/theme';
 import { reportError } from '@/hooks/queryClient';
 import { questionOf, type Listing } from '@/hooks/useListing';
-import { useView } from '@/hooks/useView';
 import { observable } from '@/utils/observable';
 
 import { GridCell, ListCell, TILE_GUTTER } from './cells';
@@ -47,9 +47,12 @@ function stretchesOf({ groups, seqs }: Listing): Stretch[] {
 }
 
 /** Drawn from the listing's own template, so that a new sort draws the rows once, not twice. */
-export const ItemList = memo(function ItemList({ listing }: { listing: Listing }): ReactNode {
+export const ItemList = memo(function ItemList({
+  listing,
+  viewMode,
+  gridSize,
+}: { listing: Listing } & Pick<ViewChoices, 'viewMode' | 'gridSize'>): ReactNode {
   const { template } = listing.query;
-  const { viewMode, gridSize } = useView(template.collection.id);
   const list = useRef<LongListRef>(null);
   const { width, fontScale } = useWindowDimensions();
   const { bottom, left, right } = useSafeAreaInsets();

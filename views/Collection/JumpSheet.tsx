@@ -57,7 +57,7 @@ export function JumpSheet({ sections, current, onJump, onClose }: JumpSheetProps
     </Row>
   );
   return (
-    <Sheet title="Jump to" closeLabel="Close" header={header} onClose={onClose}>
+    <Sheet title="Jump to" closeLabel="Close" isLow={!isLong} header={header} onClose={onClose}>
       {shown.length < found.length && (
         <Text small quiet>
           {`${shown.length} of ${thousands(found.length)} groups. Type a name for any other.`}

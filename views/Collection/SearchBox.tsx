@@ -1,4 +1,4 @@
-import { useLayoutEffect, useRef, useState, type ReactNode } from 'react';
+import { memo, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import type { TextInputInstance } from 'react-native';
 
 import { Column, Icon, IconButton, TextField } from '@/components/themed';
@@ -17,7 +17,12 @@ interface SearchBoxProps {
  * The input keeps its own text, since a phone reorders fast typing that comes back through a store.
  * It is only started afresh for a search that was not typed into it.
  */
-export function SearchBox({ label, search, onChange, onFocus }: SearchBoxProps): ReactNode {
+export const SearchBox = memo(function SearchBox({
+  label,
+  search,
+  onChange,
+  onFocus,
+}: SearchBoxProps): ReactNode {
   const input = useRef<TextInputInstance>(null);
   const typed = useRef(search);
   const [given, setGiven] = useState({ text: search, turn: 0 });
@@ -66,4 +71,4 @@ export function SearchBox({ label, search, onChange, onFocus }: SearchBoxProps):
       )}
     </Column>
   );
-}
+});

@@ -100,13 +100,12 @@ const Switches = memo(function Switches({
   );
 });
 
-export function SortSheet({
-  template,
-  onClose,
-}: {
+interface SortSheetProps {
   template: Template;
   onClose(): void;
-}): ReactNode {
+}
+
+function SortChoices({ template, onClose }: SortSheetProps): ReactNode {
   const { collection, fields } = template;
   const view = useView(collection.id);
   const chooseView = useChooseView(collection.id);
@@ -151,7 +150,7 @@ export function SortSheet({
   }
 
   return (
-    <Sheet title="Sort" isLow onClose={onClose}>
+    <>
       {recentSorts.length > 0 && <RecentSorts sorts={recentSorts} onPick={pickRecent} />}
       <Column gap={SPACE.gap}>
         <LevelTabs
@@ -188,6 +187,14 @@ export function SortSheet({
         isGrouped={view.isGrouped}
         ignoresArticles={view.ignoresArticles}
       />
+    </>
+  );
+}
+
+export function SortSheet(props: SortSheetProps): ReactNode {
+  return (
+    <Sheet title="Sort" isLow onClose={props.onClose}>
+      <SortChoices {...props} />
     </Sheet>
   );
 }

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { memo, useCallback, type ReactNode } from 'react';
 
 import type { IconName } from '@/catalog/fields/rules';
 import { activeFilters, describeFilter } from '@/catalog/filters';
@@ -129,14 +129,10 @@ export function Toolbar({
   listing: Listing | undefined;
 }): ReactNode {
   const { setSearch, clearFilters } = useCriteriaActions(template.collection.id);
+  const warmUp = useCallback(() => warmUpSearch([template]), [template]);
   return (
     <Column paddingHorizontal={SPACE.inset} paddingTop={SPACE.gap} gap={SPACE.hair} readable>
-      <SearchBox
-        label="Search"
-        search={search}
-        onChange={setSearch}
-        onFocus={() => warmUpSearch([template])}
-      />
+      <SearchBox label="Search" search={search} onChange={setSearch} onFocus={warmUp} />
       <Row gap={0}>
         <Text small quiet testID="item-count" flexGrow={1} flexShrink={0} aria-live="polite">
           {listing && countOf(listing)}

@@ -2,14 +2,15 @@
 import { memo, type ReactNode } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 
+import { colorOfOption } from '@/catalog/fields/choices';
 import { filesWithId, leadingMediaId } from '@/catalog/items';
-import { OptionLabel } from '@/components/fields/OptionLabel';
 import { ItemFace } from '@/components/media/ItemFace';
+import { usePalette, useTint } from '@/components/themed';
 import { FONT_SIZE, LINE_HEIGHT, RADIUS, SPACE } from '@/constants/theme';
 import { deviceLocale } from '@/device/locale';
 import { useRow } from '@/hooks/useListing';
 
-import { CellText } from './CellText';
+import { CellText, colored } from './CellText';
 import { ItemTouchable, useIsTicked, type CellProps } from './ItemTouchable';
 import { dotted, rowTextOf, type RowText } from './rowText';
 import { Tick } from './Tick';
@@ -35,7 +36,14 @@ const styles = StyleSheet.create({
   title: { flex: 1 },
   shrinking: { flexShrink: 1 },
   whole: { flexShrink: 0, maxWidth: '100%' },
-  option: { maxWidth: '50%' },
+  option: {
+    maxWidth: '50%',
+    flexShrink: 0,
+    overflow: 'hidden',
+    borderRadius: RADIUS.tile,
+    paddingHorizontal: SPACE.tight,
+    paddingVertical: 1,
+  },
   sorted: { maxWidth: '40%', textAlign: 'right' },
   tile: { padding: TILE_GUTTER, borderRadius: RADIUS.tile },
   face: {
@@ -68,6 +76,16 @@ function useCell(cell: CellProps) {
   };
 }
 
+function Option({ field, option }: NonNullable<RowText['option']>): ReactNode {
+  const tint = colorOfOption(option, field);
+  const [{ fill }, { neutral }] = [useTint(tint ?? 'green'), usePalette()];
+  return (
+    <CellText small numberOfLines={1} style={[styles.option, colored(tint ? fill : neutral).fill]}>
+      {option}
+    </CellText>
+  );
+}
+
 export const ListCell = memo(function ListCell(cell: CellProps): ReactNode {
   const { touch, face, titleId, title, boxNumber, details, option, sorted } = useCell(cell);
   const facts = dotted(boxNumber, details);
@@ -92,11 +110,7 @@ export const ListCell = memo(function ListCell(cell: CellProps): ReactNode {
               {facts}
             </CellText>
           )}
-          {option && (
-            <View style={styles.option}>
-              <OptionLabel small {...option} />
-            </View>
-          )}
+          {option && <Option {...option} />}
         </View>
       </View>
     </ItemTouchable>

@@ -30,7 +30,7 @@ function FirstSteps(): ReactNode {
         <Button label="Create" icon="add" tone="confirm" onPress={create} />
         <Button
           label="Restore backup"
-          icon="archive"
+          icon="download"
           onPress={() => runOrTell('Could not restore', pickAndRestore)}
         />
         <ImportButton />
