@@ -13,8 +13,8 @@ import { PdfMerger } from './pdfMerging';
 import { shareExport } from './sharing';
 import { writeFile } from './writeFile';
 
-/** A chunk ends at either: about 50 photos, or some ten pages of table. */
-const CHUNK = { characters: 2_500_000, pieces: 400 };
+/** A chunk ends at either: 40 to 80 photos, or some 15 pages of table. */
+const CHUNK = { characters: 2_000_000, pieces: 400 };
 // iOS never answers if its web process dies.
 const CHUNK_TIMEOUT_MS = 60_000;
 const IOS_MARGINS = { top: 45, right: 45, bottom: 45, left: 45 };

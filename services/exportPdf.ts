@@ -53,7 +53,7 @@ async function readOutline(
 ): Promise<{ figures: Figures; runs: Run[] }> {
   const { seqs, groups, lastSeq } = listed;
   const money = await withSql((sql) => readMoney(sql, template.fields, fields, lastSeq));
-  const figures = await withSql((sql) => readFigures(sql, template.fields, money, listed));
+  const figures = await withSql((sql) => readFigures(sql, fields, money, listed));
   const [level] = sortLevels(template.fields, order.sort);
   const isSortShown = !level.field || fields.some(({ id }) => id === level.id);
   if (!order.isGrouped || !isSortShown || groups.length < 2) {

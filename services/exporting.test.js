@@ -1,11 +1,7 @@
-import fs from 'node:fs';
-
-import { PDFDocument } from '@cantoo/pdf-lib';
 import fc from 'fast-check';
 import Papa from 'papaparse';
 
 import { csvRows } from '@/catalog/csv';
-import { LIMITS } from '@/constants/limits';
 import {
   EVERY_INPUT,
   createShelf,
@@ -18,12 +14,13 @@ import {
 } from '@/testing/catalog';
 import { setClock, setTimeZone } from '@/testing/clock';
 import { EVERY_TYPE, SEED, aField } from '@/testing/fields';
+import { addFigures } from '@/testing/pdf';
 import phone from '@/testing/phone';
 import { Cancelled, describeError } from '@/utils/errors';
 
 import { loadTemplate, renameCollection } from './collections';
-import { exportCsv, exportPdf } from './exporting';
-import { write } from './writing';
+import { exportCsv } from './exporting';
+import { exportPdf } from './exportPdf';
 import { loadItem } from './items';
 
 let shelf;
@@ -40,18 +37,6 @@ async function exported(exporter, { names, criteria, job } = {}) {
 }
 
 const csvCells = async (options) => cellsOf((await exported(exportCsv, options)).bytes.toString());
-
-async function addFigures(count) {
-  const { fields } = await loadTemplate(shelf);
-  const items = Array.from({ length: count }, (_, index) => ({
-    id: `figure-${index}`,
-    collectionId: shelf,
-    values: { [named(fields, 'text').id]: `Figure ${index}` },
-    createdAt: new Date().toISOString(),
-    updatedAt: new Date().toISOString(),
-  }));
-  await write(() => ({ items: items.map((item) => ({ after: { ...item, media: [] } })) }));
-}
 
 beforeEach(async () => {
   setTimeZone('UTC');
@@ -117,56 +102,9 @@ describe('CSV', () => {
   });
 
   test('has one row per item across batches', async () => {
-    await addFigures(1001);
+    await addFigures(shelf, 1001);
     const rows = await csvCells({ names: ['text'] });
     expect([rows.length, rows.at(-1)]).toEqual([1002, ['Figure 1000']]);
-  });
-});
-
-describe('PDF', () => {
-  test('names the collection, date and count, shows the first photo and escapes text', async () => {
-    await renameCollection(shelf, '<i>Shelf</i>');
-    const inputs = { ...EVERY_INPUT, text: '<b>x</b>', notes: '<script>&' };
-    const { item, media } = await loadItem(await saveItem(shelf, inputs));
-    const [first] = item.values[named((await loadTemplate(shelf)).fields, 'photos').id];
-    await exported(exportPdf);
-    const [html] = phone.state.printed;
-    expect(html).toContain('<h1>&lt;i&gt;Shelf&lt;/i&gt;</h1><p>Jan 2, 2024 · 1 item</p>');
-    expect(html).toContain('<h2>&lt;b&gt;x&lt;/b&gt;</h2>');
-    expect(html).not.toMatch(/<(b|i|script)>/);
-    expect(html.match(/(?<=base64,)[^"]+/g)).toEqual([
-      fs.readFileSync(phone.mediaPath(media[first].thumbUri), 'base64'),
-    ]);
-  });
-
-  test('leaves out unchosen fields, and survives a lost picture', async () => {
-    await saveItem(shelf, EVERY_INPUT);
-    fs.rmSync(phone.mediaPath(), { recursive: true });
-    await exported(exportPdf, { names: ['color'] });
-    expect(phone.state.printed[0]).toContain('#FF8800');
-    expect(phone.state.printed[0]).not.toMatch(/Ranger|1,234|<img/);
-  });
-
-  test('is printed in chunks, with progress, and merged into one file', async () => {
-    await addFigures(120);
-    const onProgress = jest.fn();
-    const { bytes } = await exported(exportPdf, { job: { onProgress } });
-    const count = (tag) => phone.state.printed.map((html) => html.split(tag).length - 1);
-    expect([count('<article>'), count('<h1>')]).toEqual([
-      [50, 50, 20],
-      [1, 0, 0],
-    ]);
-    expect(onProgress.mock.calls.map(([done]) => done)).toEqual([0, 50, 100, 120]);
-    expect((await PDFDocument.load(new Uint8Array(bytes))).getPageCount()).toBe(3);
-    expect(phone.cacheFiles()).toEqual(['exports/Shelf 2024-01-02.pdf']);
-  });
-
-  test('is refused past its limit, before anything is printed', async () => {
-    await addFigures(LIMITS.pdfItems + 1);
-    await expect(exported(exportPdf)).rejects.toThrow(
-      'up to 2,500 items, and this would have 2,501',
-    );
-    expect(phone.state.printed).toEqual([]);
   });
 });
 
@@ -180,7 +118,7 @@ describe.each([
   });
 
   test('leaves no file when it is cancelled or the disk is full', async () => {
-    await addFigures(120);
+    await addFigures(shelf, 120);
     const stop = new AbortController();
     const job = { signal: stop.signal, onProgress: () => stop.abort() };
     await expect(exported(exporter, { job })).rejects.toThrow(Cancelled);
@@ -190,7 +128,7 @@ describe.each([
   });
 
   test('gets a safe file name from any collection name', async () => {
-    await addFigures(1);
+    await addFigures(shelf, 1);
     await renameCollection(shelf, '../50% “Pop”: 日本?');
     expect((await exported(exporter)).name).toMatch(/^50 Pop 日本 2024-01-02\.\w{3}$/);
   });

@@ -40,13 +40,13 @@ h2 { font-size: 13pt; }
 article { display: flex; gap: 5mm; padding: 1.5mm 0; border-top: 0.5pt solid #ccc; }
 .group + article { border-top: 0; }
 article > div { flex: 1; min-width: 0; }
-article > img { flex: none; width: 44mm; height: 44mm; object-position: right top; }
+article > img { flex: none; align-self: flex-start; max-width: 66mm; max-height: 55mm; }
 h3 { margin-bottom: 1mm; font-size: 11.5pt; }
 article th { width: 32mm; min-width: 32mm; padding-right: 3mm; }
 p.long { padding-bottom: 2mm; }
 .long b { display: block; color: #555; font-weight: normal; }
 figure { display: inline-block; width: 25%; padding: 0 2mm 2mm 0; box-sizing: border-box; vertical-align: top; font-size: 8.5pt; }
-figure img { width: 100%; height: 44mm; object-position: left top; }
+figure img { max-width: 100%; max-height: 55mm; }
 
 .items { width: 100%; table-layout: fixed; font-size: 8.5pt; }
 .items thead th { font-weight: bold; vertical-align: bottom; }
@@ -58,8 +58,8 @@ figure img { width: 100%; height: 44mm; object-position: left top; }
 
 .tiles { display: flex; padding-top: 2mm; }
 .tiles > div { width: 25%; padding: 0 1.5mm; box-sizing: border-box; font-size: 8.5pt; text-align: center; }
-.tiles img, .face { width: 100%; height: 42mm; margin-bottom: 1mm; }
-.face { border-radius: 2mm; font-size: 20pt; font-weight: bold; line-height: 42mm; }
+.tiles img, .face { width: 100%; height: 45mm; margin-bottom: 1mm; }
+.face { border-radius: 2mm; font-size: 20pt; font-weight: bold; line-height: 45mm; }
 .tiles h3 { margin: 0; font-size: 9.5pt; }`;
 
 /** `style` is what one printer adds. */

@@ -97,8 +97,8 @@ function blocks(fields: FieldDef[], locale: Locale): Layout {
 const isNumeric = (field: FieldDef) => rulesOf(field).settings === 'decimals';
 
 function shareOfWidth(field: FieldDef): number {
-  if (field.role === 'title') return 5;
-  return rulesOf(field).filter === 'text' ? 4 : isNumeric(field) && !field.isMoney ? 2.3 : 3;
+  if (field.role === 'title') return 7;
+  return rulesOf(field).filter === 'text' ? 4.5 : isNumeric(field) && !field.isMoney ? 2.6 : 3.3;
 }
 
 function table(fields: FieldDef[], locale: Locale): Layout {
@@ -109,7 +109,7 @@ function table(fields: FieldDef[], locale: Locale): Layout {
     );
   }
   const hasPictures = pictureFields(fields).length > 0;
-  const shares = [...(hasPictures ? [2.2] : []), ...columns.map(shareOfWidth)];
+  const shares = [...(hasPictures ? [2.5] : []), ...columns.map(shareOfWidth)];
   const widths = shares.map(
     (share) => `<col width="${((100 * share) / sum(shares)).toFixed(1)}%">`,
   );

@@ -1,0 +1,86 @@
+import { screen, within } from '@testing-library/react-native';
+
+import { FIGURE_DEFAULT, READY_MADE_DETAILS } from '@/catalog/templates';
+import {
+  control,
+  openShelf,
+  picturesIn,
+  select,
+  tap,
+  tapAll,
+  titles,
+  type,
+} from '@/testing/ui/app';
+
+const TEMPLATE = [...FIGURE_DEFAULT, ...READY_MADE_DETAILS.filter(({ role }) => role)];
+const bought = (price, date) => ({ 'Purchase price': price, 'Purchase date': date });
+const FIGURES = [
+  {
+    Name: 'Rex',
+    Series: 'Toys',
+    ...bought('12.50', '2023-05-01'),
+    'Current value': '20',
+    Quantity: '3',
+  },
+  { Name: 'Cowboy', Series: 'Toys', ...bought('5', '2024-01-02'), Condition: ['Mint', 'Loose'] },
+  { Name: 'Knight', Series: 'Castle', 'Current value': '70', Condition: ['Mint'], Photos: 1 },
+];
+
+const barsIn = (section) =>
+  within(screen.getByLabelText(section))
+    .getAllByRole('button', { name: /, / })
+    .map(({ props }) => props.accessibilityLabel);
+
+async function openTotals(items = FIGURES) {
+  await openShelf(items, TEMPLATE);
+  await tapAll('Menu', 'Totals');
+}
+
+test('the figures lead, and each chart says its numbers', async () => {
+  await openTotals();
+  for (const text of ['3 items, 5 copies', '42.50', '130.00', '+22.50']) {
+    expect(screen.getAllByText(text)[0]).toBeVisible();
+  }
+  expect(barsIn('By Series')).toEqual(['Castle, 1 item, 70.00', 'Toys, 2 items, 60.00']);
+  expect(barsIn('Spending by year')).toEqual([
+    '2023, 1 item, 37.50',
+    '2024, 1 item, 5.00',
+    'No purchase date, 1 item',
+  ]);
+  expect(barsIn('Condition')).toEqual([
+    'Mint, 2 items, 70.00',
+    'Loose, 1 item',
+    'No condition, 1 item, 60.00',
+  ]);
+  expect(barsIn('Most valuable')).toEqual(['Knight, Castle, 70.00', 'Rex, Toys, 20.00']);
+  expect(picturesIn(control(/^Knight, /))).toHaveLength(1);
+
+  await tap('Change the breakdown');
+  await select('Quantity');
+  expect(barsIn('By Quantity')).toEqual(['3, 1 item, 60.00', 'No quantity, 2 items, 70.00']);
+});
+
+test.each([
+  [/^Toys, 2 items/, ['Cowboy', 'Rex']],
+  [/^2023, /, ['Rex']],
+  [/^Mint, /, ['Cowboy', 'Knight']],
+  ['1 without a value', ['Cowboy']],
+])('%s opens those items', async (name, opened) => {
+  await openTotals();
+  await tap(name);
+  expect(titles().sort()).toEqual(opened);
+});
+
+test('totals follow the search, and say so', async () => {
+  await openShelf(FIGURES, TEMPLATE);
+  await type('Search', 'cowboy');
+  await tapAll('Menu', 'Totals');
+  expect(screen.getByText('1 of 3 items')).toBeVisible();
+  expect(screen.getByText('Search: “cowboy”')).toBeVisible();
+  expect(barsIn('By Series')).toEqual(['Toys, 1 item']);
+});
+
+test('an empty collection says what to do', async () => {
+  await openTotals([]);
+  expect(screen.getByText('Add an item to see totals.')).toBeVisible();
+});
