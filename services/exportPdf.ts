@@ -53,7 +53,9 @@ async function readOutline(
 ): Promise<{ figures: Figures; runs: Run[] }> {
   const { seqs, groups, lastSeq } = listed;
   const money = await withSql((sql) => readMoney(sql, template.fields, fields, lastSeq));
-  const figures = await withSql((sql) => readFigures(sql, fields, money, listed));
+  // Sums are per copy, so they bring the count of copies with them.
+  const counted = money.length ? template.fields : fields;
+  const figures = await withSql((sql) => readFigures(sql, counted, money, listed));
   const [level] = sortLevels(template.fields, order.sort);
   const isSortShown = !level.field || fields.some(({ id }) => id === level.id);
   if (!order.isGrouped || !isSortShown || groups.length < 2) {
