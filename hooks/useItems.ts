@@ -7,18 +7,17 @@ import {
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import type { ItemQuery, ItemRow, Listing } from '@/services/browsing';
+import type { ItemRow, Listing } from '@/services/browsing';
 import { duplicateItem, loadItem, type ItemWithMedia } from '@/services/items';
 import { listPins, type ItemPin } from '@/services/places';
 import { shareItem } from '@/services/sharingItems';
-import { computeTotals, type Totals } from '@/services/totals';
 import { observable } from '@/utils/observable';
 
 import { CATALOG, reportError, useWrite } from './queryClient';
 import { useObservable } from './useObservable';
 
 export { shareItem };
-export type { ItemPin, ItemWithMedia, Totals };
+export type { ItemPin, ItemWithMedia };
 
 const itemQuery = (itemId: string | undefined) =>
   queryOptions({
@@ -53,10 +52,6 @@ export function usePins(collectionId: string): UseQueryResult<ItemPin[]> {
     queryFn: () => listPins(collectionId),
     structuralSharing: false,
   });
-}
-
-export function useTotals(query: ItemQuery): UseQueryResult<Totals> {
-  return useQuery({ queryKey: ['items', 'totals', query], queryFn: () => computeTotals(query) });
 }
 
 export function useDuplicate(): typeof duplicateItem {

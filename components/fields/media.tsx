@@ -113,24 +113,26 @@ function Status({ field, value, attachments }: AttachingProps): ReactNode {
   const progress = useObservable(attachments.progress, (all) => all[field.id]);
   const isAdding = useObservable(attachments.arrivals, (all) => Boolean(all[field.id]?.length));
   const { mediaKind = 'file' } = rulesOf(field);
-  if (progress && isAdding) {
-    return (
-      <Row marginTop={mediaKind === 'audio' ? 0 : -SPACE.gap}>
-        <Spinner label="Adding files" />
-        <Text small>{`Adding ${progress.done + 1} of ${progress.total}`}</Text>
-      </Row>
-    );
-  }
-  const isCounted = mediaKind !== 'audio' && value.length > 1;
-  const count = counted(value.length, mediaKind, mediaKind === 'sketch' ? 'sketches' : undefined);
-  const hint = isCounted && `${count} · Hold one to move it`;
-  const status = attachments.roomIn(field) <= 0 ? MEDIA_FIELD_IS_FULL : hint;
+  const hasStrip = mediaKind !== 'audio';
+  const words = [
+    isAdding && progress && `Adding ${progress.done + 1} of ${progress.total}`,
+    attachments.roomIn(field) <= 0 && MEDIA_FIELD_IS_FULL,
+    hasStrip &&
+      value.length > 1 &&
+      `${counted(value.length, mediaKind, mediaKind === 'sketch' ? 'sketches' : undefined)} · Hold one to move it`,
+    hasStrip &&
+      value.length === 1 &&
+      `1 ${mediaKind} · Tap it to ${mediaKind === 'photo' ? 'crop, turn or caption' : 'open'}`,
+  ].find(Boolean);
+  if (!words) return null;
+  // Drawn up into the spare height of the strip's buttons.
   return (
-    status && (
-      <Text small quiet marginTop={isCounted ? -SPACE.gap : 0}>
-        {status}
+    <Row marginTop={hasStrip ? -SPACE.inset : 0} pointerEvents="none">
+      {isAdding && <Spinner label="Adding files" />}
+      <Text small quiet flex={1}>
+        {words}
       </Text>
-    )
+    </Row>
   );
 }
 

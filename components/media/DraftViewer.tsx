@@ -1,12 +1,14 @@
 // The editor's viewer, with everything that can be done to a picture.
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 
 import type { PhotoEdit } from '@/catalog/photoEdit';
 import type { FieldDef, Media } from '@/catalog/types';
+import { TOUCH } from '@/constants/theme';
 import type { Attachments } from '@/hooks/useEditor';
 
+import { Spinner } from '../Loaded';
 import { NameDialog, present } from '../overlay';
-import { Button, Row } from '../themed';
+import { Button, Column, Row } from '../themed';
 import { Tool } from './BottomBar';
 import { CropScreen } from './CropScreen';
 import { MediaViewer } from './MediaViewer';
@@ -31,6 +33,7 @@ export function DraftViewer({
   ...viewer
 }: DraftViewerProps): ReactNode {
   const slides = useDraftSlides(attachments, field);
+  const [isCropping, setIsCropping] = useState(false);
   const { edits } = attachments;
   // Turns are only shown until the viewer closes, so that any number of them costs one encoding.
   useEffect(() => () => void attachments.applyEdits(field), [attachments, field]);
@@ -54,7 +57,12 @@ export function DraftViewer({
     ));
     if (!edit) return;
     edits.want(photo, edit);
+    const problems = attachments.problems.get();
+    setIsCropping(true);
     await attachments.applyEdits(field);
+    setIsCropping(false);
+    // The reason is shown with the field.
+    if (attachments.problems.get() !== problems) viewer.onClose();
   }
 
   const closeAnd = (act: (media: Media) => void, media: Media) => () => {
@@ -66,15 +74,21 @@ export function DraftViewer({
     <MediaViewer
       slides={slides}
       {...viewer}
-      caption={(slide) => (
-        <Button
-          label={slide.media.caption ?? 'Add a caption'}
-          aria-label={slide.media.caption ? `Caption: ${slide.media.caption}` : 'Add a caption'}
-          icon="text"
-          tone={slide.media.caption ? 'clear' : 'action'}
-          onPress={() => void askForCaption(slide)}
-        />
-      )}
+      caption={(slide) =>
+        isCropping ? (
+          <Column centered height={TOUCH}>
+            <Spinner label="Cropping" />
+          </Column>
+        ) : (
+          <Button
+            label={slide.media.caption ?? 'Add a caption'}
+            aria-label={slide.media.caption ? `Caption: ${slide.media.caption}` : 'Add a caption'}
+            icon="text"
+            tone={slide.media.caption ? 'clear' : 'action'}
+            onPress={() => void askForCaption(slide)}
+          />
+        )
+      }
       actions={({ media, name }) => (
         <Row gap={0} alignItems="stretch">
           {media.kind === 'photo' && (

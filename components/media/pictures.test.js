@@ -88,6 +88,15 @@ test('a square crop follows a finger, and Cancel changes nothing', async () => {
   expect((await storedMedia()).map(sizeOf)).toEqual([{ width: 450, height: 450 }]);
 });
 
+test('a crop that cannot be stored goes back to the field, which says why', async () => {
+  await editRex({ Photos: 1 });
+  await tapAll('Photos 1 of 1', 'Crop Photos 1');
+  await select('Square');
+  phone.fillDisk();
+  await tap('Done');
+  expect(alerts()).toEqual([expect.stringMatching(/^Not enough storage/)]);
+});
+
 test('a caption shows under its photo, and discarding it spares the stored files', async () => {
   const storedMedia = await editRex({ Photos: 1 });
   const before = await storedMedia();

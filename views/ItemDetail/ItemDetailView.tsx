@@ -1,4 +1,5 @@
-import { type ReactNode } from 'react';
+import { useLayoutEffect, useRef, type ReactNode } from 'react';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import type { FieldDef, Media, Template } from '@/catalog/types';
 import { LoadedScreen } from '@/components/Loaded';
@@ -33,6 +34,8 @@ function Detail({ template, shown, isCopy }: DetailProps): ReactNode {
   const { index, count, previousId, nextId } = useNeighbours(template, shown.item.seq);
   const waiting = useDrafts(collectionId).data?.find(({ draft }) => draft.itemId === itemId);
   const swiping = useDragging();
+  const body = useRef<KeyboardAwareScrollViewRef>(null);
+  useLayoutEffect(() => body.current?.scrollTo({ y: 0, animated: false }), [itemId]);
 
   const stepTo = (id?: string) =>
     id ? () => navigation.setParams({ itemId: id, isCopy: undefined }) : undefined;
@@ -72,7 +75,7 @@ function Detail({ template, shown, isCopy }: DetailProps): ReactNode {
           onNext={toNext}
           onMove={swiping.noteMovement}
         >
-          <ScrollBody key={itemId} barHeight={TOUCH}>
+          <ScrollBody ref={body} barHeight={TOUCH}>
             {isCopy && <Text quiet>This is the new copy. The original is unchanged.</Text>}
             {waiting && (
               <ListRow

@@ -114,7 +114,7 @@ function Faceplate({
 }
 
 export function ItemPage({
-  item: { values, createdAt, updatedAt },
+  item: { id: itemId, values, createdAt, updatedAt },
   media,
   fields,
   onEdit,
@@ -170,7 +170,12 @@ export function ItemPage({
       {facts.length > 0 && (
         <Card flexDirection="row" flexWrap="wrap" gap={0} padding={SPACE.tight}>
           {facts.map((field) => (
-            <Fact key={field.id} {...editing(field)} media={media} />
+            // Plain values are drawn over the last item's, which is quicker. Controls start afresh.
+            <Fact
+              key={viewsOf(field).hasControls ? itemId + field.id : field.id}
+              {...editing(field)}
+              media={media}
+            />
           ))}
         </Card>
       )}
