@@ -55,6 +55,14 @@ test('holds real numbers and dates, text that stays text, and a column for a lab
   });
 });
 
+test('is packed on a phone too, with each size stated ahead of its entry', async () => {
+  const shelf = await createShelf();
+  await saveItem(shelf, { Name: 'Owl' });
+  const bytes = Buffer.from(await exported(shelf));
+  const [flags, method] = [bytes.readUInt16LE(6), bytes.readUInt16LE(8)];
+  expect({ hasSizeAfter: Boolean(flags & 8), method }).toEqual({ hasSizeAfter: false, method: 8 });
+});
+
 test('Cancel, or a cell too long for Excel, leaves no file', async () => {
   const shelf = await createShelf();
   await saveItem(shelf, { Name: 'Owl', Notes: 'x'.repeat(40_000) });

@@ -4,10 +4,9 @@ import type { FieldDef } from '@/catalog/types';
 import type { ItemQuery } from '@/db/query';
 import { shareExport } from '@/device/sharing';
 import { writeFile } from '@/device/writeFile';
-import type { Job } from '@/utils/job';
+import { stopIfCancelled, type Job } from '@/utils/job';
 import { today } from '@/utils/time';
 
-import { zipSink } from './backup/zip';
 import { chunksOf, rowsToExport } from './exportedRows';
 import type { Share } from './exporting';
 
@@ -21,8 +20,8 @@ export async function exportExcel(
 ): Promise<Share> {
   const seqs = await rowsToExport(query, fields);
   const name = exportFileName(query.template.collection.name, today(), 'xlsx');
-  await writeFile('exports', name, (write) =>
-    writeWorkbook(query.template, fields, chunksOf(seqs, CHUNK, job)).pipeTo(zipSink(write)),
-  );
+  const bytes = await writeWorkbook(query.template, fields, chunksOf(seqs, CHUNK, job));
+  stopIfCancelled(job);
+  await writeFile('exports', name, (write) => write(bytes));
   return () => shareExport(name, 'xlsx');
 }

@@ -4,7 +4,7 @@ import { maxBy } from 'es-toolkit';
 import { readAmount } from './amounts';
 import { isFilled, type Cell } from './cells';
 import { readDate } from './dates';
-import { meaningOf, nameKey } from './meanings';
+import { meaningOf, headingKey } from './meanings';
 
 const ROWS_SEARCHED = 30;
 /** A title fills less than this share of the widest row. */
@@ -30,8 +30,9 @@ export function possibleHeaders(rows: Cell[][]): number[] {
 
 /** Null where the file starts straight in with its items. */
 export function findHeader(rows: Cell[][], fieldNames: string[]): number | null {
-  const fieldKeys = new Set(fieldNames.map(nameKey));
-  const isKnown = (cell: Cell) => meaningOf(String(cell)) ?? fieldKeys.has(nameKey(String(cell)));
+  const fieldKeys = new Set(fieldNames.map(headingKey));
+  const isKnown = (cell: Cell) =>
+    meaningOf(String(cell)) ?? fieldKeys.has(headingKey(String(cell)));
   const candidates = possibleHeaders(rows).map((at) => {
     const cells = rows[at]!.filter(isFilled);
     return { at, cells, known: cells.filter(isKnown).length, isLabels: cells.every(isLabel) };

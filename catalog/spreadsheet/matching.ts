@@ -2,12 +2,13 @@
 import { sortBy } from 'es-toolkit';
 
 import { LIMITS } from '@/constants/limits';
+import { giveWay } from '@/utils/job';
 
 import { sameName } from '../naming';
 import { fieldWithRole, rolesFor } from '../roles';
 import type { FieldDef, FieldType, Role } from '../types';
 import { isCode } from './amounts';
-import { meaningOf, nameKey, standsFor } from './meanings';
+import { meaningOf, headingKey, namesTitles, standsFor } from './meanings';
 import { fileNamesIn, isStoredName } from './pictures';
 import { fitsEveryCell, proposeType } from './proposal';
 import { canBeImported } from './readCell';
@@ -51,7 +52,7 @@ async function suits(column: Column, field: FieldDef, isByName: boolean, context
 /** From the surest. */
 const MATCHES: ((column: Column, field: FieldDef) => boolean)[] = [
   (column, field) => sameName(column.name, field.name),
-  (column, field) => nameKey(column.heading) === nameKey(field.name),
+  (column, field) => headingKey(column.heading) === headingKey(field.name),
   (column, field) => {
     const meaning = meaningOf(column.heading);
     return meaning !== undefined && standsFor(meaning.usual, field);
@@ -62,6 +63,7 @@ async function matchFields(columns: Column[], fields: FieldDef[], context: Conte
   const matched = new Map<Column, FieldDef>();
   for (const matches of MATCHES) {
     for (const column of byRemoteness(columns).filter((each) => !matched.has(each))) {
+      await giveWay(context.job);
       const taken = new Set(matched.values());
       const field = fields.find((each) => !taken.has(each) && matches(column, each));
       if (field && (await suits(column, field, matches !== MATCHES.at(-1), context))) {
@@ -90,23 +92,26 @@ async function proposeFields(columns: Column[], fields: FieldDef[], context: Con
   return proposed;
 }
 
-/** With no column named like a title, the first one of plain words is it. */
+/** Where no column has a title's usual name, the likeliest one of plain words is the title. */
 function settleTitle(destinations: Destinations, fields: FieldDef[]): void {
   const field = fieldWithRole('title', fields);
   const isTitle = (to: Destination) =>
     to.kind === 'field' ? to.fieldId === field?.id : to.kind === 'new' && to.role === 'title';
   if ([...destinations.values()].some(isTitle)) return;
-  for (const [column, to] of destinations) {
+  const worded = [...destinations].flatMap(([column, to]) => {
     const first = column.distinct[0] ?? '';
     const isWords = /\p{L}/u.test(String(first)) && !isCode(first) && !meaningOf(column.heading);
-    if (to.kind === 'new' && to.type === 'text' && isWords) {
-      destinations.set(
-        column,
-        field ? { kind: 'field', fieldId: field.id } : { ...to, role: 'title' },
-      );
-      return;
-    }
-  }
+    return to.kind === 'new' && to.type === 'text' && isWords ? [column] : [];
+  });
+  const column =
+    worded.find(({ heading }) => namesTitles(heading)) ??
+    worded.find(({ distinct, filled }) => distinct.length > filled / 2) ??
+    worded[0];
+  if (!column) return;
+  const to: Destination = field
+    ? { kind: 'field', fieldId: field.id }
+    : { kind: 'new', type: 'text', role: 'title' };
+  destinations.set(column, to);
 }
 
 export async function proposeDestinations(

@@ -33,7 +33,7 @@ const USUAL_FIELDS = [
 ];
 
 /** The same whatever the case, spaces, punctuation and accents. */
-export function nameKey(name: string): string {
+export function headingKey(name: string): string {
   return fold(name).replace(/[^\p{L}\p{M}\p{N}#]/gu, '') || name;
 }
 
@@ -47,7 +47,7 @@ const MEANINGS = new Map<string, Meaning>(
   Object.entries(SYNONYMS).flatMap(([name, synonyms]) => {
     const usual = USUAL_FIELDS.find((spec) => spec.name === name)!;
     return [name, ...synonyms.split(', ').filter(Boolean)].map(
-      (synonym, remoteness) => [nameKey(synonym), { usual, remoteness }] as const,
+      (synonym, remoteness) => [headingKey(synonym), { usual, remoteness }] as const,
     );
   }),
 );
@@ -55,7 +55,7 @@ const MEANINGS = new Map<string, Meaning>(
 export function meaningOf(name: string): Meaning | undefined {
   // "Price (€)" and "Price in EUR" are a price.
   const withoutUnit = name.replace(/\s*(?:\(.*\)|\[.*\]|(?: in)? (?:USD|EUR|GBP))$/i, '');
-  return MEANINGS.get(nameKey(withoutUnit));
+  return MEANINGS.get(headingKey(withoutUnit));
 }
 
 /** Whether the field is a collection's own version of the usual one. */
@@ -66,6 +66,7 @@ export function standsFor(usual: FieldSpec, field: FieldDef): boolean {
 const naming = (words: RegExp) => (name: string) => words.test(fold(name));
 
 export const namesCodes = naming(/\b(?:barcode|upc|ean|jan|gtin|isbn|sku|serial|code|zip)\b/);
+export const namesTitles = naming(/\b(?:name|title|item|pop)$/);
 export const namesDates = naming(/\b(?:date|datum)\b/);
 export const namesPhones = naming(/phone|\b(?:tel|telefon|mobile)\b/);
 export const namesRatings = naming(/\b(?:rating|stars)\b/);

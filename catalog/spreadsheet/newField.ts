@@ -12,7 +12,7 @@ import { readAmount } from './amounts';
 import { cellText } from './cells';
 import { everyInTurns, inTurns } from './inTurns';
 import { splitList } from './lists';
-import { meaningOf, nameKey, namesMoney } from './meanings';
+import { meaningOf, headingKey, namesMoney } from './meanings';
 import { onceFor, type Context } from './readColumn';
 import type { Style } from './styles';
 import type { Column } from './table';
@@ -69,7 +69,8 @@ export async function newFieldFor(
   context: Context,
 ): Promise<FieldSpec> {
   const usual = meaningOf(column.heading)?.usual;
-  const name = usual && nameKey(usual.name) === nameKey(column.name) ? usual.name : column.name;
+  const name =
+    usual && headingKey(usual.name) === headingKey(column.name) ? usual.name : column.name;
   const showInList = Boolean(role && FIGURE_DEFAULT.find((own) => own.role === role)?.showInList);
   const isUsual = usual?.type === type && usual.role === role;
   const spec = isUsual ? { ...usual, name } : fieldSpec(name, type, { role, showInList });

@@ -44,7 +44,8 @@ export interface ImportPlan<F> {
   columns: ColumnPlan[];
   fields: FieldDef[];
   writes: RowWrite<F>[];
-  ownedRows: number;
+  /** The rows that are already owned, each with its item's values. */
+  owned: { row: number; values: Values }[];
   missingPictures: MissingPicture[];
   missingRequired: { field: FieldDef; rows: number[] }[];
   /** There are more columns than fields to be had. */
@@ -109,12 +110,15 @@ export async function planImport<F extends { name: string }>(
   const fresh: Values[] = [];
   await inTurns(rows, job, (row) => void fresh.push(valuesAfter(row, notes)));
   const held = target.items.map(({ values }) => values);
-  const owned = await pairWithOwned(fresh, held, { plans: columns, fields, notes }, job);
+  const pairs = await pairWithOwned(fresh, held, { plans: columns, fields, notes }, job);
 
   const writes: RowWrite<F>[] = [];
+  const owned: ImportPlan<F>['owned'] = [];
   await inTurns(rows, job, (row, at) => {
-    const item = choices.whenOwned === 'add' ? undefined : target.items[owned.get(at) ?? -1];
-    if (!item) return void writes.push({ ...row, values: fresh[at]! });
+    const item = target.items[pairs.get(at) ?? -1];
+    if (item) owned.push({ row: row.number, values: item.values });
+    if (!item || choices.whenOwned === 'add')
+      return void writes.push({ ...row, values: fresh[at]! });
     if (choices.whenOwned === 'skip') return;
     const values = valuesAfter(row, notes, item.values);
     // Files are renamed as they come in, so there is no telling which ones an item has already.
@@ -132,12 +136,11 @@ export async function planImport<F extends { name: string }>(
     })
     .filter((missing) => missing.rows.length);
   const obstacle = obstacleTo(fields, writes);
-  const ownedRows = owned.size;
   return {
     columns,
     fields,
     writes,
-    ownedRows,
+    owned,
     missingPictures,
     missingRequired,
     isCrowded,

@@ -1,5 +1,5 @@
 // An Excel file with real numbers, dates and times. Everything else is text, and stays text.
-import { writeXlsxStream, type CellValue, type ColumnDef } from 'hucre/xlsx';
+import { XlsxStreamWriter, type CellValue, type ColumnDef } from 'hucre/xlsx';
 
 import { LIMITS } from '@/constants/limits';
 import { Refusal } from '@/utils/errors';
@@ -78,11 +78,11 @@ function sheetName(collectionName: string): string {
   return !name || /^history$/i.test(name) ? 'Collection' : name;
 }
 
-export function writeWorkbook(
+export async function writeWorkbook(
   template: Template,
   fields: FieldDef[],
   chunks: AsyncIterable<ExportedItem[]>,
-): ReadableStream<Uint8Array> {
+): Promise<Uint8Array> {
   const columns = fields.flatMap((field) => {
     const own = COLUMNS[field.type]?.(field) as ExcelColumn<Value>[] | undefined;
     return (own ?? [undefined]).map((column) => ({ field, ...column }));
@@ -102,21 +102,20 @@ export function writeWorkbook(
     return escaped(written);
   }
 
-  async function* rows() {
-    for await (const items of chunks) {
-      yield* items.map((item) => columns.map((column) => cellOf(column, item)));
-    }
-  }
-
   const definitions = columns.map(({ field, heading = field.name, format = TEXT }): ColumnDef => ({
     header: escaped(heading),
     numFmt: format,
     width: Math.max(heading.length + 2, format === TEXT ? 24 : 12),
   }));
-  return writeXlsxStream(rows(), {
+  // Not writeXlsxStream: without a CompressionStream, as on Hermes, it stores entries ahead of their
+  // sizes, which strict ZIP readers refuse.
+  const writer = new XlsxStreamWriter({
     name: sheetName(template.collection.name),
     columns: definitions,
     freezePane: { rows: 1 },
-    inlineStrings: false,
   });
+  for await (const items of chunks) {
+    for (const item of items) writer.addRow(columns.map((column) => cellOf(column, item)));
+  }
+  return writer.finish();
 }

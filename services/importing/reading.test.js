@@ -125,6 +125,14 @@ describe('the table', () => {
     expect(previewed(file)).toEqual([{ 'Sky Diver': 'Owl', 57: 3 }]);
   });
 
+  test.each([
+    ['Maker,Robot name', 'Robot name'],
+    ['Maker,Robot', 'Robot'],
+  ])('finds a title among %s', async (header, title) => {
+    const file = await openFile(csv(header, 'Acme,Tin', 'Acme,Zinc'));
+    expect(planFor(file, title).field.role).toBe('title');
+  });
+
   test('keeps two columns of one name, and cells beyond the header', async () => {
     expect(await read(csv('Name,Price,Price', 'Owl,1,2,extra'))).toEqual([
       { Name: 'Owl', Price: 1, 'Price 2': 2, 'Column D': 'extra' },

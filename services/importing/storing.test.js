@@ -254,7 +254,7 @@ describe('all or nothing', () => {
     await new Promise((resolve) => setTimeout(resolve, 2));
     await saveItem(into, { Name: 'Fox' });
     await expect(store(file)).rejects.toThrow('changed meanwhile');
-    expect((await choose(file, {})).ownedRows).toBe(1);
+    expect((await choose(file, {})).owned).toMatchObject([{ row: 2 }]);
   });
 });
 

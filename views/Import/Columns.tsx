@@ -43,8 +43,7 @@ export function Columns({ preview, choices, choose }: PartProps): ReactNode {
           return (
             <Touchable
               key={column.index}
-              aria-label={`${column.name}: ${describe(plan)}`}
-              accessibilityHint={[samples, remark].filter(Boolean).join('. ')}
+              aria-label={[column.name, samples, describe(plan), remark].filter(Boolean).join(' ')}
               row
               gap={SPACE.tight}
               padding={SPACE.tight}

@@ -4,6 +4,7 @@ import { FIELD_RULES, FIELD_TYPES } from '@/catalog/fields';
 import { ROLE_RULES, rolesFor } from '@/catalog/roles';
 import type { ColumnPlan } from '@/catalog/spreadsheet/columns';
 import type { Destination } from '@/catalog/spreadsheet/matching';
+import { meaningOf } from '@/catalog/spreadsheet/meanings';
 import { canBeImported } from '@/catalog/spreadsheet/readCell';
 import type { FieldDef, FieldType } from '@/catalog/types';
 import { Sheet, type Close } from '@/components/overlay';
@@ -27,6 +28,7 @@ export function DestinationSheet({
 }): ReactNode {
   const [chosen, setChosen] = useState(plan.destination);
   const made = chosen.kind === 'new' ? chosen : undefined;
+  const wantedRole = made?.role ?? meaningOf(plan.column.heading)?.usual.role;
   const freeRoles = (type: FieldType) =>
     rolesFor(type).filter((role) => !fields.some((field) => field.role === role));
 
@@ -38,7 +40,7 @@ export function DestinationSheet({
       destination: { kind: 'field', fieldId: id },
     }));
   const types = FIELD_TYPES.filter(canBeImported).map((type): Option => {
-    const role = freeRoles(type).find((free) => free === made?.role) ?? null;
+    const role = freeRoles(type).find((free) => free === wantedRole) ?? null;
     return {
       label: FIELD_RULES[type].label,
       selected: made?.type === type,

@@ -73,8 +73,8 @@ function ImportForm({ file, ...part }: PartProps & { file: OpenImport }): ReactN
         <Readings {...part} />
         <ColumnsToKeep {...part} />
         <AlreadyOwned {...part} />
-        <FirstRows preview={preview} />
         <Pictures file={file} {...part} />
+        <FirstRows preview={preview} />
         <Unread preview={preview} />
         <Columns {...part} />
         <LeftOut {...part} />

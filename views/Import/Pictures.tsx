@@ -10,7 +10,12 @@ import { counted } from '@/utils/words';
 import type { PartProps } from './parts';
 import { RowList, Section } from './Section';
 
-export function Pictures({ file, preview, choose }: PartProps & { file: OpenImport }): ReactNode {
+export function Pictures({
+  file,
+  preview,
+  choices,
+  choose,
+}: PartProps & { file: OpenImport }): ReactNode {
   const { writes, missingPictures, columns } = preview;
   if (!columns.some(({ field }) => field?.type === 'photos')) return null;
   const found = sumBy(writes, ({ pictures }) => sumBy(pictures, ({ files }) => files.length));
@@ -29,10 +34,16 @@ export function Pictures({ file, preview, choose }: PartProps & { file: OpenImpo
   return (
     <Section title="Photos" help="Choose the pictures that the rows name, or a ZIP file of them.">
       <Button label="Choose pictures" icon="images" onPress={pick} />
-      <Text>
-        {`${counted(found, 'picture')} to add, ${counted(missingPictures.length, 'name')} not found.`}
-      </Text>
-      <RowList entries={missingPictures} lineOf={({ row, name }) => [row, name]} />
+      {choices.pictures.length ? (
+        <>
+          <Text>
+            {`${counted(found, 'picture')} to add, ${counted(missingPictures.length, 'name')} not found.`}
+          </Text>
+          <RowList entries={missingPictures} lineOf={({ row, name }) => [row, name]} />
+        </>
+      ) : (
+        <Text>{`The rows name ${counted(missingPictures.length, 'picture')}.`}</Text>
+      )}
     </Section>
   );
 }

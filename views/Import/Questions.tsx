@@ -2,6 +2,7 @@
 import { isEqual } from 'es-toolkit';
 import type { ReactNode } from 'react';
 
+import { titleOf } from '@/catalog/items';
 import { withChoice, type ColumnPlan } from '@/catalog/spreadsheet/columns';
 import type { WhenOwned } from '@/catalog/spreadsheet/plan';
 import type { Question } from '@/catalog/spreadsheet/styles';
@@ -11,7 +12,7 @@ import { LIMITS } from '@/constants/limits';
 import { counted } from '@/utils/words';
 
 import type { PartProps } from './parts';
-import { Section } from './Section';
+import { RowList, Section } from './Section';
 
 export const questionText = ({ column }: ColumnPlan, { cell }: Question): string =>
   `What is ${cell} in ${column.name}?`;
@@ -47,9 +48,10 @@ const WHEN_OWNED: { value: WhenOwned; label: string; help: string }[] = [
   { value: 'add', label: 'Add them again', help: 'As second copies' },
 ];
 
-export function AlreadyOwned({ preview: { ownedRows }, choices, choose }: PartProps): ReactNode {
-  if (!ownedRows) return null;
-  const title = `${counted(ownedRows, 'row is', 'rows are')} already owned`;
+export function AlreadyOwned({ preview, choices, choose }: PartProps): ReactNode {
+  const { owned, target } = preview;
+  if (!owned.length) return null;
+  const title = `${counted(owned.length, 'row is', 'rows are')} already owned`;
   return (
     <Section title={title}>
       <Column role="radiogroup" aria-label={title}>
@@ -62,6 +64,10 @@ export function AlreadyOwned({ preview: { ownedRows }, choices, choose }: PartPr
           />
         ))}
       </Column>
+      <RowList
+        entries={owned}
+        lineOf={({ row, values }) => [row, titleOf(values, target.template)]}
+      />
     </Section>
   );
 }

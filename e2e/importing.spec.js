@@ -1,0 +1,132 @@
+// Spreadsheets in and out, through the screens.
+const fs = require('node:fs');
+const path = require('node:path');
+
+const { default: AxeBuilder } = require('@axe-core/playwright');
+
+const { expect, test } = require('./support/test');
+
+const SAMPLES = path.join(process.env.REAL_DATA_DIR ?? '', 'spreadsheets');
+
+const fileOf = (name, buffer) => ({ name, mimeType: 'application/octet-stream', buffer });
+const firstRows = (app) => app.byTestId('import-row');
+
+async function importAll(app, count) {
+  await app.tap(`Import ${count} ${count === 1 ? 'item' : 'items'}`);
+  await expect(app.byTestId('item-row')).toHaveCount(count);
+}
+
+test('a list with pictures comes in, goes out to Excel, and is then already owned', async ({
+  app,
+  page,
+}) => {
+  const list = 'Name;Barcode;Paid;Photo\nOwl;0412;12,50;owl.png\nEel;0413;7;eel.png\n';
+  await app.upload('Import spreadsheet', fileOf('Attic.csv', Buffer.from(list)));
+  const picture = fs.readFileSync(path.join(__dirname, '../assets/favicon.png'));
+  await app.upload('Choose pictures', fileOf('Owl.png', picture));
+  await expect(app.text('1 picture to add, 1 name not found.')).toBeVisible();
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  expect(violations.filter(({ impact }) => ['serious', 'critical'].includes(impact))).toEqual([]);
+  await importAll(app, 2);
+  await expect.poll(async () => Object.keys(await app.storedFiles()).length).toBe(2);
+
+  await app.tap('Menu', 'Export');
+  await app.control('radio', 'Excel').click();
+  const download = await app.download('Export and share');
+  const workbook = fileOf(download.suggestedFilename(), fs.readFileSync(await download.path()));
+  expect(workbook.name).toMatch(/^Attic .*\.xlsx$/);
+  await app.tap('Back', 'Menu');
+  await app.upload('Import spreadsheet', workbook);
+  await expect(app.text('2 rows are already owned')).toBeVisible();
+
+  await page.reload();
+  await expect(app.button('Choose a file')).toBeVisible();
+});
+
+test.describe('the sample file', () => {
+  test.skip(!fs.existsSync(SAMPLES), 'REAL_DATA_DIR is not set');
+  const pick = (app, name) => app.upload('Import spreadsheet', path.join(SAMPLES, name));
+
+  async function pickForShelf(app, name) {
+    await app.startShelf();
+    await app.tap('Menu');
+    const chooser = app.page.waitForEvent('filechooser');
+    await app.page.getByRole('dialog').getByRole('button', { name: 'Import spreadsheet' }).click();
+    await (await chooser).setFiles(path.join(SAMPLES, name));
+  }
+
+  test('plain.csv fills the default template with nothing to ask', async ({ app }) => {
+    await pickForShelf(app, 'plain.csv');
+    await expect(app.button(/ Into /)).toHaveCount(7);
+    await expect(app.control('radio', /./)).toHaveCount(0);
+    await importAll(app, 4);
+    await app.tap('Menu', 'Totals');
+    await expect(app.text(/1,247\.48/).last()).toBeVisible();
+  });
+
+  test('german-excel.csv loses its title, empty row and totals', async ({ app }) => {
+    await pick(app, 'german-excel.csv');
+    await expect(firstRows(app)).toContainText([/12\.50.*Mar 25, 2024/, /1,299\.00/, /8\.00/]);
+    await expect(app.control('group', 'Left out')).toContainText(
+      /Row 1\s+Above the header.*Row 2\s+Empty.*Row 7\s+Totals/,
+    );
+    await importAll(app, 3);
+  });
+
+  test('site-export.csv keeps both prices, the partial dates and the barcode', async ({ app }) => {
+    await pick(app, 'site-export.csv');
+    for (const column of [
+      /^Price 17000.* New Number/,
+      /^Price 2.* New Number/,
+      /^Release date.* New Text/,
+      /^Collecting date.* New Date/,
+    ]) {
+      await expect(app.button(column)).toBeVisible();
+    }
+    await expect(firstRows(app).first()).toContainText('Barcode: 0412345678903');
+    await expect(firstRows(app).first()).not.toContainText('Collecting date');
+    await importAll(app, 3);
+  });
+
+  test('box-codes.csv sorts by a box number that is text', async ({ app }) => {
+    await pick(app, 'box-codes.csv');
+    await expect(app.button(/^NUMBER.* New Text field.*used as Box number/)).toBeVisible();
+    await importAll(app, 5);
+    await app.sortBy('Number', 'Ascending');
+    await expect
+      .poll(() => app.titles())
+      .toEqual(['Twin Knights', 'Secret Agent', 'Snow Singer', 'Tin Robot', 'Convention Mascot']);
+  });
+
+  test('box-codes.csv keeps its codes in the notes of a default collection', async ({ app }) => {
+    await pickForShelf(app, 'box-codes.csv');
+    await expect(app.control('group', 'Kept in the notes of 3 items')).toContainText(
+      /027a.*SE.*2-Pack/,
+    );
+    await importAll(app, 5);
+    await app.openItem('Twin Knights');
+    await expect(app.text('NUMBER: 2-Pack')).toBeVisible();
+  });
+
+  test('ambiguous-dates.csv asks for the order', async ({ app }) => {
+    await pick(app, 'ambiguous-dates.csv');
+    await expect(app.control('radio', /2024/)).toHaveText([/Apr 3, 2024/, /Mar 4, 2024/]);
+    await app.control('radio', 'Mar 4, 2024').click();
+    await expect(firstRows(app)).toContainText(['Mar 4, 2024', 'Nov 12, 2023']);
+    await importAll(app, 2);
+  });
+
+  for (const timezoneId of ['Pacific/Honolulu', 'Pacific/Kiritimati']) {
+    test.describe(() => {
+      test.use({ timezoneId });
+      test(`two-sheets.xlsx offers both sheets, in ${timezoneId}`, async ({ app }) => {
+        await pick(app, 'two-sheets.xlsx');
+        await app.control('radio', 'Wishlist').click();
+        await expect(app.button('Import 1 item')).toBeVisible();
+        await app.control('radio', 'Shelf').click();
+        await expect(firstRows(app)).toContainText([/Jan 2, 2024/, /25\.00.*Dec 31, 2024/]);
+        await importAll(app, 2);
+      });
+    });
+  }
+});
