@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -13,11 +13,8 @@ import { actOnNotice, currentNotice, endNotice, type Notice } from './notices';
 
 const SHOWN_MS = { plain: 5_000, withAction: 10_000 };
 const SCREEN_READER_STRETCH = 6;
-
-const styles = StyleSheet.create({
-  place: { position: 'absolute', pointerEvents: 'box-none' },
-  region: { alignItems: 'center', pointerEvents: 'box-none' },
-});
+const WIDEST = 480;
+const CENTERED = { position: 'absolute', alignSelf: 'center' } as const;
 
 /** The time starts again whenever the notice has been kept waiting. */
 function useExpiry(notice: Notice | null, isWaiting: boolean): void {
@@ -50,12 +47,12 @@ function Bar({ notice, onHold }: { notice: Notice; onHold(held: Notice | null): 
     <Row
       testID="notice"
       raised
-      width="100%"
-      maxWidth={480}
       gap={0}
       padding={SPACE.hair}
       paddingLeft={SPACE.inset}
       borderRadius={RADIUS.card}
+      borderWidth={1}
+      borderColor="neutralPressed"
       backgroundColor="floating"
     >
       <Text flex={1} paddingRight={SPACE.tight} numberOfLines={3}>
@@ -91,11 +88,11 @@ export function NoticeBar({ overlayId, isLocked }: NoticeBarProps): ReactNode {
   const notice = useObservable(currentNotice);
   const room = useRoomLeftBy(overlayId);
   const insets = useSafeAreaInsets();
+  const width = Math.min(WIDEST, useWindowDimensions().width - 2 * SPACE.gap);
   const [held, setHeld] = useState<Notice | null>(null);
   useExpiry(notice, room === 'none' || held === notice);
   useEffect(() => () => endNotice(), []);
 
-  const sides = { left: insets.left + SPACE.gap, right: insets.right + SPACE.gap };
   const edge =
     typeof room === 'number'
       ? { bottom: insets.bottom + room + SPACE.gap }
@@ -104,10 +101,10 @@ export function NoticeBar({ overlayId, isLocked }: NoticeBarProps): ReactNode {
     <KeyboardStickyView
       enabled={room !== 'top'}
       offset={{ opened: insets.bottom }}
-      style={[styles.place, sides, edge]}
+      style={[CENTERED, { width }, edge]}
     >
       {/* A browser announces changes only in a region that was there before. */}
-      <View role="status" style={styles.region}>
+      <View role="status">
         {notice && room !== 'none' && !isLocked && <Bar notice={notice} onHold={setHeld} />}
       </View>
     </KeyboardStickyView>
