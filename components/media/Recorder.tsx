@@ -74,6 +74,8 @@ function Recorder({ attachments, field, onClose }: RecorderProps): ReactNode {
   }
 
   function leave(): void {
+    // It may still be starting, and must not record while the sheet slides away.
+    void microphone.abandon();
     takes.nameLatest(name);
     takes.end();
     onClose();
@@ -101,7 +103,8 @@ function Recorder({ attachments, field, onClose }: RecorderProps): ReactNode {
     // Stop may have been tapped a moment ago, and its take is still on the way.
     await until(microphone.state, ({ phase }) => phase !== 'stopping');
     await until(takes.state, (state) => !state.isStoring);
-    if (takes.latest?.stored !== null) leave();
+    const hasJustFailed = ![null, failure].includes(takes.state.get().failure);
+    if (!hasJustFailed) leave();
   }
 
   return (
