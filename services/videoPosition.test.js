@@ -4,7 +4,13 @@ import fc from 'fast-check';
 
 import phone from '@/testing/phone';
 
+import { importVideo } from './mediaImport';
 import { removeVideoPosition } from './videoPosition';
+
+// The player's stand-in cannot read a real container.
+jest.mock('@/device/videoFacts', () => ({
+  inspectVideo: async () => ({ durationMs: 3_000, poster: null }),
+}));
 
 const PLACE = '+47.9790-122.2021/';
 const FRAMES = 'the frames of the film';
@@ -117,4 +123,28 @@ test.each([
   ['an empty file', Buffer.alloc(0)],
 ])('%s stays as it is', async (_name, bytes) => {
   expect(await cleaned(bytes)).toEqual(bytes);
+});
+
+describe('a picked video', () => {
+  const pick = () => ({
+    uri: phone.cacheFile('mov', film({ inMovie: [box('udta', box('©xyz', PLACE))] })),
+  });
+
+  test('is stored without its position', async () => {
+    const { localUri, bytes } = await importVideo(pick(), 'The film');
+    const stored = fs.readFileSync(phone.mediaPath(localUri));
+    expect([stored.includes(PLACE), stored.includes(FRAMES)]).toEqual([false, true]);
+    expect(stored).toHaveLength(bytes);
+  });
+
+  test('is not kept if any write on the way fails', async () => {
+    await importVideo(pick(), 'The first');
+    const [kept, before] = [phone.mediaFiles(), phone.state.writes];
+    fs.rmSync(phone.mediaPath((await importVideo(pick(), 'The second')).localUri));
+    for (let nth = phone.state.writes - before; nth > 0; nth--) {
+      phone.breakWrite('fail', nth);
+      await expect(importVideo(pick(), 'The film')).rejects.toThrow();
+      expect(phone.mediaFiles()).toEqual(kept);
+    }
+  });
 });
