@@ -14,8 +14,6 @@ import { SPACE, TOUCH } from '@/constants/theme';
 import { Column, IconButton, Row, Text } from './themed';
 import { READABLE } from './themed/layout';
 
-export { READABLE };
-
 export function useAppNavigation(): StackNavigationProp<Routes> {
   return useNavigation<StackNavigationProp<Routes>>();
 }

@@ -21,13 +21,16 @@ function ProgressDialog({ title, percent, onCancel }: ProgressProps): ReactNode 
   const shown = useObservable(percent);
   useEffect(() => stayAwake('progress'), []);
   return (
-    <Dialog title={title} onClose={() => onCancel?.()}>
+    <Dialog
+      title={title}
+      onClose={() => onCancel?.()}
+      actions={onCancel && <Button label="Cancel" tone="neutral" onPress={onCancel} />}
+    >
       <Meter share={(shown ?? 0) / 100} />
       <Row>
         <Spinner label={title} />
         <Text quiet>{shown === null ? 'Working…' : `${shown}%`}</Text>
       </Row>
-      {onCancel && <Button label="Cancel" tone="neutral" onPress={onCancel} />}
     </Dialog>
   );
 }
