@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PAPER, RADIUS, SPACE, SWATCHES, TOUCH } from '@/constants/theme';
 
-import { useBottomBar } from '../overlay';
 import { Swatches } from '../Swatches';
 import { ChipLine, Column, Icon, Row, Touchable } from '../themed';
+import { BottomBar } from './BottomBar';
 import type { Ink } from './SketchPaper';
 
 export interface Pen extends Ink {
@@ -74,51 +73,42 @@ function Eraser(): ReactNode {
 }
 
 export function SketchTools({ pen, onChange }: { pen: Pen; onChange(pen: Pen): void }): ReactNode {
-  const { bottom } = useSafeAreaInsets();
-  useBottomBar(2 * TOUCH + 3 * SPACE.tight);
   const change = (settings: Partial<Pen>) => onChange({ ...pen, ...settings });
   return (
-    <Column backgroundColor="header" paddingBottom={bottom}>
-      <Column
-        readable
-        paddingVertical={SPACE.tight}
-        paddingHorizontal={SPACE.gap}
-        gap={SPACE.tight}
-      >
-        <Row justifyContent="space-between">
-          <Segments label="Tool">
-            <Segment label="Pen" selected={!pen.erases} onPress={() => change({ erases: false })}>
-              <Icon name="pencil" size={22} />
+    <BottomBar>
+      <Row justifyContent="space-between" padding={SPACE.hair}>
+        <Segments label="Tool">
+          <Segment label="Pen" selected={!pen.erases} onPress={() => change({ erases: false })}>
+            <Icon name="pencil" size={22} />
+          </Segment>
+          <Segment label="Eraser" selected={pen.erases} onPress={() => change({ erases: true })}>
+            <Eraser />
+          </Segment>
+        </Segments>
+        <Segments label="Width">
+          {Object.entries(WIDTHS).map(([name, width]) => (
+            <Segment
+              key={name}
+              label={name}
+              selected={width === pen.width}
+              onPress={() => change({ width })}
+            >
+              <Column
+                width={26}
+                height={width}
+                borderRadius={RADIUS.round}
+                backgroundColor="text"
+              />
             </Segment>
-            <Segment label="Eraser" selected={pen.erases} onPress={() => change({ erases: true })}>
-              <Eraser />
-            </Segment>
-          </Segments>
-          <Segments label="Width">
-            {Object.entries(WIDTHS).map(([name, width]) => (
-              <Segment
-                key={name}
-                label={name}
-                selected={width === pen.width}
-                onPress={() => change({ width })}
-              >
-                <Column
-                  width={26}
-                  height={width}
-                  borderRadius={RADIUS.round}
-                  backgroundColor="text"
-                />
-              </Segment>
-            ))}
-          </Segments>
-        </Row>
-        <ChipLine>
-          <Swatches
-            selected={pen.erases ? undefined : pen.color}
-            onSelect={(color) => change({ color, erases: false })}
-          />
-        </ChipLine>
-      </Column>
-    </Column>
+          ))}
+        </Segments>
+      </Row>
+      <ChipLine>
+        <Swatches
+          selected={pen.erases ? undefined : pen.color}
+          onSelect={(color) => change({ color, erases: false })}
+        />
+      </ChipLine>
+    </BottomBar>
   );
 }
