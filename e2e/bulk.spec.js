@@ -43,17 +43,22 @@ function countingFinger(app, page) {
 const expectCount = (app, count) =>
   expect(app.byTestId('item-count')).toHaveText(new RegExp(`^${count}\\b`));
 
+async function holdingFound(app, page) {
+  const finger = countingFinger(app, page);
+  await finger.tap(app.box('Search'));
+  await finger.type('Search', 'patrol');
+  await expectCount(app, 40);
+  await finger.holdRow();
+  return finger;
+}
+
 test.beforeEach(({ app }) => openShelfOf(app, FIELDS, FIGURES));
 
 test('40 figures that a search finds are put in Box 3, a new detail, within 8 taps', async ({
   app,
   page,
 }) => {
-  const finger = countingFinger(app, page);
-  await finger.tap(app.box('Search'));
-  await finger.type('Search', 'patrol');
-  await expectCount(app, 40);
-  await finger.holdRow();
+  const finger = await holdingFound(app, page);
   await finger.tap(app.button('Select all 40'), app.button('Set field'));
   await finger.tap(app.button('Add a detail'), app.button('Stored in'));
   await finger.type('Stored in', 'Box 3');
@@ -95,11 +100,7 @@ test('40 figures move to a new collection within 8 taps, and a double tap moves 
   app,
   page,
 }) => {
-  const finger = countingFinger(app, page);
-  await finger.tap(app.box('Search'));
-  await finger.type('Search', 'patrol');
-  await expectCount(app, 40);
-  await finger.holdRow();
+  const finger = await holdingFound(app, page);
   await finger.tap(
     app.button('Select all 40'),
     app.button('Move'),

@@ -4,6 +4,7 @@ import { isEqual, pick } from 'es-toolkit';
 import { displayValue, rulesOf } from '../fields';
 import { nameKey, optionErrorAmong } from '../naming';
 import type { FieldDef, Locale, Value } from '../types';
+import { hasOptions } from './traits';
 
 export interface Fit {
   /** As much as the field can hold. */
@@ -13,7 +14,6 @@ export interface Fit {
 
 const NO_FIT: Fit = { value: undefined, isWhole: false };
 
-const hasOptions = (field: FieldDef) => rulesOf(field).settings === 'options';
 const exported = (value: Value, field: FieldDef) => rulesOf(field).exportText(value, field, String);
 
 /** A place's label, for one, is not in its exported text. */

@@ -8,6 +8,7 @@ import { freeName } from '../naming';
 import type { FieldDef, Input, Template } from '../types';
 import { fitter } from './fitting';
 import type { Passage, PassageChoices } from './passage';
+import { hasOptions } from './traits';
 
 /** Undefined where the other field cannot hold all of it. */
 function inputAcross(input: Input, from: FieldDef, to: FieldDef, { locale }: PassageChoices) {
@@ -46,8 +47,7 @@ export function movedDraft(
     const across = to && input !== undefined ? inputAcross(input, from, to, choices) : undefined;
     if (to && across !== undefined) {
       moved.inputs[to.id] = across;
-      const isChoice = rulesOf(to).settings === 'options';
-      const missing = isChoice ? difference(across as string[], to.options) : [];
+      const missing = hasOptions(to) ? difference(across as string[], to.options) : [];
       if (missing.length) moved.addedOptions[to.id] = missing;
       continue;
     }

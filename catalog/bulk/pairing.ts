@@ -1,7 +1,7 @@
 // Which field of another collection stands for each of this one's.
-import { rulesOf } from '../fields';
 import { sameName } from '../naming';
 import type { FieldDef } from '../types';
+import { holdsFiles } from './traits';
 
 type Match = (from: FieldDef, to: FieldDef) => boolean;
 
@@ -9,8 +9,6 @@ type Match = (from: FieldDef, to: FieldDef) => boolean;
 export const currenciesDiffer: Match = (from, to) =>
   Boolean(from.isMoney && to.isMoney && from.currency && to.currency) &&
   from.currency !== to.currency;
-
-const holdsFiles = (field: FieldDef) => Boolean(rulesOf(field).mediaKind);
 
 const areNamesakes: Match = (from, to) => sameName(from.name, to.name) && !(from.role && to.role);
 

@@ -5,7 +5,6 @@ import { LIMITS } from '@/constants/limits';
 import { Refusal } from '@/utils/errors';
 import { thousands } from '@/utils/words';
 
-import { rulesOf } from '../fields';
 import { lengthError } from '../fields/typedText';
 import { titleOf } from '../items';
 import { NOTES_SPEC, noteLine, notesFieldOf, withNoteLines } from '../keptInNotes';
@@ -14,6 +13,7 @@ import { withFields, type FieldSpec } from '../templates';
 import type { FieldDef, Locale, Template, Value, Values } from '../types';
 import { fitter, wholeText, withOptionsFor, type Fit } from './fitting';
 import { currenciesDiffer, labelledName, pairFields } from './pairing';
+import { hasOptions, holdsFiles, mustHoldValue } from './traits';
 
 export interface PassageChoices {
   /** Otherwise what has no field or option is kept in the notes. Files always get a field. */
@@ -76,7 +76,7 @@ export class Passage {
       const to = paired && choices.addsMissing ? this.addOptions(from, paired, held) : paired;
       return { from, to, fit: fitter(from, to), misfits: 0 };
     });
-    const required = target.fields.filter((field) => field.required && !rulesOf(field).isYesOrNo);
+    const required = target.fields.filter(mustHoldValue);
     this.lacking = new Map(required.map((field) => [field, 0]));
   }
 
@@ -104,7 +104,6 @@ export class Passage {
   }
 
   private addFieldsFor(unpaired: FieldDef[], pairs: Map<string, FieldDef>): void {
-    const holdsFiles = (field: FieldDef) => Boolean(rulesOf(field).mediaKind);
     // Where room is short it goes to files and a title, and the last place to the notes.
     const isCrowded = this.fields.length + unpaired.length >= LIMITS.fields;
     const urgency = (field: FieldDef) => (holdsFiles(field) ? 0 : field.role === 'title' ? 1 : 2);
@@ -121,7 +120,7 @@ export class Passage {
   }
 
   private addOptions(from: FieldDef, to: FieldDef, held: Values[]): FieldDef {
-    if (rulesOf(to).settings !== 'options') return to;
+    if (!hasOptions(to)) return to;
     const values = held.map((one) => one[from.id]).filter((value) => value !== undefined);
     return (this.fields[this.fields.indexOf(to)] = withOptionsFor(values, from, to));
   }

@@ -1,8 +1,8 @@
 // One change to one field of many items.
 import { isEqual } from 'es-toolkit';
 
-import { rulesOf } from '../fields';
 import type { FieldDef, Value } from '../types';
+import { mustHoldValue } from './traits';
 
 export type Setting =
   /** Without a value it clears the field. */
@@ -15,12 +15,6 @@ export interface Outcome {
   /** Left alone because the field is required and would be empty. */
   spared: number;
 }
-
-/** Files belong to one item each. */
-export const isSettable = (field: Pick<FieldDef, 'type'>): boolean => !rulesOf(field).mediaKind;
-
-export const mustHoldValue = (field: FieldDef): boolean =>
-  field.required && !rulesOf(field).isYesOrNo;
 
 const isSame = (one: Value | undefined, other: Value | undefined) =>
   one === other || (typeof one === 'object' && isEqual(one, other));

@@ -31,8 +31,8 @@ export interface Move extends Chosen {
 export interface Moved {
   undo: Undo;
   template: Template;
-  /** Of the first item, or of its copy. */
-  itemId: string;
+  /** The first item as it arrived, or its copy. */
+  item: ItemRecord;
 }
 
 interface MovePlan {
@@ -104,7 +104,7 @@ async function carryOut(
   const undo = await writeUndoably(async (sql): Promise<Batch> => {
     const plan = await planMove(sql, move, job);
     const { items, drafts } = await batchFor(plan);
-    outcome = { template: plan.template.after, itemId: items[0]!.after!.id };
+    outcome = { template: plan.template.after, item: items[0]!.after! };
     return { templates: [plan.template], items, drafts };
   }, job);
   return { ...outcome, undo };

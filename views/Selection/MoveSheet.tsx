@@ -2,7 +2,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { Spinner } from '@/components/Loaded';
-import { Sheet, type Close } from '@/components/overlay';
+import { Sheet } from '@/components/overlay';
 import { withProgressIfLong } from '@/components/overlay/withProgressIfLong';
 import { Problem } from '@/components/Problem';
 import { Button, Column, ListRow, SwitchRow, Text } from '@/components/themed';
@@ -31,7 +31,7 @@ interface MoveProps {
   chosen: Chosen;
   /** "3 items", or one item's title. */
   what: string;
-  onClose: Close<MoveDone>;
+  onDone(done: MoveDone): Promise<void>;
 }
 
 function Confirmation({
@@ -39,7 +39,7 @@ function Confirmation({
   what,
   way,
   picked,
-  onClose,
+  onDone,
 }: MoveProps & { way: Way; picked: Picked }): ReactNode {
   const [addsMissing, setAddsMissing] = useState(true);
   const move = { ...chosen, to: picked.to, addsMissing };
@@ -47,8 +47,9 @@ function Confirmation({
   const { run, doing, done } = WAYS[way];
   const { submit, isBusy, failure } = useSubmit(async (opensItem: boolean) => {
     const moved = await withProgressIfLong(doing, (job) => run(move, job));
-    const message = `${done} ${what} to ${picked.name}`;
-    onClose({ ...moved, message, isCopy: way === 'Copy', opensItem });
+    // Over the editor the notice stays one line high, clear of the field being filled in.
+    const message = opensItem ? done : `${done} ${what} to ${picked.name}`;
+    await onDone({ ...moved, message, isCopy: way === 'Copy', opensItem });
   });
   const itemCount = chosen.seqs.length;
   const disabled = isBusy || !forecast;
@@ -60,8 +61,8 @@ function Confirmation({
       {forecast && <MoveForecast forecast={forecast} itemCount={itemCount} />}
       {(hasAdditions || !addsMissing) && (
         <SwitchRow
-          label="Add missing fields and options"
-          help="Otherwise their values go in the notes"
+          label="Add what is missing"
+          help="Or else keep it in the notes"
           isOn={addsMissing}
           onChange={setAddsMissing}
         />
@@ -88,11 +89,15 @@ function Confirmation({
   );
 }
 
-export function MoveSheet({ suggested, ...props }: MoveProps & { suggested?: Picked }): ReactNode {
+export function MoveSheet({
+  suggested,
+  onClose,
+  ...props
+}: MoveProps & { suggested?: Picked; onClose(): void }): ReactNode {
   const [way, setWay] = useState<Way>('Move');
   const [picked, setPicked] = useState(suggested);
   return (
-    <Sheet title={`${way} ${props.what}`} closeLabel="Cancel" onClose={() => props.onClose()}>
+    <Sheet title={`${way} ${props.what}`} closeLabel="Cancel" onClose={onClose}>
       <RadioChips
         label="Move or copy"
         options={['Move', 'Copy']}

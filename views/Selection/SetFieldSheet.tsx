@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 
-import { isSettable } from '@/catalog/bulk/setting';
+import { holdsFiles } from '@/catalog/bulk/traits';
 import { rulesOf } from '@/catalog/fields';
 import type { FieldDef, Template } from '@/catalog/types';
-import { Sheet, runOrTell, type Close } from '@/components/overlay';
+import { Sheet, runOrTell } from '@/components/overlay';
 import { Button, Chip, Row } from '@/components/themed';
 import { newId } from '@/device/crypto';
 import type { Chosen } from '@/hooks/useBulkWrites';
@@ -16,17 +16,23 @@ import { SettingForm, type FieldSet } from './SettingForm';
 interface SetFieldSheetProps {
   template: Template;
   chosen: Chosen;
-  onClose: Close<FieldSet>;
+  onDone(done: FieldSet): Promise<void>;
+  onClose(): void;
 }
 
-export function SetFieldSheet({ template, chosen, onClose }: SetFieldSheetProps): ReactNode {
+export function SetFieldSheet({
+  template,
+  chosen,
+  onDone,
+  onClose,
+}: SetFieldSheetProps): ReactNode {
   const [field, setField] = useState<FieldDef>();
   const { fields } = template;
 
   async function addDetail(): Promise<void> {
     const spec = await askForDetail(fields, 'The whole collection gets this field when you apply.');
     if (!spec) return;
-    if (!isSettable(spec))
+    if (holdsFiles(spec))
       throw new Refusal('Pictures and recordings are added one item at a time, in its editor.');
     setField({ ...spec, id: newId(), collectionId: chosen.collectionId, order: fields.length });
   }
@@ -36,11 +42,11 @@ export function SetFieldSheet({ template, chosen, onClose }: SetFieldSheetProps)
       title={`Set field on ${counted(chosen.seqs.length, 'item')}`}
       closeLabel="Cancel"
       isPinned={Boolean(field)}
-      onClose={() => onClose()}
+      onClose={onClose}
     >
       <Row wrap role="radiogroup" aria-label="Field">
         {/* The others make way, so that the input and Apply fit above the keyboard. */}
-        {(field ? [field] : fields.filter(isSettable)).map((one) => (
+        {(field ? [field] : fields.filter((one) => !holdsFiles(one))).map((one) => (
           <Chip
             key={one.id}
             role="radio"
@@ -53,7 +59,7 @@ export function SetFieldSheet({ template, chosen, onClose }: SetFieldSheetProps)
         {field && <Chip label="Another field" tone="action" onPress={() => setField(undefined)} />}
       </Row>
       {field ? (
-        <SettingForm key={field.id} chosen={chosen} field={field} onApplied={onClose} />
+        <SettingForm key={field.id} chosen={chosen} field={field} onDone={onDone} />
       ) : (
         <Button
           label="Add a detail"

@@ -1,21 +1,21 @@
 // The field's own input, what applying it would do, and Apply.
+import { union } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 
-import { mustHoldValue, outcomeOf, type Outcome, type Setting } from '@/catalog/bulk/setting';
+import { outcomeOf, type Outcome, type Setting } from '@/catalog/bulk/setting';
+import { hasOptions, mustHoldValue } from '@/catalog/bulk/traits';
 import { rulesOf } from '@/catalog/fields';
 import { withOptionChosen } from '@/catalog/fields/choices';
-import { optionError } from '@/catalog/naming';
+import { typedOption } from '@/catalog/typedOption';
 import type { FieldDef, Input } from '@/catalog/types';
 import { viewsOf } from '@/components/fields';
 import { withProgressIfLong } from '@/components/overlay/withProgressIfLong';
 import { Problem } from '@/components/Problem';
-import { Button, Column, ErrorText, Text } from '@/components/themed';
-import { SPACE } from '@/constants/theme';
+import { Button, Labelled, Text } from '@/components/themed';
 import { deviceLocale } from '@/device/locale';
 import { setField, useHoldings, type Chosen, type Undo } from '@/hooks/useBulkWrites';
 import { useSubmit } from '@/hooks/useSubmit';
-import { Refusal } from '@/utils/errors';
-import { cleanText, counted, thousands } from '@/utils/words';
+import { counted, thousands } from '@/utils/words';
 
 import { RadioChips } from './RadioChips';
 
@@ -27,9 +27,9 @@ export interface FieldSet {
 type Mode = 'Set' | 'Add' | 'Remove' | 'Clear';
 
 function modesFor(field: FieldDef): Mode[] {
-  const { settings, isYesOrNo } = rulesOf(field);
-  const byOption: Mode[] = settings === 'options' && !field.chooseOne ? ['Add', 'Remove'] : [];
-  return isYesOrNo || mustHoldValue(field) ? ['Set', ...byOption] : ['Set', ...byOption, 'Clear'];
+  const byOption: Mode[] = hasOptions(field) && !field.chooseOne ? ['Add', 'Remove'] : [];
+  const clears = !rulesOf(field).isYesOrNo && !mustHoldValue(field);
+  return clears ? ['Set', ...byOption, 'Clear'] : ['Set', ...byOption];
 }
 
 /** An empty input asks for nothing: clearing has to be chosen. */
@@ -62,10 +62,10 @@ function inWords({ changed, replaced, spared }: Outcome, mode: Mode, { name }: F
 interface SettingFormProps {
   chosen: Chosen;
   field: FieldDef;
-  onApplied(done: FieldSet): void;
+  onDone(done: FieldSet): Promise<void>;
 }
 
-export function SettingForm({ chosen, field: given, onApplied }: SettingFormProps): ReactNode {
+export function SettingForm({ chosen, field: given, onDone }: SettingFormProps): ReactNode {
   const [field, setGrown] = useState(given);
   const [mode, setMode] = useState<Mode>('Set');
   const [input, setInput] = useState(rulesOf(given).blank);
@@ -84,14 +84,12 @@ export function SettingForm({ chosen, field: given, onApplied }: SettingFormProp
       setField(chosen, field, setting, job),
     );
     const verb = mode === 'Clear' ? 'Cleared' : mode === 'Set' ? 'Set' : 'Changed';
-    onApplied({ message: `${verb} ${field.name} on ${counted(undo.itemCount, 'item')}`, undo });
+    await onDone({ message: `${verb} ${field.name} on ${counted(undo.itemCount, 'item')}`, undo });
   });
 
   function addOption(typed: string): void {
-    const refusal = optionError(typed, field.options);
-    if (refusal) throw new Refusal(refusal);
-    const option = cleanText(typed);
-    setGrown({ ...field, options: [...field.options, option] });
+    const option = typedOption(typed, field.options);
+    setGrown({ ...field, options: union(field.options, [option]) });
     setInput(withOptionChosen(input as string[], option, field));
   }
 
@@ -101,7 +99,7 @@ export function SettingForm({ chosen, field: given, onApplied }: SettingFormProp
         <RadioChips label="Change" options={modes} selected={mode} onChange={setMode} />
       )}
       {mode !== 'Clear' && (
-        <Column gap={SPACE.tight}>
+        <Labelled label={field.name} error={showsError ? error : undefined}>
           <Input
             field={field}
             value={input}
@@ -114,8 +112,7 @@ export function SettingForm({ chosen, field: given, onApplied }: SettingFormProp
             onAddOption={mode === 'Remove' ? undefined : addOption}
             onChange={setInput}
           />
-          <ErrorText>{showsError ? error : undefined}</ErrorText>
-        </Column>
+        </Labelled>
       )}
       {outcome && (
         <Text quiet role="status" aria-live="polite">

@@ -1,5 +1,4 @@
 // What can be done to a selection, or to one item, each with its question, progress and Undo.
-import { fieldWithRole } from '@/catalog/roles';
 import type { Collection, Template } from '@/catalog/types';
 import { confirmLoss, present, runOrTell } from '@/components/overlay';
 import { withProgressIfLong } from '@/components/overlay/withProgressIfLong';
@@ -12,7 +11,6 @@ import { counted } from '@/utils/words';
 
 import { MoveSheet, type MoveDone } from './MoveSheet';
 import { SetFieldSheet } from './SetFieldSheet';
-import type { FieldSet } from './SettingForm';
 
 export interface Target {
   template: Template;
@@ -39,13 +37,11 @@ export interface ItemActions {
 const chosenIn = ({ template, seqs }: Target) => ({ collectionId: template.collection.id, seqs });
 const nameOf = ({ title, seqs }: Target) => (title ? `“${title}”` : counted(seqs.length, 'item'));
 
-function editorAtPrice({
-  template: { collection, fields },
-  itemId,
-}: MoveDone): Routes['ItemEditor'] {
-  const field =
-    fieldWithRole('paid', fields) ?? fields.find(({ isMoney, type }) => isMoney || type === 'date');
-  return { collectionId: collection.id, itemId, fieldId: field?.id };
+/** In Sold that may be the price it fetched rather than the one that was paid. */
+function editorAtPrice({ template: { fields }, item }: MoveDone): Routes['ItemEditor'] {
+  const wanted = fields.filter(({ isMoney, type }) => isMoney || type === 'date');
+  const field = wanted.find(({ id }) => item.values[id] === undefined) ?? wanted[0];
+  return { collectionId: item.collectionId, itemId: item.id, fieldId: field?.id };
 }
 
 /** Call it from a screen. */
@@ -60,29 +56,35 @@ export function useItemActions(): ItemActions {
     offerUndo(message, undo);
   }
 
-  async function setField(target: Target): Promise<void> {
-    const done = await present<FieldSet>((close) => (
-      <SetFieldSheet template={target.template} chosen={chosenIn(target)} onClose={close} />
+  // A sheet can be dismissed while its write is under way, so its answer cannot carry the outcome.
+  const setField = (target: Target) =>
+    void present((close) => (
+      <SetFieldSheet
+        template={target.template}
+        chosen={chosenIn(target)}
+        onClose={close}
+        onDone={({ message, undo }) => {
+          close();
+          return finish(target, message, undo, false);
+        }}
+      />
     ));
-    if (done) await finish(target, done.message, done.undo, false);
-  }
 
-  async function move({ to, open, ...target }: MoveTarget): Promise<void> {
-    const suggested = to && { to: { collectionId: to.id }, name: to.name };
-    const done = await present<MoveDone>((close) => (
+  const pushEditor = (route: Routes['ItemEditor']) => navigation.push('ItemEditor', route);
+  const move = ({ to, open = pushEditor, ...target }: MoveTarget) =>
+    void present((close) => (
       <MoveSheet
         chosen={chosenIn(target)}
         what={nameOf(target)}
-        suggested={suggested}
+        suggested={to && { to: { collectionId: to.id }, name: to.name }}
         onClose={close}
+        onDone={async (done) => {
+          close();
+          await finish(target, done.message, done.undo, !done.isCopy);
+          if (done.opensItem) open(editorAtPrice(done));
+        }}
       />
     ));
-    if (!done) return;
-    await finish(target, done.message, done.undo, !done.isCopy);
-    if (!done.opensItem) return;
-    if (open) open(editorAtPrice(done));
-    else navigation.push('ItemEditor', editorAtPrice(done));
-  }
 
   async function remove(target: Target): Promise<void> {
     const what = nameOf(target);
@@ -94,8 +96,8 @@ export function useItemActions(): ItemActions {
   }
 
   return {
-    setField: (target) => runOrTell('Could not set the field', () => setField(target)),
-    move: (target) => runOrTell('Could not move', () => move(target)),
+    setField,
+    move,
     remove: (target) => runOrTell('Could not delete', () => remove(target)),
   };
 }
