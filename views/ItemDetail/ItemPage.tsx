@@ -36,7 +36,7 @@ type Edit = ItemPageProps['onEdit'];
 /** What fits half the width of a small phone in two lines. */
 const SHORT_VALUE = /^.{0,22}$/;
 const SPOKEN_LENGTH = 2_000;
-const FACE_HEIGHT = 168;
+const FACE_HEIGHT = 216;
 
 const styles = StyleSheet.create({
   face: { width: '100%', height: FACE_HEIGHT, borderRadius: RADIUS.card },
@@ -96,7 +96,7 @@ function Faceplate({
   const [photos] = fieldsHolding('photo', fields);
   return (
     <Column>
-      <ItemFace values={values} fields={fields} size={FACE_HEIGHT} style={styles.face} />
+      <ItemFace values={values} fields={fields} size={FACE_HEIGHT * 0.8} style={styles.face} />
       {photos && (
         <Button
           small
