@@ -1,5 +1,5 @@
 // Exact sums of a money field over any rows. An amount is per copy.
-import { derivedFromList, emptyList, startsOf, type KeyList } from './index/keyList';
+import { derivedFromList, emptyList, type KeyList } from './index/keyList';
 import { ranksOf } from './index/ranking';
 import { fromUnits, toUnits } from './numbers';
 import type { FieldDef } from './types';
@@ -29,26 +29,35 @@ export interface Sum {
   holders: number;
 }
 
-/** Below this a double holds every whole number, and a value scales to its units without error. */
-const EXACT_BELOW = 1e14;
+// Rows hold 32-bit units, of which a double adds up millions without error. Two values are marks.
+const NO_AMOUNT = -(2 ** 31);
+const TOO_LARGE = NO_AMOUNT + 1;
 const NO_NUMBERS = emptyList();
 
 const placesOf = (numbers: Numbers | undefined) => numbers?.field.decimals ?? 0;
 
-function scaleRows({ money, quantity, lastRow }: Amounts): Float64Array {
+function scaleRows({ money, quantity, lastRow }: Amounts): Int32Array {
   const [moneyScale, copyScale] = [10 ** placesOf(money), 10 ** placesOf(quantity)];
-  const units = new Float64Array(lastRow + 1).fill(money ? NaN : copyScale);
-  for (const numbers of [money, quantity]) {
-    if (!numbers) continue;
-    const [{ keys, rows }, starts, { round }] = [numbers.list, startsOf(numbers.list), Math];
+  const [{ round }, least, most] = [Math, TOO_LARGE, -TOO_LARGE];
+  const units = new Int32Array(lastRow + 1).fill(money ? NO_AMOUNT : copyScale);
+  if (money) {
+    const { keys, sizes, rows } = money.list;
     for (let key = 0, at = 0, count = keys.length; key < count; key++) {
-      const end = starts[key + 1]!;
-      if (numbers === money) {
-        const each = round((keys[key] as number) * moneyScale) * copyScale;
-        while (at < end) units[rows[at++]!] = each;
-      } else {
-        const copies = round((keys[key] as number) * copyScale);
-        for (; at < end; at++) units[rows[at]!] = round(units[rows[at]!]! / copyScale) * copies;
+      const scaled = round((keys[key] as number) * moneyScale) * copyScale;
+      const each = scaled > least && scaled < most ? scaled : least;
+      for (const end = at + sizes[key]!; at < end; at++) units[rows[at]!] = each;
+    }
+  }
+  if (quantity) {
+    const { keys, sizes, rows } = quantity.list;
+    for (let key = 0, at = 0, count = keys.length; key < count; key++) {
+      const copies = round((keys[key] as number) * copyScale);
+      for (const end = at + sizes[key]!; at < end; at++) {
+        const row = rows[at]!;
+        const each = units[row]!;
+        if (each <= least) continue;
+        const all = (each / copyScale) * copies;
+        units[row] = all > least && all < most ? all : least;
       }
     }
   }
@@ -56,11 +65,11 @@ function scaleRows({ money, quantity, lastRow }: Amounts): Float64Array {
 }
 
 const memoryOf = derivedFromList(() =>
-  derivedFromList(() => ({ places: -1, units: new Float64Array(0) as Float64Array })),
+  derivedFromList(() => ({ places: -1, units: new Int32Array(0) as Int32Array })),
 );
 
-/** By row: the amount times the copies, in units, or NaN. It is rounded past `EXACT_BELOW`. */
-export function unitsByRow(amounts: Amounts): Float64Array {
+/** By row: the amount times the copies, in units. */
+function unitsByRow(amounts: Amounts): Int32Array {
   const { money, quantity, lastRow } = amounts;
   const memory = memoryOf(money?.list ?? NO_NUMBERS)(quantity?.list ?? NO_NUMBERS);
   const places = placesOf(money) * 100 + placesOf(quantity);
@@ -78,22 +87,23 @@ function exactUnits(numbers: Numbers | undefined, row: number, lastRow: number):
 /** A sum of units. It shows no more decimals than the money has, unless a part of a copy needs them. */
 export function sumFrom({ money, quantity }: Amounts, units: bigint, holders: number): Sum {
   const decimals = placesOf(money) + placesOf(quantity);
-  let [shown, places] = [units, decimals];
+  let shown = units;
+  let places = decimals;
   for (; places > placesOf(money) && shown % 10n === 0n; places--) shown /= 10n;
   return { units, decimals, sum: fromUnits(shown, places), holders };
 }
 
 export function sumOf(amounts: Amounts, rows: ArrayLike<number>): Sum {
   const { money, quantity, lastRow } = amounts;
-  const [byRow, most, least] = [unitsByRow(amounts), EXACT_BELOW, -EXACT_BELOW];
+  const byRow = unitsByRow(amounts);
+  const tooLarge = TOO_LARGE;
   let large = 0n;
   let small = 0;
   let holders = rows.length;
   for (let at = 0, count = holders; at < count; at++) {
     const part = byRow[rows[at]!]!;
-    const next = small + part;
-    if (next < most && next > least) small = next;
-    else if (part !== part) holders--;
+    if (part > tooLarge) small += part;
+    else if (part < tooLarge) holders--;
     else large += exactUnits(money, rows[at]!, lastRow) * exactUnits(quantity, rows[at]!, lastRow);
   }
   return sumFrom(amounts, large + BigInt(small), holders);
@@ -101,13 +111,12 @@ export function sumOf(amounts: Amounts, rows: ArrayLike<number>): Sum {
 
 /** Value less paid, over the rows that have both. */
 export function gainOf(value: Amounts, paid: Amounts, rows: ArrayLike<number>): Sum {
-  const [values, prices] = [unitsByRow(value), unitsByRow(paid)];
+  const [values, prices, none] = [unitsByRow(value), unitsByRow(paid), NO_AMOUNT];
   const room = new Int32Array(rows.length);
   let holders = 0;
   for (let at = 0, count = rows.length; at < count; at++) {
     const row = rows[at]!;
-    const both = values[row]! + prices[row]!;
-    if (both === both) room[holders++] = row;
+    if (values[row] !== none && prices[row] !== none) room[holders++] = row;
   }
   const finer = placesOf(value.money) > placesOf(paid.money) ? value : paid;
   const unitsOf = (amounts: Amounts) =>

@@ -8,7 +8,7 @@ import { rulesOf } from './fields';
 import { colorOfOption, optionMark } from './fields/choices';
 import type { Filter } from './filters';
 import type { Group } from './groups';
-import { rowsIn, spanBetween, type KeyList } from './index/keyList';
+import type { KeyList } from './index/keyList';
 import { sameName } from './naming';
 import { fieldWithRole } from './roles';
 import type { FieldDef } from './types';
@@ -58,13 +58,19 @@ function addedUp(bars: Bar[]): Pick<Sum, 'units' | 'holders'> & { count: number 
 /** What a chart's bars add up, and the sum of that over all the listed rows. */
 export type Measure = { amounts: Amounts; whole: Sum } | null;
 
-/** A bar for each of the list's groups that has listed rows. */
+function listedAmong(rows: number[], from: number, below: number, { marks }: Listed): number[] {
+  if (!marks) return rows.slice(from, below);
+  const kept = [];
+  for (let at = from; at < below; at++) if (marks[rows[at]!]) kept.push(rows[at]!);
+  return kept;
+}
+
+/** A bar for each of the list's groups that has listed rows. The groups ascend, as the index does. */
 export function barsOf(groups: Group[], list: KeyList, listed: Listed, measure: Measure): Bar[] {
-  const { seqs, marks } = listed;
-  const bars = groups.map(({ label, filter, isEmpties }): Bar => {
-    const range = filter.kind === 'groups' && filter.groups[0];
-    const held = range ? rowsIn(list, spanBetween(list, range.from, range.to)) : [];
-    const rows = marks ? held.filter((row) => marks[row]) : held;
+  let next = 0;
+  const bars = groups.map(({ label, filter, isEmpties, count }): Bar => {
+    const rows =
+      filter.kind === 'groups' ? listedAmong(list.rows, next, (next += count), listed) : [];
     const amount = measure && sumOf(measure.amounts, rows);
     return { label, filter, isEmpties, count: rows.length, amount };
   });
@@ -72,7 +78,7 @@ export function barsOf(groups: Group[], list: KeyList, listed: Listed, measure: 
   const rest = bars.find(({ filter }) => filter.kind !== 'groups');
   if (rest) {
     const { count, units, holders } = addedUp(bars);
-    rest.count = seqs.length - count;
+    rest.count = listed.seqs.length - count;
     rest.amount =
       measure &&
       sumFrom(measure.amounts, measure.whole.units - units, measure.whole.holders - holders);

@@ -10,7 +10,7 @@ const inWords = (total: MoneyTotal) =>
   `${total.field.role === 'paid' ? 'paid' : 'worth'} ${showTotal(total, deviceLocale())}`;
 
 /** By collection: "worth $1,234.50", or "paid $80.00" where no item has a value. */
-export function useCollectionValues(areCollectionsShown: boolean): Record<string, string> {
+export function useCollectionValues(areCollectionsShown = true): Record<string, string> {
   const isFocused = useIsFocused();
   const { data } = useQuery({
     queryKey: ['collections', 'values'],

@@ -26,5 +26,3 @@ export async function exportCsv(
   });
   return () => shareExport(name, 'csv');
 }
-
-export { exportPdf } from './exportPdf';

@@ -114,6 +114,7 @@ describe('against a plain model', () => {
   const sometimes = (arbitrary) => fc.option(arbitrary, { nil: undefined, freq: 3 });
   const cents = fc.oneof(
     { weight: 9, arbitrary: fc.integer({ min: -500, max: 3_000 }) },
+    { weight: 1, arbitrary: fc.integer({ min: -3e8, max: 3e8 }) },
     { weight: 1, arbitrary: fc.integer({ min: 1e13, max: 9e14 }) },
   );
   const amount = cents.map((units) => units / 100);

@@ -6,6 +6,7 @@ import { pictureFields } from '@/catalog/pdf/layouts';
 import type { Template } from '@/catalog/types';
 import { FieldChecklist } from '@/components/FieldChecklist';
 import { LoadedScreen } from '@/components/Loaded';
+import { BottomBar } from '@/components/media/BottomBar';
 import { withProgress } from '@/components/overlay';
 import { Problem } from '@/components/Problem';
 import { Screen, ScrollBody } from '@/components/Screen';
@@ -122,16 +123,18 @@ function ExportForm({ template, isOfSelection }: ExportFormProps): ReactNode {
             )}
           </Card>
         )}
-        <Column gap={SPACE.gap}>
-          {count !== undefined && (
-            <Text quiet>
-              {`${counted(count, isOfSelection ? 'selected item' : 'item')}, in the current sort order.`}
-            </Text>
-          )}
+      </ScrollBody>
+      <BottomBar>
+        <Column gap={SPACE.hair} padding={SPACE.hair}>
           <Problem error={tried === choices && failure} />
+          <Text small quiet centered>
+            {count === undefined
+              ? 'Counting…'
+              : `${counted(count, isOfSelection ? 'selected item' : 'item')}, in the current sort order.`}
+          </Text>
           <Button label="Export and share" icon="share" tone="confirm" onPress={() => submit()} />
         </Column>
-      </ScrollBody>
+      </BottomBar>
     </Screen>
   );
 }

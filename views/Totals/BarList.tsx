@@ -2,7 +2,16 @@ import { useState, type ReactNode } from 'react';
 
 import { tintOfSeries } from '@/catalog/face';
 import { sharesOf, type Bar, type Chart } from '@/catalog/charts';
-import { Button, Meter, Row, Text, Touchable, usePalette, useTint } from '@/components/themed';
+import {
+  Button,
+  Column,
+  Meter,
+  Row,
+  Text,
+  Touchable,
+  usePalette,
+  useTint,
+} from '@/components/themed';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { counted, thousands } from '@/utils/words';
 
@@ -10,6 +19,8 @@ import { amountOf, barInWords, type OpenBar } from './barWords';
 
 const FIRST_SHOWN = 8;
 const STEP = 100;
+/** Holds "9,999 items", so that the bars have one length. */
+const COUNT_WIDTH = 76;
 
 interface BarListProps {
   chart: Chart;
@@ -30,21 +41,24 @@ function BarRow({
     <Touchable
       aria-label={barInWords(bar, chart)}
       onPress={() => onOpen(chart.field, bar)}
-      gap={SPACE.hair}
       paddingHorizontal={SPACE.gap}
-      paddingVertical={SPACE.tight}
+      paddingVertical={SPACE.hair}
       borderRadius={RADIUS.chip}
     >
-      <Row alignItems="baseline">
-        <Text flexShrink={1} numberOfLines={2} quiet={bar.isEmpties}>
+      <Row alignItems="flex-end">
+        <Text flex={1} numberOfLines={2} quiet={bar.isEmpties}>
           {bar.label}
-        </Text>
-        <Text small quiet flexGrow={1} flexShrink={0}>
-          {counted(bar.count, 'item')}
         </Text>
         <Text flexShrink={0}>{amountOf(bar, chart)}</Text>
       </Row>
-      <Meter share={share} color={bar.isEmpties ? quiet : strong} />
+      <Row>
+        <Column flex={1}>
+          <Meter share={share} color={bar.isEmpties ? quiet : strong} />
+        </Column>
+        <Text small quiet minWidth={COUNT_WIDTH} textAlign="right">
+          {counted(bar.count, 'item')}
+        </Text>
+      </Row>
     </Touchable>
   );
 }

@@ -63,7 +63,11 @@ export function Headline({ totals, conditions, onOpen }: HeadlineProps): ReactNo
           const label = showLacking(sum, count);
           const filter = { kind: 'presence', hasValue: false } as const;
           return (
-            <Figure key={field.id} label={moneyLabel(field)} amount={showTotal(sum, locale)}>
+            <Figure
+              key={field.id}
+              label={moneyLabel(field)}
+              amount={holders ? showTotal(sum, locale) : 'None yet'}
+            >
               {holders < count && (
                 <OpeningRow label={label} onPress={() => onOpen(field, { label, filter })} />
               )}

@@ -81,7 +81,11 @@ function Body({ template }: { template: Template }): ReactNode {
       )}
       {spending && <Spending chart={spending} onOpen={open} />}
       {choices.filter(hasValues).map((chart) => (
-        <Section key={chart.field.id} title={chart.field.name} help={chart.money?.name}>
+        <Section
+          key={chart.field.id}
+          title={chart.field.name}
+          help={chart.money && `Items, with their ${chart.money.name}`}
+        >
           <BarList chart={chart} measure="count" onOpen={open} />
         </Section>
       ))}
