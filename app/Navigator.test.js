@@ -1,4 +1,4 @@
-// Every screen besides the editor, reached through the app's own navigation.
+// The screens without tests of their own, reached through the app's own navigation.
 import fs from 'node:fs';
 import path from 'node:path';
 
@@ -51,134 +51,15 @@ const FIGURES = [
   { Name: 'Rex', Series: 'Toys', Condition: ['Mint'] },
 ];
 
-describe('Collections', () => {
-  test('refuses an empty name, and starts a Blank collection with no fields', async () => {
-    await openApp();
-    await tapAll('Create', 'Create collection');
-    expect(alerts()).toHaveLength(1);
-    await type('Collection name', 'Wishlist');
-    await select('Blank');
-    await tapAll('Create collection', /^Wishlist, /, 'Add');
-    expect(screen.getByText(/no fields yet/)).toBeVisible();
-  });
-
-  test('a long press renames, duplicates the template and deletes', async () => {
-    await givenShelf(FIGURES);
-    await openApp();
-    await fire(control(/^Shelf, 3 items/), 'longPress');
-    await tap('Rename');
-    await type('Collection name', 'Attic');
-    await tapAll('Rename', 'Actions for Attic', 'Duplicate template');
-    await type('Collection name', 'Wishlist');
-    await tapAll('Create collection', 'Actions for Attic', 'Delete');
-    expect(screen.getByText(/deletes its 3 items/)).toBeVisible();
-    await tap('Delete collection');
-    expect(maybeControl(/^Attic, /)).toBeNull();
-    expect(control(/^Wishlist, 0 items/)).toBeVisible();
-    expect(phone.mediaFiles()).toEqual([]);
-  });
-});
-
-describe('Collection view', () => {
-  test('switches to another collection from its title', async () => {
-    await givenShelf(FIGURES);
-    await createShelf(FIGURE_DEFAULT, 'Wishlist');
-    await openApp();
-    await tapAll(/^Shelf, /, 'Switch collection: Shelf');
-    await select('Wishlist');
-    expect(screen.getByText('No items')).toBeVisible();
-  });
-
-  test('sorts on two levels with empty values last, and remembers it', async () => {
-    await openShelf(FIGURES);
-    await tap(/^Sort: /);
-    await select('Series');
-    await select('Descending');
-    await tap('Then by');
-    await select('Purchase price');
-    await select('Ascending');
-    await tap('Done');
-    expect(titles()).toEqual(['Cowboy', 'Rex', 'Knight']);
-    await killAndReopen();
-    await tap(/^Shelf, /);
-    expect(titles()).toEqual(['Cowboy', 'Rex', 'Knight']);
-  });
-
-  test('filters combine, show as chips and clear', async () => {
-    await openShelf(FIGURES);
-    await tap('Filter');
-    await tick('Mint');
-    await type('Purchase price from', '4');
-    await tap('Done');
-    expect([titles(), textsOf('item-count')]).toEqual([['Cowboy'], ['1 of 3']]);
-    await tap(/^Remove filter Purchase price/);
-    expect(titles()).toEqual(['Rex', 'Cowboy']);
-
-    await type('Search', 'knight');
-    expect(screen.getByText('No matches')).toBeVisible();
-    await tap('Clear filters');
-    expect(titles()).toEqual(['Knight']);
-  });
-
-  test('shows a grid, and a table of chosen columns that sorts by its headings', async () => {
-    await openShelf(FIGURES);
-    await tap('View: List');
-    await select('Grid');
-    expect(titles()).toEqual(['Rex', 'Knight', 'Cowboy']);
-    await tapAll('View: Grid', 'Table columns');
-    await tick('Purchase price');
-    await tick('Series');
-    await tapAll('Done', 'Purchase price column');
-    expect(titles()).toEqual(['Cowboy', 'Knight', 'Rex']);
-    expect(screen.getByText('12.50')).toBeVisible();
-    expect(screen.queryByText('Castle')).toBeNull();
-    await killAndReopen();
-    await tap(/^Shelf, /);
-    expect(control('View: Table')).toBeVisible();
-  });
-
-  test('table columns widen with the system’s text size', async () => {
-    const fontScale = jest.spyOn(PixelRatio, 'getFontScale').mockReturnValue(1.5);
-    await openShelf(FIGURES);
-    await tap('View: List');
-    await select('Table');
-    expect(control('Name column')).toHaveStyle({ width: 225 });
-    expect(screen.getByText('Cowboy')).toHaveStyle({ width: 225 });
-    fontScale.mockRestore();
-  });
-
-  test('a long list scrolls to its last row', async () => {
-    await openShelf(Array.from({ length: 300 }, (_, index) => ({ Name: `Figure ${index}` })));
-    expect(titles()[0]).toBe('Figure 299');
-    let [list] = screen.getAllByTestId('item-row');
-    while (list.type !== 'RCTScrollView') list = list.parent;
-    // FlashList's jest setup measures every row as 100 high and the list as 900.
-    await fire(list, 'scroll', { nativeEvent: { contentOffset: { y: 300 * 100 - 900 } } });
-    expect(titles().at(-1)).toBe('Figure 0');
-    expect(titles().length).toBeLessThan(30);
-  });
-
-  test('totals follow the search', async () => {
-    await openShelf(FIGURES);
-    await tapAll('Menu', 'Totals');
-    expect(screen.getByText('17.50')).toBeVisible();
-    await tap('Back');
-    await type('Search', 'toys');
-    await tapAll('Menu', 'Totals');
-    expect(screen.getByText('5.00')).toBeVisible();
-    expect(screen.getByText('1 item without one')).toBeVisible();
-  });
-});
-
 describe('Item detail', () => {
   test('hides empty fields, and duplicates an item with its own files', async () => {
     await openShelf(FIGURES);
     await openItem('Cowboy');
-    expect(screen.getByText('Series')).toBeVisible();
+    expect(screen.getByText('Purchase price')).toBeVisible();
     expect(screen.queryByText('Notes')).toBeNull();
-    await tap('Duplicate');
+    await tapAll('Menu', 'Duplicate');
     expect(phone.mediaFiles()).toHaveLength(8);
-    await tapAll('Delete', 'Delete item');
+    await tapAll('Menu', 'Delete', 'Delete item');
     expect(titles()).toEqual(['Rex', 'Knight', 'Cowboy']);
     expect(phone.mediaFiles()).toHaveLength(4);
   });
@@ -279,23 +160,6 @@ describe('Map', () => {
   });
 });
 
-test('Export prints the chosen fields of the searched items to a PDF', async () => {
-  await openShelf(FIGURES);
-  await type('Search', 'toys');
-  await tapAll('Menu', 'Export');
-  await select('PDF');
-  await tick('Purchase price');
-  await tap('Export and share');
-  const html = phone.state.printed.join();
-  const holds = (text) => html.includes(text);
-  expect(['Cowboy', 'Rex', 'data:image/jpeg', 'Knight', '5.00'].filter(holds)).toEqual([
-    'Cowboy',
-    'Rex',
-    'data:image/jpeg',
-  ]);
-  expect(phone.state.shared.map(({ mimeType }) => mimeType)).toEqual(['application/pdf']);
-});
-
 describe('Settings', () => {
   test('the theme reaches the system’s own controls and is remembered', async () => {
     const setScheme = jest.spyOn(Appearance, 'setColorScheme');
@@ -311,7 +175,7 @@ describe('Settings', () => {
   test('a backup restores beside the original, and another file is refused', async () => {
     await givenShelf(FIGURES);
     await openApp();
-    await tapAll('Settings', 'Back up');
+    await tapAll('Settings', 'Back up', 'Yes, it is saved');
     expect(screen.getByText(/^Last backup made/)).toBeVisible();
     phone.willPickDocument(Buffer.from('a shopping list'));
     await tap('Restore backup');

@@ -90,14 +90,15 @@ export function LongList<T>({
     return heading === index ? 0 : (list.current!.getLayout(heading)?.height ?? 0);
   }
 
-  /** The first entry of which at least half is in view. */
-  function topAt(offset: number): T | undefined {
+  /** Reports the first entry of which at least half is in view. */
+  function reportTop(offset: number): void {
     const first = list.current!.getFirstVisibleIndex();
     const isSeen = (index: number) => {
       const layout = list.current!.getLayout(index);
-      return !layout || layout.y + layout.height / 2 > offset + coverOver(index);
+      return layout && layout.y + layout.height / 2 > offset + coverOver(index);
     };
-    return given[[first, first + 1].find(isSeen) ?? first + 2];
+    const top = given[[first, first + 1, first + 2].find(isSeen) ?? -1];
+    if (top) onTopChange?.(top);
   }
 
   function pursueJump(): void {
@@ -131,13 +132,13 @@ export function LongList<T>({
     },
   }));
 
+  const shownSubject = useRef(subject);
   useLayoutEffect(() => {
-    const flashList = list.current;
-    return () => {
-      jump.current = null;
-      if (isScrolled.get()) flashList?.scrollToOffset({ offset: 0, animated: false });
-    };
-  }, [subject, isScrolled]);
+    if (subject === shownSubject.current) return;
+    shownSubject.current = subject;
+    jump.current = null;
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [subject]);
 
   const renderEntry = useCallback<NonNullable<typeof renderItem>>(
     (info) =>
@@ -164,7 +165,9 @@ export function LongList<T>({
       onCommitLayoutEffect={() => {
         if (!given.length || !list.current) return;
         blankHeight.set(Math.round((data.length - given.length) * meanHeight()));
-        pursueJump();
+        const offset = list.current.getAbsoluteLastScrollOffset();
+        if (jump.current) pursueJump();
+        else if (offset > 0) reportTop(offset);
       }}
       onScrollBeginDrag={() => void (jump.current = null)}
       onScroll={({ nativeEvent: { contentOffset } }) => {
@@ -172,8 +175,7 @@ export function LongList<T>({
         if (!given.length || !list.current) return;
         if (contentOffset.y > 0) reach(contentOffset.y / meanHeight());
         settleJump(contentOffset.y);
-        const top = onTopChange && topAt(contentOffset.y);
-        if (top) onTopChange(top);
+        reportTop(contentOffset.y);
       }}
       {...rest}
     />

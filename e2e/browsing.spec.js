@@ -1,3 +1,4 @@
+const { version } = require('../package.json');
 const { openShelfOf } = require('./support/backup');
 const { expect, test } = require('./support/test');
 
@@ -19,9 +20,12 @@ test('"Then by" breaks ties, and a table heading sorts', async ({ app, page }) =
   await openShelfOf(app, FIELDS, FIGURES);
   await app.tap(/^Sort/);
   await app.control('radio', 'Series').click();
+  await app.tap(/^Level 2: Number/);
+  await app.control('radio', 'Price').click();
   await app.tap('Then by');
   await app.control('radio', 'Number').click();
   await app.tap('Done');
+  await expect(app.button(/^Sort: Series, Price, Number/)).toBeVisible();
   await app.expectTitles(['Spider-Woman', 'Pokémon', 'Spider-Man', 'O’Hara']);
   await app.chooseView('Grid');
   await app.expectTitles(['Spider-Woman', 'Pokémon', 'Spider-Man', 'O’Hara']);
@@ -36,7 +40,7 @@ test('"Then by" breaks ties, and a table heading sorts', async ({ app, page }) =
   await expect(app.button('Price column')).toBeVisible();
 });
 
-test('search, filters and totals combine', async ({ app }) => {
+test('search and filters combine', async ({ app }) => {
   await openShelfOf(app, FIELDS, FIGURES);
   for (const [Search, title] of [
     ['pokemon', 'Pokémon'],
@@ -48,9 +52,7 @@ test('search, filters and totals combine', async ({ app }) => {
     await app.expectTitles([title]);
   }
   await app.fill({ Search: 'spider' });
-  await app.tap('Menu', 'Totals');
-  await expect(app.control('dialog', 'Totals')).toContainText(/2 items.*Price0\.30.*Mint1Loose1/);
-  await app.tap('Done', 'Filter');
+  await app.tap('Filter');
   await app.control('checkbox', 'Mint').click();
   await app.fill({ 'Price to': '0,15' });
   await app.tap('Done');
@@ -70,7 +72,7 @@ test('coming back from an edit keeps the scroll position, and a new sort starts 
     Array.from({ length: 600 }, (_, index) => ({ Name: `Figure ${index}` })),
   );
   await app.byTestId('item-row').first().hover();
-  await page.mouse.wheel(0, 76 * 300);
+  await page.mouse.wheel(0, 80 * 300);
   const row = app.byTestId('item-row').filter({ hasText: 'Figure 296' });
   await expect(row).toBeInViewport();
   await page.waitForTimeout(500);
@@ -140,7 +142,7 @@ test('a theme applies at once and lasts', async ({ app, page }) => {
   await titleColor().toHaveCSS('color', 'rgb(23, 23, 23)');
   await page.emulateMedia({ colorScheme: 'dark' });
   await titleColor().toHaveCSS('color', 'rgb(255, 255, 255)');
-  await expect(app.text('Collectible Catalog 1.0.0')).toBeVisible();
+  await expect(app.text(`Collectible Catalog ${version}`)).toBeVisible();
 });
 
 test('a second tab says that the catalogue is open elsewhere', async ({ app, page, context }) => {

@@ -1,5 +1,6 @@
 const { openShelfOf } = require('./support/backup');
 const { expect, test } = require('./support/test');
+const { Touch } = require('./support/touch');
 
 const COUNT = 5000;
 /** Several screens of rows, and far fewer than lie between two frames of a drag. */
@@ -56,3 +57,112 @@ for (const view of ['List', 'Grid', 'Table']) {
     }).toPass();
   });
 }
+
+test.describe('with a finger', () => {
+  test.use({ hasTouch: true });
+
+  const WAVE_FIELDS = ['Name', 'Series', 'Stored in', 'Gift from'].map((name) => ({
+    name,
+    type: 'text',
+    showInList: true,
+  }));
+  // 290 waves of ten, and a hundred figures without a series.
+  const WAVES = Array.from({ length: 3000 }, (_, index) => ({
+    Name: `Figure ${index}`,
+    ...(index < 2900 && { Series: `Wave ${Math.floor(index / 10)}` }),
+  }));
+
+  async function openWaves(app) {
+    await openShelfOf(app, WAVE_FIELDS, WAVES);
+    await app.sortBy('Series', 'Ascending');
+  }
+
+  /** The heading that is drawn uppermost, and the first title that shows whole under it. */
+  const atTop = (page) =>
+    page.evaluate(() => {
+      const uncovered = (id) =>
+        [...document.querySelectorAll(`[data-testid="${id}"]`)]
+          .map((node) => ({ node, box: node.getBoundingClientRect() }))
+          .filter(({ node, box }) =>
+            node.contains(document.elementFromPoint(box.x + 5, box.y + box.height / 2)),
+          )
+          .sort((one, other) => one.box.y - other.box.y || one.box.x - other.box.x)[0]?.node
+          .textContent;
+      return [uncovered('group-header')?.replace(/\s/g, ' '), uncovered('item-title')];
+    });
+
+  test('the jump index lands on a group in every view, and a change of view stays there', async ({
+    app,
+    page,
+  }) => {
+    const touch = new Touch(page);
+    const handle = app.button('Jump to a group');
+    await openWaves(app);
+    for (const view of ['List', 'Grid', 'Table']) {
+      await app.chooseView(view);
+      await touch.tap(handle);
+      await touch.tap(app.button('No series · 100'));
+      await expect.poll(() => atTop(page)).toEqual(['No series · 100', 'Figure 2900']);
+
+      await touch.down(handle);
+      await touch.move({ dy: -200 });
+      const bubble = app.byTestId('jump-bubble');
+      const wave = Number(/Wave (\d+)10 items/.exec(await bubble.textContent())[1]);
+      await touch.move({ dx: -120 });
+      await touch.move({ dy: -36 });
+      await expect(bubble).toContainText(`Wave ${wave - 2}`);
+      await touch.up();
+      await expect
+        .poll(() => atTop(page))
+        .toEqual([`Wave ${wave - 2} · 10`, `Figure ${(wave - 2) * 10}`]);
+    }
+
+    await page.mouse.move(100, 500);
+    await page.mouse.wheel(0, 4 * 44);
+    await expect.poll(async () => (await atTop(page))[1]).toMatch(/4$/);
+    const place = await atTop(page);
+    for (const view of ['Grid', 'Large grid', 'List']) await app.chooseView(view);
+    await expect.poll(() => atTop(page)).toEqual(place);
+  });
+
+  test('the table’s title column stays as the rest slides, and its last row clears the + button', async ({
+    app,
+    page,
+  }) => {
+    const touch = new Touch(page);
+    await openWaves(app);
+    await app.chooseView('Table');
+    await touch.swipe(app.text(/^Figure 5$/), { dx: -70 });
+    const leftOf = async (locator) => (await locator.boundingBox()).x;
+    await expect.poll(() => leftOf(app.button(/^Series column/))).toBeLessThan(120);
+    await expect.poll(() => leftOf(app.text(/^Figure 5$/))).toBeCloseTo(13, 0);
+
+    await app.sortBy('Gift from', 'Ascending');
+    await expect(app.button(/^Gift from column/)).toBeInViewport({ ratio: 0.99 });
+    const last = app.text(/^Figure 2999$/);
+    await expect(async () => {
+      await dragScrollbar(page, [1]);
+      const [row, plus] = [
+        await last.boundingBox({ timeout: 500 }),
+        await app.button('Add item').boundingBox(),
+      ];
+      expect(row.y + row.height).toBeLessThan(plus.y);
+    }).toPass();
+  });
+
+  test('a hold selects, a swipe does not, and the browser’s Back leaves selecting', async ({
+    app,
+    page,
+  }) => {
+    const touch = new Touch(page);
+    await openWaves(app);
+    await touch.hold(app.text(/^Figure 1$/));
+    await touch.tap(app.text(/^Figure 3$/));
+    await expect(app.text('2 selected')).toBeVisible();
+    await touch.swipe(app.text(/^Figure 5$/), { dy: -200 });
+    await touch.tap(app.button('Select all 3,000'));
+    await expect(app.text('3,000 selected')).toBeVisible();
+    await page.goBack();
+    await expect(app.button('Add item')).toBeVisible();
+  });
+});

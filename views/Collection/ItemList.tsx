@@ -54,6 +54,7 @@ export const ItemList = memo(function ItemList({
 }: { listing: Listing } & Pick<ViewChoices, 'viewMode' | 'gridSize'>): ReactNode {
   const { template } = listing.query;
   const list = useRef<LongListRef>(null);
+  const jumps = useRef(0);
   const { width, fontScale } = useWindowDimensions();
   const { bottom, left, right } = useSafeAreaInsets();
   const room = width - left - right;
@@ -96,9 +97,13 @@ export const ItemList = memo(function ItemList({
     [listing, viewMode, gridSize, room, abreast],
   );
 
+  /** The rows are read first, so that they are drawn once. A later jump overtakes this one. */
   function jumpTo(position: number): void {
-    listing.rows.reach(position).catch(reportError);
-    list.current?.jumpTo(lines.lineAt(position));
+    const turn = ++jumps.current;
+    listing.rows
+      .reach(position)
+      .then(() => turn === jumps.current && list.current?.jumpTo(lines.lineAt(position)))
+      .catch(reportError);
   }
 
   const items = (
