@@ -28,3 +28,9 @@ test('several documents can be picked, or none', async () => {
   expect((await pickDocuments()).map(({ name }) => name)).toEqual(['a.jpg', 'b.jpg']);
   expect([await pickDocuments(), await pickDocument()]).toEqual([[], undefined]);
 });
+
+test('a double tap opens one picker', async () => {
+  phone.willPickDocument('', 'Shelf.csv');
+  const picked = await Promise.all([pickDocument(), pickDocument()]);
+  expect(picked).toEqual([expect.objectContaining({ name: 'Shelf.csv' }), undefined]);
+});

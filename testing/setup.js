@@ -20,6 +20,10 @@ jest.mock('expo-screen-capture', () => require('./standIns/screenCapture'));
 jest.mock('expo-secure-store', () => require('./standIns/secureStore'));
 jest.mock('expo-sharing', () => require('./standIns/sharing'));
 
+// Hermes has neither.
+delete globalThis.CompressionStream;
+delete globalThis.DecompressionStream;
+
 phone.state.skipsSync = true;
 beforeEach(phone.reset);
 afterAll(phone.dispose);

@@ -1,12 +1,11 @@
 // Adds a backup's collections beside the existing ones: files first, then one transaction.
-import { chunk, sumBy, uniq } from 'es-toolkit';
+import { sumBy, uniq } from 'es-toolkit';
 
 import type { BackedUpCollection } from '@/catalog/backupFormat';
 import { BackupReading } from '@/catalog/backupReading';
 import { renewed } from '@/catalog/backupRenewing';
 import { freeName } from '@/catalog/naming';
 import type { Sql } from '@/db/connection';
-import { BATCH_SIZE } from '@/db/items';
 import { readAllTemplates } from '@/db/templates';
 import { writeView } from '@/db/viewChoices';
 import { newId } from '@/device/crypto';
@@ -32,6 +31,8 @@ export interface Restored {
   files: number;
 }
 
+/** Few enough that items of 50 fields leave the screen a turn, without a JIT. */
+const ITEMS_AT_ONCE = 125;
 const CHANGED_TEXT = 'Some of its text, which may be restored with a mistake in it';
 
 /** A name that is taken gets a number. The backup's own collections may share one. */
@@ -53,7 +54,9 @@ function batchOf(sql: Sql, shelves: BackedUpCollection[], onItems: (count: numbe
     async items(apply) {
       for (const [at, { template, view, renewItem }] of copies.entries()) {
         await writeView(sql, template.collection.id, view);
-        for (const some of chunk(shelves[at]!.items, BATCH_SIZE)) {
+        // Taken out of the list, so that what has been stored need not stay in memory.
+        for (const { items } = shelves[at]!; items.length;) {
+          const some = items.splice(0, ITEMS_AT_ONCE);
           await apply(some.map((item) => ({ after: renewItem(item) })));
           onItems(some.length);
         }
@@ -91,6 +94,7 @@ async function restoreFrom(file: FileReader, job: RestoreJob): Promise<Restored>
     });
     const losses = uniq([...reading.losses, ...lostFiles, ...(isIntact ? [] : [CHANGED_TEXT])]);
     await agreeToLosses(losses, shelves.length > 0, job);
+    const mediaCount = countMedia();
     await write(async (sql) => {
       await giveFreeNames(sql, shelves);
       return batchOf(sql, shelves, (count) =>
@@ -101,7 +105,7 @@ async function restoreFrom(file: FileReader, job: RestoreJob): Promise<Restored>
       collectionNames: shelves.map(({ collection }) => collection.name),
       items,
       drafts: sumBy(shelves, ({ drafts }) => drafts.length),
-      files: countMedia(),
+      files: mediaCount,
     };
   });
 }

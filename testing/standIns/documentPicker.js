@@ -9,8 +9,14 @@ function assetOf({ name, content }, copyToCacheDirectory) {
   return { uri, name, size: Buffer.byteLength(content) };
 }
 
+let isOpen = false;
+
 module.exports = {
   async getDocumentAsync({ copyToCacheDirectory = true, multiple = false } = {}) {
+    if (isOpen) throw new Error('Different document picking in progress.');
+    isOpen = true;
+    await Promise.resolve();
+    isOpen = false;
     const picked = state.documentPicks.shift()?.slice(0, multiple ? undefined : 1);
     if (!picked) return { canceled: true, assets: null };
     return { canceled: false, assets: picked.map((file) => assetOf(file, copyToCacheDirectory)) };
