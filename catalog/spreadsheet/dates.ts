@@ -5,6 +5,7 @@ import { DAY_MS } from './clock';
 
 export type DateOrder = 'dayFirst' | 'monthFirst';
 
+const LONGEST_DATE = 60;
 const TIME_OF_DAY =
   /[T ,]+(\d\d?:\d\d(?::\d\d)?)(?:\.\d+)?\s*([ap]m)?\s*(?:Z|UTC|[+-]\d\d:?\d\d)?$/i;
 const YEAR_FIRST = /^(\d{4}) ?[-/.年] ?(\d\d?) ?[-/.月] ?(\d\d?)[.日]?$/;
@@ -56,7 +57,11 @@ function readSpelledOut(text: string): string | null {
   return nameFirst && dateOf(nameFirst[3], monthNamed(nameFirst[1]!), nameFirst[2]);
 }
 
-const withoutTime = (text: string) => (text.includes(':') ? text.replace(TIME_OF_DAY, '') : text);
+function withoutTime(text: string): string {
+  // Looking for a time in a long text would take far longer than the text.
+  if (text.length > LONGEST_DATE) return '';
+  return text.includes(':') ? text.replace(TIME_OF_DAY, '') : text;
+}
 
 export const isDayNumber = (text: string): boolean => SERIAL.test(text);
 

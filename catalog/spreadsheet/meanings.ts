@@ -1,4 +1,6 @@
 // What a column's name says about it.
+import { LIMITS } from '@/constants/limits';
+
 import { fold } from '../folding';
 import { ROLE_RULES } from '../roles';
 import { FIGURE_DEFAULT, READY_MADE_DETAILS, fieldSpec, type FieldSpec } from '../templates';
@@ -7,7 +9,7 @@ import type { FieldDef, Role } from '../types';
 /** By the usual field's name, the likeliest first. */
 const SYNONYMS: Record<string, string> = {
   Name: 'title, figure name, item name, product name, pop name, character name, character, figure, titel, nom, nombre, nome, naam, 名前',
-  Series: 'line, franchise, product line, license, licence, serie, reihe, シリーズ',
+  Series: 'line, franchise, product line, license, licence, collection, serie, reihe, シリーズ',
   Number:
     '#, no, nr, num, box number, box #, box no, pop number, pop #, item number, item #, figure number, ref number, nummer, numero',
   'Box code': '',
@@ -53,6 +55,7 @@ const MEANINGS = new Map<string, Meaning>(
 );
 
 export function meaningOf(name: string): Meaning | undefined {
+  if (name.length > LIMITS.nameLength) return undefined;
   // "Price (€)" and "Price in EUR" are a price.
   const withoutUnit = name.replace(/\s*(?:\(.*\)|\[.*\]|(?: in)? (?:USD|EUR|GBP))$/i, '');
   return MEANINGS.get(headingKey(withoutUnit));

@@ -2,6 +2,7 @@
 import { fold } from '../folding';
 
 const PICTURE = /\.(?:jpe?g|png|hei[cf]|webp|gif|avif|bmp|tiff?)$/i;
+const DEEPEST_PATH = 8;
 const STORED_NAME = /^[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}\.\w{1,5}$/;
 
 export const isWebAddress = (text: string): boolean => /^(?:https?:\/\/|www\.)/i.test(text);
@@ -21,7 +22,7 @@ export function fileNamesIn(text: string): string[] {
 
 /** From the most exact: the path, its shorter endings, and then each without its extension. */
 function spellingsOf(path: string): string[] {
-  const parts = fold(path).split(/[\\/]/);
+  const parts = fold(path).split(/[\\/]/).slice(-DEEPEST_PATH);
   const endings = parts.map((_, from) => parts.slice(from).join('/'));
   return [...new Set([...endings, ...endings.map((ending) => ending.replace(PICTURE, ''))])];
 }

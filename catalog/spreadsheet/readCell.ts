@@ -1,6 +1,8 @@
 // Reads a cell into a field. Spellings peculiar to spreadsheets come first, then the type's rules.
 import { memoize } from 'es-toolkit';
 
+import { cleanText } from '@/utils/words';
+
 import { rulesOf } from '../fields';
 import { EXPORT_LOCALE, type Parsed } from '../fields/rules';
 import { fold } from '../folding';
@@ -57,7 +59,7 @@ const choices: Reader = (field) => {
   );
   return (cell) => {
     const text = cellText(cell);
-    const options = [splitList(text), text.split(/ *[;,|/] */)]
+    const options = [splitList(text), text.split(/[;,|/]/).map(cleanText)]
       .map((parts) => parts.map(optionFor))
       .find((found): found is string[] => found.every(Boolean));
     return options ? accepted(options, field) : readExported(text, field);

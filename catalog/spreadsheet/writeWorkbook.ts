@@ -67,7 +67,7 @@ const COLUMNS: { [T in FieldType]?: (field: FieldDef) => ExcelColumn<ValueByType
 function escaped(text: string): string {
   return text.replace(
     /_(?=x[\da-f]{4})|[\ufffe\uffff]/gi,
-    (character) => `_x${character.charCodeAt(0).toString(16).padStart(4, '0')}_`,
+    (character) => `_x${character.charCodeAt(0).toString(16).toUpperCase().padStart(4, '0')}_`,
   );
 }
 
