@@ -72,10 +72,3 @@ export async function duplicateItem(itemId: string): Promise<string> {
   );
   return copyId;
 }
-
-export function deleteItem(itemId: string): Promise<void> {
-  return write(async (sql) => {
-    const before = await readRecord(sql, itemId);
-    return { items: before ? [{ before }] : [] };
-  });
-}
