@@ -5,13 +5,13 @@ import path from 'node:path';
 import { screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import Constants from 'expo-constants';
-import { Appearance, PixelRatio, Platform } from 'react-native';
+import { Appearance, Platform } from 'react-native';
 
-import { FIGURE_DEFAULT, fieldSpec } from '@/catalog/templates';
+import { fieldSpec } from '@/catalog/templates';
 import { viewsOf } from '@/components/fields';
 import { listCollections } from '@/services/collections';
 import { replacePin } from '@/services/pin';
-import { createShelf, valuesOf } from '@/testing/catalog';
+import { valuesOf } from '@/testing/catalog';
 import phone from '@/testing/phone';
 import {
   alerts,
@@ -33,8 +33,6 @@ import {
   tap,
   tapAll,
   textBox,
-  textsOf,
-  tick,
   titles,
   type,
 } from '@/testing/ui/app';

@@ -11,7 +11,7 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform, View, type ViewStyle } from 'react-native';
 
 import { useObservable } from '@/hooks/useObservable';
 import { firstPast } from '@/utils/lists';
@@ -22,7 +22,9 @@ const FIRST_REACH = 50;
 const LOOK_AHEAD = 150;
 /** The phones' default. The browser's is twice that, and every row drawn ahead delays a sort. */
 const DRAW_DISTANCE = 250;
-const NOT_ANCHORED = { disabled: true };
+const NOT_FOLLOWING_ROWS = { disabled: true };
+/** A browser would keep the blank in view as entries take its place, and so run to the end. */
+const NO_ANCHOR = Platform.select({ web: { overflowAnchor: 'none' } as ViewStyle });
 const STICKING = { useNativeDriver: Platform.OS !== 'web' };
 
 export interface LongListRef {
@@ -159,9 +161,10 @@ export function LongList<T>({
       stickyHeaderIndices={sticky}
       stickyHeaderConfig={STICKING}
       drawDistance={DRAW_DISTANCE}
-      maintainVisibleContentPosition={NOT_ANCHORED}
+      maintainVisibleContentPosition={NOT_FOLLOWING_ROWS}
       keyboardShouldPersistTaps="handled"
       ListFooterComponent={footer}
+      ListFooterComponentStyle={NO_ANCHOR}
       onCommitLayoutEffect={() => {
         if (!given.length || !list.current) return;
         blankHeight.set(Math.round((data.length - given.length) * meanHeight()));

@@ -159,7 +159,8 @@ test.describe('with a finger', () => {
     await touch.hold(app.text(/^Figure 1$/));
     await touch.tap(app.text(/^Figure 3$/));
     await expect(app.text('2 selected')).toBeVisible();
-    await touch.swipe(app.text(/^Figure 5$/), { dy: -200 });
+    await touch.drag(app.text(/^Figure 5$/), { x: 100, y: 300 }, 0);
+    await expect(app.text('2 selected')).toBeVisible();
     await touch.tap(app.button('Select all 3,000'));
     await expect(app.text('3,000 selected')).toBeVisible();
     await page.goBack();

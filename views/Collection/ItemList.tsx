@@ -118,7 +118,7 @@ export const ItemList = memo(function ItemList({
       renderItem={renderLine}
       onTopChange={({ start, count }) => {
         // Within one line of tiles the item stays the same, or each change of view would drift.
-        if (top.get() < start || top.get() >= start + count) top.set(start);
+        if (top.get() < start || top.get() >= start + (count || abreast)) top.set(start);
       }}
       keyboardDismissMode="on-drag"
       contentContainerStyle={{ paddingBottom: FLOATING_CLEARANCE + bottom }}

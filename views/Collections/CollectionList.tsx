@@ -26,7 +26,7 @@ export function ImportButton(props: Partial<ButtonProps>): ReactNode {
 
 export function CollectionList({ collections }: { collections: CollectionOverview[] }): ReactNode {
   const { bottom } = useSafeAreaInsets();
-  const values = useCollectionValues(true);
+  const values = useCollectionValues();
   const names = collections.map(({ name }) => name);
   return (
     <FlashList
