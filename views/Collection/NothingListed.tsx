@@ -56,7 +56,7 @@ export function NothingListed({ listing, onAdd }: NothingListedProps): ReactNode
       >
         <Button label="Add" icon="add" tone="confirm" onPress={() => onAdd()} />
         <Button
-          label="Import a list"
+          label="Import spreadsheet"
           icon="document-attach"
           tone="clear"
           onPress={() => pickAndImport(collectionId)}

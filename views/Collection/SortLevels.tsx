@@ -104,7 +104,7 @@ export function DirectionChoice({
     >
       {DIRECTIONS.map(([direction, label]) => {
         const isChosen = direction === level?.direction;
-        const words = level ? directionWords({ ...level, direction }) : label;
+        const words = level && directionWords({ ...level, direction });
         return (
           <Touchable
             key={direction}
@@ -117,15 +117,22 @@ export function DirectionChoice({
             row
             centered
             flex={1}
-            gap={SPACE.hair}
+            gap={SPACE.tight}
             paddingHorizontal={SPACE.hair}
             borderRadius={RADIUS.control}
             onPress={() => onChange(direction)}
           >
             <Icon name={ARROWS[direction]} size={16} />
-            <Text small bold={isChosen} numberOfLines={2} flexShrink={1}>
-              {words}
-            </Text>
+            <Column flexShrink={1}>
+              <Text small bold>
+                {label}
+              </Text>
+              {words && (
+                <Text small quiet numberOfLines={1}>
+                  {words}
+                </Text>
+              )}
+            </Column>
           </Touchable>
         );
       })}

@@ -105,7 +105,7 @@ export function CollectionRow({ collection, value, takenNames }: CollectionRowPr
           <Text bold large numberOfLines={2}>
             {name}
           </Text>
-          <Text small>{facts.join(' · ')}</Text>
+          <Text small>{facts.map((fact) => fact.replaceAll(' ', '\u00a0')).join(' · ')}</Text>
           <Text small quiet>
             {updated}
           </Text>
