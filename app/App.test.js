@@ -146,7 +146,7 @@ test('acceptance check 9: offline, adding, editing and deleting last through a r
   await type('Name', 'Dinosaur');
   await tapAll('Save', 'Back');
   await openItem('Cowboy');
-  await tapAll('Delete', 'Delete item');
+  await tapAll('Menu', 'Delete', 'Delete item');
   expect(titles()).toEqual(['Space Ranger', 'Dinosaur']);
 
   await killAndReopen();

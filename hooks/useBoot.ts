@@ -25,16 +25,18 @@ export type Boot =
   | { phase: 'failed'; error: unknown }
   | Ready;
 
+/** The sweep grows with the catalogue, so the first screen reads ahead of it. */
+const TIDY_AFTER_MS = 250;
+
 const boot = observable<Boot>({ phase: 'opening' });
 
 const fail = (error: unknown) => boot.set({ phase: 'failed', error });
 
 async function open(wasReplaced: boolean): Promise<void> {
   boot.set({ phase: 'opening' });
-  const { followsLoss } = await openCatalog({
-    onProgress: (done, total) =>
-      boot.set({ phase: 'updating', percent: Math.floor((done / total) * 100) }),
-  });
+  const onProgress = (done: number, total: number) =>
+    boot.set({ phase: 'updating', percent: Math.floor((done / total) * 100) });
+  const { followsLoss } = await openCatalog({ onProgress }, TIDY_AFTER_MS);
   const store = await loadStore();
   boot.set({ phase: 'ready', store, queryClient: createQueryClient(), wasReplaced, followsLoss });
 }

@@ -6,7 +6,7 @@ import { readDrafts } from '@/db/drafts';
 import { forgetIndexes } from '@/db/index/cache';
 import { rebuildDerivedTables } from '@/db/index/rebuild';
 import { DATABASE_VERSION, migrate, readVersion } from '@/db/migrations';
-import { readSetting } from '@/db/settings';
+import { readSetting, writeSetting } from '@/db/settings';
 import { releaseSpace } from '@/db/space';
 import { readAllTemplates } from '@/db/templates';
 import { files } from '@/device/files';
@@ -22,6 +22,7 @@ import { groupCountsAs } from '@/utils/words';
 import { EditorSession } from './editor/session';
 import { noteFailure } from './errorLog';
 import { sweepStrayFiles } from './mediaFiles';
+import { cleanOlderVideos } from './olderVideos';
 import { loadPin } from './pin';
 import { adoptLeftFiles, damagedCollections, mendAndReport } from './recovery';
 import { endUndo } from './writing';
@@ -48,7 +49,10 @@ async function prepareDatabase(job: Job): Promise<{ followsLoss: boolean }> {
   const version = await readVersion();
   let followsLoss = false;
   if (version > 0 && version < DATABASE_VERSION) job.onProgress?.(0, 1);
-  await migrate(async (sql) => void (followsLoss = await adoptLeftFiles(sql)));
+  await migrate(async (sql) => {
+    await writeSetting(sql, 'videosHaveNoPosition', true);
+    followsLoss = await adoptLeftFiles(sql);
+  });
   if ((await withSql((sql) => readSetting(sql, 'indexVersion'))) !== INDEX_VERSION) {
     // Without its derived tables, a database of release 1.0.0 is at its smallest.
     await releaseSpace();
@@ -69,12 +73,12 @@ async function prepareDespiteDamage(job: Job): Promise<{ followsLoss: boolean }>
 export interface Opened {
   /** It was created just now, beside the files of one that was lost. */
   followsLoss: boolean;
-  /** Resolves once stray files have been cleared. */
+  /** Resolves once stray files have been cleared and older videos cleaned. */
   tidied: Promise<unknown>;
 }
 
 /** Resolves when the app is usable. Only an upgrade or a repair reports progress. */
-export async function openCatalog(job: Job = {}): Promise<Opened> {
+export async function openCatalog(job: Job = {}, tidyAfterMs = 0): Promise<Opened> {
   groupCountsAs(deviceLocale().tag);
   onFirstDamage(null);
   damagedCollections.set([]);
@@ -87,7 +91,8 @@ export async function openCatalog(job: Job = {}): Promise<Opened> {
   await recoverInterruptedPicks().catch(noteFailure);
   // Not sooner than the next launch: the app that received an export may still be reading it.
   await files.clear('exports').catch(noteFailure);
-  return { followsLoss, tidied: sweepStrayFiles().catch(noteFailure) };
+  const swept = sweepStrayFiles(tidyAfterMs).catch(noteFailure);
+  return { followsLoss, tidied: swept.then(cleanOlderVideos).catch(noteFailure) };
 }
 
 /** The database goes last of the data: until then the PIN still guards whatever is left. */

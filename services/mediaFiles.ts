@@ -1,8 +1,8 @@
 // Naming, copying and clearing up the files in the media folder.
-import { attempt, chunk } from 'es-toolkit';
+import { attempt, chunk, delay } from 'es-toolkit';
 
 import { withSql } from '@/db/connection';
-import { findStrayFiles } from '@/db/strayFiles';
+import { findStrayFiles } from '@/db/ownedFiles';
 import { newId } from '@/device/crypto';
 import { files } from '@/device/files';
 import { Refusal } from '@/utils/errors';
@@ -74,9 +74,10 @@ export function addingFiles<T>(
 }
 
 /** Removes what a kill left behind. It must start before anything else can add a file. */
-export async function sweepStrayFiles(): Promise<void> {
+export async function sweepStrayFiles(afterMs: number): Promise<void> {
   const spared = (namedDuringSweep = new Set<string>());
   try {
+    if (afterMs) await delay(afterMs);
     const present = await files.list('media');
     const strays = await withSql((sql) => findStrayFiles(sql, present));
     await deleteFiles(strays.filter((name) => !spared.has(name)));

@@ -12,6 +12,7 @@ import { oneAtATime } from '@/utils/queue';
 
 import { deleteFiles } from '../mediaFiles';
 import { makeThumbnail } from '../mediaImport';
+import { removeVideoPosition } from '../videoPosition';
 import { ifSpoilt, type Archive, type PackedFile } from './archive';
 import { cancellable } from './zip';
 
@@ -82,6 +83,7 @@ function placer(copies: Copies, nameFile: NameFile) {
     const localUri = await claim(record.localUri, record);
     if (!localUri) return false;
     record.localUri = localUri;
+    if (record.kind === 'video') await removeVideoPosition(localUri);
     record.thumbUri = await claim(record.thumbUri, record);
     if (record.thumbUri || !record.mime.startsWith('image/')) return true;
     record.thumbUri = await makeThumbnail(localUri, nameFile).catch((error: unknown) => {
@@ -101,6 +103,7 @@ export async function unpackMedia(
 ): Promise<string[]> {
   const copies: Copies = new Map();
   for (const { media } of shelves.flatMap(({ items, drafts }) => [...items, ...drafts])) {
+    await giveWay(job);
     for (const name of filesOf(media)) copies.set(name, { name: null, mediaId: null });
   }
   await copyOut(archive, copies, nameFile, job);

@@ -1,3 +1,4 @@
+// The files that items and drafts own.
 import type { Sql } from './connection';
 
 /** Those of the files that nothing owns. SQLite compares them, off the thread that draws. */
@@ -12,5 +13,14 @@ export function findStrayFiles(sql: Sql, names: string[]): Promise<string[]> {
        EXCEPT SELECT file.value FROM settings, json_each(settings.value) AS file
               WHERE name = 'setAsideFiles')`,
     [JSON.stringify(names)],
+  );
+}
+
+export function readVideoFiles(sql: Sql): Promise<string[]> {
+  return sql.json(
+    `SELECT json_group_array(localUri) FROM (
+       SELECT localUri FROM media WHERE kind = 'video'
+       UNION SELECT value ->> 'localUri' FROM drafts, json_each(body, '$.media')
+             WHERE value ->> 'kind' = 'video')`,
   );
 }
