@@ -149,7 +149,7 @@ test('acceptance check 9: add, edit and delete work offline and last', async ({
   await app.save();
   await app.tap('Back');
   await app.openItem('Dragon');
-  await app.tap('Delete', 'Delete item');
+  await app.tap('Menu', 'Delete', 'Delete item');
   await app.expectTitles(['Robot King']);
   // Only to load the page again.
   await context.setOffline(false);

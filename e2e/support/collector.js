@@ -169,8 +169,12 @@ class Collector {
       ).getDirectoryHandle('media', { create: true });
       const files = {};
       for await (const [name, handle] of folder) {
-        const file = await handle.getFile().catch(() => null);
-        if (file) files[name] = new TextDecoder('latin1').decode(await file.arrayBuffer());
+        // A file may be deleted between being listed and being read.
+        const bytes = await handle
+          .getFile()
+          .then((file) => file.arrayBuffer())
+          .catch(() => null);
+        if (bytes) files[name] = new TextDecoder('latin1').decode(bytes);
       }
       return files;
     });

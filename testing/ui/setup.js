@@ -32,7 +32,6 @@ jest.mock('expo-image', () => ({
   }),
 }));
 jest.mock('@likashefqet/react-native-image-zoom', () => ({
-  ImageZoom: 'ImageZoom',
   Zoomable: 'Zoomable',
 }));
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
