@@ -17,10 +17,11 @@ import {
 import { inputFor } from '@/catalog/fields';
 import { withOptionChosen } from '@/catalog/fields/choices';
 import { filesOf } from '@/catalog/items';
-import { freeName, optionError, sameName } from '@/catalog/naming';
+import { freeName } from '@/catalog/naming';
 import { fittingPins, type PinnedInputs } from '@/catalog/pinnedInputs';
 import { fieldWithRole, withRolesSettled } from '@/catalog/roles';
 import { checkFieldCount, type FieldSpec } from '@/catalog/templates';
+import { typedOption } from '@/catalog/typedOption';
 import type { FieldDef, Input, Media, MediaById, Template, Values } from '@/catalog/types';
 import { withSql } from '@/db/connection';
 import { readStoredDraft } from '@/db/drafts';
@@ -32,7 +33,6 @@ import { deviceLocale } from '@/device/locale';
 import { Refusal } from '@/utils/errors';
 import { observable, type Observable } from '@/utils/observable';
 import { nowIso } from '@/utils/time';
-import { cleanText } from '@/utils/words';
 
 import { ITEM_IS_GONE } from '../items';
 import { deleteFiles } from '../mediaFiles';
@@ -173,10 +173,8 @@ export class EditorSession implements AttachmentHost {
 
   /** Selects the option, adding it first unless the field already has one of that name. */
   addOption(field: FieldDef, typed: string): void {
-    const existing = field.options.find((option) => sameName(option, typed));
-    const error = existing ? undefined : optionError(typed, field.options);
-    if (error) throw new Refusal(error);
-    const option = existing ?? cleanText(typed);
+    const option = typedOption(typed, field.options);
+    const existing = field.options.includes(option);
     const selected = withOptionChosen(this.inputOf(field) as string[], option, field);
     this.change((draft) => {
       const added = existing
@@ -248,7 +246,8 @@ export class EditorSession implements AttachmentHost {
     }
     return (this.saving ??= this.attachments.settled().then(async () => {
       const values = await this.endWith(saveDraft);
-      this.pins.set(this.pinsOf(this.fields.filter(({ id }) => this.pins.get()[id])));
+      const pins = this.pinsOf(this.fields.filter(({ id }) => this.pins.get()[id]));
+      if (!isEqual(pins, this.pins.get())) this.pins.set(pins);
       return values;
     }));
   }

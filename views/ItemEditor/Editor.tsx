@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useState, type ReactNode } from 'react';
+import { memo, useDeferredValue, useEffect, useState, type ReactNode } from 'react';
 import { View, useWindowDimensions } from 'react-native';
 
 import type { Values } from '@/catalog/types';
@@ -33,7 +33,13 @@ const FIRST_ROWS = 6;
 /** Beyond this scale two fields do not fit side by side. */
 const LARGE_TEXT = 1.15;
 
-function Rows({ session, focus }: { session: EditorSession; focus: FieldFocus }): ReactNode {
+const Rows = memo(function Rows({
+  session,
+  focus,
+}: {
+  session: EditorSession;
+  focus: FieldFocus;
+}): ReactNode {
   const { fields } = useObservable(session.template);
   const most = useDeferredValue(Infinity, FIRST_ROWS);
   const { fontScale } = useWindowDimensions();
@@ -45,7 +51,7 @@ function Rows({ session, focus }: { session: EditorSession; focus: FieldFocus })
   const pair =
     fontScale > LARGE_TEXT ? [] : pairedFields(ordered.filter((field) => !session.isAdded(field)));
   return (
-    <Row wrap alignItems="flex-start" gap={0} columnGap={SPACE.gap}>
+    <Row wrap alignItems="flex-start" gap={0} columnGap={SPACE.section}>
       {ordered.slice(0, most).map((field) => (
         <FieldRow
           key={field.id}
@@ -58,7 +64,7 @@ function Rows({ session, focus }: { session: EditorSession; focus: FieldFocus })
       ))}
     </Row>
   );
-}
+});
 
 /** A file may be refused while its field is out of sight. */
 function useRefusalsShown({ attachments: { problems } }: EditorSession, focus: FieldFocus): void {
