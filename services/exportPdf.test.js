@@ -167,10 +167,9 @@ describe('with every type of field', () => {
     expect([html.includes('#FF8800'), picturesOf(html)]).toEqual([true, []]);
   });
 
-  test('a table too wide to read is refused', async () => {
-    const names = EVERY_TYPE.map(({ name }) => name);
-    await expect(printed({ layout: 'table', names })).rejects.toThrow(
-      'up to 12 columns, and this would have 16',
-    );
+  test('a table has eight columns, and the other fields under each item', async () => {
+    const html = await printed({ layout: 'table', names: EVERY_TYPE.map(({ name }) => name) });
+    expect(linesOf(/<thead>.*<\/thead>/.exec(html)[0])).toHaveLength(8);
+    expect(html).toContain('<b>email</b>seller@example.com · <b>color</b>#FF8800');
   });
 });

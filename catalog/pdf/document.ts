@@ -49,17 +49,18 @@ figure { display: inline-block; width: 25%; padding: 0 2mm 2mm 0; box-sizing: bo
 figure img { max-width: 100%; max-height: 55mm; }
 
 .items { width: 100%; table-layout: fixed; font-size: 8.5pt; }
-.items thead th { font-weight: bold; vertical-align: bottom; }
+.items thead th { font-size: 8pt; font-weight: bold; vertical-align: bottom; }
 .items thead th, .item td { padding: 0.8mm 2mm 0.8mm 0; }
 .item td { border-top: 0.5pt solid #ccc; }
 .items td.long { padding: 0 0 1.5mm 4mm; }
+.items .long b { display: inline; margin-right: 1.5mm; }
 .items .number { padding-right: 3mm; text-align: right; }
 .items img { width: 10mm; height: 10mm; }
 
 .tiles { display: flex; padding-top: 2mm; }
 .tiles > div { width: 25%; padding: 0 1.5mm; box-sizing: border-box; font-size: 8.5pt; text-align: center; }
-.tiles img, .face { width: 100%; height: 45mm; margin-bottom: 1mm; }
-.face { border-radius: 2mm; font-size: 20pt; font-weight: bold; line-height: 45mm; }
+.tiles img, .face { width: 100%; height: 42mm; margin-bottom: 1mm; }
+.face { border-radius: 2mm; font-size: 20pt; font-weight: bold; line-height: 42mm; }
 .tiles h3 { margin: 0; font-size: 9.5pt; }`;
 
 /** `style` is what one printer adds. */

@@ -1,14 +1,12 @@
 // The three ways of setting items on a page.
-import { escape, partition, sum } from 'es-toolkit';
+import { escape, partition, sortBy, sum } from 'es-toolkit';
 
-import { LIMITS } from '@/constants/limits';
 import { paletteOf } from '@/constants/theme';
 import { TINTS } from '@/constants/tints';
-import { Refusal } from '@/utils/errors';
 
 import { faceOf } from '../face';
 import { displayValue, rulesOf } from '../fields';
-import { briefValue, mediaIdsIn, fieldsHolding, titleOf } from '../items';
+import { briefValue, fieldsHolding, mediaIdsIn, titleOf } from '../items';
 import type { FieldDef, Locale, Values } from '../types';
 import { MARK } from './document';
 
@@ -96,18 +94,23 @@ function blocks(fields: FieldDef[], locale: Locale): Layout {
 
 const isNumeric = (field: FieldDef) => rulesOf(field).settings === 'decimals';
 
+/** Any more, and amounts would break across lines. */
+const MOST_COLUMNS = 8;
+
 function shareOfWidth(field: FieldDef): number {
-  if (field.role === 'title') return 7;
-  return rulesOf(field).filter === 'text' ? 4.5 : isNumeric(field) && !field.isMoney ? 2.6 : 3.3;
+  if (field.role === 'title') return 6.5;
+  if (field.isMoney) return 3.7;
+  return rulesOf(field).filter === 'text' ? 4.5 : isNumeric(field) ? 2.9 : 3.6;
 }
 
+/** Fields that find no column go on a line under their item. */
 function table(fields: FieldDef[], locale: Locale): Layout {
-  const columns = fields.filter(isWritten);
-  if (columns.length > LIMITS.pdfColumns) {
-    throw new Refusal(
-      `A table holds up to ${LIMITS.pdfColumns} columns, and this would have ${columns.length}. Untick some fields, or choose Blocks.`,
-    );
-  }
+  const written = fields.filter(isWritten);
+  const ranked = sortBy(written, [
+    ({ role }) => (role ? 0 : 1),
+    (field) => (IS_USUAL_IN.table(field) ? 0 : 1),
+  ]);
+  const [columns, others] = partition(written, (field) => ranked.indexOf(field) < MOST_COLUMNS);
   const hasPictures = pictureFields(fields).length > 0;
   const shares = [...(hasPictures ? [2.5] : []), ...columns.map(shareOfWidth)];
   const widths = shares.map(
@@ -125,11 +128,15 @@ function table(fields: FieldDef[], locale: Locale): Layout {
       cell('td', field, isLong(text) ? '<span class="quiet">See below</span>' : escape(text)),
     );
     if (hasPictures) cells.unshift(`<td>${image(pictures[0])}</td>`);
-    const long = facts.filter(({ text }) => isLong(text));
-    return [
-      `<tbody class="whole">${heading && wide(heading)}<tr class="item">${cells.join('').replace('</td>', `${MARK}</td>`)}</tr></tbody>`,
-      ...long.map((fact) => `<tbody>${wide(MARK + inFull(fact), 'long')}</tbody>`),
-    ].join('');
+    const below = [
+      ...facts.filter(({ text }) => isLong(text)),
+      ...factsOf(values, others, locale).filter(({ text }) => text),
+    ];
+    const line = `<tr class="item">${cells.join('').replace('</td>', `${MARK}</td>`)}</tr>`;
+    const under = below.length
+      ? `<tbody>${wide(MARK + below.map(inFull).join(' · '), 'long')}</tbody>`
+      : '';
+    return `<tbody class="whole">${heading && wide(heading)}${line}</tbody>${under}`;
   }
   return {
     across: 1,
