@@ -50,16 +50,23 @@ interface LevelTabsProps {
 export function LevelTabs({ levels, openAt, onOpen, onRemove }: LevelTabsProps): ReactNode {
   const open = levels[openAt];
   return (
-    <Row gap={SPACE.hair} borderBottomWidth={1} borderColor="line">
+    <Row gap={0} borderBottomWidth={1} borderColor="line">
       {levels.map((level, at) => (
         <Tab
           key={level.id}
           aria-label={`Level ${at + 1}: ${level.name}, ${directionWords(level)}`}
           isOpen={at === openAt}
-          flexShrink={at === openAt ? 0.2 : 1}
+          flexShrink={at === openAt ? 0 : 1}
+          maxWidth="50%"
           onPress={() => onOpen(at)}
         >
-          <Text bold={at === openAt} quiet={at !== openAt} numberOfLines={1} flexShrink={1}>
+          <Text
+            small={levels.length > 1}
+            bold={at === openAt}
+            quiet={at !== openAt}
+            numberOfLines={1}
+            flexShrink={1}
+          >
             {level.name}
           </Text>
           <Icon name={ARROWS[level.direction]} size={14} color={at === openAt ? 'text' : 'quiet'} />
@@ -68,7 +75,9 @@ export function LevelTabs({ levels, openAt, onOpen, onRemove }: LevelTabsProps):
       {levels.length < LIMITS.sortLevels && (
         <Tab aria-label="Then by" isOpen={!open} onPress={() => onOpen(levels.length)}>
           <Icon name="add" size={16} color="link" />
-          <Text color="link">Then by</Text>
+          <Text small={levels.length > 1} color="link">
+            Then by
+          </Text>
         </Tab>
       )}
       {open && openAt > 0 && (

@@ -19,6 +19,8 @@ export const TILE_GUTTER = 3;
 /** About that of a figure's box. */
 const UPRIGHT = 3 / 4;
 const THUMBNAIL_WIDTH = 54;
+/** What a small tile's line holds. A longer sorted value takes a line from the title. */
+const TILE_CHARACTERS = 13;
 /** Holds a line's height. */
 const BLANK = '\u00a0';
 const LOADING: RowText = { title: BLANK, boxNumber: '', details: '', sorted: '' };
@@ -123,15 +125,17 @@ export const GridCell = memo(function GridCell({
   ...cell
 }: CellProps & { width: number; isLarge: boolean }): ReactNode {
   const { touch, face, titleId, title, boxNumber, details, option, sorted } = useCell(cell);
+  const isStacked =
+    !isLarge && boxNumber !== '' && boxNumber.length + sorted.length > TILE_CHARACTERS;
   return (
     <ItemTouchable {...touch} fades width={width} style={styles.tile}>
       <ItemFace {...face} size={width} style={styles.face} />
       <Tick isOn={touch.isTicked} style={styles.corner} />
       <View style={{ minHeight: captionHeight(isLarge) }}>
-        <CellText small={!isLarge} bold testID={titleId} numberOfLines={2}>
+        <CellText small={!isLarge} bold testID={titleId} numberOfLines={isStacked ? 1 : 2}>
           {title}
         </CellText>
-        <View style={styles.caption}>
+        <View style={!isStacked && styles.caption}>
           {boxNumber !== '' && (
             <CellText small numberOfLines={1} style={styles.whole}>
               {boxNumber}
