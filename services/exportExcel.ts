@@ -1,17 +1,42 @@
+import { Uint8ArrayReader, Uint8ArrayWriter, ZipWriter } from '@zip.js/zip.js';
+
 import { exportFileName } from '@/catalog/fileNames';
 import { writeWorkbook } from '@/catalog/spreadsheet/writeWorkbook';
 import type { FieldDef } from '@/catalog/types';
 import type { ItemQuery } from '@/db/query';
+import { newId } from '@/device/crypto';
+import { files } from '@/device/files';
 import { shareExport } from '@/device/sharing';
-import { writeFile } from '@/device/writeFile';
-import { stopIfCancelled, type Job } from '@/utils/job';
+import { writeFile, type Write } from '@/device/writeFile';
+import type { Job } from '@/utils/job';
 import { today } from '@/utils/time';
 
+import { cancellable, zipSink } from './backup/zip';
 import { chunksOf, rowsToExport } from './exportedRows';
 import type { Share } from './exporting';
+import { filesIn, withReader } from './importing/zipEntries';
+import { discardTemporary } from './mediaFiles';
 
 /** Small, since the screen gets its turns between chunks and a wide row is slow to write. */
 const CHUNK = 100;
+
+/**
+ * Copies a ZIP with each entry's size stated ahead of it. On Hermes the workbook is streamed out
+ * uncompressed with the sizes last, which strict ZIP readers refuse.
+ */
+async function copyWithSizesFirst(name: string, write: Write): Promise<void> {
+  const uri = await files.uriOf('exports', name);
+  const zip = new ZipWriter(zipSink(write), { dataDescriptor: false, extendedTimestamp: false });
+  await withReader(uri, async (file) => {
+    for await (const entry of filesIn(file, name)) {
+      const { filename, compressionMethod, uncompressedSize, signature } = entry;
+      const bytes = await entry.getData(new Uint8ArrayWriter(), { passThrough: true });
+      const facts = { passThrough: true, compressionMethod, uncompressedSize, signature };
+      await zip.add(filename, new Uint8ArrayReader(bytes), facts);
+    }
+  }).finally(() => discardTemporary(uri));
+  await zip.close();
+}
 
 export async function exportExcel(
   query: ItemQuery,
@@ -20,8 +45,12 @@ export async function exportExcel(
 ): Promise<Share> {
   const seqs = await rowsToExport(query, fields);
   const name = exportFileName(query.template.collection.name, today(), 'xlsx');
-  const bytes = await writeWorkbook(query.template, fields, chunksOf(seqs, CHUNK, job));
-  stopIfCancelled(job);
-  await writeFile('exports', name, (write) => write(bytes));
+  const streamed = `${newId()}.zip`;
+  await writeFile('exports', streamed, (write) =>
+    writeWorkbook(query.template, fields, chunksOf(seqs, CHUNK, job)).pipeTo(zipSink(write)),
+  );
+  await writeFile('exports', name, (write) =>
+    copyWithSizesFirst(streamed, cancellable(write, job)),
+  ).finally(() => files.remove('exports', streamed));
   return () => shareExport(name, 'xlsx');
 }

@@ -9,10 +9,6 @@ import { storeImport } from '@/services/importing/storeImport';
 
 import phone from './phone';
 
-// Hermes has neither, so on a phone the libraries pack and unpack in JavaScript.
-delete globalThis.CompressionStream;
-delete globalThis.DecompressionStream;
-
 export const csv = (...lines) => `${lines.join('\n')}\n`;
 
 export async function openFile(content, { into, name = 'List.csv', job } = {}) {

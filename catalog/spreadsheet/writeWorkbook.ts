@@ -1,5 +1,5 @@
 // An Excel file with real numbers, dates and times. Everything else is text, and stays text.
-import { XlsxStreamWriter, type CellValue, type ColumnDef } from 'hucre/xlsx';
+import { writeXlsxStream, type CellValue, type ColumnDef } from 'hucre/xlsx';
 
 import { LIMITS } from '@/constants/limits';
 import { Refusal } from '@/utils/errors';
@@ -78,11 +78,11 @@ function sheetName(collectionName: string): string {
   return !name || /^history$/i.test(name) ? 'Collection' : name;
 }
 
-export async function writeWorkbook(
+export function writeWorkbook(
   template: Template,
   fields: FieldDef[],
   chunks: AsyncIterable<ExportedItem[]>,
-): Promise<Uint8Array> {
+): ReadableStream<Uint8Array> {
   const columns = fields.flatMap((field) => {
     const own = COLUMNS[field.type]?.(field) as ExcelColumn<Value>[] | undefined;
     return (own ?? [undefined]).map((column) => ({ field, ...column }));
@@ -102,20 +102,21 @@ export async function writeWorkbook(
     return escaped(written);
   }
 
+  async function* rows() {
+    for await (const items of chunks) {
+      yield* items.map((item) => columns.map((column) => cellOf(column, item)));
+    }
+  }
+
   const definitions = columns.map(({ field, heading = field.name, format = TEXT }): ColumnDef => ({
     header: escaped(heading),
     numFmt: format,
     width: Math.max(heading.length + 2, format === TEXT ? 24 : 12),
   }));
-  // Not writeXlsxStream: without a CompressionStream, as on Hermes, it stores entries ahead of their
-  // sizes, which strict ZIP readers refuse.
-  const writer = new XlsxStreamWriter({
+  return writeXlsxStream(rows(), {
     name: sheetName(template.collection.name),
     columns: definitions,
     freezePane: { rows: 1 },
+    inlineStrings: false,
   });
-  for await (const items of chunks) {
-    for (const item of items) writer.addRow(columns.map((column) => cellOf(column, item)));
-  }
-  return writer.finish();
 }
