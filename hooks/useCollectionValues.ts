@@ -10,13 +10,13 @@ const inWords = (total: MoneyTotal) =>
   `${total.field.role === 'paid' ? 'paid' : 'worth'} ${showTotal(total, deviceLocale())}`;
 
 /** By collection: "worth $1,234.50", or "paid $80.00" where no item has a value. */
-export function useCollectionValues(areCollectionsShown = true): Record<string, string> {
+export function useCollectionValues(): Record<string, string> {
   const isFocused = useIsFocused();
   const { data } = useQuery({
     queryKey: ['collections', 'values'],
     queryFn: async ({ signal }) => mapValues(await listCollectionValues({ signal }), inWords),
-    // Neither the first paint nor a save on a later screen waits for it.
-    enabled: areCollectionsShown && isFocused,
+    // A save on a later screen must not wait for it.
+    enabled: isFocused,
   });
   return data ?? {};
 }

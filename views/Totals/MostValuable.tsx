@@ -5,12 +5,11 @@ import { boxNumberOf, filesWithId, leadingMediaId, seriesOf, titleOf } from '@/c
 import type { FieldDef } from '@/catalog/types';
 import { ItemFace } from '@/components/media/ItemFace';
 import { useAppNavigation } from '@/components/Screen';
+import { Section } from '@/components/Section';
 import { Column, Text, Touchable } from '@/components/themed';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { deviceLocale } from '@/device/locale';
 import type { ItemRow } from '@/hooks/useListing';
-
-import { Section } from './Section';
 
 interface MostValuableProps {
   /** What ranks them. */
@@ -22,7 +21,7 @@ interface MostValuableProps {
 export function MostValuable({ field, rows, fields }: MostValuableProps): ReactNode {
   const [navigation, locale] = [useAppNavigation(), deviceLocale()];
   return (
-    <Section title="Most valuable" help={`${field.name} of one copy`}>
+    <Section flush title="Most valuable" help={`${field.name} of one copy`}>
       {rows.map(({ id, collectionId, values, files }) => {
         const title = titleOf(values, { fields });
         const facts = [seriesOf(values, fields, locale), boxNumberOf(values, fields, locale)];

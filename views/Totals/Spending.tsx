@@ -3,13 +3,13 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { fromUnits, showAmount, toUnits } from '@/catalog/numbers';
 import { sharesOf, type Bar, type Chart } from '@/catalog/charts';
+import { Section } from '@/components/Section';
 import { Column, Text, Touchable, useTint } from '@/components/themed';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { deviceLocale } from '@/device/locale';
 
 import { barInWords, type OpenBar } from './barWords';
 import { OpeningRow } from './OpeningRow';
-import { Section } from './Section';
 
 const TALLEST = 110;
 
@@ -29,7 +29,7 @@ export function Spending({ chart, onOpen }: { chart: Chart; onOpen: OpenBar }): 
   const shares = sharesOf(years, 'amount');
   if (!years.some(({ amount }) => amount?.holders)) return null;
   return (
-    <Section title="Spending by year" help={`By ${chart.field.name}`}>
+    <Section flush title="Spending by year" help={`By ${chart.field.name}`}>
       <ScrollView
         ref={scroller}
         horizontal

@@ -8,6 +8,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { LoadedScreen, Pending } from '@/components/Loaded';
 import { runOrTell, showMenu } from '@/components/overlay';
 import { Screen, ScrollBody, useAppNavigation } from '@/components/Screen';
+import { Section } from '@/components/Section';
 import { Button } from '@/components/themed';
 import { deviceLocale } from '@/device/locale';
 import { useTemplate } from '@/hooks/useCatalog';
@@ -19,7 +20,6 @@ import { BarList } from './BarList';
 import type { OpenBar } from './barWords';
 import { Headline } from './Headline';
 import { MostValuable } from './MostValuable';
-import { Section } from './Section';
 import { Spending } from './Spending';
 
 const hasValues = ({ bars }: Chart) => bars.some(({ isEmpties }) => !isEmpties);
@@ -65,6 +65,7 @@ function Body({ template }: { template: Template }): ReactNode {
       />
       {breakdown && (
         <Section
+          flush
           title={`By ${breakdown.field.name}`}
           help={breakdown.money?.name}
           action={
@@ -82,6 +83,7 @@ function Body({ template }: { template: Template }): ReactNode {
       {spending && <Spending chart={spending} onOpen={open} />}
       {choices.filter(hasValues).map((chart) => (
         <Section
+          flush
           key={chart.field.id}
           title={chart.field.name}
           help={chart.money && `Items, with their ${chart.money.name}`}
