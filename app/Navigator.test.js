@@ -59,6 +59,7 @@ describe('Item detail', () => {
     expect(phone.mediaFiles()).toHaveLength(8);
     await tapAll('Menu', 'Delete', 'Delete item');
     expect(titles()).toEqual(['Rex', 'Knight', 'Cowboy']);
+    await tap('Dismiss');
     expect(phone.mediaFiles()).toHaveLength(4);
   });
 

@@ -15,13 +15,12 @@ beforeEach(() => {
   });
 });
 
-/** Where the app itself has scrolled to, in order. */
-export const scrollsMade = () => ScrollView.prototype.scrollTo.mock.calls.map(([to]) => to);
-
-export function itemList() {
-  let [list] = screen.getAllByTestId('item-row');
-  while (list.type !== 'RCTScrollView') list = list.parent;
-  return list;
+/** Where the app itself has scrolled a view to, in order. */
+export function scrollsMade(testId = 'item-list') {
+  const { calls, contexts } = ScrollView.prototype.scrollTo.mock;
+  return calls.map(([to]) => to).filter((_, at) => contexts[at].props.testID === testId);
 }
+
+export const itemList = () => screen.getByTestId('item-list');
 
 export const scrollToLine = (line) => fire(itemList(), 'scroll', scrollEvent(0, line * LINE));

@@ -110,6 +110,7 @@ export const ItemList = memo(function ItemList({
     <LongList
       key={`${viewMode} ${abreast} ${fontScale}`}
       ref={list}
+      testID="item-list"
       data={lines}
       subject={question}
       startIndex={lines.lineAt(Math.min(top.get(), listing.seqs.length - 1))}
