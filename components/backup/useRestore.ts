@@ -4,7 +4,7 @@ import { counted, thousands } from '@/utils/words';
 
 import { ask, tell, withProgress } from '../overlay';
 
-const NAMED_LOSSES = 8;
+const NAMED_LOSSES = 5;
 
 async function offerTheRest(losses: string[]): Promise<boolean> {
   const lines = losses.slice(0, NAMED_LOSSES).map((loss) => `• ${loss}`);
