@@ -60,8 +60,13 @@ export function bandsOf(
   return bands;
 }
 
+/** "Gift from" and "Where I got it" cannot follow "No". */
+const IS_PHRASE = /^(?:where|when|who|how) | (?:in|to|from|by|for|at|on)$/i;
+
 /** "No purchase price", but "No EU release". */
 export function emptiesLabel({ name, field }: Sortable): string {
   if (field && rulesOf(field).isYesOrNo) return `${name}: no`;
-  return `No ${/^\p{Lu}(?!\p{Lu}| )/u.test(name) ? name.charAt(0).toLowerCase() + name.slice(1) : name}`;
+  if (IS_PHRASE.test(name)) return `${name}: empty`;
+  const noun = name.replace(/^my /i, '');
+  return `No ${/^\p{Lu}(?!\p{Lu}| )/u.test(noun) ? noun.charAt(0).toLowerCase() + noun.slice(1) : noun}`;
 }

@@ -82,7 +82,8 @@ export function ScrollBody({ children, barHeight = 0, ref }: BodyProps): ReactNo
         ...READABLE,
         gap: SPACE.section,
         padding: SPACE.inset,
-        paddingBottom: SPACE.page + (barHeight ? 0 : bottom),
+        // Above a bar, the last field must scroll clear of a notice.
+        paddingBottom: SPACE.page + (barHeight ? TOUCH : bottom),
       }}
     >
       {children}

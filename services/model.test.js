@@ -165,9 +165,10 @@ const BATCH_OPERATIONS = {
   move: thereAndBack(moveAll, (_, arrived, ids) => expect(arrived).toEqual(ids)),
   copy: whileRoom(
     thereAndBack(copyAll, (items, arrived) =>
-      model.items.push(
-        ...items.map(({ values }, at) => ({ id: arrived[at], values: { ...values } })),
-      ),
+      items.forEach(({ id, values }, at) => {
+        model.items.push({ id: arrived[at], values: { ...values } });
+        if (model.drafts.has(id)) model.drafts.set(arrived[at], { ...model.drafts.get(id) });
+      }),
     ),
   ),
 };

@@ -49,10 +49,12 @@ describe('an item with a value of every type', () => {
     await expectConsistent();
   });
 
-  test('is copied with files of its own', async () => {
+  test('is copied with its draft, and with files of its own', async () => {
+    await startDraft(shelf, { text: 'Edited', photos: 3 }, itemId);
+    const { drafts } = (await readContents())[0];
     await copyAll([itemId], blank);
     await deleteItem(itemId);
-    expect((await readContents())[1].items).toEqual([original]);
+    expect((await readContents())[1]).toMatchObject({ items: [original], drafts });
     await expectConsistent();
   });
 });

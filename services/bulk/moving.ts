@@ -15,7 +15,7 @@ import { Refusal } from '@/utils/errors';
 import { advance, giveWay, type Job } from '@/utils/job';
 
 import { newTemplate } from '../collections';
-import { copyOf } from '../items';
+import { copyOf } from '../copying';
 import { addingFiles } from '../mediaFiles';
 import { writeUndoably, type Batch, type Change, type Undo } from '../writing';
 import { readChosen, type Chosen } from './chosen';
@@ -114,18 +114,21 @@ export function moveItems(move: Move, job: Job = {}): Promise<Moved> {
   return carryOut(move, job, async (plan) => plan);
 }
 
-/** Unsaved changes stay with the original. */
 export function copyItems(move: Move, job: Job = {}): Promise<Moved> {
   // Copying the files takes nearly all of the time, so the progress is theirs.
   return addingFiles((nameFile) =>
-    carryOut(move, { signal: job.signal }, async ({ items, template }) => {
+    carryOut(move, { signal: job.signal }, async ({ items, drafts, template }) => {
       const copies: Change<ItemRecord>[] = [];
+      const copiedDrafts: Change<Draft>[] = [];
       for (const { after } of items) {
-        copies.push({ after: await copyOf(after, template.after.fields, nameFile) });
+        const draft = drafts.find((change) => change.after?.itemId === after.id)?.after;
+        const copy = await copyOf(after, template.after.fields, nameFile, draft);
+        copies.push({ after: copy.item });
+        if (copy.draft) copiedDrafts.push({ after: copy.draft });
         advance(job, copies.length, items.length);
         await giveWay(job);
       }
-      return { items: copies, drafts: [] };
+      return { items: copies, drafts: copiedDrafts };
     }),
   );
 }
