@@ -61,7 +61,7 @@ export function leadingMediaId(values: Values, fields: FieldDef[]): string | und
 export function withMediaIds(
   values: Values,
   fields: FieldDef[],
-  newIdOf: (id: string) => string | [],
+  newIdOf: (id: string) => string | never[],
 ): Values {
   const replaced = { ...values };
   for (const field of fields) {
