@@ -15,6 +15,7 @@ test('an item with all 20 types is saved, reloaded, and saved again unchanged', 
 }) => {
   await fillAllTypes(app);
   await app.save();
+  await expect(page).not.toHaveURL(/\/edit/);
   await page.reload();
   await app.openItem('Space Ranger');
   await expect(app.text('Helmet')).toBeVisible();
@@ -34,10 +35,12 @@ test('an item with all 20 types is saved, reloaded, and saved again unchanged', 
   await app.tap('Edit');
   await expect(app.box('Purchase price')).toHaveValue('1234.50');
   await app.save();
+  // The address follows a moment after the screen.
+  await expect(page).not.toHaveURL(/\/edit/);
   await page.reload();
   expect(await detailText(app)).toBe(shown);
   expect(await app.storedFiles()).toEqual(files);
-  await app.tap(/^Video 1 of 1/);
+  await app.tap('Show Video 1', /^Video 1 of 1/);
   await expect
     .poll(() => page.locator('video').evaluate((video) => video.currentTime))
     .toBeGreaterThan(0);

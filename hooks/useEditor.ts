@@ -51,7 +51,8 @@ const CATCH_UP_MS = 250;
 /** Resolves once the screens behind show the item, unless another item is to follow at once. */
 export function useSave(session: EditorSession): (addsAnother: boolean) => Promise<Values> {
   const refresh = useRefresh();
-  const saveAndRefresh = useWrite(() => session.save(), CATALOG);
+  // The list of collections is further behind, and is read again when the editor closes.
+  const saveAndRefresh = useWrite(() => session.save(), ['template', 'items', 'drafts']);
   return (addsAnother) =>
     addsAnother
       ? session.save().finally(() => setTimeout(() => void refresh(CATALOG), CATCH_UP_MS))
