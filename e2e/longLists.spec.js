@@ -58,6 +58,20 @@ for (const view of ['List', 'Grid', 'Table']) {
   });
 }
 
+test('dragging the jump index with a mouse does not also open its list', async ({ app }) => {
+  await openShelfOf(
+    app,
+    FIELDS,
+    [...'ABCDEFGHIJKLMNOP'].map((Name) => ({ Name })),
+  );
+  await app.sortBy('Name', 'Ascending');
+  const handle = app.button('Jump to a group');
+  await app.drag(handle, app.button('Add item'));
+  await expect(app.text(/^P$/).last()).toBeInViewport();
+  await handle.click();
+  await expect(app.byTestId('jump-stop')).toHaveCount(16);
+});
+
 test.describe('with a finger', () => {
   test.use({ hasTouch: true });
 

@@ -78,7 +78,7 @@ export function JumpIndex({ lines, top, onJump }: JumpIndexProps): ReactNode {
   const { bottom } = useSafeAreaInsets();
   const [track, setTrack] = useState(0);
   const [dragged, setDragged] = useState<number>();
-  const touch = useRef<Scrub & { x: number }>(null);
+  const touch = useRef<Scrub & { x: number; hasMoved?: boolean }>(null);
 
   const position = useObservable(top);
   const current = lines.sectionAt(position);
@@ -90,7 +90,7 @@ export function JumpIndex({ lines, top, onJump }: JumpIndexProps): ReactNode {
   function drag({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void {
     const from = touch.current!;
     const to = scrubbed(from, pageY, from.x - pageX, stops, track);
-    touch.current = { ...from, ...to };
+    touch.current = { ...from, ...to, hasMoved: true };
     setDragged(to.place);
     const stop = stopOf(to, stops);
     if (stop !== stopOf(from, stops)) onJump(sections[stop]!.start);
@@ -149,7 +149,11 @@ export function JumpIndex({ lines, top, onJump }: JumpIndexProps): ReactNode {
           height={HANDLE_HEIGHT}
           alignItems="flex-end"
           justifyContent="center"
-          onPress={list}
+          onPress={() => {
+            // A browser also sends a click at the end of a drag with the mouse.
+            if (!touch.current?.hasMoved) list();
+            touch.current = null;
+          }}
         >
           <View style={[styles.tab, { backgroundColor: floating }]}>
             <Icon name="chevron-expand" size={16} />
