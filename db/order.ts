@@ -11,8 +11,8 @@ import { deviceLocale } from '@/device/locale';
 
 import type { Sql } from './connection';
 import { LATEST_ORDER, recall, remember } from './index/cache';
-import { countIndexRows, readIndex, readIndexRows } from './index/read';
-import { readLastSeq, readValues } from './items';
+import { readExtent, readIndex, readIndexRows } from './index/read';
+import { readValues } from './items';
 
 export interface AskedOrder extends Order {
   /** Asks for the widest groups, such as years for dates. */
@@ -138,7 +138,7 @@ export async function readOrder(
   const known = recall<Ordered & { question: string }>(id, LATEST_ORDER);
   if (known?.question === question) return known;
 
-  const [lastSeq, total] = [await readLastSeq(sql), await countIndexRows(sql, id, MEMBER_INDEX)];
+  const [total, lastSeq] = await readExtent(sql, id);
   const first = await readRanked(sql, id, levels[0], order);
   // From the last level to the first, each keeping the order of its ties.
   const waiting = first.list.keys.length === total ? levels.slice(0, 1) : [...levels];

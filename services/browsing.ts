@@ -54,25 +54,25 @@ export class RowWindow {
   }
 
   /** Loads the pages of rows that are about to be shown, leaving out any parked far from the rest. */
-  async preload(indexes: number[]): Promise<void> {
+  async preload(indexes: number[], inTurn = withSql): Promise<void> {
     if (!this.seqs.length) return;
     const wanted = (indexes.length ? indexes : [0])
       .map((index) => Math.min(index, this.seqs.length - 1))
       .sort((one, other) => one - other);
     this.focus = wanted[Math.floor(wanted.length / 2)]!;
-    await Promise.all(wanted.map((index) => this.load(pageOf(index))));
+    await Promise.all(wanted.map((index) => this.load(pageOf(index), inTurn)));
   }
 
   private isHeld(page: number): boolean {
     return this.heldRows.some((index) => pageOf(index) === page);
   }
 
-  private load(page: number): Promise<void> {
+  private load(page: number, inTurn = withSql): Promise<void> {
     if (this.pages.get().has(page)) return Promise.resolve();
     const distance = (other: number) => Math.abs(other - pageOf(this.focus));
     const loading =
       this.loading.get(page) ??
-      withSql(async (sql) => {
+      inTurn(async (sql) => {
         // A fling leaves requests behind for pages that are long gone.
         if (distance(page) >= KEPT_PAGES / 2 && !this.isHeld(page)) return;
         const rows = await readRows(
@@ -104,18 +104,18 @@ export function listingOf(query: ItemQuery, result: QueryResult): Listing {
 }
 
 /** Resolves with the `shown` rows already loaded, so that the list never flashes empty. */
-export async function browse(
+export function browse(
   query: ItemQuery,
   shown: number[] = [],
   signal?: AbortSignal,
 ): Promise<Listing> {
-  const result = await withSql((sql) => {
+  return withSql(async (sql) => {
     // A later keystroke has made this one moot.
     stopIfCancelled({ signal });
-    return runQuery(sql, query);
+    const listing = listingOf(query, await runQuery(sql, query));
+    stopIfCancelled({ signal });
+    // In the same turn, so that no write, such as that of the sort itself, comes before the rows.
+    await listing.rows.preload(shown, (read) => read(sql));
+    return listing;
   });
-  const listing = listingOf(query, result);
-  stopIfCancelled({ signal });
-  await listing.rows.preload(shown);
-  return listing;
 }

@@ -14,8 +14,9 @@ function* zeroing({ start, end }: Span): Iterable<Patch> {
 function* erasing({ boxes, samples }: VideoMetadata): Iterable<Patch> {
   for (const span of samples) yield* zeroing(span);
   for (const { start, body, end } of boxes) {
-    yield { offset: start + 4, bytes: PADDING_TYPE };
+    // Emptied before it is renamed, so that a second run finds whatever a kill left.
     yield* zeroing({ start: body, end });
+    yield { offset: start + 4, bytes: PADDING_TYPE };
   }
 }
 

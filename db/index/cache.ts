@@ -13,8 +13,9 @@ interface Entry {
 const entries = new Map<string, Entry>();
 let heldRows = 0;
 
-/** The name under which a collection's latest order is kept. Any change to an index outdates it. */
+/** Names of what is kept about a whole collection. A change to any of its indexes outdates both. */
 export const LATEST_ORDER = 'latest order';
+export const EXTENT = 'extent';
 
 export const rowsOnly = (index: string): string => `rows of ${index}`;
 
@@ -43,7 +44,8 @@ export function remember(collectionId: string, name: string, value: unknown, row
 }
 
 export function forgetIndex(collectionId: string, name: string): void {
-  for (const outdated of [name, rowsOnly(name), LATEST_ORDER]) drop(keyOf(collectionId, outdated));
+  for (const outdated of [name, rowsOnly(name), LATEST_ORDER, EXTENT])
+    drop(keyOf(collectionId, outdated));
 }
 
 /** Of one collection, or of all when none is given. */

@@ -1,9 +1,10 @@
+import { MEMBER_INDEX } from '@/catalog/index/entries';
 import type { KeyList } from '@/catalog/index/keyList';
 import { listOfPages, numbersIn } from '@/catalog/index/pages';
 import type { Join } from '@/catalog/index/wordMatching';
 
 import type { Sql } from '../connection';
-import { recall, remember, rowsOnly } from './cache';
+import { EXTENT, recall, remember, rowsOnly } from './cache';
 import { PAGE_ORDER, phraseId } from './tables';
 
 const INDEX_ID = '(SELECT id FROM indexes WHERE collectionId = ? AND name = ?)';
@@ -53,11 +54,20 @@ export async function readIndexRows(
   return rows;
 }
 
-export function countIndexRows(sql: Sql, collectionId: string, name: string): Promise<number> {
-  return sql.json(`SELECT total(rowCount) FROM indexPages WHERE indexId = ${INDEX_ID}`, [
-    collectionId,
-    name,
-  ]);
+/** How many items a collection has, and a row number that none of them exceeds. */
+export async function readExtent(
+  sql: Sql,
+  collectionId: string,
+): Promise<[total: number, lastSeq: number]> {
+  const extent =
+    recall<[number, number]>(collectionId, EXTENT) ??
+    (await sql.json(
+      `SELECT json_array(total(rowCount), coalesce((SELECT seq FROM sqlite_sequence WHERE name = 'items'), 0))
+       FROM indexPages WHERE indexId = ${INDEX_ID}`,
+      [collectionId, MEMBER_INDEX],
+    ));
+  remember(collectionId, EXTENT, extent, 0);
+  return extent;
 }
 
 /** The rows whose phrase really has the words of its join side by side. */
