@@ -61,7 +61,7 @@ export async function readExtent(
 ): Promise<[total: number, lastSeq: number]> {
   const extent =
     recall<[number, number]>(collectionId, EXTENT) ??
-    (await sql.json(
+    (await sql.json<[number, number]>(
       `SELECT json_array(total(rowCount), coalesce((SELECT seq FROM sqlite_sequence WHERE name = 'items'), 0))
        FROM indexPages WHERE indexId = ${INDEX_ID}`,
       [collectionId, MEMBER_INDEX],
