@@ -17,8 +17,12 @@ async function addPhotos(app, count, total = count) {
 
 async function expectToScrollUp(locator, from) {
   const before = await topOf(locator);
-  await touch.swipe(from, { dy: -120 });
+  await touch.down(from);
+  await touch.move({ dy: -100 });
   await expect.poll(() => topOf(locator)).toBeLessThan(before - 60);
+  // At rest, so that the page does not glide on to its end.
+  await touch.move({ dy: 0 });
+  await touch.up();
 }
 
 test.beforeEach(async ({ app, page }) => {
@@ -78,22 +82,28 @@ test('the viewer swipes and zooms, and closes on the picture last seen', async (
   await touch.tap(app.button('Photos 1 of 3'));
   const middle = { x: 195, y: 280 };
   await expect(app.control('dialog', 'Photos 1 of 3')).toBeVisible();
-  await touch.swipe({ ...middle, x: 330 }, { dx: -250 });
+  await touch.swipe({ ...middle, x: 330 }, { dx: -280 });
   const second = app.control('img', 'Photos 2 of 3');
   await expect(second).toBeInViewport({ ratio: 0.99 });
 
   await touch.pinch(middle);
   await expect.poll(() => widthOf(second)).toBeGreaterThan(700);
-  await touch.swipe({ ...middle, x: 330 }, { dx: -250 });
+  await touch.swipe({ ...middle, x: 330 }, { dx: -280 });
   await page.waitForTimeout(600);
   await expect(app.control('dialog', 'Photos 2 of 3')).toBeVisible();
   await touch.doubleTap(middle);
   await expect.poll(() => widthOf(second)).toBe(390);
 
-  await touch.swipe({ ...middle, x: 330 }, { dx: -250 });
-  await expect(app.control('dialog', 'Photos 3 of 3')).toBeVisible();
+  // A drag that comes to rest past the middle turns the page too.
+  await touch.down({ ...middle, x: 330 });
+  await touch.move({ dx: -280 });
+  await touch.move({ dx: 6 });
+  await touch.up();
+  await expect(app.control('img', 'Photos 3 of 3')).toBeInViewport({ ratio: 0.99 });
+  await app.tap('Previous');
+  await expect(second).toBeInViewport({ ratio: 0.99 });
   await app.tap('Close');
-  await expect(app.button('Photos 3 of 3')).toBeInViewport({ ratio: 0.99 });
+  await expect(app.button('Photos 2 of 3')).toBeInViewport({ ratio: 0.99 });
 });
 
 test('a swipe turns the gallery on a picture, the item beside it, and scrolls from either', async ({
@@ -112,10 +122,10 @@ test('a swipe turns the gallery on a picture, the item beside it, and scrolls fr
   await touch.swipe({ x: 330, y: 150 }, { dx: -200 });
   await expect(place).toHaveText('2 of 2');
 
-  await touch.swipe(app.button('Photos 1 of 1'), { dx: -170 });
+  await touch.swipe({ x: 330, y: 150 }, { dx: -270 });
   const clip = app.button(/^Video 1 of 1/);
   await expect(clip).toBeInViewport({ ratio: 0.99 });
-  await touch.swipe(clip, { dx: 170 });
+  await touch.swipe({ x: 60, y: 150 }, { dx: 270 });
   await expect(app.button('Photos 1 of 1')).toBeInViewport({ ratio: 0.99 });
   await expect(place).toHaveText('2 of 2');
 

@@ -2,6 +2,7 @@
 import { clamp } from 'es-toolkit';
 import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSharedValue, withSpring } from 'react-native-reanimated';
 import {
   Carousel,
   type CarouselPanGesture,
@@ -9,6 +10,7 @@ import {
 } from 'react-native-reanimated-carousel';
 
 import type { Size } from '@/catalog/photoEdit';
+import { SPRING } from '@/constants/theme';
 import { exposeSlide } from '@/device/exposeSlide';
 
 import type { Slide } from './slides';
@@ -27,6 +29,10 @@ interface PagerProps {
 }
 
 const SWIPE_START = 10;
+/** In points a second. */
+const RESTING_SPEED = 200;
+/** How far ahead a flick back counts, in seconds. */
+const GLIDE = 0.1;
 const styles = StyleSheet.create({ slide: { flex: 1, overflow: 'hidden' } });
 
 export function Pager({
@@ -41,6 +47,8 @@ export function Pager({
 }: PagerProps): ReactNode {
   const carousel = useRef<CarouselRef>(null);
   const [start] = useState(index);
+  const [{ width }, last] = [size, slides.length - 1];
+  const offset = useSharedValue(-start * width);
   const nearest = useRef(index);
   useEffect(() => {
     const distance = Math.abs(index - nearest.current);
@@ -52,13 +60,20 @@ export function Pager({
     (pan: CarouselPanGesture) => {
       pan.activeOffsetX([-SWIPE_START, SWIPE_START]).maxPointers(1);
       pan.hitSlop({ bottom: -controlsHeight }).config.touchAction = 'pan-y';
+      // Left to itself, the carousel turns back from any drag that has come to rest.
+      pan.onEnd(({ translationX, velocityX }) => {
+        'worklet';
+        if (velocityX * Math.sign(translationX) > RESTING_SPEED) return;
+        const page = Math.round(-(offset.get() + velocityX * GLIDE) / width);
+        offset.set(withSpring(-Math.min(Math.max(page, 0), last) * width, SPRING));
+      });
     },
-    [controlsHeight],
+    [controlsHeight, offset, width, last],
   );
 
   function follow(progress: number): void {
     if (Math.abs(progress - Math.round(progress)) > 0.02) onMove?.();
-    const reached = clamp(Math.round(progress), 0, slides.length - 1);
+    const reached = clamp(Math.round(progress), 0, last);
     if (reached !== nearest.current) onIndex((nearest.current = reached));
   }
 
@@ -72,6 +87,7 @@ export function Pager({
       loop={false}
       renderWindowSize={3}
       scrollEnabled={slides.length > 1 && !isStill}
+      scrollOffsetValue={offset}
       style={size}
       onConfigurePanGesture={configure}
       onProgressChange={follow}
