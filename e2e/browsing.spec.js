@@ -155,3 +155,16 @@ test('a second tab says that the catalogue is open elsewhere', async ({ app, pag
   await second.getByRole('button', { name: 'Try again' }).click();
   await expect(second.getByRole('button', { name: /^Shelf,/ })).toBeVisible();
 });
+
+test('a sheet stays on the bottom edge when a control is scrolled to', async ({ app, page }) => {
+  await openShelfOf(app, FIELDS, FIGURES);
+  await app.tap(/^Sort/);
+  const last = app.control('switch', 'Ignore The, A and An');
+  await last.evaluate((node) => node.scrollIntoView());
+  const roomBelow = async () => {
+    const { y, height } = await last.boundingBox();
+    return page.viewportSize().height - y - height;
+  };
+  await page.waitForTimeout(600);
+  expect(await roomBelow()).toBeCloseTo(18, -1);
+});

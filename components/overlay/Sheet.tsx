@@ -77,6 +77,9 @@ export function Sheet({
         maxDynamicContentSize={isLow ? height * LOW_SHARE : undefined}
         animationConfigs={SPRING}
         enablePanDownToClose={!isPinned}
+        // The room for dragging too far lies below the screen, where a browser can scroll to it.
+        enableOverDrag={false}
+        overDragResistanceFactor={0}
         enableContentPanningGesture={false}
         keyboardBlurBehavior="restore"
         handleComponent={Handle}

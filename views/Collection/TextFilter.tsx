@@ -31,6 +31,7 @@ function Values({ template, field, filter, onChange }: TextFilterProps): ReactNo
   );
   const shown = found.filter((value) => commonest.has(value) || isChosen(value));
   if (!shown.length) return null;
+  const more = `${thousands(found.length - shown.length)} more`;
 
   const toggle = (value: Group) =>
     onChange({
@@ -53,8 +54,8 @@ function Values({ template, field, filter, onChange }: TextFilterProps): ReactNo
       ))}
       {shown.length < found.length && (
         <Chip
-          label={`${thousands(found.length - shown.length)} more`}
-          aria-label={`More values of ${field.name}`}
+          label={more}
+          aria-label={`${more} in ${field.name}`}
           icon="chevron-down"
           tone="action"
           onPress={() => setMost(most + MOST_CHIPS)}
