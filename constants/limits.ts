@@ -20,7 +20,6 @@ export const LIMITS = {
   photoSide: 4_096,
   thumbnailSide: 480,
   pdfItems: 2_500,
-  pdfColumns: 12,
   sheetRows: 200_000,
   sheetColumns: 250,
   /** Of the file, and of a workbook once unpacked. */
