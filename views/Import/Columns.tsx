@@ -5,12 +5,13 @@ import { ROLE_RULES } from '@/catalog/roles';
 import { cellText } from '@/catalog/spreadsheet/cells';
 import { withDestination, type ColumnPlan } from '@/catalog/spreadsheet/columns';
 import { present } from '@/components/overlay';
+import { Section } from '@/components/Section';
 import { Column, Icon, Row, Text, Touchable } from '@/components/themed';
 import { RADIUS, SPACE } from '@/constants/theme';
 
 import { DestinationSheet } from './DestinationSheet';
 import type { PartProps } from './parts';
-import { Section, oneLine } from './Section';
+import { oneLine } from './RowList';
 
 const SAMPLES = 3;
 

@@ -5,12 +5,13 @@ import { rowText } from '@/catalog/spreadsheet/cells';
 import { possibleHeaders } from '@/catalog/spreadsheet/header';
 import type { LeftOutRow } from '@/catalog/spreadsheet/table';
 import { choose as chooseFrom, runOrTell } from '@/components/overlay';
+import { Section } from '@/components/Section';
 import { Button, Column, SwitchRow, Text } from '@/components/themed';
 import type { Preview } from '@/hooks/useImport';
 import { counted } from '@/utils/words';
 
 import type { PartProps } from './parts';
-import { RowList, Section, oneLine } from './Section';
+import { RowList, oneLine } from './RowList';
 
 const REASONS: Record<LeftOutRow['reason'], string> = {
   empty: 'Empty',

@@ -3,13 +3,14 @@ import type { ReactNode } from 'react';
 import { displayValue } from '@/catalog/fields';
 import { titleOf } from '@/catalog/items';
 import { ItemFace } from '@/components/media/ItemFace';
+import { Section } from '@/components/Section';
 import { Column, Row, Text } from '@/components/themed';
 import { SPACE } from '@/constants/theme';
 import { deviceLocale } from '@/device/locale';
 import type { Preview } from '@/hooks/useImport';
 import { counted } from '@/utils/words';
 
-import { Section, oneLine } from './Section';
+import { oneLine } from './RowList';
 
 const SHOWN = 3;
 const FACE = 52;

@@ -5,6 +5,7 @@ import { nameError } from '@/catalog/naming';
 import { EmptyState } from '@/components/EmptyState';
 import { LoadedScreen, Spinner } from '@/components/Loaded';
 import { Screen, ScrollBody } from '@/components/Screen';
+import { Section } from '@/components/Section';
 import { Button, Chip, Labelled, Row, Text, TextField } from '@/components/themed';
 import { useOpenImport, usePreview, type OpenImport } from '@/hooks/useImport';
 import { Refusal } from '@/utils/errors';
@@ -17,7 +18,6 @@ import { BAR_HEIGHT, ImportBar } from './ImportBar';
 import type { PartProps } from './parts';
 import { Pictures } from './Pictures';
 import { AlreadyOwned, ColumnsToKeep, Readings } from './Questions';
-import { Section } from './Section';
 import { useFinishImport } from './useFinishImport';
 import { useImportSpreadsheet } from './useImportSpreadsheet';
 

@@ -2,13 +2,14 @@ import { sumBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 
 import { runOrTell, tell, withProgress } from '@/components/overlay';
+import { Section } from '@/components/Section';
 import { Button, Text } from '@/components/themed';
 import { pickDocuments } from '@/device/documents';
 import type { OpenImport } from '@/hooks/useImport';
 import { counted } from '@/utils/words';
 
 import type { PartProps } from './parts';
-import { RowList, Section } from './Section';
+import { RowList } from './RowList';
 
 export function Pictures({
   file,

@@ -7,12 +7,13 @@ import { withChoice, type ColumnPlan } from '@/catalog/spreadsheet/columns';
 import type { WhenOwned } from '@/catalog/spreadsheet/plan';
 import type { Question } from '@/catalog/spreadsheet/styles';
 import { CheckChips } from '@/components/CheckChips';
+import { Section } from '@/components/Section';
 import { Chip, Column, RadioRow, Row } from '@/components/themed';
 import { LIMITS } from '@/constants/limits';
 import { counted } from '@/utils/words';
 
 import type { PartProps } from './parts';
-import { RowList, Section } from './Section';
+import { RowList } from './RowList';
 
 export const questionText = ({ column }: ColumnPlan, { cell }: Question): string =>
   `What is ${cell} in ${column.name}?`;

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import { Button, Card, Column, Text } from '@/components/themed';
+import { Button, Column, Text } from '@/components/themed';
 import { SPACE } from '@/constants/theme';
 import { thousands } from '@/utils/words';
 
@@ -9,32 +9,6 @@ const MORE_LINES = 100;
 const LINE_LENGTH = 200;
 
 export const oneLine = (text: string): string => text.slice(0, LINE_LENGTH).replace(/\s+/g, ' ');
-
-export function Section({
-  title,
-  help,
-  children,
-}: {
-  title: string;
-  help?: string;
-  children?: ReactNode;
-}): ReactNode {
-  return (
-    <Card role="group" aria-label={title}>
-      <Column>
-        <Text bold role="heading" aria-level={2}>
-          {title}
-        </Text>
-        {help ? (
-          <Text small quiet>
-            {help}
-          </Text>
-        ) : null}
-      </Column>
-      {children}
-    </Card>
-  );
-}
 
 /** A list by row, which may run to thousands: it shows the first few, and more on request. */
 export function RowList<T>({
