@@ -42,9 +42,10 @@ class Finger {
 const test = base.extend({ finger: ({ app }, provide) => provide(new Finger(app)) });
 test.use({ hasTouch: true, viewport: { width: 320, height: 568 } });
 
-test.beforeEach(async ({ app }) => {
+test.beforeEach(async ({ app, finger }) => {
   await app.startShelf();
-  await app.tap('Add item');
+  // By finger, so that a quick tap on the bar that takes its place is not half of a double tap.
+  await finger.tap('Add item');
 });
 
 async function expectInSight(app, message) {
@@ -162,6 +163,7 @@ test('the editor opens at the field that its address names, and with the title',
   app,
   page,
 }) => {
+  await expect(page).toHaveURL(/\/edit/);
   await page.goto(`${page.url()}?title=Robot`);
   await expect(app.box('Name')).toHaveValue('Robot');
   await app.fill({ Notes: 'From the fair' });
