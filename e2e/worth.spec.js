@@ -48,7 +48,7 @@ test('a swipe scrolls the years without opening one, and a tap opens its items',
   await touch.swipe(app.button(/^2018, /), { dx: 240, dy: 0 });
   await expect(app.button(/^2023, /)).not.toBeInViewport();
 
-  await touch.doubleTap(app.button('Toys, 2 items, 200.20'));
+  await touch.doubleTap(app.button('Toys, 200.20, 2 items'));
   await app.expectTitles(['Figure 1', 'Figure 0']);
   await expect(app.button(/^Remove filter Series/)).toBeVisible();
 });

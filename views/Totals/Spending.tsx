@@ -40,25 +40,25 @@ export function Spending({ chart, onOpen }: { chart: Chart; onOpen: OpenBar }): 
         {years.map((bar, at) => (
           <Touchable
             key={bar.label}
-            aria-label={barInWords(bar, chart)}
+            aria-label={barInWords(bar, chart, wholeAmountOf(bar, chart))}
             onPress={() => onOpen(chart.field, bar)}
             flexGrow={1}
             alignItems="center"
-            justifyContent="flex-end"
+            flexDirection="column-reverse"
             gap={SPACE.hair}
             padding={SPACE.hair}
             borderRadius={RADIUS.chip}
           >
-            <Text small>{wholeAmountOf(bar, chart)}</Text>
+            <Text small quiet>
+              {bar.label}
+            </Text>
             <Column
               width={30}
               height={Math.max(2, shares[at]! * TALLEST)}
               borderRadius={RADIUS.thumbnail}
               backgroundColor={strong}
             />
-            <Text small quiet>
-              {bar.label}
-            </Text>
+            <Text small>{wholeAmountOf(bar, chart)}</Text>
           </Touchable>
         ))}
       </ScrollView>

@@ -11,7 +11,7 @@ export function amountOf({ amount }: Bar, { money }: Chart): string {
   return money && amount?.holders ? showAmount(amount.sum, money, deviceLocale()) : '';
 }
 
-/** What a screen reader says in place of the drawing. */
-export function barInWords(bar: Bar, chart: Chart): string {
-  return [bar.label, counted(bar.count, 'item'), amountOf(bar, chart)].filter(Boolean).join(', ');
+/** What a screen reader says in place of the drawing, in the order that voice control sees it. */
+export function barInWords(bar: Bar, chart: Chart, amount = amountOf(bar, chart)): string {
+  return [bar.label, amount, counted(bar.count, 'item')].filter(Boolean).join(', ');
 }
