@@ -14,7 +14,6 @@ import { forgetIndexes } from './index/cache';
 import { IndexWriter } from './index/writer';
 import { BATCH_SIZE, readLastSeq, type StoredRecord } from './items';
 import { readFileNames, readMediaOfItems } from './media';
-import { readSetting, writeSetting } from './settings';
 import {
   findTemplate,
   readTemplate,
@@ -29,7 +28,8 @@ interface Touched {
   after: Template | undefined;
   /** Absent for a collection that is being removed. */
   indexes: IndexWriter | undefined;
-  drafts: Draft[];
+  /** Read once an item is removed. */
+  drafts?: Draft[];
 }
 
 const reversed = <T>({ before, after }: Change<T>): Change<T> => ({ before: after, after: before });
@@ -56,7 +56,7 @@ class BatchWriter {
     const { templates = [], items = [] } = this.batch;
     for (const { before, after } of templates) {
       const { id } = (after ?? before)!.collection;
-      await this.touch(id, await findTemplate(this.sql, id), after);
+      this.touch(id, await findTemplate(this.sql, id), after);
       if (after) await writeTemplate(this.sql, after);
     }
     for (const { before } of this.draftChanges) this.release(before);
@@ -78,10 +78,10 @@ class BatchWriter {
     };
   }
 
-  private async touch(id: string, before: Template | undefined, after: Template | undefined) {
+  private touch(id: string, before: Template | undefined, after: Template | undefined): void {
     const fields = { before: before?.fields ?? [], after: after?.fields ?? [] };
     const indexes = after && new IndexWriter(this.sql, id, fields, this.job);
-    this.touched.set(id, { before, after, indexes, drafts: await readDrafts(this.sql, id) });
+    this.touched.set(id, { before, after, indexes });
   }
 
   private release(holder: Pick<Draft, 'media'> | undefined): void {
@@ -102,10 +102,11 @@ class BatchWriter {
       for (const id of ids) {
         if (!id || this.touched.has(id)) continue;
         const template = await readTemplate(this.sql, id);
-        await this.touch(id, template, template);
+        this.touch(id, template, template);
       }
       this.lastSeq ??= await readLastSeq(this.sql);
       const stored = some.map((change) => this.accept(change));
+      for (const { before, after } of stored) if (!after) await this.dropDraftOf(before!);
       await writeRecords(this.sql, stored);
       for (const { indexes } of this.touched.values()) await indexes?.keepUp();
       advance(job, (done += some.length), changes.length);
@@ -126,7 +127,6 @@ class BatchWriter {
       from?.indexes?.note(seq, before, undefined);
       to?.indexes?.note(seq, undefined, after);
     }
-    if (before && !after) this.dropDraftOf(before.id, from!.drafts);
     this.release(before);
     this.hold(after);
     this.changedItems++;
@@ -134,8 +134,10 @@ class BatchWriter {
     return { before, after };
   }
 
-  private dropDraftOf(itemId: string, drafts: Draft[]): void {
-    const draft = drafts.find((candidate) => candidate.itemId === itemId);
+  private async dropDraftOf({ id: itemId, collectionId }: StoredRecord): Promise<void> {
+    const touched = this.touched.get(collectionId)!;
+    touched.drafts ??= await readDrafts(this.sql, collectionId);
+    const draft = touched.drafts.find((candidate) => candidate.itemId === itemId);
     if (!draft || this.draftChanges.some(({ before }) => before?.itemId === itemId)) return;
     this.draftChanges.push({ before: draft });
     this.release(draft);
@@ -166,8 +168,11 @@ class BatchWriter {
 
   private async countChanges(): Promise<void> {
     if (this.batch.keepsDates || !this.changedItems) return;
-    const earlier = (await readSetting(this.sql, 'changesSinceBackup')) ?? 0;
-    await writeSetting(this.sql, 'changesSinceBackup', earlier + this.changedItems);
+    await this.sql.run(
+      `INSERT INTO settings VALUES ('changesSinceBackup', ?)
+       ON CONFLICT DO UPDATE SET value = value + excluded.value`,
+      [String(this.changedItems)],
+    );
   }
 }
 

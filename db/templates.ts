@@ -1,6 +1,4 @@
 // The collections and fields tables.
-import { groupBy } from 'es-toolkit';
-
 import type { Collection, FieldDef, Template } from '@/catalog/types';
 import { Refusal } from '@/utils/errors';
 
@@ -38,13 +36,15 @@ const fields = recordTable<FieldDef>(
   ],
 );
 
+const TEMPLATE = `json_object('collection', json_object(${collections.properties}), 'fields', (
+  SELECT json_group_array(json_object(${fields.properties}))
+  FROM (SELECT * FROM fields WHERE collectionId = collections.id ORDER BY "order") AS fields))`;
+
 export async function findTemplate(sql: Sql, collectionId: string): Promise<Template | undefined> {
-  const [collection] = await collections.select(sql, 'WHERE id = ?', [collectionId]);
   return (
-    collection && {
-      collection,
-      fields: await fields.select(sql, 'WHERE collectionId = ? ORDER BY "order"', [collectionId]),
-    }
+    (await sql.json<Template | null>(`SELECT ${TEMPLATE} FROM collections WHERE id = ?`, [
+      collectionId,
+    ])) ?? undefined
   );
 }
 
@@ -54,15 +54,10 @@ export async function readTemplate(sql: Sql, collectionId: string): Promise<Temp
   return template;
 }
 
-export async function readAllTemplates(sql: Sql): Promise<Template[]> {
-  const fieldsOf = groupBy(
-    await fields.select(sql, 'ORDER BY "order"'),
-    (field) => field.collectionId,
+export function readAllTemplates(sql: Sql): Promise<Template[]> {
+  return sql.json(
+    `SELECT json_group_array(${TEMPLATE}) FROM (SELECT * FROM collections ORDER BY rowid) AS collections`,
   );
-  return (await collections.select(sql, 'ORDER BY rowid')).map((collection) => ({
-    collection,
-    fields: fieldsOf[collection.id] ?? [],
-  }));
 }
 
 /** The first photo of the item that has the newest one. */

@@ -46,7 +46,7 @@ async function firstCell(
 export async function openSqlite(name: string): Promise<Sqlite> {
   await claimStorage();
   const database = await openDatabaseAsync(name);
-  /** Prepared reads, least recently used first. Reuse saves two of a read's five native calls. */
+  /** Least recently used first. Reuse saves the two native calls that prepare and finalise. */
   const idle = new Map<string, SQLiteStatement>();
 
   async function forget(source: string): Promise<void> {
@@ -69,11 +69,7 @@ export async function openSqlite(name: string): Promise<Sqlite> {
 
   return {
     exec: (script) => database.execAsync(script).catch(rethrow),
-    async run(source, params = []) {
-      const statement = await database.prepareAsync(source);
-      await firstCell(statement, params);
-      await release(statement);
-    },
+    run: async (source, params) => void (await text(source, params)),
     text,
     json: async <T>(source: string, params?: Params) => JSON.parse(await text(source, params)) as T,
     async close() {

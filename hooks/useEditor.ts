@@ -51,12 +51,17 @@ const CATCH_UP_MS = 250;
 /** Resolves once the screens behind show the item, unless another item is to follow at once. */
 export function useSave(session: EditorSession): (addsAnother: boolean) => Promise<Values> {
   const refresh = useRefresh();
-  // The list of collections is further behind, and is read again when the editor closes.
-  const saveAndRefresh = useWrite(() => session.save(), ['template', 'items', 'drafts']);
-  return (addsAnother) =>
-    addsAnother
-      ? session.save().finally(() => setTimeout(() => void refresh(CATALOG), CATCH_UP_MS))
-      : saveAndRefresh();
+  return (addsAnother) => {
+    if (addsAnother) {
+      return session.save().finally(() => setTimeout(() => void refresh(CATALOG), CATCH_UP_MS));
+    }
+    const { addedFields, addedOptions } = session.draft.get();
+    const reshapes = addedFields.length > 0 || Object.keys(addedOptions).length > 0;
+    // The list of collections is further behind, and is read again when the editor closes.
+    return session
+      .save()
+      .finally(() => refresh(reshapes ? ['template', 'items', 'drafts'] : ['items', 'drafts']));
+  };
 }
 
 export interface CodeRemedy {

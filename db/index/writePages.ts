@@ -38,11 +38,15 @@ interface Share {
   changes: KeyList;
 }
 
-async function insertPages(sql: Sql, pages: [indexId: number, page: KeyList][], job: Job) {
+/** A page without an id is new. */
+type Placed = Pick<Share, 'indexId' | 'pageId'> & { page: KeyList };
+
+async function storePages(sql: Sql, pages: Placed[], job: Job): Promise<void> {
   for (const some of chunk(pages, PAGES_AT_ONCE)) {
-    const rows = some.map(([indexId, page]) => {
+    const rows = some.map(({ indexId, pageId, page }) => {
       const text = textOfPage(page);
       return [
+        pageId,
         indexId,
         startOfPage(page),
         page.keys.length,
@@ -53,8 +57,8 @@ async function insertPages(sql: Sql, pages: [indexId: number, page: KeyList][], 
       ];
     });
     await sql.run(
-      `INSERT INTO indexPages SELECT NULL, value ->> 0, value -> 1, value ->> 2, value ->> 3,
-         value ->> 4, value ->> 5, value ->> 6 FROM json_each(?)`,
+      `INSERT OR REPLACE INTO indexPages SELECT value ->> 0, value ->> 1, value -> 2, value ->> 3,
+         value ->> 4, value ->> 5, value ->> 6, value ->> 7 FROM json_each(?)`,
       [JSON.stringify(rows)],
     );
     await giveWay(job);
@@ -62,23 +66,27 @@ async function insertPages(sql: Sql, pages: [indexId: number, page: KeyList][], 
 }
 
 async function rewrite(sql: Sql, shares: Share[], job: Job): Promise<void> {
-  const ids = [JSON.stringify(shares.map(({ pageId }) => pageId))];
   const stored = await sql.json<Record<number, PageText>>(
     `SELECT json_group_object(CAST(id AS TEXT), json_object('keys', keys, 'sizes', sizes, 'rows', "rows"))
      FROM indexPages WHERE id ${IN_LIST}`,
-    ids,
+    [JSON.stringify(shares.map(({ pageId }) => pageId))],
   );
-  const pages: [number, KeyList][] = [];
+  const pages: Placed[] = [];
+  const emptied: (number | null)[] = [];
   for (const { indexId, pageId, changes } of shares) {
     const merged = withChanges(
       pageId === null ? emptyList() : listOfPages(stored[pageId]!),
       changes,
     );
-    for (const page of intoPages(merged)) pages.push([indexId, page]);
+    intoPages(merged).forEach((page, at) =>
+      pages.push({ indexId, pageId: at ? null : pageId, page }),
+    );
+    if (!merged.rows.length) emptied.push(pageId);
     await giveWay(job);
   }
-  await sql.run(`DELETE FROM indexPages WHERE id ${IN_LIST}`, ids);
-  await insertPages(sql, pages, job);
+  await storePages(sql, pages, job);
+  if (emptied.length)
+    await sql.run(`DELETE FROM indexPages WHERE id ${IN_LIST}`, [JSON.stringify(emptied)]);
 }
 
 /** Takes the changes by index id. */

@@ -77,15 +77,19 @@ export class IndexWriter {
   }
 
   private async indexIds(): Promise<Record<string, number>> {
-    if (this.ids) return this.ids;
+    const read = () =>
+      this.sql.json<Record<string, number>>(
+        'SELECT json_group_object(name, id) FROM indexes WHERE collectionId = ?',
+        [this.collectionId],
+      );
+    const ids = (this.ids ??= await read());
+    const missing = this.targets.map(({ name }) => name).filter((name) => !ids[name]);
+    if (!missing.length) return ids;
     await this.sql.run(
-      'INSERT OR IGNORE INTO indexes (collectionId, name) SELECT ?, value FROM json_each(?)',
-      [this.collectionId, JSON.stringify(this.targets.map(({ name }) => name))],
+      'INSERT INTO indexes (collectionId, name) SELECT ?, value FROM json_each(?)',
+      [this.collectionId, JSON.stringify(missing)],
     );
-    return (this.ids = await this.sql.json<Record<string, number>>(
-      'SELECT json_group_object(name, id) FROM indexes WHERE collectionId = ?',
-      [this.collectionId],
-    ));
+    return (this.ids = await read());
   }
 
   /** Call after each few hundred items. */
