@@ -58,7 +58,7 @@ for (const view of ['List', 'Grid', 'Table']) {
   });
 }
 
-test('dragging the jump index with a mouse does not also open its list', async ({ app }) => {
+test('dragging the jump index with a mouse does not also open its list', async ({ app, page }) => {
   await openShelfOf(
     app,
     FIELDS,
@@ -66,7 +66,10 @@ test('dragging the jump index with a mouse does not also open its list', async (
   );
   await app.sortBy('Name', 'Ascending');
   const handle = app.button('Jump to a group');
-  await app.drag(handle, app.button('Add item'));
+  await handle.hover();
+  await page.mouse.down();
+  await page.mouse.move(370, page.viewportSize().height - 20, { steps: 60 });
+  await page.mouse.up();
   await expect(app.text(/^P$/).last()).toBeInViewport();
   await handle.click();
   await expect(app.byTestId('jump-stop')).toHaveCount(16);

@@ -11,6 +11,8 @@ import { SearchBox } from './SearchBox';
 
 /** More than there are letters. */
 const WORTH_A_SEARCH = 30;
+/** The rows are drawn before the sheet uncovers them, or its leaving would hold them up. */
+const DRAWING_MS = 50;
 
 export const labelOf = ({ label }: Section): string => label ?? 'Top';
 
@@ -43,7 +45,7 @@ export function JumpSheet({ sections, current, onJump, onClose }: JumpSheetProps
       tone={section === current ? 'confirm' : 'neutral'}
       onPress={() => {
         onJump(section.start);
-        onClose();
+        setTimeout(onClose, DRAWING_MS);
       }}
     />
   );
