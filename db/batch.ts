@@ -19,7 +19,10 @@ export type ItemChange = Change<ItemRecord>;
 export type Feed = (apply: (changes: ItemChange[]) => Promise<void>) => Promise<void>;
 
 export interface Batch {
-  /** Where a field's change alters its keys (see `indexesAlike`), `items` must list its holders. */
+  /**
+   * Where a field’s change alters its keys (see `indexesAlike`), `items` must list its holders.
+   * One just read and given as both sides is neither read nor written again.
+   */
   templates?: Change<Template>[];
   items?: ItemChange[] | Feed;
   /** A removed item's draft goes with it, unasked. */

@@ -56,8 +56,9 @@ class BatchWriter {
     const { templates = [], items = [] } = this.batch;
     for (const { before, after } of templates) {
       const { id } = (after ?? before)!.collection;
-      this.touch(id, await findTemplate(this.sql, id), after);
-      if (after) await writeTemplate(this.sql, after);
+      const isUnchanged = before === after;
+      this.touch(id, isUnchanged ? before : await findTemplate(this.sql, id), after);
+      if (after && !isUnchanged) await writeTemplate(this.sql, after);
     }
     for (const { before } of this.draftChanges) this.release(before);
     if (typeof items === 'function') await items((changes) => this.writeItems(changes, {}));

@@ -46,9 +46,11 @@ async function planSave(sql: Sql, unsettled: Draft): Promise<Batch & { values: V
     updatedAt: now,
   };
   const isChanged = !isEqual(values, before?.values) || draft.media.length > 0;
+  const isReshaped = !isEqual(template, stored);
   return {
     values,
-    templates: isEqual(template, stored) ? [] : [{ before: stored, after: template }],
+    templates:
+      isChanged || isReshaped ? [{ before: stored, after: isReshaped ? template : stored }] : [],
     items: isChanged ? [{ before, after }] : [],
     drafts: [{ before: draft }],
   };
