@@ -1,6 +1,8 @@
 export interface JpegSpec {
   longestSide: number;
   quality: number;
+  /** The source is known to have no clear pixels, so none need filling with white. */
+  isOpaque?: boolean;
 }
 
 /** A temporary file. */

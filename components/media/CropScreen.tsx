@@ -16,9 +16,9 @@ import type { Media } from '@/catalog/types';
 import { SPACE } from '@/constants/theme';
 import { useMediaFile } from '@/hooks/useMediaUri';
 
+import { BottomBar } from '../BottomBar';
 import { FullScreen } from '../overlay';
 import { Button, Chip, Column, IconButton, Row } from '../themed';
-import { BottomBar } from './BottomBar';
 import { CropFrame } from './CropFrame';
 import { CropSurface, MARGIN } from './CropSurface';
 import { MissingFile, turnedInto } from './SlidePicture';

@@ -6,10 +6,10 @@ import type { FieldDef, Media } from '@/catalog/types';
 import { TOUCH } from '@/constants/theme';
 import type { Attachments } from '@/hooks/useEditor';
 
+import { Tool } from '../BottomBar';
 import { Spinner } from '../Loaded';
 import { NameDialog, present } from '../overlay';
 import { Button, Column, Row } from '../themed';
-import { Tool } from './BottomBar';
 import { CropScreen } from './CropScreen';
 import { MediaViewer } from './MediaViewer';
 import type { Slide } from './slides';

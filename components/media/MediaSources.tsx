@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import type { IconName } from '@/catalog/fields/rules';
 import { RADIUS, SPACE } from '@/constants/theme';
 
+import { Tool } from '../BottomBar';
 import { Button, Card, Column, Icon, Row, Text } from '../themed';
-import { Tool } from './BottomBar';
 
 export interface SourceButton {
   label: string;

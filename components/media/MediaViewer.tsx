@@ -10,9 +10,9 @@ import { SPACE, TOUCH } from '@/constants/theme';
 import { VideoScreen } from '@/device/VideoScreen';
 import { useMediaFile } from '@/hooks/useMediaUri';
 
+import { BottomBar } from '../BottomBar';
 import { FullScreen } from '../overlay';
 import { Column, IconButton, Row, Text } from '../themed';
-import { BottomBar } from './BottomBar';
 import { Pager } from './Pager';
 import { MissingFile, SlidePicture, frameFor } from './SlidePicture';
 import { labelOf, type Slide } from './slides';

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 
 import { PAPER, RADIUS, SPACE, SWATCHES, TOUCH } from '@/constants/theme';
 
+import { BottomBar } from '../BottomBar';
 import { Swatches } from '../Swatches';
 import { ChipLine, Column, Icon, Row, Touchable } from '../themed';
-import { BottomBar } from './BottomBar';
 import type { Ink } from './SketchPaper';
 
 export interface Pen extends Ink {

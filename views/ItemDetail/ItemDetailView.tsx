@@ -2,8 +2,8 @@ import { useLayoutEffect, useRef, type ReactNode } from 'react';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import type { FieldDef, Media, Template } from '@/catalog/types';
+import { BottomBar } from '@/components/BottomBar';
 import { LoadedScreen } from '@/components/Loaded';
-import { BottomBar } from '@/components/media/BottomBar';
 import { runOrTell, tell } from '@/components/overlay';
 import { Screen, ScrollBody, useAppNavigation } from '@/components/Screen';
 import { Button, Column, IconButton, ListRow, Row, Text } from '@/components/themed';
