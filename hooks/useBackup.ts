@@ -4,7 +4,7 @@ import { loadBackupState, type BackupState } from '@/services/backup/backUp';
 import { restoreBackup } from '@/services/backup/restore';
 import { damagedCollections, deleteSetAside, listSetAside } from '@/services/recovery';
 
-import { useWrite } from './queryClient';
+import { CATALOG, useWrite } from './queryClient';
 import { useObservable } from './useObservable';
 import { useReloadViews } from './useView';
 
@@ -29,7 +29,7 @@ export function useRestoreBackup(): typeof restoreBackup {
     await reloadViews();
     return restored;
   };
-  return useWrite(restore, ['collections']);
+  return useWrite(restore, CATALOG);
 }
 
 export function useDamagedCollections(): string[] {
