@@ -12,6 +12,13 @@ const LOOKS = [
   { name: 'tablet', viewport: { width: 820, height: 1100 }, theme: 'Purple' },
 ];
 const LONG_NAME = 'Intergalactic Space Ranger with Jetpack (Glow in the Dark Chase)';
+const SPREADSHEET = {
+  name: 'Haul.csv',
+  mimeType: 'text/csv',
+  buffer: Buffer.from(
+    'Name,No.,Bought,Shop\nDragon,3,03/04/2024,Fair\nKnight,SE,05/06/2024,Fair\n',
+  ),
+};
 const realPhotos =
   process.env.REAL_DATA_DIR &&
   [6, 3].map((number) =>
@@ -78,7 +85,10 @@ for (const { name, viewport, theme } of LOOKS) {
     await visit('add-detail', ['Add a detail'], []);
     await visit('field-form', ['Something else'], ['Cancel']);
     await fillAllTypes(app, { title: LONG_NAME, photos: realPhotos });
-    await scrollThrough('editor', ['Name', 'Photos', 'Link', 'Boxed']);
+    await scrollThrough('editor', ['Name', 'Notes', 'Link', 'Boxed']);
+    await app.tap(/^Photos 1 of/);
+    await visit('crop', ['Crop Photos 1'], ['Cancel']);
+    await visit('photo', [], ['Close']);
     await app.tap('Draw for Sketch');
     await app.draw();
     await visit('sketch-pad', [], ['Cancel', 'Discard']);
@@ -94,15 +104,25 @@ for (const { name, viewport, theme } of LOOKS) {
       await check(view.toLowerCase());
     }
     await app.openItem('Intergalactic');
-    await scrollThrough('detail', ['Series', 'Notes', 'Sketch']);
+    await scrollThrough('detail', ['Galaxy Patrol', 'Notes', 'Sketch']);
     await visit('viewer', [/^Photos 1 of/], ['Close', 'Back']);
+    await app.fill({ Search: 'drogon' });
+    await check('no-matches');
+    await app.tap('Clear filters');
     await visit('menu', ['Menu'], []);
-    await visit('totals', ['Totals'], ['Back']);
+    await visit('selecting', ['Select', /^Select all/], []);
+    await visit('set-field', ['Set field'], ['Cancel']);
+    await visit('move', ['Move'], ['Cancel', /^(Stop selecting|Cancel selection|Done)/]);
+    await visit('totals', ['Menu', 'Totals'], ['Back', 'Menu']);
+    await app.upload('Import spreadsheet', SPREADSHEET);
+    await visit('import', [], ['Back']);
     await visit('template', ['Menu', 'Edit template'], []);
     await visit('edit-field', [/^Condition/], ['Cancel', 'Back']);
     await visit('map', ['Menu', 'Map'], ['Back']);
     await visit('export', ['Menu', 'Export'], ['Back', 'Back']);
     await check('collections');
+    await app.fill({ 'Search all collections': 'ra' });
+    await check('search-all');
     await app.setPin('1234');
     await visit('change-pin', ['Change PIN'], ['Cancel']);
     await page.reload();

@@ -1,7 +1,7 @@
 const { PDFDocument } = require('@cantoo/pdf-lib');
 
 const { openShelfOf } = require('./support/backup');
-const { expectUpright, photo } = require('./support/media');
+const { GPS_MARK, expectUpright, photo } = require('./support/media');
 const { expect, test } = require('./support/test');
 const { Touch } = require('./support/touch');
 
@@ -53,7 +53,10 @@ test('a swipe scrolls the years without opening one, and a tap opens its items',
   await expect(app.button(/^Remove filter Series/)).toBeVisible();
 });
 
-test('a PDF keeps text as text, and its photo upright', async ({ app, page }) => {
+test('a PDF keeps text as text, and its photo upright and without its position', async ({
+  app,
+  page,
+}) => {
   await app.startShelf();
   await app.tap('Add item');
   await app.fill({ Name: '<b>x</b>' });
@@ -65,6 +68,13 @@ test('a PDF keeps text as text, and its photo upright', async ({ app, page }) =>
   await expect(printed.locator('header')).toHaveText(/^Shelf.*1 item$/);
   await expect(printed.locator('h3')).toHaveText('<b>x</b>');
   await expectUpright(printed.locator('img'));
+  const bytes = await printed
+    .locator('img')
+    .evaluate(async ({ src }) =>
+      new TextDecoder('latin1').decode(await (await fetch(src)).arrayBuffer()),
+    );
+  expect(bytes).toContain('JFIF');
+  expect(bytes).not.toContain(GPS_MARK);
 });
 
 test('a note of several pages starts on the page of its item', async ({ app, page, context }) => {
