@@ -66,11 +66,12 @@ function unreadable(message: string) {
   };
 }
 
-export async function makeThumbnail(localUri: string, nameFile: NameFile): Promise<string> {
-  return adoptThumbnail(
-    await encodeJpeg(await files.uriOf('media', localUri), THUMBNAIL),
-    nameFile,
-  );
+export async function makeThumbnail(
+  localUri: string,
+  nameFile: NameFile,
+  spec = THUMBNAIL,
+): Promise<string> {
+  return adoptThumbnail(await encodeJpeg(await files.uriOf('media', localUri), spec), nameFile);
 }
 
 function storePhoto({ full, thumbnail }: EncodedPhoto) {
@@ -138,7 +139,7 @@ export function importSketch({ png, width, height }: Drawing): Promise<NewMedia>
   return addingFiles(async (nameFile) => {
     const localUri = nameFile('png');
     await writeFile('media', localUri, (write) => write(png));
-    const thumbUri = await makeThumbnail(localUri, nameFile);
+    const thumbUri = await makeThumbnail(localUri, nameFile, { ...THUMBNAIL, isOpaque: true });
     return record('sketch', {
       localUri,
       thumbUri,
