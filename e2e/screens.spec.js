@@ -112,7 +112,7 @@ for (const { name, viewport, theme } of LOOKS) {
     await visit('menu', ['Menu'], []);
     await visit('selecting', ['Select', /^Select all/], []);
     await visit('set-field', ['Set field'], ['Cancel']);
-    await visit('move', ['Move'], ['Cancel', /^(Stop selecting|Cancel selection|Done)/]);
+    await visit('move', ['Move'], ['Cancel', 'Cancel']);
     await visit('totals', ['Menu', 'Totals'], ['Back', 'Menu']);
     await app.upload('Import spreadsheet', SPREADSHEET);
     await visit('import', [], ['Back']);

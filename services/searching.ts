@@ -1,8 +1,9 @@
 // What helps when a search is wider than one collection, or finds nothing in it.
-import { maxBy } from 'es-toolkit';
+import { maxBy, takeWhile } from 'es-toolkit';
 
 import { fold } from '@/catalog/folding';
 import type { Group } from '@/catalog/groups';
+import { sortIndex } from '@/catalog/index/entries';
 import { Sieve } from '@/catalog/index/sieve';
 import { nearSpellings } from '@/catalog/index/wordMatching';
 import { fieldWithRole } from '@/catalog/roles';
@@ -11,7 +12,7 @@ import { sortLevels } from '@/catalog/sorting';
 import type { FieldDef, Template } from '@/catalog/types';
 import { DEFAULT_VIEW, type Order } from '@/catalog/views';
 import { withSql, type Sql } from '@/db/connection';
-import { readIndexes } from '@/db/index/read';
+import { readExtent, readIndexes } from '@/db/index/read';
 import { readLastSeq } from '@/db/items';
 import { applySearch, searchedIndexes, termsFor } from '@/db/matches';
 import { readGroups, readSortKeys } from '@/db/order';
@@ -68,28 +69,29 @@ function byTitle({ fields }: Template): Order {
 }
 
 /** One listing for each collection with matches, by title, with the first rows loaded. */
-export async function searchEverywhere(
+export function searchEverywhere(
   templates: Template[],
   search: string,
   signal?: AbortSignal,
 ): Promise<Listing[]> {
-  const listings = await withSql(async (sql) => {
-    const found: Listing[] = [];
-    for (const template of templates) {
-      stopIfCancelled({ signal });
-      if (!termsFor(search, template.fields).length) continue;
-      const query = { template, order: byTitle(template), search, filters: {} };
-      const result = await runQuery(sql, query);
-      if (result.seqs.length) found.push(listingOf(query, result));
-    }
-    return found;
+  return withSql(async (sql) => {
+    stopIfCancelled({ signal });
+    const queries = templates
+      .filter(({ fields }) => termsFor(search, fields).length)
+      .map((template) => ({ template, order: byTitle(template), search, filters: {} }));
+    // Together, since most of a query's time is spent waiting for SQLite to answer.
+    const all = await Promise.all(
+      queries.map(async (query) => listingOf(query, await runQuery(sql, query))),
+    );
+    const listings = all.filter(({ seqs }) => seqs.length);
+    let above = 0;
+    const inSight = takeWhile(
+      listings,
+      ({ seqs }) => (above += seqs.length) - seqs.length < PRELOADED_ROWS,
+    );
+    await Promise.all(inSight.map(({ rows }) => rows.preload([], (read) => read(sql))));
+    return listings;
   });
-  let shown = 0;
-  for (const { rows, seqs } of listings) {
-    if (shown < PRELOADED_ROWS) await rows.preload([]);
-    shown += seqs.length;
-  }
-  return listings;
 }
 
 async function respell(sql: Sql, template: Template, search: string): Promise<string | null> {
@@ -136,11 +138,18 @@ export async function repeatingValues(
   return values.some(({ count }) => count > 1) ? values : [];
 }
 
-/** Reads the words that a first keystroke would wait for. */
-export function prepareSearch(templates: Template[]): Promise<unknown> {
-  return Promise.all(
+/** Reads the words and the titles that a first keystroke would wait for, a collection to a turn. */
+export async function prepareSearch(templates: Template[]): Promise<void> {
+  await Promise.all(
     templates.map(({ collection, fields }) =>
-      withSql((sql) => readIndexes(sql, collection.id, searchedIndexes(fields))),
+      withSql(async (sql) => {
+        const title = fieldWithRole('title', fields);
+        await readExtent(sql, collection.id);
+        await readIndexes(sql, collection.id, [
+          ...searchedIndexes(fields),
+          ...(title ? [sortIndex(title)] : []),
+        ]);
+      }),
     ),
   );
 }
