@@ -1,7 +1,8 @@
 // Numbers as spreadsheets spell them.
 import { LIMITS } from '@/constants/limits';
 
-import { readNumber } from '../numbers';
+import { isCurrencyCode, readNumber } from '../numbers';
+import type { FieldDef } from '../types';
 import type { Cell } from './cells';
 
 export type DecimalMark = '.' | ',';
@@ -16,6 +17,7 @@ const CURRENCY_CODES = new Map([
   ['US$', 'USD'],
   ['円', 'JPY'],
 ]);
+const WITHOUT_DOLLAR_SIGN = ['EUR', 'GBP', 'JPY'];
 
 export function readAmount(cell: Cell, decimalMark: DecimalMark): number | null {
   if (typeof cell === 'number') return cell;
@@ -45,6 +47,20 @@ export function currencyOf(cell: Cell): string {
     .replace(/[^\p{L}\p{Sc}]/gu, '')
     .toUpperCase();
   return CURRENCY_CODES.get(sign) ?? sign;
+}
+
+/** The currency in a name such as "Price (€)" or "Price in EUR", or else ''. */
+export function currencyNamedBy(name: string): string {
+  return currencyOf(/[€£]|(?:US)?\$|\b(?:USD|EUR|GBP)\b/.exec(name)?.[0] ?? '');
+}
+
+/** Whether amounts with this code or sign are surely not the field's. A shared sign may be its own. */
+export function isForeignTo(
+  { name, currency }: Pick<FieldDef, 'name' | 'currency'>,
+  sign: string,
+): boolean {
+  if (!currency || sign === currency || sign === currencyNamedBy(name)) return false;
+  return sign === '$' ? WITHOUT_DOLLAR_SIGN.includes(currency) : isCurrencyCode(sign);
 }
 
 /** Leading zeros, a plus or a barcode's length: as a number it would lose something. */

@@ -9,7 +9,7 @@ import { fold } from '../folding';
 import { decimalsOf } from '../numbers';
 import type { FieldSpec } from '../templates';
 import type { FieldDef, FieldType, Value } from '../types';
-import { currencyOf, readAmount } from './amounts';
+import { currencyOf, isForeignTo, readAmount } from './amounts';
 import { cellText, isPlaceholder, type Cell } from './cells';
 import { readDuration, readTime } from './clock';
 import { readDate } from './dates';
@@ -43,12 +43,16 @@ function readExported(text: string, field: FieldDef): Reading {
   return readingOf(rulesOf(field).readExported?.(text, field));
 }
 
-const number: Reader = (field, style) => (cell) => {
-  const amount = readAmount(cell, style.decimalMark);
-  if (!rulesOf(field).isValue(amount) || decimalsOf(amount as number) > field.decimals) return null;
+const number: Reader = (field, style) => {
   // Nothing is converted, so an amount in another currency is not one of these amounts.
-  const currency = currencyOf(cell);
-  return !currency || currency === style.currency ? amount : null;
+  if (isForeignTo(field, style.currency)) return () => null;
+  return (cell) => {
+    const amount = readAmount(cell, style.decimalMark);
+    if (!rulesOf(field).isValue(amount) || decimalsOf(amount as number) > field.decimals)
+      return null;
+    const currency = currencyOf(cell);
+    return !currency || currency === style.currency ? amount : null;
+  };
 };
 
 const choices: Reader = (field) => {

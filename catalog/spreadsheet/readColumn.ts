@@ -3,6 +3,7 @@ import type { Job } from '@/utils/job';
 import { rulesOf } from '../fields';
 import type { FieldSpec } from '../templates';
 import type { FieldType, Locale } from '../types';
+import { currencyNamedBy, isForeignTo } from './amounts';
 import type { Cell } from './cells';
 import { hasTimeOfDay, isDayNumber } from './dates';
 import { inTurns } from './inTurns';
@@ -49,7 +50,8 @@ export async function styleOf(
   const { style, question } = await onceFor(column, filter, () =>
     STYLE_FINDERS[filter](column.distinct, locale, job),
   );
-  return { style: { ...PLAIN_STYLE, ...style, ...answer }, question };
+  const currency = style.currency || currencyNamedBy(column.heading);
+  return { style: { ...PLAIN_STYLE, ...style, currency, ...answer }, question };
 }
 
 function remarkOnDate(text: string): string | undefined {
@@ -64,7 +66,8 @@ export function readColumn(
   job: Job,
 ): Promise<ColumnReading> {
   const { type, options, chooseOne, decimals, min, max, step } = spec;
-  return onceFor(column, [type, options, chooseOne, decimals, min, max, step, style], async () => {
+  const settings = [type, options, chooseOne, decimals, min, max, step];
+  return onceFor(column, [settings, style, isForeignTo(spec, style.currency)], async () => {
     const read = cellReader(spec, style);
     const isDate = rulesOf(spec).filter === 'dateRange';
     const result: ColumnReading = { readings: new Map(), misfits: 0 };

@@ -243,6 +243,15 @@ describe('a proposed type', () => {
     ]);
   });
 
+  test.each([
+    ['Price (€)', 'EUR'],
+    ['Price in USD', 'USD'],
+    ['Price ($)', null],
+  ])('takes its currency from the heading %s before the device', async (heading, currency) => {
+    phone.state.currency = 'GBP';
+    expect((await readColumn(heading, ['5'])).field).toMatchObject({ isMoney: true, currency });
+  });
+
   test('says which cell made Text of a column of prices', async () => {
     expect((await readColumn('Paid', ['7', 'about 5'])).remark).toMatch(/cannot hold “about 5”/);
   });
@@ -301,6 +310,39 @@ describe('a collection’s own fields', () => {
         Price: 9,
       },
     ]);
+  });
+
+  describe('take no amount in another currency', () => {
+    const shelfIn = (currency, name = 'Purchase price') =>
+      createShelf([
+        fieldSpec('Name', 'text', { role: 'title' }),
+        fieldSpec(name, 'number', { role: 'paid', decimals: 2, currency }),
+      ]);
+
+    test.each([
+      ['USD', '5 €', { Notes: 'Purchase price: 5 €' }],
+      ['EUR', '$5', { Notes: 'Purchase price: $5' }],
+      ['EUR', '5 €', { 'Purchase price': 5 }],
+      ['CAD', '$5', { 'Purchase price': 5 }],
+      ['SEK', '5 kr', { 'Purchase price': 5 }],
+      ['USD', '5', { 'Purchase price': 5 }],
+      [null, '5 €', { 'Purchase price': 5 }],
+    ])('in %s, given %s', async (currency, cell, values) => {
+      const into = await shelfIn(currency);
+      expect(await read(csv('Name,Purchase price', `Owl,${cell}`), { into })).toEqual([
+        { Name: 'Owl', ...values },
+      ]);
+    });
+
+    test('so a column under another name gets a field of its own', async () => {
+      const { field, values } = await readColumn('Paid (€)', ['5'], await shelfIn('USD'));
+      expect([field.name, field.currency, values]).toEqual(['Paid (€)', 'EUR', [5]]);
+    });
+
+    test('but a field whose own name says so reads its own export', async () => {
+      const into = await shelfIn('USD', 'Cost (€)');
+      expect((await readColumn('Cost (€)', ['5'], into)).values).toEqual([5]);
+    });
   });
 
   test('send what they cannot hold to the notes, and stop no row', async () => {
