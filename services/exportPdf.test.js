@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 
 import { IS_USUAL_IN } from '@/catalog/pdf/layouts';
-import { FIGURE_DEFAULT, READY_MADE_DETAILS } from '@/catalog/templates';
+import { BOX_CODE, FIGURE_DEFAULT, READY_MADE_DETAILS } from '@/catalog/templates';
 import { LIMITS } from '@/constants/limits';
 import {
   EVERY_INPUT,
@@ -54,6 +54,12 @@ beforeEach(async () => {
   setTimeZone('UTC');
   setClock('2024-01-02T10:00:00Z');
   await launch();
+});
+
+test('a photo sheet shows a box code in the place of the number', async () => {
+  shelf = await createShelf([...FIGURE_DEFAULT, BOX_CODE]);
+  await saveItem(shelf, { Name: 'Rex', 'Box code': 'SE' });
+  expect(linesOf(await printed({ layout: 'sheet' })).slice(-2)).toEqual(['Rex', '#SE']);
 });
 
 describe('with figures', () => {

@@ -184,7 +184,7 @@ export const IS_USUAL_IN: Record<LayoutName, (field: FieldDef) => boolean> = {
       field.role || field.showInList || field.isMoney || rulesOf(field).filter === 'dateRange',
     ),
   sheet: (field) =>
-    ['title', 'series', 'boxNumber'].includes(field.role ?? '') ||
+    ['title', 'series', 'boxNumber', 'boxCode'].includes(field.role ?? '') ||
     rulesOf(field).mediaKind === 'photo' ||
     (field.showInList && rulesOf(field).filter === 'choices'),
 };
