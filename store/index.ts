@@ -3,9 +3,11 @@ import { PERSIST, REHYDRATE, persistReducer, persistStore } from 'redux-persist'
 
 import { withSql } from '@/db/connection';
 import { readSetting, writeSetting } from '@/db/settings';
+import { loadTemplates } from '@/services/collections';
 import { noteFailure } from '@/services/errorLog';
 import { loadViews } from '@/services/viewChoices';
 
+import { collectionsListed } from './collections';
 import { criteria } from './criteria';
 import { pinnedInputs } from './pinnedInputs';
 import { preferences } from './preferences';
@@ -47,5 +49,7 @@ export type AppState = ReturnType<AppStore['getState']>;
 export async function loadStore(): Promise<AppStore> {
   const store = createStore();
   store.dispatch(viewsLoaded(await loadViews()));
-  return new Promise((resolve) => persistStore(store, null, () => resolve(store)));
+  await new Promise<void>((resolve) => persistStore(store, null, resolve));
+  store.dispatch(collectionsListed((await loadTemplates()).map(({ collection }) => collection.id)));
+  return store;
 }

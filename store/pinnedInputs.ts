@@ -3,6 +3,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { withOptionsFollowed, type PinnedInputs } from '@/catalog/pinnedInputs';
 
+import { collectionsListed, dropUnlisted } from './collections';
 import { optionsChanged } from './criteria';
 
 const initialState: { byCollection: Record<string, PinnedInputs> } = { byCollection: {} };
@@ -16,12 +17,14 @@ export const pinnedInputs = createSlice({
     },
   },
   extraReducers: (builder) =>
-    builder.addCase(optionsChanged, (state, { payload }) => {
-      const { collectionId, fieldId, options, renames } = payload;
-      const pins = state.byCollection[collectionId];
-      const pin = pins?.[fieldId];
-      if (pin) pins[fieldId] = withOptionsFollowed(pin, options, new Map(renames));
-    }),
+    builder
+      .addCase(collectionsListed, (state, { payload }) => dropUnlisted(state.byCollection, payload))
+      .addCase(optionsChanged, (state, { payload }) => {
+        const { collectionId, fieldId, options, renames } = payload;
+        const pins = state.byCollection[collectionId];
+        const pin = pins?.[fieldId];
+        if (pin) pins[fieldId] = withOptionsFollowed(pin, options, new Map(renames));
+      }),
 });
 
 export const { pinsChanged } = pinnedInputs.actions;

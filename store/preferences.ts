@@ -4,6 +4,8 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { LayoutName } from '@/catalog/pdf/layouts';
 import type { ThemeChoice } from '@/constants/theme';
 
+import { collectionsListed, dropUnlisted } from './collections';
+
 export type ExportFormat = 'csv' | 'excel' | 'pdf';
 
 interface ExportChoices {
@@ -51,6 +53,11 @@ export const preferences = createSlice({
       state.addedToExport[payload.checklist] = payload.added;
     },
   },
+  extraReducers: (builder) =>
+    builder.addCase(collectionsListed, (state, { payload }) => {
+      dropUnlisted(state.omittedFromExport, payload);
+      dropUnlisted(state.addedToExport, payload);
+    }),
 });
 
 export const { themeChosen, exportChosen, exportFieldsChosen } = preferences.actions;
