@@ -6,6 +6,7 @@ import type { TintName } from '@/constants/tints';
 import { sumFrom, sumOf, type Amounts, type Sum } from './amounts';
 import { rulesOf } from './fields';
 import { colorOfOption, optionMark } from './fields/choices';
+import { isDateField } from './fields/traits';
 import type { Filter } from './filters';
 import type { Group } from './groups';
 import type { KeyList } from './index/keyList';
@@ -146,6 +147,6 @@ export function firstBreakdownField(fields: FieldDef[]): FieldDef | undefined {
 
 /** No role marks the day of purchase: it is the date field of that name, or else the first. */
 export function purchaseDateField(fields: FieldDef[]): FieldDef | undefined {
-  const dates = fields.filter((field) => rulesOf(field).filter === 'dateRange');
+  const dates = fields.filter(isDateField);
   return dates.find(({ name }) => sameName(name, 'Purchase date')) ?? dates[0];
 }

@@ -1,5 +1,5 @@
 // Which field stands where on an item's page, and what may be said of the item to others.
-import { rulesOf } from './fields';
+import { hasOptions } from './fields/traits';
 import { boxNumberOf, fieldsHolding, seriesOf, titleOf } from './items';
 import { fieldWithRole } from './roles';
 import type { FieldDef, Locale, Values } from './types';
@@ -16,9 +16,7 @@ export interface PageLayout {
 
 /** The first choices that the list shows, which in the default template is Condition. */
 function conditionField(fields: FieldDef[]): FieldDef | undefined {
-  return fields.find(
-    (field) => rulesOf(field).settings === 'options' && field.showInList && !field.role,
-  );
+  return fields.find((field) => hasOptions(field) && field.showInList && !field.role);
 }
 
 export function layoutOf(values: Values, fields: FieldDef[]): PageLayout {

@@ -2,9 +2,9 @@
 import { isEqual, pick } from 'es-toolkit';
 
 import { displayValue, rulesOf } from '../fields';
+import { hasOptions } from '../fields/traits';
 import { nameKey, optionErrorAmong } from '../naming';
 import type { FieldDef, Locale, Value } from '../types';
-import { hasOptions } from './traits';
 
 export interface Fit {
   /** As much as the field can hold. */

@@ -3,12 +3,12 @@ import { difference } from 'es-toolkit';
 
 import { fieldsWithDraft, reconciled, type Draft } from '../drafts';
 import { inputFor, rulesOf } from '../fields';
+import { hasOptions } from '../fields/traits';
 import { notesFieldOf, withNoteLines } from '../keptInNotes';
 import { freeName } from '../naming';
 import type { FieldDef, Input, Template } from '../types';
 import { fitter } from './fitting';
 import type { Passage, PassageChoices } from './passage';
-import { hasOptions } from './traits';
 
 /** Undefined where the other field cannot hold all of it. */
 function inputAcross(input: Input, from: FieldDef, to: FieldDef, { locale }: PassageChoices) {

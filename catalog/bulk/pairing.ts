@@ -1,7 +1,7 @@
 // Which field of another collection stands for each of this one's.
+import { holdsFiles } from '../fields/traits';
 import { sameName } from '../naming';
 import type { FieldDef } from '../types';
-import { holdsFiles } from './traits';
 
 type Match = (from: FieldDef, to: FieldDef) => boolean;
 

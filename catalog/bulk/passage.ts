@@ -5,6 +5,7 @@ import { LIMITS } from '@/constants/limits';
 import { Refusal } from '@/utils/errors';
 import { thousands } from '@/utils/words';
 
+import { hasOptions, holdsFiles, mustHoldValue } from '../fields/traits';
 import { lengthError } from '../fields/typedText';
 import { titleOf } from '../items';
 import { NOTES_SPEC, noteLine, notesFieldOf, withNoteLines } from '../keptInNotes';
@@ -13,7 +14,6 @@ import { withFields, type FieldSpec } from '../templates';
 import type { FieldDef, Locale, Template, Value, Values } from '../types';
 import { fitter, wholeText, withOptionsFor, type Fit } from './fitting';
 import { currenciesDiffer, labelledName, pairFields } from './pairing';
-import { hasOptions, holdsFiles, mustHoldValue } from './traits';
 
 export interface PassageChoices {
   /** Otherwise what has no field or option is kept in the notes. Files always get a field. */

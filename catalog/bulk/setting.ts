@@ -1,8 +1,8 @@
 // One change to one field of many items.
 import { isEqual } from 'es-toolkit';
 
+import { mustHoldValue } from '../fields/traits';
 import type { FieldDef, Value } from '../types';
-import { mustHoldValue } from './traits';
 
 export type Setting =
   /** Without a value it clears the field. */

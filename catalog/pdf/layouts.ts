@@ -6,6 +6,7 @@ import { TINTS } from '@/constants/tints';
 
 import { faceOf } from '../face';
 import { displayValue, rulesOf } from '../fields';
+import { holdsFiles, isDateField } from '../fields/traits';
 import { briefValue, fieldsHolding, mediaIdsIn, titleOf } from '../items';
 import type { FieldDef, Locale, Values } from '../types';
 import { MARK } from './document';
@@ -35,7 +36,7 @@ const LONG = { characters: 160, lines: 4 };
 
 const isLong = (text: string) =>
   text.length > LONG.characters || text.split('\n').length > LONG.lines;
-const isWritten = (field: FieldDef) => !rulesOf(field).mediaKind;
+const isWritten = (field: FieldDef) => !holdsFiles(field);
 
 /** Photos lead, then sketches. */
 export const pictureFields = (fields: FieldDef[]): FieldDef[] => [
@@ -180,9 +181,7 @@ export const IS_USUAL_IN: Record<LayoutName, (field: FieldDef) => boolean> = {
   blocks: () => true,
   table: (field) =>
     isWritten(field) &&
-    Boolean(
-      field.role || field.showInList || field.isMoney || rulesOf(field).filter === 'dateRange',
-    ),
+    Boolean(field.role || field.showInList || field.isMoney || isDateField(field)),
   sheet: (field) =>
     ['title', 'series', 'boxNumber', 'boxCode'].includes(field.role ?? '') ||
     rulesOf(field).mediaKind === 'photo' ||

@@ -4,6 +4,7 @@ import { isEqual } from 'es-toolkit';
 import { LIMITS } from '@/constants/limits';
 
 import { rulesOf } from '../fields';
+import { isDateField } from '../fields/traits';
 import { freeName } from '../naming';
 import { fieldWithRole } from '../roles';
 import { FIGURE_DEFAULT, type FieldSpec } from '../templates';
@@ -78,7 +79,7 @@ export class GrowingTemplate {
 /** One odd cell makes Text of a column of prices or dates, which deserves a word. */
 async function whyText(column: Column, context: Context): Promise<string | undefined> {
   const usual = meaningOf(column.heading)?.usual;
-  if (!usual || !(usual.isMoney || usual.type === 'date')) return undefined;
+  if (!usual || !(usual.isMoney || isDateField(usual))) return undefined;
   const { style } = await styleOf(column, usual.type, undefined, context);
   const { readings } = await readColumn(column, usual, style, context.job);
   const odd = column.distinct.find((cell) => readings.get(cell) === null);

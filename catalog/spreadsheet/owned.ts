@@ -5,6 +5,7 @@ import { isEqual, sortBy, sumBy } from 'es-toolkit';
 import type { Job } from '@/utils/job';
 
 import { rulesOf } from '../fields';
+import { holdsFiles } from '../fields/traits';
 import { noteLine } from '../keptInNotes';
 import { isSameFigure, likenessOf, squashed, type Likeness } from '../likeness';
 import type { FieldDef, Values } from '../types';
@@ -85,9 +86,7 @@ export async function pairWithOwned(
     );
   };
 
-  const filled = plans.filter(
-    (plan): plan is Filled => !!plan.field && !rulesOf(plan.field).mediaKind,
-  );
+  const filled = plans.filter((plan): plan is Filled => !!plan.field && !holdsFiles(plan.field));
   const ids = [...filled.map(({ field }) => field.id), ...(notes ? [notes.id] : [])];
   await pairBy(
     ({ values }) => JSON.stringify(ids.map((id) => values[id])),

@@ -5,7 +5,7 @@ import { LIMITS } from '@/constants/limits';
 import { advance } from '@/utils/job';
 import { counted, thousands } from '@/utils/words';
 
-import { rulesOf } from '../fields';
+import { mustHoldValue } from '../fields/traits';
 import { lengthError } from '../fields/typedText';
 import { NOTES_SPEC, notesFieldOf } from '../keptInNotes';
 import type { FieldDef, Template, Values } from '../types';
@@ -128,7 +128,7 @@ export async function planImport<F extends { name: string }>(
   });
 
   const missingRequired = fields
-    .filter((field) => field.required && !rulesOf(field).isYesOrNo)
+    .filter(mustHoldValue)
     .map((field) => {
       const lacks = ({ values, pictures }: RowWrite<F>) =>
         values[field.id] === undefined && !pictures.some((added) => added.field === field);

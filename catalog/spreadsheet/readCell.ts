@@ -5,6 +5,7 @@ import { cleanText } from '@/utils/words';
 
 import { rulesOf } from '../fields';
 import { EXPORT_LOCALE, type Parsed } from '../fields/rules';
+import { holdsFiles } from '../fields/traits';
 import { fold } from '../folding';
 import { decimalsOf } from '../numbers';
 import type { FieldSpec } from '../templates';
@@ -107,7 +108,7 @@ export function cellReader(spec: FieldSpec, style: Style): Read {
   const field = { id: '', collectionId: '', order: 0, ...spec };
   const read =
     READERS[field.type]?.(field, style) ?? ((cell: Cell) => readExported(cellText(cell), field));
-  const takesFileNames = Boolean(rulesOf(field).mediaKind);
+  const takesFileNames = holdsFiles(field);
   return (cell) => {
     const reading = read(cell);
     return (reading === null || takesFileNames) && isPlaceholder(cell) ? undefined : reading;

@@ -1,6 +1,7 @@
 import type { Job } from '@/utils/job';
 
 import { rulesOf } from '../fields';
+import { isDateField } from '../fields/traits';
 import type { FieldSpec } from '../templates';
 import type { FieldType, Locale } from '../types';
 import { currencyNamedBy, isForeignTo } from './amounts';
@@ -69,7 +70,7 @@ export function readColumn(
   const settings = [type, options, chooseOne, decimals, min, max, step];
   return onceFor(column, [settings, style, isForeignTo(spec, style.currency)], async () => {
     const read = cellReader(spec, style);
-    const isDate = rulesOf(spec).filter === 'dateRange';
+    const isDate = isDateField(spec);
     const result: ColumnReading = { readings: new Map(), misfits: 0 };
     await inTurns(column.distinct, job, (cell) => {
       const reading = read(cell);

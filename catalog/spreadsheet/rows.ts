@@ -1,7 +1,7 @@
 // Turns rows into values. No row is dropped, and a cell that its field cannot hold is kept as text.
 import type { Job } from '@/utils/job';
 
-import { rulesOf } from '../fields';
+import { holdsFiles } from '../fields/traits';
 import { withNoteLines, noteLine } from '../keptInNotes';
 import type { FieldDef, Place, Value, Values } from '../types';
 import { cellText, isFilled, type Cell } from './cells';
@@ -58,7 +58,7 @@ export async function readRows<F>(
   const fillers = plans.flatMap((plan, at) => {
     const { column, destination, field, readings } = plan;
     if (destination.kind === 'skip') return [];
-    const isOfPictures = Boolean(field && rulesOf(field).mediaKind);
+    const isOfPictures = field && holdsFiles(field);
     return (row: ImportRow<F>, { [column.index]: cell }: Cell[]) => {
       if (!isFilled(cell)) return;
       if (destination.kind === 'label' && addLabel(row, plans[at - 1]?.field, cell)) return;

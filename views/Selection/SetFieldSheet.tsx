@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
-import { holdsFiles } from '@/catalog/bulk/traits';
 import { rulesOf } from '@/catalog/fields';
+import { holdsFiles } from '@/catalog/fields/traits';
 import type { FieldDef, Template } from '@/catalog/types';
 import { Sheet, runOrTell } from '@/components/overlay';
 import { Button, Chip, Row } from '@/components/themed';

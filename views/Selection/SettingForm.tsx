@@ -3,9 +3,9 @@ import { union } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 
 import { outcomeOf, type Outcome, type Setting } from '@/catalog/bulk/setting';
-import { hasOptions, mustHoldValue } from '@/catalog/bulk/traits';
 import { rulesOf } from '@/catalog/fields';
 import { withOptionChosen } from '@/catalog/fields/choices';
+import { hasOptions, mustHoldValue } from '@/catalog/fields/traits';
 import { typedOption } from '@/catalog/typedOption';
 import type { FieldDef, Input } from '@/catalog/types';
 import { viewsOf } from '@/components/fields';

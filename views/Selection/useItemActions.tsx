@@ -1,4 +1,5 @@
 // What can be done to a selection, or to one item, each with its question, progress and Undo.
+import { isDateField } from '@/catalog/fields/traits';
 import type { Collection, Template } from '@/catalog/types';
 import { confirmLoss, present, runOrTell } from '@/components/overlay';
 import { withProgressIfLong } from '@/components/overlay/withProgressIfLong';
@@ -39,7 +40,7 @@ const nameOf = ({ title, seqs }: Target) => (title ? `“${title}”` : counted(
 
 /** In Sold that may be the price it fetched rather than the one that was paid. */
 function editorAtPrice({ template: { fields }, item }: MoveDone): Routes['ItemEditor'] {
-  const wanted = fields.filter(({ isMoney, type }) => isMoney || type === 'date');
+  const wanted = fields.filter((field) => field.isMoney || isDateField(field));
   const field = wanted.find(({ id }) => item.values[id] === undefined) ?? wanted[0];
   return { collectionId: item.collectionId, itemId: item.id, fieldId: field?.id };
 }

@@ -1,6 +1,7 @@
 // Adding, editing and deleting a field, each with the warning it calls for.
 import type { FieldEdit } from '@/catalog/fieldForm';
 import { rulesOf } from '@/catalog/fields';
+import { holdsFiles } from '@/catalog/fields/traits';
 import { UNTITLED } from '@/catalog/items';
 import { ROLE_RULES, rolesFor } from '@/catalog/roles';
 import { checkFieldCount } from '@/catalog/templates';
@@ -100,7 +101,7 @@ export function useFieldActions({ collection, fields }: Template): FieldActions 
       const successor = field.role === 'title' ? await askForNextTitle(fieldsBut(field)) : null;
       if (successor === undefined) return;
       const usage = await writes.countUsage(field);
-      const files = rulesOf(field).mediaKind ? ' and their files' : '';
+      const files = holdsFiles(field) ? ' and their files' : '';
       const message = isAny(usage)
         ? `It holds values in ${inWords(usage)}. Those values${files} will be deleted. This cannot be undone.`
         : 'No item has a value in this field.';

@@ -1,6 +1,6 @@
-// What acting on many items needs to know of a field.
-import { rulesOf } from '../fields';
+// The questions that are most often put to the table of field types.
 import type { FieldDef } from '../types';
+import { rulesOf } from './index';
 
 type Typed = Pick<FieldDef, 'type'>;
 
@@ -10,3 +10,5 @@ export const hasOptions = (field: Typed): boolean => rulesOf(field).settings ===
 
 export const mustHoldValue = (field: FieldDef): boolean =>
   field.required && !rulesOf(field).isYesOrNo;
+
+export const isDateField = (field: Typed): boolean => rulesOf(field).filter === 'dateRange';
