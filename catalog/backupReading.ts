@@ -7,13 +7,11 @@ import type { BackedUpCollection } from './backupFormat';
 import * as shapes from './backupShapes';
 import { fieldsWithDraft, keyOfDraft, type Draft } from './drafts';
 import { rulesOf } from './fields';
-import { isString } from './fields/rules';
+import { EXPORT_LOCALE, isString } from './fields/rules';
 import { titleOf } from './items';
 import { withFields } from './templates';
 import type { FieldDef, Input, Item, ItemRecord, Media, Template, Value, Values } from './types';
 import { upgradeFields } from './upgrade';
-
-const ANY_LOCALE = { tag: 'en', decimalMark: '.' };
 
 export function itemPlace(values: Values, template: Template): string {
   return `“${titleOf(values, template)}” in ${template.collection.name}`;
@@ -36,7 +34,7 @@ function completed(records: shapes.FieldRecord[], titleFieldId: string | null): 
 /** What was typed may be refused by Save later. It need only be something that Save can read. */
 function isInput(input: Input, field: FieldDef): boolean {
   const rules = rulesOf(field);
-  const [, parsed] = attempt(() => rules.parse(input, field, ANY_LOCALE));
+  const [, parsed] = attempt(() => rules.parse(input, field, EXPORT_LOCALE));
   if (!parsed || Array.isArray(input) !== Array.isArray(rules.blank)) return false;
   return parsed.error !== undefined || parsed.value === undefined || rules.isValue(parsed.value);
 }

@@ -10,6 +10,7 @@ import { isInstant } from './calendar';
 import type { Draft } from './drafts';
 import { FIELD_TYPES, rulesOf } from './fields';
 import { isNumber, isString } from './fields/rules';
+import { isCurrencyCode } from './numbers';
 import { ROLES } from './roles';
 import type { Collection, FieldDef, Item, Media } from './types';
 import { upgradeView, type FirstChoices, type FirstField } from './upgrade';
@@ -134,7 +135,7 @@ const firstField = recordOf<FirstField>({
 const FIELD_ADDITIONS: Shape<Omit<FieldDef, keyof FirstField>> = {
   role: oneOf([...ROLES, null]),
   isMoney: yesOrNo,
-  currency: when((raw): raw is string => isString(raw) && /^[A-Z]{3}$/.test(raw)),
+  currency: when((raw): raw is string => isString(raw) && isCurrencyCode(raw)),
   optionColors: listOf(minor(oneOf(TINT_NAMES), null)),
   chooseOne: yesOrNo,
 };

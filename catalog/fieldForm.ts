@@ -75,7 +75,7 @@ function isMoney(form: FieldForm): boolean {
   return rulesOf(form).settings === 'decimals' && (form.isMoney || isByRole);
 }
 
-export function rangeError(range: Pick<FieldSpec, 'min' | 'max' | 'step'>): string | undefined {
+function rangeError(range: Pick<FieldSpec, 'min' | 'max' | 'step'>): string | undefined {
   const { min, max, step } = range;
   if ([min, max, step].some(isNaN)) return 'Enter a number for the minimum, maximum and step.';
   if (
@@ -92,7 +92,7 @@ export function rangeError(range: Pick<FieldSpec, 'min' | 'max' | 'step'>): stri
     : undefined;
 }
 
-export function decimalsError(decimals: number): string | undefined {
+function decimalsError(decimals: number): string | undefined {
   return Number.isInteger(decimals) && decimals >= 0 && decimals <= LIMITS.decimals
     ? undefined
     : `Enter a whole number from 0 to ${LIMITS.decimals}.`;

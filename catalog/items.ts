@@ -1,7 +1,7 @@
 // Facts that follow from an item's values and its template.
 import { displayValue, rulesOf } from './fields';
 import { fieldWithRole } from './roles';
-import type { FieldDef, Locale, Media, MediaKind, Role, Template, Values } from './types';
+import type { FieldDef, Locale, Media, MediaKind, Role, Template, Value, Values } from './types';
 
 export const UNTITLED = 'Untitled';
 
@@ -27,6 +27,14 @@ export function boxNumberOf(values: Values, fields: FieldDef[], locale: Locale):
   return withHash(
     textIn('boxNumber', values, fields, locale) || textIn('boxCode', values, fields, locale),
   );
+}
+
+/** An empty value leaves no key. */
+export function withValue(values: Values, { id }: FieldDef, value: Value | undefined): Values {
+  const changed = { ...values };
+  if (value === undefined) delete changed[id];
+  else changed[id] = value;
+  return changed;
 }
 
 export function fieldsHolding(kind: MediaKind, fields: FieldDef[]): FieldDef[] {

@@ -1,5 +1,5 @@
 // Frames a map around its pins, and thins them where there are more than a map can draw.
-import type { Coordinates } from './fields/location';
+import type { Coordinates } from './coordinates';
 
 export interface Region {
   latitude: number;

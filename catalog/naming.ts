@@ -1,5 +1,6 @@
 // Rules for the names of collections, fields and options.
 import { LIMITS } from '@/constants/limits';
+import { Refusal } from '@/utils/errors';
 import { characterCount, cleanText } from '@/utils/words';
 
 export const OPTIONS_ARE_FULL = `A field holds up to ${LIMITS.options} options.`;
@@ -22,6 +23,21 @@ export function fieldNameError(typed: string, taken: string[]): string | undefin
   return isTaken ? `There is already a field called “${cleanText(typed)}”.` : nameError(typed);
 }
 
+/** A collection's name as it is stored. */
+export function checkedName(typed: string): string {
+  const error = nameError(typed);
+  if (error) throw new Refusal(error);
+  return cleanText(typed);
+}
+
+export function checkFieldName(typed: string, others: { name: string }[]): void {
+  const error = fieldNameError(
+    typed,
+    others.map(({ name }) => name),
+  );
+  if (error) throw new Refusal(error);
+}
+
 export function optionError(typed: string, others: string[]): string | undefined {
   return optionErrorAmong(typed, new Set(others.map(nameKey)));
 }
@@ -34,15 +50,17 @@ export function optionErrorAmong(typed: string, takenKeys: Set<string>): string 
     : nameError(typed, LIMITS.optionLength);
 }
 
+/** Cuts between whole characters. */
+export function clippedName(name: string, length: number = LIMITS.nameLength): string {
+  return Array.from(name).slice(0, length).join('');
+}
+
 /** The name itself when it is free, otherwise "Name 2", "Name 3" and so on. */
 export function freeName(name: string, taken: string[]): string {
   let candidate = name;
   for (let copy = 2; taken.some((other) => sameName(other, candidate)); copy++) {
     const suffix = ` ${copy}`;
-    candidate =
-      Array.from(name)
-        .slice(0, LIMITS.nameLength - suffix.length)
-        .join('') + suffix;
+    candidate = clippedName(name, LIMITS.nameLength - suffix.length) + suffix;
   }
   return candidate;
 }

@@ -85,11 +85,18 @@ function grouped(plain: string, locale: Locale): string {
 }
 
 /** Shows a plain decimal string, with grouping unless it is a whole-number field's. */
-export function showDecimal(plain: string, locale: Locale): string {
+function showDecimal(plain: string, locale: Locale): string {
   return plain.includes('.') ? grouped(plain, locale) : plain;
 }
 
 export const isCurrencyCode = (code: string): boolean => /^[A-Z]{3}$/.test(code);
+
+/** Nothing is converted. A field without a currency is taken to be in the other's. */
+export const currenciesDiffer = (one: FieldDef, other: FieldDef): boolean =>
+  one.isMoney &&
+  other.isMoney &&
+  Boolean(one.currency && other.currency) &&
+  one.currency !== other.currency;
 
 /** How the locale writes 1 and -1 of a currency. An amount's own digits take the place of the 1. */
 const currencyPatterns = memoize((tagAndCurrency: string) => {

@@ -1,7 +1,7 @@
 // When the app locks, and for how long wrong tries shut out the keypad.
 
 export const TRIES_PER_ROUND = 5;
-export const RELOCK_AFTER_MS = 60_000;
+const RELOCK_AFTER_MS = 60_000;
 const FIRST_WAIT_MS = 30_000;
 const LONGEST_WAIT_MS = 15 * 60_000;
 

@@ -80,7 +80,7 @@ export function sortedValue(level: Sortable, item: Item, locale: Locale): string
 }
 
 /** Money, ratings and the two dates start with the highest or newest. */
-export function startingDirection({ field }: Sortable): Direction {
+function startingDirection({ field }: Sortable): Direction {
   return !field || field.isMoney || rulesOf(field).startsHighest ? 'desc' : 'asc';
 }
 

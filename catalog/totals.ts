@@ -2,7 +2,7 @@
 import { counted, thousands } from '@/utils/words';
 
 import { gainOf, sumOf, type Amounts, type Sum } from './amounts';
-import { showAmount } from './numbers';
+import { currenciesDiffer, showAmount } from './numbers';
 import { ROLE_RULES, fieldWithRole } from './roles';
 import type { FieldDef, Locale } from './types';
 
@@ -57,17 +57,13 @@ export function showLacking({ field, holders }: MoneyTotal, count: number): stri
   return `${thousands(count - holders)} without ${lacked}`;
 }
 
-/** A field without a currency is taken to be in the other's. */
-const differInCurrency = (one: FieldDef, other: FieldDef): boolean =>
-  Boolean(one.currency && other.currency && one.currency !== other.currency);
-
 /** Why there is no gain to show, where the collector can do something about it. */
 export function whyNoGain({ money }: Figures): string | null {
   const fields = money.map(({ field }) => field);
   const [paid, value] = [fieldWithRole('paid', fields), fieldWithRole('value', fields)];
   if (!paid) return null;
   if (!value) return 'Add the detail “Current value” to an item to see its value and gain.';
-  return differInCurrency(paid, value)
+  return currenciesDiffer(paid, value)
     ? `No gain is shown, since you paid in ${paid.currency} and the value is in ${value.currency}.`
     : null;
 }
@@ -78,7 +74,7 @@ function gainAmong(money: Amounts[], rows: Int32Array): MoneyTotal | null {
   );
   if (!paid || !value) return null;
   const [paidField, valueField] = [paid.money!.field, value.money!.field];
-  if (differInCurrency(paidField, valueField)) return null;
+  if (currenciesDiffer(paidField, valueField)) return null;
   return { ...gainOf(value, paid, rows), field: valueField.currency ? valueField : paidField };
 }
 

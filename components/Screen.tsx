@@ -18,7 +18,7 @@ export function useAppNavigation(): StackNavigationProp<Routes> {
   return useNavigation<StackNavigationProp<Routes>>();
 }
 
-export function BackButton(): ReactNode {
+function BackButton(): ReactNode {
   const navigation = useAppNavigation();
   return <IconButton label="Back" icon="chevron-back" onPress={() => navigation.goBack()} />;
 }

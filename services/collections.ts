@@ -1,6 +1,6 @@
 import { hasChanges, type Draft } from '@/catalog/drafts';
 import { titleOf } from '@/catalog/items';
-import { nameError } from '@/catalog/naming';
+import { checkedName } from '@/catalog/naming';
 import { newCollection, withFields, type FieldSpec } from '@/catalog/templates';
 import type { Collection, Template, Values } from '@/catalog/types';
 import { withSql } from '@/db/connection';
@@ -14,20 +14,12 @@ import {
   type CollectionOverview,
 } from '@/db/templates';
 import { newId } from '@/device/crypto';
-import { Refusal } from '@/utils/errors';
 import type { Job } from '@/utils/job';
 import { nowIso } from '@/utils/time';
-import { cleanText } from '@/utils/words';
 
 import { write } from './writing';
 
 export type { CollectionOverview };
-
-function validName(typed: string): string {
-  const error = nameError(typed);
-  if (error) throw new Refusal(error);
-  return cleanText(typed);
-}
 
 export function listCollections(): Promise<CollectionOverview[]> {
   return withSql(readOverviews);
@@ -43,7 +35,7 @@ export function loadTemplates(): Promise<Template[]> {
 
 /** A collection that is not stored yet. */
 export function newTemplate(name: string, specs: FieldSpec[]): Template {
-  const collection = newCollection(newId(), validName(name), nowIso());
+  const collection = newCollection(newId(), checkedName(name), nowIso());
   const collectionId = collection.id;
   return withFields(
     collection,
@@ -71,7 +63,7 @@ function patchCollection(collectionId: string, patch: Partial<Collection>): Prom
 }
 
 export async function renameCollection(collectionId: string, name: string): Promise<void> {
-  await patchCollection(collectionId, { name: validName(name), updatedAt: nowIso() });
+  await patchCollection(collectionId, { name: checkedName(name), updatedAt: nowIso() });
 }
 
 export function chooseCover(collectionId: string, coverMediaId: string): Promise<void> {

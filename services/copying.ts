@@ -8,10 +8,12 @@ import type { FieldDef, ItemRecord, Media } from '@/catalog/types';
 import { newId } from '@/device/crypto';
 import { files } from '@/device/files';
 
+import type { NameFile } from './mediaFiles';
+
 export async function copyOf(
   original: ItemRecord,
   fields: FieldDef[],
-  nameFile: (extension: string) => string,
+  nameFile: NameFile,
   draft?: Draft,
 ): Promise<{ item: ItemRecord; draft?: Draft }> {
   const itemId = newId();

@@ -53,10 +53,11 @@ export function discardTemporary(uri: string): void {
   attempt(() => files.discardTemporary(uri));
 }
 
+/** Gives a new file its name. */
+export type NameFile = (extension: string) => string;
+
 /** Runs work that adds files and then commits. If it fails, the files it named are removed. */
-export function addingFiles<T>(
-  work: (nameFile: (extension: string) => string) => Promise<T>,
-): Promise<T> {
+export function addingFiles<T>(work: (nameFile: NameFile) => Promise<T>): Promise<T> {
   const named: string[] = [];
   const nameFile = (extension: string) => {
     const name = newFileName(extension);

@@ -1,12 +1,12 @@
 // Changes to a template, each with what it does to the items and drafts that use it.
-import { isEqual, omit, pick, sortBy } from 'es-toolkit';
+import { isEqual, pick, sortBy } from 'es-toolkit';
 
 import { holdsValue, withRenamedOptions, withoutField, type Draft } from '@/catalog/drafts';
 import type { FieldEdit } from '@/catalog/fieldForm';
 import { rulesOf } from '@/catalog/fields';
 import { indexesAlike } from '@/catalog/index/entries';
-import { mediaIdsIn } from '@/catalog/items';
-import { fieldNameError } from '@/catalog/naming';
+import { mediaIdsIn, withValue } from '@/catalog/items';
+import { checkFieldName } from '@/catalog/naming';
 import { withRoleMovedTo } from '@/catalog/roles';
 import { TYPE_IS_LOCKED, withFields, type FieldSpec } from '@/catalog/templates';
 import type { FieldDef, Template, Value, Values } from '@/catalog/types';
@@ -31,14 +31,6 @@ export interface Affected {
 function reshaping(before: Template, fields: FieldDef[]): Batch {
   const after = withFields({ ...before.collection, updatedAt: nowIso() }, fields);
   return { templates: [{ before, after }], keepsDates: true };
-}
-
-function checkName(name: string, others: FieldDef[]): void {
-  const error = fieldNameError(
-    name,
-    others.map((field) => field.name),
-  );
-  if (error) throw new Refusal(error);
 }
 
 async function locate(sql: Sql, { collectionId, id }: FieldDef) {
@@ -66,13 +58,10 @@ async function changingDrafts(
   return changes;
 }
 
-const withValue = (values: Values, { id }: FieldDef, value: Value | undefined): Values =>
-  value === undefined ? omit(values, [id]) : { ...values, [id]: value };
-
 export function addField(collectionId: string, spec: FieldSpec): Promise<void> {
   return write(async (sql) => {
     const template = await readTemplate(sql, collectionId);
-    checkName(spec.name, template.fields);
+    checkFieldName(spec.name, template.fields);
     const field = { ...spec, id: newId(), collectionId, order: 0 };
     return reshaping(template, withRoleMovedTo(field, [...template.fields, field]));
   });
@@ -129,7 +118,7 @@ export function editField(edited: FieldDef, edit: FieldEdit, job: Job = {}): Pro
   return write(async (sql) => {
     const { template, field: old, others } = await locate(sql, edited);
     const field = { ...old, ...edit.spec };
-    checkName(field.name, others);
+    checkFieldName(field.name, others);
     const fields = template.fields.map((other) => (other === old ? field : other));
     const batch = reshaping(template, withRoleMovedTo(field, fields));
 

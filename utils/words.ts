@@ -24,6 +24,13 @@ export function cleanText(text: string): string {
   return text.replace(/\0|\p{Surrogate}/gu, '').trim();
 }
 
+/** One line shows no more than this. */
+const VISIBLE_CHARACTERS = 200;
+
+export function oneLine(text: string): string {
+  return text.slice(0, VISIBLE_CHARACTERS).replace(/\s+/g, ' ');
+}
+
 export function characterCount(text: string): number {
   return Array.from(text).length;
 }

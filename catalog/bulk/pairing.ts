@@ -1,14 +1,10 @@
 // Which field of another collection stands for each of this one's.
 import { holdsFiles } from '../fields/traits';
 import { sameName } from '../naming';
+import { currenciesDiffer } from '../numbers';
 import type { FieldDef } from '../types';
 
 type Match = (from: FieldDef, to: FieldDef) => boolean;
-
-/** Nothing is converted, so an amount under another currency's label would be wrong. */
-export const currenciesDiffer: Match = (from, to) =>
-  Boolean(from.isMoney && to.isMoney && from.currency && to.currency) &&
-  from.currency !== to.currency;
 
 const areNamesakes: Match = (from, to) => sameName(from.name, to.name) && !(from.role && to.role);
 

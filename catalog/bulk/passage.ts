@@ -10,10 +10,11 @@ import { lengthError } from '../fields/typedText';
 import { titleOf } from '../items';
 import { NOTES_SPEC, noteLine, notesFieldOf, withNoteLines } from '../keptInNotes';
 import { freeName, nameError, sameName } from '../naming';
+import { currenciesDiffer } from '../numbers';
 import { withFields, type FieldSpec } from '../templates';
 import type { FieldDef, Locale, Template, Value, Values } from '../types';
 import { fitter, wholeText, withOptionsFor, type Fit } from './fitting';
-import { currenciesDiffer, labelledName, pairFields } from './pairing';
+import { labelledName, pairFields } from './pairing';
 
 export interface PassageChoices {
   /** Otherwise what has no field or option is kept in the notes. Files always get a field. */

@@ -9,10 +9,6 @@ const LABEL = String.raw`[\p{L}\p{M}\p{N}_-]`;
 const HOST = String.raw`(?:${LABEL}+\.)+\p{L}${LABEL}*\.?|localhost|\d{1,3}(?:\.\d{1,3}){3}`;
 const WEB_LINK = new RegExp(String.raw`^https?://(?:${HOST})(?::\d+)?(?:[/?#]\S*)?$`, 'iu');
 
-export function isWebLink(value: string): boolean {
-  return WEB_LINK.test(value);
-}
-
 /** Shops and messengers share a link inside a sentence. */
 function linkIn(text: string): string {
   if (!/[\s<>"“”]/.test(text)) return text;
@@ -27,7 +23,7 @@ export const url: RulesOf<'url'> = {
   ...typedText((typed) => {
     const link = linkIn(typed);
     const value = SCHEME.test(link) ? link : `https://${link}`;
-    return isWebLink(value)
+    return WEB_LINK.test(value)
       ? { value }
       : { error: 'Enter an http or https link, like https://example.com.' };
   }),

@@ -4,7 +4,7 @@ import { LIMITS } from '@/constants/limits';
 import { rulesOf } from '../fields';
 import { fold } from '../folding';
 import { optionError } from '../naming';
-import { decimalsOf } from '../numbers';
+import { decimalsOf, isCurrencyCode } from '../numbers';
 import { ROLE_RULES } from '../roles';
 import { FIGURE_DEFAULT, fieldSpec, type FieldSpec } from '../templates';
 import type { FieldType, Role } from '../types';
@@ -43,7 +43,7 @@ async function decimalsIn(column: Column, { decimalMark }: Style, { job }: Conte
 }
 
 function currencyFor(sign: string, deviceCurrency: string | null): string | null {
-  if (/^[A-Z]{3}$/.test(sign)) return sign;
+  if (isCurrencyCode(sign)) return sign;
   // A dollar sign does not say whose dollar, so only a device that counts in dollars settles it.
   return !sign || (sign === '$' && deviceCurrency?.endsWith('D')) ? deviceCurrency : null;
 }

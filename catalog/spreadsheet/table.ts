@@ -2,10 +2,9 @@
 import { range } from 'es-toolkit';
 import { colToLetter } from 'hucre/xlsx';
 
-import { LIMITS } from '@/constants/limits';
 import type { Job } from '@/utils/job';
 
-import { freeName } from '../naming';
+import { clippedName, freeName } from '../naming';
 import { cellText, isFilled, rowText, type Cell } from './cells';
 import { inTurns } from './inTurns';
 import { isTotalsRow } from './totals';
@@ -64,9 +63,7 @@ async function columnsOf(rows: Cell[][], header: Cell[], job: Job) {
       filled++;
     });
     const heading = cellText(header[index] ?? '').replace(/\s+/g, ' ');
-    const wanted =
-      Array.from(heading).slice(0, LIMITS.nameLength).join('').trim() ||
-      `Column ${colToLetter(index)}`;
+    const wanted = clippedName(heading).trim() || `Column ${colToLetter(index)}`;
     if (filled) {
       const taken = columns.map(({ name }) => name);
       columns.push({

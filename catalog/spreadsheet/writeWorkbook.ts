@@ -5,8 +5,8 @@ import { LIMITS } from '@/constants/limits';
 import { Refusal } from '@/utils/errors';
 import { cleanText, thousands } from '@/utils/words';
 
+import { showCoordinates } from '../coordinates';
 import { rulesOf } from '../fields';
-import { showCoordinates } from '../fields/location';
 import { elapsedAt } from '../fields/stopwatch';
 import { filesWithId, titleOf, type MediaFiles } from '../items';
 import type { FieldDef, FieldType, Template, Value, ValueByType, Values } from '../types';

@@ -10,13 +10,11 @@ import { isStorageFull } from '@/utils/errors';
 import { giveWay, type Job } from '@/utils/job';
 import { oneAtATime } from '@/utils/queue';
 
-import { deleteFiles } from '../mediaFiles';
+import { deleteFiles, type NameFile } from '../mediaFiles';
 import { makeThumbnail } from '../mediaImport';
 import { removeVideoPosition } from '../videoPosition';
 import { ifSpoilt, type Archive, type PackedFile } from './archive';
 import { cancellable } from './zip';
-
-type NameFile = (extension: string) => string;
 
 /** By a file's name in the backup. `name` is null until the file has been unpacked whole. */
 type Copies = Map<string, { name: string | null; mediaId: string | null }>;

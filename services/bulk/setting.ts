@@ -1,11 +1,11 @@
 import { holdingsOf, valueAfter, type Holdings, type Setting } from '@/catalog/bulk/setting';
-import { fieldNameError } from '@/catalog/naming';
+import { withValue } from '@/catalog/items';
+import { checkFieldName } from '@/catalog/naming';
 import { withFields } from '@/catalog/templates';
 import type { FieldDef, Template } from '@/catalog/types';
 import { withSql } from '@/db/connection';
 import { readValues } from '@/db/items';
 import { readTemplate } from '@/db/templates';
-import { Refusal } from '@/utils/errors';
 import type { Job } from '@/utils/job';
 
 import { changing, writeUndoably, type Undo } from '../writing';
@@ -21,11 +21,7 @@ export function loadHoldings(chosen: Chosen, field: FieldDef): Promise<Holdings>
 function templateFor(before: Template, field: FieldDef, setting: Setting): Template {
   const stored = before.fields.find(({ id }) => id === field.id);
   if (!stored) {
-    const error = fieldNameError(
-      field.name,
-      before.fields.map(({ name }) => name),
-    );
-    if (error) throw new Refusal(error);
+    checkFieldName(field.name, before.fields);
     return withFields(before.collection, [...before.fields, field]);
   }
   const used = setting.kind === 'set' ? setting.value : setting.options;
@@ -52,10 +48,7 @@ export function setField(
         const held = before.values[field.id];
         const value = valueAfter(held, field, setting);
         if (value === held) return null;
-        const values = { ...before.values };
-        if (value === undefined) delete values[field.id];
-        else values[field.id] = value;
-        return { before, after: { ...before, values } };
+        return { before, after: { ...before, values: withValue(before.values, field, value) } };
       }),
     };
   }, job);

@@ -1,7 +1,7 @@
 // A spreadsheet between being picked and being imported.
 import { isEqual, maxBy } from 'es-toolkit';
 
-import { freeName } from '@/catalog/naming';
+import { clippedName, freeName } from '@/catalog/naming';
 import type { Sheet } from '@/catalog/spreadsheet/cells';
 import { findHeader } from '@/catalog/spreadsheet/header';
 import { meaningOf } from '@/catalog/spreadsheet/meanings';
@@ -12,7 +12,6 @@ import {
   type Target,
 } from '@/catalog/spreadsheet/plan';
 import { tableOf, type Cut, type Table } from '@/catalog/spreadsheet/table';
-import { LIMITS } from '@/constants/limits';
 import { withSql } from '@/db/connection';
 import { readSeqs, visitRecords } from '@/db/items';
 import { readTemplate } from '@/db/templates';
@@ -43,7 +42,7 @@ const NO_ROWS = 'This spreadsheet has no rows to import.';
 
 async function blankTarget(fileName: string): Promise<Target> {
   const stem = cleanText(fileName.replace(/\.[a-z]{3,4}$/i, '').replace(/\s+/g, ' '));
-  const name = Array.from(stem).slice(0, LIMITS.nameLength).join('').trim() || 'Imported';
+  const name = clippedName(stem).trim() || 'Imported';
   const taken = (await loadTemplates()).map(({ collection }) => collection.name);
   return { template: newTemplate(freeName(name, taken), []), items: [], isNew: true };
 }

@@ -8,10 +8,10 @@ import { present } from '@/components/overlay';
 import { Section } from '@/components/Section';
 import { Column, Icon, Row, Text, Touchable } from '@/components/themed';
 import { RADIUS, SPACE } from '@/constants/theme';
+import { oneLine } from '@/utils/words';
 
 import { DestinationSheet } from './DestinationSheet';
 import type { PartProps } from './parts';
-import { oneLine } from './RowList';
 
 const SAMPLES = 3;
 

@@ -8,10 +8,10 @@ import { choose as chooseFrom, runOrTell } from '@/components/overlay';
 import { Section } from '@/components/Section';
 import { Button, Column, SwitchRow, Text } from '@/components/themed';
 import type { Preview } from '@/hooks/useImport';
-import { counted } from '@/utils/words';
+import { counted, oneLine } from '@/utils/words';
 
 import type { PartProps } from './parts';
-import { RowList, oneLine } from './RowList';
+import { RowList } from './RowList';
 
 const REASONS: Record<LeftOutRow['reason'], string> = {
   empty: 'Empty',

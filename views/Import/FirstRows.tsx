@@ -8,9 +8,7 @@ import { Column, Row, Text } from '@/components/themed';
 import { SPACE } from '@/constants/theme';
 import { deviceLocale } from '@/device/locale';
 import type { Preview } from '@/hooks/useImport';
-import { counted } from '@/utils/words';
-
-import { oneLine } from './RowList';
+import { counted, oneLine } from '@/utils/words';
 
 const SHOWN = 3;
 const FACE = 52;

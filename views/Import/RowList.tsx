@@ -2,13 +2,10 @@ import { useState, type ReactNode } from 'react';
 
 import { Button, Column, Text } from '@/components/themed';
 import { SPACE } from '@/constants/theme';
-import { thousands } from '@/utils/words';
+import { oneLine, thousands } from '@/utils/words';
 
 const FIRST_LINES = 5;
 const MORE_LINES = 100;
-const LINE_LENGTH = 200;
-
-export const oneLine = (text: string): string => text.slice(0, LINE_LENGTH).replace(/\s+/g, ' ');
 
 /** A list by row, which may run to thousands: it shows the first few, and more on request. */
 export function RowList<T>({

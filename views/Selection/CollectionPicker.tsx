@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { fold } from '@/catalog/folding';
-import { nameError, sameName } from '@/catalog/naming';
+import { checkedName, nameError, sameName } from '@/catalog/naming';
 import { Picture } from '@/components/media/Picture';
 import { NameDialog, present } from '@/components/overlay';
 import { Problem } from '@/components/Problem';
@@ -9,7 +9,6 @@ import { Column, ListRow, TextField } from '@/components/themed';
 import { RADIUS, SPACE, TOUCH } from '@/constants/theme';
 import type { Destination } from '@/hooks/useBulkWrites';
 import { useOverviews } from '@/hooks/useCatalog';
-import { Refusal } from '@/utils/errors';
 import { cleanText, counted } from '@/utils/words';
 
 export interface Picked {
@@ -34,9 +33,7 @@ export function CollectionPicker({
   const isNewName = !nameError(sought) && !all.some(({ name }) => sameName(name, sought));
 
   function pickNew(given: string): void {
-    const refusal = nameError(given);
-    if (refusal) throw new Refusal(refusal);
-    onPick({ to: { newName: given }, name: cleanText(given) });
+    onPick({ to: { newName: given }, name: checkedName(given) });
   }
   const askName = () =>
     present((close) => (
