@@ -6,7 +6,8 @@ import { RADIUS } from '@/constants/theme';
 import { TINT_NAMES, type TintName } from '@/constants/tints';
 
 import { Sheet, present } from './overlay';
-import { Chip, Row, IconButton, Touchable, useTint } from './themed';
+import { RadioChips } from './RadioChips';
+import { IconButton, Touchable, useTint } from './themed';
 import { ColorDot } from './Swatches';
 
 interface TintButtonProps {
@@ -20,18 +21,14 @@ export function TintButton({ name, color, onChange }: TintButtonProps): ReactNod
   async function choose(): Promise<void> {
     const chosen = await present<TintName | null>((close) => (
       <Sheet title={`Colour of ${name}`} closeLabel="Close" onClose={() => close()}>
-        <Row wrap role="radiogroup" aria-label="Colour">
-          {[...TINT_NAMES, null].map((tint) => (
-            <Chip
-              key={tint}
-              role="radio"
-              label={tint ? capitalize(tint) : 'No colour'}
-              tint={tint ?? undefined}
-              selected={tint === color}
-              onPress={() => close(tint)}
-            />
-          ))}
-        </Row>
+        <RadioChips
+          label="Colour"
+          options={[...TINT_NAMES, null]}
+          nameOf={(tint) => (tint ? capitalize(tint) : 'No colour')}
+          colorOf={(tint) => tint}
+          selected={color}
+          onChange={close}
+        />
       </Sheet>
     ));
     if (chosen !== undefined) onChange(chosen);

@@ -2,7 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { useDispatch } from 'react-redux';
 
 import type { LayoutName } from '@/catalog/pdf/layouts';
-import { Chip, Labelled, Row, Text, TextField } from '@/components/themed';
+import { RadioChips } from '@/components/RadioChips';
+import { Labelled, Text, TextField } from '@/components/themed';
 import { LIMITS } from '@/constants/limits';
 import { useStoreValue } from '@/hooks/useStore';
 import { exportChosen } from '@/store/preferences';
@@ -17,17 +18,13 @@ export function LayoutChoice({ layout }: { layout: LayoutName }): ReactNode {
   const dispatch = useDispatch();
   return (
     <Labelled label="Layout">
-      <Row wrap role="radiogroup" aria-label="Layout">
-        {(Object.keys(LAYOUT_WORDS) as LayoutName[]).map((name) => (
-          <Chip
-            key={name}
-            role="radio"
-            label={LAYOUT_WORDS[name].label}
-            selected={name === layout}
-            onPress={() => dispatch(exportChosen({ pdfLayout: name }))}
-          />
-        ))}
-      </Row>
+      <RadioChips
+        label="Layout"
+        options={Object.keys(LAYOUT_WORDS) as LayoutName[]}
+        nameOf={(name) => LAYOUT_WORDS[name].label}
+        selected={layout}
+        onChange={(pdfLayout) => dispatch(exportChosen({ pdfLayout }))}
+      />
       <Text small quiet>
         {LAYOUT_WORDS[layout].help}
       </Text>

@@ -8,7 +8,8 @@ import { meaningOf } from '@/catalog/spreadsheet/meanings';
 import { canBeImported } from '@/catalog/spreadsheet/readCell';
 import type { FieldDef, FieldType } from '@/catalog/types';
 import { Sheet, type Close } from '@/components/overlay';
-import { Chip, Labelled, Row } from '@/components/themed';
+import { RadioChips } from '@/components/RadioChips';
+import { Labelled } from '@/components/themed';
 
 interface Option {
   label: string;
@@ -73,16 +74,13 @@ export function DestinationSheet({
         .filter(([, options]) => options.length)
         .map(([title, options]) => (
           <Labelled key={title} label={title}>
-            <Row wrap role="radiogroup" aria-label={title}>
-              {options.map(({ destination, ...chip }) => (
-                <Chip
-                  key={chip.label}
-                  role="radio"
-                  {...chip}
-                  onPress={() => setChosen(destination)}
-                />
-              ))}
-            </Row>
+            <RadioChips
+              label={title}
+              options={options}
+              nameOf={({ label }) => label}
+              selected={options.find(({ selected }) => selected)}
+              onChange={({ destination }) => setChosen(destination)}
+            />
           </Labelled>
         ))}
     </Sheet>

@@ -4,9 +4,10 @@ import { useState, type ReactNode } from 'react';
 import { nameError } from '@/catalog/naming';
 import { EmptyState } from '@/components/EmptyState';
 import { LoadedScreen, Spinner } from '@/components/Loaded';
+import { RadioChips } from '@/components/RadioChips';
 import { Screen, ScrollBody } from '@/components/Screen';
 import { Section } from '@/components/Section';
-import { Button, Chip, Labelled, Row, Text, TextField } from '@/components/themed';
+import { Button, Labelled, Text, TextField } from '@/components/themed';
 import { useOpenImport, usePreview, type OpenImport } from '@/hooks/useImport';
 import { Refusal } from '@/utils/errors';
 import { counted } from '@/utils/words';
@@ -27,20 +28,16 @@ function Sheets({ file, choices, choose }: PartProps & { file: OpenImport }): Re
   if (file.sheets.length < 2) return null;
   return (
     <Labelled label="Sheet">
-      <Row wrap role="radiogroup" aria-label="Sheet">
-        {file.sheets.map((sheet) => (
-          <Chip
-            key={sheet.name}
-            role="radio"
-            label={sheet.name}
-            selected={sheet === choices.sheet}
-            onPress={() =>
-              sheet !== choices.sheet &&
-              choose({ sheet, headerAt: undefined, keepsTotals: undefined, columns: {} })
-            }
-          />
-        ))}
-      </Row>
+      <RadioChips
+        label="Sheet"
+        options={file.sheets}
+        nameOf={({ name }) => name}
+        selected={choices.sheet}
+        onChange={(sheet) =>
+          sheet !== choices.sheet &&
+          choose({ sheet, headerAt: undefined, keepsTotals: undefined, columns: {} })
+        }
+      />
     </Labelled>
   );
 }

@@ -7,8 +7,9 @@ import { withChoice, type ColumnPlan } from '@/catalog/spreadsheet/columns';
 import type { WhenOwned } from '@/catalog/spreadsheet/plan';
 import type { Question } from '@/catalog/spreadsheet/styles';
 import { CheckChips } from '@/components/CheckChips';
+import { RadioChips } from '@/components/RadioChips';
 import { Section } from '@/components/Section';
-import { Chip, Column, RadioRow, Row } from '@/components/themed';
+import { Column, RadioRow } from '@/components/themed';
 import { LIMITS } from '@/constants/limits';
 import { counted } from '@/utils/words';
 
@@ -25,19 +26,17 @@ export function Readings({ preview, choices, choose }: PartProps): ReactNode {
     const title = questionText(plan, question);
     return (
       <Section key={column.index} title={title} help="The whole column is read the same way.">
-        <Row wrap role="radiogroup" aria-label={title}>
-          {question.answers.map(({ label, style }) => (
-            <Chip
-              key={label}
-              role="radio"
-              label={label}
-              selected={isEqual(choices.columns[column.index]?.answer, style)}
-              onPress={() =>
-                choose({ columns: withChoice(choices.columns, column, { answer: style }) })
-              }
-            />
-          ))}
-        </Row>
+        <RadioChips
+          label={title}
+          options={question.answers}
+          nameOf={({ label }) => label}
+          selected={question.answers.find(({ style }) =>
+            isEqual(choices.columns[column.index]?.answer, style),
+          )}
+          onChange={({ style }) =>
+            choose({ columns: withChoice(choices.columns, column, { answer: style }) })
+          }
+        />
       </Section>
     );
   });

@@ -5,6 +5,7 @@ import { Spinner } from '@/components/Loaded';
 import { Sheet } from '@/components/overlay';
 import { withProgressIfLong } from '@/components/overlay/withProgressIfLong';
 import { Problem } from '@/components/Problem';
+import { RadioChips } from '@/components/RadioChips';
 import { Button, Column, ListRow, SwitchRow, Text } from '@/components/themed';
 import { SPACE } from '@/constants/theme';
 import { copyItems, moveItems, useForecast, type Chosen, type Moved } from '@/hooks/useBulkWrites';
@@ -13,7 +14,6 @@ import { counted } from '@/utils/words';
 
 import { CollectionPicker, type Picked } from './CollectionPicker';
 import { MoveForecast } from './MoveForecast';
-import { RadioChips } from './RadioChips';
 
 const WAYS = {
   Move: { run: moveItems, doing: 'Moving', done: 'Moved' },
@@ -99,6 +99,7 @@ export function MoveSheet({
   return (
     <Sheet title={`${way} ${props.what}`} closeLabel="Cancel" onClose={onClose}>
       <RadioChips
+        grow
         label="Move or copy"
         options={['Move', 'Copy']}
         selected={way}

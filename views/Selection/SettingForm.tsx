@@ -11,13 +11,12 @@ import type { FieldDef, Input } from '@/catalog/types';
 import { viewsOf } from '@/components/fields';
 import { withProgressIfLong } from '@/components/overlay/withProgressIfLong';
 import { Problem } from '@/components/Problem';
+import { RadioChips } from '@/components/RadioChips';
 import { Button, Labelled, Text } from '@/components/themed';
 import { deviceLocale } from '@/device/locale';
 import { setField, useHoldings, type Chosen, type Undo } from '@/hooks/useBulkWrites';
 import { useSubmit } from '@/hooks/useSubmit';
 import { counted, thousands } from '@/utils/words';
-
-import { RadioChips } from './RadioChips';
 
 export interface FieldSet {
   message: string;
@@ -96,7 +95,7 @@ export function SettingForm({ chosen, field: given, onDone }: SettingFormProps):
   return (
     <>
       {modes.length > 1 && (
-        <RadioChips label="Change" options={modes} selected={mode} onChange={setMode} />
+        <RadioChips grow label="Change" options={modes} selected={mode} onChange={setMode} />
       )}
       {mode !== 'Clear' && (
         <Labelled label={field.name} error={showsError ? error : undefined}>

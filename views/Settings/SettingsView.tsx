@@ -3,8 +3,9 @@ import type { ReactNode } from 'react';
 import { useDispatch } from 'react-redux';
 
 import { runOrTell, tell } from '@/components/overlay';
+import { RadioChips } from '@/components/RadioChips';
 import { Screen, ScrollBody } from '@/components/Screen';
-import { Button, Chip, Row, SwitchRow, Text } from '@/components/themed';
+import { Button, SwitchRow, Text } from '@/components/themed';
 import { ACCENTS } from '@/constants/theme';
 import { appName, appVersion } from '@/device/appInfo';
 import { copyText } from '@/device/clipboard';
@@ -25,17 +26,13 @@ function ThemeCard(): ReactNode {
   const current = useStoreValue((state) => state.preferences.theme);
   return (
     <SettingsCard title="Theme" help="The four colours follow the system’s light or dark.">
-      <Row wrap role="radiogroup" aria-label="Theme">
-        {THEMES.map((theme) => (
-          <Chip
-            key={theme}
-            role="radio"
-            label={capitalize(theme)}
-            selected={theme === current}
-            onPress={() => dispatch(themeChosen(theme))}
-          />
-        ))}
-      </Row>
+      <RadioChips
+        label="Theme"
+        options={THEMES}
+        nameOf={capitalize}
+        selected={current}
+        onChange={(theme) => dispatch(themeChosen(theme))}
+      />
     </SettingsCard>
   );
 }
