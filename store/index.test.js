@@ -1,5 +1,6 @@
 import { deleteCollection } from '@/services/collections';
-import { createShelf, launch } from '@/testing/catalog';
+import { deleteField } from '@/services/templateChanges';
+import { createShelf, fieldOf, launch } from '@/testing/catalog';
 
 import { loadStore } from '.';
 import { searchTyped } from './criteria';
@@ -22,23 +23,31 @@ test('the theme outlasts a relaunch, and a search does not', async () => {
   expect([preferences.theme, criteria]).toEqual(['purple', {}]);
 });
 
-test('a deleted collection’s pins and export choices are gone at the next launch', async () => {
+test('the pins and export choices of what was deleted are gone at the next launch', async () => {
   await launch();
   const [kept, gone] = [await createShelf(), await createShelf(undefined, 'Sold')];
   const store = await loadStore();
+  const pin = { type: 'text', input: 'Sam' };
   for (const id of [kept, gone]) {
-    store.dispatch(pinsChanged({ collectionId: id, pins: { a: { type: 'text', input: 'Sam' } } }));
+    const pins = {
+      [(await fieldOf(id, 'Series')).id]: pin,
+      [(await fieldOf(id, 'Notes')).id]: pin,
+    };
+    store.dispatch(pinsChanged({ collectionId: id, pins }));
     for (const checklist of [id, `${id} sheet`])
       store.dispatch(exportFieldsChosen({ checklist, omitted: ['a'], added: ['b'] }));
   }
   await jest.runAllTimersAsync();
   await deleteCollection(gone);
+  await deleteField(await fieldOf(kept, 'Notes'));
 
   await launch();
   const { pinnedInputs, preferences } = (await loadStore()).getState();
   const { omittedFromExport, addedToExport } = preferences;
-  expect([pinnedInputs.byCollection, omittedFromExport, addedToExport].map(Object.keys)).toEqual([
-    [kept],
+  expect(pinnedInputs.byCollection).toEqual({
+    [kept]: { [(await fieldOf(kept, 'Series')).id]: pin },
+  });
+  expect([omittedFromExport, addedToExport].map(Object.keys)).toEqual([
     [kept, `${kept} sheet`],
     [kept, `${kept} sheet`],
   ]);

@@ -7,8 +7,8 @@ import { loadTemplates } from '@/services/collections';
 import { noteFailure } from '@/services/errorLog';
 import { loadViews } from '@/services/viewChoices';
 
-import { collectionsListed } from './collections';
 import { criteria } from './criteria';
+import { catalogListed } from './leftovers';
 import { pinnedInputs } from './pinnedInputs';
 import { preferences } from './preferences';
 import { viewKeeper, views, viewsLoaded } from './views';
@@ -50,6 +50,9 @@ export async function loadStore(): Promise<AppStore> {
   const store = createStore();
   store.dispatch(viewsLoaded(await loadViews()));
   await new Promise<void>((resolve) => persistStore(store, null, resolve));
-  store.dispatch(collectionsListed((await loadTemplates()).map(({ collection }) => collection.id)));
+  const listed = (await loadTemplates()).map(
+    ({ collection, fields }) => [collection.id, fields.map(({ id }) => id)] as const,
+  );
+  store.dispatch(catalogListed(Object.fromEntries(listed)));
   return store;
 }

@@ -3,8 +3,8 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { withOptionsFollowed, type PinnedInputs } from '@/catalog/pinnedInputs';
 
-import { collectionsListed, dropUnlisted } from './collections';
 import { optionsChanged } from './criteria';
+import { catalogListed, dropUnlisted } from './leftovers';
 
 const initialState: { byCollection: Record<string, PinnedInputs> } = { byCollection: {} };
 
@@ -18,7 +18,11 @@ export const pinnedInputs = createSlice({
   },
   extraReducers: (builder) =>
     builder
-      .addCase(collectionsListed, (state, { payload }) => dropUnlisted(state.byCollection, payload))
+      .addCase(catalogListed, (state, { payload }) => {
+        dropUnlisted(state.byCollection, Object.keys(payload));
+        for (const [id, pins] of Object.entries(state.byCollection))
+          dropUnlisted(pins, payload[id]!);
+      })
       .addCase(optionsChanged, (state, { payload }) => {
         const { collectionId, fieldId, options, renames } = payload;
         const pins = state.byCollection[collectionId];

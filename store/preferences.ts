@@ -4,7 +4,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { LayoutName } from '@/catalog/pdf/layouts';
 import type { ThemeChoice } from '@/constants/theme';
 
-import { collectionsListed, dropUnlisted } from './collections';
+import { catalogListed, dropUnlisted } from './leftovers';
 
 export type ExportFormat = 'csv' | 'excel' | 'pdf';
 
@@ -54,9 +54,9 @@ export const preferences = createSlice({
     },
   },
   extraReducers: (builder) =>
-    builder.addCase(collectionsListed, (state, { payload }) => {
-      dropUnlisted(state.omittedFromExport, payload);
-      dropUnlisted(state.addedToExport, payload);
+    builder.addCase(catalogListed, (state, { payload }) => {
+      dropUnlisted(state.omittedFromExport, Object.keys(payload));
+      dropUnlisted(state.addedToExport, Object.keys(payload));
     }),
 });
 
