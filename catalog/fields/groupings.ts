@@ -1,7 +1,7 @@
 // The ways of dividing a sorted list under headings, from which each type chooses.
 import { memoize } from 'es-toolkit';
 
-import { decimalsOf, editableNumber } from '../numbers';
+import { decimalsOf, editableNumber, plainNumber, showAmount } from '../numbers';
 import type { FieldDef } from '../types';
 import type { Grouping, SortKey, Spread } from './rules';
 
@@ -63,7 +63,10 @@ export function inRoundBands({ keys, locale }: Spread, field: FieldDef): Groupin
   const decimals = Math.max(field.decimals, decimalsOf(field.step), decimalsOf(field.min));
   const scale = 10 ** decimals;
   const inUnits = (key: SortKey | undefined) => Math.round(Number(key) * scale);
-  const show = (units: number) => editableNumber(units / scale, 0, locale);
+  const show = (units: number) =>
+    field.isMoney
+      ? showAmount(plainNumber(units / scale), field, locale)
+      : editableNumber(units / scale, 0, locale);
   // The middle half decides the width, so that one stray number does not flatten the rest.
   const middle = inUnits(keys[(keys.length * 3) >> 2]) - inUnits(keys[keys.length >> 2]);
   const [, width] = roundAmountsAround(Math.max(1, (2 * middle) / BANDS));
