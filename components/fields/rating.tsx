@@ -46,11 +46,10 @@ function RatingInput({ field, value, onChange }: InputProps<'rating'>): ReactNod
 
 function RatingDisplay({ value }: DisplayProps<'rating'>): ReactNode {
   return (
-    <Row gap={2}>
+    <Row gap={2} role="img" aria-label={counted(value, 'star')}>
       {range(MAX_STARS).map((index) => (
         <Star key={index} isLit={index < value} size={20} />
       ))}
-      <Text quiet>{`  ${counted(value, 'star')}`}</Text>
     </Row>
   );
 }
