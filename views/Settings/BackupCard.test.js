@@ -7,7 +7,7 @@ import { Platform } from 'react-native';
 
 import { replacePin } from '@/services/pin';
 import { backupBytes, startDraft } from '@/testing/catalog';
-import { zeroHeader } from '@/testing/damage';
+import { zeroHeader, zeroPageOf } from '@/testing/damage';
 import phone from '@/testing/phone';
 import {
   alerts,
@@ -123,4 +123,24 @@ test('a damaged database is set aside behind its PIN, and a backup takes its pla
   expect(screen.getByText('3 files')).toBeVisible();
   await tapAll('Delete files', 'Delete for good');
   expect([phone.mediaFiles().length, maybeControl('Delete files')]).toEqual([2, null]);
+});
+
+test('Settings names a collection with unreadable items, and asks before starting again', async () => {
+  await givenShelf(range(8).map((at) => ({ Name: `Wanted ${at}`, Notes: `${at} `.repeat(1_500) })));
+  zeroPageOf('items');
+  await openApp();
+  await tap('Settings');
+  expect(maybeControl('Set aside and start again')).toBeNull();
+  await tapAll('Back up', 'OK');
+  expect(screen.getByText('Some items of Shelf cannot be read.')).toBeVisible();
+
+  await tapAll('Set aside and start again', 'Cancel');
+  expect(screen.getByText('Some items of Shelf cannot be read.')).toBeVisible();
+  await tapAll('Set aside and start again', 'Set aside', 'Start empty');
+  expect(screen.getByText('No collections yet')).toBeVisible();
+  await tap('Settings');
+  expect([maybeControl('Set aside and start again'), control('Share as ZIP')]).toEqual([
+    null,
+    expect.anything(),
+  ]);
 });

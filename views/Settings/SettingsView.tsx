@@ -82,7 +82,7 @@ export function SettingsView(): ReactNode {
         <ErrorLogCard />
         <SettingsCard
           title="About"
-          help="No account and no server. Your catalogue leaves this app only when you export or back it up."
+          help="No account and no server. The app sends nothing by itself."
         >
           <Text>{`${appName} ${appVersion}`}</Text>
         </SettingsCard>
