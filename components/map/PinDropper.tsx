@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import type { Coordinates } from '@/catalog/fields/location';
+import type { Coordinates } from '@/catalog/coordinates';
 import { SPACE } from '@/constants/theme';
 
 import { FullScreen, type Close } from '../overlay';

@@ -9,7 +9,7 @@ import { Card, Column, Text } from '../themed';
 import { Backdrop } from './Backdrop';
 import { ModalView, type ModalProps } from './ModalView';
 import { useNoticeRoom } from './noticeRoom';
-import { useOverlayFrame } from './OverlayHost';
+import { useOverlayFrame } from './useOverlayFrame';
 
 interface DialogProps extends ModalProps {
   /** Its buttons, which stay in view while the rest scrolls. */

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Screen } from '../Screen';
 import { Button } from '../themed';
 import { ModalView, type ModalProps } from './ModalView';
-import { useOverlayFrame } from './OverlayHost';
+import { useOverlayFrame } from './useOverlayFrame';
 
 interface FullScreenProps extends ModalProps {
   closeLabel?: string;

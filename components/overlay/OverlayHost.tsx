@@ -1,6 +1,5 @@
-import { useContext, useEffect, useLayoutEffect, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 
-import { useBackPress } from '@/device/useBackPress';
 import { Veil } from '@/device/Veil';
 import { useObservable } from '@/hooks/useObservable';
 
@@ -8,19 +7,7 @@ import { CrashGuard } from '../CrashGuard';
 import { NoticeBar } from './NoticeBar';
 import { Layer, overlays, removeOverlay } from './overlays';
 
-/** For the frame of an overlay: routes Back to it, and removes it `exitMs` after its answer. */
-export function useOverlayFrame(onBack: () => void, exitMs = 0): { isClosing: boolean } {
-  const layer = useContext(Layer);
-  const { id, isClosing = false } = layer?.overlay ?? {};
-  useBackPress(layer?.isOnTop ?? false, onBack);
-  useLayoutEffect(() => {
-    if (!isClosing || !id) return;
-    if (!exitMs) return removeOverlay(id);
-    const timer = setTimeout(() => removeOverlay(id), exitMs);
-    return () => clearTimeout(timer);
-  }, [id, isClosing, exitMs]);
-  return { isClosing };
-}
+export { useOverlayFrame } from './useOverlayFrame';
 
 export function OverlayHost({
   isLocked,

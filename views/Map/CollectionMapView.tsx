@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { showCoordinates } from '@/catalog/fields/location';
+import { showCoordinates } from '@/catalog/coordinates';
 import { EmptyState } from '@/components/EmptyState';
 import { Pending } from '@/components/Loaded';
 import { LongList } from '@/components/LongList';
