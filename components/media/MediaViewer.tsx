@@ -50,7 +50,7 @@ function PicturePage({ slide, room, isZoomed, onZoom }: PageProps): ReactNode {
     // In a browser its pan would take the swipe to the next picture.
     <Zoomable scale={scale} maxScale={6} isPanEnabled={isZoomed} isDoubleTapEnabled>
       <Column flex={1} centered accessible role="img" aria-label={labelOf(slide)}>
-        <SlidePicture slide={slide} size={frameFor(slide, room)} isSharp />
+        <SlidePicture slide={slide} size={frameFor(slide, room)} isSharp isZoomed={isZoomed} />
       </Column>
     </Zoomable>
   );
@@ -134,7 +134,7 @@ export function MediaViewer({
                   slide={slide}
                   room={room}
                   isShown={slide === shown}
-                  isZoomed={isZoomed}
+                  isZoomed={isZoomed && slide === shown}
                   onZoom={setIsZoomed}
                 />
               );

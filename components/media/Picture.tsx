@@ -15,6 +15,8 @@ interface PictureProps {
   /** A smaller version, shown while the file loads. */
   preview?: string | null;
   fit?: Fit;
+  /** Otherwise a phone keeps only as many pixels as the frame has. */
+  isZoomed?: boolean;
   style: StyleProp<ViewStyle>;
   /** Shown when there is no file, or it cannot be read. */
   children?: ReactNode;
@@ -29,6 +31,7 @@ export const Picture = memo(function Picture({
   file,
   preview,
   fit = 'cover',
+  isZoomed,
   style,
   children = <Icon name="cube" size={24} color="neutralPressed" />,
 }: PictureProps): ReactNode {
@@ -50,6 +53,7 @@ export const Picture = memo(function Picture({
           recyclingKey={file}
           cachePolicy="memory"
           contentFit={fit}
+          allowDownscaling={!isZoomed}
           style={StyleSheet.absoluteFill}
           onError={() => setUnreadable(file)}
         />

@@ -46,6 +46,7 @@ interface SlidePictureProps {
   fit?: Fit;
   /** Loads the file itself, and not its thumbnail. */
   isSharp?: boolean;
+  isZoomed?: boolean;
 }
 
 export function SlidePicture({
@@ -54,6 +55,7 @@ export function SlidePicture({
   radius = 0,
   fit = 'contain',
   isSharp,
+  isZoomed,
 }: SlidePictureProps): ReactNode {
   const { kind, localUri, thumbUri } = media;
   const file = kind === 'video' ? thumbUri : (!isSharp && thumbUri) || localUri;
@@ -64,6 +66,7 @@ export function SlidePicture({
         file={file}
         preview={file === thumbUri ? null : thumbUri}
         fit={isSketch ? 'contain' : fit}
+        isZoomed={isZoomed}
         style={[turnedInto(size, turns), isSketch && { backgroundColor: PAPER }]}
       >
         {file ? <MissingFile /> : <Icon name="videocam" size={24} color="quiet" />}

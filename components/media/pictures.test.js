@@ -27,6 +27,8 @@ import {
   wait,
 } from '@/testing/ui/app';
 
+const Reanimated = require('react-native-reanimated');
+
 const HIDDEN = { includeHiddenElements: true };
 const WITH_MEDIA = [
   ...FIGURE_DEFAULT,
@@ -68,6 +70,25 @@ test('five turns in the viewer are one encoding', async () => {
   expect(phone.state.cachedFiles - encodings).toBe(['photo', 'thumbnail'].length);
   expect((await storedMedia()).map(sizeOf)).toEqual([{ width: 3000, height: 4000 }]);
   await expectConsistent();
+});
+
+test('a photo has all of its pixels while it is zoomed, and only then', async () => {
+  const reactions = jest.spyOn(Reanimated, 'useAnimatedReaction');
+  await editRex({ Photos: 2 });
+  await tap('Photos 1 of 2');
+  const inViewer = () => within(screen.getByTestId('pager'));
+  // A phone decodes a picture at the size of its view, unless it is told not to.
+  const areWhole = () =>
+    inViewer()
+      .getAllByTestId('picture', HIDDEN)
+      .map(({ props }) => props.allowDownscaling === false);
+  expect(areWhole()).toEqual([false, false]);
+
+  const [, onZoomChange] = reactions.mock.calls[0];
+  await act(() => onZoomChange(true, false));
+  await settle();
+  expect(areWhole()).toEqual([true, false]);
+  reactions.mockRestore();
 });
 
 test('a square crop follows a finger, and Cancel changes nothing', async () => {

@@ -15,4 +15,4 @@ function Entries({ data, keyExtractor, renderItem, onDragEnd, testID }) {
 const Grid = (props) => <Entries testID="sortable" {...props} />;
 
 export const sortables = { __esModule: true, default: { Grid, Handle: View } };
-export const carousel = { Carousel: Entries };
+export const carousel = { Carousel: (props) => <Entries testID="pager" {...props} /> };
