@@ -5,6 +5,7 @@ const path = require('node:path');
 const Database = require('better-sqlite3');
 
 const { countWrite, nextFault, requireAlive } = require('./faults');
+const { isAndroid } = require('./fileSystem');
 const state = require('./state');
 
 const NEEDS_NO_SPACE = /^\s*(BEGIN|ROLLBACK|PRAGMA (?!user_version))/i;
@@ -28,8 +29,8 @@ function natively(call) {
   }
 }
 
-/** Phones bind whole numbers as integers. better-sqlite3 does so only for a BigInt. */
-const bindable = (value) => (Number.isSafeInteger(value) ? BigInt(value) : value);
+/** Android binds whole numbers as integers. iOS binds every number as a real, as better-sqlite3 does. */
+const bindable = (value) => (Number.isSafeInteger(value) && isAndroid() ? BigInt(value) : value);
 
 function bindings(source, params, isArray) {
   const entries = Object.entries(params).map(([key, value]) => [
