@@ -1,12 +1,21 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import dayjs from 'dayjs';
-import { useCallback, useEffect, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useId,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 import { AppState, Keyboard, Platform, Pressable, Text, View, type TextStyle } from 'react-native';
 
 import { isDate, isTime, showDate, showTime } from '@/catalog/calendar';
 import { SPACE } from '@/constants/theme';
 import { DATE_FORMAT, TIME_FORMAT } from '@/utils/time';
 
+import { isStrayTap } from './doubleTap';
 import { deviceLocale } from './locale';
 
 export interface CalendarInputProps {
@@ -43,6 +52,7 @@ export function CalendarInput({
   placeholderColor,
   onChange,
 }: CalendarInputProps): ReactNode {
+  const id = useId();
   const [isOpen, setIsOpen] = useState(false);
   const { format, isValid, show, toLocal } = MODES[mode];
   const isSet = isValid(value);
@@ -83,7 +93,7 @@ export function CalendarInput({
         role="button"
         aria-label={label}
         aria-valuetext={shown}
-        onPress={toggle}
+        onPress={(press) => isStrayTap(press, id) || toggle()}
         style={({ pressed }) => ({ opacity: pressed ? 0.7 : 1 })}
       >
         <Text

@@ -7,6 +7,8 @@ export function adjustable(step: number, last: number, moveTo: (step: number) =>
   const stride = Math.ceil(last / SWIPES_ACROSS);
   return {
     accessible: true,
+    // iOS sends no swipes to `role="slider"`.
+    accessibilityRole: 'adjustable',
     accessibilityActions: [{ name: 'increment' }, { name: 'decrement' }],
     onAccessibilityAction: ({ nativeEvent }) =>
       moveTo(step + (nativeEvent.actionName === 'increment' ? stride : -stride)),

@@ -16,6 +16,7 @@ export function adjustable(step: number, last: number, moveTo: (step: number) =>
     End: last,
   };
   return {
+    role: 'slider',
     tabIndex: 0,
     'aria-valuemin': 0,
     'aria-valuemax': last,

@@ -85,7 +85,6 @@ export function StepSlider({
     <GestureDetector gesture={useCompetingGestures(drag, tap)}>
       <View
         testID="step-slider"
-        role="slider"
         aria-label={label}
         aria-valuetext={spoken}
         collapsable={false}

@@ -2,9 +2,9 @@ import { useId, type ReactNode } from 'react';
 import { Pressable, type PressableProps, type ViewStyle } from 'react-native';
 
 import { TOUCH, type Palette } from '@/constants/theme';
+import { isStrayTap } from '@/device/doubleTap';
 
 import { usePalette } from './AppTheme';
-import { isStrayTap } from './doubleTap';
 import { splitLayout, type LayoutProps } from './layout';
 
 /** Each tone has one meaning. `clear` and `card` are surfaces that only show a press. */

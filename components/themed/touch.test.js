@@ -12,14 +12,18 @@ import {
   type,
   wait,
 } from '@/testing/ui/app';
-import { pressAt, slide } from '@/testing/ui/standIns/fingers';
+import { layOutSlider, pressAt, slide, swipeAsReader } from '@/testing/ui/standIns/fingers';
 
 describe('a slider', () => {
   // Its track runs from 12 to 212, so a step is 20 wide.
-  const slideShine = (...points) => slide('Shine slider', 224, ...points);
+  const WIDTH = 224;
+  const slideShine = (...points) => slide('Shine slider', ...points);
   const shine = () => textBox('Shine').props.value;
 
-  beforeEach(() => openNewItem([], [fieldSpec('Shine', 'slider', { min: 0, max: 10, step: 1 })]));
+  beforeEach(async () => {
+    await openNewItem([], [fieldSpec('Shine', 'slider', { min: 0, max: 10, step: 1 })]);
+    await layOutSlider('Shine slider', WIDTH);
+  });
 
   test('follows the finger along its own track, and stops at the ends', async () => {
     await slideShine([12, 20], [40, 22], [152, 60]);
@@ -33,6 +37,21 @@ describe('a slider', () => {
     expect(shine()).toBe('0');
     await slideShine([72, 20]);
     expect(shine()).toBe('3');
+  });
+
+  test('is under the finger although it was laid out while its screen slid in', async () => {
+    await layOutSlider('Shine slider', WIDTH, { isSlidingIn: true });
+    await slideShine([12, 20], [40, 20], [152, 20]);
+    expect(shine()).toBe('7');
+    await slideShine([72, 20]);
+    expect(shine()).toBe('3');
+  });
+
+  test('is moved by a screen reader’s swipes', async () => {
+    await type('Shine', '4');
+    for (const action of ['increment', 'increment', 'decrement'])
+      await swipeAsReader(screen.getByLabelText('Shine slider'), action);
+    expect(shine()).toBe('5');
   });
 
   test('keeps its value when a scroll starts on it', async () => {
@@ -67,6 +86,15 @@ describe('the second of two taps', () => {
     ['somewhere else', 200, [256, 700]],
   ])('counts %s', async (_when, gapMs, point) => {
     expect(await isEditorOpenAfter(gapMs, point)).toBe(false);
+  });
+
+  test('is ignored by a date’s box too', async () => {
+    await openNewItem([], [fieldSpec('Bought', 'date')]);
+    await tapAt('Today', SPOT, 100);
+    await tapAt('Bought', SPOT, 500);
+    expect(screen.queryByTestId('calendar-picker')).toBeNull();
+    await tapAt('Bought', SPOT, 0);
+    expect(screen.getByTestId('calendar-picker')).toBeOnTheScreen();
   });
 
   test('counts on the same control, unless that has become another', async () => {

@@ -1,6 +1,6 @@
 // Touches as the phones report them, to React Native's responders and to gesture-handler.
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { Platform, View } from 'react-native';
 import {
   createGestureController,
   getByGestureTestId,
@@ -8,6 +8,7 @@ import {
 
 /** Where the view under test stands on the page. Points are given from its corner. */
 const CORNER = { x: 25, y: 140 };
+const SLIDE_IN = Platform.OS === 'ios' ? 390 : 96;
 
 const layOut = (element, size) =>
   fireEvent(element, 'layout', { nativeEvent: { layout: { x: 0, y: 0, ...size } } });
@@ -60,9 +61,37 @@ export async function fingersOn(testId, size) {
 const isBeyond = (distance, start = -Infinity, end = Infinity) =>
   distance < start || distance > end;
 
+/** Answers a view's own measuring, which includes how far its screen has yet to slide in. */
+function standAt(shift, { width, height }) {
+  const [x, y] = [CORNER.x + shift, CORNER.y];
+  View.prototype.measure.mockImplementation((answer) => answer(0, 0, width, height, x, y));
+  View.prototype.measureInWindow.mockImplementation((answer) => answer(x, y, width, height));
+}
+
+afterEach(() => {
+  View.prototype.measure.mockReset();
+  View.prototype.measureInWindow.mockReset();
+});
+
+/** A screen is laid out before it slides in, and not again when it has arrived. */
+export async function layOutSlider(label, width, { isSlidingIn = false } = {}) {
+  const size = { width, height: 44 };
+  standAt(isSlidingIn ? SLIDE_IN : 0, size);
+  await layOut(screen.getByLabelText(label), size);
+  standAt(0, size);
+}
+
+/** What a screen reader's swipe does. It reaches only what the phone takes to be adjustable. */
+export function swipeAsReader(element, actionName) {
+  const { role, accessibilityRole } = element.props;
+  // Android knows both names. iOS looks for this one alone, and `role` overrides the other prop.
+  const names = Platform.OS === 'ios' ? ['adjustable'] : ['adjustable', 'slider'];
+  if (!names.includes(role ?? accessibilityRole)) return undefined;
+  return fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } });
+}
+
 /** One finger on a slider. As on a phone, a drag counts only once its own thresholds say so. */
-export async function slide(label, width, first, ...rest) {
-  await layOut(screen.getByLabelText(label), { width, height: 44 });
+export async function slide(label, first, ...rest) {
   const name = `${rest.length ? 'drag' : 'tap'} ${label}`;
   const { config } = getByGestureTestId(name);
   const gesture = createGestureController(name);

@@ -1,7 +1,7 @@
 // The second half of a double tap lands on whatever has taken the first control's place.
 import type { GestureResponderEvent } from 'react-native';
 
-import { tapOf, type Tap } from '@/device/taps';
+import { tapOf, type Tap } from './taps';
 
 /** From one lift of the finger to the next. Seeing a new control and choosing it takes longer. */
 const PAIR_MS = 400;
