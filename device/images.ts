@@ -35,13 +35,16 @@ async function encode(
   }
 }
 
-export function encodeJpeg(source: string | VideoThumbnail, spec: JpegSpec): Promise<EncodedImage> {
-  return encode(source, spec.longestSide, asJpeg(spec));
-}
-
-async function encodeOpaque(uri: string, spec: JpegSpec, edit?: PhotoEdit): Promise<EncodedImage> {
-  if (!(await mayBeTransparent(uri))) return encode(uri, spec.longestSide, asJpeg(spec), edit);
-  const png = await encode(uri, spec.longestSide, { format: SaveFormat.PNG }, edit);
+/** Clear pixels become white. */
+export async function encodeJpeg(
+  source: string | VideoThumbnail,
+  spec: JpegSpec,
+  edit?: PhotoEdit,
+): Promise<EncodedImage> {
+  const needsWhite =
+    !spec.isOpaque && typeof source === 'string' && (await mayBeTransparent(source));
+  if (!needsWhite) return encode(source, spec.longestSide, asJpeg(spec), edit);
+  const png = await encode(source, spec.longestSide, { format: SaveFormat.PNG }, edit);
   try {
     return { ...png, uri: await onWhite(png.uri, spec.quality) };
   } finally {
@@ -54,9 +57,9 @@ export async function encodePhoto(
   spec: PhotoSpec,
   edit?: PhotoEdit,
 ): Promise<EncodedPhoto> {
-  const full = await encodeOpaque(uri, spec.full, edit);
+  const full = await encodeJpeg(uri, spec.full, edit);
   try {
-    return { full, thumbnail: await encodeJpeg(full.uri, spec.thumbnail) };
+    return { full, thumbnail: await encodeJpeg(full.uri, { ...spec.thumbnail, isOpaque: true }) };
   } catch (error) {
     files.discardTemporary(full.uri);
     throw error;
