@@ -7,8 +7,6 @@ import { CrashGuard } from '../CrashGuard';
 import { NoticeBar } from './NoticeBar';
 import { Layer, overlays, removeOverlay } from './overlays';
 
-export { useOverlayFrame } from './useOverlayFrame';
-
 export function OverlayHost({
   isLocked,
   children,

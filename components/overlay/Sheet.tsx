@@ -11,7 +11,7 @@ import { InSheet } from '../themed/TextField';
 import { Backdrop } from './Backdrop';
 import { ModalView, type ModalProps } from './ModalView';
 import { useNoticeRoom } from './noticeRoom';
-import { useOverlayFrame } from './OverlayHost';
+import { useOverlayFrame } from './useOverlayFrame';
 
 interface SheetProps extends ModalProps {
   closeLabel?: string;
