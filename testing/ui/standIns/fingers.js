@@ -113,3 +113,14 @@ export async function slide(label, first, ...rest) {
 /** A press with the place and the time that a real one carries. */
 export const pressAt = (element, [pageX, pageY]) =>
   fireEvent(element, 'press', { nativeEvent: { pageX, pageY, timestamp: performance.now() } });
+
+/**
+ * A tap whose finger wavers, on a control that the native driver has moved by `shift`. Android
+ * measures the control where it was until a finger has scrolled, and checks each move against that.
+ */
+export async function tapShifted(element, shift) {
+  const currentTarget = { measure: (answer) => answer(0, 0, 44, 44, CORNER.x - shift, CORNER.y) };
+  const nativeEvent = { pageX: CORNER.x + 20, pageY: CORNER.y + 20 };
+  for (const handler of ['onResponderGrant', 'onResponderMove', 'onResponderRelease'])
+    await act(() => element.props[handler]({ currentTarget, nativeEvent, persist() {} }));
+}
