@@ -102,7 +102,7 @@ class Collector {
   }
 
   async chooseView(view) {
-    await this.tap(/^View/);
+    await this.tap(/^View: /);
     await this.control('radio', view).click();
   }
 
