@@ -25,13 +25,13 @@ test('an item with all 20 types is saved, reloaded, and saved again unchanged', 
     'Jan 2, 2024',
     'Second line 🚀',
     'Camden Market',
-    '4 stars',
     'https://example.com/pop',
     '2:05',
     '#FF8800',
   ]) {
     expect(shown).toContain(value);
   }
+  await expect(app.control('button', /: 4 stars$/)).toBeVisible();
   await app.tap('Edit');
   await expect(app.box('Purchase price')).toHaveValue('1234.50');
   await app.save();

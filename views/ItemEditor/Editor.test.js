@@ -332,7 +332,6 @@ describe('every field type', () => {
       checkbox: 'Yes',
       date: 'Jan 2, 2024',
       time: /9:05\sAM/,
-      rating: '0 stars',
       slider: '0.3',
       audio: '0:00 / 0:20',
       location: 'Sydney fair',
@@ -342,6 +341,7 @@ describe('every field type', () => {
     };
     for (const [name, text] of Object.entries(shown))
       expect(within(labels[names.indexOf(name)].parent).getByText(text)).toBeVisible();
+    expect(within(control('rating: 0 stars')).getByLabelText('0 stars')).toBeVisible();
     expect(picturesIn(control('sketch 1 of 1'))).toEqual([expect.stringMatching(/\.png$/)]);
 
     for (const link of [/example.com\/pop/, EVERY_INPUT.phone, EVERY_INPUT.email])
