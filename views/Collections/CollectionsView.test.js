@@ -110,6 +110,16 @@ describe('searching all collections', () => {
     expect(control(/^Shelf, 3 items/)).toBeVisible();
   });
 
+  test('finds the items of a backup that was just restored', async () => {
+    await givenShelf(FIGURES);
+    const backup = await backupBytes();
+    await openApp();
+    phone.willPickDocument(backup);
+    await tapAll('Settings', 'Restore backup', 'OK', 'Back');
+    await type('Search all collections', 'batman');
+    expect(textsOf('group-header').sort()).toEqual(['Shelf 2\u00a0· 1', 'Shelf\u00a0· 1']);
+  });
+
   test('with no matches, offers a near spelling and adds to a chosen collection', async () => {
     await search('skywaker');
     await tap('Did you mean “skywalker”?');
