@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import type { IconName } from '@/catalog/fields/rules';
 import { SPACE } from '@/constants/theme';
@@ -14,18 +14,19 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
+const styles = StyleSheet.create({
+  body: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.gap,
+    padding: SPACE.page,
+  },
+});
+
 export function EmptyState({ icon, title, help, children }: EmptyStateProps): ReactNode {
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{
-        flexGrow: 1,
-        alignItems: 'center',
-        justifyContent: 'center',
-        gap: SPACE.gap,
-        padding: SPACE.page,
-      }}
-    >
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
       <Icon name={icon} size={44} color="quiet" />
       <Text large centered>
         {title}

@@ -20,9 +20,7 @@ export async function copyOf(
   const newIdOf = memoize((_: string) => newId());
 
   async function copyFile(name: string | null): Promise<string | null> {
-    const file = name && (await files.openMedia(name));
-    if (!file) return null;
-    file.close();
+    if (!name || !(await files.hasMedia(name))) return null;
     const copyName = nameFile(extensionOf(name, 'bin'));
     await files.copyMedia(name, copyName);
     return copyName;

@@ -12,8 +12,7 @@ import type { Job } from '@/utils/job';
 import { today } from '@/utils/time';
 
 import { cancellable, zipSink } from './backup/zip';
-import { chunksOf, rowsToExport } from './exportedRows';
-import type { Share } from './exporting';
+import { chunksOf, rowsToExport, type Share } from './exportedRows';
 import { filesIn, withReader } from './importing/zipEntries';
 import { discardTemporary } from './mediaFiles';
 

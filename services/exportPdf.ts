@@ -27,8 +27,7 @@ import { advance, giveWay, type Job } from '@/utils/job';
 import { today } from '@/utils/time';
 import { cleanText, thousands } from '@/utils/words';
 
-import { listToExport } from './exportedRows';
-import type { Share } from './exporting';
+import { listToExport, type Share } from './exportedRows';
 
 export interface PdfChoices {
   layout: LayoutName;

@@ -6,6 +6,9 @@ import { runQuery, type ItemQuery, type QueryResult } from '@/db/query';
 import { Refusal } from '@/utils/errors';
 import { advance, giveWay, type Job } from '@/utils/job';
 
+/** The step that hands a finished export to the collector. */
+export type Share = () => Promise<void>;
+
 export async function listToExport(query: ItemQuery, fields: FieldDef[]): Promise<QueryResult> {
   if (!fields.length) throw new Refusal('Choose at least one field to export.');
   const listed = await withSql((sql) => runQuery(sql, query));

@@ -9,9 +9,7 @@ import { writeFile } from '@/device/writeFile';
 import type { Job } from '@/utils/job';
 import { today } from '@/utils/time';
 
-import { chunksOf, rowsToExport } from './exportedRows';
-
-export type Share = () => Promise<void>;
+import { chunksOf, rowsToExport, type Share } from './exportedRows';
 
 export async function exportCsv(
   query: ItemQuery,

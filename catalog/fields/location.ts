@@ -8,8 +8,6 @@ import { byValueOrLetter } from './groupings';
 import { EXPORT_LOCALE, EMPTY, isNumber, isString, type RulesOf, type SortKey } from './rules';
 import { lengthError } from './typedText';
 
-export { readCoordinates, showCoordinates, type Coordinates } from '../coordinates';
-
 const isUnlabelled = (key: SortKey) => String(key).startsWith('b');
 
 export const location: RulesOf<'location'> = {

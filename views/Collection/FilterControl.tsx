@@ -9,7 +9,8 @@ import type { Filter } from '@/catalog/filters';
 import { editableNumber, readNumber } from '@/catalog/numbers';
 import { CalendarField } from '@/components/CalendarField';
 import { CheckChips } from '@/components/CheckChips';
-import { Chip, Column, ErrorText, Row, Text, TextField } from '@/components/themed';
+import { RadioChips } from '@/components/RadioChips';
+import { Column, ErrorText, Row, Text, TextField } from '@/components/themed';
 import { deviceLocale } from '@/device/locale';
 import { SIGNED_KEYPAD } from '@/device/textInput';
 
@@ -38,18 +39,13 @@ function ChoicesControl({ field, filter, onChange }: ControlProps<'choices'>): R
 
 function CheckboxControl({ field, filter, onChange }: ControlProps<'checkbox'>): ReactNode {
   return (
-    <Row wrap role="radiogroup" aria-label={field.name}>
-      <Chip role="radio" label="Either" selected={!filter} onPress={() => onChange(null)} />
-      {[true, false].map((ticked) => (
-        <Chip
-          key={String(ticked)}
-          role="radio"
-          label={ticked ? 'Ticked' : 'Not ticked'}
-          selected={filter?.ticked === ticked}
-          onPress={() => onChange({ kind: 'checkbox', ticked })}
-        />
-      ))}
-    </Row>
+    <RadioChips
+      label={field.name}
+      options={[null, true, false]}
+      nameOf={(ticked) => (ticked === null ? 'Either' : ticked ? 'Ticked' : 'Not ticked')}
+      selected={filter?.ticked ?? null}
+      onChange={(ticked) => onChange(ticked === null ? null : { kind: 'checkbox', ticked })}
+    />
   );
 }
 

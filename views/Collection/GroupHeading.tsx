@@ -9,11 +9,10 @@ import { SPACE, TOUCH } from '@/constants/theme';
 import { deviceLocale } from '@/device/locale';
 import type { Listing } from '@/hooks/useListing';
 import { selectRows, useAreSelected } from '@/hooks/useSelection';
-import { thousands } from '@/utils/words';
+import { oneLine, thousands } from '@/utils/words';
 
 import { CellText, colored } from './CellText';
 import { IsSelecting } from './ItemTouchable';
-import { oneLine } from './rowText';
 import { TICK_SIZE, Tick } from './Tick';
 
 const styles = StyleSheet.create({

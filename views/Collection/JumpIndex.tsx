@@ -16,12 +16,11 @@ import { RAISED } from '@/components/themed/layout';
 import { RADIUS, SPACE, TOUCH } from '@/constants/theme';
 import { useObservable } from '@/hooks/useObservable';
 import type { Observable } from '@/utils/observable';
-import { counted } from '@/utils/words';
+import { counted, oneLine } from '@/utils/words';
 
 import { CellText } from './CellText';
 import { JumpSheet, labelOf } from './JumpSheet';
 import type { Lines, Section } from './lines';
-import { oneLine } from './rowText';
 import { FINE_STEP, scrubbed, stopOf, type Scrub } from './scrubbing';
 
 const HANDLE_HEIGHT = 52;

@@ -1,8 +1,6 @@
 // Groups as chips, for the jump index and the filters.
 import { squashed } from '@/catalog/likeness';
-import { thousands } from '@/utils/words';
-
-import { oneLine } from './rowText';
+import { oneLine, thousands } from '@/utils/words';
 
 /** A sheet draws all of its chips at once. */
 export const MOST_CHIPS = 80;

@@ -1,12 +1,12 @@
 // What a row or a tile says of its item: what tells it apart, and nothing that its heading says.
-import { rulesOf } from '@/catalog/fields';
+import { hasOptions } from '@/catalog/fields/traits';
 import type { Group } from '@/catalog/groups';
 import { boxNumberOf, briefValue, titleOf } from '@/catalog/items';
 import { fieldWithRole } from '@/catalog/roles';
 import { DATE_ADDED, sortLevels, sortedValue } from '@/catalog/sorting';
 import type { FieldDef, Item, Locale } from '@/catalog/types';
 import type { ItemQuery, Listing } from '@/hooks/useListing';
-import { counted, thousands } from '@/utils/words';
+import { counted, oneLine, thousands } from '@/utils/words';
 
 export interface RowText {
   title: string;
@@ -17,13 +17,6 @@ export interface RowText {
   option?: { field: FieldDef; option: string };
   /** The value that puts the item in its place, unless that is said elsewhere. */
   sorted: string;
-}
-
-/** A row shows one line of each value, so more than this is never seen. */
-const VISIBLE_CHARACTERS = 200;
-
-export function oneLine(text: string): string {
-  return text.slice(0, VISIBLE_CHARACTERS).replace(/\s+/g, ' ');
 }
 
 export const dotted = (...parts: (string | undefined)[]): string =>
@@ -50,8 +43,7 @@ export function rowTextOf(
     number || !fieldWithRole('boxNumber', fields) ? boxNumberOf(item.values, fields, locale) : '';
   const series = listed.find(({ role }) => role === 'series');
   const colored = listed.find(
-    (field) =>
-      field !== series && rulesOf(field).settings === 'options' && optionsIn(field).length === 1,
+    (field) => field !== series && hasOptions(field) && optionsIn(field).length === 1,
   );
   const isUsual = levels[0].id === DATE_ADDED && levels[0].direction === 'desc';
   const level = isUsual ? undefined : levels.find(({ id }) => id !== headedId);

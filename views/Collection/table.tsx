@@ -31,10 +31,11 @@ import { SPACE, TOUCH } from '@/constants/theme';
 import { deviceLocale } from '@/device/locale';
 import { useRow } from '@/hooks/useListing';
 import { useChooseView, useView } from '@/hooks/useView';
+import { oneLine } from '@/utils/words';
 
 import { CellText } from './CellText';
 import { ItemTouchable, useIsTicked, type CellProps } from './ItemTouchable';
-import { oneLine } from './rowText';
+import { ARROWS } from './SortLevels';
 import { layOutColumns, offsetShowing, type TableColumn } from './tableLayout';
 import { Tick } from './Tick';
 
@@ -106,7 +107,7 @@ function ColumnHeading({
       <Text small bold numberOfLines={2} flexShrink={1}>
         {column.name}
       </Text>
-      {direction && <Icon name={direction === 'asc' ? 'arrow-up' : 'arrow-down'} size={14} />}
+      {direction && <Icon name={ARROWS[direction]} size={14} />}
     </Touchable>
   );
 }
