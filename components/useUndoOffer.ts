@@ -30,6 +30,8 @@ export function useUndoOffer(): (message: string, undo: Undo) => void {
     }
 
     async function run(): Promise<void> {
+      // First, since a screen refuses to be left until it has been drawn without its selection.
+      endSelection();
       try {
         await withProgressIfLong('Undoing', undo.run);
       } catch (error) {
@@ -37,7 +39,6 @@ export function useUndoOffer(): (message: string, undo: Undo) => void {
         if (error instanceof Cancelled) return;
         throw error;
       }
-      endSelection();
       leaveStrandedScreens();
       await refresh(CATALOG);
     }

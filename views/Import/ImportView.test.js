@@ -50,6 +50,13 @@ test('a file becomes a collection named after it, and Undo takes it back', async
   expect(screen.getByText('No collections yet')).toBeTruthy();
 });
 
+test('Undo leaves the collection that it takes away, also while selecting in it', async () => {
+  await preview(FIGURES);
+  await tapAll('Import 2 items', 'Menu', 'Select', 'Undo');
+  expect(screen.getByText('No collections yet')).toBeVisible();
+  expect(maybeControl(/^Switch collection/)).toBeNull();
+});
+
 test('into a collection, owned rows are skipped unless they are to update', async () => {
   const { shelf } = await openShelf([{ Name: 'Owl', Number: '3' }]);
   await tap('Menu');
