@@ -15,6 +15,7 @@ import {
   openShelf,
   pressAndroidBack,
   select,
+  settle,
   tap,
   tapAll,
   textBox,
@@ -24,6 +25,7 @@ import {
   type,
 } from '@/testing/ui/app';
 import { LINE, itemList, scrollToLine, scrollsMade } from '@/testing/ui/scrolling';
+import { tapShifted } from '@/testing/ui/standIns/fingers';
 
 const FIGURES = [
   {
@@ -145,6 +147,15 @@ describe('the table', () => {
     await killAndReopen();
     await tap(/^Shelf, /);
     expect(control('View: Table')).toBeVisible();
+  });
+
+  test('the fixed heading takes a tap after the table has slid by itself', async () => {
+    await openShelf(FIGURES);
+    await showAs('Table');
+    await sortOn('Notes');
+    await tapShifted(control('Name column'), 400);
+    await settle();
+    expect(control(/^Name column, /)).toBeVisible();
   });
 
   test('columns widen with the system’s text size', async () => {

@@ -12,6 +12,7 @@ import { selectRows, useAreSelected } from '@/hooks/useSelection';
 import { oneLine, thousands } from '@/utils/words';
 
 import { CellText, colored } from './CellText';
+import { ANYWHERE_ACROSS } from './tableLayout';
 import { IsSelecting } from './ItemTouchable';
 import { TICK_SIZE, Tick } from './Tick';
 
@@ -72,6 +73,7 @@ function GroupTick({
       left={0}
       justifyContent="center"
       paddingLeft={SPACE.inset}
+      pressRetentionOffset={ANYWHERE_ACROSS}
       onPress={() => selectRows(collectionId, seqs, !isOn)}
     >
       <Tick isOn={isOn} />

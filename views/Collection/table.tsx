@@ -36,7 +36,7 @@ import { oneLine } from '@/utils/words';
 import { CellText } from './CellText';
 import { ItemTouchable, useIsTicked, type CellProps } from './ItemTouchable';
 import { ARROWS } from './SortLevels';
-import { layOutColumns, offsetShowing, type TableColumn } from './tableLayout';
+import { ANYWHERE_ACROSS, layOutColumns, offsetShowing, type TableColumn } from './tableLayout';
 import { Tick } from './Tick';
 
 const TableContext = createContext<{ columns: TableColumn[]; slid: Animated.Value } | null>(null);
@@ -102,6 +102,7 @@ function ColumnHeading({
       gap={SPACE.hair}
       paddingLeft={SPACE.inset}
       paddingRight={SPACE.hair}
+      pressRetentionOffset={ANYWHERE_ACROSS}
       onPress={() => chooseView(sortedBy(next(), view, fields))}
     >
       <Text small bold numberOfLines={2} flexShrink={1}>

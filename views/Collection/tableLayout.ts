@@ -43,3 +43,9 @@ export function offsetShowing(
 ): number {
   return left ? Math.min(left - fixed.width, Math.max(offset, left + width - room)) : offset;
 }
+
+/**
+ * For a control that is held still while the table slides. After a slide that no finger made,
+ * Android measures it where it would otherwise be, and drops a tap that wavers outside that place.
+ */
+export const ANYWHERE_ACROSS = { left: 1e5, right: 1e5 };
