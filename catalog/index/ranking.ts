@@ -9,10 +9,10 @@ export function ranksOf(list: KeyList, lastRow: number): Int32Array {
   const memory = rankMemory(list);
   if (memory.ranks.length > lastRow) return memory.ranks;
   const ranks = new Int32Array(lastRow + 1);
-  const [{ rows }, starts] = [list, startsOf(list)];
-  for (let at = 0, rank = 0, end = 0, count = rows.length; at < count; at++) {
-    if (at === end) end = starts[++rank]!;
-    ranks[rows[at]!] = rank;
+  const { rows } = list;
+  const starts = startsOf(list);
+  for (let at = 0, rank = 1, last = list.keys.length; rank <= last; rank++) {
+    for (const end = starts[rank]!; at < end; at++) ranks[rows[at]!] = rank;
   }
   return (memory.ranks = ranks);
 }
@@ -41,7 +41,8 @@ export function orderBy(rows: Int32Array, level: RankedLevel, lastRow: number): 
   const given = direction === 'asc' ? rows : rows.slice().reverse();
   const ordered = new Int32Array(rows.length);
   for (let at = 0, count = given.length; at < count; at++) {
-    ordered[next[ranks[given[at]!]!]!++] = given[at]!;
+    const row = given[at]!;
+    ordered[next[ranks[row]!]!++] = row;
   }
   const [valued, empties] = [ordered.subarray(0, holders), ordered.subarray(holders)];
   if (direction === 'desc') for (const part of [valued, empties]) part.reverse();
@@ -52,14 +53,23 @@ export function orderBy(rows: Int32Array, level: RankedLevel, lastRow: number): 
   return turned;
 }
 
+const STRIDE = 64;
+
 /** An index's rows as they stand, then the members that it lacks: an ascending order with no sorting. */
 export function withEmptiesLast(holders: number[], members: number[], lastRow: number): Int32Array {
   const ordered = new Int32Array(members.length);
   ordered.set(holders);
-  const isHolder = new Uint8Array(lastRow + 1);
-  for (let at = 0, count = holders.length; at < count; at++) isHolder[holders[at]!] = 1;
-  for (let at = 0, next = holders.length, count = members.length; at < count; at++) {
-    if (!isHolder[members[at]!]) ordered[next++] = members[at]!;
+  const lacksValue = new Uint8Array(lastRow + 1);
+  // Members come in unbroken runs, which are filled whole, and the engine finds those left over.
+  for (let from = 0, below = 0; from < members.length; from = below) {
+    const offset = members[from]! - from;
+    while (members[below + STRIDE] === offset + below + STRIDE) below += STRIDE;
+    while (members[below] === offset + below) below++;
+    lacksValue.fill(1, offset + from, offset + below);
+  }
+  for (let at = 0, count = holders.length; at < count; at++) lacksValue[holders[at]!] = 0;
+  for (let at = holders.length, row = 0; at < members.length; at++) {
+    ordered[at] = row = lacksValue.indexOf(1, row + 1);
   }
   return ordered;
 }

@@ -2,6 +2,7 @@
 import { startsOf, type KeyList, type KeySpan } from './keyList';
 
 const RULED_OUT = 255;
+const SINGLED_OUT = 254;
 
 export class Sieve {
   /** By row: how many conditions it has met. */
@@ -25,6 +26,17 @@ export class Sieve {
   /** It has met the finished conditions, and not yet the one under way. */
   awaits(row: number): boolean {
     return this.marks[row] === this.conditions;
+  }
+
+  /** The rows that await. With `among`, which must all await, only those that are in both. */
+  awaiting(rows: number[], among?: number[]): number[] {
+    const { marks, conditions } = this;
+    const found: number[] = [];
+    const wanted = among ? SINGLED_OUT : conditions;
+    if (among) for (let at = 0; at < among.length; at++) marks[among[at]!] = SINGLED_OUT;
+    for (let at = 0; at < rows.length; at++) if (marks[rows[at]!] === wanted) found.push(rows[at]!);
+    if (among) for (let at = 0; at < among.length; at++) marks[among[at]!] = conditions;
+    return found;
   }
 
   admitRows(rows: ArrayLike<number>, from = 0, below = rows.length): void {

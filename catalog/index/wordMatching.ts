@@ -1,5 +1,15 @@
 // Looks a typed word up among a field's distinct words.
-import { rowsIn, spanBetween, spanStarting, startsOf, type KeyList, type KeySpan } from './keyList';
+import { firstPast } from '@/utils/lists';
+
+import {
+  derivedFromList,
+  rowsIn,
+  spanBetween,
+  spanStarting,
+  startsOf,
+  type KeyList,
+  type KeySpan,
+} from './keyList';
 import type { Sieve } from './sieve';
 
 /** Rows that hold the words of `needle`. They match if their phrase has them side by side. */
@@ -12,11 +22,31 @@ export interface Join {
 const MOST_DIVISIONS = 200;
 const SHORTEST_TO_CORRECT = 4;
 
+/** The words as one text, which the engine searches far quicker than a loop over them could. */
+const wordsAsText = derivedFromList(({ keys }) => {
+  const ends = new Int32Array(keys.length);
+  for (let at = 0, end = 0; at < keys.length; at++)
+    ends[at] = end += (keys[at] as string).length + 1;
+  return { all: keys.join('\n'), ends };
+});
+
+/** Walking to the next word found is quicker than halving while it is this near. */
+const NEAR_WORDS = 32;
+
 export function admitWordsContaining(text: string, words: KeyList, sieve: Sieve): void {
-  const [keys, starts] = [words.keys as string[], startsOf(words)];
-  for (let at = 0, count = keys.length; at < count; at++) {
-    if (!keys[at]!.includes(text)) continue;
-    sieve.admitRows(words.rows, starts[at], starts[at + 1]);
+  const { all, ends } = wordsAsText(words);
+  const starts = startsOf(words);
+  let word = 0;
+  for (
+    let at = all.indexOf(text);
+    at >= 0 && word < ends.length;
+    at = all.indexOf(text, ends[word++])
+  ) {
+    const found = at;
+    if (ends[word + NEAR_WORDS]! <= found)
+      word = firstPast(word, ends.length, (next) => ends[next]! > found);
+    while (ends[word]! <= found) word++;
+    sieve.admitRows(words.rows, starts[word], starts[word + 1]);
     if (sieve.isFull) return;
   }
 }
@@ -25,12 +55,8 @@ export function admitWordsContaining(text: string, words: KeyList, sieve: Sieve)
 export function joinsSpelling(text: string, words: KeyList, sieve: Sieve): Join[] {
   const joins: Join[] = [];
   let divisions = 0;
-  const holding = (span: KeySpan, among?: number[]) => {
-    const rows = rowsIn(words, span);
-    if (!among || !rows.length) return rows.filter((row) => sieve.awaits(row));
-    const holders = new Set(rows);
-    return among.filter((row) => holders.has(row));
-  };
+  const holding = (span: KeySpan, among?: number[]) =>
+    span[0] < span[1] ? sieve.awaiting(rowsIn(words, span), among) : [];
   function divide(rest: string, needle: string, among?: number[]): void {
     const ending = among ? holding(spanStarting(words, rest), among) : [];
     if (ending.length) joins.push({ needle: needle + rest, rows: ending });
@@ -52,7 +78,7 @@ export function joinsSpelling(text: string, words: KeyList, sieve: Sieve): Join[
 export function joinAsSpaced(spaced: string[], words: KeyList, sieve: Sieve): Join {
   const second = spaced[1]!;
   const span = spaced.length > 2 ? spanBetween(words, second, second) : spanStarting(words, second);
-  return { needle: spaced.join(' '), rows: rowsIn(words, span).filter((row) => sieve.awaits(row)) };
+  return { needle: spaced.join(' '), rows: sieve.awaiting(rowsIn(words, span)) };
 }
 
 /** One letter added, dropped or changed, or two neighbours swapped. */
