@@ -56,7 +56,8 @@ class BatchWriter {
     const { templates = [], items = [] } = this.batch;
     for (const { before, after } of templates) {
       const { id } = (after ?? before)!.collection;
-      const isUnchanged = before === after;
+      // An undo must write the template back even so: it holds the earlier date and cover.
+      const isUnchanged = before === after && !this.batch.keepsDates;
       this.touch(id, isUnchanged ? before : await findTemplate(this.sql, id), after);
       if (after && !isUnchanged) await writeTemplate(this.sql, after);
     }
