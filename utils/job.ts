@@ -20,11 +20,16 @@ export function advance(job: Job, done: number, total: number): void {
 const LONGEST_STRETCH_MS = 50;
 let lastTurnAt = 0;
 
+/** The screen has just had a turn, so short work need not wait for a timer, which Android may hold. */
+export function startStretch(): void {
+  lastTurnAt = performance.now();
+}
+
 /** For long loops: lets the screen draw, and Cancel be pressed, if it has waited long enough. */
 export async function giveWay(job: Job = {}): Promise<void> {
   if (performance.now() - lastTurnAt > LONGEST_STRETCH_MS) {
     await delay(0);
-    lastTurnAt = performance.now();
+    startStretch();
   }
   stopIfCancelled(job);
 }

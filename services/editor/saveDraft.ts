@@ -11,6 +11,7 @@ import { readRecord } from '@/db/items';
 import { readTemplate } from '@/db/templates';
 import { deviceLocale } from '@/device/locale';
 import { Refusal } from '@/utils/errors';
+import { startStretch } from '@/utils/job';
 import { nowIso } from '@/utils/time';
 
 import { ITEM_IS_GONE } from '../items';
@@ -61,6 +62,7 @@ export async function saveDraft(draft: Draft): Promise<Values> {
   await write(async (sql) => {
     const batch = await planSave(sql, draft);
     ({ values } = batch);
+    startStretch();
     return batch;
   });
   return values;

@@ -27,6 +27,7 @@ const styles = StyleSheet.create({
   words: { flex: 1, flexDirection: 'row', alignItems: 'center' },
   tickRoom: { width: TICK_SIZE },
   label: { flexShrink: 1 },
+  whole: { flexShrink: 0 },
   rule: { flex: 1, minWidth: 1, height: 1, marginHorizontal: SPACE.gap },
 });
 
@@ -43,9 +44,9 @@ export function HeadingWords({ label, count, sum }: HeadingProps): ReactNode {
       <CellText bold numberOfLines={1} style={styles.label}>
         {oneLine(label)}
       </CellText>
-      <CellText quiet>{`\u00a0· ${thousands(count)}`}</CellText>
+      <CellText quiet style={styles.whole}>{`\u00a0· ${thousands(count)}`}</CellText>
       <View style={[styles.rule, colored(line).fill]} />
-      {sum ? <CellText small quiet>{` ${sum}`}</CellText> : null}
+      {sum ? <CellText small quiet style={styles.whole}>{` ${sum}`}</CellText> : null}
     </View>
   );
 }
