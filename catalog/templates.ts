@@ -122,7 +122,7 @@ export function inCurrency(spec: FieldSpec, currency: string | null): FieldSpec 
   return spec.isMoney ? { ...spec, currency } : spec;
 }
 
-export function newCollection(id: string, name: string, now: string): Collection {
+export function blankCollection(id: string, name: string, now: string): Collection {
   return { id, name, coverMediaId: null, createdAt: now, updatedAt: now };
 }
 

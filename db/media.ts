@@ -43,6 +43,6 @@ export async function readFileNames(sql: Sql, collectionId?: string): Promise<st
   return pairs.flat().filter((name) => name !== null);
 }
 
-export async function removeMedia(sql: Sql, ids: string[]): Promise<void> {
+export async function removeMediaRecords(sql: Sql, ids: string[]): Promise<void> {
   if (ids.length) await sql.run(`DELETE FROM media WHERE id ${IN_LIST}`, [JSON.stringify(ids)]);
 }

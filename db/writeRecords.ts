@@ -4,7 +4,7 @@ import { isEqual } from 'es-toolkit';
 import type { Change } from './batch';
 import type { Sql } from './connection';
 import { removeItems, writeItems, type StoredRecord } from './items';
-import { removeMedia, writeMedia, type PlacedMedia } from './media';
+import { removeMediaRecords, writeMedia, type PlacedMedia } from './media';
 
 export async function writeRecords(sql: Sql, changes: Change<StoredRecord>[]): Promise<void> {
   const removed: number[] = [];
@@ -25,6 +25,6 @@ export async function writeRecords(sql: Sql, changes: Change<StoredRecord>[]): P
   }
   await removeItems(sql, removed);
   await writeItems(sql, written);
-  await removeMedia(sql, lostMedia);
+  await removeMediaRecords(sql, lostMedia);
   await writeMedia(sql, newMedia);
 }

@@ -37,7 +37,7 @@ test('acceptance check 1: a fresh install shows no collections and a Create butt
 });
 
 test('acceptance check 2: a default collection has 0 items and 8 fields', async ({ app }) => {
-  await app.createCollection();
+  await app.addCollection();
   await app.tap(/^Shelf, 0 items/, 'Menu', 'Edit template');
   await expect(app.byTestId('template-field')).toHaveCount(8);
 });

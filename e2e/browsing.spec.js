@@ -146,7 +146,7 @@ test('a theme applies at once and lasts', async ({ app, page }) => {
 });
 
 test('a second tab says that the catalogue is open elsewhere', async ({ app, page, context }) => {
-  await app.createCollection();
+  await app.addCollection();
   await expect(app.button(/^Shelf,/)).toBeVisible();
   const second = await context.newPage();
   await second.goto('/');

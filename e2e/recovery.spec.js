@@ -24,7 +24,7 @@ test('a full disk during Restore or Save says so, and both work once there is ro
     { name: 'Notes', type: 'notes' },
   ];
   const backup = await backupOf(fields, rows);
-  await app.createCollection('Wishlist');
+  await app.addCollection('Wishlist');
   await expect(app.button(/^Wishlist, /)).toBeVisible();
   await leaveRoom(page, 1_000);
   // The browser grants room in advance to a file that is open.

@@ -98,7 +98,7 @@ test('a backup that finishes behind the lock is shared only after unlocking', as
   app,
   page,
 }) => {
-  await app.createCollection();
+  await app.addCollection();
   await app.setPin('1234');
   const downloads = [];
   page.on('download', (download) => downloads.push(download.suggestedFilename()));

@@ -72,7 +72,7 @@ for (const { name, viewport, theme } of LOOKS) {
     await app.tap('Back');
     await check('no-collections');
     await visit('create', ['Create'], ['Cancel']);
-    await app.createCollection('Wishlist of convention exclusives and other grails', 'Blank');
+    await app.addCollection('Wishlist of convention exclusives and other grails', 'Blank');
     await app.startShelf();
     await check('no-items');
     await app.addItem(

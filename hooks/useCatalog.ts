@@ -28,11 +28,11 @@ export function useDrafts(collectionId: string): UseQueryResult<collections.Draf
 
 export function useCollectionWrites() {
   return {
-    create: useWrite(collections.createCollection, ['collections', 'template']),
+    create: useWrite(collections.startCollection, ['collections', 'template']),
     duplicateTemplate: useWrite(collections.duplicateTemplate, ['collections', 'template']),
     rename: useWrite(collections.renameCollection, ['collections', 'template']),
     chooseCover: useWrite(collections.chooseCover, ['collections', 'template']),
-    remove: useWrite(collections.deleteCollection, CATALOG),
+    remove: useWrite(collections.eraseCollection, CATALOG),
     discardDraft: useWrite(discardDraft, ['collections', 'drafts']),
   };
 }

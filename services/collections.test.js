@@ -16,7 +16,7 @@ import phone from '@/testing/phone';
 
 import {
   chooseCover,
-  deleteCollection,
+  eraseCollection,
   duplicateTemplate,
   listCollections,
   loadTemplate,
@@ -89,7 +89,7 @@ test('deleting a collection removes its items, drafts and files, and nobody else
   await chooseCover(shelf, Object.keys(media)[0]);
   await startDraft(shelf, { Photos: 1 });
 
-  await deleteCollection(shelf);
+  await eraseCollection(shelf);
   expect([phone.mediaFiles(), await listedTitles(other)]).toEqual([kept, ['Kept']]);
   await expect(fieldOf(shelf, 'Name')).rejects.toThrow('This collection no longer exists.');
   await expectConsistent();

@@ -1,7 +1,7 @@
 import { hasChanges, type Draft } from '@/catalog/drafts';
 import { titleOf } from '@/catalog/items';
 import { checkedName } from '@/catalog/naming';
-import { newCollection, withFields, type FieldSpec } from '@/catalog/templates';
+import { blankCollection, withFields, type FieldSpec } from '@/catalog/templates';
 import type { Collection, Template, Values } from '@/catalog/types';
 import { withSql } from '@/db/connection';
 import { readDrafts } from '@/db/drafts';
@@ -35,7 +35,7 @@ export function loadTemplates(): Promise<Template[]> {
 
 /** A collection that is not stored yet. */
 export function newTemplate(name: string, specs: FieldSpec[]): Template {
-  const collection = newCollection(newId(), checkedName(name), nowIso());
+  const collection = blankCollection(newId(), checkedName(name), nowIso());
   const collectionId = collection.id;
   return withFields(
     collection,
@@ -43,7 +43,7 @@ export function newTemplate(name: string, specs: FieldSpec[]): Template {
   );
 }
 
-export async function createCollection(name: string, specs: FieldSpec[]): Promise<Template> {
+export async function startCollection(name: string, specs: FieldSpec[]): Promise<Template> {
   const after = newTemplate(name, specs);
   await write(() => ({ templates: [{ after }], keepsDates: true }));
   return after;
@@ -51,7 +51,7 @@ export async function createCollection(name: string, specs: FieldSpec[]): Promis
 
 /** A new, empty collection with the same fields. */
 export async function duplicateTemplate(collectionId: string, name: string): Promise<Template> {
-  return createCollection(name, (await loadTemplate(collectionId)).fields);
+  return startCollection(name, (await loadTemplate(collectionId)).fields);
 }
 
 function patchCollection(collectionId: string, patch: Partial<Collection>): Promise<void> {
@@ -70,7 +70,7 @@ export function chooseCover(collectionId: string, coverMediaId: string): Promise
   return patchCollection(collectionId, { coverMediaId });
 }
 
-export async function deleteCollection(collectionId: string, job: Job = {}): Promise<void> {
+export async function eraseCollection(collectionId: string, job: Job = {}): Promise<void> {
   await write(
     async (sql) => ({ templates: [{ before: await readTemplate(sql, collectionId) }] }),
     job,

@@ -25,7 +25,7 @@ import phone from '@/testing/phone';
 import { describeError } from '@/utils/errors';
 
 import { backUp } from './backup/backUp';
-import { chooseCover, deleteCollection } from './collections';
+import { chooseCover, eraseCollection } from './collections';
 import { EditorSession } from './editor/session';
 import { duplicateItem, loadItem } from './items';
 import { openCatalog } from './lifecycle';
@@ -53,7 +53,7 @@ const OPERATIONS = {
   'duplicating an item': () => duplicateItem(itemId),
   ...mapValues(UNDOABLE, (act) => async () => (await act()).end()),
   'creating a collection': () => createShelf(undefined, 'Wishlist'),
-  'deleting a collection': () => deleteCollection(shelf),
+  'deleting a collection': () => eraseCollection(shelf),
   'adding a field': () => addField(shelf, fieldSpec('Size', 'text')),
   'renaming an option': () => changeField(shelf, 'Condition', renamingOptions({ Mint: 'Sealed' })),
   'cutting decimals': () =>

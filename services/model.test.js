@@ -21,7 +21,7 @@ import { expectConsistent, readContents, readExactly } from '@/testing/contents'
 import { EVERY_TYPE } from '@/testing/fields';
 import { inReferenceOrder } from '@/testing/referenceOrder';
 
-import { chooseCover, deleteCollection, listCollections, loadTemplate } from './collections';
+import { chooseCover, eraseCollection, listCollections, loadTemplate } from './collections';
 import { duplicateItem, loadItem } from './items';
 import { addField, deleteField, reorderFields } from './templateChanges';
 
@@ -124,12 +124,12 @@ const thereAndBack = (send, arrive) => async () => {
       async follow() {
         const arrived = await idsIn(there);
         await (await moveAll(arrived, model.shelf)).undo.end();
-        if (there !== other) await deleteCollection(there);
+        if (there !== other) await eraseCollection(there);
         arrive(items, arrived, ids);
       },
     };
   })();
-  await deleteCollection(other);
+  await eraseCollection(other);
 };
 
 const BATCH_OPERATIONS = {
@@ -213,7 +213,7 @@ const RARER_OPERATIONS = {
 
   async moveToRestoredCopy() {
     await restoreFrom(await backupBytes());
-    await deleteCollection(model.shelf);
+    await eraseCollection(model.shelf);
     model.shelf = (await listCollections())[0].id;
     const ids = await idsIn(model.shelf);
     const copyId = (id) => ids[model.items.findIndex((item) => item.id === id)] ?? id;

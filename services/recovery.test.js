@@ -21,7 +21,7 @@ import { unzipped } from '@/testing/zip';
 import { ifDamaged } from '@/utils/errors';
 
 import { backUp } from './backup/backUp';
-import { deleteCollection } from './collections';
+import { eraseCollection } from './collections';
 import { openCatalog } from './lifecycle';
 import { checkPin, hasPin, replacePin } from './pin';
 import { deleteSetAside, listSetAside, packSetAside, setCatalogAside } from './recovery';
@@ -107,8 +107,8 @@ describe('with a filled catalogue', () => {
   test('a write that meets the damage works at the second try', async () => {
     zeroPageOf('indexPages');
     await launch();
-    await expect(deleteCollection(shelf)).rejects.toThrow('needed a repair first');
-    await deleteCollection(shelf);
+    await expect(eraseCollection(shelf)).rejects.toThrow('needed a repair first');
+    await eraseCollection(shelf);
     await expectConsistent();
   });
 
@@ -149,7 +149,7 @@ describe('with a filled catalogue', () => {
     const before = size();
     const wishlist = await createShelf(undefined, 'Wishlist');
     await saveItems(wishlist, longItems(60));
-    await deleteCollection(wishlist);
+    await eraseCollection(wishlist);
     expect(size()).toBeLessThan(before + 50_000);
     expect(await pragma('page_size')).toBe(8192);
   });

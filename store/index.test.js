@@ -1,4 +1,4 @@
-import { deleteCollection } from '@/services/collections';
+import { eraseCollection } from '@/services/collections';
 import { deleteField } from '@/services/templateChanges';
 import { createShelf, fieldOf, launch } from '@/testing/catalog';
 
@@ -38,7 +38,7 @@ test('the pins and export choices of what was deleted are gone at the next launc
       store.dispatch(exportFieldsChosen({ checklist, omitted: ['a'], added: ['b'] }));
   }
   await jest.runAllTimersAsync();
-  await deleteCollection(gone);
+  await eraseCollection(gone);
   await deleteField(await fieldOf(kept, 'Notes'));
 
   await launch();

@@ -12,7 +12,7 @@ import { readRows } from '@/db/items';
 import { backUp } from '@/services/backup/backUp';
 import { restoreBackup } from '@/services/backup/restore';
 import { browse } from '@/services/browsing';
-import { createCollection, loadTemplate } from '@/services/collections';
+import { startCollection, loadTemplate } from '@/services/collections';
 import { EditorSession } from '@/services/editor/session';
 import { loadItem } from '@/services/items';
 import { openCatalog } from '@/services/lifecycle';
@@ -60,7 +60,7 @@ export async function launch() {
 }
 
 export async function createShelf(specs = FIGURE_DEFAULT, name = 'Shelf') {
-  return (await createCollection(name, specs)).collection.id;
+  return (await startCollection(name, specs)).collection.id;
 }
 
 export function named(fields, name) {

@@ -7,7 +7,7 @@ import { ENGLISH, EVERY_TYPE, SEED } from '@/testing/fields';
 
 import { emptyDraft, fieldsWithDraft, readDraft } from '../drafts';
 import { rulesOf } from '../fields';
-import { fieldSpec, newCollection, withFields } from '../templates';
+import { fieldSpec, blankCollection, withFields } from '../templates';
 import { wholeText } from './fitting';
 import { movedDraft } from './movedDraft';
 import { Passage } from './passage';
@@ -22,7 +22,7 @@ const choicesOf = (addsMissing) => ({
 /** A source's fields have their names as ids. */
 const templateOf = (id, specs, prefix = '') =>
   withFields(
-    newCollection(id, id, '2024-01-02T10:00:00.000Z'),
+    blankCollection(id, id, '2024-01-02T10:00:00.000Z'),
     specs.map((spec) => ({ ...spec, id: prefix + spec.name, collectionId: id })),
   );
 

@@ -36,7 +36,7 @@ class Collector {
     for (const [name, value] of Object.entries(values)) await this.box(name).fill(value);
   }
 
-  async createCollection(name = 'Shelf', template = 'Figure default') {
+  async addCollection(name = 'Shelf', template = 'Figure default') {
     await this.tap('Create');
     await this.fill({ 'Collection name': name });
     await this.control('radio', template).click();
@@ -48,7 +48,7 @@ class Collector {
   }
 
   async startShelf(name, template) {
-    await this.createCollection(name, template);
+    await this.addCollection(name, template);
     await this.openCollection(name);
   }
 
