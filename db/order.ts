@@ -11,7 +11,7 @@ import { deviceLocale } from '@/device/locale';
 
 import type { Sql } from './connection';
 import { LATEST_ORDER, recall, remember } from './index/cache';
-import { readExtent, readIndex, readIndexRows } from './index/read';
+import { readExtent, readIndex, readIndexRows, readMemberRuns } from './index/read';
 import { readValues } from './items';
 
 export interface AskedOrder extends Order {
@@ -151,7 +151,7 @@ export async function readOrder(
   let seqs: Int32Array =
     start.length === total
       ? new Int32Array(start)
-      : withEmptiesLast(start, await readIndexRows(sql, id, MEMBER_INDEX), lastSeq);
+      : withEmptiesLast(start, await readMemberRuns(sql, id), total, lastSeq);
   for (const level of waiting.reverse()) {
     seqs = orderBy(
       seqs,

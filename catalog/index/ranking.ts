@@ -53,22 +53,27 @@ export function orderBy(rows: Int32Array, level: RankedLevel, lastRow: number): 
   return turned;
 }
 
-const STRIDE = 64;
+/** Row numbers, except that a negative one starts an unbroken run, whose length follows it. */
+export type RowRuns = number[];
 
 /** An index's rows as they stand, then the members that it lacks: an ascending order with no sorting. */
-export function withEmptiesLast(holders: number[], members: number[], lastRow: number): Int32Array {
-  const ordered = new Int32Array(members.length);
-  ordered.set(holders);
+export function withEmptiesLast(
+  holders: number[],
+  members: RowRuns,
+  total: number,
+  lastRow: number,
+): Int32Array {
   const lacksValue = new Uint8Array(lastRow + 1);
-  // Members come in unbroken runs, which are filled whole, and the engine finds those left over.
-  for (let from = 0, below = 0; from < members.length; from = below) {
-    const offset = members[from]! - from;
-    while (members[below + STRIDE] === offset + below + STRIDE) below += STRIDE;
-    while (members[below] === offset + below) below++;
-    lacksValue.fill(1, offset + from, offset + below);
+  for (let at = 0; at < members.length; at++) {
+    const row = members[at]!;
+    if (row > 0) lacksValue[row] = 1;
+    else lacksValue.fill(1, -row, members[++at]! - row);
   }
   for (let at = 0, count = holders.length; at < count; at++) lacksValue[holders[at]!] = 0;
-  for (let at = holders.length, row = 0; at < members.length; at++) {
+
+  const ordered = new Int32Array(total);
+  ordered.set(holders);
+  for (let at = holders.length, row = 0; at < total; at++) {
     ordered[at] = row = lacksValue.indexOf(1, row + 1);
   }
   return ordered;

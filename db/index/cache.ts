@@ -13,9 +13,10 @@ interface Entry {
 const entries = new Map<string, Entry>();
 let heldRows = 0;
 
-/** Names of what is kept about a whole collection. A change to any of its indexes outdates both. */
+/** Names of what is kept about a whole collection. A change to any of its indexes outdates them. */
 export const LATEST_ORDER = 'latest order';
 export const EXTENT = 'extent';
+export const MEMBERS = 'member runs';
 
 export const rowsOnly = (index: string): string => `rows of ${index}`;
 
@@ -44,7 +45,7 @@ export function remember(collectionId: string, name: string, value: unknown, row
 }
 
 export function forgetIndex(collectionId: string, name: string): void {
-  for (const outdated of [name, rowsOnly(name), LATEST_ORDER, EXTENT])
+  for (const outdated of [name, rowsOnly(name), LATEST_ORDER, EXTENT, MEMBERS])
     drop(keyOf(collectionId, outdated));
 }
 

@@ -1,10 +1,11 @@
 import { MEMBER_INDEX } from '@/catalog/index/entries';
 import type { KeyList } from '@/catalog/index/keyList';
 import { listOfPages, numbersIn } from '@/catalog/index/pages';
+import type { RowRuns } from '@/catalog/index/ranking';
 import type { Join } from '@/catalog/index/wordMatching';
 
 import type { Sql } from '../connection';
-import { EXTENT, recall, remember, rowsOnly } from './cache';
+import { EXTENT, MEMBERS, recall, remember, rowsOnly } from './cache';
 import { PAGE_ORDER, phraseId } from './tables';
 
 const INDEX_ID = '(SELECT id FROM indexes WHERE collectionId = ? AND name = ?)';
@@ -52,6 +53,21 @@ export async function readIndexRows(
   const rows = numbersIn(await sql.text(ROWS, [collectionId, name]));
   remember(collectionId, rowsOnly(name), rows, rows.length);
   return rows;
+}
+
+// A page's rows ascend, so it has no gap if it ends where its length says.
+const MEMBER_RUNS = `
+  SELECT coalesce(group_concat(iif(substr("rows", -length(ending)) = ending, ',-' || first || ',' || rowCount, "rows"), ''), '')
+  FROM (SELECT "rows", rowCount, start ->> 1 AS first, ',' || ((start ->> 1) + rowCount - 1) AS ending
+        FROM indexPages WHERE indexId = ${INDEX_ID})`;
+
+/** A collection's rows, in no order. Items are mostly added one after another, so this is short. */
+export async function readMemberRuns(sql: Sql, collectionId: string): Promise<RowRuns> {
+  const runs =
+    recall<RowRuns>(collectionId, MEMBERS) ??
+    numbersIn(await sql.text(MEMBER_RUNS, [collectionId, MEMBER_INDEX]));
+  remember(collectionId, MEMBERS, runs, runs.length);
+  return runs;
 }
 
 /** How many items a collection has, and a row number that none of them exceeds. */

@@ -12,6 +12,7 @@ import { expectConsistent } from '@/testing/contents';
 
 import { withSql } from '../connection';
 import { readRecords, readSeqs } from '../items';
+import { readOrder } from '../order';
 import { readIndex } from './read';
 
 const NOW = '2024-01-02T10:00:00.000Z';
@@ -21,7 +22,8 @@ test('indexes of many pages list what the items hold, after any batches', async 
   await launch();
   await withSql((sql) => sql.exec('PRAGMA reverse_unordered_selects = ON'));
   const shelf = await createShelf([fieldSpec('text', 'text'), fieldSpec('number', 'number')]);
-  const { fields } = await loadTemplate(shelf);
+  const template = await loadTemplate(shelf);
+  const { fields } = template;
   const draw = seededDraw();
   // Some keys fill several pages, and some are held once.
   const valuesFor = (at, spread) => ({
@@ -62,6 +64,11 @@ test('indexes of many pages list what the items hold, after any batches', async 
         expected.map(({ values }) => values[id]),
       );
       expect(new Set(keys).size).toBe(keys.length);
+
+      const order = { sort: [{ id, direction: 'asc' }] };
+      const { seqs } = await withSql((sql) => readOrder(sql, template, order));
+      const empties = (await stored()).filter(({ values }) => !(id in values));
+      expect([...seqs]).toEqual([...expected, ...empties].map(({ seq }) => seq));
     }
   }
   expect((await stored()).length).toBeGreaterThan(3 * ROWS_PER_PAGE);
