@@ -13,6 +13,7 @@ import { readFileNames } from '@/db/media';
 import { readAllTemplates, readOverviews } from '@/db/templates';
 import { readViews } from '@/db/viewChoices';
 import { rebuildIndexes } from '@/services/lifecycle';
+import { startStretch } from '@/utils/job';
 
 import { readDerivedTables } from './derivedTables';
 import phone from './phone';
@@ -102,6 +103,8 @@ export async function expectConsistent() {
   expect(await withSql((sql) => sql.json('SELECT count(*) FROM pragma_foreign_key_check'))).toBe(0);
 
   const derived = await readDerivedTables();
+  // Under a screen test's stopped clock, a pause for the screen would never end.
+  startStretch();
   await rebuildIndexes();
   expect(derived).toEqual(await readDerivedTables());
 }
