@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BackupReminder } from '@/components/backup/BackupReminder';
@@ -24,7 +24,11 @@ export function ImportButton(props: Partial<ButtonProps>): ReactNode {
   );
 }
 
-export function CollectionList({ collections }: { collections: CollectionOverview[] }): ReactNode {
+export const CollectionList = memo(function CollectionList({
+  collections,
+}: {
+  collections: CollectionOverview[];
+}): ReactNode {
   const { bottom } = useSafeAreaInsets();
   const values = useCollectionValues();
   const names = collections.map(({ name }) => name);
@@ -51,4 +55,4 @@ export function CollectionList({ collections }: { collections: CollectionOvervie
       }}
     />
   );
-}
+});

@@ -7,6 +7,7 @@ import { present, runOrTell } from '@/components/overlay';
 import { Screen, useAppNavigation } from '@/components/Screen';
 import { Button, Column, IconButton } from '@/components/themed';
 import { SPACE } from '@/constants/theme';
+import { Veil } from '@/device/Veil';
 import { useOverviews, useTemplates, type CollectionOverview } from '@/hooks/useCatalog';
 import { warmUpSearch } from '@/hooks/useSearching';
 import { SearchBox } from '@/views/Collection/SearchBox';
@@ -43,15 +44,9 @@ function Shelves({ collections }: { collections: CollectionOverview[] }): ReactN
   const [search, setSearch] = useState('');
   const templates = useTemplates();
 
-  function body(): ReactNode {
-    if (!search.trim()) {
-      return (
-        <>
-          <CollectionList collections={collections} />
-          <FloatingButton label="Create" showsLabel onPress={create} />
-        </>
-      );
-    }
+  const isSearching = Boolean(search.trim());
+
+  function results(): ReactNode {
     if (!templates.data) return <Pending query={templates} />;
     return <SearchResults templates={templates.data} search={search} onRespell={setSearch} />;
   }
@@ -71,7 +66,14 @@ function Shelves({ collections }: { collections: CollectionOverview[] }): ReactN
           onFocus={() => warmUpSearch(templates.data ?? [])}
         />
       </Column>
-      {body()}
+      <Column flex={1}>
+        {/* It stays mounted, or clearing the search would have to draw every row anew. */}
+        <Veil inert={isSearching} hidden={isSearching}>
+          <CollectionList collections={collections} />
+          <FloatingButton label="Create" showsLabel onPress={create} />
+        </Veil>
+        {isSearching && results()}
+      </Column>
     </>
   );
 }
