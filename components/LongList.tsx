@@ -51,6 +51,14 @@ function OnceScrolled(props: { isScrolled: Observable<boolean>; children: ReactN
   return useObservable(props.isScrolled) && props.children;
 }
 
+function scrollAtOnce<T>(list: FlashListRef<T>, offset: number): void {
+  list.scrollToOffset({ offset, animated: false });
+  if (Platform.OS !== 'web') return;
+  // A browser reports it only with the next frame, which would be painted without rows.
+  const scroller = list.getScrollableNode() as HTMLElement;
+  queueMicrotask(() => scroller.dispatchEvent(new Event('scroll')));
+}
+
 export function LongList<T>({
   data,
   subject,
@@ -112,8 +120,7 @@ export function LongList<T>({
     const offset = index && layout.y - coverOver(index) + 1;
     const visible = list.current.computeVisibleIndices();
     const isInView = index >= visible.startIndex && index <= visible.endIndex;
-    if (!isInView || offset !== jump.current.offset)
-      list.current.scrollToOffset({ offset, animated: false });
+    if (!isInView || offset !== jump.current.offset) scrollAtOnce(list.current, offset);
     jump.current = isInView ? null : { index, offset };
   }
 
