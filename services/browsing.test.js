@@ -1,32 +1,14 @@
-import { withSql } from '@/db/connection';
-import {
-  createShelf,
-  launch,
-  listedTitles,
-  queryOf,
-  saveItems,
-  sortShelf,
-} from '@/testing/catalog';
-import { setClock } from '@/testing/clock';
+import { createShelf, listedTitles, queryOf, saveItems, sortShelf } from '@/testing/catalog';
 import { EVERY_TYPE } from '@/testing/fields';
+import { launchWithShelf, saveNamed } from '@/testing/shelfToQuery';
 
 import { KEPT_PAGES, PAGE_SIZE, browse } from './browsing';
 
 let shelf;
 
 beforeEach(async () => {
-  setClock('2024-01-02T10:00:00Z');
-  await launch();
-  // No result may depend on the order in which SQLite happens to scan.
-  await withSql((sql) => sql.exec('PRAGMA reverse_unordered_selects = ON'));
-  shelf = await createShelf();
+  shelf = await launchWithShelf();
 });
-
-const addNamed = (names) =>
-  saveItems(
-    shelf,
-    names.map((Name) => ({ Name })),
-  );
 
 describe('filters', () => {
   const range = (from, to) => ({ kind: 'numberRange', from, to });
@@ -74,7 +56,10 @@ describe('filters', () => {
 
 test('scrolling holds a bounded window of the right rows', async () => {
   const count = PAGE_SIZE * (KEPT_PAGES + 3);
-  const ids = await addNamed(Array.from({ length: count }, (_, index) => `Figure ${index}`));
+  const ids = await saveNamed(
+    shelf,
+    Array.from({ length: count }, (_, index) => `Figure ${index}`),
+  );
   await sortShelf(shelf, 'Name');
   const { rows } = await browse(await queryOf(shelf));
   for (let index = 0; index < count; index += 7) {
@@ -89,7 +74,10 @@ test('scrolling holds a bounded window of the right rows', async () => {
 
 test('a row on screen loads and stays although a distant row is asked for after it', async () => {
   const count = PAGE_SIZE * (KEPT_PAGES + 3);
-  const ids = await addNamed(Array.from({ length: count }, (_, index) => `Figure ${index}`));
+  const ids = await saveNamed(
+    shelf,
+    Array.from({ length: count }, (_, index) => `Figure ${index}`),
+  );
   await sortShelf(shelf, 'Name');
   const { rows } = await browse(await queryOf(shelf), [count - 1]);
   const visitTheRest = async () => {
@@ -106,7 +94,10 @@ test('a row on screen loads and stays although a distant row is asked for after 
 
 test('a listing arrives with every row that is about to be shown, and none parked far away', async () => {
   const count = PAGE_SIZE * KEPT_PAGES;
-  const ids = await addNamed(Array.from({ length: count }, (_, index) => `Figure ${index}`));
+  const ids = await saveNamed(
+    shelf,
+    Array.from({ length: count }, (_, index) => `Figure ${index}`),
+  );
   await sortShelf(shelf, 'Name');
   const shown = Array.from({ length: 2 * PAGE_SIZE }, (_, index) => index + 5);
   const { rows } = await browse(await queryOf(shelf), [count + 10, ...shown]);

@@ -2,13 +2,11 @@ import fc from 'fast-check';
 
 import { fieldSpec } from '@/catalog/templates';
 import { DEFAULT_VIEW } from '@/catalog/views';
-import { withSql } from '@/db/connection';
 import { seededDraw } from '@/testing/arbitraries';
 import {
   changeField,
   createShelf,
   fieldOf,
-  launch,
   listedRows,
   listedTitles,
   queryOf,
@@ -16,7 +14,7 @@ import {
   saveItems,
   startDraft,
 } from '@/testing/catalog';
-import { setClock } from '@/testing/clock';
+import { launchWithShelf, saveNamed } from '@/testing/shelfToQuery';
 import { Cancelled } from '@/utils/errors';
 
 import { browse } from './browsing';
@@ -28,22 +26,12 @@ const PRICE = 'Purchase price';
 let shelf;
 
 beforeEach(async () => {
-  setClock('2024-01-02T10:00:00Z');
-  await launch();
-  // No result may depend on the order in which SQLite happens to scan.
-  await withSql((sql) => sql.exec('PRAGMA reverse_unordered_selects = ON'));
-  shelf = await createShelf();
+  shelf = await launchWithShelf();
 });
-
-const addNamed = (names) =>
-  saveItems(
-    shelf,
-    names.map((Name) => ({ Name })),
-  );
 
 describe('search', () => {
   beforeEach(async () => {
-    await addNamed([
+    await saveNamed(shelf, [
       'Pokémon',
       'O’Hara',
       'Spider-Man',
@@ -104,7 +92,7 @@ describe('search', () => {
 
 describe('however a name is punctuated or spaced', () => {
   beforeEach(async () => {
-    await addNamed([
+    await saveNamed(shelf, [
       'Dr Strange',
       'Obi Wan',
       'Batman',
@@ -172,7 +160,7 @@ test('# finds a box number that is text, and is a plain word without box numbers
   expect(await listedTitles(shelf, { search: '#27a' })).toEqual(['Chase']);
   expect(await listedTitles(shelf, { search: '#027' })).toEqual(['Common']);
   shelf = await createShelf([Name]);
-  await addNamed(['Batman #27']);
+  await saveNamed(shelf, ['Batman #27']);
   expect(await listedTitles(shelf, { search: '#27' })).toEqual(['Batman #27']);
 });
 
@@ -231,7 +219,7 @@ test('search agrees with the rule, written plainly, after random edits', async (
 
 describe('beyond one collection', () => {
   beforeEach(async () => {
-    await addNamed(['Luke Skywalker', 'Anakin Skywalker', 'Leia']);
+    await saveNamed(shelf, ['Luke Skywalker', 'Anakin Skywalker', 'Leia']);
     await saveItem(await createShelf(undefined, 'Wishlist'), { Name: 'Rey Skywalker' });
     await createShelf(undefined, 'Sold');
   });

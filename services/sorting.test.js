@@ -6,7 +6,6 @@ import fc from 'fast-check';
 import { sumOf } from '@/catalog/amounts';
 import { DATE_ADDED, LAST_EDITED } from '@/catalog/sorting';
 import { fieldSpec } from '@/catalog/templates';
-import { withSql } from '@/db/connection';
 import { inputOf, seededDraw, valueOrEmpty } from '@/testing/arbitraries';
 import { deleteItem } from '@/testing/bulk';
 import {
@@ -20,10 +19,11 @@ import {
   saveItems,
   sortShelf,
 } from '@/testing/catalog';
-import { moveClock, setClock } from '@/testing/clock';
+import { moveClock } from '@/testing/clock';
 import { EVERY_TYPE, SEED } from '@/testing/fields';
 import { expectTrueGroups } from '@/testing/referenceGroups';
 import { inReferenceOrder } from '@/testing/referenceOrder';
+import { launchWithShelf, saveNamed } from '@/testing/shelfToQuery';
 
 import { browse } from './browsing';
 import { duplicateItem } from './items';
@@ -34,18 +34,8 @@ const PRICE = 'Purchase price';
 let shelf;
 
 beforeEach(async () => {
-  setClock('2024-01-02T10:00:00Z');
-  await launch();
-  // No result may depend on the order in which SQLite happens to scan.
-  await withSql((sql) => sql.exec('PRAGMA reverse_unordered_selects = ON'));
-  shelf = await createShelf();
+  shelf = await launchWithShelf();
 });
-
-const addNamed = (names) =>
-  saveItems(
-    shelf,
-    names.map((Name) => ({ Name })),
-  );
 
 async function titlesBy(...sort) {
   await sortShelf(shelf, ...sort);
@@ -81,12 +71,12 @@ describe('sorting', () => {
     },
     { added: ['🚀', '\uf8ff', 'Z', '𠮷'], sorted: ['Z', '\uf8ff', '🚀', '𠮷'] },
   ])('names sort as $sorted', async ({ added, sorted }) => {
-    await addNamed(added);
+    await saveNamed(shelf, added);
     expect(await titlesBy('Name')).toEqual(sorted);
   });
 
   test('a leading article counts until it is switched off, but the A of A-Wing always does', async () => {
-    await addNamed(['The Joker', 'Superman', 'Batman', 'A-Wing', 'An Owl']);
+    await saveNamed(shelf, ['The Joker', 'Superman', 'Batman', 'A-Wing', 'An Owl']);
     expect(await titlesBy('Name')).toEqual(['A-Wing', 'An Owl', 'Batman', 'Superman', 'The Joker']);
     await chooseView(shelf, { ignoresArticles: true });
     expect(await listedTitles(shelf)).toEqual([
@@ -99,18 +89,18 @@ describe('sorting', () => {
   });
 
   test('the sort outlasts a relaunch, with added and edited items in their place', async () => {
-    const [edited] = await addNamed(['A', 'C']);
+    const [edited] = await saveNamed(shelf, ['A', 'C']);
     expect(await titlesBy('Name', 'desc')).toEqual(['C', 'A']);
-    await addNamed(['B']);
+    await saveNamed(shelf, ['B']);
     await saveItem(shelf, { Name: 'D' }, edited);
     await launch();
     expect(await listedTitles(shelf)).toEqual(['D', 'C', 'B']);
   });
 
   test('a new collection shows the newest first, and Last edited follows edits', async () => {
-    const [first] = await addNamed(['First']);
+    const [first] = await saveNamed(shelf, ['First']);
     moveClock(1);
-    await addNamed(['Second']);
+    await saveNamed(shelf, ['Second']);
     moveClock(1);
     await saveItem(shelf, { Series: 'Edited' }, first);
     expect(await listedTitles(shelf)).toEqual(['Second', 'First']);
