@@ -5,15 +5,11 @@ import { PAPER } from '@/constants/theme';
 
 import { newId } from './crypto';
 import { files } from './files';
+import { bytesOf } from './readFile';
 import { writeFile } from './writeFile';
 
 /** JPEG and HEIC, told by their first bytes: a picked file's name and type can be another's. */
 const OPAQUE = /^(\xff\xd8|[^]{4}ftyphei[cx])/;
-
-async function bytesOf(uri: string, most = Infinity): Promise<Uint8Array> {
-  const reader = await files.openReader(uri);
-  return reader.read(0, Math.min(most, reader.size)).finally(() => reader.close());
-}
 
 export async function mayBeTransparent(uri: string): Promise<boolean> {
   return !OPAQUE.test(String.fromCharCode(...(await bytesOf(uri, 12))));

@@ -6,15 +6,16 @@ import type { FieldDef } from '@/catalog/types';
 import type { ItemQuery } from '@/db/query';
 import { newId } from '@/device/crypto';
 import { files } from '@/device/files';
+import { withReader } from '@/device/readFile';
 import { shareExport } from '@/device/sharing';
 import { writeFile, type Write } from '@/device/writeFile';
 import type { Job } from '@/utils/job';
 import { today } from '@/utils/time';
 
-import { cancellable, zipSink } from './backup/zip';
 import { chunksOf, rowsToExport, type Share } from './exportedRows';
-import { filesIn, withReader } from './importing/zipEntries';
 import { discardTemporary } from './mediaFiles';
+import { filesIn } from './zip/entries';
+import { cancellable, zipSink } from './zip/streams';
 
 /** Small, since the screen gets its turns between chunks and a wide row is slow to write. */
 const CHUNK = 100;

@@ -14,9 +14,9 @@ import { observable } from '@/utils/observable';
 import { stopJobs } from '@/utils/runningJobs';
 import { today } from '@/utils/time';
 
-import { addMedia, writeZip } from './backup/zip';
 import { deleteFiles } from './mediaFiles';
 import { endUndo } from './writing';
+import { addMedia, writeZip } from './zip/streams';
 
 /** The names of the collections found, since launch, to have items that cannot be read. */
 export const damagedCollections = observable<string[]>([]);

@@ -5,6 +5,7 @@ import type { FieldDef } from '@/catalog/types';
 import { files } from '@/device/files';
 import { encodeJpeg } from '@/device/images';
 import { deviceLocale } from '@/device/locale';
+import { bytesOf } from '@/device/readFile';
 import { shareFigure } from '@/device/shareFigure';
 import { writeFile } from '@/device/writeFile';
 import { Refusal } from '@/utils/errors';
@@ -18,13 +19,8 @@ const SHARED_PHOTO = { longestSide: 2_048, quality: 0.88 };
 async function exportPhoto(localUri: string, name: string): Promise<void> {
   if (!(await files.hasMedia(localUri))) throw new Refusal('The photo’s file is missing.');
   const { uri } = await encodeJpeg(await files.uriOf('media', localUri), SHARED_PHOTO);
-  const reader = await files.openReader(uri);
-  try {
-    await writeFile('exports', name, async (write) => write(await reader.read(0, reader.size)));
-  } finally {
-    reader.close();
-    discardTemporary(uri);
-  }
+  const jpeg = await bytesOf(uri).finally(() => discardTemporary(uri));
+  await writeFile('exports', name, (write) => write(jpeg));
 }
 
 interface Sharing {

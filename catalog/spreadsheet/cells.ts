@@ -29,18 +29,27 @@ const PLACEHOLDER = /^(?:#?n\/a|n\.a\.?|na|nan|null|[$€£]? *[-–—]+ *€?|
 export const isPlaceholder = (cell: Cell): boolean =>
   typeof cell === 'string' && PLACEHOLDER.test(cell);
 
-/** Adds the row to the sheet, and holds the limits. */
+/** Of a cell, counted from 0. */
+interface Place {
+  row: number;
+  col: number;
+}
+
+export const isWithinLimits = ({ row, col }: Place): boolean =>
+  row < LIMITS.sheetRows && col < LIMITS.sheetColumns;
+
+/** For a cell that holds something. */
+export function checkPlace(place: Place): void {
+  if (isWithinLimits(place)) return;
+  throw new Refusal(
+    place.row < LIMITS.sheetRows
+      ? `A spreadsheet can have up to ${LIMITS.sheetColumns} columns, and row ${thousands(place.row + 1)} has more. Delete the columns you do not need.`
+      : `A spreadsheet can have up to ${thousands(LIMITS.sheetRows)} rows, and this one has more. Split it into smaller files.`,
+  );
+}
+
 export function addRow({ rows }: Sheet, row: Cell[]): void {
   while (row.length && !isFilled(row[row.length - 1])) row.pop();
-  if (row.length > LIMITS.sheetColumns) {
-    throw new Refusal(
-      `A spreadsheet can have up to ${LIMITS.sheetColumns} columns, and row ${thousands(rows.length + 1)} has ${thousands(row.length)}. Delete the columns you do not need.`,
-    );
-  }
-  if (row.length && rows.length >= LIMITS.sheetRows) {
-    throw new Refusal(
-      `A spreadsheet can have up to ${thousands(LIMITS.sheetRows)} rows, and this one has more. Split it into smaller files.`,
-    );
-  }
+  if (row.length) checkPlace({ row: rows.length, col: row.length - 1 });
   rows.push(row);
 }

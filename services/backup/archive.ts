@@ -8,7 +8,7 @@ import { Refusal } from '@/utils/errors';
 import { giveWay, type Job } from '@/utils/job';
 import { listReader } from '@/utils/jsonLists';
 
-import { ZipSource, zipSink, type WriteBytes } from './zip';
+import { ZipSource, zipSink, type WriteBytes } from '../zip/streams';
 
 const NOT_A_BACKUP = 'This file is not a backup made by this app.';
 const CUT_SHORT = 'This backup is cut short or damaged. Copy the file again, then retry.';

@@ -14,8 +14,8 @@ import type { Job } from '@/utils/job';
 
 import { withDeletionsHeld } from '../mediaFiles';
 import { damagedCollections } from '../recovery';
+import { addMedia, writeZip, type AddEntry } from '../zip/streams';
 import { writeSnapshot, type Snapshot } from './snapshot';
-import { addMedia, writeZip, type AddEntry } from './zip';
 
 export interface Backup extends Pick<Snapshot, 'damagedCollections'> {
   /** Files that had gone from the device, and are left out. */

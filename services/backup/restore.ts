@@ -9,8 +9,8 @@ import type { Sql } from '@/db/connection';
 import { readAllTemplates } from '@/db/templates';
 import { writeView } from '@/db/viewChoices';
 import { newId } from '@/device/crypto';
-import { files } from '@/device/files';
 import type { FileReader } from '@/device/fileTypes';
+import { withReader } from '@/device/readFile';
 import { Cancelled, Refusal } from '@/utils/errors';
 import { advance, stopIfCancelled, type Job } from '@/utils/job';
 
@@ -111,15 +111,12 @@ async function restoreFrom(file: FileReader, job: RestoreJob): Promise<Restored>
 }
 
 export async function restoreBackup(uri: string, job: RestoreJob = {}): Promise<Restored> {
-  let file: FileReader | undefined;
   try {
-    file = await files.openReader(uri);
-    return await restoreFrom(file, job);
+    return await withReader(uri, (file) => restoreFrom(file, job));
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
     throw new Refusal(`${error.message} Nothing was changed.`, { cause: error });
   } finally {
-    file?.close();
     discardTemporary(uri);
   }
 }

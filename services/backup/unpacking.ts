@@ -13,8 +13,8 @@ import { oneAtATime } from '@/utils/queue';
 import { deleteFiles, type NameFile } from '../mediaFiles';
 import { makeThumbnail } from '../mediaImport';
 import { removeVideoPosition } from '../videoPosition';
+import { cancellable } from '../zip/streams';
 import { ifSpoilt, type Archive, type PackedFile } from './archive';
-import { cancellable } from './zip';
 
 /** By a file's name in the backup. `name` is null until the file has been unpacked whole. */
 type Copies = Map<string, { name: string | null; mediaId: string | null }>;

@@ -12,10 +12,10 @@ import { writeFile } from '@/device/writeFile';
 import { Cancelled, Refusal, isStorageFull } from '@/utils/errors';
 import type { Job } from '@/utils/job';
 
-import { cancellable, zipSink } from '../backup/zip';
 import { discardTemporary } from '../mediaFiles';
 import { importPhoto, type NewMedia } from '../mediaImport';
-import { filesIn } from './zipEntries';
+import { filesIn } from '../zip/entries';
+import { cancellable, zipSink } from '../zip/streams';
 
 export interface PictureFile {
   /** With its folders, where it comes from a ZIP. */

@@ -1,4 +1,5 @@
 // How files are read, as people and spreadsheets save them.
+import { range } from 'es-toolkit';
 import fc from 'fast-check';
 import { writeXlsx } from 'hucre/xlsx';
 import Papa from 'papaparse';
@@ -10,6 +11,7 @@ import { setTimeZone } from '@/testing/clock';
 import { SEED } from '@/testing/fields';
 import { answer, choose, csv, openFile, planFor, previewed, send } from '@/testing/importing';
 import phone from '@/testing/phone';
+import { unzipped, zipped } from '@/testing/zip';
 import { Refusal } from '@/utils/errors';
 
 beforeEach(launch);
@@ -493,5 +495,39 @@ describe('a refusal names its cause', () => {
     const error = await openFile(await content()).catch((thrown) => thrown);
     expect(error).toBeInstanceOf(Refusal);
     expect(error.message).toMatch(message);
+  });
+});
+
+describe('a large workbook', () => {
+  /** Rows of one formatted, empty cell, which make a sheet large without adding to it. */
+  const PADDING = range(3, 60_000)
+    .map((row) => `<row r="${row}"><c r="A${row}" s="0"/></row>`)
+    .join('');
+  const numberAt = (place) => `<row r="${/\d+/.exec(place)}"><c r="${place}"><v>1</v></c></row>`;
+
+  async function withSheet(extent, rows) {
+    const parts = await unzipped(await workbook({ rows: [['Name'], ['Owl']] }));
+    const sheet = String(parts['xl/worksheets/sheet1.xml'])
+      .replace(/<dimension[^>]*>/, '')
+      .replace('<sheetData>', `${extent ? `<dimension ref="${extent}"/>` : ''}$&`)
+      .replace('</sheetData>', `${rows}$&`);
+    return { ...parts, 'xl/worksheets/sheet1.xml': sheet };
+  }
+
+  test.each([
+    ['A200001', 'A1:A200001', /up to 200,000 rows/],
+    ['A200001', 'A1', /up to 200,000 rows/],
+    ['IQ60000', undefined, /up to 250 columns, and row 60,000 has more/],
+  ])('with a value in %s and the extent %s is refused unread', async (place, extent, message) => {
+    const parts = await withSheet(extent, PADDING + numberAt(place));
+    // Reading it would fail with another message.
+    delete parts['xl/workbook.xml'];
+    await expect(openFile(await zipped(parts))).rejects.toThrow(message);
+  });
+
+  test('is read when only its stated extent or its formatting passes the limits', async () => {
+    const formatted = '<row r="200005"><c r="A200005" s="0"/></row>';
+    const parts = await withSheet('A1:AMJ1048576', PADDING + formatted);
+    expect(await read(await zipped(parts))).toEqual([{ Name: 'Owl' }]);
   });
 });

@@ -7,17 +7,16 @@ import { readWorkbook } from '@/catalog/spreadsheet/readWorkbook';
 import { LIMITS } from '@/constants/limits';
 import type { PickedDocument } from '@/device/documents';
 import type { FileReader } from '@/device/fileTypes';
+import { withReader } from '@/device/readFile';
 import { Refusal } from '@/utils/errors';
 import type { Job } from '@/utils/job';
 
-import { filesIn, isZip, withReader } from './zipEntries';
+import { filesIn, isZip } from '../zip/entries';
+import { checkWorkbookLimits } from './workbookLimits';
 
 export type DocumentKind = 'backup' | 'spreadsheet' | 'unknown';
 
 const EXTENSIONS = ['csv', 'tsv', 'tab', 'txt', 'xls', 'xlsx', 'ods', 'numbers'];
-const MOST = `${LIMITS.sheetBytes / 2 ** 20} MB`;
-/** Deflate needs no more for an empty entry. */
-const EMPTY_ENTRY_BYTES = 16;
 
 async function kindOfZip(file: FileReader, name: string): Promise<DocumentKind> {
   for await (const { filename } of filesIn(file, name)) {
@@ -36,33 +35,21 @@ export async function kindOfDocument({ uri, name }: PickedDocument): Promise<Doc
   return kind === 'unknown' && EXTENSIONS.includes(extensionOf(name, '')) ? 'spreadsheet' : kind;
 }
 
-async function checkWorkbook(file: FileReader, name: string): Promise<void> {
-  if ((await kindOfZip(file, name)) !== 'spreadsheet') {
-    throw new Refusal(
-      'This is not a CSV, TSV or Excel file. In your spreadsheet app, save it as an Excel file (.xlsx).',
-    );
-  }
-  let unpacked = 0;
-  for await (const { uncompressedSize, compressedSize } of filesIn(file, name)) {
-    // The library holds each entry to its stated size, but takes a size of 0 as no limit.
-    unpacked +=
-      !uncompressedSize && compressedSize > EMPTY_ENTRY_BYTES ? Infinity : uncompressedSize;
-  }
-  if (unpacked > LIMITS.sheetBytes) {
-    throw new Refusal(
-      `An Excel file can be up to ${MOST} once unpacked. Save the sheet you want as “CSV UTF-8”, which is much smaller.`,
-    );
-  }
-}
-
 export function readSheets({ uri, name }: PickedDocument, job: Job): Promise<Sheet[]> {
   return withReader(uri, async (file) => {
     if (!file.size) throw new Refusal('This file is empty.');
     if (file.size > LIMITS.sheetBytes) {
-      throw new Refusal(`A spreadsheet can be up to ${MOST}. Split this one into smaller files.`);
+      throw new Refusal(
+        `A spreadsheet can be up to ${LIMITS.sheetBytes / 2 ** 20} MB. Split this one into smaller files.`,
+      );
     }
     if (!(await isZip(file))) return [await readCsv(await file.read(0, file.size), job)];
-    await checkWorkbook(file, name);
+    if ((await kindOfZip(file, name)) !== 'spreadsheet') {
+      throw new Refusal(
+        'This is not a CSV, TSV or Excel file. In your spreadsheet app, save it as an Excel file (.xlsx).',
+      );
+    }
+    await checkWorkbookLimits(file, name, job);
     return readWorkbook(await file.read(0, file.size), job);
   });
 }

@@ -6,7 +6,8 @@ import type { FileReader } from '@/device/fileTypes';
 import { writeFile, type Write } from '@/device/writeFile';
 import { giveWay, type Job } from '@/utils/job';
 
-configure({ useWebWorkers: false, chunkSize: 1024 * 1024 });
+// Without a JIT, unpacking a chunk of this size holds the screen up for about 40 ms.
+configure({ useWebWorkers: false, chunkSize: 64 * 1024 });
 
 const BLOCK_BYTES = 256 * 1024;
 const KEPT_BLOCKS = 4;

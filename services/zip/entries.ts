@@ -1,25 +1,12 @@
 import { ZipReader, type FileEntry } from '@zip.js/zip.js';
 
-import { files } from '@/device/files';
 import type { FileReader } from '@/device/fileTypes';
 import { Refusal } from '@/utils/errors';
 import { giveWay } from '@/utils/job';
 
-import { ZipSource } from '../backup/zip';
+import { ZipSource } from './streams';
 
 const ZIP_SIGNATURE = 'PK\x03\x04';
-
-export async function withReader<T>(
-  uri: string,
-  read: (file: FileReader) => Promise<T>,
-): Promise<T> {
-  const file = await files.openReader(uri);
-  try {
-    return await read(file);
-  } finally {
-    file.close();
-  }
-}
 
 export async function isZip(file: FileReader): Promise<boolean> {
   const start = await new ZipSource(file).readUint8Array(0, ZIP_SIGNATURE.length);
