@@ -1,5 +1,7 @@
-// The browser keeps files in its origin-private file system.
-import type { FileReader, Files, Folder } from './fileTypes';
+// The browser keeps files in its origin-private file system, and small pictures beside it.
+import { blobAt } from './blobs.web';
+import type { FileReader, Files, Folder, FileWriter } from './fileTypes';
+import { SMALL_BYTES, mayBeSmallPicture, smallPictures } from './smallPictures.web';
 
 /** Well above what one screen or one PDF shows at once. */
 const KEPT_URLS = 4_000;
@@ -16,8 +18,9 @@ function directory(folder: Folder): Promise<FileSystemDirectoryHandle> {
   return handle;
 }
 
-async function fileIn(folder: Folder, name: string): Promise<File> {
-  return (await (await directory(folder)).getFileHandle(name)).getFile();
+async function fileIn(folder: Folder, name: string): Promise<Blob> {
+  const small = folder === 'media' && (await smallPictures.read(name));
+  return small || (await (await directory(folder)).getFileHandle(name)).getFile();
 }
 
 async function writableIn(folder: Folder, name: string): Promise<FileSystemWritableFileStream> {
@@ -29,7 +32,36 @@ function nullIfMissing(error: unknown): null {
   throw error;
 }
 
+async function fileWriter(folder: Folder, name: string): Promise<FileWriter> {
+  const writable = await writableIn(folder, name);
+  return {
+    write: (bytes) => writable.write(bytes as Uint8Array<ArrayBuffer>),
+    close: () => writable.close(),
+  };
+}
+
+/** Holds the bytes until there are too many for a small picture. */
+function pictureWriter(name: string): FileWriter {
+  let held = new Uint8Array();
+  let file: FileWriter | undefined;
+  return {
+    async write(bytes) {
+      if (file) return file.write(bytes);
+      const all = new Uint8Array(held.length + bytes.length);
+      all.set(held);
+      all.set(bytes, held.length);
+      held = all;
+      if (held.length <= SMALL_BYTES) return;
+      file = await fileWriter('media', name);
+      await file.write(held);
+    },
+    close: () => file?.close() ?? smallPictures.write(name, held),
+  };
+}
+
 async function writeMedia(name: string, blob: Blob): Promise<void> {
+  if (mayBeSmallPicture(name) && blob.size <= SMALL_BYTES)
+    return smallPictures.write(name, new Uint8Array(await blob.arrayBuffer()));
   try {
     const writable = await writableIn('media', name);
     await writable.write(blob);
@@ -39,8 +71,6 @@ async function writeMedia(name: string, blob: Blob): Promise<void> {
     throw error;
   }
 }
-
-const blobAt = async (uri: string) => (await fetch(uri)).blob();
 
 function readerOf(blob: Blob): FileReader {
   return {
@@ -92,16 +122,18 @@ export const files: Files = {
   hasMedia: async (name) => Boolean(await fileIn('media', name).catch(nullIfMissing)),
 
   async remove(folder, name) {
+    if (folder === 'media') await smallPictures.remove(name);
     await (await directory(folder)).removeEntry(name).catch(nullIfMissing);
   },
 
   async list(folder) {
-    const names = [];
+    const names = folder === 'media' ? await smallPictures.list() : [];
     for await (const name of (await directory(folder)).keys()) names.push(name);
     return names;
   },
 
   async clear(folder) {
+    if (folder === 'media') await smallPictures.clear();
     directories.delete(folder);
     const root = await navigator.storage.getDirectory();
     await root.removeEntry(folder, { recursive: true }).catch(nullIfMissing);
@@ -113,13 +145,8 @@ export const files: Files = {
     await files.clear('exports');
   },
 
-  async openWriter(folder, name) {
-    const writable = await writableIn(folder, name);
-    return {
-      write: (bytes) => writable.write(bytes as Uint8Array<ArrayBuffer>),
-      close: () => writable.close(),
-    };
-  },
+  openWriter: async (folder, name) =>
+    folder === 'media' && mayBeSmallPicture(name) ? pictureWriter(name) : fileWriter(folder, name),
 
   openReader: async (uri) => readerOf(await blobAt(uri)),
 

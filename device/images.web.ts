@@ -4,6 +4,7 @@ import { clamp, limitAsync, range } from 'es-toolkit';
 import { UNEDITED, type PhotoEdit } from '@/catalog/photoEdit';
 import { Refusal } from '@/utils/errors';
 
+import { blobAt } from './blobs.web';
 import type { EncodedImage, EncodedPhoto, JpegSpec, PhotoSpec } from './imageTypes';
 import type { EncodingAnswer, EncodingRequest } from './imageWorker';
 
@@ -37,8 +38,6 @@ const ask = limitAsync(async (request: EncodingRequest) => {
   if ('error' in answer) throw answer.error;
   return answer.images.map(({ blob, ...size }) => ({ ...size, uri: URL.createObjectURL(blob) }));
 }, PHOTOS_AT_ONCE);
-
-const blobAt = async (uri: string) => (await fetch(uri)).blob();
 
 export async function encodeJpeg(
   picture: string | HTMLVideoElement,

@@ -1,9 +1,10 @@
+import { blobAt } from './blobs.web';
 import { copyText } from './clipboard';
 import { files } from './files';
 import { shareExport } from './sharing.web';
 
 async function fileOf(name: string): Promise<File> {
-  const blob = await (await fetch(await files.uriOf('exports', name))).blob();
+  const blob = await blobAt(await files.uriOf('exports', name));
   return new File([blob], name, { type: 'image/jpeg' });
 }
 

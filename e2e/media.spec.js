@@ -2,6 +2,7 @@ const fs = require('node:fs');
 const path = require('node:path');
 
 const { GPS_MARK, expectUpright, inspect, photo, transparentPng } = require('./support/media');
+const { withStoredMedia } = require('./support/mediaStore');
 const { expect, test } = require('./support/test');
 
 const ORIENTATIONS = [1, 2, 3, 4, 5, 6, 7, 8];
@@ -98,8 +99,9 @@ test('a refused video’s message is in view, and Save does not close without a 
 test('a missing file says so, and the item can still be duplicated', async ({ app, page }) => {
   await app.upload('Choose photos', await photo(page));
   await app.save();
-  await page.evaluate(async () => {
-    const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('media');
+  await withStoredMedia(page, async () => {
+    const { folder, clearRecords } = await window.storedMedia();
+    await clearRecords();
     for (const name of await Array.fromAsync(folder.keys())) await folder.removeEntry(name);
   });
   await page.reload();
@@ -107,6 +109,29 @@ test('a missing file says so, and the item can still be duplicated', async ({ ap
   await expect(app.button('Photos 1 of 1')).toHaveText(/File missing/);
   await app.tap('Menu', 'Duplicate');
   await expect(app.button('Add a photo')).toBeVisible();
+});
+
+test('small pictures that 1.0.0 kept as files open, and go with their item', async ({
+  app,
+  page,
+}) => {
+  await app.upload('Choose photos', await photo(page, { color: 'blue' }));
+  await app.save();
+  const moved = await withStoredMedia(page, async () => {
+    const { blobs, folder, clearRecords } = await window.storedMedia();
+    const before = await Array.fromAsync(folder.keys());
+    for (const [name, blob] of blobs) {
+      const file = await folder.getFileHandle(name, { create: true });
+      await blob.stream().pipeTo(await file.createWritable());
+    }
+    await clearRecords();
+    return blobs.size - before.length;
+  });
+  expect(moved).toBeGreaterThan(0);
+  await page.reload();
+  await expectUpright(app.byTestId('item-row').locator('img'), 'blue');
+  await app.tap('Back', 'Actions for Shelf', 'Delete', 'Delete collection');
+  await app.expectFileCount(0);
 });
 
 test('photos drag, rotate and are removed, and the files follow on Save', async ({ app, page }) => {

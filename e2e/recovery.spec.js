@@ -54,6 +54,24 @@ test('a full disk during Restore or Save says so, and both work once there is ro
   await expect.poll(usage).toBeLessThan(1e6);
 });
 
+test('a restore whose pictures do not fit says so, and leaves none behind', async ({
+  app,
+  page,
+}) => {
+  await app.startShelf();
+  await app.tap('Add item');
+  await app.fill({ Name: 'Ranger' });
+  await app.upload('Choose photos', [await photo(page)]);
+  await app.save();
+  await app.tap('Back', 'Settings');
+  const buffer = await fs.readFile(await (await app.download('Back up')).path());
+  await page.reload();
+  await leaveRoom(page, 1);
+  await app.upload('Restore backup', { name: 'backup.zip', mimeType: 'application/zip', buffer });
+  await expect(page.getByRole('alert')).toContainText('Not enough storage');
+  await app.expectFileCount(2);
+});
+
 test('a database with its header zeroed is set aside behind its PIN', async ({ app, page }) => {
   await app.startShelf();
   await app.tap('Add item');

@@ -1,5 +1,6 @@
 // What fingers do and a mouse does not: scrolls, double taps and a second touch.
 const { photo } = require('./support/media');
+const { withStoredMedia } = require('./support/mediaStore');
 const { expect, test } = require('./support/test');
 const { Touch } = require('./support/touch');
 
@@ -26,10 +27,10 @@ async function openSketchPad(app) {
 async function inkAt(app, points) {
   await app.expectFileCount(2);
   const name = Object.keys(await app.storedFiles()).find((file) => file.endsWith('.png'));
-  return app.page.evaluate(
+  return withStoredMedia(
+    app.page,
     async ([file, places]) => {
-      const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('media');
-      const image = await createImageBitmap(await (await folder.getFileHandle(file)).getFile());
+      const image = await createImageBitmap((await window.storedMedia()).blobs.get(file));
       const pen = new OffscreenCanvas(image.width, image.height).getContext('2d');
       pen.drawImage(image, 0, 0);
       return places.map(([x, y]) => pen.getImageData(x * 2, y * 2, 1, 1).data[0] < 128);

@@ -1,6 +1,8 @@
 // Uses the app as a collector does: by the roles and names of its controls.
 const { expect } = require('@playwright/test');
 
+const { withStoredMedia } = require('./mediaStore');
+
 class Collector {
   constructor(page) {
     this.page = page;
@@ -161,21 +163,12 @@ class Collector {
     await this.tap('Unlock');
   }
 
-  /** The media folder's files, by name, as latin1 text. */
+  /** The stored media, by name, as latin1 text. */
   storedFiles() {
-    return this.page.evaluate(async () => {
-      const folder = await (
-        await navigator.storage.getDirectory()
-      ).getDirectoryHandle('media', { create: true });
+    return withStoredMedia(this.page, async () => {
       const files = {};
-      for await (const [name, handle] of folder) {
-        // A file may be deleted between being listed and being read.
-        const bytes = await handle
-          .getFile()
-          .then((file) => file.arrayBuffer())
-          .catch(() => null);
-        if (bytes) files[name] = new TextDecoder('latin1').decode(bytes);
-      }
+      for (const [name, blob] of (await window.storedMedia()).blobs)
+        files[name] = new TextDecoder('latin1').decode(await blob.arrayBuffer());
       return files;
     });
   }

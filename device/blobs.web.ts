@@ -1,0 +1,1 @@
+export const blobAt = async (uri: string): Promise<Blob> => (await fetch(uri)).blob();
