@@ -1,6 +1,8 @@
 // Which field stands where on an item's page, and what may be said of the item to others.
+import { dotted } from '@/utils/words';
+
 import { hasOptions } from './fields/traits';
-import { boxNumberOf, fieldsHolding, seriesOf, titleOf } from './items';
+import { fieldsHolding, subtitleOf, titleOf } from './items';
 import { fieldWithRole } from './roles';
 import type { FieldDef, Locale, Values } from './types';
 
@@ -35,11 +37,5 @@ export function layoutOf(values: Values, fields: FieldDef[]): PageLayout {
 
 /** "Batman · DC Heroes · #1". Made of these three alone, so no price or place can get into it. */
 export function sharedLine(values: Values, fields: FieldDef[], locale: Locale): string {
-  return [
-    titleOf(values, { fields }),
-    seriesOf(values, fields, locale),
-    boxNumberOf(values, fields, locale),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  return dotted(titleOf(values, { fields }), subtitleOf(values, fields, locale));
 }

@@ -1,4 +1,6 @@
 // Facts that follow from an item's values and its template.
+import { dotted } from '@/utils/words';
+
 import { displayValue, rulesOf } from './fields';
 import { fieldWithRole } from './roles';
 import type { FieldDef, Locale, Media, MediaKind, Role, Template, Value, Values } from './types';
@@ -27,6 +29,11 @@ export function boxNumberOf(values: Values, fields: FieldDef[], locale: Locale):
   return withHash(
     textIn('boxNumber', values, fields, locale) || textIn('boxCode', values, fields, locale),
   );
+}
+
+/** "DC Heroes · #1". */
+export function subtitleOf(values: Values, fields: FieldDef[], locale: Locale): string {
+  return dotted(seriesOf(values, fields, locale), boxNumberOf(values, fields, locale));
 }
 
 /** An empty value leaves no key. */

@@ -46,7 +46,7 @@ export function Tool({ label, icon, destructive, ...rest }: ToolProps): ReactNod
       {...rest}
     >
       <Icon name={icon} size={22} color={color} />
-      <Text small centered color={color}>
+      <Text small centered color={color} maxFontSizeMultiplier={1.2}>
         {label}
       </Text>
     </Touchable>

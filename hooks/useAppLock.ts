@@ -20,8 +20,9 @@ export interface AppLock {
 const isOpen = observable(true);
 
 /** A job may finish behind the lock, and the system's share sheet would open above it. */
-export function untilUnlocked(): Promise<void> {
-  return until(isOpen, Boolean);
+export async function shareWhenUnlocked(share: () => Promise<void>): Promise<void> {
+  await until(isOpen, Boolean);
+  await share();
 }
 
 export function useAppLock(): AppLock {

@@ -7,7 +7,7 @@ import type { FieldDef, Template } from '@/catalog/types';
 import type { ItemQuery } from '@/services/browsing';
 import { countToExport } from '@/services/exportedRows';
 import { exportExcel } from '@/services/exportExcel';
-import { exportCsv } from '@/services/exporting';
+import { exportCsv } from '@/services/exportCsv';
 import { exportPdf } from '@/services/exportPdf';
 import { exportFieldsChosen } from '@/store/preferences';
 

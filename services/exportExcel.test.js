@@ -22,7 +22,7 @@ import { DATE_ADDED } from '@/catalog/sorting';
 import { Cancelled } from '@/utils/errors';
 
 import { exportExcel } from './exportExcel';
-import { exportCsv } from './exporting';
+import { exportCsv } from './exportCsv';
 
 beforeEach(launch);
 

@@ -15,11 +15,10 @@ import { writeFile } from '@/device/writeFile';
 import { Refusal, isStorageFull } from '@/utils/errors';
 import { clockTime, nowIso } from '@/utils/time';
 
-import { addingFiles, discardTemporary } from './mediaFiles';
+import { addingFiles, discardTemporary, type NameFile } from './mediaFiles';
 import { removeVideoPosition } from './videoPosition';
 
 export type NewMedia = Omit<Media, 'itemId'>;
-type NameFile = (extension: string) => string;
 
 const THUMBNAIL: JpegSpec = { longestSide: LIMITS.thumbnailSide, quality: 0.72 };
 const PHOTO: PhotoSpec = {

@@ -1,6 +1,6 @@
 // Every change to the catalogue: one transaction, then its files, and on request a way back.
 import type { Draft } from '@/catalog/drafts';
-import type { Batch } from '@/db/batch';
+import type { Applied, Batch } from '@/db/batch';
 import { applyBatch } from '@/db/changes';
 import { transact, type Sql } from '@/db/connection';
 import { storeDraft } from '@/db/drafts';
@@ -15,22 +15,20 @@ export { endUndo, type Undo } from './undo';
 /** It runs inside the transaction, so what it reads is what gets changed. */
 export type Plan = (sql: Sql) => Promise<Batch> | Batch;
 
-export async function write(plan: Plan, job: Job = {}): Promise<void> {
-  const { unusedFiles } = await transact(async (sql) => {
-    const applied = await applyBatch(sql, await plan(sql), job);
+function commit(plan: Plan, job: Job, options?: { keepsUndo: true }): Promise<Applied> {
+  return transact(async (sql) => {
+    const applied = await applyBatch(sql, await plan(sql), job, options);
     endUndoIfOverwritten(applied);
     return applied;
   });
-  await deleteFiles(unusedFiles, job);
+}
+
+export async function write(plan: Plan, job: Job = {}): Promise<void> {
+  await deleteFiles((await commit(plan, job)).unusedFiles, job);
 }
 
 export async function writeUndoably(plan: Plan, job: Job = {}): Promise<Undo> {
-  const done = await transact(async (sql) => {
-    const applied = await applyBatch(sql, await plan(sql), job, { keepsUndo: true });
-    endUndoIfOverwritten(applied);
-    return applied;
-  });
-  return openUndo(done);
+  return openUndo(await commit(plan, job, { keepsUndo: true }));
 }
 
 /** Stores what the editor holds. */

@@ -20,7 +20,7 @@ import phone from './phone';
 
 const bytesOf = (name) => name && fs.readFileSync(phone.mediaPath(name), 'base64');
 
-function readShelves() {
+export function readShelves() {
   return withSql(async (sql) => {
     const shelves = [];
     for (const template of await readAllTemplates(sql)) {

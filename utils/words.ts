@@ -19,6 +19,10 @@ export function counted(count: number, one: string, many = `${one}s`): string {
   return `${thousands(count)} ${count === 1 ? one : many}`;
 }
 
+/** Leaves out the parts that are empty. */
+export const dotted = (...parts: (string | false | null | undefined)[]): string =>
+  parts.filter(Boolean).join(' · ');
+
 /** Trims, and drops what SQLite cannot store: NUL and halves of a broken emoji. */
 export function cleanText(text: string): string {
   return text.replace(/\0|\p{Surrogate}/gu, '').trim();

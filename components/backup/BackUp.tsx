@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 
 import { SPACE } from '@/constants/theme';
+import { shareWhenUnlocked } from '@/hooks/useAppLock';
 import { backUp, useKeepBackup, type Backup } from '@/hooks/useBackup';
 import { useSubmit } from '@/hooks/useSubmit';
-import { shareWhenUnlocked } from '@/hooks/useTransfers';
 import { counted } from '@/utils/words';
 
 import { tell, withProgress } from '../overlay';

@@ -1,13 +1,14 @@
 import { Suspense, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View, type GestureResponderEvent, type ViewStyle } from 'react-native';
 
+import type { Point } from '@/catalog/cropFrame';
 import { PAPER, PAPER_HINT, RADIUS, SPACE } from '@/constants/theme';
 import { SketchCanvas } from '@/device/SketchCanvas';
 import type { Drawing, SketchCanvasHandle, Stroke } from '@/device/sketchTypes';
 
 import { Spinner } from '../Loaded';
 import { Column, Text } from '../themed';
-import { StrokeTracker, type Point } from './strokeTracker';
+import { StrokeTracker } from './strokeTracker';
 
 export type Ink = Omit<Stroke, 'path'>;
 

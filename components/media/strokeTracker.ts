@@ -1,10 +1,6 @@
 // Turns touches into strokes. Only the first finger to travel draws: a palm or a second finger
 // leaves no mark, whether it lands before that finger or after it.
-
-export interface Point {
-  x: number;
-  y: number;
-}
+import type { Point } from '@/catalog/cropFrame';
 
 interface Contact {
   start: Point;

@@ -1,20 +1,13 @@
 // Seeded random use of the app, after which a backup must restore to exactly the same state.
-import fs from 'node:fs';
-
 import { attemptAsync, omit, range, sortBy } from 'es-toolkit';
 import fc from 'fast-check';
+import fs from 'node:fs';
 
 import { fieldsWithDraft } from '@/catalog/drafts';
 import { rulesOf } from '@/catalog/fields';
 import { mediaIdsIn } from '@/catalog/items';
 import { FIGURE_DEFAULT, fieldSpec, inCurrency } from '@/catalog/templates';
-import { DEFAULT_VIEW } from '@/catalog/views';
 import { LIMITS } from '@/constants/limits';
-import { withSql } from '@/db/connection';
-import { readDrafts } from '@/db/drafts';
-import { readRecords, readSeqs } from '@/db/items';
-import { readAllTemplates } from '@/db/templates';
-import { readViews } from '@/db/viewChoices';
 import { inputOf, seededDraw, valueOrEmpty } from '@/testing/arbitraries';
 import { deleteItem } from '@/testing/bulk';
 import {
@@ -29,7 +22,7 @@ import {
   startDraft,
 } from '@/testing/catalog';
 import { moveClock, setClock } from '@/testing/clock';
-import { expectConsistent } from '@/testing/contents';
+import { expectConsistent, readShelves } from '@/testing/contents';
 import { EVERY_TYPE, SEED } from '@/testing/fields';
 import phone from '@/testing/phone';
 
@@ -40,27 +33,16 @@ import { deleteField } from '../templateChanges';
 
 const ID = /[\da-f]{8}-[\da-f-]{27}/g;
 
-function readShelves() {
-  return withSql(async (sql) => {
-    const shelves = [];
-    for (const template of await readAllTemplates(sql)) {
-      const { id } = template.collection;
-      const items = await readRecords(sql, await readSeqs(sql, id));
-      const placeOf = ({ itemId }) => items.findIndex((item) => item.id === itemId);
-      shelves.push({
-        ...template,
-        view: (await readViews(sql))[id] ?? DEFAULT_VIEW,
-        items: items.map((item) => omit(item, ['seq'])),
-        drafts: sortBy(await readDrafts(sql, id), [placeOf]),
-      });
-    }
-    return shelves;
-  });
-}
+/** Without what a restore may change: row numbers, and the order of media records and drafts. */
+const comparable = ({ media, items, drafts, ...shelf }) => ({
+  ...shelf,
+  items: items.map((item) => omit(item, ['seq'])),
+  drafts: sortBy(drafts, [({ itemId }) => items.findIndex(({ id }) => id === itemId)]),
+});
 
 /** Every property of every record, with numbers in place of ids and bytes in place of file names. */
 async function readState() {
-  const shelves = await readShelves();
+  const shelves = (await readShelves()).map(comparable);
   const ids = shelves.flatMap(({ collection, fields, items, drafts }) => [
     collection.id,
     ...[...fields, ...drafts.flatMap(({ addedFields }) => addedFields)].map(({ id }) => id),

@@ -9,10 +9,11 @@ import { usePalette, useTint } from '@/components/themed';
 import { FONT_SIZE, LINE_HEIGHT, RADIUS, SPACE } from '@/constants/theme';
 import { deviceLocale } from '@/device/locale';
 import { useRow } from '@/hooks/useListing';
+import { dotted } from '@/utils/words';
 
 import { CellText, colored } from './CellText';
 import { ItemTouchable, useIsTicked, type CellProps } from './ItemTouchable';
-import { dotted, rowTextOf, type RowText } from './rowText';
+import { rowTextOf, type RowText } from './rowText';
 import { Tick } from './Tick';
 
 export const TILE_GUTTER = 3;

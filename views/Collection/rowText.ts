@@ -6,7 +6,7 @@ import { fieldWithRole } from '@/catalog/roles';
 import { DATE_ADDED, sortLevels, sortedValue } from '@/catalog/sorting';
 import type { FieldDef, Item, Locale } from '@/catalog/types';
 import type { ItemQuery, Listing } from '@/hooks/useListing';
-import { counted, oneLine, thousands } from '@/utils/words';
+import { counted, dotted, oneLine, thousands } from '@/utils/words';
 
 export interface RowText {
   title: string;
@@ -18,9 +18,6 @@ export interface RowText {
   /** The value that puts the item in its place, unless that is said elsewhere. */
   sorted: string;
 }
-
-export const dotted = (...parts: (string | undefined)[]): string =>
-  parts.filter(Boolean).join(' · ');
 
 export function rowTextOf(
   item: Item,

@@ -1,7 +1,6 @@
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ReactNode } from 'react';
 
-import { useBottomBar } from '@/components/overlay';
+import { BottomBar } from '@/components/BottomBar';
 import { Problem } from '@/components/Problem';
 import { Button, Column } from '@/components/themed';
 import { SPACE, TOUCH } from '@/constants/theme';
@@ -18,10 +17,9 @@ export function ImportBar({
   failure: unknown;
   onImport(): void;
 }): ReactNode {
-  useBottomBar(BAR_HEIGHT);
   return (
-    <Column backgroundColor="header" paddingBottom={useSafeAreaInsets().bottom}>
-      <Column readable padding={SPACE.gap} gap={SPACE.tight}>
+    <BottomBar>
+      <Column padding={SPACE.hair} gap={SPACE.tight}>
         <Problem error={failure} />
         <Button
           label={`Import ${counted(count, 'item')}`}
@@ -31,6 +29,6 @@ export function ImportBar({
           onPress={onImport}
         />
       </Column>
-    </Column>
+    </BottomBar>
   );
 }

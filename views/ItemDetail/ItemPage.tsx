@@ -1,11 +1,11 @@
 // One item: its pictures, what tells it apart, and then its other fields.
-import { type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { showDayOf } from '@/catalog/calendar';
 import { displayValue } from '@/catalog/fields';
 import { layoutOf } from '@/catalog/itemPage';
-import { boxNumberOf, fieldsHolding, mediaIdsIn, seriesOf, titleOf } from '@/catalog/items';
+import { fieldsHolding, mediaIdsIn, subtitleOf, titleOf } from '@/catalog/items';
 import type { FieldDef, Media, MediaById, Value, Values } from '@/catalog/types';
 import { viewsOf } from '@/components/fields';
 import { Gallery } from '@/components/media/Gallery';
@@ -128,7 +128,7 @@ export function ItemPage({
   const editing = (field: FieldDef) => ({ field, value: values[field.id]!, onEdit });
   const Condition = condition && viewsOf(condition).Display;
   const [added, edited] = [createdAt, updatedAt].map((instant) => showDayOf(instant, locale));
-  const subtitle = [seriesOf(values, fields, locale), boxNumberOf(values, fields, locale)];
+  const subtitle = subtitleOf(values, fields, locale);
   const subtitleField = series ?? number;
 
   return (
@@ -151,12 +151,12 @@ export function ItemPage({
           {subtitleField && (
             <Editable
               {...editing(subtitleField)}
-              aria-label={subtitle.filter(Boolean).join(' · ')}
+              aria-label={subtitle}
               justifyContent="center"
               flexShrink={1}
             >
               <Text large quiet>
-                {subtitle.filter(Boolean).join(' · ')}
+                {subtitle}
               </Text>
             </Editable>
           )}

@@ -3,7 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
-import { boxNumberOf, filesWithId, leadingMediaId, seriesOf, titleOf } from '@/catalog/items';
+import { filesWithId, leadingMediaId, subtitleOf, titleOf } from '@/catalog/items';
 import type { Collection } from '@/catalog/types';
 import { ItemFace } from '@/components/media/ItemFace';
 import { useAppNavigation } from '@/components/Screen';
@@ -25,10 +25,7 @@ function Match({ template, item, home }: SameFigure & { home: Collection | undef
   const { fields, collection } = template;
   const { values } = item;
   const title = titleOf(values, template);
-  const facts = [seriesOf, boxNumberOf]
-    .map((factOf) => factOf(values, fields, deviceLocale()))
-    .filter(Boolean)
-    .join(' · ');
+  const facts = subtitleOf(values, fields, deviceLocale());
   const place = `In ${collection.name}`;
   const canMove = home && home.id !== collection.id;
   function look(): void {

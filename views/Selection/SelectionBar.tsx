@@ -1,80 +1,45 @@
 import type { ReactNode } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { IconName } from '@/catalog/fields/rules';
 import type { Template } from '@/catalog/types';
-import { useBottomBar } from '@/components/overlay';
+import { BottomBar, Tool } from '@/components/BottomBar';
 import { useAppNavigation } from '@/components/Screen';
-import { Column, Icon, Row, Text, Touchable, type TouchableProps } from '@/components/themed';
-import { RADIUS, SPACE } from '@/constants/theme';
+import { Row } from '@/components/themed';
+import { SPACE } from '@/constants/theme';
 import { endSelection, selectedSeqs, useSelectedCount } from '@/hooks/useSelection';
 
 import { useItemActions } from './useItemActions';
 
-const ACTION_HEIGHT = 54;
-
-function Action({
-  label,
-  icon,
-  ...rest
-}: TouchableProps & { label: string; icon: IconName }): ReactNode {
-  return (
-    <Touchable
-      aria-label={label}
-      tone="action"
-      flex={1}
-      minHeight={ACTION_HEIGHT}
-      centered
-      borderRadius={RADIUS.control}
-      {...rest}
-    >
-      <Icon name={icon} size={20} />
-      <Text small numberOfLines={1} maxFontSizeMultiplier={1.2}>
-        {label}
-      </Text>
-    </Touchable>
-  );
-}
-
-/** Stands below the list, and covers the bottom safe area. */
 export function SelectionBar({ template }: { template: Template }): ReactNode {
   const collectionId = template.collection.id;
   const navigation = useAppNavigation();
   const actions = useItemActions();
-  const { bottom } = useSafeAreaInsets();
-  const disabled = useSelectedCount(collectionId) === 0;
-  useBottomBar(ACTION_HEIGHT + 2 * SPACE.tight);
+  const shared = { tone: 'action', disabled: useSelectedCount(collectionId) === 0 } as const;
   const target = () => ({ template, seqs: selectedSeqs(collectionId), onDone: endSelection });
 
   return (
-    <Column backgroundColor="header" paddingBottom={bottom}>
-      <Row padding={SPACE.tight} paddingHorizontal={SPACE.gap} readable>
-        <Action
+    <BottomBar>
+      <Row alignItems="stretch" padding={SPACE.hair}>
+        <Tool
+          {...shared}
           label="Set field"
           icon="create"
-          disabled={disabled}
           onPress={() => actions.setField(target())}
         />
-        <Action
-          label="Move"
-          icon="arrow-redo"
-          disabled={disabled}
-          onPress={() => actions.move(target())}
-        />
-        <Action
+        <Tool {...shared} label="Move" icon="arrow-redo" onPress={() => actions.move(target())} />
+        <Tool
+          {...shared}
           label="Export"
           icon="share"
-          disabled={disabled}
           onPress={() => navigation.navigate('Export', { collectionId, isOfSelection: true })}
         />
-        <Action
+        <Tool
+          {...shared}
           label="Delete"
           icon="trash"
           tone="danger"
-          disabled={disabled}
           onPress={() => actions.remove(target())}
         />
       </Row>
-    </Column>
+    </BottomBar>
   );
 }

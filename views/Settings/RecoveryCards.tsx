@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 
 import { confirmLoss, runOrTell, withProgress } from '@/components/overlay';
 import { Button, Row, Text } from '@/components/themed';
+import { shareWhenUnlocked } from '@/hooks/useAppLock';
 import { packSetAside, useDamagedCollections, useSetAside } from '@/hooks/useBackup';
 import { startAgain } from '@/hooks/useBoot';
-import { shareWhenUnlocked } from '@/hooks/useTransfers';
 import { counted } from '@/utils/words';
 
 import { SettingsCard } from './SettingsCard';

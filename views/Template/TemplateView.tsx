@@ -15,18 +15,18 @@ import { READABLE } from '@/components/themed/layout';
 import { LIMITS } from '@/constants/limits';
 import { SPACE } from '@/constants/theme';
 import { useTemplate } from '@/hooks/useCatalog';
+import { dotted } from '@/utils/words';
 
 import { useFieldActions } from './useFieldActions';
 
 function summaryOf(field: FieldDef): string {
-  const traits = [
+  return dotted(
     field.isMoney ? ['Money', field.currency].filter(Boolean).join(' in ') : rulesOf(field).label,
     field.role && ROLE_RULES[field.role].label.toLowerCase(),
     field.required && 'required',
     field.showInList && 'in list',
     field.searchable && 'searchable',
-  ];
-  return traits.filter(Boolean).join(' · ');
+  );
 }
 
 function Fields({ template }: { template: Template }): ReactNode {

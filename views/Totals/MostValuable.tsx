@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { displayValue } from '@/catalog/fields';
-import { boxNumberOf, filesWithId, leadingMediaId, seriesOf, titleOf } from '@/catalog/items';
+import { filesWithId, leadingMediaId, subtitleOf, titleOf } from '@/catalog/items';
 import type { FieldDef } from '@/catalog/types';
 import { ItemFace } from '@/components/media/ItemFace';
 import { useAppNavigation } from '@/components/Screen';
@@ -24,12 +24,12 @@ export function MostValuable({ field, rows, fields }: MostValuableProps): ReactN
     <Section flush title="Most valuable" help={`${field.name} of one copy`}>
       {rows.map(({ id, collectionId, values, files }) => {
         const title = titleOf(values, { fields });
-        const facts = [seriesOf(values, fields, locale), boxNumberOf(values, fields, locale)];
+        const facts = subtitleOf(values, fields, locale);
         const amount = displayValue(field, values[field.id], locale);
         return (
           <Touchable
             key={id}
-            aria-label={[title, ...facts, amount].filter(Boolean).join(', ')}
+            aria-label={[title, facts, amount].filter(Boolean).join(', ')}
             onPress={() => navigation.navigate('ItemDetail', { collectionId, itemId: id })}
             row
             gap={SPACE.gap}
@@ -48,7 +48,7 @@ export function MostValuable({ field, rows, fields }: MostValuableProps): ReactN
                 {title}
               </Text>
               <Text small quiet numberOfLines={1}>
-                {facts.filter(Boolean).join(' · ')}
+                {facts}
               </Text>
             </Column>
             <Text>{amount}</Text>

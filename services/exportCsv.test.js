@@ -19,7 +19,7 @@ import phone from '@/testing/phone';
 import { Cancelled, describeError } from '@/utils/errors';
 
 import { loadTemplate, renameCollection } from './collections';
-import { exportCsv } from './exporting';
+import { exportCsv } from './exportCsv';
 import { exportPdf } from './exportPdf';
 import { loadItem } from './items';
 
