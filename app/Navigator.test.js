@@ -1,10 +1,9 @@
 // The screens without tests of their own, reached through the app's own navigation.
-import fs from 'node:fs';
-import path from 'node:path';
-
 import { screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import Constants from 'expo-constants';
+import fs from 'node:fs';
+import path from 'node:path';
 import { Appearance, Platform } from 'react-native';
 
 import { fieldSpec } from '@/catalog/templates';
@@ -190,6 +189,8 @@ describe('Settings', () => {
     await openApp();
     await tapAll('Settings', 'Set PIN');
     await type('New PIN', '1234');
+    await fire(textBox('New PIN'), 'submitEditing');
+    expect(alerts()).toEqual([]);
     await type('Repeat PIN', '1243');
     await tap('Save PIN');
     expect(alerts()).toEqual(['The two PINs differ.']);

@@ -60,13 +60,14 @@ export function bandsOf(
   return bands;
 }
 
-/** "Gift from" and "Where I got it" cannot follow "No". */
-const IS_PHRASE = /^(?:where|when|who|how) | (?:in|to|from|by|for|at|on)$/i;
+/** "Gift from", "Where I got it", "Bought" and "#" cannot follow "No". */
+const IS_NO_NOUN =
+  /^(?:where|when|who|how) | (?:in|to|from|by|for|at|on)$|(?:ed|bought|paid|sold|^#)$/i;
 
 /** "No purchase price", but "No EU release". */
 export function emptiesLabel({ name, field }: Sortable): string {
   if (field && rulesOf(field).isYesOrNo) return `${name}: no`;
-  if (IS_PHRASE.test(name)) return `${name}: empty`;
+  if (IS_NO_NOUN.test(name)) return `${name}: empty`;
   const noun = name.replace(/^my /i, '');
   return `No ${/^\p{Lu}(?!\p{Lu}| )/u.test(noun) ? noun.charAt(0).toLowerCase() + noun.slice(1) : noun}`;
 }

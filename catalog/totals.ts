@@ -37,6 +37,13 @@ export function showTotal({ sum, field }: MoneyTotal, locale: Locale): string {
   return showAmount(sum, field, locale);
 }
 
+/** "paid $80.00", "worth $95.00", or "3 valued at $60.00" where other items have no value. */
+export function showWorth(total: MoneyTotal, itemCount: number, locale: Locale): string {
+  const { field, holders } = total;
+  const valued = holders < itemCount ? `${thousands(holders)} valued at` : 'worth';
+  return `${field.role === 'paid' ? 'paid' : valued} ${showTotal(total, locale)}`;
+}
+
 export function showGain(gain: MoneyTotal, locale: Locale): string {
   return `${gain.units > 0n ? '+' : ''}${showTotal(gain, locale)}`;
 }

@@ -206,3 +206,22 @@ test.describe('an error is seen where it happens', () => {
     await expectInSight(app, 'There is already a field called “Series”.');
   });
 });
+
+test('on a small phone, series suggestions have the whole line and a rating keeps to one', async ({
+  app,
+  finger,
+}) => {
+  await finger.enter({ Name: 'Aang', Series: 'Avatar The Last Airbender' });
+  await finger.tap('Add a detail', 'My rating', app.control('radio', '4 stars'));
+  const tops = [app.control('radio', '4 stars'), app.button('Clear My rating')].map(
+    async (control) => (await control.boundingBox()).y,
+  );
+  expect(new Set(await Promise.all(tops)).size).toBe(1);
+
+  await finger.tap('Save and add another');
+  await expect(app.box('Name')).toHaveValue('');
+  await finger.enter({ Series: 'ava' });
+  const suggestion = app.button('Use Avatar The Last Airbender');
+  await suggestion.scrollIntoViewIfNeeded();
+  await expect(suggestion).toBeInViewport({ ratio: 0.99 });
+});

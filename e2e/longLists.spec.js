@@ -184,3 +184,20 @@ test.describe('with a finger', () => {
     await expect(app.button('Add item')).toBeVisible();
   });
 });
+
+test.describe('with a finger', () => {
+  test.use({ hasTouch: true });
+
+  test('a search typed far down the list keeps the cursor, until the list is dragged', async ({
+    app,
+    page,
+  }) => {
+    await openShelfOf(app, FIELDS, FIGURES.slice(0, 200));
+    await expect(app.byTestId('item-row').first()).toBeVisible();
+    await dragScrollbar(page, [0.5]);
+    await app.box('Search').pressSequentially('glow', { delay: 200 });
+    await expect(app.box('Search')).toHaveValue('glow');
+    await new Touch(page).swipe({ x: 150, y: 500 }, { dy: -200 });
+    await expect(app.box('Search')).not.toBeFocused();
+  });
+});

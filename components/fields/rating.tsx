@@ -2,7 +2,7 @@ import { range } from 'es-toolkit';
 import type { ReactNode } from 'react';
 
 import { MAX_STARS } from '@/catalog/fields/rating';
-import { RADIUS } from '@/constants/theme';
+import { RADIUS, SPACE } from '@/constants/theme';
 import { counted } from '@/utils/words';
 
 import { Icon, IconButton, Row, Text, Touchable } from '../themed';
@@ -16,7 +16,8 @@ function Star({ isLit, size }: { isLit: boolean; size: number }): ReactNode {
 
 function RatingInput({ field, value, onChange }: InputProps<'rating'>): ReactNode {
   return (
-    <Row wrap gap={0}>
+    // Seven targets need a little of the margins on the smallest phone.
+    <Row wrap gap={0} marginHorizontal={-SPACE.tight}>
       <Row gap={0} role="radiogroup" aria-label={field.name}>
         {range(MAX_STARS + 1).map((stars) => (
           <Touchable

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { FieldDef, Role } from '@/catalog/types';
+import type { Role } from '@/catalog/types';
 import { FONT, FONT_SIZE } from '@/constants/theme';
-import { useSuggestions } from '@/hooks/useEditor';
 
-import { Chip, ChipLine, TextField, type TextFieldProps } from '../themed';
+import { TextField, type TextFieldProps } from '../themed';
 import { PlainDisplay } from './PlainDisplay';
+import { Suggestions } from './Suggestions';
 import type { FieldViews, InputProps } from './types';
 
 type Typed = Pick<InputProps<'text'>, 'field' | 'value' | 'invalid' | 'keyboard' | 'onChange'>;
@@ -36,35 +36,6 @@ export function TypedInput({
       {...keyboard}
       {...box}
     />
-  );
-}
-
-function Suggestions({
-  field,
-  typed,
-  onPick,
-}: {
-  field: FieldDef;
-  typed: string;
-  onPick(value: string): void;
-}): ReactNode {
-  const values = useSuggestions(field, typed);
-  return (
-    values.length > 0 && (
-      <ChipLine>
-        {values.map((value) => (
-          <Chip
-            key={value}
-            label={value}
-            aria-label={`Use ${value}`}
-            tone="action"
-            tabIndex={-1}
-            maxWidth={260}
-            onPress={() => onPick(value)}
-          />
-        ))}
-      </ChipLine>
-    )
   );
 }
 

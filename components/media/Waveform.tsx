@@ -30,7 +30,7 @@ interface WaveformProps {
 
 /** Plain views, since a recording redraws every bar ten times a second. */
 export function Waveform({ levels, height, isLit }: WaveformProps): ReactNode {
-  const { progress, neutralPressed } = usePalette();
+  const { progress, quiet } = usePalette();
   return (
     <View testID="waveform" aria-hidden style={[styles.bars, { height }]}>
       {levels.map((level, bar) => (
@@ -41,7 +41,7 @@ export function Waveform({ levels, height, isLit }: WaveformProps): ReactNode {
             {
               // Squared, so that speech stands out from the noise of a room.
               height: BAR + level ** 2 * (height - BAR),
-              backgroundColor: isLit(bar) ? progress : neutralPressed,
+              backgroundColor: isLit(bar) ? progress : quiet,
             },
           ]}
         />

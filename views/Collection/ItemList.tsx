@@ -17,6 +17,7 @@ import type { View as ViewChoices } from '@/catalog/views';
 import { FLOATING_CLEARANCE } from '@/components/FloatingButton';
 import { LongList, type LongListRef } from '@/components/LongList';
 import { SPACE } from '@/constants/theme';
+import { DRAG_HIDES_KEYBOARD } from '@/device/textInput';
 import { reportError } from '@/hooks/queryClient';
 import { questionOf, type Listing } from '@/hooks/useListing';
 import { observable } from '@/utils/observable';
@@ -121,7 +122,7 @@ export const ItemList = memo(function ItemList({
         // Within one line of tiles the item stays the same, or each change of view would drift.
         if (top.get() < start || top.get() >= start + (count || abreast)) top.set(start);
       }}
-      keyboardDismissMode="on-drag"
+      {...DRAG_HIDES_KEYBOARD}
       contentContainerStyle={{ paddingBottom: FLOATING_CLEARANCE + bottom }}
     />
   );

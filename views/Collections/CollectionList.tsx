@@ -6,6 +6,7 @@ import { BackupReminder } from '@/components/backup/BackupReminder';
 import { FLOATING_CLEARANCE } from '@/components/FloatingButton';
 import { Button, Column, type ButtonProps } from '@/components/themed';
 import { SPACE } from '@/constants/theme';
+import { DRAG_HIDES_KEYBOARD } from '@/device/textInput';
 import type { CollectionOverview } from '@/hooks/useCatalog';
 import { useCollectionValues } from '@/hooks/useCollectionValues';
 import { useImportSpreadsheet } from '@/views/Import/useImportSpreadsheet';
@@ -47,7 +48,7 @@ export const CollectionList = memo(function CollectionList({
       }
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      {...DRAG_HIDES_KEYBOARD}
       contentContainerStyle={{
         padding: SPACE.inset,
         paddingTop: SPACE.tight,

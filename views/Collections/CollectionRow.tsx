@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { showDayOf } from '@/catalog/calendar';
 import { freeName } from '@/catalog/naming';
+import { showWorth, type MoneyTotal } from '@/catalog/totals';
 import { Picture } from '@/components/media/Picture';
 import { NameDialog, confirmLoss, present, showMenu, withProgress } from '@/components/overlay';
 import { useAppNavigation } from '@/components/Screen';
@@ -17,8 +18,7 @@ const styles = StyleSheet.create({ cover: { width: 60, height: 80, borderRadius:
 
 interface CollectionRowProps {
   collection: CollectionOverview;
-  /** Such as "worth $80.00". */
-  value: string | undefined;
+  value: MoneyTotal | undefined;
   takenNames: string[];
 }
 
@@ -28,7 +28,7 @@ export function CollectionRow({ collection, value, takenNames }: CollectionRowPr
   const writes = useCollectionWrites();
   const items = counted(itemCount, 'item');
   const drafts = draftCount ? [counted(draftCount, 'draft')] : [];
-  const facts = [items, ...drafts, ...(value ? [value] : [])];
+  const facts = [items, ...drafts, ...(value ? [showWorth(value, itemCount, deviceLocale())] : [])];
   const updated = `Updated ${showDayOf(updatedAt, deviceLocale())}`;
 
   const askName = (

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { FIGURE_DEFAULT } from '@/catalog/templates';
+import { FIGURE_DEFAULT, fieldSpec } from '@/catalog/templates';
 import { backupBytes, createShelf, saveItems } from '@/testing/catalog';
 import { setClock } from '@/testing/clock';
 import phone from '@/testing/phone';
@@ -59,6 +59,15 @@ test('a row gives its value and the date of its last change', async () => {
   jest.useRealTimers();
   await openApp();
   expect(control('Shelf, 3 items, paid 17.50, Updated Mar 14, 2026')).toBeVisible();
+});
+
+test('the value of a few items is not passed off as the worth of all', async () => {
+  const fields = [...FIGURE_DEFAULT, fieldSpec('Value', 'number', { role: 'value' })];
+  await givenShelf([{ Name: 'Owl', Value: '45' }, { Name: 'Fox' }], fields, 'Some');
+  await givenShelf([{ Name: 'Owl', Value: '45' }], fields, 'All');
+  await openApp();
+  expect(control(/^Some, 2 items, 1 valued at 45,/)).toBeVisible();
+  expect(control(/^All, 1 item, worth 45,/)).toBeVisible();
 });
 
 test('a duplicate’s suggested name is a free one', async () => {

@@ -1,7 +1,7 @@
 // The matches in every collection, each under its collection's name.
 import { useMemo, type ReactNode } from 'react';
-import { useDispatch } from 'react-redux';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDispatch } from 'react-redux';
 
 import { fieldWithRole } from '@/catalog/roles';
 import type { Template } from '@/catalog/types';
@@ -11,6 +11,7 @@ import { choose, runOrTell } from '@/components/overlay';
 import { useAppNavigation } from '@/components/Screen';
 import { Icon, Touchable, usePalette } from '@/components/themed';
 import { SPACE } from '@/constants/theme';
+import { DRAG_HIDES_KEYBOARD } from '@/device/textInput';
 import type { Listing } from '@/hooks/useListing';
 import { useSearchEverywhere } from '@/hooks/useSearching';
 import { searchTyped } from '@/store/criteria';
@@ -75,7 +76,7 @@ function Matches({ listings }: { listings: Listing[] }): ReactNode {
       stickyHeaderIndices={lines.headings}
       getItemType={typeOfLine}
       renderItem={renderLine}
-      keyboardDismissMode="on-drag"
+      {...DRAG_HIDES_KEYBOARD}
       contentContainerStyle={{ paddingBottom: bottom + SPACE.inset }}
     />
   );

@@ -22,7 +22,7 @@ export function ImportBar({
       <Column padding={SPACE.hair} gap={SPACE.tight}>
         <Problem error={failure} />
         <Button
-          label={`Import ${counted(count, 'item')}`}
+          label={count ? `Import ${counted(count, 'item')}` : 'Nothing to import'}
           icon="download"
           tone="confirm"
           disabled={!count}

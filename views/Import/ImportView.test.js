@@ -75,7 +75,7 @@ test('into a collection, owned rows are skipped unless they are to update', asyn
   await tap('Menu');
   await pick(FIGURES);
   expect(screen.getByText('2 rows are already owned')).toBeTruthy();
-  expect(control('Import 0 items')).toBeDisabled();
+  expect(control('Nothing to import')).toBeDisabled();
 });
 
 test('nothing is imported until a date that reads two ways is settled', async () => {

@@ -21,6 +21,9 @@ export function Pictures({
   if (!columns.some(({ field }) => field?.type === 'photos')) return null;
   const found = sumBy(writes, ({ pictures }) => sumBy(pictures, ({ files }) => files.length));
 
+  const missing = missingPictures.length;
+  const notFound = missing ? `, ${counted(missing, 'name')} not found` : '';
+
   const pick = () =>
     runOrTell('Could not open the pictures', async () => {
       const documents = await pickDocuments();
@@ -37,13 +40,11 @@ export function Pictures({
       <Button label="Choose pictures" icon="images" onPress={pick} />
       {choices.pictures.length ? (
         <>
-          <Text>
-            {`${counted(found, 'picture')} to add, ${counted(missingPictures.length, 'name')} not found.`}
-          </Text>
+          <Text>{`${counted(found, 'picture')} to add${notFound}.`}</Text>
           <RowList entries={missingPictures} lineOf={({ row, name }) => [row, name]} />
         </>
       ) : (
-        <Text>{`The rows name ${counted(missingPictures.length, 'picture')}.`}</Text>
+        <Text>{`The rows name ${counted(missing, 'picture')}.`}</Text>
       )}
     </Section>
   );

@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, useEffect, useState, type ReactNode } from 'react';
+import { Fragment, memo, useDeferredValue, useEffect, useState, type ReactNode } from 'react';
 import { View, useWindowDimensions } from 'react-native';
 
 import type { Values } from '@/catalog/types';
@@ -16,6 +16,7 @@ import { FieldFocus } from './fieldFocus';
 import { inEditorOrder, leadingField, pairedFields } from './fieldOrder';
 import { FieldRow } from './FieldRow';
 import { HaulSoFar, type Haul } from './HaulSoFar';
+import { PairSuggestions } from './PairSuggestions';
 import { useCloseSaved } from './savedNotice';
 import { useLeaveGuard } from './useLeaveGuard';
 
@@ -53,14 +54,18 @@ const Rows = memo(function Rows({
   return (
     <Row wrap alignItems="flex-start" gap={0} columnGap={SPACE.section}>
       {ordered.slice(0, most).map((field) => (
-        <FieldRow
-          key={field.id}
-          field={field}
-          session={session}
-          focus={focus}
-          isLeading={field === leading}
-          isPaired={pair.includes(field)}
-        />
+        <Fragment key={field.id}>
+          <FieldRow
+            field={field}
+            session={session}
+            focus={focus}
+            isLeading={field === leading}
+            isPaired={pair.includes(field)}
+          />
+          {field === pair[1] && (
+            <PairSuggestions series={pair[0]!} session={session} focus={focus} />
+          )}
+        </Fragment>
       ))}
     </Row>
   );

@@ -46,7 +46,9 @@ const Drawn = memo(function Drawn({
   const { Input } = viewsOf(field);
   const isActive = useObservable(focus.activeId, (activeId) => activeId === id);
   const code = refusedCode(field, value, deviceLocale());
-  const share = field.role === 'series' ? styles.wide : styles.narrow;
+  // Its suggestions then stand under the pair.
+  const sharesAsSeries = isPaired && field.role === 'series';
+  const share = sharesAsSeries ? styles.wide : styles.narrow;
 
   const revealing = useObservable(focus.revealing, (request) =>
     request?.field.id === id ? request : null,
@@ -85,7 +87,7 @@ const Drawn = memo(function Drawn({
           attachments={session.attachments}
           onAddOption={(typed) => session.addOption(field, typed)}
           keyboard={keyboard}
-          isActive={isActive}
+          isActive={isActive && !sharesAsSeries}
           isLeading={isLeading}
           onChange={onChange}
         />

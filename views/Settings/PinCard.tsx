@@ -1,4 +1,5 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
+import type { TextInputInstance } from 'react-native';
 
 import { pinError } from '@/catalog/pinRules';
 import { Dialog, present } from '@/components/overlay';
@@ -23,6 +24,7 @@ function PinDialog({
   const gate = usePinGate();
   const [typed, setTyped] = useState<Entries>({ current: '', next: '', repeated: '' });
   const [errors, setErrors] = useState<Partial<Entries>>({});
+  const [nextBox, repeatBox] = [useRef<TextInputInstance>(null), useRef<TextInputInstance>(null)];
   const [asksCurrent, asksNext] = [purpose !== 'set', purpose !== 'remove'];
 
   const { submit, failure } = useSubmit(async () => {
@@ -43,7 +45,7 @@ function PinDialog({
     value: typed[name],
     error: errors[name],
     onChangeText: (text: string) => setTyped((all) => ({ ...all, [name]: text })),
-    onSubmitEditing: () => submit(),
+    blurOnSubmit: false,
   });
 
   return (
@@ -69,13 +71,25 @@ function PinDialog({
           autoFocus
           waitSeconds={gate.waitSeconds}
           {...entry('current')}
+          onSubmitEditing={() => (nextBox.current ? nextBox.current.focus() : submit())}
           error={gate.error}
         />
       )}
       {asksNext && (
         <>
-          <PinField label="New PIN" autoFocus={!asksCurrent} {...entry('next')} />
-          <PinField label="Repeat PIN" {...entry('repeated')} />
+          <PinField
+            label="New PIN"
+            autoFocus={!asksCurrent}
+            {...entry('next')}
+            ref={nextBox}
+            onSubmitEditing={() => repeatBox.current?.focus()}
+          />
+          <PinField
+            label="Repeat PIN"
+            {...entry('repeated')}
+            ref={repeatBox}
+            onSubmitEditing={() => submit()}
+          />
           <Text small quiet>
             Use 4 to 6 digits. If you forget it, the only way back in erases everything, so make a
             backup first.

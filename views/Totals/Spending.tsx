@@ -1,14 +1,15 @@
 import { useRef, type ComponentRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { fromUnits, showAmount, toUnits } from '@/catalog/numbers';
 import { sharesOf, type Bar, type Chart } from '@/catalog/charts';
+import { fromUnits, showAmount, toUnits } from '@/catalog/numbers';
 import { Section } from '@/components/Section';
 import { Column, Text, Touchable, useTint } from '@/components/themed';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { deviceLocale } from '@/device/locale';
+import { counted, dotted } from '@/utils/words';
 
-import { barInWords, type OpenBar } from './barWords';
+import { amountOf, barInWords, type OpenBar } from './barWords';
 import { OpeningRow } from './OpeningRow';
 
 const TALLEST = 110;
@@ -64,7 +65,8 @@ export function Spending({ chart, onOpen }: { chart: Chart; onOpen: OpenBar }): 
       </ScrollView>
       {undated && (
         <OpeningRow
-          label={barInWords(undated, chart)}
+          label={dotted(undated.label, amountOf(undated, chart), counted(undated.count, 'item'))}
+          aria-label={barInWords(undated, chart)}
           onPress={() => onOpen(chart.field, undated)}
         />
       )}
