@@ -9,7 +9,7 @@ import { files } from '@/device/files';
 import { withReader } from '@/device/readFile';
 import { shareExport } from '@/device/sharing';
 import { writeFile, type Write } from '@/device/writeFile';
-import type { Job } from '@/utils/job';
+import { giveWay, type Job } from '@/utils/job';
 import { today } from '@/utils/time';
 
 import { chunksOf, rowsToExport, type Share } from './exportedRows';
@@ -30,7 +30,10 @@ async function copyWithSizesFirst(name: string, write: Write): Promise<void> {
   await withReader(uri, async (file) => {
     for await (const entry of filesIn(file, name)) {
       const { filename, compressionMethod, uncompressedSize, signature } = entry;
-      const bytes = await entry.getData(new Uint8ArrayWriter(), { passThrough: true });
+      const bytes = await entry.getData(new Uint8ArrayWriter(), {
+        passThrough: true,
+        onprogress: () => giveWay(),
+      });
       const facts = { passThrough: true, compressionMethod, uncompressedSize, signature };
       await zip.add(filename, new Uint8ArrayReader(bytes), facts);
     }
