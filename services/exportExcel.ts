@@ -32,6 +32,7 @@ async function copyWithSizesFirst(name: string, write: Write): Promise<void> {
       const { filename, compressionMethod, uncompressedSize, signature } = entry;
       const bytes = await entry.getData(new Uint8ArrayWriter(), {
         passThrough: true,
+        // Without the job: zip.js drops what this throws, so Cancel acts at the next write.
         onprogress: () => giveWay(),
       });
       const facts = { passThrough: true, compressionMethod, uncompressedSize, signature };
