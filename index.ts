@@ -1,3 +1,6 @@
+// First, since zip.js extends the stream classes that it finds as it loads.
+import '@/device/installStreams';
+
 import { registerRootComponent } from 'expo';
 
 import { App } from '@/app/App';

@@ -20,9 +20,8 @@ jest.mock('expo-screen-capture', () => require('./standIns/screenCapture'));
 jest.mock('expo-secure-store', () => require('./standIns/secureStore'));
 jest.mock('expo-sharing', () => require('./standIns/sharing'));
 
-// Hermes has neither.
-delete globalThis.CompressionStream;
-delete globalThis.DecompressionStream;
+// Like a browser, Node has streams that phones lack.
+require('@/device/installStreams.web');
 
 phone.state.skipsSync = true;
 beforeEach(phone.reset);

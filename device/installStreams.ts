@@ -1,0 +1,2 @@
+// On phones, Expo installs its streams before any module runs.
+export {};
