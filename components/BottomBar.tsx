@@ -5,7 +5,7 @@ import type { IconName } from '@/catalog/fields/rules';
 import { RADIUS, SPACE, TOUCH } from '@/constants/theme';
 
 import { useBottomBar } from './overlay';
-import { Column, Icon, Text, Touchable, type TouchableProps } from './themed';
+import { Column, Icon, InBar, Text, Touchable, type TouchableProps } from './themed';
 
 /** Clear of the home bar, with notices clear of it. */
 export function BottomBar({ children }: { children: ReactNode }): ReactNode {
@@ -46,9 +46,11 @@ export function Tool({ label, icon, destructive, ...rest }: ToolProps): ReactNod
       {...rest}
     >
       <Icon name={icon} size={22} color={color} />
-      <Text small centered color={color} maxFontSizeMultiplier={1.2}>
-        {label}
-      </Text>
+      <InBar>
+        <Text small centered color={color}>
+          {label}
+        </Text>
+      </InBar>
     </Touchable>
   );
 }

@@ -11,7 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Routes } from '@/constants/routes';
 import { SPACE, TOUCH } from '@/constants/theme';
 
-import { Column, IconButton, Row, Text } from './themed';
+import { Column, IconButton, InBar, Row, Text } from './themed';
 import { READABLE } from './themed/layout';
 
 export function useAppNavigation(): StackNavigationProp<Routes> {
@@ -36,21 +36,23 @@ export function Screen({ title, left = <BackButton />, right, children }: Screen
   return (
     <Column flex={1} backgroundColor="canvas">
       <Column backgroundColor="header" paddingTop={insets.top} {...sides}>
-        <Row padding={SPACE.tight}>
-          <Row minWidth={TOUCH} minHeight={TOUCH}>
-            {left}
+        <InBar>
+          <Row padding={SPACE.tight}>
+            <Row minWidth={TOUCH} minHeight={TOUCH}>
+              {left}
+            </Row>
+            <Row flex={1} justifyContent="center">
+              {typeof title === 'string' ? (
+                <Text bold large role="heading" aria-level={1} numberOfLines={1}>
+                  {title}
+                </Text>
+              ) : (
+                title
+              )}
+            </Row>
+            <Row minWidth={TOUCH}>{right}</Row>
           </Row>
-          <Row flex={1} justifyContent="center">
-            {typeof title === 'string' ? (
-              <Text bold large role="heading" aria-level={1} numberOfLines={1}>
-                {title}
-              </Text>
-            ) : (
-              title
-            )}
-          </Row>
-          <Row minWidth={TOUCH}>{right}</Row>
-        </Row>
+        </InBar>
       </Column>
       <Column flex={1} {...sides}>
         {children}

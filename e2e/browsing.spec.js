@@ -168,3 +168,13 @@ test('a sheet stays on the bottom edge when a control is scrolled to', async ({ 
   await page.waitForTimeout(600);
   expect(await roomBelow()).toBeCloseTo(18, -1);
 });
+
+test('a name of one long word stays in its column of the table, beside a tick', async ({ app }) => {
+  await app.startShelf();
+  await app.addItem({ Name: 'Supercalifragilisticexpialidocious', Series: 'Songs' });
+  await app.chooseView('Table');
+  await app.tap('Menu', 'Select');
+  const title = await app.byTestId('item-title').boundingBox();
+  const next = await app.button('Series column').boundingBox();
+  expect(title.x + title.width).toBeLessThanOrEqual(next.x);
+});

@@ -69,7 +69,7 @@ export function Invitation({ buttons, noun }: SourcesProps & { noun: string }): 
       </Row>
       <Row wrap>
         {buttons.map((button) => (
-          <Button key={button.label} grow flexBasis={100} {...button} />
+          <Button key={button.label} grow minWidth="48%" {...button} />
         ))}
       </Row>
     </Card>

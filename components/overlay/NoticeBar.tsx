@@ -7,7 +7,7 @@ import { RADIUS, SPACE } from '@/constants/theme';
 import { announce, isScreenReaderOn } from '@/device/screenReader';
 import { useObservable } from '@/hooks/useObservable';
 
-import { Button, IconButton, Row, Text } from '../themed';
+import { Button, IconButton, InBar, Row, Text } from '../themed';
 import { useRoomLeftBy } from './noticeRoom';
 import { actOnNotice, currentNotice, endNotice, type Notice } from './notices';
 
@@ -35,7 +35,13 @@ function useExpiry(notice: Notice | null, isWaiting: boolean): void {
   }, [notice, isWaiting]);
 }
 
-function Bar({ notice, onHold }: { notice: Notice; onHold(held: Notice | null): void }): ReactNode {
+interface BarProps {
+  notice: Notice;
+  lines: number;
+  onHold(held: Notice | null): void;
+}
+
+function Bar({ notice, lines, onHold }: BarProps): ReactNode {
   const { message, action } = notice;
   const holding = { onFocus: () => onHold(notice), onBlur: () => onHold(null) };
   useEffect(() => {
@@ -55,7 +61,7 @@ function Bar({ notice, onHold }: { notice: Notice; onHold(held: Notice | null): 
       borderColor="neutralPressed"
       backgroundColor="floating"
     >
-      <Text flex={1} paddingRight={SPACE.tight} numberOfLines={3}>
+      <Text flex={1} paddingRight={SPACE.tight} numberOfLines={lines}>
         {message}
       </Text>
       {action && (
@@ -93,19 +99,25 @@ export function NoticeBar({ overlayId, isLocked }: NoticeBarProps): ReactNode {
   useExpiry(notice, room === 'none' || held === notice);
   useEffect(() => () => endNotice(), []);
 
+  // There it must end above the title of a tall sheet.
+  const isAtTop = room === 'top';
   const edge =
     typeof room === 'number'
       ? { bottom: insets.bottom + room + SPACE.gap }
       : { top: insets.top + SPACE.hair };
   return (
     <KeyboardStickyView
-      enabled={room !== 'top'}
+      enabled={!isAtTop}
       offset={{ opened: insets.bottom }}
       style={[CENTERED, { width }, edge]}
     >
       {/* A browser announces changes only in a region that was there before. */}
       <View role="status">
-        {notice && room !== 'none' && !isLocked && <Bar notice={notice} onHold={setHeld} />}
+        {notice && room !== 'none' && !isLocked && (
+          <InBar when={isAtTop}>
+            <Bar notice={notice} lines={isAtTop ? 2 : 3} onHold={setHeld} />
+          </InBar>
+        )}
       </View>
     </KeyboardStickyView>
   );

@@ -7,6 +7,6 @@ export { Meter } from './Meter';
 export { ListRow, RadioRow, SwitchRow } from './Rows';
 export { Card, Column, Dot, Row } from './Stacks';
 export { StepSlider } from './StepSlider';
-export { Text } from './Text';
+export { InBar, Text } from './Text';
 export { TextField, useInputStyle, type TextFieldProps } from './TextField';
 export { Touchable, type Tone, type TouchableProps } from './Touchable';

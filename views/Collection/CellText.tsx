@@ -11,7 +11,8 @@ interface CellTextProps extends TextProps {
   quiet?: boolean;
 }
 
-const sized = (fontSize: number) => ({ fontSize, lineHeight: fontSize * LINE_HEIGHT });
+// Without a least width, a browser keeps the text as wide as its longest word.
+const sized = (fontSize: number) => ({ fontSize, lineHeight: fontSize * LINE_HEIGHT, minWidth: 0 });
 const styles = StyleSheet.create({
   body: sized(FONT_SIZE.body),
   small: sized(FONT_SIZE.small),

@@ -1,5 +1,5 @@
 // The list, grid and table. The list is given only positions, and each cell loads its own row.
-import { range } from 'es-toolkit';
+import { clamp, range } from 'es-toolkit';
 import {
   memo,
   useCallback,
@@ -41,6 +41,12 @@ const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', paddingHorizontal: GRID_MARGIN },
 });
 
+/** Tiles widen with large text, so that their captions hold as much. */
+function tilesAcross(room: number, size: ViewChoices['gridSize'], fontScale: number): number {
+  const usual = Math.max(FEWEST_TILES[size], Math.floor(room / TILE_WIDTHS[size]));
+  return clamp(Math.round(usual / fontScale), 1, usual);
+}
+
 /** With groups off, what stands before the empties has no heading. */
 function stretchesOf({ groups, seqs }: Listing): Stretch[] {
   const count = groups[0]?.start ?? seqs.length;
@@ -59,10 +65,7 @@ export const ItemList = memo(function ItemList({
   const { width, fontScale } = useWindowDimensions();
   const { bottom, left, right } = useSafeAreaInsets();
   const room = width - left - right;
-  const abreast =
-    viewMode === 'grid'
-      ? Math.max(FEWEST_TILES[gridSize], Math.floor(room / TILE_WIDTHS[gridSize]))
-      : 1;
+  const abreast = viewMode === 'grid' ? tilesAcross(room, gridSize, fontScale) : 1;
   const lines = useMemo(() => new Lines(stretchesOf(listing), abreast), [listing, abreast]);
 
   /** The position of the first item in view, which outlasts a change of view. */

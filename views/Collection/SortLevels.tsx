@@ -7,6 +7,7 @@ import {
   Column,
   Icon,
   IconButton,
+  InBar,
   Row,
   Text,
   Touchable,
@@ -133,14 +134,16 @@ export function DirectionChoice({
           >
             <Icon name={ARROWS[direction]} size={16} />
             <Column flexShrink={1}>
-              <Text small bold>
-                {label}
-              </Text>
-              {words && (
-                <Text small quiet numberOfLines={1}>
-                  {words}
+              <InBar>
+                <Text small bold>
+                  {label}
                 </Text>
-              )}
+                {words && (
+                  <Text small quiet numberOfLines={1}>
+                    {words}
+                  </Text>
+                )}
+              </InBar>
             </Column>
           </Touchable>
         );

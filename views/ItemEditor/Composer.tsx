@@ -10,7 +10,7 @@ import { fieldSpec } from '@/catalog/templates';
 import type { FieldDef } from '@/catalog/types';
 import { recordInto } from '@/components/media/Recorder';
 import { runOrTell, choose, useBottomBar } from '@/components/overlay';
-import { Button, Column, IconButton, Row, Text, Touchable } from '@/components/themed';
+import { Button, Column, IconButton, InBar, Row, Text, Touchable } from '@/components/themed';
 import { RADIUS, SPACE, TOUCH } from '@/constants/theme';
 import type { EditorSession } from '@/hooks/useEditor';
 
@@ -105,9 +105,11 @@ export function Composer({
                 borderRadius={RADIUS.control}
                 onPress={onAddAnother}
               >
-                <Text small centered numberOfLines={2} maxFontSizeMultiplier={1.15}>
-                  Save and add another
-                </Text>
+                <InBar>
+                  <Text small centered numberOfLines={2}>
+                    Save and add another
+                  </Text>
+                </InBar>
               </Touchable>
             )}
           </Row>

@@ -84,7 +84,7 @@ export const FieldHeading = memo(function FieldHeading(props: HeadingProps): Rea
   ];
   return (
     <Row minHeight={TOUCH} alignItems="flex-end" gap={0}>
-      <Text small quiet flex={1} paddingBottom={SPACE.hair + 2}>
+      <Text small quiet flex={1} paddingTop={SPACE.gap} paddingBottom={SPACE.hair + 2}>
         {field.name + remarks.filter(Boolean).join('')}
       </Text>
       {isAdded && <Remove {...props} />}
