@@ -63,7 +63,7 @@ test('40 figures that a search finds are put in Box 3, a new detail, within 8 ta
   await finger.tap(app.button('Add a detail'), app.button('Stored in'));
   await finger.type('Stored in', 'Box 3');
   await finger.tap(app.button('Apply to 40 items'));
-  await expect(app.byTestId('notice')).toContainText('Set Stored in on 40 items');
+  await expect(app.byTestId('notice')).toContainText('Set “Stored in” on 40 items');
   expect(finger.taps).toBeLessThanOrEqual(MOST_TAPS);
 
   await page.reload();
@@ -87,7 +87,7 @@ test('a series is mended on 25 figures that a filter finds within 8 taps, and un
   await finger.type('Series', 'Marvel');
   await expect(app.text('25 items will change. 25 hold another value now.')).toBeVisible();
   await finger.tap(app.button('Apply to 25 items'));
-  await expect(app.byTestId('notice')).toContainText('Set Series on 25 items');
+  await expect(app.byTestId('notice')).toContainText('Set “Series” on 25 items');
   expect(finger.taps).toBeLessThanOrEqual(MOST_TAPS);
 
   await app.fill({ Search: 'marvel' });

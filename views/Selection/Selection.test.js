@@ -63,7 +63,7 @@ describe('Set field', () => {
     expect(screen.getByText('2 items will change. 1 holds another value now.')).toBeTruthy();
     await tap('Apply to 2 items');
     expect(await valuesIn('Series')).toEqual(['Marvel', 'Marvel', 'Marvel']);
-    expect(notice()).toContain('Set Series on 2 items');
+    expect(notice()).toContain('Set “Series” on 2 items');
     expect(maybeControl('Set field')).toBeNull();
     await tap('Undo');
     expect(await valuesIn('Series')).toEqual(['Space', 'Marvel', undefined]);

@@ -8,7 +8,6 @@ import { Button, Chip, Row } from '@/components/themed';
 import { newId } from '@/device/crypto';
 import type { Chosen } from '@/hooks/useBulkWrites';
 import { Refusal } from '@/utils/errors';
-import { counted } from '@/utils/words';
 
 import { askForDetail } from '../ItemEditor/askForDetail';
 import { SettingForm, type FieldSet } from './SettingForm';
@@ -38,12 +37,7 @@ export function SetFieldSheet({
   }
 
   return (
-    <Sheet
-      title={`Set field on ${counted(chosen.seqs.length, 'item')}`}
-      closeLabel="Cancel"
-      isPinned={Boolean(field)}
-      onClose={onClose}
-    >
+    <Sheet title="Set field" closeLabel="Cancel" isPinned={Boolean(field)} onClose={onClose}>
       <Row wrap role="radiogroup" aria-label="Field">
         {/* The others make way, so that the input and Apply fit above the keyboard. */}
         {(field ? [field] : fields.filter((one) => !holdsFiles(one))).map((one) => (

@@ -83,7 +83,10 @@ export function SettingForm({ chosen, field: given, onDone }: SettingFormProps):
       setField(chosen, field, setting, job),
     );
     const verb = mode === 'Clear' ? 'Cleared' : mode === 'Set' ? 'Set' : 'Changed';
-    await onDone({ message: `${verb} ${field.name} on ${counted(undo.itemCount, 'item')}`, undo });
+    await onDone({
+      message: `${verb} “${field.name}” on ${counted(undo.itemCount, 'item')}`,
+      undo,
+    });
   });
 
   function addOption(typed: string): void {
