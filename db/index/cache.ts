@@ -2,11 +2,14 @@
 
 /** Each row costs about 20 bytes with its share of keys and ranks. */
 const MOST_ROWS = 3_000_000;
+/** What is in use stays whatever its size, or each keystroke of a search would read it all again. */
+const IN_USE_MS = 60_000;
 
 interface Entry {
   collectionId: string;
   value: unknown;
   rows: number;
+  usedAt: number;
 }
 
 /** Least recently used first. */
@@ -30,17 +33,21 @@ function drop(key: string): void {
 export function recall<T>(collectionId: string, name: string): T | undefined {
   const key = keyOf(collectionId, name);
   const entry = entries.get(key);
-  if (entry && entries.delete(key)) entries.set(key, entry);
-  return entry?.value as T | undefined;
+  if (!entry) return undefined;
+  entry.usedAt = performance.now();
+  entries.delete(key);
+  entries.set(key, entry);
+  return entry.value as T;
 }
 
 export function remember(collectionId: string, name: string, value: unknown, rows: number): void {
   drop(keyOf(collectionId, name));
-  for (const oldest of entries.keys()) {
-    if (heldRows + rows <= MOST_ROWS) break;
-    drop(oldest);
+  const usedAt = performance.now();
+  for (const [key, oldest] of entries) {
+    if (heldRows + rows <= MOST_ROWS || usedAt - oldest.usedAt < IN_USE_MS) break;
+    drop(key);
   }
-  entries.set(keyOf(collectionId, name), { collectionId, value, rows });
+  entries.set(keyOf(collectionId, name), { collectionId, value, rows, usedAt });
   heldRows += rows;
 }
 
