@@ -1,5 +1,5 @@
 // Gives the browser the streams that phones have. zip.js makes ten for each file, and with Chromium's
-// own a restore takes over twice as long.
+// own a restore takes about twice as long.
 import 'expo/virtual/streams';
 
 // Hermes has neither, and these can be piped only into the browser's own streams.
