@@ -1,4 +1,5 @@
-import { forgetIndexes, recall, remember } from './cache';
+import { EXTENT, MEMBERS, forgetIndexes, recall, remember } from './cache';
+import { readExtent, readMemberRuns } from './read';
 
 const LONG_NOTES = 2_000_000;
 const ANSWERS = [
@@ -26,4 +27,14 @@ test('once idle, the indexes unused for longest make room, and no more of them t
   recall('shelf', 'words:name');
   remember('wishlist', 'words:name', 'index', 100);
   expect(held()).toEqual([ANSWERS[0], ANSWERS[2], ANSWERS[3]]);
+});
+
+test.each([
+  [EXTENT, readExtent],
+  [MEMBERS, readMemberRuns],
+])('after a pause, reading the %s that is kept drops no words', async (name, read) => {
+  remember('shelf', name, [1, 1], 0);
+  jest.advanceTimersByTime(10 * 60_000);
+  expect(await read(null, 'shelf')).toEqual([1, 1]);
+  expect(held()).toEqual(ANSWERS);
 });

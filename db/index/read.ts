@@ -63,9 +63,9 @@ const MEMBER_RUNS = `
 
 /** A collection's rows, in no order. Items are mostly added one after another, so this is short. */
 export async function readMemberRuns(sql: Sql, collectionId: string): Promise<RowRuns> {
-  const runs =
-    recall<RowRuns>(collectionId, MEMBERS) ??
-    numbersIn(await sql.text(MEMBER_RUNS, [collectionId, MEMBER_INDEX]));
+  const known = recall<RowRuns>(collectionId, MEMBERS);
+  if (known) return known;
+  const runs = numbersIn(await sql.text(MEMBER_RUNS, [collectionId, MEMBER_INDEX]));
   remember(collectionId, MEMBERS, runs, runs.length);
   return runs;
 }
@@ -75,13 +75,13 @@ export async function readExtent(
   sql: Sql,
   collectionId: string,
 ): Promise<[total: number, lastSeq: number]> {
-  const extent =
-    recall<[number, number]>(collectionId, EXTENT) ??
-    (await sql.json<[number, number]>(
-      `SELECT json_array(total(rowCount), coalesce((SELECT seq FROM sqlite_sequence WHERE name = 'items'), 0))
+  const known = recall<[number, number]>(collectionId, EXTENT);
+  if (known) return known;
+  const extent = await sql.json<[number, number]>(
+    `SELECT json_array(total(rowCount), coalesce((SELECT seq FROM sqlite_sequence WHERE name = 'items'), 0))
        FROM indexPages WHERE indexId = ${INDEX_ID}`,
-      [collectionId, MEMBER_INDEX],
-    ));
+    [collectionId, MEMBER_INDEX],
+  );
   remember(collectionId, EXTENT, extent, 0);
   return extent;
 }
