@@ -1,8 +1,8 @@
 // No browser has the phone's text size, so these check what the screens ask of the phone's layout.
 import { screen } from '@testing-library/react-native';
-import { Dimensions, StyleSheet } from 'react-native';
+import { Dimensions, Platform, StyleSheet } from 'react-native';
 
-import { control, openShelf, select, tap, type } from '@/testing/ui/app';
+import { control, openItem, openShelf, select, tap, type } from '@/testing/ui/app';
 
 const USUAL = Dimensions.get('window');
 const WIDTH = 390;
@@ -35,6 +35,24 @@ test('the editor’s bars keep room for all their words, and its fields grow fre
   for (const words of ['Cancel', 'New item', 'Save', 'Save and add another'])
     expect(mostScaleOf(words)).toBeLessThanOrEqual(1.2);
   for (const words of ['Series', 'Camera']) expect(mostScaleOf(words)).toBe(Infinity);
+});
+
+test('the bar under a stored item keeps Add a detail on one line', async () => {
+  await openWithText(2);
+  await openItem('Rex');
+  await tap('Edit');
+  expect(mostScaleOf('Add a detail')).toBeLessThanOrEqual(1.2);
+});
+
+test.each([
+  [1, 21],
+  [2, 25.2],
+])('with text at %s times its size, a line in a bar is %s high', async (fontScale, height) => {
+  await openWithText(fontScale);
+  await tap('Add item');
+  // Android limits the size of the letters, and not the height of their lines.
+  const scale = Platform.OS === 'android' ? fontScale : Math.min(fontScale, mostScaleOf('Save'));
+  expect(styleOf(screen.getByText('Save')).lineHeight * scale).toBeCloseTo(height, 0);
 });
 
 test('Camera starts as wide as its word, so that it wraps whole', async () => {

@@ -1,4 +1,5 @@
 import { createContext, useContext, type ReactNode } from 'react';
+import { PixelRatio, Platform } from 'react-native';
 import { Text as TamaguiText, styled, type GetProps } from 'tamagui';
 
 import { FONT_SIZE, LINE_HEIGHT } from '@/constants/theme';
@@ -21,8 +22,22 @@ const StyledText = styled(TamaguiText, {
   } as const,
 });
 
-export function Text(props: GetProps<typeof StyledText>): ReactNode {
-  return <StyledText maxFontSizeMultiplier={useContext(MostScale)} {...props} />;
+/** Android limits the size of the letters, but scales the height of their lines in full. */
+function lineHeightWithin(mostScale: number | undefined): number {
+  if (!mostScale || Platform.OS !== 'android') return LINE_HEIGHT;
+  return LINE_HEIGHT * Math.min(1, mostScale / PixelRatio.getFontScale());
+}
+
+export function Text({ maxFontSizeMultiplier, ...rest }: GetProps<typeof StyledText>): ReactNode {
+  const inherited = useContext(MostScale);
+  const mostScale = maxFontSizeMultiplier ?? inherited;
+  return (
+    <StyledText
+      maxFontSizeMultiplier={mostScale}
+      lineHeight={lineHeightWithin(mostScale)}
+      {...rest}
+    />
+  );
 }
 
 /** A bar can neither wrap nor scroll, so its words follow the phone's text size only a little. */

@@ -84,34 +84,34 @@ export function Composer({
             onPress={() => fill('audio', (field) => recordInto(attachments, field))}
           />
           <Row flex={1} justifyContent="flex-end">
-            {isCramped ? (
-              <IconButton label="Add a detail" icon="add" tone="action" onPress={addDetail} />
-            ) : (
-              <Button
-                small={Boolean(onAddAnother)}
-                label={onAddAnother ? 'Detail' : 'Add a detail'}
-                aria-label="Add a detail"
-                icon="add"
-                onPress={addDetail}
-              />
-            )}
-            {onAddAnother && (
-              <Touchable
-                centered
-                tone="confirm"
-                aria-label="Save and add another"
-                flexShrink={1}
-                paddingHorizontal={SPACE.gap}
-                borderRadius={RADIUS.control}
-                onPress={onAddAnother}
-              >
-                <InBar>
+            <InBar>
+              {isCramped ? (
+                <IconButton label="Add a detail" icon="add" tone="action" onPress={addDetail} />
+              ) : (
+                <Button
+                  small={Boolean(onAddAnother)}
+                  label={onAddAnother ? 'Detail' : 'Add a detail'}
+                  aria-label="Add a detail"
+                  icon="add"
+                  onPress={addDetail}
+                />
+              )}
+              {onAddAnother && (
+                <Touchable
+                  centered
+                  tone="confirm"
+                  aria-label="Save and add another"
+                  flexShrink={1}
+                  paddingHorizontal={SPACE.gap}
+                  borderRadius={RADIUS.control}
+                  onPress={onAddAnother}
+                >
                   <Text small centered numberOfLines={2}>
                     Save and add another
                   </Text>
-                </InBar>
-              </Touchable>
-            )}
+                </Touchable>
+              )}
+            </InBar>
           </Row>
         </Row>
       </Column>
