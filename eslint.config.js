@@ -31,6 +31,7 @@ function importRules(layer, index) {
   if (SCREEN_LAYERS.includes(layer)) {
     patterns.push({
       regex: folder('(services|db)'),
+      allowTypeImports: true,
       message: 'Screens reach data through hooks/.',
     });
   }

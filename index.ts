@@ -1,5 +1,5 @@
 // First, since zip.js extends the stream classes that it finds as it loads.
-import '@/device/installStreams';
+import '@/device/files/installStreams';
 
 import { registerRootComponent } from 'expo';
 

@@ -16,26 +16,55 @@ const UNCOMPILED_PACKAGES = [
   'hucre',
 ];
 
-// Slow, and they reach no code that differs between the two platforms.
-const RUN_ONCE = ['<rootDir>/services/(faults|model).test.js'];
+const RULES = ['<rootDir>/(catalog|constants|utils)/**/*.test.js'];
 
-function project(platform, skipped = []) {
+// Whatever reaches the phone's files, pickers, keyboard, gestures or Back button.
+const PLATFORM_MATTERS = [
+  '<rootDir>/(app|device|components)/**/*.test.js',
+  '<rootDir>/views/(ItemEditor|Lock|Map|Settings)/**/*.test.js',
+  '<rootDir>/services/backup/(backUp|roundTrip).test.js',
+  '<rootDir>/services/editor/attachments.test.js',
+  '<rootDir>/services/export/exportPdf.test.js',
+  '<rootDir>/services/importing/storing.test.js',
+  '<rootDir>/testing/fixtures/*.test.js',
+];
+
+const ALIAS = { '^@/(.*)$': '<rootDir>/$1' };
+const modulePathIgnorePatterns = ['<rootDir>/(dist|dist-native|ios|android)/'];
+
+const rules = {
+  displayName: 'rules',
+  testMatch: RULES,
+  moduleNameMapper: ALIAS,
+  modulePathIgnorePatterns,
+  transformIgnorePatterns: ['/node_modules/(?!hucre)'],
+  transform: { '\.m?[jt]sx?$': 'babel-jest' },
+};
+
+function phone(platform, testMatch) {
   const { watchPlugins, passWithNoTests, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   return {
     ...preset,
     displayName: platform,
+    testMatch,
     resolver: 'react-native-reanimated/jest/resolver',
-    moduleNameMapper: { ...preset.moduleNameMapper, '^@/(.*)$': '<rootDir>/$1' },
+    moduleNameMapper: { ...preset.moduleNameMapper, ...ALIAS },
     // Tamagui ships .mjs files.
-    transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transform: { ...preset.transform, '\.mjs$': preset.transform['\.[jt]sx?$'] },
     transformIgnorePatterns: [
       `/node_modules/(?!(${UNCOMPILED_PACKAGES.join('|')}))`,
       ...preset.transformIgnorePatterns.slice(1),
     ],
-    testPathIgnorePatterns: ['/node_modules/', '<rootDir>/(e2e|bench)/', ...skipped],
-    modulePathIgnorePatterns: ['<rootDir>/(dist|dist-native|ios|android)/'],
+    modulePathIgnorePatterns,
     setupFilesAfterEnv: ['<rootDir>/testing/setup.js', '<rootDir>/testing/ui/setup.js'],
   };
 }
 
-module.exports = { projects: [project('ios'), project('android', RUN_ONCE)], testTimeout: 60_000 };
+module.exports = {
+  projects: [
+    rules,
+    phone('ios', ['**/*.test.js', ...RULES.map((pattern) => `!${pattern}`)]),
+    phone('android', PLATFORM_MATTERS),
+  ],
+  testTimeout: 60_000,
+};

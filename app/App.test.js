@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import Papa from 'papaparse';
 
-import { FIGURE_DEFAULT, fieldSpec } from '@/catalog/templates';
+import { FIGURE_DEFAULT, fieldSpec } from '@/catalog/template/templates';
 import { loadItem } from '@/services/items';
 import { replacePin } from '@/services/pin';
 import { launch, listedRows, listedTitles, valuesOf } from '@/testing/catalog';

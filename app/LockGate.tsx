@@ -4,7 +4,7 @@ import { Keyboard } from 'react-native';
 
 import { OverlayHost } from '@/components/overlay/OverlayHost';
 import { Column } from '@/components/themed';
-import { Veil } from '@/device/Veil';
+import { Veil } from '@/device/privacy/Veil';
 import { useAppLock } from '@/hooks/useAppLock';
 import { wipe, type Ready } from '@/hooks/useBoot';
 import { LockView } from '@/views/Lock/LockView';

@@ -6,7 +6,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { Appearance, Platform } from 'react-native';
 
-import { fieldSpec } from '@/catalog/templates';
+import { fieldSpec } from '@/catalog/template/templates';
 import { viewsOf } from '@/components/fields';
 import { listCollections } from '@/services/collections';
 import { replacePin } from '@/services/pin';

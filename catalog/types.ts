@@ -66,11 +66,29 @@ export type Direction = 'asc' | 'desc';
 export type ViewMode = 'list' | 'grid' | 'table';
 export type MediaKind = 'photo' | 'video' | 'sketch' | 'audio';
 
-export type Role = 'title' | 'series' | 'boxNumber' | 'boxCode' | 'paid' | 'value' | 'quantity';
+export type Role =
+  | 'title'
+  | 'series'
+  | 'boxNumber'
+  | 'boxCode'
+  | 'paid'
+  | 'value'
+  | 'quantity'
+  | 'condition'
+  | 'boughtOn'
+  | 'variant'
+  | 'barcode'
+  | 'lentTo'
+  | 'soldFor'
+  | 'soldOn';
+
+/** Only the items of an owned collection count as owned, or as worth. */
+export type CollectionKind = 'owned' | 'wishlist' | 'sold' | 'checklist';
 
 export interface Collection {
   id: string;
   name: string;
+  kind: CollectionKind;
   coverMediaId: string | null;
   createdAt: string;
   updatedAt: string;
@@ -90,6 +108,8 @@ export interface FieldDef {
   /** In the order of the options. It may be shorter. */
   optionColors: (TintName | null)[];
   chooseOne: boolean;
+  /** Otherwise choices sort in the order of their options. */
+  sortsAlphabetically: boolean;
   min: number;
   max: number;
   step: number;
@@ -113,6 +133,21 @@ export interface Item {
   updatedAt: string;
 }
 
+/** One line drawn on a photo. Its points and width are fractions of the photo's width. */
+export interface MarkStroke {
+  /** x and y in turn. */
+  points: number[];
+  width: number;
+  /** Null for the eraser. */
+  color: string | null;
+}
+
+/** Kept apart from the photo's pixels, so that they can be hidden or removed. */
+export interface Marks {
+  strokes: MarkStroke[];
+  isHidden: boolean;
+}
+
 export interface Media {
   id: string;
   itemId: string;
@@ -127,6 +162,7 @@ export interface Media {
   durationMs: number | null;
   /** A picture's caption, or a voice note's name. */
   caption: string | null;
+  marks: Marks | null;
   createdAt: string;
 }
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { CalendarInput, type CalendarInputProps } from '@/device/CalendarInput';
+import { CalendarInput, type CalendarInputProps } from '@/device/input/CalendarInput';
 
 import { IconButton, Row, useInputStyle, usePalette } from './themed';
 

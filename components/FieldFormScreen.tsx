@@ -9,12 +9,12 @@ import {
   toFieldForm,
   type FieldEdit,
   type FieldForm,
-} from '@/catalog/fieldForm';
+} from '@/catalog/template/fieldForm';
 import { rulesOf } from '@/catalog/fields';
-import { fieldWithRole, rolesFor } from '@/catalog/roles';
-import { fieldSpec, type FieldSpec } from '@/catalog/templates';
+import { fieldWithRole, rolesFor } from '@/catalog/template/roles';
+import { fieldSpec, type FieldSpec } from '@/catalog/template/templates';
 import { SPACE } from '@/constants/theme';
-import { deviceCurrency, deviceLocale } from '@/device/locale';
+import { deviceCurrency, deviceLocale } from '@/device/system/locale';
 import { useSubmit } from '@/hooks/useSubmit';
 
 import { RoleChoice } from './fieldForm/RoleChoice';

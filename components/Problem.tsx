@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 
 import { RADIUS, SPACE } from '@/constants/theme';
-import { openAppSettings } from '@/device/appSettings';
-import { PermissionDenied } from '@/device/permissions';
+import { openAppSettings } from '@/device/system/appSettings';
+import { PermissionDenied } from '@/device/system/permissions';
 import { describeError } from '@/utils/errors';
 
 import { Button, Column, Text } from './themed';

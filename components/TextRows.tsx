@@ -1,8 +1,8 @@
 import { memo, useCallback, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 
-import type { OptionRow } from '@/catalog/fieldForm';
+import type { OptionRow } from '@/catalog/template/fieldForm';
 import { SPACE } from '@/constants/theme';
-import { newId } from '@/device/crypto';
+import { newId } from '@/device/privacy/crypto';
 
 import { ReorderList } from './ReorderList';
 import { Button, Column, ErrorText, IconButton, Row, TextField } from './themed';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { tick } from '@/device/haptics';
+import { tick } from '@/device/input/haptics';
 
 export interface Dragging {
   lift(): void;

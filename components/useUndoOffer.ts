@@ -1,8 +1,8 @@
 // The one way to offer Undo: a notice that lasts as long as the offer, and ends it when it goes.
 import type { Routes } from '@/constants/routes';
-import { CATALOG, useRefresh } from '@/hooks/queryClient';
-import type { Undo } from '@/hooks/useBulkWrites';
+import { useRefresh } from '@/hooks/queryClient';
 import { endSelection } from '@/hooks/useSelection';
+import type { Undo } from '@/services/undo';
 import { Cancelled } from '@/utils/errors';
 
 import { showNotice } from './overlay';
@@ -40,7 +40,7 @@ export function useUndoOffer(): (message: string, undo: Undo) => void {
         throw error;
       }
       leaveStrandedScreens();
-      await refresh(CATALOG);
+      await refresh();
     }
 
     function offer(): void {

@@ -1,5 +1,5 @@
-import type { Amounts, Numbers } from '@/catalog/amounts';
-import { fieldWithRole } from '@/catalog/roles';
+import type { Amounts, Numbers } from '@/catalog/totals/amounts';
+import { fieldWithRole } from '@/catalog/template/roles';
 import type { FieldDef } from '@/catalog/types';
 
 import type { Sql } from './connection';

@@ -1,5 +1,5 @@
 // What a write asks for, and what it leaves behind.
-import type { Draft } from '@/catalog/drafts';
+import type { Draft } from '@/catalog/editor/drafts';
 import type { ItemRecord, Template } from '@/catalog/types';
 import type { Job } from '@/utils/job';
 

@@ -1,13 +1,14 @@
 // The one write path. It owns rows, derived tables, media records, covers and dates.
 import { chunk } from 'es-toolkit';
 
-import { keyOfDraft, type Draft } from '@/catalog/drafts';
-import { filesOf } from '@/catalog/items';
+import { keyOfDraft, type Draft } from '@/catalog/editor/drafts';
+import { filesOf } from '@/catalog/item/items';
 import type { Template } from '@/catalog/types';
 import { advance, giveWay, type Job } from '@/utils/job';
 import { nowIso } from '@/utils/time';
 
 import type { Applied, Batch, Change, ItemChange } from './batch';
+import { noteChanged } from './changedSubjects';
 import type { Sql } from './connection';
 import { readDrafts, removeDraft, storeDraft } from './drafts';
 import { forgetIndexes } from './index/cache';
@@ -170,6 +171,7 @@ class BatchWriter {
 
   private async countChanges(): Promise<void> {
     if (this.batch.keepsDates || !this.changedItems) return;
+    noteChanged('settings');
     await this.sql.run(
       `INSERT INTO settings VALUES ('changesSinceBackup', ?)
        ON CONFLICT DO UPDATE SET value = value + excluded.value`,

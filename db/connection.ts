@@ -1,5 +1,5 @@
 // One SQLite connection behind one queue: no query ever runs inside another job's transaction.
-import { deleteSqlite, openSqlite, type Sqlite } from '@/device/sqlite';
+import { deleteSqlite, openSqlite, type Sqlite } from '@/device/database/sqlite';
 import { Refusal, isDamage } from '@/utils/errors';
 import { oneAtATime } from '@/utils/queue';
 

@@ -1,5 +1,6 @@
-import { hasChanges, keyOfDraft, type Draft } from '@/catalog/drafts';
+import { hasChanges, keyOfDraft, type Draft } from '@/catalog/editor/drafts';
 
+import { noteChanged } from './changedSubjects';
 import type { Sql } from './connection';
 
 export function readStoredDraft(sql: Sql, key: string): Promise<Draft | null> {
@@ -17,6 +18,7 @@ export function readDrafts(sql: Sql, collectionId?: string): Promise<Draft[]> {
 /** A draft that holds nothing and awaits no picture is removed. */
 export function storeDraft(sql: Sql, draft: Draft): Promise<void> {
   if (!hasChanges(draft) && !draft.pickingFor) return removeDraft(sql, keyOfDraft(draft));
+  noteChanged('drafts', 'collections');
   return sql.run('INSERT OR REPLACE INTO drafts VALUES (?, ?, ?)', [
     keyOfDraft(draft),
     draft.collectionId,
@@ -25,5 +27,6 @@ export function storeDraft(sql: Sql, draft: Draft): Promise<void> {
 }
 
 export function removeDraft(sql: Sql, key: string): Promise<void> {
+  noteChanged('drafts', 'collections');
   return sql.run('DELETE FROM drafts WHERE key = ?', [key]);
 }

@@ -1,7 +1,7 @@
 // The items table. Only the write path, db/changes.ts, changes it.
 import { groupBy } from 'es-toolkit';
 
-import type { MediaFiles } from '@/catalog/items';
+import type { MediaFiles } from '@/catalog/item/items';
 import type { FieldDef, Item, ItemRecord, Value } from '@/catalog/types';
 import { advance, giveWay, type Job } from '@/utils/job';
 

@@ -2,15 +2,15 @@
 import { rulesOf } from '@/catalog/fields';
 import { optionMark } from '@/catalog/fields/choices';
 import type { SortKey } from '@/catalog/fields/rules';
-import type { FieldFilter } from '@/catalog/filters';
+import type { FieldFilter } from '@/catalog/finding/filters';
 import { CAPTION_INDEX, isSearched, orderIndex, wordIndex } from '@/catalog/index/entries';
 import { rowsIn, spanBetween, type KeyList } from '@/catalog/index/keyList';
 import type { Sieve } from '@/catalog/index/sieve';
 import { admitWordsContaining, joinAsSpaced, joinsSpelling } from '@/catalog/index/wordMatching';
-import { phraseTerm, searchTerms, type Term, type TextTerm } from '@/catalog/search';
+import { phraseTerm, searchTerms, type Term, type TextTerm } from '@/catalog/finding/search';
 import type { FieldDef, Template } from '@/catalog/types';
-import type { Order } from '@/catalog/views';
-import { deviceLocale } from '@/device/locale';
+import type { Order } from '@/catalog/order/views';
+import { deviceLocale } from '@/device/system/locale';
 
 import type { Sql } from './connection';
 import { readIndex, readIndexRows, readIndexes, readJoined } from './index/read';

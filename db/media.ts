@@ -9,21 +9,25 @@ import { IN_LIST, recordTable } from './records';
 // The collection id is kept beside each record so that a cover is found without a scan.
 export type PlacedMedia = Media & { collectionId: string };
 
-const media = recordTable<PlacedMedia>('media', [
-  'id',
-  'itemId',
-  'collectionId',
-  'kind',
-  'localUri',
-  'thumbUri',
-  'mime',
-  'bytes',
-  'width',
-  'height',
-  'durationMs',
-  'caption',
-  'createdAt',
-]);
+const media = recordTable<PlacedMedia>(
+  'media',
+  [
+    'id',
+    'itemId',
+    'collectionId',
+    'kind',
+    'localUri',
+    'thumbUri',
+    'mime',
+    'bytes',
+    'width',
+    'height',
+    'durationMs',
+    'caption',
+    'createdAt',
+  ],
+  ['marks'],
+);
 
 export async function readMediaOfItems(sql: Sql, itemIds: string[]): Promise<Media[]> {
   const records = await media.select(sql, `WHERE itemId ${IN_LIST}`, [JSON.stringify(itemIds)]);

@@ -1,13 +1,13 @@
 // A collection's full order and its groups, kept between keystrokes until the data or the sort changes.
 import { displayValue, rulesOf } from '@/catalog/fields';
-import { bandsOf, emptiesLabel, type Group } from '@/catalog/groups';
+import { bandsOf, emptiesLabel, type Group } from '@/catalog/order/groups';
 import { MEMBER_INDEX, orderIndex, sortIndex } from '@/catalog/index/entries';
 import { rekeyed, startsOf, type KeyList } from '@/catalog/index/keyList';
 import { orderBy, withEmptiesLast, type RankedLevel } from '@/catalog/index/ranking';
-import { sortLevels, type SortLevel } from '@/catalog/sorting';
+import { sortLevels, type SortLevel } from '@/catalog/order/sorting';
 import type { FieldDef, Template } from '@/catalog/types';
-import type { Order } from '@/catalog/views';
-import { deviceLocale } from '@/device/locale';
+import type { Order } from '@/catalog/order/views';
+import { deviceLocale } from '@/device/system/locale';
 
 import type { Sql } from './connection';
 import { LATEST_ORDER, recall, remember } from './index/cache';

@@ -6,7 +6,7 @@ import { IN_LIST } from './records';
 
 export type PlacedItem = [itemId: string, title: string | null, place: Place];
 
-/** Only what a pin needs: reading whole items would take several times as long. */
+/** Only what a marker needs: reading whole items would take several times as long. */
 export async function readPlaces(
   sql: Sql,
   field: FieldDef,

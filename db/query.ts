@@ -1,7 +1,7 @@
 // Combines sort, search and filters into a list of row numbers, with its groups.
-import type { Amounts } from '@/catalog/amounts';
-import { activeFilters, type Filters } from '@/catalog/filters';
-import type { Group } from '@/catalog/groups';
+import type { Amounts } from '@/catalog/totals/amounts';
+import { activeFilters, type Filters } from '@/catalog/finding/filters';
+import type { Group } from '@/catalog/order/groups';
 import { Sieve } from '@/catalog/index/sieve';
 import type { Template } from '@/catalog/types';
 

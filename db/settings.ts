@@ -1,5 +1,6 @@
-import type { Attempts } from '@/catalog/pinRules';
+import type { Attempts } from '@/catalog/lock/pinRules';
 
+import { noteChanged } from './changedSubjects';
 import type { Sql } from './connection';
 
 export interface PinRecord {
@@ -39,6 +40,7 @@ export function writeSetting<N extends SettingName>(
   name: N,
   value: Settings[N] | null,
 ): Promise<void> {
+  noteChanged('settings');
   return value === null
     ? sql.run('DELETE FROM settings WHERE name = ?', [name])
     : sql.run('INSERT OR REPLACE INTO settings VALUES (?, ?)', [name, JSON.stringify(value)]);

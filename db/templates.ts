@@ -2,6 +2,7 @@
 import type { Collection, FieldDef, Template } from '@/catalog/types';
 import { Refusal } from '@/utils/errors';
 
+import { noteChanged } from './changedSubjects';
 import type { Sql } from './connection';
 import { IN_LIST, recordTable } from './records';
 
@@ -14,6 +15,7 @@ export interface CollectionOverview extends Collection {
 const collections = recordTable<Collection>('collections', [
   'id',
   'name',
+  'kind',
   'coverMediaId',
   'createdAt',
   'updatedAt',
@@ -29,6 +31,7 @@ const fields = recordTable<FieldDef>(
     'options',
     'optionColors',
     'chooseOne',
+    'sortsAlphabetically',
     'min',
     'max',
     'step',
@@ -36,9 +39,9 @@ const fields = recordTable<FieldDef>(
   ],
 );
 
-const TEMPLATE = `json_object('collection', json_object(${collections.properties}), 'fields', (
+const TEMPLATE = `json_object('collection', json_object(${collections.properties}), 'fields', json((
   SELECT json_group_array(json_object(${fields.properties}))
-  FROM (SELECT * FROM fields WHERE collectionId = collections.id ORDER BY "order") AS fields))`;
+  FROM (SELECT * FROM fields WHERE collectionId = collections.id ORDER BY "order") AS fields)))`;
 
 export async function findTemplate(sql: Sql, collectionId: string): Promise<Template | undefined> {
   return (
@@ -81,6 +84,7 @@ export function readOverviews(sql: Sql): Promise<CollectionOverview[]> {
 }
 
 export async function writeTemplate(sql: Sql, template: Template): Promise<void> {
+  noteChanged('template', 'collections', 'items');
   await collections.put(sql, [template.collection]);
   await fields.put(sql, template.fields);
   await sql.run(`DELETE FROM fields WHERE collectionId = ? AND id NOT ${IN_LIST}`, [
@@ -105,5 +109,6 @@ export function settleCollection(
 
 /** Everything that belongs to the collection follows by cascade. */
 export function removeCollection(sql: Sql, collectionId: string): Promise<void> {
+  noteChanged('template', 'collections', 'items', 'drafts');
   return sql.run('DELETE FROM collections WHERE id = ?', [collectionId]);
 }

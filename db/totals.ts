@@ -1,11 +1,11 @@
 // Reads what the figures and charts of some rows are made from.
-import type { Amounts } from '@/catalog/amounts';
-import { barsOf, type Bar, type Listed, type Measure } from '@/catalog/charts';
-import type { Filter, KeyRange } from '@/catalog/filters';
+import type { Amounts } from '@/catalog/totals/amounts';
+import { barsOf, type Bar, type Listed, type Measure } from '@/catalog/totals/charts';
+import type { Filter, KeyRange } from '@/catalog/finding/filters';
 import { startsOf } from '@/catalog/index/keyList';
 import { Sieve } from '@/catalog/index/sieve';
-import { sortLevels } from '@/catalog/sorting';
-import { figuresOf, moneyFieldsOf, type Figures } from '@/catalog/totals';
+import { sortLevels } from '@/catalog/order/sorting';
+import { figuresOf, moneyFieldsOf, type Figures } from '@/catalog/totals/totals';
 import type { FieldDef } from '@/catalog/types';
 
 import { readAmounts } from './amounts';

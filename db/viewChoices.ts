@@ -1,4 +1,4 @@
-import type { View } from '@/catalog/views';
+import type { View } from '@/catalog/order/views';
 
 import type { Sql } from './connection';
 

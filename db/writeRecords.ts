@@ -2,6 +2,7 @@
 import { isEqual } from 'es-toolkit';
 
 import type { Change } from './batch';
+import { noteChanged } from './changedSubjects';
 import type { Sql } from './connection';
 import { removeItems, writeItems, type StoredRecord } from './items';
 import { removeMediaRecords, writeMedia, type PlacedMedia } from './media';
@@ -23,6 +24,7 @@ export async function writeRecords(sql: Sql, changes: Change<StoredRecord>[]): P
       if (!media.some((kept) => kept.id === id)) lostMedia.push(id);
     for (const record of media) newMedia.push({ ...record, itemId: after.id, collectionId });
   }
+  noteChanged('items', 'collections');
   await removeItems(sql, removed);
   await writeItems(sql, written);
   await removeMediaRecords(sql, lostMedia);

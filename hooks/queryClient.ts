@@ -8,11 +8,9 @@ import {
 } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
+import { takeChanged, type Subject } from '@/db/changedSubjects';
 import { noteFailure } from '@/services/errorLog';
 import { Cancelled, Refusal } from '@/utils/errors';
-
-/** The first part of every query key. */
-export type Entity = 'collections' | 'template' | 'items' | 'drafts' | 'settings';
 
 // By default results reach the screen a timer later, after Save has already gone back to the list.
 notifyManager.setScheduler((notify) => void Promise.resolve().then(notify));
@@ -39,28 +37,35 @@ export function createQueryClient(): QueryClient {
   });
 }
 
-export function useRefresh(): (entities: readonly Entity[]) => Promise<unknown> {
+const latestRefresh = new WeakMap<QueryClient, Promise<unknown>>();
+
+/** A query's key starts with the subject that it reads, or with a list of them. */
+function refreshChanged(client: QueryClient): Promise<unknown> {
+  const changed = takeChanged();
+  const rereading = client.invalidateQueries({
+    predicate: ({ queryKey }) =>
+      [queryKey[0]].flat().some((one) => changed.includes(one as Subject)),
+  });
+  // An earlier refresh may have taken this caller's changes, and still be reading.
+  const refresh = Promise.all([latestRefresh.get(client), rereading]).then(() => undefined);
+  latestRefresh.set(client, refresh);
+  return refresh;
+}
+
+/** Reads again whatever has been written since the last refresh. */
+export function useRefresh(): () => Promise<unknown> {
   const client = useQueryClient();
-  return useCallback(
-    (entities) =>
-      client.invalidateQueries({
-        predicate: ({ queryKey }) => entities.includes(queryKey[0] as Entity),
-      }),
-    [client],
-  );
+  return useCallback(() => refreshChanged(client), [client]);
 }
 
 /** Resolves once what the write touched has been read again, so no stale row can be tapped. */
 export function useWrite<A extends unknown[], R>(
   write: (...args: A) => Promise<R>,
-  touches: readonly Entity[],
 ): (...args: A) => Promise<R> {
   const refresh = useRefresh();
   const { mutateAsync } = useMutation({
     mutationFn: (args: A) => write(...args),
-    onSettled: () => refresh(touches),
+    onSettled: () => refresh(),
   });
   return (...args) => mutateAsync(args);
 }
-
-export const CATALOG: readonly Entity[] = ['collections', 'template', 'items', 'drafts'];

@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
 import { AppState, Keyboard } from 'react-native';
 
-import { shouldRelock, type Moment } from '@/catalog/pinRules';
-import { thisMoment } from '@/device/clocks';
-import { withdrawOffers } from '@/device/sharing';
-import { silence } from '@/device/sound';
+import { shouldRelock, type Moment } from '@/catalog/lock/pinRules';
+import { thisMoment } from '@/device/system/clocks';
+import { withdrawOffers } from '@/device/sharing/sharing';
+import { silence } from '@/device/sound/playback';
 import { hasPin } from '@/services/pin';
 import { observable } from '@/utils/observable';
 import { until } from '@/utils/until';

@@ -4,22 +4,20 @@ import { loadBackupState, type BackupState } from '@/services/backup/backUp';
 import { restoreBackup } from '@/services/backup/restore';
 import { damagedCollections, deleteSetAside, listSetAside } from '@/services/recovery';
 
-import { CATALOG, useWrite } from './queryClient';
+import { useWrite } from './queryClient';
 import { useObservable } from './useObservable';
 import { useReloadViews } from './useView';
 
-export { backUp, type Backup } from '@/services/backup/backUp';
-export type { Restored } from '@/services/backup/restore';
+export { backUp } from '@/services/backup/backUp';
 export { packSetAside } from '@/services/recovery';
 
-/** Under 'collections', which every change to an item refreshes. */
 export function useBackupState(): UseQueryResult<BackupState> {
-  return useQuery({ queryKey: ['collections', 'backup'], queryFn: loadBackupState });
+  return useQuery({ queryKey: [['collections', 'settings'], 'backup'], queryFn: loadBackupState });
 }
 
 /** Runs one of a backup's steps that count it as kept. */
 export function useKeepBackup(): (keep: () => Promise<void>) => Promise<void> {
-  return useWrite((keep: () => Promise<void>) => keep(), ['collections']);
+  return useWrite((keep: () => Promise<void>) => keep());
 }
 
 export function useRestoreBackup(): typeof restoreBackup {
@@ -29,7 +27,7 @@ export function useRestoreBackup(): typeof restoreBackup {
     await reloadViews();
     return restored;
   };
-  return useWrite(restore, CATALOG);
+  return useWrite(restore);
 }
 
 export function useDamagedCollections(): string[] {
@@ -41,5 +39,5 @@ export function useSetAside(): { count: number; remove: typeof deleteSetAside } 
     queryKey: ['settings', 'setAside'],
     queryFn: async () => (await listSetAside()).length,
   });
-  return { count, remove: useWrite(deleteSetAside, ['settings']) };
+  return { count, remove: useWrite(deleteSetAside) };
 }

@@ -1,7 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useId } from 'react';
 
-import type { Forecast } from '@/catalog/bulk/passage';
+import type { Forecast } from '@/catalog/bulk/movePlan';
 import type { Holdings } from '@/catalog/bulk/setting';
 import type { FieldDef } from '@/catalog/types';
 import type { Chosen } from '@/services/bulk/chosen';
@@ -10,10 +10,8 @@ import { loadHoldings } from '@/services/bulk/setting';
 
 // These refresh nothing by themselves: a screen may have to leave before its item does.
 export { deleteItems } from '@/services/bulk/deleting';
-export { copyItems, moveItems, type Destination, type Moved } from '@/services/bulk/moving';
+export { copyItems, moveItems } from '@/services/bulk/moving';
 export { setField } from '@/services/bulk/setting';
-export type { Undo } from '@/services/undo';
-export type { Chosen };
 
 // The chosen rows stay the same while a sheet is open, and are too many to be part of a key.
 

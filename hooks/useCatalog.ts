@@ -4,9 +4,7 @@ import type { Template } from '@/catalog/types';
 import * as collections from '@/services/collections';
 import { discardDraft } from '@/services/editor/saveDraft';
 
-import { CATALOG, useWrite } from './queryClient';
-
-export type { CollectionOverview, DraftSummary } from '@/services/collections';
+import { useWrite } from './queryClient';
 
 export function useOverviews(): UseQueryResult<collections.CollectionOverview[]> {
   return useQuery({ queryKey: ['collections'], queryFn: collections.listCollections });
@@ -28,12 +26,12 @@ export function useDrafts(collectionId: string): UseQueryResult<collections.Draf
 
 export function useCollectionWrites() {
   return {
-    create: useWrite(collections.startCollection, ['collections', 'template']),
-    duplicateTemplate: useWrite(collections.duplicateTemplate, ['collections', 'template']),
-    rename: useWrite(collections.renameCollection, ['collections', 'template']),
-    chooseCover: useWrite(collections.chooseCover, ['collections', 'template']),
-    remove: useWrite(collections.eraseCollection, CATALOG),
-    discardDraft: useWrite(discardDraft, ['collections', 'drafts']),
+    create: useWrite(collections.startCollection),
+    duplicateTemplate: useWrite(collections.duplicateTemplate),
+    rename: useWrite(collections.renameCollection),
+    chooseCover: useWrite(collections.chooseCover),
+    remove: useWrite(collections.eraseCollection),
+    discardDraft: useWrite(discardDraft),
   };
 }
 

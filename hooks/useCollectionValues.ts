@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 
-import type { MoneyTotal } from '@/catalog/totals';
-import { listCollectionValues } from '@/services/collectionValues';
+import type { MoneyTotal } from '@/catalog/totals/totals';
+import { listCollectionValues } from '@/services/totals/collectionValues';
 
 /** By collection, for those with an amount. */
 export function useCollectionValues(): Record<string, MoneyTotal> {

@@ -11,10 +11,7 @@ import type { AppState } from '@/store';
 import { filterSet } from '@/store/criteria';
 import { pinsChanged } from '@/store/pinnedInputs';
 
-import { CATALOG, useRefresh, useWrite } from './queryClient';
-
-export type { Attachments } from '@/services/editor/attachments';
-export type { EditorSession };
+import { useRefresh, useWrite } from './queryClient';
 
 /**
  * Opens once for each round of a mounted editor, and is never read again behind its back. The
@@ -27,7 +24,7 @@ export function useEditorSession(
 ): UseQueryResult<{ session: EditorSession; round: number }> {
   const refresh = useRefresh();
   const store = useStore<AppState>();
-  useEffect(() => () => void refresh(['drafts', 'collections']), [refresh]);
+  useEffect(() => () => void refresh(), [refresh]);
   return useQuery({
     queryKey: ['editor', useId(), round],
     async queryFn() {
@@ -51,17 +48,10 @@ const CATCH_UP_MS = 250;
 /** Resolves once the screens behind show the item, unless another item is to follow at once. */
 export function useSave(session: EditorSession): (addsAnother: boolean) => Promise<Values> {
   const refresh = useRefresh();
-  return (addsAnother) => {
-    if (addsAnother) {
-      return session.save().finally(() => setTimeout(() => void refresh(CATALOG), CATCH_UP_MS));
-    }
-    const { addedFields, addedOptions } = session.draft.get();
-    const reshapes = addedFields.length > 0 || Object.keys(addedOptions).length > 0;
-    // The list of collections is further behind, and is read again when the editor closes.
-    return session
+  return (addsAnother) =>
+    session
       .save()
-      .finally(() => refresh(reshapes ? ['template', 'items', 'drafts'] : ['items', 'drafts']));
-  };
+      .finally(() => (addsAnother ? setTimeout(() => void refresh(), CATCH_UP_MS) : refresh()));
 }
 
 export interface CodeRemedy {
@@ -76,7 +66,7 @@ export function useCodeRemedy(session: EditorSession, field: FieldDef): CodeReme
   const turn = useWrite(async () => {
     await turnIntoText(session, field);
     dispatch(filterSet({ collectionId: field.collectionId, fieldId: field.id, filter: null }));
-  }, CATALOG);
+  });
   const { data: turnsIntoText } = useQuery({
     queryKey: ['hints', field.id, { canBecomeText: useId() }],
     queryFn: () => canBecomeText(session, field),

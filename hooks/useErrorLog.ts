@@ -9,6 +9,6 @@ export function useErrorLog() {
   return {
     isOn: data?.isOn ?? false,
     entries: data?.entries ?? [],
-    setOn: useWrite(setCrashReports, ['settings']),
+    setOn: useWrite(setCrashReports),
   };
 }

@@ -4,11 +4,11 @@ import { useDispatch } from 'react-redux';
 
 import { IS_USUAL_IN, isPrintable, type LayoutName } from '@/catalog/pdf/layouts';
 import type { FieldDef, Template } from '@/catalog/types';
-import type { ItemQuery } from '@/services/browsing';
-import { countToExport } from '@/services/exportedRows';
-import { exportExcel } from '@/services/exportExcel';
-import { exportCsv } from '@/services/exportCsv';
-import { exportPdf } from '@/services/exportPdf';
+import type { ItemQuery } from '@/services/finding/browsing';
+import { countToExport } from '@/services/export/exportedRows';
+import { exportExcel } from '@/services/export/exportExcel';
+import { exportCsv } from '@/services/export/exportCsv';
+import { exportPdf } from '@/services/export/exportPdf';
 import { exportFieldsChosen } from '@/store/preferences';
 
 import { questionOf } from './useListing';

@@ -2,17 +2,16 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
-import type { PickedDocument } from '@/device/documents';
+import type { PickedDocument } from '@/device/files/documents';
 import { OpenImport, type Choices, type Preview } from '@/services/importing/openImport';
 import { storeImport, type Imported } from '@/services/importing/storeImport';
 import type { Job } from '@/utils/job';
 import { observable } from '@/utils/observable';
 
-import { CATALOG, useWrite } from './queryClient';
+import { useWrite } from './queryClient';
 import { useObservable } from './useObservable';
 
 export { kindOfDocument } from '@/services/importing/spreadsheetFile';
-export type { Choices, Imported, OpenImport, Preview };
 
 /** Too large for a route's parameters. */
 const opened = observable<OpenImport | null>(null);
@@ -61,4 +60,4 @@ export function usePreview(file: OpenImport): {
   return { query, choices, choose };
 }
 
-export const useStoreImport = (): typeof storeImport => useWrite(storeImport, CATALOG);
+export const useStoreImport = (): typeof storeImport => useWrite(storeImport);

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { files } from '@/device/files';
+import { files } from '@/device/files/files';
 
 async function isMissing(name: string): Promise<boolean> {
   const reader = await files.openMedia(name);

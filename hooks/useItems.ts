@@ -7,17 +7,16 @@ import {
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import type { ItemRow, Listing } from '@/services/browsing';
+import type { ItemRow, Listing } from '@/services/finding/browsing';
 import { duplicateItem, loadItem, type ItemWithMedia } from '@/services/items';
-import { listPins, type ItemPin } from '@/services/places';
-import { shareItem } from '@/services/sharingItems';
+import { listMarkers, type ItemMarker } from '@/services/finding/places';
+import { shareItem } from '@/services/export/sharingItems';
 import { observable } from '@/utils/observable';
 
-import { CATALOG, reportError, useWrite } from './queryClient';
+import { reportError, useWrite } from './queryClient';
 import { useObservable } from './useObservable';
 
 export { shareItem };
-export type { ItemPin, ItemWithMedia };
 
 const itemQuery = (itemId: string | undefined) =>
   queryOptions({
@@ -46,14 +45,14 @@ export function useItemAt(listing: Listing | undefined, index: number): string |
   return id;
 }
 
-export function usePins(collectionId: string): UseQueryResult<ItemPin[]> {
+export function useMarkers(collectionId: string): UseQueryResult<ItemMarker[]> {
   return useQuery({
-    queryKey: ['items', 'pins', collectionId],
-    queryFn: () => listPins(collectionId),
+    queryKey: ['items', 'markers', collectionId],
+    queryFn: () => listMarkers(collectionId),
     structuralSharing: false,
   });
 }
 
 export function useDuplicate(): typeof duplicateItem {
-  return useWrite(duplicateItem, CATALOG);
+  return useWrite(duplicateItem);
 }

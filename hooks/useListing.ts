@@ -2,16 +2,14 @@ import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react
 import { range } from 'es-toolkit';
 import { useEffect, useRef } from 'react';
 
-import { sortLevels } from '@/catalog/sorting';
+import { sortLevels } from '@/catalog/order/sorting';
 import type { Template } from '@/catalog/types';
-import { browse, type ItemQuery, type ItemRow, type Listing } from '@/services/browsing';
+import { browse, type ItemQuery, type ItemRow, type Listing } from '@/services/finding/browsing';
 
 import { reportError } from './queryClient';
 import { useObservable } from './useObservable';
 import { useCriteria } from './useStore';
 import { useView } from './useView';
-
-export type { ItemQuery, ItemRow, Listing };
 
 /** Equal for two queries that differ only in the data behind them. */
 export function questionOf({ template, order, search, filters, among }: ItemQuery): string {

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { files } from '@/device/files';
+import { files } from '@/device/files/files';
 
 export interface MediaFile {
   /** Undefined while a browser is opening the file. */

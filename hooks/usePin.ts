@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { pinError } from '@/catalog/pinRules';
+import { pinError } from '@/catalog/lock/pinRules';
 import { checkPin, hasPin, pinWaitLeft } from '@/services/pin';
 import { counted } from '@/utils/words';
 

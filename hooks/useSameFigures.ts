@@ -2,13 +2,11 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { debounce, isEqual } from 'es-toolkit';
 import { useEffect, useState } from 'react';
 
-import { likenessOf, type Likeness } from '@/catalog/likeness';
+import { likenessOf, type Likeness } from '@/catalog/finding/likeness';
 import { findSameFigures, type SameFigure } from '@/services/editor/hints';
 import type { EditorSession } from '@/services/editor/session';
 
 import { useTemplates } from './useCatalog';
-
-export type { SameFigure };
 
 /** Half a name is often another figure's whole name, so the search waits for a pause. */
 const PAUSE_MS = 200;

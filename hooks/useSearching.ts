@@ -1,9 +1,9 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import type { Group } from '@/catalog/groups';
+import type { Group } from '@/catalog/order/groups';
 import type { FieldDef, Template } from '@/catalog/types';
-import type { Order } from '@/catalog/views';
-import type { Listing } from '@/services/browsing';
+import type { Order } from '@/catalog/order/views';
+import type { Listing } from '@/services/finding/browsing';
 import {
   countEverywhere,
   nearSpelling,
@@ -11,7 +11,7 @@ import {
   repeatingValues,
   searchEverywhere,
   type CollectionMatches,
-} from '@/services/searching';
+} from '@/services/finding/searching';
 
 import { reportError } from './queryClient';
 

@@ -1,7 +1,13 @@
 // The rows that are ticked, all in one collection. A row that watches it renders only when its own tick changes.
 import { useMemo } from 'react';
 
-import { NO_ROWS, areAllMarked, isMarked, markedRows, withRowsMarked } from '@/catalog/rowMarks';
+import {
+  NO_ROWS,
+  areAllMarked,
+  isMarked,
+  markedRows,
+  withRowsMarked,
+} from '@/catalog/item/rowMarks';
 import { observable } from '@/utils/observable';
 
 import { useObservable } from './useObservable';

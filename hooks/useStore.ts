@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
-import type { Filter, Filters } from '@/catalog/filters';
+import type { Filter, Filters } from '@/catalog/finding/filters';
 import type { AppState } from '@/store';
 import {
   NO_CRITERIA,

@@ -1,14 +1,12 @@
 import { useDispatch } from 'react-redux';
 
-import type { FieldEdit } from '@/catalog/fieldForm';
+import type { FieldEdit } from '@/catalog/template/fieldForm';
 import type { FieldDef } from '@/catalog/types';
 import * as changes from '@/services/templateChanges';
 import { filterSet, optionsChanged } from '@/store/criteria';
 import type { Job } from '@/utils/job';
 
-import { CATALOG, useWrite } from './queryClient';
-
-export type { Affected } from '@/services/templateChanges';
+import { useWrite } from './queryClient';
 
 export function useTemplateWrites() {
   const dispatch = useDispatch();
@@ -26,10 +24,10 @@ export function useTemplateWrites() {
     );
   };
   return {
-    add: useWrite(changes.addField, CATALOG),
-    reorder: useWrite(changes.reorderFields, CATALOG),
-    edit: useWrite(editAndFollow, CATALOG),
-    remove: useWrite(changes.deleteField, CATALOG),
+    add: useWrite(changes.addField),
+    reorder: useWrite(changes.reorderFields),
+    edit: useWrite(editAndFollow),
+    remove: useWrite(changes.deleteField),
     countUsage: changes.countUsage,
     countLosses: changes.countLosses,
   };

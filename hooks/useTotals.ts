@@ -1,11 +1,11 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import type { ItemQuery } from '@/services/browsing';
-import { computeTotals, filterForBar, type Totals } from '@/services/totals';
+import type { ItemQuery } from '@/services/finding/browsing';
+import { computeTotals, filterForBar, type Totals } from '@/services/totals/totals';
 
 import { questionOf } from './useListing';
 
-export { filterForBar, type Totals };
+export { filterForBar };
 
 export function useTotals(query: ItemQuery, breakdownId?: string): UseQueryResult<Totals> {
   return useQuery({

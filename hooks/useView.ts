@@ -1,8 +1,8 @@
 import { useCallback } from 'react';
 import { useDispatch } from 'react-redux';
 
-import { DEFAULT_VIEW, type View } from '@/catalog/views';
-import { loadViews } from '@/services/viewChoices';
+import { DEFAULT_VIEW, type View } from '@/catalog/order/views';
+import { loadViews } from '@/services/finding/viewChoices';
 import { viewChosen, viewsLoaded } from '@/store/views';
 
 import { useStoreValue } from './useStore';

@@ -23,7 +23,7 @@ import {
   renameCollection,
 } from './collections';
 import { loadItem } from './items';
-import { listPins } from './places';
+import { listMarkers } from './finding/places';
 import { reorderFields } from './templateChanges';
 
 let shelf;
@@ -99,7 +99,7 @@ test('the map has a pin for each item with a location', async () => {
   shelf = await createShelf(EVERY_TYPE);
   await saveItem(shelf, { text: 'Nowhere' });
   const itemId = await saveItem(shelf, { location: { coordinates: '0, -1.5', label: 'Sea' } });
-  expect(await listPins(shelf)).toMatchObject([
+  expect(await listMarkers(shelf)).toMatchObject([
     { itemId, title: 'Untitled', lat: 0, lng: -1.5, label: 'Sea' },
   ]);
 });

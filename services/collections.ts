@@ -1,7 +1,7 @@
-import { hasChanges, type Draft } from '@/catalog/drafts';
-import { titleOf } from '@/catalog/items';
-import { checkedName } from '@/catalog/naming';
-import { blankCollection, withFields, type FieldSpec } from '@/catalog/templates';
+import { hasChanges, type Draft } from '@/catalog/editor/drafts';
+import { titleOf } from '@/catalog/item/items';
+import { checkedName } from '@/catalog/template/naming';
+import { blankCollection, withFields, type FieldSpec } from '@/catalog/template/templates';
 import type { Collection, Template, Values } from '@/catalog/types';
 import { withSql } from '@/db/connection';
 import { readDrafts } from '@/db/drafts';
@@ -13,7 +13,7 @@ import {
   readTemplate,
   type CollectionOverview,
 } from '@/db/templates';
-import { newId } from '@/device/crypto';
+import { newId } from '@/device/privacy/crypto';
 import type { Job } from '@/utils/job';
 import { nowIso } from '@/utils/time';
 

@@ -1,14 +1,14 @@
 // A copy has files of its own, so that it outlives the original. Missing files are left out.
 import { memoize } from 'es-toolkit';
 
-import type { Draft } from '@/catalog/drafts';
-import { extensionOf } from '@/catalog/fileNames';
-import { mediaIdsIn, withMediaIds } from '@/catalog/items';
+import type { Draft } from '@/catalog/editor/drafts';
+import { extensionOf } from '@/catalog/export/fileNames';
+import { mediaIdsIn, withMediaIds } from '@/catalog/item/items';
 import type { FieldDef, ItemRecord, Media } from '@/catalog/types';
-import { newId } from '@/device/crypto';
-import { files } from '@/device/files';
+import { newId } from '@/device/privacy/crypto';
+import { files } from '@/device/files/files';
 
-import type { NameFile } from './mediaFiles';
+import type { NameFile } from './media/mediaFiles';
 
 export async function copyOf(
   original: ItemRecord,

@@ -3,7 +3,7 @@ import fs from 'node:fs';
 
 import { mapValues } from 'es-toolkit';
 
-import { fieldSpec } from '@/catalog/templates';
+import { fieldSpec } from '@/catalog/template/templates';
 import { withSql } from '@/db/connection';
 import { writeSetting } from '@/db/settings';
 import { copyAll, deleteAll, moveAll, setAll } from '@/testing/bulk';

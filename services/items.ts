@@ -8,7 +8,7 @@ import { Refusal } from '@/utils/errors';
 import { nowIso } from '@/utils/time';
 
 import { copyOf } from './copying';
-import { addingFiles } from './mediaFiles';
+import { addingFiles } from './media/mediaFiles';
 import { write } from './writing';
 
 export const ITEM_IS_GONE = 'This item no longer exists.';

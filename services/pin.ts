@@ -7,13 +7,13 @@ import {
   waitLeft,
   withClockChecked,
   type Attempts,
-} from '@/catalog/pinRules';
+} from '@/catalog/lock/pinRules';
 import { transact, withSql } from '@/db/connection';
 import { readSetting, writeSetting, type PinRecord } from '@/db/settings';
-import { thisMoment } from '@/device/clocks';
-import { newSalt, sha256 } from '@/device/crypto';
-import { hideFromAppSwitcher } from '@/device/privacy';
-import { keepSecureCopy } from '@/device/secureCopy';
+import { thisMoment } from '@/device/system/clocks';
+import { newSalt, sha256 } from '@/device/privacy/crypto';
+import { hideFromAppSwitcher } from '@/device/privacy/privacy';
+import { keepSecureCopy } from '@/device/privacy/secureCopy';
 import { Refusal } from '@/utils/errors';
 import { observable } from '@/utils/observable';
 import { oneAtATime } from '@/utils/queue';

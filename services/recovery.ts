@@ -1,20 +1,20 @@
 // Carrying on after damage. Nothing that a lost database owned is deleted until the collector says so.
-import { exportFileName } from '@/catalog/fileNames';
+import { exportFileName } from '@/catalog/export/fileNames';
 import { DATABASE_NAME, disconnect, withSql, type Sql } from '@/db/connection';
 import { rebuildDespiteDamage } from '@/db/damage';
 import { readSetting, writeSetting, type PinRecord } from '@/db/settings';
-import { newId } from '@/device/crypto';
-import { moveDatabaseToMedia } from '@/device/databaseFile';
-import { files } from '@/device/files';
-import { readSecureCopy } from '@/device/secureCopy';
-import { shareExport } from '@/device/sharing';
+import { newId } from '@/device/privacy/crypto';
+import { moveDatabaseToMedia } from '@/device/database/databaseFile';
+import { files } from '@/device/files/files';
+import { readSecureCopy } from '@/device/privacy/secureCopy';
+import { shareExport } from '@/device/sharing/sharing';
 import { Refusal } from '@/utils/errors';
 import type { Job } from '@/utils/job';
 import { observable } from '@/utils/observable';
 import { stopJobs } from '@/utils/runningJobs';
 import { today } from '@/utils/time';
 
-import { deleteFiles } from './mediaFiles';
+import { deleteFiles } from './media/mediaFiles';
 import { endUndo } from './writing';
 import { addMedia, writeZip } from './zip/streams';
 

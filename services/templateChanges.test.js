@@ -1,6 +1,6 @@
-import { sortLevels } from '@/catalog/sorting';
-import { fieldSpec } from '@/catalog/templates';
-import { tableColumns } from '@/catalog/views';
+import { sortLevels } from '@/catalog/order/sorting';
+import { fieldSpec } from '@/catalog/template/templates';
+import { tableColumns } from '@/catalog/order/views';
 import { LIMITS } from '@/constants/limits';
 import { criteria, filterSet, optionsChanged } from '@/store/criteria';
 import {

@@ -1,21 +1,21 @@
 // Changes to a template, each with what it does to the items and drafts that use it.
 import { isEqual, pick, sortBy } from 'es-toolkit';
 
-import { holdsValue, withRenamedOptions, withoutField, type Draft } from '@/catalog/drafts';
-import type { FieldEdit } from '@/catalog/fieldForm';
+import { holdsValue, withRenamedOptions, withoutField, type Draft } from '@/catalog/editor/drafts';
+import type { FieldEdit } from '@/catalog/template/fieldForm';
 import { rulesOf } from '@/catalog/fields';
 import { indexesAlike } from '@/catalog/index/entries';
-import { mediaIdsIn, withValue } from '@/catalog/items';
-import { checkFieldName } from '@/catalog/naming';
-import { withRoleMovedTo } from '@/catalog/roles';
-import { TYPE_IS_LOCKED, withFields, type FieldSpec } from '@/catalog/templates';
+import { mediaIdsIn, withValue } from '@/catalog/item/items';
+import { checkFieldName } from '@/catalog/template/naming';
+import { withRoleMovedTo } from '@/catalog/template/roles';
+import { TYPE_IS_LOCKED, withFields, type FieldSpec } from '@/catalog/template/templates';
 import type { FieldDef, Template, Value, Values } from '@/catalog/types';
 import { withSql, type Sql } from '@/db/connection';
 import { readDrafts } from '@/db/drafts';
 import { readRecord, readValues } from '@/db/items';
 import { readHolders } from '@/db/matches';
 import { readTemplate } from '@/db/templates';
-import { newId } from '@/device/crypto';
+import { newId } from '@/device/privacy/crypto';
 import { Refusal } from '@/utils/errors';
 import type { Job } from '@/utils/job';
 import { nowIso } from '@/utils/time';

@@ -1,4 +1,4 @@
-import { fieldSpec } from '@/catalog/templates';
+import { fieldSpec } from '@/catalog/template/templates';
 import { choose, copyAll, deleteAll, moveAll, setAll } from '@/testing/bulk';
 import { createShelf, launch, saveItem, saveItems, startDraft, valuesOf } from '@/testing/catalog';
 import { moveClock, setClock } from '@/testing/clock';

@@ -1,7 +1,7 @@
 // The way back from the latest write. Its files stay on disk meanwhile; after a kill the sweep takes them.
 import { isEqual } from 'es-toolkit';
 
-import { keyOfDraft, type Draft } from '@/catalog/drafts';
+import { keyOfDraft, type Draft } from '@/catalog/editor/drafts';
 import type { Applied } from '@/db/batch';
 import { applyBatch } from '@/db/changes';
 import { transact } from '@/db/connection';
@@ -9,7 +9,7 @@ import { Refusal } from '@/utils/errors';
 import type { Job } from '@/utils/job';
 import { observable, type Observable } from '@/utils/observable';
 
-import { deleteFiles } from './mediaFiles';
+import { deleteFiles } from './media/mediaFiles';
 
 export interface Undo {
   /** How many items the write changed. */

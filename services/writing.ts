@@ -1,12 +1,12 @@
 // Every change to the catalogue: one transaction, then its files, and on request a way back.
-import type { Draft } from '@/catalog/drafts';
+import type { Draft } from '@/catalog/editor/drafts';
 import type { Applied, Batch } from '@/db/batch';
 import { applyBatch } from '@/db/changes';
 import { transact, type Sql } from '@/db/connection';
 import { storeDraft } from '@/db/drafts';
 import type { Job } from '@/utils/job';
 
-import { deleteFiles } from './mediaFiles';
+import { deleteFiles } from './media/mediaFiles';
 import { endUndoIfOverwritten, endUndoIfStranding, openUndo, type Undo } from './undo';
 
 export { changing, type Batch, type Change, type Feed, type ItemChange } from '@/db/batch';

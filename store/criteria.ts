@@ -1,7 +1,7 @@
 // Search and filters. Never stored: an old filter must not hide a figure from someone in a shop.
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { followOptions, type Filter, type Filters } from '@/catalog/filters';
+import { followOptions, type Filter, type Filters } from '@/catalog/finding/filters';
 
 export interface Criteria {
   search: string;

@@ -5,7 +5,7 @@ import { withSql } from '@/db/connection';
 import { readSetting, writeSetting } from '@/db/settings';
 import { loadTemplates } from '@/services/collections';
 import { noteFailure } from '@/services/errorLog';
-import { loadViews } from '@/services/viewChoices';
+import { loadViews } from '@/services/finding/viewChoices';
 
 import { criteria } from './criteria';
 import { catalogListed } from './leftovers';

@@ -1,7 +1,7 @@
 // Each collection's pinned fields, which outlast the app's run.
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { withOptionsFollowed, type PinnedInputs } from '@/catalog/pinnedInputs';
+import { withOptionsFollowed, type PinnedInputs } from '@/catalog/editor/pinnedInputs';
 
 import { optionsChanged } from './criteria';
 import { catalogListed, dropUnlisted } from './leftovers';

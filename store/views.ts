@@ -1,9 +1,9 @@
 // Each collection's sort and view. A choice shows at once, and is stored behind it.
 import { createListenerMiddleware, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { DEFAULT_VIEW, type View } from '@/catalog/views';
+import { DEFAULT_VIEW, type View } from '@/catalog/order/views';
 import { noteFailure } from '@/services/errorLog';
-import { storeView } from '@/services/viewChoices';
+import { storeView } from '@/services/finding/viewChoices';
 
 type State = Record<string, View>;
 

@@ -1,23 +1,23 @@
 // Drives the services as the screens do. Fields are given by name.
 import { chunk } from 'es-toolkit';
 
-import { readFieldForm, toFieldForm } from '@/catalog/fieldForm';
+import { readFieldForm, toFieldForm } from '@/catalog/template/fieldForm';
 import { rulesOf } from '@/catalog/fields';
-import { titleOf } from '@/catalog/items';
-import { DATE_ADDED, LAST_EDITED } from '@/catalog/sorting';
-import { FIGURE_DEFAULT } from '@/catalog/templates';
-import { DEFAULT_VIEW } from '@/catalog/views';
+import { titleOf } from '@/catalog/item/items';
+import { DATE_ADDED, LAST_EDITED } from '@/catalog/order/sorting';
+import { FIGURE_DEFAULT } from '@/catalog/template/templates';
+import { DEFAULT_VIEW } from '@/catalog/order/views';
 import { withSql } from '@/db/connection';
 import { readRows } from '@/db/items';
 import { backUp } from '@/services/backup/backUp';
 import { restoreBackup } from '@/services/backup/restore';
-import { browse } from '@/services/browsing';
+import { browse } from '@/services/finding/browsing';
 import { startCollection, loadTemplate } from '@/services/collections';
 import { EditorSession } from '@/services/editor/session';
 import { loadItem } from '@/services/items';
 import { openCatalog } from '@/services/lifecycle';
 import { editField } from '@/services/templateChanges';
-import { loadViews, storeView } from '@/services/viewChoices';
+import { loadViews, storeView } from '@/services/finding/viewChoices';
 
 import { ENGLISH } from './fields';
 import phone from './phone';

@@ -4,8 +4,8 @@ import fs from 'node:fs';
 import { omit, sortBy, uniq } from 'es-toolkit';
 
 import { rulesOf } from '@/catalog/fields';
-import { filesOf, mediaIdsIn } from '@/catalog/items';
-import { DEFAULT_VIEW, withFieldIds } from '@/catalog/views';
+import { filesOf, mediaIdsIn } from '@/catalog/item/items';
+import { DEFAULT_VIEW, withFieldIds } from '@/catalog/order/views';
 import { withSql } from '@/db/connection';
 import { readDrafts } from '@/db/drafts';
 import { readRecords, readSeqs } from '@/db/items';

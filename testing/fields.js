@@ -1,6 +1,6 @@
 // Fields and locales for tests of the rules.
 import { FIELD_TYPES } from '@/catalog/fields';
-import { fieldSpec } from '@/catalog/templates';
+import { fieldSpec } from '@/catalog/template/templates';
 
 export const ENGLISH = { tag: 'en-US', decimalMark: '.' };
 export const GERMAN = { tag: 'de-DE', decimalMark: ',' };

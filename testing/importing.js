@@ -2,7 +2,7 @@
 import { withChoice, withDestination } from '@/catalog/spreadsheet/columns';
 import { withSql } from '@/db/connection';
 import { readRecords, readSeqs } from '@/db/items';
-import { pickDocument, pickDocuments } from '@/device/documents';
+import { pickDocument, pickDocuments } from '@/device/files/documents';
 import { loadTemplate } from '@/services/collections';
 import { OpenImport } from '@/services/importing/openImport';
 import { storeImport } from '@/services/importing/storeImport';

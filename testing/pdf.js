@@ -1,7 +1,7 @@
 // Fills a collection for an export, and reads back what the printer's stand-in put on each page.
 import { PDFDocument, PDFName, decodePDFRawStream } from '@cantoo/pdf-lib';
 
-import { fieldWithRole } from '@/catalog/roles';
+import { fieldWithRole } from '@/catalog/template/roles';
 import { loadTemplate } from '@/services/collections';
 import { write } from '@/services/writing';
 

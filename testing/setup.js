@@ -21,7 +21,7 @@ jest.mock('expo-secure-store', () => require('./standIns/secureStore'));
 jest.mock('expo-sharing', () => require('./standIns/sharing'));
 
 // Like a browser, Node has streams that phones lack.
-require('@/device/installStreams.web');
+require('@/device/files/installStreams.web');
 
 phone.state.skipsSync = true;
 beforeEach(phone.reset);

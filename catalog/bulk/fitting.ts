@@ -3,7 +3,7 @@ import { isEqual, pick } from 'es-toolkit';
 
 import { displayValue, rulesOf } from '../fields';
 import { hasOptions } from '../fields/traits';
-import { nameKey, optionErrorAmong } from '../naming';
+import { nameKey, optionErrorAmong } from '../template/naming';
 import type { FieldDef, Locale, Value } from '../types';
 
 export interface Fit {

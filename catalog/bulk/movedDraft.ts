@@ -1,17 +1,17 @@
 // An item's unsaved changes, restated for the collection that it moves to.
 import { difference } from 'es-toolkit';
 
-import { fieldsWithDraft, reconciled, type Draft } from '../drafts';
+import { fieldsWithDraft, reconciled, type Draft } from '../editor/drafts';
 import { inputFor, rulesOf } from '../fields';
 import { hasOptions } from '../fields/traits';
-import { notesFieldOf, withNoteLines } from '../keptInNotes';
-import { freeName } from '../naming';
+import { notesFieldOf, withNoteLines } from '../item/keptInNotes';
+import { freeName } from '../template/naming';
 import type { FieldDef, Input, Template } from '../types';
 import { fitter } from './fitting';
-import type { Passage, PassageChoices } from './passage';
+import type { MovePlan, MoveChoices } from './movePlan';
 
 /** Undefined where the other field cannot hold all of it. */
-function inputAcross(input: Input, from: FieldDef, to: FieldDef, { locale }: PassageChoices) {
+function inputAcross(input: Input, from: FieldDef, to: FieldDef, { locale }: MoveChoices) {
   // Save reads it afresh, and says so if it does not suit.
   if (from.type === to.type) return input;
   const parsed = rulesOf(from).parse(input, from, locale);
@@ -25,11 +25,11 @@ function inputAcross(input: Input, from: FieldDef, to: FieldDef, { locale }: Pas
 export function movedDraft(
   given: Draft,
   source: Template,
-  passage: Passage,
+  movePlan: MovePlan,
   lines: string[],
-  choices: PassageChoices,
+  choices: MoveChoices,
 ): Draft {
-  const { collection, fields } = passage.template;
+  const { collection, fields } = movePlan.template;
   const draft = reconciled(given, source.fields);
   const moved: Draft = {
     ...draft,
@@ -43,7 +43,7 @@ export function movedDraft(
     const input = draft.inputs[from.id];
     const isAdded = draft.addedFields.some(({ id }) => id === from.id);
     if (input === undefined && !isAdded) continue;
-    const to = passage.partnerOf(from.id);
+    const to = movePlan.partnerOf(from.id);
     const across = to && input !== undefined ? inputAcross(input, from, to, choices) : undefined;
     if (to && across !== undefined) {
       moved.inputs[to.id] = across;

@@ -1,7 +1,7 @@
 // Which field of another collection stands for each of this one's.
 import { holdsFiles } from '../fields/traits';
-import { sameName } from '../naming';
-import { currenciesDiffer } from '../numbers';
+import { sameName } from '../template/naming';
+import { currenciesDiffer } from '../values/numbers';
 import type { FieldDef } from '../types';
 
 type Match = (from: FieldDef, to: FieldDef) => boolean;

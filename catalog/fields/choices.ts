@@ -2,7 +2,7 @@ import { rangeRight, union } from 'es-toolkit';
 
 import type { TintName } from '@/constants/tints';
 
-import { nameKey } from '../naming';
+import { nameKey } from '../template/naming';
 import type { FieldDef } from '../types';
 import { byValue } from './groupings';
 import { type Parsed, isStrings, joined, same, type RulesOf } from './rules';

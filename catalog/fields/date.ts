@@ -1,4 +1,4 @@
-import { isDate, showDate } from '../calendar';
+import { isDate, showDate } from '../values/calendar';
 import { byPeriod } from './groupings';
 import type { RulesOf } from './rules';
 import { typedText } from './typedText';

@@ -1,4 +1,4 @@
-import { fieldSpec } from '../templates';
+import { fieldSpec } from '../template/templates';
 import { inRoundBands } from './groupings';
 
 const EN = { tag: 'en-US', decimalMark: '.' };

@@ -1,7 +1,7 @@
 // The ways of dividing a sorted list under headings, from which each type chooses.
 import { memoize } from 'es-toolkit';
 
-import { decimalsOf, editableNumber, plainNumber, showAmount } from '../numbers';
+import { decimalsOf, editableNumber, plainNumber, showAmount } from '../values/numbers';
 import type { FieldDef } from '../types';
 import type { Grouping, SortKey, Spread } from './rules';
 

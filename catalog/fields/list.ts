@@ -1,7 +1,7 @@
 import { LIMITS } from '@/constants/limits';
 import { cleanText } from '@/utils/words';
 
-import { naturalKey } from '../folding';
+import { naturalKey } from '../finding/folding';
 import { byLetter } from './groupings';
 import { EXPORT_LOCALE, alphabetical, isStrings, joined, type RulesOf } from './rules';
 import { lengthError } from './typedText';

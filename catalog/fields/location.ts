@@ -1,8 +1,8 @@
 import { LIMITS } from '@/constants/limits';
 import { cleanText } from '@/utils/words';
 
-import { isOnEarth, readCoordinates, showCoordinates } from '../coordinates';
-import { naturalKey } from '../folding';
+import { isOnEarth, readCoordinates, showCoordinates } from '../values/coordinates';
+import { naturalKey } from '../finding/folding';
 import type { Place } from '../types';
 import { byValueOrLetter } from './groupings';
 import { EXPORT_LOCALE, EMPTY, isNumber, isString, type RulesOf, type SortKey } from './rules';

@@ -1,6 +1,6 @@
 import { LIMITS } from '@/constants/limits';
 
-import { naturalKey } from '../folding';
+import { naturalKey } from '../finding/folding';
 import { byLetter } from './groupings';
 import type { RulesOf } from './rules';
 import { typedText } from './typedText';

@@ -8,7 +8,7 @@ import {
   readNumber,
   showAmount,
   toUnits,
-} from '../numbers';
+} from '../values/numbers';
 import { inRoundBands } from './groupings';
 import { EXPORT_LOCALE, EMPTY, byAmount, isNumber, same, type RulesOf } from './rules';
 

@@ -1,6 +1,6 @@
 import { clamp } from 'es-toolkit';
 
-import { decimalsOf, editableNumber, plainNumber, readNumber } from '../numbers';
+import { decimalsOf, editableNumber, plainNumber, readNumber } from '../values/numbers';
 import type { FieldDef } from '../types';
 import { inRoundBands } from './groupings';
 import { EXPORT_LOCALE, EMPTY, byAmount, isNumber, same, type RulesOf } from './rules';

@@ -1,6 +1,6 @@
 import { clockTime } from '@/utils/time';
 
-import { isInstant } from '../calendar';
+import { isInstant } from '../values/calendar';
 import type { Stopwatch } from '../types';
 import { EMPTY, isNumber, same, type RulesOf, type SortKey } from './rules';
 

@@ -1,4 +1,4 @@
-import { isTime, showTime } from '../calendar';
+import { isTime, showTime } from '../values/calendar';
 import type { RulesOf, SortKey } from './rules';
 import { typedText } from './typedText';
 

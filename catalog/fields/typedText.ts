@@ -2,7 +2,7 @@
 import { LIMITS } from '@/constants/limits';
 import { characterCount, cleanText, thousands } from '@/utils/words';
 
-import { naturalKey } from '../folding';
+import { naturalKey } from '../finding/folding';
 import { byValueOrLetter } from './groupings';
 import { EMPTY, alphabetical, isString, same, type FieldRules, type Parsed } from './rules';
 

@@ -1,4 +1,4 @@
-import { naturalKey } from '../folding';
+import { naturalKey } from '../finding/folding';
 import { isString, type RulesOf } from './rules';
 import { typedText } from './typedText';
 

@@ -3,9 +3,9 @@ import { isEqual } from 'es-toolkit';
 
 import { rulesOf } from '../fields';
 import type { SortKey } from '../fields/rules';
-import { withoutArticle } from '../folding';
-import { indexedText, type IndexedText } from '../search';
-import { DATE_ADDED, LAST_EDITED } from '../sorting';
+import { withoutArticle } from '../finding/folding';
+import { indexedText, type IndexedText } from '../finding/search';
+import { DATE_ADDED, LAST_EDITED } from '../order/sorting';
 import type { FieldDef, ItemRecord } from '../types';
 
 /** Raise this with any change to folding, sort keys, words or the derived tables. */

@@ -4,10 +4,10 @@ import { escape, partition, sortBy, sum } from 'es-toolkit';
 import { paletteOf } from '@/constants/theme';
 import { TINTS } from '@/constants/tints';
 
-import { faceOf } from '../face';
+import { faceOf } from '../item/face';
 import { displayValue, rulesOf } from '../fields';
 import { holdsFiles, isDateField } from '../fields/traits';
-import { briefValue, fieldsHolding, mediaIdsIn, titleOf } from '../items';
+import { briefValue, fieldsHolding, mediaIdsIn, titleOf } from '../item/items';
 import type { FieldDef, Locale, Values } from '../types';
 import { MARK } from './document';
 

@@ -3,9 +3,9 @@ import { escape } from 'es-toolkit';
 
 import { counted } from '@/utils/words';
 
-import { showDate } from '../calendar';
-import type { Group } from '../groups';
-import type { Sortable } from '../sorting';
+import { showDate } from '../values/calendar';
+import type { Group } from '../order/groups';
+import type { Sortable } from '../order/sorting';
 import {
   moneyLabel,
   showCount,
@@ -15,7 +15,7 @@ import {
   showTotal,
   type Figures,
   type MoneyTotal,
-} from '../totals';
+} from '../totals/totals';
 import type { Locale } from '../types';
 
 export interface Summary {

@@ -1,7 +1,7 @@
 // Numbers as spreadsheets spell them.
 import { LIMITS } from '@/constants/limits';
 
-import { isCurrencyCode, readNumber } from '../numbers';
+import { isCurrencyCode, readNumber } from '../values/numbers';
 import type { FieldDef } from '../types';
 import type { Cell } from './cells';
 

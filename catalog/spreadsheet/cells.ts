@@ -3,7 +3,7 @@ import { LIMITS } from '@/constants/limits';
 import { Refusal } from '@/utils/errors';
 import { thousands } from '@/utils/words';
 
-import { plainNumber } from '../numbers';
+import { plainNumber } from '../values/numbers';
 
 /** Trimmed text, or a number that a workbook stores as one. An empty cell is ''. */
 export type Cell = string | number;

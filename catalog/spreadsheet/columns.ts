@@ -5,9 +5,9 @@ import { LIMITS } from '@/constants/limits';
 
 import { rulesOf } from '../fields';
 import { isDateField } from '../fields/traits';
-import { freeName } from '../naming';
-import { fieldWithRole } from '../roles';
-import { FIGURE_DEFAULT, type FieldSpec } from '../templates';
+import { freeName } from '../template/naming';
+import { fieldWithRole } from '../template/roles';
+import { FIGURE_DEFAULT, type FieldSpec } from '../template/templates';
 import type { FieldDef, Template } from '../types';
 import { cellText } from './cells';
 import type { Destination } from './matching';

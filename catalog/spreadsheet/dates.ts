@@ -1,6 +1,6 @@
 // Dates as spreadsheets spell them. Each needs its own day, month and year.
-import { isDate } from '../calendar';
-import { fold } from '../folding';
+import { isDate } from '../values/calendar';
+import { fold } from '../finding/folding';
 import { DAY_MS } from './clock';
 
 export type DateOrder = 'dayFirst' | 'monthFirst';

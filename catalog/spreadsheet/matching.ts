@@ -4,8 +4,8 @@ import { sortBy } from 'es-toolkit';
 import { LIMITS } from '@/constants/limits';
 import { giveWay } from '@/utils/job';
 
-import { sameName } from '../naming';
-import { fieldWithRole, rolesFor } from '../roles';
+import { sameName } from '../template/naming';
+import { fieldWithRole, rolesFor } from '../template/roles';
 import type { FieldDef, FieldType, Role } from '../types';
 import { isCode } from './amounts';
 import { meaningOf, headingKey, namesTitles, standsFor } from './meanings';

@@ -1,9 +1,14 @@
 // What a column's name says about it.
 import { LIMITS } from '@/constants/limits';
 
-import { fold } from '../folding';
-import { ROLE_RULES } from '../roles';
-import { FIGURE_DEFAULT, READY_MADE_DETAILS, fieldSpec, type FieldSpec } from '../templates';
+import { fold } from '../finding/folding';
+import { ROLE_RULES } from '../template/roles';
+import {
+  FIGURE_DEFAULT,
+  READY_MADE_DETAILS,
+  fieldSpec,
+  type FieldSpec,
+} from '../template/templates';
 import type { FieldDef, Role } from '../types';
 
 /** By the usual field's name, the likeliest first. */

@@ -2,11 +2,11 @@
 import { LIMITS } from '@/constants/limits';
 
 import { rulesOf } from '../fields';
-import { fold } from '../folding';
-import { optionError } from '../naming';
-import { decimalsOf, isCurrencyCode } from '../numbers';
-import { ROLE_RULES } from '../roles';
-import { FIGURE_DEFAULT, fieldSpec, type FieldSpec } from '../templates';
+import { fold } from '../finding/folding';
+import { optionError } from '../template/naming';
+import { decimalsOf, isCurrencyCode } from '../values/numbers';
+import { ROLE_RULES } from '../template/roles';
+import { FIGURE_DEFAULT, fieldSpec, type FieldSpec } from '../template/templates';
 import type { FieldType, Role } from '../types';
 import { readAmount } from './amounts';
 import { cellText } from './cells';

@@ -6,8 +6,8 @@ import type { Job } from '@/utils/job';
 
 import { rulesOf } from '../fields';
 import { holdsFiles } from '../fields/traits';
-import { noteLine } from '../keptInNotes';
-import { isSameFigure, likenessOf, squashed, type Likeness } from '../likeness';
+import { noteLine } from '../item/keptInNotes';
+import { isSameFigure, likenessOf, squashed, type Likeness } from '../finding/likeness';
 import type { FieldDef, Values } from '../types';
 import type { ColumnPlan } from './columns';
 import { inTurns } from './inTurns';

@@ -1,5 +1,5 @@
 // Cells that name picture files, and the picked files that they mean.
-import { fold } from '../folding';
+import { fold } from '../finding/folding';
 
 const PICTURE = /\.(?:jpe?g|png|hei[cf]|webp|gif|avif|bmp|tiff?)$/i;
 const DEEPEST_PATH = 8;

@@ -7,7 +7,7 @@ import { counted, thousands } from '@/utils/words';
 
 import { mustHoldValue } from '../fields/traits';
 import { lengthError } from '../fields/typedText';
-import { NOTES_SPEC, notesFieldOf } from '../keptInNotes';
+import { NOTES_SPEC, notesFieldOf } from '../item/keptInNotes';
 import type { FieldDef, Template, Values } from '../types';
 import { GrowingTemplate, planColumn, type ColumnChoices, type ColumnPlan } from './columns';
 import { inTurns } from './inTurns';

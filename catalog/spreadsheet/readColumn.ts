@@ -2,7 +2,7 @@ import type { Job } from '@/utils/job';
 
 import { rulesOf } from '../fields';
 import { isDateField } from '../fields/traits';
-import type { FieldSpec } from '../templates';
+import type { FieldSpec } from '../template/templates';
 import type { FieldType, Locale } from '../types';
 import { currencyNamedBy, isForeignTo } from './amounts';
 import type { Cell } from './cells';

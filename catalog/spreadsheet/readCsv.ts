@@ -4,7 +4,7 @@ import { Refusal } from '@/utils/errors';
 import type { Job } from '@/utils/job';
 import { cleanText, thousands } from '@/utils/words';
 
-import { withoutFormulaGuard } from '../csv';
+import { withoutFormulaGuard } from '../export/csv';
 import { addRow, type Sheet } from './cells';
 import { inTurns } from './inTurns';
 

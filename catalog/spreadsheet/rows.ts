@@ -2,7 +2,7 @@
 import type { Job } from '@/utils/job';
 
 import { holdsFiles } from '../fields/traits';
-import { withNoteLines, noteLine } from '../keptInNotes';
+import { withNoteLines, noteLine } from '../item/keptInNotes';
 import type { FieldDef, Place, Value, Values } from '../types';
 import { cellText, isFilled, type Cell } from './cells';
 import type { ColumnPlan } from './columns';

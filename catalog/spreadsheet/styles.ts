@@ -3,8 +3,8 @@ import { maxBy } from 'es-toolkit';
 
 import type { Job } from '@/utils/job';
 
-import { showDate } from '../calendar';
-import { plainNumber } from '../numbers';
+import { showDate } from '../values/calendar';
+import { plainNumber } from '../values/numbers';
 import type { Locale } from '../types';
 import { currencyOf, markShownBy, readAmount, type DecimalMark } from './amounts';
 import type { Cell } from './cells';

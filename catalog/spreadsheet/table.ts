@@ -4,7 +4,7 @@ import { colToLetter } from 'hucre/xlsx';
 
 import type { Job } from '@/utils/job';
 
-import { clippedName, freeName } from '../naming';
+import { clippedName, freeName } from '../template/naming';
 import { cellText, isFilled, rowText, type Cell } from './cells';
 import { inTurns } from './inTurns';
 import { isTotalsRow } from './totals';

@@ -1,7 +1,7 @@
 // Tells a closing totals row from a last item.
 import type { Job } from '@/utils/job';
 
-import { fold } from '../folding';
+import { fold } from '../finding/folding';
 import { readAmount } from './amounts';
 import { isFilled, isPlaceholder, type Cell } from './cells';
 import { inTurns } from './inTurns';

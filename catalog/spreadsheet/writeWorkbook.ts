@@ -5,10 +5,10 @@ import { LIMITS } from '@/constants/limits';
 import { Refusal } from '@/utils/errors';
 import { cleanText, thousands } from '@/utils/words';
 
-import { showCoordinates } from '../coordinates';
+import { showCoordinates } from '../values/coordinates';
 import { rulesOf } from '../fields';
 import { elapsedAt } from '../fields/stopwatch';
-import { filesWithId, titleOf, type MediaFiles } from '../items';
+import { filesWithId, titleOf, type MediaFiles } from '../item/items';
 import type { FieldDef, FieldType, Template, Value, ValueByType, Values } from '../types';
 import { DAY_MS, LONGEST_DURATION_MS, durationText, readDuration } from './clock';
 import { joinList } from './lists';

@@ -2,8 +2,9 @@ import { useState, type ReactNode } from 'react';
 
 import { SPACE } from '@/constants/theme';
 import { shareWhenUnlocked } from '@/hooks/useAppLock';
-import { backUp, useKeepBackup, type Backup } from '@/hooks/useBackup';
+import { backUp, useKeepBackup } from '@/hooks/useBackup';
 import { useSubmit } from '@/hooks/useSubmit';
+import type { Backup } from '@/services/backup/backUp';
 import { counted } from '@/utils/words';
 
 import { tell, withProgress } from '../overlay';

@@ -1,5 +1,6 @@
-import type { PickedDocument } from '@/device/documents';
-import { useRestoreBackup, type Restored } from '@/hooks/useBackup';
+import type { PickedDocument } from '@/device/files/documents';
+import { useRestoreBackup } from '@/hooks/useBackup';
+import type { Restored } from '@/services/backup/restore';
 import { counted, thousands } from '@/utils/words';
 
 import { ask, tell, withProgress } from '../overlay';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { ROLE_RULES, fieldWithRole } from '@/catalog/roles';
-import type { FieldSpec } from '@/catalog/templates';
+import { ROLE_RULES, fieldWithRole, isSingleRole } from '@/catalog/template/roles';
+import type { FieldSpec } from '@/catalog/template/templates';
 import type { Role } from '@/catalog/types';
 
 import { choose } from '../overlay';
@@ -24,12 +24,19 @@ const EFFECTS: Record<Role, string> = {
   paid: 'Counts as what you paid, in Totals.',
   value: 'Counts as what it is worth, in Totals.',
   quantity: 'Counts copies. Amounts are for one copy.',
+  condition: 'Stands near the top of the editor, and shows in rows.',
+  boughtOn: 'Dates your spending, in Totals.',
+  variant: 'Tells figures of one name apart.',
+  barcode: 'Is found by scanning the box.',
+  lentTo: 'Marks a lent figure in its row.',
+  soldFor: 'Counts towards the profit of a Sold collection.',
+  soldOn: 'Dates a sale.',
 };
 
 export function RoleChoice({ role, offered, others, onChange }: RoleChoiceProps): ReactNode {
   const labelOf = (value: Role | null) => (value ? ROLE_RULES[value].label : NO_ROLE);
   function helpFor(value: Role): string {
-    const holder = fieldWithRole(value, others);
+    const holder = isSingleRole(value) && fieldWithRole(value, others);
     return holder ? `${EFFECTS[value]} Takes over from “${holder.name}”.` : EFFECTS[value];
   }
   async function chooseRole(): Promise<void> {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { FIELD_RULES, FIELD_TYPES } from '@/catalog/fields';
-import { TYPE_IS_LOCKED } from '@/catalog/templates';
+import { TYPE_IS_LOCKED } from '@/catalog/template/templates';
 import type { FieldType } from '@/catalog/types';
 
 import { choose } from '../overlay';

@@ -1,16 +1,16 @@
 // The parts of the field form that only some types have.
 import type { ComponentType, ReactNode } from 'react';
 
-import type { FieldForm, FieldFormErrors } from '@/catalog/fieldForm';
+import type { FieldForm, FieldFormErrors } from '@/catalog/template/fieldForm';
 import type { FieldRules } from '@/catalog/fields/rules';
-import { OPTIONS_ARE_FULL } from '@/catalog/naming';
-import { showAmount, plainNumber } from '@/catalog/numbers';
-import { ROLE_RULES } from '@/catalog/roles';
-import type { FieldSpec } from '@/catalog/templates';
+import { OPTIONS_ARE_FULL } from '@/catalog/template/naming';
+import { showAmount, plainNumber } from '@/catalog/values/numbers';
+import { ROLE_RULES } from '@/catalog/template/roles';
+import type { FieldSpec } from '@/catalog/template/templates';
 import { LIMITS } from '@/constants/limits';
 import { SPACE } from '@/constants/theme';
-import { deviceLocale } from '@/device/locale';
-import { SIGNED_KEYPAD } from '@/device/textInput';
+import { deviceLocale } from '@/device/system/locale';
+import { SIGNED_KEYPAD } from '@/device/input/textInput';
 
 import { TextRows } from '../TextRows';
 import { Column, ErrorText, Labelled, Row, SwitchRow, Text, TextField } from '../themed';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { displayValue } from '@/catalog/fields';
 import type { FieldDef, Value } from '@/catalog/types';
-import { deviceLocale } from '@/device/locale';
+import { deviceLocale } from '@/device/system/locale';
 
 import { Text } from '../themed';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { color as rules } from '@/catalog/fields/color';
-import { deviceLocale } from '@/device/locale';
+import { deviceLocale } from '@/device/system/locale';
 
 import { ColorDot, Swatches } from '../Swatches';
 import { IconButton, Row } from '../themed';

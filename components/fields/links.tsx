@@ -5,7 +5,7 @@ import type { KeyboardTypeOptions } from 'react-native';
 import { rulesOf } from '@/catalog/fields';
 import { dialled } from '@/catalog/fields/phone';
 import { RADIUS, SPACE } from '@/constants/theme';
-import { openLink } from '@/device/links';
+import { openLink } from '@/device/sharing/links';
 
 import { runOrTell } from '../overlay';
 import { Icon, Text, Touchable } from '../themed';

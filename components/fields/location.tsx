@@ -6,15 +6,15 @@ import {
   readCoordinates,
   showCoordinates,
   type Coordinates,
-} from '@/catalog/coordinates';
+} from '@/catalog/values/coordinates';
 import { location as rules } from '@/catalog/fields/location';
 import { RADIUS, SPACE } from '@/constants/theme';
-import { missingMapReason } from '@/device/PlatformMap';
-import { currentPosition } from '@/device/position';
+import { missingMapReason } from '@/device/location/PlatformMap';
+import { currentPosition } from '@/device/location/position';
 import { useSubmit } from '@/hooks/useSubmit';
 
 import { MapView } from '../map/MapView';
-import { PinDropper } from '../map/PinDropper';
+import { PlacePicker } from '../map/PlacePicker';
 import { FullScreen, present } from '../overlay';
 import { Problem } from '../Problem';
 import { Button, IconButton, Row, Text, TextField, Touchable } from '../themed';
@@ -40,9 +40,9 @@ function LocationInput({
     });
   const locating = useSubmit(async () => moveTo(await currentPosition()));
 
-  async function dropPin(): Promise<void> {
+  async function pickPlace(): Promise<void> {
     const dropped = await present<Coordinates>((close) => (
-      <PinDropper initial={readCoordinates(value.coordinates)} onClose={close} />
+      <PlacePicker initial={readCoordinates(value.coordinates)} onClose={close} />
     ));
     if (dropped) moveTo(dropped);
   }
@@ -74,7 +74,7 @@ function LocationInput({
           onPress={() => locating.submit()}
         />
         {!missingMapReason() && (
-          <Button small label="Drop a pin" icon="pin" onPress={() => void dropPin()} />
+          <Button small label="Drop a pin" icon="pin" onPress={() => void pickPlace()} />
         )}
         {Boolean(value.coordinates || value.label) && (
           <IconButton
@@ -91,15 +91,15 @@ function LocationInput({
 
 function LocationDisplay({ field, value }: DisplayProps<'location'>): ReactNode {
   const coordinates = showCoordinates(value);
-  const pins = [{ ...value, key: coordinates, title: value.label || field.name }];
-  const map = <MapView key={coordinates} pins={pins} height={150} isStill />;
+  const markers = [{ ...value, key: coordinates, title: value.label || field.name }];
+  const map = <MapView key={coordinates} markers={markers} height={150} isStill />;
   const openMap = () =>
     present((close) => (
       <FullScreen title={value.label || field.name} closeLabel="Close" onClose={() => close()}>
         <Text centered padding={SPACE.gap} userSelect="text">
           {coordinates}
         </Text>
-        <MapView pins={pins} />
+        <MapView markers={markers} />
       </FullScreen>
     ));
   return (

@@ -7,8 +7,8 @@ import { MEDIA_FIELD_IS_FULL } from '@/catalog/fields/media';
 import type { IconName } from '@/catalog/fields/rules';
 import type { FieldDef } from '@/catalog/types';
 import { SPACE } from '@/constants/theme';
-import type { Attachments } from '@/hooks/useEditor';
 import { useObservable } from '@/hooks/useObservable';
+import type { Attachments } from '@/services/editor/attachments';
 import { counted } from '@/utils/words';
 
 import { Spinner } from '../Loaded';

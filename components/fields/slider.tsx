@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { lastStep, nearestStep, slider as rules, valueAtStep } from '@/catalog/fields/slider';
-import { readNumber } from '@/catalog/numbers';
-import { deviceLocale } from '@/device/locale';
-import { SIGNED_KEYPAD } from '@/device/textInput';
+import { readNumber } from '@/catalog/values/numbers';
+import { deviceLocale } from '@/device/system/locale';
+import { SIGNED_KEYPAD } from '@/device/input/textInput';
 
 import { IconButton, Row, StepSlider, Text } from '../themed';
 import { PlainDisplay } from './PlainDisplay';

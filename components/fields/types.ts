@@ -1,7 +1,7 @@
 import type { ComponentType } from 'react';
 
 import type { FieldDef, FieldType, InputByType, MediaById, ValueByType } from '@/catalog/types';
-import type { Attachments } from '@/hooks/useEditor';
+import type { Attachments } from '@/services/editor/attachments';
 
 import type { TextFieldProps } from '../themed';
 

@@ -1,14 +1,23 @@
 // The app's own map: the platform's where there is one, and otherwise a line that says why not.
 import { useMemo, useState, type ReactNode } from 'react';
 
-import { MOST_MARKERS, markersToDraw, regionAround, type MapPin } from '@/catalog/mapMarkers';
+import {
+  MOST_MARKERS,
+  markersToDraw,
+  regionAround,
+  type MapMarker,
+} from '@/catalog/item/mapMarkers';
 import { SPACE } from '@/constants/theme';
-import { useIsOffline } from '@/device/connectivity';
-import { PlatformMap, missingMapReason, type PlatformMapProps } from '@/device/PlatformMap';
+import { useIsOffline } from '@/device/location/connectivity';
+import {
+  PlatformMap,
+  missingMapReason,
+  type PlatformMapProps,
+} from '@/device/location/PlatformMap';
 
 import { Column, Icon, Row, Text } from '../themed';
 
-type MapViewProps<P extends MapPin> = Omit<
+type MapViewProps<P extends MapMarker> = Omit<
   PlatformMapProps<P>,
   'initialRegion' | 'onRegionChange'
 > & {
@@ -27,14 +36,18 @@ function Banner({ children }: { children: string }): ReactNode {
   );
 }
 
-export function MapView<P extends MapPin>({ pins, height, ...rest }: MapViewProps<P>): ReactNode {
+export function MapView<P extends MapMarker>({
+  markers,
+  height,
+  ...rest
+}: MapViewProps<P>): ReactNode {
   const isOffline = useIsOffline();
-  const [initialRegion] = useState(() => regionAround(pins));
+  const [initialRegion] = useState(() => regionAround(markers));
   const [region, setRegion] = useState(initialRegion);
   const missing = missingMapReason();
   const drawn = useMemo(
-    () => (missing ? [] : markersToDraw(pins, region)),
-    [missing, pins, region],
+    () => (missing ? [] : markersToDraw(markers, region)),
+    [missing, markers, region],
   );
   const offline = isOffline && <Banner>Map unavailable offline</Banner>;
   if (missing) return offline || <Banner>{missing}</Banner>;
@@ -43,12 +56,12 @@ export function MapView<P extends MapPin>({ pins, height, ...rest }: MapViewProp
     <Column {...(height ? { height } : { flex: 1 })}>
       {offline}
       <PlatformMap
-        pins={drawn}
+        markers={drawn}
         initialRegion={initialRegion}
         onRegionChange={setRegion}
         {...rest}
       />
-      {pins.length > MOST_MARKERS && (
+      {markers.length > MOST_MARKERS && (
         <Banner>Where pins crowd together, zoom in to see each one.</Banner>
       )}
     </Column>

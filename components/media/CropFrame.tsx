@@ -1,7 +1,7 @@
 // The crop frame as it is drawn: shade outside it, thirds inside it, and a handle at each corner.
 import type { ReactNode } from 'react';
 
-import type { Crop, Size } from '@/catalog/photoEdit';
+import type { Crop, Size } from '@/catalog/media/photoEdit';
 import { BACKDROP, PAPER, RADIUS } from '@/constants/theme';
 
 import { Column } from '../themed';

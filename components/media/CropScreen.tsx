@@ -2,7 +2,7 @@
 import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
 
-import { squared } from '@/catalog/cropFrame';
+import { squared } from '@/catalog/media/cropFrame';
 import {
   WHOLE,
   fitted,
@@ -11,7 +11,7 @@ import {
   type Crop,
   type PhotoEdit,
   type Size,
-} from '@/catalog/photoEdit';
+} from '@/catalog/media/photoEdit';
 import type { Media } from '@/catalog/types';
 import { SPACE } from '@/constants/theme';
 import { useMediaFile } from '@/hooks/useMediaUri';

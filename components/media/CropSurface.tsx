@@ -3,8 +3,8 @@ import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 
-import { dragged, gripAt, type Grip, type Point } from '@/catalog/cropFrame';
-import type { Crop, Size } from '@/catalog/photoEdit';
+import { dragged, gripAt, type Grip, type Point } from '@/catalog/media/cropFrame';
+import type { Crop, Size } from '@/catalog/media/photoEdit';
 
 interface CropSurfaceProps {
   crop: Crop;

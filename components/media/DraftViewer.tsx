@@ -1,10 +1,10 @@
 // The editor's viewer, with everything that can be done to a picture.
 import { useEffect, useState, type ReactNode } from 'react';
 
-import type { PhotoEdit } from '@/catalog/photoEdit';
+import type { PhotoEdit } from '@/catalog/media/photoEdit';
 import type { FieldDef, Media } from '@/catalog/types';
 import { TOUCH } from '@/constants/theme';
-import type { Attachments } from '@/hooks/useEditor';
+import type { Attachments } from '@/services/editor/attachments';
 
 import { Tool } from '../BottomBar';
 import { Spinner } from '../Loaded';

@@ -2,10 +2,10 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, Text, View, type ViewStyle } from 'react-native';
 
-import { faceOf } from '@/catalog/face';
+import { faceOf } from '@/catalog/item/face';
 import type { FieldDef, Values } from '@/catalog/types';
 import { FONT, RADIUS } from '@/constants/theme';
-import { deviceLocale } from '@/device/locale';
+import { deviceLocale } from '@/device/system/locale';
 
 import { Icon, usePalette, useTint } from '../themed';
 import { Picture, type Fit } from './Picture';

@@ -6,9 +6,9 @@ import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 
-import type { Size } from '@/catalog/photoEdit';
+import type { Size } from '@/catalog/media/photoEdit';
 import { RADIUS, SPACE, TOUCH } from '@/constants/theme';
-import type { Attachments } from '@/hooks/useEditor';
+import type { Attachments } from '@/services/editor/attachments';
 import { moved } from '@/utils/lists';
 
 import { Column, Icon, IconButton, Row, Text, Touchable } from '../themed';

@@ -4,10 +4,10 @@ import { useState, type ReactNode } from 'react';
 import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import type { Size } from '@/catalog/photoEdit';
+import type { Size } from '@/catalog/media/photoEdit';
 import type { Media } from '@/catalog/types';
 import { SPACE, TOUCH } from '@/constants/theme';
-import { VideoScreen } from '@/device/VideoScreen';
+import { VideoScreen } from '@/device/video/VideoScreen';
 import { useMediaFile } from '@/hooks/useMediaUri';
 
 import { BottomBar } from '../BottomBar';

@@ -9,9 +9,9 @@ import {
   type CarouselRef,
 } from 'react-native-reanimated-carousel';
 
-import type { Size } from '@/catalog/photoEdit';
+import type { Size } from '@/catalog/media/photoEdit';
 import { SPRING } from '@/constants/theme';
-import { exposeSlide } from '@/device/exposeSlide';
+import { exposeSlide } from '@/device/input/exposeSlide';
 
 import type { Slide } from './slides';
 

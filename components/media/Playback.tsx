@@ -1,6 +1,6 @@
 import { useMemo, type ReactNode } from 'react';
 
-import { useSoundPlayer } from '@/device/useSoundPlayer';
+import { useSoundPlayer } from '@/device/sound/useSoundPlayer';
 import { clockTime } from '@/utils/time';
 
 import { runOrTell } from '../overlay';

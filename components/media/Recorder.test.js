@@ -4,7 +4,7 @@ import { act, screen } from '@testing-library/react-native';
 import { reasons as awakeReasons } from 'expo-keep-awake';
 import { Platform } from 'react-native';
 
-import { fieldSpec } from '@/catalog/templates';
+import { fieldSpec } from '@/catalog/template/templates';
 import { listedRows } from '@/testing/catalog';
 import phone from '@/testing/phone';
 import {

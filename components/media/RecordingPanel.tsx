@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import type { IconName } from '@/catalog/fields/rules';
 import { LIMITS } from '@/constants/limits';
 import { SPACE } from '@/constants/theme';
-import type { Microphone } from '@/device/microphone';
+import type { Microphone } from '@/device/sound/microphone';
 import { useObservable } from '@/hooks/useObservable';
 import { clockTime } from '@/utils/time';
 

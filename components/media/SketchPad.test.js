@@ -2,7 +2,7 @@ import fs from 'node:fs';
 
 import { screen } from '@testing-library/react-native';
 
-import { fieldSpec } from '@/catalog/templates';
+import { fieldSpec } from '@/catalog/template/templates';
 import phone from '@/testing/phone';
 import { alerts, control, openNewItem, select, tap, tapAll } from '@/testing/ui/app';
 import { fingersOn } from '@/testing/ui/standIns/fingers';

@@ -1,7 +1,7 @@
 import { useRef, useState, type ReactNode } from 'react';
 
 import { SPACE } from '@/constants/theme';
-import type { Drawing, Stroke } from '@/device/sketchTypes';
+import type { Drawing, Stroke } from '@/device/sketch/sketchTypes';
 import { useSubmit } from '@/hooks/useSubmit';
 
 import { FullScreen, confirmLoss } from '../overlay';

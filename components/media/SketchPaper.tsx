@@ -1,10 +1,10 @@
 import { Suspense, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View, type GestureResponderEvent, type ViewStyle } from 'react-native';
 
-import type { Point } from '@/catalog/cropFrame';
+import type { Point } from '@/catalog/media/cropFrame';
 import { PAPER, PAPER_HINT, RADIUS, SPACE } from '@/constants/theme';
-import { SketchCanvas } from '@/device/SketchCanvas';
-import type { Drawing, SketchCanvasHandle, Stroke } from '@/device/sketchTypes';
+import { SketchCanvas } from '@/device/sketch/SketchCanvas';
+import type { Drawing, SketchCanvasHandle, Stroke } from '@/device/sketch/sketchTypes';
 
 import { Spinner } from '../Loaded';
 import { Column, Text } from '../themed';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { ImageStyle } from 'react-native';
 
-import { fitted, turnedSize, type Size } from '@/catalog/photoEdit';
+import { fitted, turnedSize, type Size } from '@/catalog/media/photoEdit';
 import { PAPER, SPACE } from '@/constants/theme';
 
 import { Column, Icon, Text } from '../themed';

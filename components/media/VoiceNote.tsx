@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { showDayOf } from '@/catalog/calendar';
+import { showDayOf } from '@/catalog/values/calendar';
 import type { Media } from '@/catalog/types';
 import { RADIUS, SPACE, TOUCH } from '@/constants/theme';
-import { deviceLocale } from '@/device/locale';
+import { deviceLocale } from '@/device/system/locale';
 import { useIsFileMissing } from '@/hooks/useIsFileMissing';
 import { useMediaUri } from '@/hooks/useMediaUri';
 

@@ -4,7 +4,7 @@ import fs from 'node:fs';
 import { act, screen, within } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { FIGURE_DEFAULT, fieldSpec } from '@/catalog/templates';
+import { FIGURE_DEFAULT, fieldSpec } from '@/catalog/template/templates';
 import { loadItem } from '@/services/items';
 import { expectConsistent } from '@/testing/contents';
 import phone from '@/testing/phone';

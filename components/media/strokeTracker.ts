@@ -1,6 +1,6 @@
 // Turns touches into strokes. Only the first finger to travel draws: a palm or a second finger
 // leaves no mark, whether it lands before that finger or after it.
-import type { Point } from '@/catalog/cropFrame';
+import type { Point } from '@/catalog/media/cropFrame';
 
 interface Contact {
   start: Point;

@@ -1,6 +1,6 @@
 import type { FieldDef } from '@/catalog/types';
-import type { Attachments } from '@/hooks/useEditor';
 import { useObservable } from '@/hooks/useObservable';
+import type { Attachments } from '@/services/editor/attachments';
 
 import { recordsOf, slidesOf, type Slide } from './slides';
 

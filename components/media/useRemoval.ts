@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
 
 import type { FieldDef } from '@/catalog/types';
-import type { Attachments } from '@/hooks/useEditor';
+import type { Attachments } from '@/services/editor/attachments';
 
 import { showNotice } from '../overlay';
 

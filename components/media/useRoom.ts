@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 
-import type { Size } from '@/catalog/photoEdit';
+import type { Size } from '@/catalog/media/photoEdit';
 
 /** A view's size, guessed from the window's until its `onLayout` has been called. */
 export function useRoom(

@@ -4,7 +4,7 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SPACE } from '@/constants/theme';
-import { announce, isScreenReaderOn } from '@/device/screenReader';
+import { announce, isScreenReaderOn } from '@/device/input/screenReader';
 import { useObservable } from '@/hooks/useObservable';
 
 import { Button, IconButton, InBar, Row, Text } from '../themed';

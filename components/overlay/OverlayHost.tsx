@@ -1,6 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 
-import { Veil } from '@/device/Veil';
+import { Veil } from '@/device/privacy/Veil';
 import { useObservable } from '@/hooks/useObservable';
 
 import { CrashGuard } from '../CrashGuard';

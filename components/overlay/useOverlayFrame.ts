@@ -1,6 +1,6 @@
 import { useContext, useLayoutEffect } from 'react';
 
-import { useBackPress } from '@/device/useBackPress';
+import { useBackPress } from '@/device/input/useBackPress';
 
 import { Layer, removeOverlay } from './overlays';
 

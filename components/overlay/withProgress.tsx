@@ -1,6 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 
-import { stayAwake } from '@/device/awake';
+import { stayAwake } from '@/device/system/awake';
 import { useObservable } from '@/hooks/useObservable';
 import type { Job } from '@/utils/job';
 import { observable, type Observable } from '@/utils/observable';

@@ -4,7 +4,7 @@ import { TamaguiProvider, Theme } from 'tamagui';
 
 import { ACCENTS, paletteOf, type Palette, type Scheme, type ThemeChoice } from '@/constants/theme';
 import { TINTS, type Tint, type TintName } from '@/constants/tints';
-import { SystemBars } from '@/device/SystemBars';
+import { SystemBars } from '@/device/system/SystemBars';
 
 import { tamaguiConfig } from './tamagui';
 

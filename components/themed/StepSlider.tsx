@@ -10,7 +10,7 @@ import {
 } from 'react-native-gesture-handler';
 
 import { RADIUS, TOUCH } from '@/constants/theme';
-import { adjustable } from '@/device/adjustable';
+import { adjustable } from '@/device/input/adjustable';
 
 import { usePalette } from './AppTheme';
 import { Meter } from './Meter';

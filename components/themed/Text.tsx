@@ -7,7 +7,7 @@ import { FONT_SIZE, LINE_HEIGHT } from '@/constants/theme';
 const MOST_SCALE_IN_A_BAR = 1.2;
 const MostScale = createContext<number | undefined>(undefined);
 
-const StyledText = styled(TamaguiText, {
+const ThemedText = styled(TamaguiText, {
   color: 'text',
   fontFamily: 'body',
   fontSize: FONT_SIZE.body,
@@ -28,11 +28,11 @@ function lineHeightWithin(mostScale: number | undefined): number {
   return LINE_HEIGHT * Math.min(1, mostScale / PixelRatio.getFontScale());
 }
 
-export function Text({ maxFontSizeMultiplier, ...rest }: GetProps<typeof StyledText>): ReactNode {
+export function Text({ maxFontSizeMultiplier, ...rest }: GetProps<typeof ThemedText>): ReactNode {
   const inherited = useContext(MostScale);
   const mostScale = maxFontSizeMultiplier ?? inherited;
   return (
-    <StyledText
+    <ThemedText
       maxFontSizeMultiplier={mostScale}
       lineHeight={lineHeightWithin(mostScale)}
       {...rest}

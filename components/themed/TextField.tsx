@@ -7,7 +7,7 @@ import {
 } from 'react-native';
 
 import { FONT, FONT_SIZE, RADIUS, SPACE, TOUCH } from '@/constants/theme';
-import { GROWS_WITH_TEXT, SheetTextInput } from '@/device/textInput';
+import { GROWS_WITH_TEXT, SheetTextInput } from '@/device/input/textInput';
 
 import { usePalette } from './AppTheme';
 import { splitLayout, type LayoutProps } from './layout';

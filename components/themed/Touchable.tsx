@@ -2,7 +2,7 @@ import { useId, type ReactNode } from 'react';
 import { Pressable, type PressableProps, type ViewStyle } from 'react-native';
 
 import { TOUCH, type Palette } from '@/constants/theme';
-import { isStrayTap } from '@/device/doubleTap';
+import { isStrayTap } from '@/device/input/doubleTap';
 
 import { usePalette } from './AppTheme';
 import { splitLayout, type LayoutProps } from './layout';

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 
 import { orderIndex } from '@/catalog/index/entries';
 import { ROWS_PER_PAGE } from '@/catalog/index/pages';
-import { fieldSpec } from '@/catalog/templates';
+import { fieldSpec } from '@/catalog/template/templates';
 import { loadTemplate } from '@/services/collections';
 import { changing, write } from '@/services/writing';
 import { seededDraw } from '@/testing/arbitraries';

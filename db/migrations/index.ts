@@ -1,12 +1,13 @@
-// The schema. A released migration is never edited: add another to the end.
+// The schema. A released migration keeps its effect, and carries its own SQL: add another to the end.
 import { Refusal } from '@/utils/errors';
 
 import { disconnect, transact, withSql, type Sql } from '../connection';
 import { FILE_LAYOUT } from '../space';
 import { first } from './first';
 import { second } from './second';
+import { third } from './third';
 
-const MIGRATIONS = [first, second];
+const MIGRATIONS = [first, second, third];
 export const DATABASE_VERSION = MIGRATIONS.length;
 
 const CONNECTION_SETTINGS = `

@@ -1,11 +1,15 @@
 // Release 1.1.0: roles, money, option colours, captions, and views in a table of their own.
 // The derived tables are made by the rebuild that follows it.
-import { upgradeDraft, upgradeFields, upgradeView, type FirstChoices } from '@/catalog/upgrade';
+import {
+  upgradeDraft,
+  upgradeFields,
+  upgradeView,
+  type FirstChoices,
+  type FirstField,
+} from '@/catalog/backup/upgrade';
+import type { Draft } from '@/catalog/editor/drafts';
 
 import type { Sql } from '../connection';
-import { readDrafts, storeDraft } from '../drafts';
-import { readAllTemplates, writeTemplate } from '../templates';
-import { writeView } from '../viewChoices';
 
 const ADDITIONS = `
   ALTER TABLE fields ADD COLUMN role TEXT;
@@ -38,17 +42,32 @@ const CHOICES = `
     'thenFieldId', thenFieldId, 'thenDir', thenDir, 'viewMode', viewMode,
     'tableFieldIds', json(tableFieldIds))) FROM collections`;
 
+const FIELDS = `
+  SELECT json_group_array(json_object(
+    'id', id, 'name', name, 'type', type, 'decimals', decimals, 'options', json(options)))
+  FROM (SELECT * FROM fields WHERE collectionId = ? ORDER BY "order")`;
+
+const DRAFTS = 'SELECT json_group_object(key, json(body)) FROM drafts WHERE collectionId = ?';
+
 export async function second(sql: Sql): Promise<void> {
   const choicesOf = await sql.json<Record<string, FirstChoices>>(CHOICES);
   await sql.exec(
     ADDITIONS + MOVED.map((name) => `ALTER TABLE collections DROP COLUMN ${name};`).join(''),
   );
-  for (const { collection, fields } of await readAllTemplates(sql)) {
-    const choices = choicesOf[collection.id]!;
-    await writeTemplate(sql, { collection, fields: upgradeFields(fields, choices.titleFieldId) });
-    await writeView(sql, collection.id, upgradeView(choices));
-    for (const draft of await readDrafts(sql, collection.id)) {
-      await storeDraft(sql, upgradeDraft(draft, fields, choices.titleFieldId));
+  for (const [id, choices] of Object.entries(choicesOf)) {
+    const fields = await sql.json<FirstField[]>(FIELDS, [id]);
+    await sql.run(
+      `UPDATE fields SET role = value ->> 'role', isMoney = value -> 'isMoney',
+         optionColors = value -> 'optionColors'
+       FROM json_each(?) WHERE fields.id = value ->> 'id'`,
+      [JSON.stringify(upgradeFields(fields, choices.titleFieldId))],
+    );
+    await sql.run('INSERT INTO views VALUES (?, ?)', [id, JSON.stringify(upgradeView(choices))]);
+    for (const [key, draft] of Object.entries(
+      await sql.json<Record<string, Draft>>(DRAFTS, [id]),
+    )) {
+      const body = JSON.stringify(upgradeDraft(draft, fields, choices.titleFieldId));
+      await sql.run('UPDATE drafts SET body = ? WHERE key = ?', [body, key]);
     }
   }
 }

@@ -1,9 +1,9 @@
 // Reads a backup's ZIP. Entries are looked up by name and never written under it.
 import { ZipReader, type FileEntry } from '@zip.js/zip.js';
 
-import { BACKUP_FORMAT, CATALOG_ENTRY, MEDIA_FOLDER } from '@/catalog/backupFormat';
+import { BACKUP_FORMAT, CATALOG_ENTRY, MEDIA_FOLDER } from '@/catalog/backup/format';
 import { LIMITS } from '@/constants/limits';
-import type { FileReader } from '@/device/fileTypes';
+import type { FileReader } from '@/device/files/fileTypes';
 import { Refusal } from '@/utils/errors';
 import { giveWay, type Job } from '@/utils/job';
 import { listReader } from '@/utils/jsonLists';
@@ -15,7 +15,7 @@ const CUT_SHORT = 'This backup is cut short or damaged. Copy the file again, the
 const LISTS = ['collections', 'fields', 'items', 'media'];
 
 /** Thrown for an entry whose bytes are not the ones that were packed. */
-class Spoilt extends Error {}
+class DamagedEntry extends Error {}
 
 export interface PackedFile {
   /** Inside the media folder. */
@@ -51,7 +51,7 @@ async function unpack(entry: FileEntry, write: WriteBytes, checkCrc32 = true) {
   await entry.getData(sink, { checkCrc32 }).catch(async (cause: unknown) => {
     // A write that failed or was cancelled throws here, and is no fault of the backup.
     await latestWrite;
-    throw new Spoilt(entry.filename, { cause });
+    throw new DamagedEntry(entry.filename, { cause });
   });
 }
 
@@ -94,8 +94,11 @@ export async function openArchive(file: FileReader, job: Job): Promise<Archive> 
         return giveWay(job);
       };
       // Checked in a pass of its own: zip.js holds back the end of an entry that fails.
-      const isIntact = await unpack(catalog, () => giveWay(job)).then(() => true, ifSpoilt(false));
-      await unpack(catalog, read, false).catch(ifSpoilt(undefined));
+      const isIntact = await unpack(catalog, () => giveWay(job)).then(
+        () => true,
+        ifEntryIsDamaged(false),
+      );
+      await unpack(catalog, read, false).catch(ifEntryIsDamaged(undefined));
       checkOutline(reader.end() as Record<string, unknown> | null);
       return isIntact;
     },
@@ -115,9 +118,9 @@ export async function openArchive(file: FileReader, job: Job): Promise<Archive> 
 }
 
 /** For `catch`: any other failure is the device's, and stops the restore. */
-export function ifSpoilt<T>(instead: T): (error: unknown) => T {
+export function ifEntryIsDamaged<T>(instead: T): (error: unknown) => T {
   return (error) => {
-    if (error instanceof Spoilt) return instead;
+    if (error instanceof DamagedEntry) return instead;
     throw error;
   };
 }

@@ -1,18 +1,18 @@
 // Packs every collection, with its drafts and media, into one ZIP.
 import dayjs from 'dayjs';
 
-import { CATALOG_ENTRY, MEDIA_FOLDER } from '@/catalog/backupFormat';
-import { exportFileName } from '@/catalog/fileNames';
+import { CATALOG_ENTRY, MEDIA_FOLDER } from '@/catalog/backup/format';
+import { exportFileName } from '@/catalog/export/fileNames';
 import { LIMITS } from '@/constants/limits';
 import { transact, withSql } from '@/db/connection';
 import { readSetting, writeSetting } from '@/db/settings';
-import { files } from '@/device/files';
-import { saveExportToFolder, shareExport } from '@/device/sharing';
-import { writeFile } from '@/device/writeFile';
+import { files } from '@/device/files/files';
+import { saveExportToFolder, shareExport } from '@/device/sharing/sharing';
+import { writeFile } from '@/device/files/writeFile';
 import { Refusal } from '@/utils/errors';
 import type { Job } from '@/utils/job';
 
-import { withDeletionsHeld } from '../mediaFiles';
+import { withDeletionsHeld } from '../media/mediaFiles';
 import { damagedCollections } from '../recovery';
 import { addMedia, writeZip, type AddEntry } from '../zip/streams';
 import { writeSnapshot, type Snapshot } from './snapshot';

@@ -1,20 +1,20 @@
 // Adds a backup's collections beside the existing ones: files first, then one transaction.
 import { sumBy, uniq } from 'es-toolkit';
 
-import type { BackedUpCollection } from '@/catalog/backupFormat';
-import { BackupReading } from '@/catalog/backupReading';
-import { renewed } from '@/catalog/backupRenewing';
-import { freeName } from '@/catalog/naming';
+import type { BackedUpCollection } from '@/catalog/backup/format';
+import { BackupReading } from '@/catalog/backup/reading';
+import { renewed } from '@/catalog/backup/withNewIds';
+import { freeName } from '@/catalog/template/naming';
 import type { Sql } from '@/db/connection';
 import { readAllTemplates } from '@/db/templates';
 import { writeView } from '@/db/viewChoices';
-import { newId } from '@/device/crypto';
-import type { FileReader } from '@/device/fileTypes';
-import { withReader } from '@/device/readFile';
+import { newId } from '@/device/privacy/crypto';
+import type { FileReader } from '@/device/files/fileTypes';
+import { withReader } from '@/device/files/readFile';
 import { Cancelled, Refusal } from '@/utils/errors';
 import { advance, stopIfCancelled, type Job } from '@/utils/job';
 
-import { addingFiles, discardTemporary } from '../mediaFiles';
+import { addingFiles, discardTemporary } from '../media/mediaFiles';
 import { write, type Batch } from '../writing';
 import { openArchive } from './archive';
 import { unpackMedia } from './unpacking';

@@ -3,10 +3,10 @@ import { attemptAsync, omit, range, sortBy } from 'es-toolkit';
 import fc from 'fast-check';
 import fs from 'node:fs';
 
-import { fieldsWithDraft } from '@/catalog/drafts';
+import { fieldsWithDraft } from '@/catalog/editor/drafts';
 import { rulesOf } from '@/catalog/fields';
-import { mediaIdsIn } from '@/catalog/items';
-import { FIGURE_DEFAULT, fieldSpec, inCurrency } from '@/catalog/templates';
+import { mediaIdsIn } from '@/catalog/item/items';
+import { FIGURE_DEFAULT, fieldSpec, inCurrency } from '@/catalog/template/templates';
 import { LIMITS } from '@/constants/limits';
 import { inputOf, seededDraw, valueOrEmpty } from '@/testing/arbitraries';
 import { deleteItem } from '@/testing/bulk';

@@ -1,19 +1,19 @@
 // Writes catalog.json in one turn of the database's queue, so that no write can fall inside it.
 import { omit } from 'es-toolkit';
 
-import { BACKUP_FORMAT, collectionRecord } from '@/catalog/backupFormat';
-import type { Draft } from '@/catalog/drafts';
-import { withMediaIds } from '@/catalog/items';
+import { BACKUP_FORMAT, collectionRecord } from '@/catalog/backup/format';
+import type { Draft } from '@/catalog/editor/drafts';
+import { withMediaIds } from '@/catalog/item/items';
 import type { FieldDef, ItemRecord, Media } from '@/catalog/types';
-import { DEFAULT_VIEW, type View } from '@/catalog/views';
+import { DEFAULT_VIEW, type View } from '@/catalog/order/views';
 import type { Sql } from '@/db/connection';
 import { visitReadable } from '@/db/damage';
 import { readDrafts } from '@/db/drafts';
 import { readSetting } from '@/db/settings';
 import { readAllTemplates } from '@/db/templates';
 import { readViews } from '@/db/viewChoices';
-import { files } from '@/device/files';
-import type { Write } from '@/device/writeFile';
+import { files } from '@/device/files/files';
+import type { Write } from '@/device/files/writeFile';
 import { Refusal, ifDamaged } from '@/utils/errors';
 import type { Job } from '@/utils/job';
 import { nowIso } from '@/utils/time';

@@ -1,20 +1,20 @@
 // Copies a backup's media into the media folder under new names, and points their records at them.
-import type { BackedUpCollection } from '@/catalog/backupFormat';
-import { draftPlace, itemPlace } from '@/catalog/backupReading';
-import { extensionOf } from '@/catalog/fileNames';
-import { filesOf } from '@/catalog/items';
+import type { BackedUpCollection } from '@/catalog/backup/format';
+import { draftPlace, itemPlace } from '@/catalog/backup/reading';
+import { extensionOf } from '@/catalog/export/fileNames';
+import { filesOf } from '@/catalog/item/items';
 import type { Media, MediaKind } from '@/catalog/types';
-import { files } from '@/device/files';
-import { writeFile } from '@/device/writeFile';
+import { files } from '@/device/files/files';
+import { writeFile } from '@/device/files/writeFile';
 import { isStorageFull } from '@/utils/errors';
 import { giveWay, type Job } from '@/utils/job';
 import { oneAtATime } from '@/utils/queue';
 
-import { deleteFiles, type NameFile } from '../mediaFiles';
-import { makeThumbnail } from '../mediaImport';
-import { removeVideoPosition } from '../videoPosition';
+import { deleteFiles, type NameFile } from '../media/mediaFiles';
+import { makeThumbnail } from '../media/mediaImport';
+import { removeVideoPosition } from '../media/videoPosition';
 import { cancellable } from '../zip/streams';
-import { ifSpoilt, type Archive, type PackedFile } from './archive';
+import { ifEntryIsDamaged, type Archive, type PackedFile } from './archive';
 
 /** By a file's name in the backup. `name` is null until the file has been unpacked whole. */
 type Copies = Map<string, { name: string | null; mediaId: string | null }>;
@@ -45,7 +45,7 @@ async function copyOut(archive: Archive, copies: Copies, nameFile: NameFile, job
     const name = nameFile(extensionOf(file.name, 'bin'));
     copy.name = await writeFile('media', name, (write) =>
       file.unpack(cancellable(write, job)),
-    ).then(() => name, ifSpoilt(null));
+    ).then(() => name, ifEntryIsDamaged(null));
     job.onProgress?.((done += 1), copies.size);
   }
 

@@ -2,21 +2,21 @@
 import { chunk } from 'es-toolkit';
 
 import { movedDraft } from '@/catalog/bulk/movedDraft';
-import { Passage, type Forecast } from '@/catalog/bulk/passage';
-import type { Draft } from '@/catalog/drafts';
+import { MovePlan, type Forecast } from '@/catalog/bulk/movePlan';
+import type { Draft } from '@/catalog/editor/drafts';
 import type { ItemRecord, Template } from '@/catalog/types';
 import { withSql, type Sql } from '@/db/connection';
 import { readDrafts } from '@/db/drafts';
 import { BATCH_SIZE, visitRecords, type StoredRecord } from '@/db/items';
 import { readTemplate } from '@/db/templates';
-import { newId } from '@/device/crypto';
-import { deviceLocale } from '@/device/locale';
+import { newId } from '@/device/privacy/crypto';
+import { deviceLocale } from '@/device/system/locale';
 import { Refusal } from '@/utils/errors';
 import { advance, giveWay, type Job } from '@/utils/job';
 
 import { newTemplate } from '../collections';
 import { copyOf } from '../copying';
-import { addingFiles } from '../mediaFiles';
+import { addingFiles } from '../media/mediaFiles';
 import { writeUndoably, type Batch, type Change, type Undo } from '../writing';
 import { readChosen, type Chosen } from './chosen';
 
@@ -35,14 +35,14 @@ export interface Moved {
   item: ItemRecord;
 }
 
-interface MovePlan {
+interface PlannedMove {
   template: { before?: Template; after: Template };
   items: { before: StoredRecord; after: ItemRecord }[];
   drafts: Change<Draft>[];
   forecast: Forecast;
 }
 
-async function planMove(sql: Sql, move: Move, { signal }: Job): Promise<MovePlan> {
+async function planMove(sql: Sql, move: Move, { signal }: Job): Promise<PlannedMove> {
   const { to, collectionId } = move;
   const source = await readTemplate(sql, collectionId);
   const isNew = 'newName' in to;
@@ -59,7 +59,7 @@ async function planMove(sql: Sql, move: Move, { signal }: Job): Promise<MovePlan
     (some) => void records.push(...some),
   );
   const choices = { addsMissing: move.addsMissing, locale: deviceLocale(), newId };
-  const passage = new Passage(
+  const movePlan = new MovePlan(
     source,
     target,
     records.map(({ values }) => values),
@@ -69,11 +69,11 @@ async function planMove(sql: Sql, move: Move, { signal }: Job): Promise<MovePlan
   const draftOf = new Map(
     (await readDrafts(sql, collectionId)).map((draft) => [draft.itemId, draft]),
   );
-  const items: MovePlan['items'] = [];
+  const items: PlannedMove['items'] = [];
   const drafted: [Draft, lines: string[]][] = [];
   for (const some of chunk(records, BATCH_SIZE)) {
     for (const before of some) {
-      const { values, lines } = passage.carry(before.values);
+      const { values, lines } = movePlan.carry(before.values);
       items.push({ before, after: { ...before, collectionId: target.collection.id, values } });
       const draft = draftOf.get(before.id);
       if (draft) drafted.push([draft, lines]);
@@ -81,13 +81,13 @@ async function planMove(sql: Sql, move: Move, { signal }: Job): Promise<MovePlan
     await giveWay({ signal });
   }
   return {
-    template: { before: isNew ? undefined : target, after: passage.template },
+    template: { before: isNew ? undefined : target, after: movePlan.template },
     items,
     drafts: drafted.map(([before, lines]) => ({
       before,
-      after: movedDraft(before, source, passage, lines, choices),
+      after: movedDraft(before, source, movePlan, lines, choices),
     })),
-    forecast: passage.forecast,
+    forecast: movePlan.forecast,
   };
 }
 
@@ -98,7 +98,9 @@ export function forecastMove(move: Move, job: Job = {}): Promise<Forecast> {
 async function carryOut(
   move: Move,
   job: Job,
-  batchFor: (plan: MovePlan) => Promise<Pick<MovePlan, 'drafts'> & { items: Change<ItemRecord>[] }>,
+  batchFor: (
+    plan: PlannedMove,
+  ) => Promise<Pick<PlannedMove, 'drafts'> & { items: Change<ItemRecord>[] }>,
 ): Promise<Moved> {
   let outcome!: Omit<Moved, 'undo'>;
   const undo = await writeUndoably(async (sql): Promise<Batch> => {

@@ -1,7 +1,7 @@
 import { holdingsOf, valueAfter, type Holdings, type Setting } from '@/catalog/bulk/setting';
-import { withValue } from '@/catalog/items';
-import { checkFieldName } from '@/catalog/naming';
-import { withFields } from '@/catalog/templates';
+import { withValue } from '@/catalog/item/items';
+import { checkFieldName } from '@/catalog/template/naming';
+import { withFields } from '@/catalog/template/templates';
 import type { FieldDef, Template } from '@/catalog/types';
 import { withSql } from '@/db/connection';
 import { readValues } from '@/db/items';

@@ -3,10 +3,10 @@ import fs from 'node:fs';
 import { keyBy } from 'es-toolkit';
 import fc from 'fast-check';
 
-import { hasChanges } from '@/catalog/drafts';
-import { filesOf } from '@/catalog/items';
-import { WHOLE } from '@/catalog/photoEdit';
-import { FIGURE_DEFAULT, fieldSpec } from '@/catalog/templates';
+import { hasChanges } from '@/catalog/editor/drafts';
+import { filesOf } from '@/catalog/item/items';
+import { WHOLE } from '@/catalog/media/photoEdit';
+import { FIGURE_DEFAULT, fieldSpec } from '@/catalog/template/templates';
 import { LIMITS } from '@/constants/limits';
 import {
   aTake,

@@ -1,23 +1,29 @@
 // Adds, changes and removes a draft's media while the collector carries on typing.
 import { isEqual, limitAsync, noop, omit, sum } from 'es-toolkit';
 
-import type { Draft } from '@/catalog/drafts';
+import type { Draft } from '@/catalog/editor/drafts';
 import { MEDIA_FIELD_IS_FULL } from '@/catalog/fields/media';
 import { rulesOf } from '@/catalog/fields';
-import { filesOf } from '@/catalog/items';
+import { filesOf } from '@/catalog/item/items';
 import type { FieldDef, Input, Media, MediaById } from '@/catalog/types';
 import { LIMITS } from '@/constants/limits';
-import { newId } from '@/device/crypto';
-import { PHOTOS_AT_ONCE } from '@/device/images';
-import type { Drawing } from '@/device/sketchTypes';
-import type { Take } from '@/device/microphone';
-import { pickMedia, type PickSource, type PickedFile } from '@/device/picker';
+import { newId } from '@/device/privacy/crypto';
+import { PHOTOS_AT_ONCE } from '@/device/pictures/images';
+import type { Drawing } from '@/device/sketch/sketchTypes';
+import type { Take } from '@/device/sound/microphone';
+import { pickMedia, type PickSource, type PickedFile } from '@/device/pictures/picker';
 import { Refusal } from '@/utils/errors';
 import { observable, type Observable } from '@/utils/observable';
 import { characterCount, cleanText, counted } from '@/utils/words';
 
-import { deleteFiles, discardTemporary } from '../mediaFiles';
-import { importPhoto, importSketch, importTake, importVideo, type NewMedia } from '../mediaImport';
+import { deleteFiles, discardTemporary } from '../media/mediaFiles';
+import {
+  importPhoto,
+  importSketch,
+  importTake,
+  importVideo,
+  type NewMedia,
+} from '../media/mediaImport';
 import { FieldWork } from './fieldWork';
 import { PhotoEdits } from './photoEdits';
 

@@ -1,6 +1,6 @@
 // The two ways to keep a box code that Number refuses.
-import { fieldWithRole } from '@/catalog/roles';
-import { BOX_CODE, TYPE_IS_LOCKED, withFields } from '@/catalog/templates';
+import { fieldWithRole } from '@/catalog/template/roles';
+import { BOX_CODE, TYPE_IS_LOCKED, withFields } from '@/catalog/template/templates';
 import type { FieldDef } from '@/catalog/types';
 import { withSql } from '@/db/connection';
 import { readHolders } from '@/db/matches';

@@ -1,11 +1,17 @@
 // What the editor can tell from the items already stored.
 import { uniq } from 'es-toolkit';
 
-import { fold } from '@/catalog/folding';
+import { fold } from '@/catalog/finding/folding';
 import { derivedFromList, rowsIn, startsOf } from '@/catalog/index/keyList';
 import { Sieve } from '@/catalog/index/sieve';
-import { isSameFigure, likenessOf, squashKeys, squashed, type Likeness } from '@/catalog/likeness';
-import { fieldWithRole } from '@/catalog/roles';
+import {
+  isSameFigure,
+  likenessOf,
+  squashKeys,
+  squashed,
+  type Likeness,
+} from '@/catalog/finding/likeness';
+import { fieldWithRole } from '@/catalog/template/roles';
 import type { FieldDef, Template } from '@/catalog/types';
 import { withSql, type Sql } from '@/db/connection';
 import { readLastSeq, readRows, readValues, type ItemRow } from '@/db/items';

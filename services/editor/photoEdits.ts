@@ -2,13 +2,13 @@
 // never pile up losses and a crop can be widened again.
 import { omit } from 'es-toolkit';
 
-import { filesOf } from '@/catalog/items';
-import { UNEDITED, isSameEdit, turned, type PhotoEdit } from '@/catalog/photoEdit';
+import { filesOf } from '@/catalog/item/items';
+import { UNEDITED, isSameEdit, turned, type PhotoEdit } from '@/catalog/media/photoEdit';
 import type { Media } from '@/catalog/types';
 import { observable } from '@/utils/observable';
 
-import { deleteFiles } from '../mediaFiles';
-import { editedPhoto } from '../mediaImport';
+import { deleteFiles } from '../media/mediaFiles';
+import { editedPhoto } from '../media/mediaImport';
 
 export interface Editing {
   original: Media;

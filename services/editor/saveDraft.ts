@@ -1,15 +1,21 @@
 // The two ways a draft ends: committed to its item, or discarded.
 import { isEqual } from 'es-toolkit';
 
-import { fieldsWithDraft, keyOfDraft, readDraft, reconciled, type Draft } from '@/catalog/drafts';
-import { mediaIdsIn } from '@/catalog/items';
-import { withFields } from '@/catalog/templates';
+import {
+  fieldsWithDraft,
+  keyOfDraft,
+  readDraft,
+  reconciled,
+  type Draft,
+} from '@/catalog/editor/drafts';
+import { mediaIdsIn } from '@/catalog/item/items';
+import { withFields } from '@/catalog/template/templates';
 import type { ItemRecord, Values } from '@/catalog/types';
 import type { Sql } from '@/db/connection';
 import { readStoredDraft } from '@/db/drafts';
 import { readRecord } from '@/db/items';
 import { readTemplate } from '@/db/templates';
-import { deviceLocale } from '@/device/locale';
+import { deviceLocale } from '@/device/system/locale';
 import { Refusal } from '@/utils/errors';
 import { startStretch } from '@/utils/job';
 import { nowIso } from '@/utils/time';

@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit';
 
-import { READY_MADE_DETAILS, fieldSpec } from '@/catalog/templates';
+import { READY_MADE_DETAILS, fieldSpec } from '@/catalog/template/templates';
 import { LIMITS } from '@/constants/limits';
 import { deleteItem } from '@/testing/bulk';
 import {

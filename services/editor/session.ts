@@ -13,29 +13,29 @@ import {
   withoutField,
   withoutUnchosenOptions,
   type Draft,
-} from '@/catalog/drafts';
+} from '@/catalog/editor/drafts';
 import { inputFor } from '@/catalog/fields';
 import { withOptionChosen } from '@/catalog/fields/choices';
-import { filesOf } from '@/catalog/items';
-import { freeName } from '@/catalog/naming';
-import { fittingPins, type PinnedInputs } from '@/catalog/pinnedInputs';
-import { fieldWithRole, withRolesSettled } from '@/catalog/roles';
-import { checkFieldCount, type FieldSpec } from '@/catalog/templates';
-import { typedOption } from '@/catalog/typedOption';
+import { filesOf } from '@/catalog/item/items';
+import { freeName } from '@/catalog/template/naming';
+import { fittingPins, type PinnedInputs } from '@/catalog/editor/pinnedInputs';
+import { fieldWithRole, withRolesSettled } from '@/catalog/template/roles';
+import { checkFieldCount, type FieldSpec } from '@/catalog/template/templates';
+import { typedOption } from '@/catalog/template/typedOption';
 import type { FieldDef, Input, Media, MediaById, Template, Values } from '@/catalog/types';
 import { withSql } from '@/db/connection';
 import { readStoredDraft } from '@/db/drafts';
 import { readItem } from '@/db/items';
 import { readMediaOfItems } from '@/db/media';
 import { readTemplate } from '@/db/templates';
-import { newId } from '@/device/crypto';
-import { deviceLocale } from '@/device/locale';
+import { newId } from '@/device/privacy/crypto';
+import { deviceLocale } from '@/device/system/locale';
 import { Refusal } from '@/utils/errors';
 import { observable, type Observable } from '@/utils/observable';
 import { nowIso } from '@/utils/time';
 
 import { ITEM_IS_GONE } from '../items';
-import { deleteFiles } from '../mediaFiles';
+import { deleteFiles } from '../media/mediaFiles';
 import { keepDraft } from '../writing';
 import { Attachments, type AttachmentHost } from './attachments';
 import { ItemForm } from './itemForm';

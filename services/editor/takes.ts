@@ -1,11 +1,11 @@
 // One visit to the recorder. A take goes into the draft the moment it ends and moves the one
 // before it out, so however the visit ends, the draft has exactly the latest take.
 import type { FieldDef } from '@/catalog/types';
-import type { Take } from '@/device/microphone';
+import type { Take } from '@/device/sound/microphone';
 import { Refusal } from '@/utils/errors';
 import { observable } from '@/utils/observable';
 
-import { discardTemporary } from '../mediaFiles';
+import { discardTemporary } from '../media/mediaFiles';
 import type { Attachments, Removal } from './attachments';
 
 export interface HeardTake {

@@ -1,7 +1,7 @@
 // A spreadsheet between being picked and being imported.
 import { isEqual, maxBy } from 'es-toolkit';
 
-import { clippedName, freeName } from '@/catalog/naming';
+import { clippedName, freeName } from '@/catalog/template/naming';
 import type { Sheet } from '@/catalog/spreadsheet/cells';
 import { findHeader } from '@/catalog/spreadsheet/header';
 import { meaningOf } from '@/catalog/spreadsheet/meanings';
@@ -15,15 +15,15 @@ import { tableOf, type Cut, type Table } from '@/catalog/spreadsheet/table';
 import { withSql } from '@/db/connection';
 import { readSeqs, visitRecords } from '@/db/items';
 import { readTemplate } from '@/db/templates';
-import { newId } from '@/device/crypto';
-import type { PickedDocument } from '@/device/documents';
-import { deviceCurrency, deviceLocale } from '@/device/locale';
+import { newId } from '@/device/privacy/crypto';
+import type { PickedDocument } from '@/device/files/documents';
+import { deviceCurrency, deviceLocale } from '@/device/system/locale';
 import { Refusal } from '@/utils/errors';
 import type { Job } from '@/utils/job';
 import { cleanText } from '@/utils/words';
 
 import { loadTemplates, newTemplate } from '../collections';
-import { discardTemporary } from '../mediaFiles';
+import { discardTemporary } from '../media/mediaFiles';
 import { PicturePile, type PictureFile } from './pictureFiles';
 import { readSheets } from './spreadsheetFile';
 

@@ -1,19 +1,19 @@
 // The pictures that the collector picks for an import, loose or in a ZIP.
 import type { FileEntry } from '@zip.js/zip.js';
 
-import { extensionOf } from '@/catalog/fileNames';
+import { extensionOf } from '@/catalog/export/fileNames';
 import { isPictureName } from '@/catalog/spreadsheet/pictures';
 import { LIMITS } from '@/constants/limits';
-import { newId } from '@/device/crypto';
-import type { PickedDocument } from '@/device/documents';
-import { files } from '@/device/files';
-import type { FileReader } from '@/device/fileTypes';
-import { writeFile } from '@/device/writeFile';
+import { newId } from '@/device/privacy/crypto';
+import type { PickedDocument } from '@/device/files/documents';
+import { files } from '@/device/files/files';
+import type { FileReader } from '@/device/files/fileTypes';
+import { writeFile } from '@/device/files/writeFile';
 import { Cancelled, Refusal, isStorageFull } from '@/utils/errors';
 import type { Job } from '@/utils/job';
 
-import { discardTemporary } from '../mediaFiles';
-import { importPhoto, type NewMedia } from '../mediaImport';
+import { discardTemporary } from '../media/mediaFiles';
+import { importPhoto, type NewMedia } from '../media/mediaImport';
 import { filesIn } from '../zip/entries';
 import { cancellable, zipSink } from '../zip/streams';
 

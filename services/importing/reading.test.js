@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { writeXlsx } from 'hucre/xlsx';
 import Papa from 'papaparse';
 
-import { fieldSpec } from '@/catalog/templates';
+import { fieldSpec } from '@/catalog/template/templates';
 import { LIMITS } from '@/constants/limits';
 import { createShelf, fieldOf, launch } from '@/testing/catalog';
 import { setTimeZone } from '@/testing/clock';

@@ -1,13 +1,13 @@
 // Tells a picked document's kind from its contents, and reads a spreadsheet's cells.
-import { CATALOG_ENTRY, MEDIA_FOLDER } from '@/catalog/backupFormat';
-import { extensionOf } from '@/catalog/fileNames';
+import { CATALOG_ENTRY, MEDIA_FOLDER } from '@/catalog/backup/format';
+import { extensionOf } from '@/catalog/export/fileNames';
 import type { Sheet } from '@/catalog/spreadsheet/cells';
 import { readCsv } from '@/catalog/spreadsheet/readCsv';
 import { readWorkbook } from '@/catalog/spreadsheet/readWorkbook';
 import { LIMITS } from '@/constants/limits';
-import type { PickedDocument } from '@/device/documents';
-import type { FileReader } from '@/device/fileTypes';
-import { withReader } from '@/device/readFile';
+import type { PickedDocument } from '@/device/files/documents';
+import type { FileReader } from '@/device/files/fileTypes';
+import { withReader } from '@/device/files/readFile';
 import { Refusal } from '@/utils/errors';
 import type { Job } from '@/utils/job';
 

@@ -1,20 +1,20 @@
 // Carries out a preview: first the pictures' files, then one write that can be undone.
 import { chunk, isEqual } from 'es-toolkit';
 
-import { filesOf } from '@/catalog/items';
+import { filesOf } from '@/catalog/item/items';
 import type { RowWrite } from '@/catalog/spreadsheet/plan';
-import { withFields } from '@/catalog/templates';
+import { withFields } from '@/catalog/template/templates';
 import type { ItemRecord, Media, Template } from '@/catalog/types';
 import { BATCH_SIZE, readRecords } from '@/db/items';
 import { findTemplate } from '@/db/templates';
-import { newId } from '@/device/crypto';
+import { newId } from '@/device/privacy/crypto';
 import { Refusal, isStorageFull } from '@/utils/errors';
 import { advance, type Job } from '@/utils/job';
 import { nowIso } from '@/utils/time';
 
 import { newTemplate } from '../collections';
-import { deleteFiles } from '../mediaFiles';
-import type { NewMedia } from '../mediaImport';
+import { deleteFiles } from '../media/mediaFiles';
+import type { NewMedia } from '../media/mediaImport';
 import { writeUndoably, type Plan, type Undo } from '../writing';
 import type { Preview } from './openImport';
 import type { PictureFile } from './pictureFiles';

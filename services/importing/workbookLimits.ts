@@ -4,7 +4,7 @@ import { parseCellRef } from 'hucre/xlsx';
 
 import { checkPlace, isWithinLimits } from '@/catalog/spreadsheet/cells';
 import { LIMITS } from '@/constants/limits';
-import type { FileReader } from '@/device/fileTypes';
+import type { FileReader } from '@/device/files/fileTypes';
 import { Cancelled, Refusal } from '@/utils/errors';
 import { giveWay, type Job } from '@/utils/job';
 

@@ -1,6 +1,6 @@
 import { ZipReader, type FileEntry } from '@zip.js/zip.js';
 
-import type { FileReader } from '@/device/fileTypes';
+import type { FileReader } from '@/device/files/fileTypes';
 import { Refusal } from '@/utils/errors';
 import { giveWay } from '@/utils/job';
 

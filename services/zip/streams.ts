@@ -1,9 +1,9 @@
 // Joins zip.js, which reads and writes ZIP64, to the app's files.
 import { Reader, ZipWriter, configure } from '@zip.js/zip.js';
 
-import { files } from '@/device/files';
-import type { FileReader } from '@/device/fileTypes';
-import { writeFile, type Write } from '@/device/writeFile';
+import { files } from '@/device/files/files';
+import type { FileReader } from '@/device/files/fileTypes';
+import { writeFile, type Write } from '@/device/files/writeFile';
 import { giveWay, type Job } from '@/utils/job';
 
 // Without a JIT, unpacking a chunk of this size holds the screen up for about 40 ms.

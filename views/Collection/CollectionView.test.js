@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 import { PixelRatio } from 'react-native';
 
-import { FIGURE_DEFAULT, fieldSpec } from '@/catalog/templates';
+import { FIGURE_DEFAULT, fieldSpec } from '@/catalog/template/templates';
 import { createShelf, saveItems, sortShelf } from '@/testing/catalog';
 import {
   control,

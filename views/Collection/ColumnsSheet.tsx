@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { tableColumns } from '@/catalog/views';
+import { tableColumns } from '@/catalog/order/views';
 import { FieldChecklist } from '@/components/FieldChecklist';
 import { Sheet } from '@/components/overlay';
 import { Text } from '@/components/themed';

@@ -4,7 +4,8 @@ import { runOrTell, confirmLoss, showMenu } from '@/components/overlay';
 import { useAppNavigation } from '@/components/Screen';
 import { IconButton, ListRow, Row } from '@/components/themed';
 import { SPACE } from '@/constants/theme';
-import { useCollectionWrites, useDrafts, type DraftSummary } from '@/hooks/useCatalog';
+import { useCollectionWrites, useDrafts } from '@/hooks/useCatalog';
+import type { DraftSummary } from '@/services/collections';
 import { timeAgo } from '@/utils/time';
 
 /** One line however many there are, so that drafts never crowd out the shelf. */

@@ -1,18 +1,18 @@
 // The control for each kind of filter.
 import { useState, type ComponentType, type ReactNode } from 'react';
 
-import { isDate } from '@/catalog/calendar';
+import { isDate } from '@/catalog/values/calendar';
 import { rulesOf } from '@/catalog/fields';
 import { colorOfOption } from '@/catalog/fields/choices';
 import type { FilterKind } from '@/catalog/fields/rules';
-import type { Filter } from '@/catalog/filters';
-import { editableNumber, readNumber } from '@/catalog/numbers';
+import type { Filter } from '@/catalog/finding/filters';
+import { editableNumber, readNumber } from '@/catalog/values/numbers';
 import { CalendarField } from '@/components/CalendarField';
 import { CheckChips } from '@/components/CheckChips';
 import { RadioChips } from '@/components/RadioChips';
 import { Column, ErrorText, Row, Text, TextField } from '@/components/themed';
-import { deviceLocale } from '@/device/locale';
-import { SIGNED_KEYPAD } from '@/device/textInput';
+import { deviceLocale } from '@/device/system/locale';
+import { SIGNED_KEYPAD } from '@/device/input/textInput';
 
 import type { ControlProps } from './filterProps';
 import { TextFilter } from './TextFilter';

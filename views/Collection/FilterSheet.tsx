@@ -2,7 +2,7 @@ import { sortBy } from 'es-toolkit';
 import { memo, useState, type ReactNode } from 'react';
 
 import { rulesOf } from '@/catalog/fields';
-import { activeFilters, type Filter } from '@/catalog/filters';
+import { activeFilters, type Filter } from '@/catalog/finding/filters';
 import type { FieldDef, Template } from '@/catalog/types';
 import { Sheet } from '@/components/overlay';
 import { Button, Column, Icon, Row, Text, Touchable } from '@/components/themed';

@@ -1,14 +1,14 @@
 import { memo, useContext, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Group } from '@/catalog/groups';
-import { showTotal, totalOf } from '@/catalog/totals';
+import type { Group } from '@/catalog/order/groups';
+import { showTotal, totalOf } from '@/catalog/totals/totals';
 import { Touchable, usePalette } from '@/components/themed';
 import { READABLE } from '@/components/themed/layout';
 import { SPACE, TOUCH } from '@/constants/theme';
-import { deviceLocale } from '@/device/locale';
-import type { Listing } from '@/hooks/useListing';
+import { deviceLocale } from '@/device/system/locale';
 import { selectRows, useAreSelected } from '@/hooks/useSelection';
+import type { Listing } from '@/services/finding/browsing';
 import { oneLine, thousands } from '@/utils/words';
 
 import { CellText, colored } from './CellText';

@@ -12,14 +12,15 @@ import {
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { Group } from '@/catalog/groups';
-import type { View as ViewChoices } from '@/catalog/views';
+import type { Group } from '@/catalog/order/groups';
+import type { View as ViewChoices } from '@/catalog/order/views';
 import { FLOATING_CLEARANCE } from '@/components/FloatingButton';
 import { LongList, type LongListRef } from '@/components/LongList';
 import { SPACE } from '@/constants/theme';
-import { DRAG_HIDES_KEYBOARD } from '@/device/textInput';
+import { DRAG_HIDES_KEYBOARD } from '@/device/input/textInput';
 import { reportError } from '@/hooks/queryClient';
-import { questionOf, type Listing } from '@/hooks/useListing';
+import { questionOf } from '@/hooks/useListing';
+import type { Listing } from '@/services/finding/browsing';
 import { observable } from '@/utils/observable';
 
 import { GridCell, ListCell, TILE_GUTTER } from './cells';

@@ -1,12 +1,12 @@
 import { createContext, useContext, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 
-import type { Group } from '@/catalog/groups';
+import type { Group } from '@/catalog/order/groups';
 import { useAppNavigation } from '@/components/Screen';
 import { Touchable, type TouchableProps } from '@/components/themed';
-import { tick } from '@/device/haptics';
-import type { ItemRow, Listing } from '@/hooks/useListing';
+import { tick } from '@/device/input/haptics';
 import { toggleRow, useIsSelected } from '@/hooks/useSelection';
+import type { ItemRow, Listing } from '@/services/finding/browsing';
 
 export interface CellProps {
   listing: Listing;

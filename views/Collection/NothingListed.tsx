@@ -1,14 +1,14 @@
 // What a collection shows in place of its items: that it has none, or that none match.
 import type { ReactNode } from 'react';
 
-import { activeFilters } from '@/catalog/filters';
-import { fieldWithRole } from '@/catalog/roles';
+import { activeFilters } from '@/catalog/finding/filters';
+import { fieldWithRole } from '@/catalog/template/roles';
 import { EmptyState } from '@/components/EmptyState';
 import { Button } from '@/components/themed';
 import { useTemplates } from '@/hooks/useCatalog';
-import type { Listing } from '@/hooks/useListing';
 import { useMatchCounts } from '@/hooks/useSearching';
 import { useCriteriaActions } from '@/hooks/useStore';
+import type { Listing } from '@/services/finding/browsing';
 import { thousands } from '@/utils/words';
 import { useImportSpreadsheet } from '@/views/Import/useImportSpreadsheet';
 

@@ -1,7 +1,7 @@
 // The upper part of the sort sheet: a tab for each level, and the direction of the one that is open.
 import type { ReactNode } from 'react';
 
-import { directionWords, type SortLevel } from '@/catalog/sorting';
+import { directionWords, type SortLevel } from '@/catalog/order/sorting';
 import type { Direction } from '@/catalog/types';
 import {
   Column,

@@ -17,10 +17,15 @@ import {
   withDirection,
   withFieldAt,
   withoutLevel,
-} from '@/catalog/sortChoices';
-import { directionWords, sortablesOf, type SortLevel, type Sortable } from '@/catalog/sorting';
+} from '@/catalog/order/sortChoices';
+import {
+  directionWords,
+  sortablesOf,
+  type SortLevel,
+  type Sortable,
+} from '@/catalog/order/sorting';
 import type { Direction, Template } from '@/catalog/types';
-import type { SortChoice } from '@/catalog/views';
+import type { SortChoice } from '@/catalog/order/views';
 import { Sheet } from '@/components/overlay';
 import { Chip, ChipLine, Column, Row, SwitchRow } from '@/components/themed';
 import { SPACE } from '@/constants/theme';

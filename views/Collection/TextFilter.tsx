@@ -3,8 +3,8 @@ import { useRef, useState, type ReactNode } from 'react';
 import type { TextInputInstance } from 'react-native';
 
 import { rulesOf } from '@/catalog/fields';
-import type { KeyRange } from '@/catalog/filters';
-import type { Group } from '@/catalog/groups';
+import type { KeyRange } from '@/catalog/finding/filters';
+import type { Group } from '@/catalog/order/groups';
 import { Chip, Row, TextField } from '@/components/themed';
 import { useRepeatingValues } from '@/hooks/useSearching';
 import { useView } from '@/hooks/useView';

@@ -1,11 +1,11 @@
 import { memo, useCallback, type ReactNode } from 'react';
 
 import type { IconName } from '@/catalog/fields/rules';
-import { activeFilters, describeFilter } from '@/catalog/filters';
-import { chosenLevels, sortName } from '@/catalog/sortChoices';
-import { directionWords } from '@/catalog/sorting';
+import { activeFilters, describeFilter } from '@/catalog/finding/filters';
+import { chosenLevels, sortName } from '@/catalog/order/sortChoices';
+import { directionWords } from '@/catalog/order/sorting';
 import type { Template } from '@/catalog/types';
-import type { View } from '@/catalog/views';
+import type { View } from '@/catalog/order/views';
 import { present, showMenu } from '@/components/overlay';
 import {
   Chip,
@@ -19,11 +19,11 @@ import {
   Touchable,
 } from '@/components/themed';
 import { RADIUS, SPACE } from '@/constants/theme';
-import { deviceLocale } from '@/device/locale';
-import type { ItemQuery, Listing } from '@/hooks/useListing';
+import { deviceLocale } from '@/device/system/locale';
 import { warmUpSearch } from '@/hooks/useSearching';
 import { useCriteriaActions, useFilters } from '@/hooks/useStore';
 import { useChooseView, useView } from '@/hooks/useView';
+import type { ItemQuery, Listing } from '@/services/finding/browsing';
 import { counted } from '@/utils/words';
 
 import { ColumnsSheet } from './ColumnsSheet';

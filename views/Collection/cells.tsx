@@ -3,11 +3,11 @@ import { memo, type ReactNode } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 
 import { colorOfOption } from '@/catalog/fields/choices';
-import { filesWithId, leadingMediaId } from '@/catalog/items';
+import { filesWithId, leadingMediaId } from '@/catalog/item/items';
 import { ItemFace } from '@/components/media/ItemFace';
 import { usePalette, useTint } from '@/components/themed';
 import { FONT_SIZE, LINE_HEIGHT, RADIUS, SPACE } from '@/constants/theme';
-import { deviceLocale } from '@/device/locale';
+import { deviceLocale } from '@/device/system/locale';
 import { useRow } from '@/hooks/useListing';
 import { dotted } from '@/utils/words';
 

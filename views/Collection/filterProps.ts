@@ -1,4 +1,4 @@
-import type { Filter } from '@/catalog/filters';
+import type { Filter } from '@/catalog/finding/filters';
 import type { FieldDef, Template } from '@/catalog/types';
 
 export interface ControlProps<K extends Filter['kind']> {

@@ -1,5 +1,5 @@
 // Groups as chips, for the jump index and the filters.
-import { squashed } from '@/catalog/likeness';
+import { squashed } from '@/catalog/finding/likeness';
 import { oneLine, thousands } from '@/utils/words';
 
 /** A sheet draws all of its chips at once. */

@@ -1,11 +1,11 @@
 // What a row or a tile says of its item: what tells it apart, and nothing that its heading says.
 import { hasOptions } from '@/catalog/fields/traits';
-import type { Group } from '@/catalog/groups';
-import { boxNumberOf, briefValue, titleOf } from '@/catalog/items';
-import { fieldWithRole } from '@/catalog/roles';
-import { DATE_ADDED, sortLevels, sortedValue } from '@/catalog/sorting';
+import type { Group } from '@/catalog/order/groups';
+import { boxNumberOf, briefValue, titleOf } from '@/catalog/item/items';
+import { fieldWithRole } from '@/catalog/template/roles';
+import { DATE_ADDED, sortLevels, sortedValue } from '@/catalog/order/sorting';
 import type { FieldDef, Item, Locale } from '@/catalog/types';
-import type { ItemQuery, Listing } from '@/hooks/useListing';
+import type { ItemQuery, Listing } from '@/services/finding/browsing';
 import { counted, dotted, oneLine, thousands } from '@/utils/words';
 
 export interface RowText {

@@ -2,8 +2,8 @@
 import type { ReactNode } from 'react';
 
 import { Button, Text } from '@/components/themed';
-import type { Listing } from '@/hooks/useListing';
 import { selectRows, useAreSelected, useSelectedCount } from '@/hooks/useSelection';
+import type { Listing } from '@/services/finding/browsing';
 import { thousands } from '@/utils/words';
 
 export function SelectedCount({ collectionId }: { collectionId: string }): ReactNode {

@@ -21,14 +21,14 @@ import {
 } from 'react-native';
 
 import { displayValue } from '@/catalog/fields';
-import { titleOf } from '@/catalog/items';
-import { chosenLevels, sortedBy, withDirection, withFieldAt } from '@/catalog/sortChoices';
-import { directionWords, sortLevels } from '@/catalog/sorting';
+import { titleOf } from '@/catalog/item/items';
+import { chosenLevels, sortedBy, withDirection, withFieldAt } from '@/catalog/order/sortChoices';
+import { directionWords, sortLevels } from '@/catalog/order/sorting';
 import type { Template } from '@/catalog/types';
-import { tableColumns } from '@/catalog/views';
+import { tableColumns } from '@/catalog/order/views';
 import { Icon, Row, Text, Touchable, usePalette } from '@/components/themed';
 import { SPACE, TOUCH } from '@/constants/theme';
-import { deviceLocale } from '@/device/locale';
+import { deviceLocale } from '@/device/system/locale';
 import { useRow } from '@/hooks/useListing';
 import { useChooseView, useView } from '@/hooks/useView';
 import { oneLine } from '@/utils/words';

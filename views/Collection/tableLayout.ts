@@ -1,7 +1,7 @@
 import { sum } from 'es-toolkit';
 
 import { rulesOf } from '@/catalog/fields';
-import { sortablesOf, type Sortable } from '@/catalog/sorting';
+import { sortablesOf, type Sortable } from '@/catalog/order/sorting';
 import type { FieldDef } from '@/catalog/types';
 
 export interface TableColumn extends Sortable {

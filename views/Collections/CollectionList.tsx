@@ -6,9 +6,9 @@ import { BackupReminder } from '@/components/backup/BackupReminder';
 import { FLOATING_CLEARANCE } from '@/components/FloatingButton';
 import { Button, Column, type ButtonProps } from '@/components/themed';
 import { SPACE } from '@/constants/theme';
-import { DRAG_HIDES_KEYBOARD } from '@/device/textInput';
-import type { CollectionOverview } from '@/hooks/useCatalog';
+import { DRAG_HIDES_KEYBOARD } from '@/device/input/textInput';
 import { useCollectionValues } from '@/hooks/useCollectionValues';
+import type { CollectionOverview } from '@/services/collections';
 import { useImportSpreadsheet } from '@/views/Import/useImportSpreadsheet';
 
 import { CollectionRow } from './CollectionRow';

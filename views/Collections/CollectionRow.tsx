@@ -1,17 +1,18 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { showDayOf } from '@/catalog/calendar';
-import { freeName } from '@/catalog/naming';
-import { showWorth, type MoneyTotal } from '@/catalog/totals';
+import { showDayOf } from '@/catalog/values/calendar';
+import { freeName } from '@/catalog/template/naming';
+import { showWorth, type MoneyTotal } from '@/catalog/totals/totals';
 import { Picture } from '@/components/media/Picture';
 import { NameDialog, confirmLoss, present, showMenu, withProgress } from '@/components/overlay';
 import { useAppNavigation } from '@/components/Screen';
 import { Column, IconButton, Row, Text, Touchable } from '@/components/themed';
 import { RADIUS, SPACE } from '@/constants/theme';
-import { tick } from '@/device/haptics';
-import { deviceLocale } from '@/device/locale';
-import { useCollectionWrites, type CollectionOverview } from '@/hooks/useCatalog';
+import { tick } from '@/device/input/haptics';
+import { deviceLocale } from '@/device/system/locale';
+import { useCollectionWrites } from '@/hooks/useCatalog';
+import type { CollectionOverview } from '@/services/collections';
 import { counted } from '@/utils/words';
 
 const styles = StyleSheet.create({ cover: { width: 60, height: 80, borderRadius: RADIUS.tile } });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { FIGURE_DEFAULT, fieldSpec } from '@/catalog/templates';
+import { FIGURE_DEFAULT, fieldSpec } from '@/catalog/template/templates';
 import { backupBytes, createShelf, saveItems } from '@/testing/catalog';
 import { setClock } from '@/testing/clock';
 import phone from '@/testing/phone';

@@ -7,9 +7,10 @@ import { present, runOrTell } from '@/components/overlay';
 import { Screen, useAppNavigation } from '@/components/Screen';
 import { Button, Column, IconButton } from '@/components/themed';
 import { SPACE } from '@/constants/theme';
-import { Veil } from '@/device/Veil';
-import { useOverviews, useTemplates, type CollectionOverview } from '@/hooks/useCatalog';
+import { Veil } from '@/device/privacy/Veil';
+import { useOverviews, useTemplates } from '@/hooks/useCatalog';
 import { warmUpSearch } from '@/hooks/useSearching';
+import type { CollectionOverview } from '@/services/collections';
 import { SearchBox } from '@/views/Collection/SearchBox';
 import { usePickAndRestore } from '@/views/Settings/usePickAndRestore';
 

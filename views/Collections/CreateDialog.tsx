@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 
-import { FIGURE_DEFAULT, inCurrency } from '@/catalog/templates';
+import { FIGURE_DEFAULT, inCurrency } from '@/catalog/template/templates';
 import { NameDialog } from '@/components/overlay';
 import { Column, Labelled, RadioRow } from '@/components/themed';
-import { deviceCurrency } from '@/device/locale';
+import { deviceCurrency } from '@/device/system/locale';
 import { useCollectionWrites } from '@/hooks/useCatalog';
 
 const STARTS = [

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useDispatch } from 'react-redux';
 
-import { describeConditions } from '@/catalog/conditions';
+import { describeConditions } from '@/catalog/template/conditions';
 import { pictureFields } from '@/catalog/pdf/layouts';
 import type { Template } from '@/catalog/types';
 import { BottomBar } from '@/components/BottomBar';
@@ -14,7 +14,7 @@ import { Button, Card, Column, Labelled, RadioRow, SwitchRow, Text } from '@/com
 import { LIMITS } from '@/constants/limits';
 import type { Routes } from '@/constants/routes';
 import { SPACE } from '@/constants/theme';
-import { deviceLocale } from '@/device/locale';
+import { deviceLocale } from '@/device/system/locale';
 import { shareWhenUnlocked } from '@/hooks/useAppLock';
 import { useTemplate } from '@/hooks/useCatalog';
 import { EXPORTERS, useExportCount, useExportFields } from '@/hooks/useExport';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { rulesOf } from '@/catalog/fields';
-import { ROLE_RULES } from '@/catalog/roles';
+import { ROLE_RULES } from '@/catalog/template/roles';
 import { cellText } from '@/catalog/spreadsheet/cells';
 import { withDestination, type ColumnPlan } from '@/catalog/spreadsheet/columns';
 import { present } from '@/components/overlay';

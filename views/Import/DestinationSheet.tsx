@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { FIELD_RULES, FIELD_TYPES } from '@/catalog/fields';
-import { ROLE_RULES, rolesFor } from '@/catalog/roles';
+import { ROLE_RULES, rolesFor } from '@/catalog/template/roles';
 import type { ColumnPlan } from '@/catalog/spreadsheet/columns';
 import type { Destination } from '@/catalog/spreadsheet/matching';
 import { meaningOf } from '@/catalog/spreadsheet/meanings';

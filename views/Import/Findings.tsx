@@ -7,7 +7,7 @@ import type { LeftOutRow } from '@/catalog/spreadsheet/table';
 import { choose as chooseFrom, runOrTell } from '@/components/overlay';
 import { Section } from '@/components/Section';
 import { Button, Column, SwitchRow, Text } from '@/components/themed';
-import type { Preview } from '@/hooks/useImport';
+import type { Preview } from '@/services/importing/openImport';
 import { counted, oneLine } from '@/utils/words';
 
 import type { PartProps } from './parts';

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 
 import { displayValue } from '@/catalog/fields';
-import { titleOf } from '@/catalog/items';
+import { titleOf } from '@/catalog/item/items';
 import { ItemFace } from '@/components/media/ItemFace';
 import { Section } from '@/components/Section';
 import { Column, Row, Text } from '@/components/themed';
 import { SPACE } from '@/constants/theme';
-import { deviceLocale } from '@/device/locale';
-import type { Preview } from '@/hooks/useImport';
+import { deviceLocale } from '@/device/system/locale';
+import type { Preview } from '@/services/importing/openImport';
 import { counted, oneLine } from '@/utils/words';
 
 const SHOWN = 3;

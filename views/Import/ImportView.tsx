@@ -1,14 +1,15 @@
 // The one screen between picking a spreadsheet and having it in a collection.
 import { useState, type ReactNode } from 'react';
 
-import { nameError } from '@/catalog/naming';
+import { nameError } from '@/catalog/template/naming';
 import { EmptyState } from '@/components/EmptyState';
 import { LoadedScreen, Spinner } from '@/components/Loaded';
 import { RadioChips } from '@/components/RadioChips';
 import { Screen, ScrollBody } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { Button, Labelled, Text, TextField } from '@/components/themed';
-import { useOpenImport, usePreview, type OpenImport } from '@/hooks/useImport';
+import { useOpenImport, usePreview } from '@/hooks/useImport';
+import type { OpenImport } from '@/services/importing/openImport';
 import { Refusal } from '@/utils/errors';
 import { counted } from '@/utils/words';
 

@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { runOrTell, tell, withProgress } from '@/components/overlay';
 import { Section } from '@/components/Section';
 import { Button, Text } from '@/components/themed';
-import { pickDocuments } from '@/device/documents';
-import type { OpenImport } from '@/hooks/useImport';
+import { pickDocuments } from '@/device/files/documents';
+import type { OpenImport } from '@/services/importing/openImport';
 import { counted } from '@/utils/words';
 
 import type { PartProps } from './parts';

@@ -2,7 +2,7 @@
 import { isEqual } from 'es-toolkit';
 import type { ReactNode } from 'react';
 
-import { titleOf } from '@/catalog/items';
+import { titleOf } from '@/catalog/item/items';
 import { withChoice, type ColumnPlan } from '@/catalog/spreadsheet/columns';
 import type { WhenOwned } from '@/catalog/spreadsheet/plan';
 import type { Question } from '@/catalog/spreadsheet/styles';

@@ -1,4 +1,5 @@
-import type { Choices, Choose, Preview } from '@/hooks/useImport';
+import type { Choose } from '@/hooks/useImport';
+import type { Choices, Preview } from '@/services/importing/openImport';
 
 /** What each part of the preview is given. */
 export interface PartProps {

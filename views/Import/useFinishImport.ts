@@ -3,8 +3,10 @@ import { openQuestions, withChoice } from '@/catalog/spreadsheet/columns';
 import { choose as chooseFrom, tell, withProgress } from '@/components/overlay';
 import { useAppNavigation } from '@/components/Screen';
 import { useUndoOffer } from '@/components/useUndoOffer';
-import { useStoreImport, type Imported, type OpenImport } from '@/hooks/useImport';
+import { useStoreImport } from '@/hooks/useImport';
 import { useSubmit, type Submission } from '@/hooks/useSubmit';
+import type { OpenImport } from '@/services/importing/openImport';
+import type { Imported } from '@/services/importing/storeImport';
 import { counted } from '@/utils/words';
 
 import type { PartProps } from './parts';

@@ -2,7 +2,7 @@
 import { useRestore } from '@/components/backup/useRestore';
 import { runOrTell, withProgress } from '@/components/overlay';
 import { useAppNavigation } from '@/components/Screen';
-import { pickDocument, type PickedDocument } from '@/device/documents';
+import { pickDocument, type PickedDocument } from '@/device/files/documents';
 import { kindOfDocument, openSpreadsheet } from '@/hooks/useImport';
 
 const FAILED = 'Could not import';

@@ -5,7 +5,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { Dimensions, Platform, Share } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { FIGURE_DEFAULT, fieldSpec } from '@/catalog/templates';
+import { FIGURE_DEFAULT, fieldSpec } from '@/catalog/template/templates';
 import { transact } from '@/db/connection';
 import { loadItem } from '@/services/items';
 import { holdEncoder } from '@/testing/standIns/imageManipulator';

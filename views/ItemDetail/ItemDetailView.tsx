@@ -11,7 +11,8 @@ import { useDragging } from '@/components/useDragging';
 import type { Routes } from '@/constants/routes';
 import { TOUCH } from '@/constants/theme';
 import { useCollectionWrites, useDrafts, useTemplate } from '@/hooks/useCatalog';
-import { useItem, type ItemWithMedia } from '@/hooks/useItems';
+import { useItem } from '@/hooks/useItems';
+import type { ItemWithMedia } from '@/services/items';
 import { timeAgo } from '@/utils/time';
 import { thousands } from '@/utils/words';
 

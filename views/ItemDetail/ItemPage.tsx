@@ -2,10 +2,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { showDayOf } from '@/catalog/calendar';
+import { showDayOf } from '@/catalog/values/calendar';
 import { displayValue } from '@/catalog/fields';
-import { layoutOf } from '@/catalog/itemPage';
-import { fieldsHolding, mediaIdsIn, subtitleOf, titleOf } from '@/catalog/items';
+import { layoutOf } from '@/catalog/item/itemPage';
+import { fieldsHolding, mediaIdsIn, subtitleOf, titleOf } from '@/catalog/item/items';
 import type { FieldDef, Media, MediaById, Value, Values } from '@/catalog/types';
 import { viewsOf } from '@/components/fields';
 import { Gallery } from '@/components/media/Gallery';
@@ -22,8 +22,8 @@ import {
   type TouchableProps,
 } from '@/components/themed';
 import { RADIUS, SPACE } from '@/constants/theme';
-import { deviceLocale } from '@/device/locale';
-import type { ItemWithMedia } from '@/hooks/useItems';
+import { deviceLocale } from '@/device/system/locale';
+import type { ItemWithMedia } from '@/services/items';
 
 interface ItemPageProps extends Pick<ItemWithMedia, 'item' | 'media'> {
   fields: FieldDef[];

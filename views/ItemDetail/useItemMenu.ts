@@ -1,10 +1,11 @@
 import { AppState } from 'react-native';
 
-import { titleOf } from '@/catalog/items';
+import { titleOf } from '@/catalog/item/items';
 import type { Template } from '@/catalog/types';
 import { runOrTell, showMenu, showNotice, withProgress } from '@/components/overlay';
 import { useAppNavigation } from '@/components/Screen';
-import { shareItem, useDuplicate, type ItemWithMedia } from '@/hooks/useItems';
+import { shareItem, useDuplicate } from '@/hooks/useItems';
+import type { ItemWithMedia } from '@/services/items';
 
 import { useItemActions, type Target } from '../Selection/useItemActions';
 

@@ -3,15 +3,16 @@ import { useIsFocused } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
-import { filesWithId, leadingMediaId, subtitleOf, titleOf } from '@/catalog/items';
+import { filesWithId, leadingMediaId, subtitleOf, titleOf } from '@/catalog/item/items';
 import type { Collection } from '@/catalog/types';
 import { ItemFace } from '@/components/media/ItemFace';
 import { useAppNavigation } from '@/components/Screen';
 import { Button, Card, Column, Icon, Row, Text, Touchable, useTint } from '@/components/themed';
 import { RADIUS, SPACE } from '@/constants/theme';
-import { deviceLocale } from '@/device/locale';
-import type { EditorSession } from '@/hooks/useEditor';
-import { useSameFigures, type SameFigure } from '@/hooks/useSameFigures';
+import { deviceLocale } from '@/device/system/locale';
+import { useSameFigures } from '@/hooks/useSameFigures';
+import type { SameFigure } from '@/services/editor/hints';
+import type { EditorSession } from '@/services/editor/session';
 import { thousands } from '@/utils/words';
 
 import { useItemActions } from '../Selection/useItemActions';

@@ -4,7 +4,8 @@ import type { FieldDef } from '@/catalog/types';
 import { runOrTell } from '@/components/overlay';
 import { Button, Card, Text } from '@/components/themed';
 import { SPACE } from '@/constants/theme';
-import { useCodeRemedy, type EditorSession } from '@/hooks/useEditor';
+import { useCodeRemedy } from '@/hooks/useEditor';
+import type { EditorSession } from '@/services/editor/session';
 
 interface CodeOfferProps {
   session: EditorSession;

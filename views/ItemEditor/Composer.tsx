@@ -5,14 +5,14 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FIELD_RULES } from '@/catalog/fields';
-import { fieldsHolding } from '@/catalog/items';
-import { fieldSpec } from '@/catalog/templates';
+import { fieldsHolding } from '@/catalog/item/items';
+import { fieldSpec } from '@/catalog/template/templates';
 import type { FieldDef } from '@/catalog/types';
 import { recordInto } from '@/components/media/Recorder';
 import { runOrTell, choose, useBottomBar } from '@/components/overlay';
 import { Button, Column, IconButton, InBar, Row, Text, Touchable } from '@/components/themed';
 import { RADIUS, SPACE, TOUCH } from '@/constants/theme';
-import type { EditorSession } from '@/hooks/useEditor';
+import type { EditorSession } from '@/services/editor/session';
 
 import { askForDetail } from './askForDetail';
 import type { FieldFocus } from './fieldFocus';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { confirmLoss, runOrTell } from '@/components/overlay';
 import { Button, Card, Row, Text } from '@/components/themed';
 import { SPACE } from '@/constants/theme';
-import type { EditorSession } from '@/hooks/useEditor';
+import type { EditorSession } from '@/services/editor/session';
 import { timeAgo } from '@/utils/time';
 
 /** Says that the editor took up a draft, and offers to let it go. */

@@ -2,7 +2,7 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 import { Platform } from 'react-native';
 
-import { fieldSpec } from '@/catalog/templates';
+import { fieldSpec } from '@/catalog/template/templates';
 import { viewsOf } from '@/components/fields';
 import { loadTemplate } from '@/services/collections';
 import { EVERY_INPUT, listedRows, listedTitles, valuesOf } from '@/testing/catalog';

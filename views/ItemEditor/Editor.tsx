@@ -6,9 +6,10 @@ import { Problem } from '@/components/Problem';
 import { Screen, ScrollBody, useAppNavigation } from '@/components/Screen';
 import { Button, Column, Row, Text } from '@/components/themed';
 import { SPACE } from '@/constants/theme';
-import { useSave, type EditorSession } from '@/hooks/useEditor';
+import { useSave } from '@/hooks/useEditor';
 import { useObservable } from '@/hooks/useObservable';
 import { useSubmit } from '@/hooks/useSubmit';
+import type { EditorSession } from '@/services/editor/session';
 
 import { COMPOSER_HEIGHT, Composer } from './Composer';
 import { DraftCard } from './DraftCard';

@@ -1,14 +1,14 @@
 // The line above a field's input: its name, and the buttons that pin it or take it away again.
 import { memo, type ReactNode } from 'react';
 
-import { holdsValue } from '@/catalog/drafts';
-import { canBePinned } from '@/catalog/pinnedInputs';
+import { holdsValue } from '@/catalog/editor/drafts';
+import { canBePinned } from '@/catalog/editor/pinnedInputs';
 import type { FieldDef } from '@/catalog/types';
 import { confirmLoss } from '@/components/overlay';
 import { Icon, Row, Text, Touchable } from '@/components/themed';
 import { RADIUS, SPACE, TOUCH } from '@/constants/theme';
-import type { EditorSession } from '@/hooks/useEditor';
 import { useObservable } from '@/hooks/useObservable';
+import type { EditorSession } from '@/services/editor/session';
 
 interface HeadingProps {
   field: FieldDef;

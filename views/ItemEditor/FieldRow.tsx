@@ -2,16 +2,16 @@
 import { memo, useCallback, useLayoutEffect, type ReactNode } from 'react';
 import { StyleSheet, View, type TextInputInstance } from 'react-native';
 
-import { refusedCode } from '@/catalog/boxCodes';
+import { refusedCode } from '@/catalog/template/boxCodes';
 import { rulesOf } from '@/catalog/fields';
 import type { FieldDef } from '@/catalog/types';
 import { viewsOf } from '@/components/fields';
 import { Column, ErrorText, type TextFieldProps } from '@/components/themed';
 import { SPACE } from '@/constants/theme';
-import { deviceLocale } from '@/device/locale';
-import type { EditorSession } from '@/hooks/useEditor';
+import { deviceLocale } from '@/device/system/locale';
 import { useItemInput, type ItemInput } from '@/hooks/useItemInput';
 import { useObservable } from '@/hooks/useObservable';
+import type { EditorSession } from '@/services/editor/session';
 
 import { AlreadyOwned } from './AlreadyOwned';
 import { CodeOffer } from './CodeOffer';

@@ -4,8 +4,8 @@ import type { FieldDef } from '@/catalog/types';
 import { Suggestions } from '@/components/fields/Suggestions';
 import { Column } from '@/components/themed';
 import { SPACE } from '@/constants/theme';
-import type { EditorSession } from '@/hooks/useEditor';
 import { useObservable } from '@/hooks/useObservable';
+import type { EditorSession } from '@/services/editor/session';
 
 import type { FieldFocus } from './fieldFocus';
 

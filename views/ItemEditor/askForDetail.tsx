@@ -1,10 +1,15 @@
 import { rulesOf } from '@/catalog/fields';
-import { checkFieldCount, detailsOffered, inCurrency, type FieldSpec } from '@/catalog/templates';
+import {
+  checkFieldCount,
+  detailsOffered,
+  inCurrency,
+  type FieldSpec,
+} from '@/catalog/template/templates';
 import type { FieldDef } from '@/catalog/types';
 import { FieldFormScreen } from '@/components/FieldFormScreen';
 import { Sheet, present } from '@/components/overlay';
 import { Button, Chip, Labelled, Row, Text } from '@/components/themed';
-import { deviceCurrency } from '@/device/locale';
+import { deviceCurrency } from '@/device/system/locale';
 
 const NOTE = 'The whole collection gets this field when you save the item.';
 

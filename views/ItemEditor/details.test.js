@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { fieldSpec } from '@/catalog/templates';
+import { fieldSpec } from '@/catalog/template/templates';
 import { fieldOf, listedRows, valuesOf } from '@/testing/catalog';
 import phone from '@/testing/phone';
 import {

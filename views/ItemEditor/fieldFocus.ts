@@ -3,10 +3,10 @@ import { isEqual } from 'es-toolkit';
 import { Keyboard, type TextInputInstance } from 'react-native';
 
 import { rulesOf } from '@/catalog/fields';
-import { fieldWithRole } from '@/catalog/roles';
+import { fieldWithRole } from '@/catalog/template/roles';
 import type { FieldDef } from '@/catalog/types';
 import { FormScroller, type RowEdge } from '@/components/FormScroller';
-import type { EditorSession } from '@/hooks/useEditor';
+import type { EditorSession } from '@/services/editor/session';
 import { observable } from '@/utils/observable';
 
 import { inEditorOrder } from './fieldOrder';

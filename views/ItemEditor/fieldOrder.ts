@@ -1,6 +1,6 @@
 import { rulesOf } from '@/catalog/fields';
-import { fieldsHolding } from '@/catalog/items';
-import { fieldWithRole } from '@/catalog/roles';
+import { fieldsHolding } from '@/catalog/item/items';
+import { fieldWithRole } from '@/catalog/template/roles';
 import type { FieldDef } from '@/catalog/types';
 
 /** The field that supplies the item's thumbnail. */

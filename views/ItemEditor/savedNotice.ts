@@ -2,11 +2,11 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
 import { useContext } from 'react';
 
-import { titleOf } from '@/catalog/items';
+import { titleOf } from '@/catalog/item/items';
 import type { Values } from '@/catalog/types';
 import { showNotice } from '@/components/overlay';
 import { useAppNavigation } from '@/components/Screen';
-import type { EditorSession } from '@/hooks/useEditor';
+import type { EditorSession } from '@/services/editor/session';
 import { counted } from '@/utils/words';
 
 export function savedMessage(session: EditorSession, values: Values): string {

@@ -4,8 +4,8 @@ import { Platform } from 'react-native';
 
 import { ask, runOrTell } from '@/components/overlay';
 import { useAppNavigation } from '@/components/Screen';
-import type { EditorSession } from '@/hooks/useEditor';
 import { useObservable } from '@/hooks/useObservable';
+import type { EditorSession } from '@/services/editor/session';
 
 /** Cancel and every kind of Back ask first, but only when something has changed. */
 export function useLeaveGuard(session: EditorSession): void {

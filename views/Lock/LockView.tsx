@@ -7,7 +7,7 @@ import { Problem } from '@/components/Problem';
 import { Screen, ScrollBody } from '@/components/Screen';
 import { Button, Column, Icon, Text } from '@/components/themed';
 import { SPACE } from '@/constants/theme';
-import { leaveApp, useBackPress } from '@/device/useBackPress';
+import { leaveApp, useBackPress } from '@/device/input/useBackPress';
 import { usePinGate } from '@/hooks/usePin';
 import { useSubmit } from '@/hooks/useSubmit';
 

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { fieldSpec } from '@/catalog/templates';
+import { fieldSpec } from '@/catalog/template/templates';
 import { control, fire, openShelf, tap, tapAll, textBox } from '@/testing/ui/app';
 
-jest.mock('@/device/PlatformMap', () => ({
-  ...jest.requireActual('@/device/PlatformMap'),
+jest.mock('@/device/location/PlatformMap', () => ({
+  ...jest.requireActual('@/device/location/PlatformMap'),
   // As in a build that has its Google Maps key.
   missingMapReason: () => null,
 }));

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { showCoordinates } from '@/catalog/coordinates';
+import { showCoordinates } from '@/catalog/values/coordinates';
 import { EmptyState } from '@/components/EmptyState';
 import { Pending } from '@/components/Loaded';
 import { LongList } from '@/components/LongList';
@@ -10,14 +10,16 @@ import { MapView } from '@/components/map/MapView';
 import { Screen, useAppNavigation } from '@/components/Screen';
 import { ListRow } from '@/components/themed';
 import { SPACE } from '@/constants/theme';
-import { usePins, type ItemPin } from '@/hooks/useItems';
+import { useMarkers } from '@/hooks/useItems';
+import type { ItemMarker } from '@/services/finding/places';
 
 export function CollectionMapView({ collectionId }: { collectionId: string }): ReactNode {
   const navigation = useAppNavigation();
   const { height } = useWindowDimensions();
   const { bottom } = useSafeAreaInsets();
-  const query = usePins(collectionId);
-  const open = ({ itemId }: ItemPin) => navigation.navigate('ItemDetail', { collectionId, itemId });
+  const query = useMarkers(collectionId);
+  const open = ({ itemId }: ItemMarker) =>
+    navigation.navigate('ItemDetail', { collectionId, itemId });
 
   function body(): ReactNode {
     if (!query.data) return <Pending query={query} />;
@@ -32,19 +34,19 @@ export function CollectionMapView({ collectionId }: { collectionId: string }): R
     }
     return (
       <>
-        <MapView pins={query.data} height={height * 0.45} onPinPress={open} />
+        <MapView markers={query.data} height={height * 0.45} onMarkerPress={open} />
         <LongList
           data={query.data}
           keyExtractor={({ key }) => key}
           contentContainerStyle={{ padding: SPACE.tight, paddingBottom: bottom + SPACE.tight }}
-          renderItem={({ item: pin }) => (
+          renderItem={({ item: marker }) => (
             <ListRow
               testID="pin-row"
               icon="location"
-              label={pin.title}
-              help={`${pin.fieldName}: ${pin.label || showCoordinates(pin)}`}
+              label={marker.title}
+              help={`${marker.fieldName}: ${marker.label || showCoordinates(marker)}`}
               readable
-              onPress={() => open(pin)}
+              onPress={() => open(marker)}
             />
           )}
         />

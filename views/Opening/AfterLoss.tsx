@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { useRestore } from '@/components/backup/useRestore';
 import { ask, runOrTell } from '@/components/overlay';
-import { pickDocument } from '@/device/documents';
+import { pickDocument } from '@/device/files/documents';
 
 /** Says once why the app is empty, and offers the way back. */
 export function AfterLoss(): null {

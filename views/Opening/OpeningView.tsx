@@ -4,7 +4,7 @@ import { useEffect, type ReactNode } from 'react';
 import { EmptyState } from '@/components/EmptyState';
 import { Button, Column, Meter, Text } from '@/components/themed';
 import { SPACE } from '@/constants/theme';
-import { stayAwake } from '@/device/awake';
+import { stayAwake } from '@/device/system/awake';
 import { retry, startAgain } from '@/hooks/useBoot';
 import { describeError, isDamage } from '@/utils/errors';
 

@@ -1,14 +1,14 @@
 import { useState, type ReactNode } from 'react';
 
-import { fold } from '@/catalog/folding';
-import { checkedName, nameError, sameName } from '@/catalog/naming';
+import { fold } from '@/catalog/finding/folding';
+import { checkedName, nameError, sameName } from '@/catalog/template/naming';
 import { Picture } from '@/components/media/Picture';
 import { NameDialog, present } from '@/components/overlay';
 import { Problem } from '@/components/Problem';
 import { Column, ListRow, TextField } from '@/components/themed';
 import { RADIUS, SPACE, TOUCH } from '@/constants/theme';
-import type { Destination } from '@/hooks/useBulkWrites';
 import { useOverviews } from '@/hooks/useCatalog';
+import type { Destination } from '@/services/bulk/moving';
 import { cleanText, counted } from '@/utils/words';
 
 export interface Picked {

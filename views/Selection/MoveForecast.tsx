@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import type { Forecast, Tally } from '@/catalog/bulk/passage';
+import type { Forecast, Tally } from '@/catalog/bulk/movePlan';
 import { Labelled, Text } from '@/components/themed';
 import { counted, thousands } from '@/utils/words';
 

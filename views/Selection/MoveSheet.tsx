@@ -8,8 +8,10 @@ import { Problem } from '@/components/Problem';
 import { RadioChips } from '@/components/RadioChips';
 import { Button, Column, ListRow, SwitchRow, Text } from '@/components/themed';
 import { SPACE } from '@/constants/theme';
-import { copyItems, moveItems, useForecast, type Chosen, type Moved } from '@/hooks/useBulkWrites';
+import { copyItems, moveItems, useForecast } from '@/hooks/useBulkWrites';
 import { useSubmit } from '@/hooks/useSubmit';
+import type { Chosen } from '@/services/bulk/chosen';
+import type { Moved } from '@/services/bulk/moving';
 import { counted } from '@/utils/words';
 
 import { CollectionPicker, type Picked } from './CollectionPicker';

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 
-import { FIGURE_DEFAULT, fieldSpec } from '@/catalog/templates';
+import { FIGURE_DEFAULT, fieldSpec } from '@/catalog/template/templates';
 import { withSql } from '@/db/connection';
 import { listCollections } from '@/services/collections';
 import { EVERY_INPUT, createShelf, saveItem, valuesOf } from '@/testing/catalog';

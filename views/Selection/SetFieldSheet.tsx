@@ -5,8 +5,8 @@ import { holdsFiles } from '@/catalog/fields/traits';
 import type { FieldDef, Template } from '@/catalog/types';
 import { Sheet, runOrTell } from '@/components/overlay';
 import { Button, Chip, Row } from '@/components/themed';
-import { newId } from '@/device/crypto';
-import type { Chosen } from '@/hooks/useBulkWrites';
+import { newId } from '@/device/privacy/crypto';
+import type { Chosen } from '@/services/bulk/chosen';
 import { Refusal } from '@/utils/errors';
 
 import { askForDetail } from '../ItemEditor/askForDetail';

@@ -6,16 +6,18 @@ import { outcomeOf, type Outcome, type Setting } from '@/catalog/bulk/setting';
 import { rulesOf } from '@/catalog/fields';
 import { withOptionChosen } from '@/catalog/fields/choices';
 import { hasOptions, mustHoldValue } from '@/catalog/fields/traits';
-import { typedOption } from '@/catalog/typedOption';
+import { typedOption } from '@/catalog/template/typedOption';
 import type { FieldDef, Input } from '@/catalog/types';
 import { viewsOf } from '@/components/fields';
 import { withProgressIfLong } from '@/components/overlay/withProgressIfLong';
 import { Problem } from '@/components/Problem';
 import { RadioChips } from '@/components/RadioChips';
 import { Button, Labelled, Text } from '@/components/themed';
-import { deviceLocale } from '@/device/locale';
-import { setField, useHoldings, type Chosen, type Undo } from '@/hooks/useBulkWrites';
+import { deviceLocale } from '@/device/system/locale';
+import { setField, useHoldings } from '@/hooks/useBulkWrites';
 import { useSubmit } from '@/hooks/useSubmit';
+import type { Chosen } from '@/services/bulk/chosen';
+import type { Undo } from '@/services/undo';
 import { counted, thousands } from '@/utils/words';
 
 export interface FieldSet {

@@ -6,8 +6,9 @@ import { withProgressIfLong } from '@/components/overlay/withProgressIfLong';
 import { useAppNavigation } from '@/components/Screen';
 import { useUndoOffer } from '@/components/useUndoOffer';
 import type { Routes } from '@/constants/routes';
-import { CATALOG, useRefresh } from '@/hooks/queryClient';
-import { deleteItems, type Undo } from '@/hooks/useBulkWrites';
+import { useRefresh } from '@/hooks/queryClient';
+import { deleteItems } from '@/hooks/useBulkWrites';
+import type { Undo } from '@/services/undo';
 import { counted } from '@/utils/words';
 
 import { MoveSheet, type MoveDone } from './MoveSheet';
@@ -53,7 +54,7 @@ export function useItemActions(): ItemActions {
 
   async function finish(target: Target, message: string, undo: Undo, hasLeft: boolean) {
     target.onDone?.({ hasLeft });
-    await refresh(CATALOG);
+    await refresh();
     offerUndo(message, undo);
   }
 

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { showDayOf } from '@/catalog/calendar';
+import { showDayOf } from '@/catalog/values/calendar';
 import { BackUp } from '@/components/backup/BackUp';
 import { Problem } from '@/components/Problem';
 import { Button, Row, Text } from '@/components/themed';
-import { deviceLocale } from '@/device/locale';
+import { deviceLocale } from '@/device/system/locale';
 import { useBackupState } from '@/hooks/useBackup';
 import { useSubmit } from '@/hooks/useSubmit';
 import { timeAgo } from '@/utils/time';

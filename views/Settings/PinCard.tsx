@@ -1,7 +1,7 @@
 import { useRef, useState, type ReactNode } from 'react';
 import type { TextInputInstance } from 'react-native';
 
-import { pinError } from '@/catalog/pinRules';
+import { pinError } from '@/catalog/lock/pinRules';
 import { Dialog, present } from '@/components/overlay';
 import { PinField } from '@/components/PinField';
 import { Problem } from '@/components/Problem';

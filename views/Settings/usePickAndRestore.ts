@@ -1,5 +1,5 @@
 import { useRestore } from '@/components/backup/useRestore';
-import { pickDocument } from '@/device/documents';
+import { pickDocument } from '@/device/files/documents';
 
 import { useImportSpreadsheet } from '../Import/useImportSpreadsheet';
 

@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit';
 
-import { fieldSpec } from '@/catalog/templates';
+import { fieldSpec } from '@/catalog/template/templates';
 import * as reordering from '@/components/ReorderList';
 import { fieldOf } from '@/testing/catalog';
 import {

@@ -3,7 +3,7 @@ import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { rulesOf } from '@/catalog/fields';
-import { ROLE_RULES } from '@/catalog/roles';
+import { ROLE_RULES } from '@/catalog/template/roles';
 import type { FieldDef, Template } from '@/catalog/types';
 import { FLOATING_CLEARANCE, FloatingButton } from '@/components/FloatingButton';
 import { LoadedScreen } from '@/components/Loaded';

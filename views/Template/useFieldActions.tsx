@@ -1,14 +1,15 @@
 // Adding, editing and deleting a field, each with the warning it calls for.
-import type { FieldEdit } from '@/catalog/fieldForm';
+import type { FieldEdit } from '@/catalog/template/fieldForm';
 import { rulesOf } from '@/catalog/fields';
 import { holdsFiles } from '@/catalog/fields/traits';
-import { UNTITLED } from '@/catalog/items';
-import { ROLE_RULES, rolesFor } from '@/catalog/roles';
-import { checkFieldCount } from '@/catalog/templates';
+import { UNTITLED } from '@/catalog/item/items';
+import { ROLE_RULES, rolesFor } from '@/catalog/template/roles';
+import { checkFieldCount } from '@/catalog/template/templates';
 import type { FieldDef, Template } from '@/catalog/types';
 import { FieldFormScreen } from '@/components/FieldFormScreen';
 import { choose, confirmLoss, present, withProgress } from '@/components/overlay';
-import { useTemplateWrites, type Affected } from '@/hooks/useTemplateWrites';
+import { useTemplateWrites } from '@/hooks/useTemplateWrites';
+import type { Affected } from '@/services/templateChanges';
 import { counted } from '@/utils/words';
 
 export interface FieldActions {

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
-import { tintOfSeries } from '@/catalog/face';
-import { sharesOf, type Bar, type Chart } from '@/catalog/charts';
+import { tintOfSeries } from '@/catalog/item/face';
+import { sharesOf, type Bar, type Chart } from '@/catalog/totals/charts';
 import {
   Button,
   Column,

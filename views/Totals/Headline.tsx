@@ -8,11 +8,11 @@ import {
   showLacking,
   showTotal,
   whyNoGain,
-} from '@/catalog/totals';
+} from '@/catalog/totals/totals';
 import { Card, Column, Row, Text } from '@/components/themed';
 import { SPACE, type ColorName } from '@/constants/theme';
-import { deviceLocale } from '@/device/locale';
-import type { Totals } from '@/hooks/useTotals';
+import { deviceLocale } from '@/device/system/locale';
+import type { Totals } from '@/services/totals/totals';
 
 import type { OpenBar } from './barWords';
 import { OpeningRow } from './OpeningRow';

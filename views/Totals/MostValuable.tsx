@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 
 import { displayValue } from '@/catalog/fields';
-import { filesWithId, leadingMediaId, subtitleOf, titleOf } from '@/catalog/items';
+import { filesWithId, leadingMediaId, subtitleOf, titleOf } from '@/catalog/item/items';
 import type { FieldDef } from '@/catalog/types';
 import { ItemFace } from '@/components/media/ItemFace';
 import { useAppNavigation } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { Column, Text, Touchable } from '@/components/themed';
 import { RADIUS, SPACE } from '@/constants/theme';
-import { deviceLocale } from '@/device/locale';
-import type { ItemRow } from '@/hooks/useListing';
+import { deviceLocale } from '@/device/system/locale';
+import type { ItemRow } from '@/services/finding/browsing';
 
 interface MostValuableProps {
   /** What ranks them. */

@@ -1,12 +1,12 @@
 import { useRef, type ComponentRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { sharesOf, type Bar, type Chart } from '@/catalog/charts';
-import { fromUnits, showAmount, toUnits } from '@/catalog/numbers';
+import { sharesOf, type Bar, type Chart } from '@/catalog/totals/charts';
+import { fromUnits, showAmount, toUnits } from '@/catalog/values/numbers';
 import { Section } from '@/components/Section';
 import { Column, Text, Touchable, useTint } from '@/components/themed';
 import { RADIUS, SPACE } from '@/constants/theme';
-import { deviceLocale } from '@/device/locale';
+import { deviceLocale } from '@/device/system/locale';
 import { counted, dotted } from '@/utils/words';
 
 import { amountOf, barInWords, type OpenBar } from './barWords';

@@ -1,6 +1,6 @@
 import { screen, within } from '@testing-library/react-native';
 
-import { FIGURE_DEFAULT, READY_MADE_DETAILS } from '@/catalog/templates';
+import { FIGURE_DEFAULT, READY_MADE_DETAILS } from '@/catalog/template/templates';
 import {
   control,
   openShelf,

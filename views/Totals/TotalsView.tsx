@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 
-import { describeConditions } from '@/catalog/conditions';
+import { describeConditions } from '@/catalog/template/conditions';
 import { rulesOf } from '@/catalog/fields';
-import type { Chart } from '@/catalog/charts';
+import type { Chart } from '@/catalog/totals/charts';
 import type { Template } from '@/catalog/types';
 import { EmptyState } from '@/components/EmptyState';
 import { LoadedScreen, Pending } from '@/components/Loaded';
@@ -10,7 +10,7 @@ import { runOrTell, showMenu } from '@/components/overlay';
 import { Screen, ScrollBody, useAppNavigation } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { Button } from '@/components/themed';
-import { deviceLocale } from '@/device/locale';
+import { deviceLocale } from '@/device/system/locale';
 import { useTemplate } from '@/hooks/useCatalog';
 import { useItemQuery } from '@/hooks/useListing';
 import { useCriteriaActions } from '@/hooks/useStore';

@@ -1,7 +1,7 @@
-import { showAmount } from '@/catalog/numbers';
-import type { Bar, Chart } from '@/catalog/charts';
+import { showAmount } from '@/catalog/values/numbers';
+import type { Bar, Chart } from '@/catalog/totals/charts';
 import type { FieldDef } from '@/catalog/types';
-import { deviceLocale } from '@/device/locale';
+import { deviceLocale } from '@/device/system/locale';
 import { counted } from '@/utils/words';
 
 export type OpenBar = (field: FieldDef, bar: Pick<Bar, 'label' | 'filter'>) => void;

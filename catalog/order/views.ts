@@ -1,0 +1,52 @@
+// How a collection is sorted and shown. It is kept apart from the template, so neither disturbs the other.
+import type { Direction, FieldDef, ViewMode } from '../types';
+
+export interface SortChoice {
+  /** A field, DATE_ADDED or LAST_EDITED. */
+  id: string;
+  direction: Direction;
+}
+
+export interface Order {
+  /** Up to three levels. None is the default: Date added, newest first. */
+  sort: SortChoice[];
+  isGrouped: boolean;
+  /** A leading The, A or An. */
+  ignoresArticles: boolean;
+}
+
+/** It may name fields that have gone, which are passed over. */
+export interface View extends Order {
+  recentSorts: SortChoice[][];
+  viewMode: ViewMode;
+  gridSize: 'large' | 'small';
+  tableFieldIds: string[];
+}
+
+export const DEFAULT_VIEW: View = {
+  sort: [],
+  isGrouped: true,
+  ignoresArticles: false,
+  recentSorts: [],
+  viewMode: 'list',
+  gridSize: 'small',
+  tableFieldIds: [],
+};
+
+export function withFieldIds(view: View, newIdOf: (id: string) => string): View {
+  const follow = (sort: SortChoice[]) => sort.map((level) => ({ ...level, id: newIdOf(level.id) }));
+  return {
+    ...view,
+    sort: follow(view.sort),
+    recentSorts: view.recentSorts.map(follow),
+    tableFieldIds: view.tableFieldIds.map(newIdOf),
+  };
+}
+
+/** The chosen columns. Until some are chosen: the title and the fields shown in the list. */
+export function tableColumns(fields: FieldDef[], { tableFieldIds }: View): FieldDef[] {
+  const chosen = fields.filter((field) => tableFieldIds.includes(field.id));
+  if (chosen.length) return chosen;
+  const usual = fields.filter((field) => field.role === 'title' || field.showInList);
+  return usual.length ? usual : fields.slice(0, 3);
+}

@@ -1,7 +1,0 @@
-import { Platform } from 'react-native';
-
-import type { Moment } from '@/catalog/pinRules';
-
-export function thisMoment(): Moment {
-  return { wall: Date.now(), steady: performance.now(), countsFromBoot: Platform.OS !== 'web' };
-}
