@@ -16,7 +16,7 @@ import { today } from '@/utils/time';
 
 import { deleteFiles } from './media/mediaFiles';
 import { endUndo } from './writing';
-import { addMedia, writeZip } from './zip/streams';
+import { addMedia, writeZip } from './zip/writeZip';
 
 /** The names of the collections found, since launch, to have items that cannot be read. */
 export const damagedCollections = observable<string[]>([]);

@@ -1,3 +1,5 @@
+// A long job owns the screen until it ends: its dialog keeps taps out, and Back does not leave.
+import type { EventArg, NavigationAction } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 
 import { stayAwake } from '@/device/system/awake';
@@ -35,25 +37,42 @@ function ProgressDialog({ title, percent, onCancel }: ProgressProps): ReactNode 
   );
 }
 
-/** Runs a long job behind a dialog, which also keeps other changes out until it ends. */
+let jobsUnderWay = 0;
+
+export const isJobUnderWay = (): boolean => jobsUnderWay > 0;
+
+/**
+ * For the navigator's `beforeRemove`. What comes from outside the app, such as the browser's Back
+ * or a link, has no source. Leaving would let go of what the job is reading.
+ */
+export function stayDuringJob(
+  event: EventArg<'beforeRemove', true, { action: NavigationAction }>,
+): void {
+  if (isJobUnderWay() && !event.data.action.source) event.preventDefault();
+}
+
+/** With `dialogAfterMs`, work that is done by then flashes no dialog. */
 export async function withProgress<T>(
   title: string,
   work: (job: Job) => Promise<T>,
-  { cancellable = false } = {},
+  { cancellable = false, dialogAfterMs = 0 } = {},
 ): Promise<T> {
   const percent = observable<number | null>(null);
   const controller = new AbortController();
   let closeDialog = () => {};
-  void present((close) => {
-    closeDialog = close;
-    return (
-      <ProgressDialog
-        title={title}
-        percent={percent}
-        onCancel={cancellable ? () => controller.abort() : undefined}
-      />
-    );
-  });
+  const showDialog = () =>
+    void present((close) => {
+      closeDialog = close;
+      return (
+        <ProgressDialog
+          title={title}
+          percent={percent}
+          onCancel={cancellable ? () => controller.abort() : undefined}
+        />
+      );
+    });
+  const timer = dialogAfterMs ? setTimeout(showDialog, dialogAfterMs) : showDialog();
+  jobsUnderWay += 1;
   try {
     const job: Job = {
       signal: controller.signal,
@@ -61,6 +80,8 @@ export async function withProgress<T>(
     };
     return await asRunningJob(() => work(job), controller);
   } finally {
+    jobsUnderWay -= 1;
+    clearTimeout(timer);
     closeDialog();
   }
 }

@@ -8,7 +8,7 @@ import { newId } from '../privacy/crypto';
 import type { FileReader, Files, Folder } from './fileTypes';
 
 const NEARLY_FULL_BYTES = 50 * 1024 * 1024;
-/** Android copies each write into one Java array. */
+/** Android passes each read and write through one Java array. */
 const SLICE_BYTES = 1024 * 1024;
 
 // Addresses are joined as text: each File or Directory object takes 0.5 ms to make on a phone.
@@ -42,6 +42,19 @@ async function writeInSlices(handle: FileHandle, bytes: Uint8Array): Promise<voi
   }
 }
 
+async function readInSlices(handle: FileHandle, length: number): Promise<Uint8Array> {
+  if (length <= SLICE_BYTES) return handle.readBytes(length);
+  const bytes = new Uint8Array(length);
+  let filled = 0;
+  while (filled < length) {
+    const slice = await handle.readBytes(Math.min(SLICE_BYTES, length - filled));
+    if (!slice.length) break;
+    bytes.set(slice, filled);
+    filled += slice.length;
+  }
+  return bytes.subarray(0, filled);
+}
+
 async function readerOf(file: File, onClose?: () => void): Promise<FileReader> {
   const handle = file.open(FileMode.ReadOnly);
   if (handle.offset === null) {
@@ -58,7 +71,7 @@ async function readerOf(file: File, onClose?: () => void): Promise<FileReader> {
     read: (offset, length) =>
       enqueue(() => {
         handle.offset = offset;
-        return handle.readBytes(length);
+        return readInSlices(handle, length);
       }),
     close() {
       handle.close();

@@ -16,3 +16,12 @@ export async function withReader<T>(
 export function bytesOf(uri: string, most = Infinity): Promise<Uint8Array> {
   return withReader(uri, (file) => file.read(0, Math.min(most, file.size)));
 }
+
+const SLICE_BYTES = 256 * 1024;
+
+/** For a reader that need not hold the whole file. */
+export async function* slicesOf(file: FileReader): AsyncGenerator<Uint8Array> {
+  for (let offset = 0; offset < file.size; offset += SLICE_BYTES) {
+    yield file.read(offset, Math.min(SLICE_BYTES, file.size - offset));
+  }
+}

@@ -14,7 +14,7 @@ import type { Job } from '@/utils/job';
 
 import { withDeletionsHeld } from '../media/mediaFiles';
 import { damagedCollections } from '../recovery';
-import { addMedia, writeZip, type AddEntry } from '../zip/streams';
+import { addMedia, writeZip, type AddEntry } from '../zip/writeZip';
 import { writeSnapshot, type Snapshot } from './snapshot';
 
 export interface Backup extends Pick<Snapshot, 'damagedCollections'> {

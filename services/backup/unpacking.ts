@@ -13,8 +13,8 @@ import { oneAtATime } from '@/utils/queue';
 import { deleteFiles, type NameFile } from '../media/mediaFiles';
 import { makeThumbnail } from '../media/mediaImport';
 import { removeVideoPosition } from '../media/videoPosition';
-import { cancellable } from '../zip/streams';
-import { ifEntryIsDamaged, type Archive, type PackedFile } from './archive';
+import { ifEntryIsDamaged, type ZipEntry } from '../zip/readZip';
+import type { Archive } from './archive';
 
 /** By a file's name in the backup. `name` is null until the file has been unpacked whole. */
 type Copies = Map<string, { name: string | null; mediaId: string | null }>;
@@ -37,15 +37,16 @@ async function copyOut(archive: Archive, copies: Copies, nameFile: NameFile, job
   const inTurn = oneAtATime();
   let done = 0;
 
-  async function copyOne(file: PackedFile): Promise<void> {
-    const copy = copies.get(file.name);
+  async function copyOne(file: ZipEntry): Promise<void> {
+    const copy = copies.get(file.path);
     // An empty name marks a file that is under way, should the ZIP list it twice.
     if (copy?.name !== null || failures.length) return;
     copy.name = '';
-    const name = nameFile(extensionOf(file.name, 'bin'));
-    copy.name = await writeFile('media', name, (write) =>
-      file.unpack(cancellable(write, job)),
-    ).then(() => name, ifEntryIsDamaged(null));
+    const name = nameFile(extensionOf(file.path, 'bin'));
+    copy.name = await writeFile('media', name, (write) => file.unpack(write, job)).then(
+      () => name,
+      ifEntryIsDamaged(null),
+    );
     job.onProgress?.((done += 1), copies.size);
   }
 

@@ -4,7 +4,7 @@ import type { FileReader } from '@/device/files/fileTypes';
 import { Refusal } from '@/utils/errors';
 import { giveWay } from '@/utils/job';
 
-import { ZipSource } from './streams';
+import { ZipSource } from './library';
 
 const ZIP_SIGNATURE = 'PK\x03\x04';
 

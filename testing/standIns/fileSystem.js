@@ -7,8 +7,8 @@ const state = require('./state');
 
 const NO_SPACE = 'ENOSPC (No space left on device)';
 const FileMode = { ReadOnly: 'r', WriteOnly: 'w', ReadWrite: 'rw' };
-/** Android copies each write into one Java array, and a large one exhausts its heap. */
-const LARGEST_WRITE = 2 ** 20;
+/** Android passes each read and write through one Java array, and a large one exhausts its heap. */
+const LARGEST_ARRAY = 2 ** 20;
 
 const isAndroid = () => require('react-native').Platform.OS === 'android';
 const isProvided = (file) => file.startsWith(state.provider);
@@ -65,6 +65,7 @@ class FileHandle {
 
   async readBytes(length) {
     if (!this.size) return new Uint8Array();
+    if (length > LARGEST_ARRAY) throw new Error('java.lang.OutOfMemoryError');
     const bytes = new Uint8Array(length);
     const count = fs.readSync(this.descriptor, bytes, 0, length, this.offset);
     this.offset += count;
@@ -73,7 +74,7 @@ class FileHandle {
 
   /** A write that breaks leaves half of its bytes behind. */
   async writeBytes(bytes) {
-    if (bytes.length > LARGEST_WRITE) throw new Error('java.lang.OutOfMemoryError');
+    if (bytes.length > LARGEST_ARRAY) throw new Error('java.lang.OutOfMemoryError');
     const fault = nextFault(NO_SPACE);
     const length = fault ? Math.floor(bytes.length / 2) : bytes.length;
     this.offset += fs.writeSync(this.descriptor, bytes, 0, length, this.offset);
