@@ -1,9 +1,9 @@
 // What stands for an item that has no picture.
 import { TINT_NAMES, type TintName } from '@/constants/tints';
 
-import { UNTITLED, boxNumberOf, seriesOf, titleOf } from './items';
 import { squashed } from '../finding/likeness';
 import type { FieldDef, Locale, Values } from '../types';
+import { UNTITLED, boxNumberOf, seriesOf, titleOf } from './items';
 
 export interface Face {
   /** Empty for an item with neither a box number nor a title. */
@@ -29,11 +29,13 @@ function initialsOf(title: string): string {
   return starts.map(([, letter]) => letter!.toUpperCase()).join('');
 }
 
+export function letteringOf(title: string, boxNumber: string): string {
+  return boxNumber !== '' && boxNumber.length <= LONGEST_NUMBER ? boxNumber : initialsOf(title);
+}
+
 export function faceOf(values: Values, fields: FieldDef[], locale: Locale): Face {
-  const number = boxNumberOf(values, fields, locale);
-  const isLegible = number !== '' && number.length <= LONGEST_NUMBER;
   return {
-    text: isLegible ? number : initialsOf(titleOf(values, { fields })),
+    text: letteringOf(titleOf(values, { fields }), boxNumberOf(values, fields, locale)),
     tint: tintOfSeries(seriesOf(values, fields, locale)),
   };
 }

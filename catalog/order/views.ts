@@ -1,4 +1,5 @@
 // How a collection is sorted and shown. It is kept apart from the template, so neither disturbs the other.
+import type { Filters } from '../finding/filters';
 import type { Direction, FieldDef, ViewMode } from '../types';
 
 export interface SortChoice {
@@ -16,11 +17,20 @@ export interface Order {
 }
 
 /** It may name fields that have gone, which are passed over. */
-export interface View extends Order {
-  recentSorts: SortChoice[][];
+export interface Arrangement extends Order {
   viewMode: ViewMode;
   gridSize: 'large' | 'small';
   tableFieldIds: string[];
+}
+
+/** Applied only by a tap on its name. */
+export interface SavedView extends Arrangement {
+  name: string;
+  filters: Filters;
+}
+
+export interface View extends Arrangement {
+  recentSorts: SortChoice[][];
 }
 
 export const DEFAULT_VIEW: View = {

@@ -1,48 +1,113 @@
 // Plain React Native views: a screenful of rows cannot afford the themed ones.
-import { memo, type ReactNode } from 'react';
-import { StyleSheet, Text, View, type ViewStyle } from 'react-native';
+import { Image } from 'expo-image';
+import { memoize } from 'es-toolkit';
+import { memo, useState, type ReactNode } from 'react';
+import { StyleSheet, Text, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { faceOf } from '@/catalog/item/face';
 import type { FieldDef, Values } from '@/catalog/types';
 import { FONT, RADIUS } from '@/constants/theme';
+import type { TintName } from '@/constants/tints';
 import { deviceLocale } from '@/device/system/locale';
+import { useMediaFile } from '@/hooks/useMediaUri';
 
+import { colored } from '../items/CellText';
 import { Icon, usePalette, useTint } from '../themed';
-import { Picture, type Fit } from './Picture';
 
-interface FaceProps {
+export interface FacePicture {
+  /** A name in the media folder. */
+  file?: string | null;
+  /** The address of a picture that is not in the media folder. */
+  uri?: string;
+}
+
+interface FaceProps extends FacePicture {
   /** Left out while a row is loading, which gives a blank of the same size. */
+  lettering: string | undefined;
+  tint: TintName | null;
+  /** Roughly the shorter side. */
+  size: number;
+  /** The lettering says what nothing beside it does, so a screen reader reads it. */
+  isSpoken?: boolean;
+  style: StyleProp<ViewStyle>;
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    overflow: 'hidden',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.thumbnail,
+  },
+});
+
+const letters = memoize(
+  (fontSize: number) =>
+    StyleSheet.create({ text: { fontFamily: FONT.bold, opacity: 0.8, fontSize } }).text,
+);
+
+/** A picture, or else lettering on a tint. */
+export const Face = memo(function Face({
+  file,
+  uri,
+  lettering,
+  tint,
+  size,
+  isSpoken,
+  style,
+}: FaceProps): ReactNode {
+  const palette = usePalette();
+  const { fill } = useTint(tint ?? 'blue');
+  const stored = useMediaFile(file);
+  const [unreadable, setUnreadable] = useState<string>();
+  const source = uri ?? file;
+  const address = uri ?? stored.uri;
+  const isLettered =
+    lettering !== undefined && (!source || stored.isMissing || unreadable === source);
+  const ground = !isLettered ? palette.input : tint ? fill : palette.neutral;
+
+  function content(): ReactNode {
+    if (isLettered && !lettering) return <Icon name="cube" size={size * 0.4} color="quiet" />;
+    if (isLettered) {
+      const fontSize = Math.round(size * Math.min(0.3, 1.15 / lettering.length));
+      return (
+        <Text
+          allowFontScaling={false}
+          numberOfLines={1}
+          style={[letters(fontSize), colored(palette.text).text]}
+        >
+          {lettering}
+        </Text>
+      );
+    }
+    return (
+      address && (
+        // The file is already on disk, and a second copy in a cache would outlive its item.
+        <Image
+          testID="picture"
+          source={{ uri: address }}
+          recyclingKey={source}
+          cachePolicy="memory"
+          style={StyleSheet.absoluteFill}
+          onError={() => setUnreadable(source!)}
+        />
+      )
+    );
+  }
+
+  return (
+    <View aria-hidden={!isSpoken} style={[styles.frame, colored(ground).fill, style]}>
+      {content()}
+    </View>
+  );
+});
+
+interface ItemFaceProps extends FacePicture {
   values: Values | undefined;
   fields: FieldDef[];
   /** The side of the square. Where `style` sets the size, roughly its shorter side. */
   size: number;
-}
-
-const styles = StyleSheet.create({
-  face: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center' },
-  text: { fontFamily: FONT.bold, opacity: 0.8 },
-});
-
-function Lettering({ values, fields, size }: FaceProps & { values: Values }): ReactNode {
-  const palette = usePalette();
-  const { text, tint } = faceOf(values, fields, deviceLocale());
-  const { fill } = useTint(tint ?? 'blue');
-  const fontSize = size * Math.min(0.3, 1.15 / text.length);
-  return (
-    <View style={[styles.face, { backgroundColor: tint ? fill : palette.neutral }]}>
-      {text ? (
-        <Text
-          allowFontScaling={false}
-          numberOfLines={1}
-          style={[styles.text, { color: palette.text, fontSize }]}
-        >
-          {text}
-        </Text>
-      ) : (
-        <Icon name="cube" size={size * 0.4} color="quiet" />
-      )}
-    </View>
-  );
+  style?: ViewStyle;
 }
 
 /** An item's picture, or else its box number or initials on its series' tint. */
@@ -50,14 +115,18 @@ export const ItemFace = memo(function ItemFace({
   values,
   fields,
   size,
-  file,
-  fit,
   style,
-}: FaceProps & { file?: string | null; fit?: Fit; style?: ViewStyle }): ReactNode {
+  ...picture
+}: ItemFaceProps): ReactNode {
+  const face = values && faceOf(values, fields, deviceLocale());
   const square = style?.width === undefined && { width: size, height: size };
   return (
-    <Picture file={file} fit={fit} style={{ ...square, borderRadius: RADIUS.thumbnail, ...style }}>
-      {values && <Lettering values={values} fields={fields} size={size} />}
-    </Picture>
+    <Face
+      {...picture}
+      lettering={face?.text}
+      tint={face?.tint ?? null}
+      size={size}
+      style={[square, style]}
+    />
   );
 });

@@ -11,10 +11,10 @@ import { selectRows, useAreSelected } from '@/hooks/useSelection';
 import type { Listing } from '@/services/finding/browsing';
 import { oneLine, thousands } from '@/utils/words';
 
-import { CellText, colored } from './CellText';
+import { CellText, colored } from '@/components/items/CellText';
 import { ANYWHERE_ACROSS } from './tableLayout';
 import { IsSelecting } from './ItemTouchable';
-import { TICK_SIZE, Tick } from './Tick';
+import { TICK_SIZE, Tick } from '@/components/items/Tick';
 
 const styles = StyleSheet.create({
   bar: {

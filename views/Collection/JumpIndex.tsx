@@ -18,7 +18,7 @@ import { useObservable } from '@/hooks/useObservable';
 import type { Observable } from '@/utils/observable';
 import { counted, oneLine } from '@/utils/words';
 
-import { CellText } from './CellText';
+import { CellText } from '@/components/items/CellText';
 import { JumpSheet, labelOf } from './JumpSheet';
 import type { Lines, Section } from './lines';
 import { FINE_STEP, scrubbed, stopOf, type Scrub } from './scrubbing';

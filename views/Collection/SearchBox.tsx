@@ -1,7 +1,7 @@
 import { memo, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import type { TextInputInstance } from 'react-native';
 
-import { Column, Icon, IconButton, TextField } from '@/components/themed';
+import { Column, Icon, IconButton, Row, TextField } from '@/components/themed';
 import { SPACE, TOUCH } from '@/constants/theme';
 
 const ICON_ROOM = 38;
@@ -11,6 +11,8 @@ interface SearchBoxProps {
   search: string;
   onChange(search: string): void;
   onFocus?(): void;
+  /** Stands at its right. */
+  beside?: ReactNode;
 }
 
 /**
@@ -22,6 +24,7 @@ export const SearchBox = memo(function SearchBox({
   search,
   onChange,
   onFocus,
+  beside,
 }: SearchBoxProps): ReactNode {
   const input = useRef<TextInputInstance>(null);
   const typed = useRef(search);
@@ -38,37 +41,40 @@ export const SearchBox = memo(function SearchBox({
   }
 
   return (
-    <Column justifyContent="center">
-      <TextField
-        key={given.turn}
-        ref={input}
-        label={label}
-        placeholder={label}
-        returnKeyType="search"
-        autoCapitalize="none"
-        autoCorrect={false}
-        defaultValue={given.text}
-        paddingLeft={ICON_ROOM}
-        paddingRight={TOUCH}
-        onChangeText={report}
-        onFocus={onFocus}
-      />
-      <Column position="absolute" left={SPACE.gap} pointerEvents="none">
-        <Icon name="search" size={18} color="quiet" />
-      </Column>
-      {search !== '' && (
-        <IconButton
-          label="Clear search"
-          icon="close-circle"
-          color="quiet"
-          position="absolute"
-          right={0}
-          onPress={() => {
-            input.current?.clear();
-            report('');
-          }}
+    <Row gap={SPACE.hair}>
+      <Column flex={1} justifyContent="center">
+        <TextField
+          key={given.turn}
+          ref={input}
+          label={label}
+          placeholder={label}
+          returnKeyType="search"
+          autoCapitalize="none"
+          autoCorrect={false}
+          defaultValue={given.text}
+          paddingLeft={ICON_ROOM}
+          paddingRight={TOUCH}
+          onChangeText={report}
+          onFocus={onFocus}
         />
-      )}
-    </Column>
+        <Column position="absolute" left={SPACE.gap} pointerEvents="none">
+          <Icon name="search" size={18} color="quiet" />
+        </Column>
+        {search !== '' && (
+          <IconButton
+            label="Clear search"
+            icon="close-circle"
+            color="quiet"
+            position="absolute"
+            right={0}
+            onPress={() => {
+              input.current?.clear();
+              report('');
+            }}
+          />
+        )}
+      </Column>
+      {beside}
+    </Row>
   );
 });

@@ -11,10 +11,10 @@ import { deviceLocale } from '@/device/system/locale';
 import { useRow } from '@/hooks/useListing';
 import { dotted } from '@/utils/words';
 
-import { CellText, colored } from './CellText';
+import { CellText, colored } from '@/components/items/CellText';
 import { ItemTouchable, useIsTicked, type CellProps } from './ItemTouchable';
 import { rowTextOf, type RowText } from './rowText';
-import { Tick } from './Tick';
+import { Tick } from '@/components/items/Tick';
 
 export const TILE_GUTTER = 3;
 /** About that of a figure's box. */

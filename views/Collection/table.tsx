@@ -33,11 +33,11 @@ import { useRow } from '@/hooks/useListing';
 import { useChooseView, useView } from '@/hooks/useView';
 import { oneLine } from '@/utils/words';
 
-import { CellText } from './CellText';
+import { CellText } from '@/components/items/CellText';
 import { ItemTouchable, useIsTicked, type CellProps } from './ItemTouchable';
 import { ARROWS } from './SortLevels';
 import { ANYWHERE_ACROSS, layOutColumns, offsetShowing, type TableColumn } from './tableLayout';
-import { Tick } from './Tick';
+import { Tick } from '@/components/items/Tick';
 
 const TableContext = createContext<{ columns: TableColumn[]; slid: Animated.Value } | null>(null);
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { Icon, usePalette } from '@/components/themed';
+import { Icon, usePalette } from '../themed';
 import { RADIUS } from '@/constants/theme';
 
 export const TICK_SIZE = 24;

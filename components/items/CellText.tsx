@@ -2,7 +2,7 @@ import { memoize } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
-import { usePalette } from '@/components/themed';
+import { usePalette } from '../themed';
 import { FONT, FONT_SIZE, LINE_HEIGHT } from '@/constants/theme';
 
 interface CellTextProps extends TextProps {
