@@ -16,7 +16,7 @@ const UNCOMPILED_PACKAGES = [
   'hucre',
 ];
 
-const RULES = ['<rootDir>/(catalog|constants|utils)/**/*.test.js'];
+const RULES = '<rootDir>/(catalog|constants|utils)/';
 
 // Whatever reaches the phone's files, pickers, keyboard, gestures or Back button.
 const PLATFORM_MATTERS = [
@@ -34,11 +34,11 @@ const modulePathIgnorePatterns = ['<rootDir>/(dist|dist-native|ios|android)/'];
 
 const rules = {
   displayName: 'rules',
-  testMatch: RULES,
+  testMatch: [`${RULES}**/*.test.js`],
   moduleNameMapper: ALIAS,
   modulePathIgnorePatterns,
   transformIgnorePatterns: ['/node_modules/(?!hucre)'],
-  transform: { '\.m?[jt]sx?$': 'babel-jest' },
+  transform: { '\\.m?[jt]sx?$': 'babel-jest' },
 };
 
 function phone(platform, testMatch) {
@@ -47,10 +47,11 @@ function phone(platform, testMatch) {
     ...preset,
     displayName: platform,
     testMatch,
+    testPathIgnorePatterns: ['/node_modules/', RULES],
     resolver: 'react-native-reanimated/jest/resolver',
     moduleNameMapper: { ...preset.moduleNameMapper, ...ALIAS },
     // Tamagui ships .mjs files.
-    transform: { ...preset.transform, '\.mjs$': preset.transform['\.[jt]sx?$'] },
+    transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [
       `/node_modules/(?!(${UNCOMPILED_PACKAGES.join('|')}))`,
       ...preset.transformIgnorePatterns.slice(1),
@@ -61,10 +62,6 @@ function phone(platform, testMatch) {
 }
 
 module.exports = {
-  projects: [
-    rules,
-    phone('ios', ['**/*.test.js', ...RULES.map((pattern) => `!${pattern}`)]),
-    phone('android', PLATFORM_MATTERS),
-  ],
+  projects: [rules, phone('ios', ['**/*.test.js']), phone('android', PLATFORM_MATTERS)],
   testTimeout: 60_000,
 };
