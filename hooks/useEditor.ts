@@ -9,7 +9,7 @@ import { suggestValues } from '@/services/editor/hints';
 import { EditorSession, type HeadStart } from '@/services/editor/session';
 import type { AppState } from '@/store';
 import { filterSet } from '@/store/criteria';
-import { pinsChanged } from '@/store/pinnedInputs';
+import { carriedChanged } from '@/store/carriedInputs';
 
 import { useRefresh, useWrite } from './queryClient';
 
@@ -19,7 +19,7 @@ import { useRefresh, useWrite } from './queryClient';
  */
 export function useEditorSession(
   { collectionId, itemId }: Routes['ItemEditor'],
-  headStart: Omit<HeadStart, 'pins'>,
+  headStart: Omit<HeadStart, 'carried'>,
   round: number,
 ): UseQueryResult<{ session: EditorSession; round: number }> {
   const refresh = useRefresh();
@@ -28,11 +28,11 @@ export function useEditorSession(
   return useQuery({
     queryKey: ['editor', useId(), round],
     async queryFn() {
-      const pins = store.getState().pinnedInputs.byCollection[collectionId];
-      const session = await EditorSession.open(collectionId, itemId, { ...headStart, pins });
+      const carried = store.getState().carriedInputs.byCollection[collectionId];
+      const session = await EditorSession.open(collectionId, itemId, { ...headStart, carried });
       if (!itemId) {
-        session.pins.subscribe(() =>
-          store.dispatch(pinsChanged({ collectionId, pins: session.pins.get() })),
+        session.carried.subscribe(() =>
+          store.dispatch(carriedChanged({ collectionId, carried: session.carried.get() })),
         );
       }
       return { session, round };

@@ -4,7 +4,7 @@ import { createShelf, fieldOf, launch } from '@/testing/catalog';
 
 import { loadStore } from '.';
 import { searchTyped } from './criteria';
-import { pinsChanged } from './pinnedInputs';
+import { carriedChanged } from './carriedInputs';
 import { exportFieldsChosen, themeChosen } from './preferences';
 
 // redux-persist writes from a timer.
@@ -23,17 +23,17 @@ test('the theme outlasts a relaunch, and a search does not', async () => {
   expect([preferences.theme, criteria]).toEqual(['purple', {}]);
 });
 
-test('the pins and export choices of what was deleted are gone at the next launch', async () => {
+test('the carried and export choices of what was deleted are gone at the next launch', async () => {
   await launch();
   const [kept, gone] = [await createShelf(), await createShelf(undefined, 'Sold')];
   const store = await loadStore();
   const pin = { type: 'text', input: 'Sam' };
   for (const id of [kept, gone]) {
-    const pins = {
+    const carried = {
       [(await fieldOf(id, 'Series')).id]: pin,
       [(await fieldOf(id, 'Notes')).id]: pin,
     };
-    store.dispatch(pinsChanged({ collectionId: id, pins }));
+    store.dispatch(carriedChanged({ collectionId: id, carried }));
     for (const checklist of [id, `${id} sheet`])
       store.dispatch(exportFieldsChosen({ checklist, omitted: ['a'], added: ['b'] }));
   }
@@ -42,9 +42,9 @@ test('the pins and export choices of what was deleted are gone at the next launc
   await deleteField(await fieldOf(kept, 'Notes'));
 
   await launch();
-  const { pinnedInputs, preferences } = (await loadStore()).getState();
+  const { carriedInputs, preferences } = (await loadStore()).getState();
   const { omittedFromExport, addedToExport } = preferences;
-  expect(pinnedInputs.byCollection).toEqual({
+  expect(carriedInputs.byCollection).toEqual({
     [kept]: { [(await fieldOf(kept, 'Series')).id]: pin },
   });
   expect([omittedFromExport, addedToExport].map(Object.keys)).toEqual([

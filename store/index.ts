@@ -9,11 +9,14 @@ import { loadViews } from '@/services/finding/viewChoices';
 
 import { criteria } from './criteria';
 import { catalogListed } from './leftovers';
-import { pinnedInputs } from './pinnedInputs';
+import { carriedInputs } from './carriedInputs';
 import { preferences } from './preferences';
 import { viewKeeper, views, viewsLoaded } from './views';
 
 type Key = `persist:${string}`;
+
+/** As 1.1.0 stored it. */
+const CARRIED_KEY = 'pinnedInputs';
 
 const storage = {
   getItem: (key: Key) => withSql((sql) => readSetting(sql, key)),
@@ -31,7 +34,7 @@ function createStore() {
   return configureStore({
     reducer: combineReducers({
       preferences: persistReducer(keptAs('preferences'), preferences.reducer),
-      pinnedInputs: persistReducer(keptAs('pinnedInputs'), pinnedInputs.reducer),
+      carriedInputs: persistReducer(keptAs(CARRIED_KEY), carriedInputs.reducer),
       criteria: criteria.reducer,
       views: views.reducer,
     }),
@@ -45,7 +48,7 @@ function createStore() {
 export type AppStore = ReturnType<typeof createStore>;
 export type AppState = ReturnType<AppStore['getState']>;
 
-/** Resolves once the stored preferences, pins and views are in it. */
+/** Resolves once the stored preferences, carried inputs and views are in it. */
 export async function loadStore(): Promise<AppStore> {
   const store = createStore();
   store.dispatch(viewsLoaded(await loadViews()));

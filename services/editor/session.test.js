@@ -161,16 +161,16 @@ test('a Save that overtakes making Number text never drops the code', async () =
   await expectConsistent();
 });
 
-describe('pins', () => {
-  async function openPinned(inputs) {
+describe('carried', () => {
+  async function openCarrying(inputs) {
     const first = await startDraft(shelf, inputs);
-    for (const name of Object.keys(inputs)) first.togglePin(named(first.fields, name));
+    for (const name of Object.keys(inputs)) first.toggleCarried(named(first.fields, name));
     await first.flush();
-    return EditorSession.open(shelf, undefined, { pins: first.pins.get() });
+    return EditorSession.open(shelf, undefined, { carried: first.carried.get() });
   }
 
   test('alone are no draft, and are saved with the item', async () => {
-    const session = await openPinned({ Series: 'Toys', 'Purchase price': '12,5' });
+    const session = await openCarrying({ Series: 'Toys', 'Purchase price': '12,5' });
     await fillIn(await fillIn(session, { Name: 'R' }), { Name: '' });
     expect([session.isChanged.get(), await draftTitles()]).toEqual([false, []]);
     await (await fillIn(session, { Name: 'Rex' })).save();
@@ -182,15 +182,17 @@ describe('pins', () => {
   });
 
   test('are part of a draft that holds anything else', async () => {
-    await fillIn(await openPinned({ Series: 'Toys' }), { Name: 'Rex' });
+    await fillIn(await openCarrying({ Series: 'Toys' }), { Name: 'Rex' });
     await launch();
     expect(inputOf(await EditorSession.open(shelf), 'Series')).toBe('Toys');
   });
 
   test('never fill a stored item that is edited', async () => {
     const id = await saveItem(shelf, { Name: 'Rex' });
-    const { pins } = await openPinned({ Series: 'Toys' });
-    expect(inputOf(await EditorSession.open(shelf, id, { pins: pins.get() }), 'Series')).toBe('');
+    const { carried } = await openCarrying({ Series: 'Toys' });
+    expect(inputOf(await EditorSession.open(shelf, id, { carried: carried.get() }), 'Series')).toBe(
+      '',
+    );
   });
 });
 

@@ -18,7 +18,7 @@ import { inputFor } from '@/catalog/fields';
 import { withOptionChosen } from '@/catalog/fields/choices';
 import { filesOf } from '@/catalog/item/items';
 import { freeName } from '@/catalog/template/naming';
-import { fittingPins, type PinnedInputs } from '@/catalog/editor/pinnedInputs';
+import { fittingCarried, type CarriedInputs } from '@/catalog/editor/carriedInputs';
 import { fieldWithRole, withRolesSettled } from '@/catalog/template/roles';
 import { checkFieldCount, type FieldSpec } from '@/catalog/template/templates';
 import { typedOption } from '@/catalog/template/typedOption';
@@ -49,7 +49,7 @@ export interface Stored {
 
 /** What a new item starts with. None of it counts as a change. */
 export interface HeadStart {
-  pins?: PinnedInputs;
+  carried?: CarriedInputs;
   title?: string;
   /** The item saved just before, which fills a field that is pinned while empty. */
   last?: Values;
@@ -60,7 +60,7 @@ export class EditorSession implements AttachmentHost {
   /** With the draft's additions. It keeps its identity while only values change. */
   readonly template: Observable<Template>;
   readonly media: Observable<MediaById>;
-  readonly pins: Observable<PinnedInputs>;
+  readonly carried: Observable<CarriedInputs>;
   /** Leaving would lose something that the collector entered. */
   readonly isChanged = observable(false);
   /** Why the draft could not be stored, while that lasts. */
@@ -86,13 +86,15 @@ export class EditorSession implements AttachmentHost {
   private constructor(
     public stored: Stored,
     kept: Draft,
-    { pins = {}, title, last = {} }: HeadStart,
+    { carried = {}, title, last = {} }: HeadStart,
   ) {
     this.last = last;
     this.template = observable(stored.template);
     this.media = observable(this.mediaWith(kept));
     this.draft = observable(kept);
-    this.pins = observable(fittingPins(pins, fieldsWithDraft(stored.template.fields, kept)));
+    this.carried = observable(
+      fittingCarried(carried, fieldsWithDraft(stored.template.fields, kept)),
+    );
     const titleField = fieldWithRole('title', stored.template.fields);
     this.givenTitle = titleField && title ? { [titleField.id]: title } : {};
     this.restoredFrom = hasChanges(kept) ? kept.updatedAt : null;
@@ -188,11 +190,13 @@ export class EditorSession implements AttachmentHost {
     });
   }
 
-  togglePin(field: FieldDef): void {
-    const pins = this.pins.get();
-    if (!pins[field.id] && !holdsValue(this.draft.get(), field))
+  toggleCarried(field: FieldDef): void {
+    const carried = this.carried.get();
+    if (!carried[field.id] && !holdsValue(this.draft.get(), field))
       this.setInput(field, inputFor(field, this.last[field.id], deviceLocale()));
-    this.pins.set(pins[field.id] ? omit(pins, [field.id]) : { ...pins, ...this.pinsOf([field]) });
+    this.carried.set(
+      carried[field.id] ? omit(carried, [field.id]) : { ...carried, ...this.carriedOf([field]) },
+    );
     this.takeInputs();
   }
 
@@ -222,7 +226,7 @@ export class EditorSession implements AttachmentHost {
       if (this.hasEnded) return [];
       const unused = difference(this.unusedFiles, this.attachments.heldFiles);
       const draft = this.draft.get();
-      // Behind the camera the app may be killed, and the picture must come back with its pins.
+      // Behind the camera the app may be killed, and the picture must come back with its carried.
       const isWorthKeeping = this.isChanged.get() || draft.pickingFor;
       await keepDraft(sql, isWorthKeeping ? draft : { ...draft, inputs: {} });
       this.unusedFiles = difference(this.unusedFiles, unused);
@@ -246,8 +250,8 @@ export class EditorSession implements AttachmentHost {
     }
     return (this.saving ??= this.attachments.settled().then(async () => {
       const values = await this.endWith(saveDraft);
-      const pins = this.pinsOf(this.fields.filter(({ id }) => this.pins.get()[id]));
-      if (!isEqual(pins, this.pins.get())) this.pins.set(pins);
+      const carried = this.carriedOf(this.fields.filter(({ id }) => this.carried.get()[id]));
+      if (!isEqual(carried, this.carried.get())) this.carried.set(carried);
       return values;
     }));
   }
@@ -292,7 +296,7 @@ export class EditorSession implements AttachmentHost {
   }
 
   private get givenInputs(): Draft['inputs'] {
-    return { ...mapValues(this.pins.get(), ({ input }) => input), ...this.givenTitle };
+    return { ...mapValues(this.carried.get(), ({ input }) => input), ...this.givenTitle };
   }
 
   private get changedInputs(): Draft['inputs'] {
@@ -301,7 +305,7 @@ export class EditorSession implements AttachmentHost {
     return Object.fromEntries(changed.map(([{ id }, input]) => [id, input]));
   }
 
-  private pinsOf(fields: FieldDef[]): PinnedInputs {
+  private carriedOf(fields: FieldDef[]): CarriedInputs {
     return Object.fromEntries(
       fields.map((field) => [
         field.id,

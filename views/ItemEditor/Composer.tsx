@@ -8,13 +8,13 @@ import { FIELD_RULES } from '@/catalog/fields';
 import { fieldsHolding } from '@/catalog/item/items';
 import { fieldSpec } from '@/catalog/template/templates';
 import type { FieldDef } from '@/catalog/types';
+import { askForDetail } from '@/components/askForDetail';
 import { recordInto } from '@/components/media/Recorder';
 import { runOrTell, choose, useBottomBar } from '@/components/overlay';
 import { Button, Column, IconButton, InBar, Row, Text, Touchable } from '@/components/themed';
 import { RADIUS, SPACE, TOUCH } from '@/constants/theme';
 import type { EditorSession } from '@/services/editor/session';
 
-import { askForDetail } from './askForDetail';
 import type { FieldFocus } from './fieldFocus';
 
 export const COMPOSER_HEIGHT = TOUCH + 2 * SPACE.tight;

@@ -138,7 +138,9 @@ export function Editor({
           onLayout={() => focus.follow()}
         >
           <DraftCard session={session} onDiscarded={onStartOver} />
-          {haul && <HaulSoFar haul={haul} hasPins={Object.keys(session.pins.get()).length > 0} />}
+          {haul && (
+            <HaulSoFar haul={haul} hasPins={Object.keys(session.carried.get()).length > 0} />
+          )}
           <Rows session={session} focus={focus} />
         </View>
       </ScrollBody>

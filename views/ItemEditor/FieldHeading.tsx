@@ -2,7 +2,7 @@
 import { memo, type ReactNode } from 'react';
 
 import { holdsValue } from '@/catalog/editor/drafts';
-import { canBePinned } from '@/catalog/editor/pinnedInputs';
+import { canBeCarried } from '@/catalog/editor/carriedInputs';
 import type { FieldDef } from '@/catalog/types';
 import { confirmLoss } from '@/components/overlay';
 import { Icon, Row, Text, Touchable } from '@/components/themed';
@@ -19,7 +19,7 @@ interface HeadingProps {
 const AT_THE_FOOT = { justifyContent: 'flex-end', alignItems: 'flex-end', fades: true } as const;
 
 function Pin({ field, session }: HeadingProps): ReactNode {
-  const isPinned = useObservable(session.pins, (pins) => field.id in pins);
+  const isPinned = useObservable(session.carried, (carried) => field.id in carried);
   return (
     <Touchable
       role="switch"
@@ -27,7 +27,7 @@ function Pin({ field, session }: HeadingProps): ReactNode {
       aria-checked={isPinned}
       accessibilityHint="Keeps it filled for the next item"
       {...AT_THE_FOOT}
-      onPress={() => session.togglePin(field)}
+      onPress={() => session.toggleCarried(field)}
     >
       <Row
         gap={SPACE.hair}
@@ -88,7 +88,7 @@ export const FieldHeading = memo(function FieldHeading(props: HeadingProps): Rea
         {field.name + remarks.filter(Boolean).join('')}
       </Text>
       {isAdded && <Remove {...props} />}
-      {session.draft.get().isNew && canBePinned(field) && <Pin {...props} />}
+      {session.draft.get().isNew && canBeCarried(field) && <Pin {...props} />}
     </Row>
   );
 });

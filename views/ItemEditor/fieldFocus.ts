@@ -44,7 +44,7 @@ export class FieldFocus extends FormScroller {
     const fields = inEditorOrder(this.session.fields);
     const next = fields
       .slice(fields.findIndex((field) => field.id === id) + 1)
-      .filter((field) => !this.isFilledByPin(field))
+      .filter((field) => !this.isCarriedIn(field))
       .map((field) => this.boxes.get(field.id))
       .find(Boolean);
     if (next) next.focus();
@@ -69,8 +69,8 @@ export class FieldFocus extends FormScroller {
     this.scrollTo(field.id, edge);
   }
 
-  private isFilledByPin(field: FieldDef): boolean {
+  private isCarriedIn(field: FieldDef): boolean {
     const isBlank = isEqual(this.session.inputOf(field), rulesOf(field).blank);
-    return field.id in this.session.pins.get() && !isBlank;
+    return field.id in this.session.carried.get() && !isBlank;
   }
 }
