@@ -1,0 +1,164 @@
+// Finds stored figures across the collections: by likeness, by barcode, and on a checklist by title.
+import { sortBy, uniq } from 'es-toolkit';
+
+import { KINDS } from '@/catalog/collection/kinds';
+import { figureAt, figuresLedBy, rowsOf, type Lead } from '@/catalog/finding/figureIndex';
+import {
+  barcodeKey,
+  describeDifferences,
+  differencesBetween,
+  haveSameKeys,
+  keysOf,
+  likenessOf,
+  shareAPlace,
+  type Difference,
+  type FigureKeys,
+  type Likeness,
+} from '@/catalog/finding/likeness';
+import { spanStarting } from '@/catalog/index/keyList';
+import { Sieve } from '@/catalog/index/sieve';
+import { fieldWithRole } from '@/catalog/template/roles';
+import type { Template } from '@/catalog/types';
+import { withSql, type Sql } from '@/db/connection';
+import { readFigureList } from '@/db/index/figures';
+import { readExtent } from '@/db/index/read';
+import { readRows, type ItemRow } from '@/db/items';
+import { applyContains, readHolders, readNumbered } from '@/db/matches';
+import { readAllTemplates } from '@/db/templates';
+
+/** Of each collection. */
+const MOST_COMPARED = 200;
+const MOST_SUGGESTED = 6;
+
+export interface Figure {
+  template: Template;
+  item: ItemRow;
+}
+
+export interface LikeFigure extends Figure {
+  /** Empty for the same figure. */
+  differences: Difference[];
+  /** The differences in words. */
+  whatDiffers: string;
+}
+
+async function readFigures(sql: Sql, templates: Template[], seqs: number[]): Promise<Figure[]> {
+  return (seqs.length ? await readRows(sql, uniq(seqs)) : []).flatMap((item) => {
+    const template = templates.find(({ collection }) => collection.id === item?.collectionId);
+    return item && template ? [{ template, item }] : [];
+  });
+}
+
+const ownedFirst = ({ template }: Figure) => KINDS.indexOf(template.collection.kind);
+
+async function readNamesakes(sql: Sql, { collection }: Template, lead: Lead, asked: FigureKeys) {
+  if (!asked[lead]) return [];
+  const list = await readFigureList(sql, collection.id, lead);
+  const placed = figuresLedBy(list, asked[lead]).filter(({ keys }) => shareAPlace(keys, asked));
+  return sortBy(placed, [({ keys }) => Number(keys.variant !== asked.variant)])
+    .flatMap((figure) => rowsOf(list, figure))
+    .slice(0, MOST_COMPARED);
+}
+
+/** The same figures and then the near ones, each with the owned first. Never the item itself. */
+export function findFiguresLike(
+  templates: Template[],
+  likeness: Likeness,
+  itemId?: string,
+): Promise<LikeFigure[]> {
+  const asked = keysOf(likeness);
+  return withSql(async (sql) => {
+    const seqs: number[] = [];
+    for (const template of templates) {
+      seqs.push(...(await readNamesakes(sql, template, 'title', asked)));
+      seqs.push(...(await readNamesakes(sql, template, 'barcode', asked)));
+      if (!asked.title || !asked.series || !asked.number) continue;
+      const numbered = await readNumbered(sql, template.fields, likeness.number);
+      seqs.push(...numbered.slice(0, MOST_COMPARED));
+    }
+    const alike = (await readFigures(sql, templates, seqs)).flatMap(({ template, item }) => {
+      const stored = likenessOf(item.values, template.fields);
+      const differences = item.id !== itemId && differencesBetween(likeness, stored);
+      if (!differences) return [];
+      return { template, item, differences, whatDiffers: describeDifferences(differences, stored) };
+    });
+    return sortBy(alike, [({ differences }) => Math.sign(differences.length), ownedFirst]);
+  });
+}
+
+export interface BarcodeFindings {
+  /** Those with the code, and those without one that are the same figure as one of them. */
+  figures: Figure[];
+  /** How many owned items have no barcode, so that the code may be theirs. */
+  ownedWithoutCode: number;
+}
+
+async function countWithoutCode(sql: Sql, { collection, fields }: Template): Promise<number> {
+  const [total] = await readExtent(sql, collection.id);
+  if (!fieldWithRole('barcode', fields)) return total;
+  return total - (await readFigureList(sql, collection.id, 'barcode')).rows.length;
+}
+
+export function findByBarcode(code: string): Promise<BarcodeFindings> {
+  return withSql(async (sql) => {
+    const templates = await readAllTemplates(sql);
+    const seqs: number[] = [];
+    let ownedWithoutCode = 0;
+    for (const template of templates) {
+      const { collection, fields } = template;
+      if (collection.kind === 'owned') ownedWithoutCode += await countWithoutCode(sql, template);
+      if (!fieldWithRole('barcode', fields)) continue;
+      const list = await readFigureList(sql, collection.id, 'barcode');
+      const rows = figuresLedBy(list, barcodeKey(code)).flatMap((figure) => rowsOf(list, figure));
+      seqs.push(...rows.slice(0, MOST_COMPARED));
+    }
+    const coded = await readFigures(sql, templates, seqs);
+
+    // A checklist knows the code of a figure that the shelf holds without one.
+    const uncoded: number[] = [];
+    for (const { template, item } of coded) {
+      const asked = keysOf(likenessOf(item.values, template.fields));
+      for (const other of templates) {
+        if (other.collection.kind === 'checklist') continue;
+        const list = await readFigureList(sql, other.collection.id, 'title');
+        for (const figure of figuresLedBy(list, asked.title)) {
+          if (!figure.keys.barcode && haveSameKeys(figure.keys, asked))
+            uncoded.push(...rowsOf(list, figure).slice(0, MOST_COMPARED));
+        }
+      }
+    }
+    const figures = coded.concat(await readFigures(sql, templates, uncoded));
+    return { figures: sortBy(figures, [ownedFirst]), ownedWithoutCode };
+  });
+}
+
+async function readTitled(sql: Sql, template: Template, likeness: Likeness): Promise<number[]> {
+  const asked = keysOf(likeness);
+  const list = await readFigureList(sql, template.collection.id, 'title');
+  const [from, below] = spanStarting(list, asked.title);
+  const rows: number[] = [];
+  for (let at = from; at < below && rows.length < MOST_SUGGESTED; at++) {
+    const figure = figureAt(list, at);
+    if (shareAPlace(figure.keys, asked)) rows.push(rowsOf(list, figure)[0]!);
+  }
+  const title = fieldWithRole('title', template.fields);
+  if (!title || rows.length === MOST_SUGGESTED || asked.series || asked.number) return rows;
+
+  const [total, lastSeq] = await readExtent(sql, template.collection.id);
+  const sieve = new Sieve(lastSeq, total);
+  await applyContains(sql, title, likeness.title, sieve);
+  return sieve.remaining
+    ? rows.concat(sieve.awaiting(await readHolders(sql, title)).slice(0, MOST_SUGGESTED))
+    : rows;
+}
+
+/** The checklists' figures whose titles start with, or else hold, what has been typed so far. */
+export function suggestFromChecklists(templates: Template[], typed: Likeness): Promise<Figure[]> {
+  const checklists = templates.filter(({ collection }) => collection.kind === 'checklist');
+  if (!checklists.length || !keysOf(typed).title) return Promise.resolve([]);
+  return withSql(async (sql) => {
+    const seqs: number[] = [];
+    for (const template of checklists) seqs.push(...(await readTitled(sql, template, typed)));
+    return readFigures(sql, checklists, uniq(seqs).slice(0, MOST_SUGGESTED));
+  });
+}
