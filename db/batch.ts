@@ -1,5 +1,6 @@
 // What a write asks for, and what it leaves behind.
 import type { Draft } from '@/catalog/editor/drafts';
+import type { Cause, HistoryEntry } from '@/catalog/history/entries';
 import type { ItemRecord, Template } from '@/catalog/types';
 import type { Job } from '@/utils/job';
 
@@ -13,7 +14,10 @@ export interface Change<T> {
 }
 
 /** `before` must have been read in the same transaction. An item may appear once in a batch. */
-export type ItemChange = Change<ItemRecord>;
+export interface ItemChange extends Change<ItemRecord> {
+  /** What an item that is added again brings with it. */
+  history?: HistoryEntry[];
+}
 
 /** Hands changes over some at a time, so that they need not all be in memory. */
 export type Feed = (apply: (changes: ItemChange[]) => Promise<void>) => Promise<void>;
@@ -27,18 +31,33 @@ export interface Batch {
   items?: ItemChange[] | Feed;
   /** A removed item's draft goes with it, unasked. */
   drafts?: Change<Draft>[];
-  /** Otherwise changed items and their collections are dated now, and count as not backed up. */
+  /** What History says made the change. Without it, none is recorded. */
+  cause?: Cause;
+  /** For a move: by the id of each field left behind, the id of the one that takes its values. */
+  fieldPairs?: Record<string, string>;
+  /** Otherwise changed items and their collections are dated now. */
+  keepsEditDates?: boolean;
+  /** Otherwise each changed item counts towards the reminder to back up. */
+  skipsBackupReminder?: boolean;
+  /** @deprecated */
   keepsDates?: boolean;
 }
 
-export interface UndoBatch extends Required<Batch> {
+export interface UndoBatch extends Batch {
+  templates: Change<Template>[];
   items: ItemChange[];
+  drafts: Change<Draft>[];
+  /** The write that it takes back, as if that had never been: items get their row numbers again. */
+  undoes: { at: number; countedChanges: number };
 }
 
 export interface Applied {
-  /** To delete once the transaction has committed and any offer to undo it has ended. */
-  unusedFiles: string[];
+  /** Files that lost a record. Another may still claim them. */
+  releasedFiles: string[];
   collectionIds: string[];
+  removedCollectionIds: string[];
+  /** Deleted, or moved to another collection. */
+  departedItemIds: Set<string>;
   /** Its items are listed only when asked for. It cannot bring back a removed collection. */
   undo: UndoBatch;
 }

@@ -7,14 +7,14 @@ import type { Template } from '@/catalog/types';
 import { advance, giveWay, type Job } from '@/utils/job';
 import { nowIso } from '@/utils/time';
 
-import type { Applied, Batch, Change, ItemChange } from './batch';
+import type { Applied, Batch, Change, ItemChange, UndoBatch } from './batch';
 import { noteChanged } from './changedSubjects';
 import type { Sql } from './connection';
 import { readDrafts, removeDraft, storeDraft } from './drafts';
 import { forgetIndexes } from './index/cache';
 import { IndexWriter } from './index/writer';
 import { BATCH_SIZE, readLastSeq, type StoredRecord } from './items';
-import { readFileNames, readMediaOfItems } from './media';
+import { readFileNames } from './media';
 import {
   findTemplate,
   readTemplate,
@@ -38,6 +38,7 @@ const reversed = <T>({ before, after }: Change<T>): Change<T> => ({ before: afte
 class BatchWriter {
   private readonly touched = new Map<string, Touched>();
   private readonly released = new Set<string>();
+  private readonly departed = new Set<string>();
   private readonly draftChanges: Change<Draft>[];
   private readonly undoItems: ItemChange[] = [];
   private readonly now = nowIso();
@@ -46,7 +47,7 @@ class BatchWriter {
 
   constructor(
     private readonly sql: Sql,
-    private readonly batch: Batch,
+    private readonly batch: Batch & Partial<Pick<UndoBatch, 'undoes'>>,
     private readonly job: Job,
     private readonly keepsUndo: boolean,
   ) {
@@ -58,7 +59,7 @@ class BatchWriter {
     for (const { before, after } of templates) {
       const { id } = (after ?? before)!.collection;
       // An undo must write the template back even so: it holds the earlier date and cover.
-      const isUnchanged = before === after && !this.batch.keepsDates;
+      const isUnchanged = before === after && !this.batch.undoes;
       this.touch(id, isUnchanged ? before : await findTemplate(this.sql, id), after);
       if (after && !isUnchanged) await writeTemplate(this.sql, after);
     }
@@ -72,12 +73,20 @@ class BatchWriter {
       await this.settle(id, touched);
       undoTemplates.push(reversed(touched));
     }
-    await this.countChanges();
+    const countedChanges = await this.countChanges();
     const drafts = this.draftChanges.map(reversed);
     return {
-      unusedFiles: [...this.released],
+      releasedFiles: [...this.released],
       collectionIds: [...this.touched.keys()],
-      undo: { templates: undoTemplates, items: this.undoItems, drafts, keepsDates: true },
+      removedCollectionIds: [...this.touched].flatMap(([id, { after }]) => (after ? [] : id)),
+      departedItemIds: this.departed,
+      undo: {
+        templates: undoTemplates,
+        items: this.undoItems,
+        drafts,
+        keepsEditDates: true,
+        undoes: { at: Date.parse(this.now), countedChanges },
+      },
     };
   }
 
@@ -89,11 +98,6 @@ class BatchWriter {
 
   private release(holder: Pick<Draft, 'media'> | undefined): void {
     if (holder?.media.length) for (const name of filesOf(holder.media)) this.released.add(name);
-  }
-
-  private hold(holder: Pick<Draft, 'media'> | undefined): void {
-    if (!holder?.media.length || !this.released.size) return;
-    for (const name of filesOf(holder.media)) this.released.delete(name);
   }
 
   private async writeItems(changes: ItemChange[], job: Job): Promise<void> {
@@ -120,8 +124,8 @@ class BatchWriter {
   /** Numbers and dates the change, and notes all that follows from it. */
   private accept({ before: given, after: wanted }: ItemChange): Change<StoredRecord> {
     const before = given as StoredRecord | undefined;
-    const seq = before?.seq ?? (this.batch.keepsDates ? wanted?.seq : undefined) ?? ++this.lastSeq!;
-    const isDated = before && !this.batch.keepsDates;
+    const seq = before?.seq ?? (this.batch.undoes ? wanted?.seq : undefined) ?? ++this.lastSeq!;
+    const isDated = before && !this.batch.keepsEditDates;
     const after = wanted && { ...wanted, seq, updatedAt: isDated ? this.now : wanted.updatedAt };
     const from = before && this.touched.get(before.collectionId);
     const to = after && this.touched.get(after.collectionId);
@@ -130,8 +134,8 @@ class BatchWriter {
       from?.indexes?.note(seq, before, undefined);
       to?.indexes?.note(seq, undefined, after);
     }
-    this.release(before);
-    this.hold(after);
+    if (before && from !== to) this.departed.add(before.id);
+    if (before?.media !== after?.media) this.release(before);
     this.changedItems++;
     if (this.keepsUndo) this.undoItems.push({ before: after, after: before });
     return { before, after };
@@ -149,34 +153,29 @@ class BatchWriter {
   private async writeDrafts(): Promise<void> {
     for (const { before } of this.draftChanges)
       if (before) await removeDraft(this.sql, keyOfDraft(before));
-    for (const { after } of this.draftChanges) {
-      if (after) await storeDraft(this.sql, after);
-      this.hold(after);
-    }
-    // A draft's record may name the files of the stored one that it alters.
-    const itemIds = this.draftChanges.flatMap(({ before }) =>
-      before?.media.length ? before.itemId : [],
-    );
-    if (itemIds.length) this.hold({ media: await readMediaOfItems(this.sql, itemIds) });
+    for (const { after } of this.draftChanges) if (after) await storeDraft(this.sql, after);
   }
 
   private async settle(id: string, { after, indexes }: Touched): Promise<void> {
     await indexes?.finish();
-    if (after) return settleCollection(this.sql, id, this.batch.keepsDates ? null : this.now);
+    if (after) return settleCollection(this.sql, id, this.batch.keepsEditDates ? null : this.now);
     for (const name of await readFileNames(this.sql, id)) this.released.add(name);
     for (const draft of await readDrafts(this.sql, id)) this.release(draft);
     forgetIndexes(id);
     await removeCollection(this.sql, id);
   }
 
-  private async countChanges(): Promise<void> {
-    if (this.batch.keepsDates || !this.changedItems) return;
+  private async countChanges(): Promise<number> {
+    const { undoes, skipsBackupReminder } = this.batch;
+    const count = undoes ? -undoes.countedChanges : skipsBackupReminder ? 0 : this.changedItems;
+    if (!count) return 0;
     noteChanged('settings');
     await this.sql.run(
-      `INSERT INTO settings VALUES ('changesSinceBackup', ?)
-       ON CONFLICT DO UPDATE SET value = value + excluded.value`,
-      [String(this.changedItems)],
+      `INSERT INTO settings VALUES ('changesSinceBackup', max(CAST(? AS INTEGER), 0))
+       ON CONFLICT DO UPDATE SET value = max(value + CAST(? AS INTEGER), 0)`,
+      [count, count],
     );
+    return count;
   }
 }
 
@@ -187,5 +186,6 @@ export function applyBatch(
   job: Job = {},
   { keepsUndo = false } = {},
 ): Promise<Applied> {
+  if (batch.keepsDates) batch = { ...batch, keepsEditDates: true, skipsBackupReminder: true };
   return new BatchWriter(sql, batch, job, keepsUndo).run();
 }

@@ -15,15 +15,15 @@ export function readDrafts(sql: Sql, collectionId?: string): Promise<Draft[]> {
   );
 }
 
-/** A draft that holds nothing and awaits no picture is removed. */
+/** A draft that holds nothing and awaits no picture is removed. One whose item has gone is dropped. */
 export function storeDraft(sql: Sql, draft: Draft): Promise<void> {
   if (!hasChanges(draft) && !draft.pickingFor) return removeDraft(sql, keyOfDraft(draft));
   noteChanged('drafts', 'collections');
-  return sql.run('INSERT OR REPLACE INTO drafts VALUES (?, ?, ?)', [
-    keyOfDraft(draft),
-    draft.collectionId,
-    JSON.stringify(draft),
-  ]);
+  return sql.run(
+    `INSERT OR REPLACE INTO drafts SELECT ?, id, ? FROM collections
+     WHERE id = ? AND (? OR id = (SELECT collectionId FROM items WHERE items.id = ?))`,
+    [keyOfDraft(draft), JSON.stringify(draft), draft.collectionId, +draft.isNew, draft.itemId],
+  );
 }
 
 export function removeDraft(sql: Sql, key: string): Promise<void> {

@@ -1,13 +1,13 @@
 // The files that items and drafts own.
 import type { Sql } from './connection';
 
-/** Those of the files that nothing owns. SQLite compares them, off the thread that draws. */
-export function findStrayFiles(sql: Sql, names: string[]): Promise<string[]> {
+/** Those of the files that nothing stored names. SQLite compares them, off the thread that draws. */
+export function findUnclaimedFiles(sql: Sql, names: string[]): Promise<string[]> {
   return sql.json(
     `SELECT json_group_array(value) FROM (
        SELECT value FROM json_each(?)
-       EXCEPT SELECT localUri FROM media
-       EXCEPT SELECT thumbUri FROM media
+       WHERE NOT EXISTS (SELECT 1 FROM media WHERE localUri = value)
+         AND NOT EXISTS (SELECT 1 FROM media WHERE thumbUri = value)
        EXCEPT SELECT record.value ->> 'localUri' FROM drafts, json_each(body, '$.media') AS record
        EXCEPT SELECT record.value ->> 'thumbUri' FROM drafts, json_each(body, '$.media') AS record
        EXCEPT SELECT file.value FROM settings, json_each(settings.value) AS file

@@ -30,7 +30,7 @@ export interface Affected {
 /** The collection is dated, and its items are not: nobody edited them. */
 function reshaping(before: Template, fields: FieldDef[]): Batch {
   const after = withFields({ ...before.collection, updatedAt: nowIso() }, fields);
-  return { templates: [{ before, after }], keepsDates: true };
+  return { templates: [{ before, after }], keepsEditDates: true, skipsBackupReminder: true };
 }
 
 async function locate(sql: Sql, { collectionId, id }: FieldDef) {

@@ -2,14 +2,12 @@
 import { isEqual } from 'es-toolkit';
 
 import { keyOfDraft, type Draft } from '@/catalog/editor/drafts';
-import type { Applied } from '@/db/batch';
-import { applyBatch } from '@/db/changes';
-import { transact } from '@/db/connection';
+import type { Applied, Batch } from '@/db/batch';
 import { Refusal } from '@/utils/errors';
 import type { Job } from '@/utils/job';
 import { observable, type Observable } from '@/utils/observable';
 
-import { deleteFiles } from './media/mediaFiles';
+import { holdFiles } from './media/mediaFiles';
 
 export interface Undo {
   /** How many items the write changed. */
@@ -29,39 +27,42 @@ export interface Undo {
 /** At most one is open. */
 let offer: (Undo & { applied: Applied }) | null = null;
 
+type Write = (plan: () => Batch, job: Job) => Promise<void>;
+
 export async function endUndo(): Promise<void> {
   await offer?.end();
 }
 
 /** Takes the place of the offer before it. */
-export function openUndo(applied: Applied): Undo {
+export function openUndo(applied: Applied, write: Write): Undo {
   const { templates, items } = applied.undo;
   const isOpen = observable(true);
+  const hold = holdFiles();
+  hold.add(applied.releasedFiles);
   let [isRunning, hasEnded] = [false, false];
   let clearing = Promise.resolve();
 
-  function close(unusedFiles: string[]): void {
-    if (offer?.applied === applied) offer = null;
-    clearing = deleteFiles(unusedFiles);
-    isOpen.set(false);
-  }
   function end(): Promise<void> {
     hasEnded = true;
-    if (isOpen.get() && !isRunning) close(applied.unusedFiles);
+    if (isOpen.get() && !isRunning) {
+      if (offer?.applied === applied) offer = null;
+      clearing = hold.end();
+      isOpen.set(false);
+    }
     return clearing;
   }
   async function run(job: Job = {}): Promise<void> {
     let isThisRun = false;
     try {
-      const undone = await transact((sql) => {
+      await write(() => {
         if (!isOpen.get() || isRunning) throw new Refusal('This can no longer be undone.');
         isRunning = isThisRun = true;
-        return applyBatch(sql, applied.undo, job);
-      });
-      close(undone.unusedFiles);
+        return applied.undo;
+      }, job);
+      hasEnded = true;
     } finally {
       if (isThisRun) isRunning = false;
-      if (hasEnded) void end();
+      if (hasEnded) await end();
     }
   }
   const templateOf = (id: string) => templates.find(({ before }) => before?.collection.id === id);
@@ -82,8 +83,8 @@ export function openUndo(applied: Applied): Undo {
 }
 
 /** For a later write, before the queue moves on: the undo may be next in it. */
-export function endUndoIfOverwritten({ collectionIds, undo }: Applied): void {
-  if (!offer) return;
+export function endUndoIfOverwritten(batch: Batch, { collectionIds, undo }: Applied): void {
+  if (!offer || batch === offer.applied.undo) return;
   const draftKeys = ({ drafts }: Applied['undo']) =>
     drafts.flatMap(({ before, after }) =>
       [before, after].flatMap((one) => (one ? keyOfDraft(one) : [])),

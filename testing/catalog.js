@@ -16,6 +16,7 @@ import { startCollection, loadTemplate } from '@/services/collections';
 import { EditorSession } from '@/services/editor/session';
 import { loadItem } from '@/services/items';
 import { openCatalog } from '@/services/lifecycle';
+import { forgetHolds } from '@/services/media/mediaFiles';
 import { editField } from '@/services/templateChanges';
 import { loadViews, storeView } from '@/services/finding/viewChoices';
 
@@ -55,6 +56,8 @@ export const EVERY_INPUT = {
 /** Starts the app, ending its earlier run, and waits for the sweep. */
 export async function launch() {
   phone.relaunch();
+  // The app's modules outlive its run here, as they do not on a phone.
+  forgetHolds();
   const { tidied } = await openCatalog();
   await tidied;
 }

@@ -1,4 +1,4 @@
-// Release 1.2.0: kinds of collection, more roles, the order of choices, and marks on photos.
+// Release 1.2.0: kinds of collection, more roles, the order of choices, marks on photos, and history.
 import { withLaterRoles } from '@/catalog/backup/upgrade';
 import { kindProposedFor } from '@/catalog/collection/kinds';
 import type { Draft } from '@/catalog/editor/drafts';
@@ -9,7 +9,17 @@ import type { Sql } from '../connection';
 const ADDITIONS = `
   ALTER TABLE collections ADD COLUMN kind TEXT NOT NULL DEFAULT 'owned';
   ALTER TABLE fields ADD COLUMN sortsAlphabetically TEXT NOT NULL DEFAULT 'false';
-  ALTER TABLE media ADD COLUMN marks TEXT;`;
+  ALTER TABLE media ADD COLUMN marks TEXT;
+  CREATE INDEX mediaByFile ON media (localUri);
+  CREATE INDEX mediaByThumbnail ON media (thumbUri);
+  CREATE TABLE history (
+    seq INTEGER NOT NULL REFERENCES items (seq) ON DELETE CASCADE,
+    at INTEGER NOT NULL,
+    collectionId TEXT NOT NULL,
+    body TEXT NOT NULL,
+    PRIMARY KEY (seq, at)
+  ) WITHOUT ROWID;
+  CREATE INDEX historyByAction ON history (collectionId, at);`;
 
 const NAMES = 'SELECT json_group_object(id, name) FROM collections';
 

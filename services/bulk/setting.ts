@@ -43,6 +43,7 @@ export function setField(
   return writeUndoably(async (sql) => {
     const template = await readTemplate(sql, chosen.collectionId);
     return {
+      cause: 'setField',
       templates: [{ before: template, after: templateFor(template, field, setting) }],
       items: changing(sql, await readChosen(sql, chosen), job, (before) => {
         const held = before.values[field.id];

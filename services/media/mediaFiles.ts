@@ -1,50 +1,109 @@
-// Naming, copying and clearing up the files in the media folder.
+// The one owner of the media folder. A file goes only when no record, draft or hold claims it.
 import { attempt, chunk, delay } from 'es-toolkit';
 
 import { withSql } from '@/db/connection';
-import { findStrayFiles } from '@/db/ownedFiles';
-import { newId } from '@/device/privacy/crypto';
+import { findUnclaimedFiles } from '@/db/ownedFiles';
 import { files } from '@/device/files/files';
-import { Refusal } from '@/utils/errors';
+import { newId } from '@/device/privacy/crypto';
 import { giveWay, type Job } from '@/utils/job';
 import { asRunningJob } from '@/utils/runningJobs';
 
 const DELETE_BATCH = 25;
 
-/** Set while a sweep runs: a file being imported has no record yet. */
-let namedDuringSweep: Set<string> | null = null;
-
-/** Set while a backup copies files: what is deleted meanwhile is still in its snapshot. */
-let heldDeletions: string[][] | null = null;
-
-/** Names are never reused, so a cached picture is never a stale one. */
-function newFileName(extension: string): string {
-  const name = `${newId()}.${extension}`;
-  namedDuringSweep?.add(name);
-  return name;
+/** A claim that lives in memory: an open editor's, an Undo's, a backup's or an import's. */
+export interface FileHold {
+  add(names: Iterable<string>): void;
+  /** Releases the others. */
+  keepOnly(names: string[]): Promise<void>;
+  /** Releases all of them. */
+  end(): Promise<void>;
 }
 
-/** Never fails: the change has already committed, and the next sweep takes what is left. */
-export async function deleteFiles(names: string[], { onProgress }: Job = {}): Promise<void> {
-  if (heldDeletions) return void heldDeletions.push(names);
+/** Gives a new file its name. */
+export type NameFile = (extension: string) => string;
+
+const holds = new Set<Set<string>>();
+
+/** Set while the sweep runs, which is only for what an earlier launch left behind. */
+let namedDuringSweep: Set<string> | null = null;
+
+function isFree(name: string): boolean {
+  for (const held of holds) if (held.has(name)) return false;
+  return true;
+}
+
+/**
+ * Deletes those of the files that nothing claims. It waits for the database, so never await it
+ * inside a query. It never fails: the next sweep takes what is left.
+ */
+export async function releaseFiles(names: string[], { onProgress }: Job = {}): Promise<void> {
+  const free = names.filter(isFree);
+  if (!free.length) return;
+  const unclaimed = await withSql((sql) => findUnclaimedFiles(sql, free)).catch(() => []);
   let done = 0;
-  for (const batch of chunk(names, DELETE_BATCH)) {
-    await Promise.allSettled(batch.map((name) => files.remove('media', name)));
-    done += batch.length;
-    onProgress?.(done, names.length);
+  for (const batch of chunk(unclaimed, DELETE_BATCH)) {
+    await Promise.allSettled(batch.filter(isFree).map((name) => files.remove('media', name)));
+    onProgress?.((done += batch.length), unclaimed.length);
     // Deleting is synchronous on phones, so the screen needs a turn.
-    if (done < names.length) await giveWay();
+    if (done < unclaimed.length) await giveWay();
   }
 }
 
-export async function withDeletionsHeld<T>(work: () => Promise<T>): Promise<T> {
-  if (heldDeletions) throw new Refusal('A backup is already being made.');
-  const held = (heldDeletions = []);
+export function holdFiles(): FileHold {
+  const held = new Set<string>();
+  function add(names: Iterable<string>): void {
+    for (const name of names) held.add(name);
+    if (held.size) holds.add(held);
+  }
+  function keepOnly(names: string[]): Promise<void> {
+    const earlier = [...held];
+    held.clear();
+    holds.delete(held);
+    add(names);
+    return releaseFiles(earlier);
+  }
+  return { add, keepOnly, end: () => keepOnly([]) };
+}
+
+/** However the work ends, the files that it held and nothing else has claimed are removed. */
+export function holdingFiles<T>(work: (hold: FileHold) => Promise<T>): Promise<T> {
+  const hold = holdFiles();
+  return work(hold).finally(hold.end);
+}
+
+/** For when the catalogue that they were about has gone. */
+export function forgetHolds(): void {
+  holds.clear();
+}
+
+/** Runs work that makes files. If it fails they are released, and otherwise they are the caller's. */
+export function addingFiles<T>(work: (nameFile: NameFile) => Promise<T>): Promise<T> {
+  const named: string[] = [];
+  // Names are never reused, so a cached picture is never a stale one.
+  const nameFile = (extension: string) => {
+    const name = `${newId()}.${extension}`;
+    named.push(name);
+    namedDuringSweep?.add(name);
+    return name;
+  };
+  return asRunningJob(async () => {
+    try {
+      return await work(nameFile);
+    } catch (error) {
+      await releaseFiles(named);
+      throw error;
+    }
+  });
+}
+
+/** Removes what a kill left behind. It must start before anything else can add a file. */
+export async function sweepStrayFiles(afterMs: number): Promise<void> {
+  const named = (namedDuringSweep = new Set<string>());
   try {
-    return await work();
+    if (afterMs) await delay(afterMs);
+    await releaseFiles((await files.list('media')).filter((name) => !named.has(name)));
   } finally {
-    heldDeletions = null;
-    await deleteFiles(held.flat());
+    namedDuringSweep = null;
   }
 }
 
@@ -53,36 +112,11 @@ export function discardTemporary(uri: string): void {
   attempt(() => files.discardTemporary(uri));
 }
 
-/** Gives a new file its name. */
-export type NameFile = (extension: string) => string;
+/** @deprecated Use releaseFiles. */
+export const deleteFiles = releaseFiles;
 
-/** Runs work that adds files and then commits. If it fails, the files it named are removed. */
-export function addingFiles<T>(work: (nameFile: NameFile) => Promise<T>): Promise<T> {
-  const named: string[] = [];
-  const nameFile = (extension: string) => {
-    const name = newFileName(extension);
-    named.push(name);
-    return name;
-  };
-  return asRunningJob(async () => {
-    try {
-      return await work(nameFile);
-    } catch (error) {
-      await deleteFiles(named);
-      throw error;
-    }
-  });
-}
-
-/** Removes what a kill left behind. It must start before anything else can add a file. */
-export async function sweepStrayFiles(afterMs: number): Promise<void> {
-  const spared = (namedDuringSweep = new Set<string>());
-  try {
-    if (afterMs) await delay(afterMs);
-    const present = await files.list('media');
-    const strays = await withSql((sql) => findStrayFiles(sql, present));
-    await deleteFiles(strays.filter((name) => !spared.has(name)));
-  } finally {
-    namedDuringSweep = null;
-  }
+/** @deprecated Use holdingFiles. */
+export async function withDeletionsHeld<T>(work: () => Promise<T>): Promise<T> {
+  const present = await files.list('media');
+  return holdingFiles((hold) => (hold.add(present), work()));
 }
