@@ -1,6 +1,6 @@
 // What a write asks for, and what it leaves behind.
 import type { Draft } from '@/catalog/editor/drafts';
-import type { Cause, HistoryEntry } from '@/catalog/history/entries';
+import type { Cause } from '@/catalog/history/entries';
 import type { ItemRecord, Template } from '@/catalog/types';
 import type { Job } from '@/utils/job';
 
@@ -14,10 +14,7 @@ export interface Change<T> {
 }
 
 /** `before` must have been read in the same transaction. An item may appear once in a batch. */
-export interface ItemChange extends Change<ItemRecord> {
-  /** What an item that is added again brings with it. */
-  history?: HistoryEntry[];
-}
+export type ItemChange = Change<ItemRecord>;
 
 /** Hands changes over some at a time, so that they need not all be in memory. */
 export type Feed = (apply: (changes: ItemChange[]) => Promise<void>) => Promise<void>;

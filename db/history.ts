@@ -1,24 +1,41 @@
 // The history table: one row for each item that an action changed. It follows its item.
-import type { HistoryEntry } from '@/catalog/history/entries';
+import type { HistoryRecord } from '@/catalog/history/entries';
+import { giveWay, type Job } from '@/utils/job';
 
 import type { Sql } from './connection';
-import type { Seqs } from './items';
-import { IN_LIST } from './records';
+
+const RECORDS_AT_ONCE = 1_000;
 
 // The body is JSON already: joining it in as text saves SQLite from parsing it.
-const ENTRY = `'{"at":' || at || ',' || substr(body, 2)`;
+const RECORD = `'{"itemId":' || json_quote(items.id) || ',"at":' || at || ',' || substr(body, 2)`;
 
-/** By row number, oldest first. An item with no history is absent. */
-export async function readHistory(sql: Sql, seqs: Seqs): Promise<Map<number, HistoryEntry[]>> {
-  const rows = await sql.json<[number, HistoryEntry][]>(
-    `SELECT '[' || coalesce(group_concat('[' || seq || ',' || ${ENTRY} || ']'), '') || ']'
-     FROM (SELECT * FROM history WHERE seq ${IN_LIST} ORDER BY seq, at)`,
-    [`[${seqs.join()}]`],
-  );
-  const histories = new Map<number, HistoryEntry[]>();
-  for (const [seq, entry] of rows) {
-    if (!histories.has(seq)) histories.set(seq, []);
-    histories.get(seq)!.push(entry);
+/** All of it, some at a time. */
+export async function visitHistory(
+  sql: Sql,
+  job: Job,
+  visit: (records: HistoryRecord[]) => Promise<void> | void,
+): Promise<void> {
+  for (let last: number | null = 0; ;) {
+    const [next, records]: [number | null, HistoryRecord[]] = await sql.json(
+      `SELECT '[' || coalesce(max(row), 'null') || ',[' || coalesce(group_concat(${RECORD}), '') || ']]'
+       FROM (SELECT rowid AS row, * FROM history WHERE rowid > ? ORDER BY rowid LIMIT ${RECORDS_AT_ONCE})
+       JOIN items USING (seq)`,
+      [last],
+    );
+    if (next === null) return;
+    last = next;
+    await visit(records);
+    await giveWay(job);
   }
-  return histories;
+}
+
+/** Their items must be stored already. A record without one is dropped. */
+export async function addHistory(sql: Sql, records: HistoryRecord[]): Promise<void> {
+  if (!records.length) return;
+  await sql.run(
+    `INSERT OR IGNORE INTO history
+     SELECT seq, value ->> 'at', collectionId, json_remove(value, '$.itemId', '$.at')
+     FROM json_each(?) CROSS JOIN items ON items.id = value ->> 'itemId'`,
+    [JSON.stringify(records)],
+  );
 }

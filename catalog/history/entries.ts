@@ -20,3 +20,8 @@ export interface HistoryEntry {
   /** The `at` of the entry that this one reverts. */
   reverts?: number;
 }
+
+/** An entry as it stands alone, in a backup. */
+export interface HistoryRecord extends HistoryEntry {
+  itemId: string;
+}

@@ -1,12 +1,13 @@
-// An item's history as a backup gives it, made fit for the collection that the item joins.
+// History as a backup gives it, made fit for the items that are restored.
 import { isPlainObject } from 'es-toolkit';
 
 import { rulesOf } from '../fields';
 import type { FieldDef } from '../types';
-import { CAUSES, type HistoryEntry, type ValuePair } from './entries';
+import { CAUSES, type HistoryRecord, type ValuePair } from './entries';
 
 /** Each takes an id as the backup has it, and gives nothing for what is not on this device. */
 export interface Counterparts {
+  itemIdOf(id: string): string | undefined;
   fieldOf(id: string): FieldDef | undefined;
   collectionIdOf(id: string): string | undefined;
 }
@@ -22,21 +23,20 @@ function isPair(field: FieldDef, raw: unknown): raw is ValuePair {
   return !mediaKind && Array.isArray(raw) && raw.length === 2 && raw.every(isSide);
 }
 
-function restoredEntry(raw: unknown, { fieldOf, collectionIdOf }: Counterparts): HistoryEntry[] {
-  if (!isPlainObject(raw)) return [];
-  const { at, cause, since, values, movedFrom, reverts } = raw as Partial<HistoryEntry>;
-  if (!isInstant(at) || !isInstant(since) || !cause || !CAUSES.includes(cause)) return [];
-  const entry: HistoryEntry = { at, cause, since, values: {} };
+/** Nothing for a record of the wrong shape, or one that has nothing left to say. */
+export function restoredRecord(raw: unknown, here: Counterparts): HistoryRecord | undefined {
+  if (!isPlainObject(raw)) return undefined;
+  const { at, cause, since, values, movedFrom, reverts, ...rest } = raw as Partial<HistoryRecord>;
+  const itemId = typeof rest.itemId === 'string' && here.itemIdOf(rest.itemId);
+  if (!itemId || !isInstant(at) || !isInstant(since) || !cause || !CAUSES.includes(cause))
+    return undefined;
+  const record: HistoryRecord = { itemId, at, cause, since, values: {} };
   for (const [id, pair] of Object.entries(isPlainObject(values) ? values : {})) {
-    const field = fieldOf(id);
-    if (field && isPair(field, pair)) entry.values[field.id] = pair;
+    const field = here.fieldOf(id);
+    if (field && isPair(field, pair)) record.values[field.id] = pair;
   }
-  if (movedFrom !== undefined) entry.movedFrom = (movedFrom && collectionIdOf(movedFrom)) || null;
-  if (isInstant(reverts)) entry.reverts = reverts;
-  return movedFrom !== undefined || Object.keys(entry.values).length ? [entry] : [];
-}
-
-/** What has the wrong shape is left out, since it is not worth losing the item for. */
-export function restoredHistory(raw: unknown, counterparts: Counterparts): HistoryEntry[] {
-  return Array.isArray(raw) ? raw.flatMap((entry) => restoredEntry(entry, counterparts)) : [];
+  if (movedFrom !== undefined)
+    record.movedFrom = (typeof movedFrom === 'string' && here.collectionIdOf(movedFrom)) || null;
+  if (isInstant(reverts)) record.reverts = reverts;
+  return movedFrom !== undefined || Object.keys(record.values).length ? record : undefined;
 }

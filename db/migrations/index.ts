@@ -10,7 +10,9 @@ import { third } from './third';
 const MIGRATIONS = [first, second, third];
 export const DATABASE_VERSION = MIGRATIONS.length;
 
-const CONNECTION_SETTINGS = `
+// Without secure_delete, a deleted row's text stays in the file until its space is used again.
+export const CONNECTION_SETTINGS = `
+  PRAGMA secure_delete = ON;
   PRAGMA foreign_keys = ON;
   PRAGMA busy_timeout = 5000;
   PRAGMA journal_mode = WAL;
@@ -29,14 +31,18 @@ export async function readVersion(): Promise<number> {
   );
 }
 
+export async function upgradeSchema(sql: Sql, fromVersion: number): Promise<void> {
+  for (const migration of MIGRATIONS.slice(fromVersion)) await migration(sql);
+  await sql.exec(`PRAGMA user_version = ${MIGRATIONS.length}`);
+}
+
 /** All or nothing, together with `fill`, which is given a database that has just been created. */
 export async function migrate(fill?: (sql: Sql) => Promise<void>): Promise<void> {
   const version = await readVersion();
   await withSql((sql) => sql.exec((version ? '' : FILE_LAYOUT) + CONNECTION_SETTINGS));
   if (version === MIGRATIONS.length) return;
   await transact(async (sql) => {
-    for (const migration of MIGRATIONS.slice(version)) await migration(sql);
+    await upgradeSchema(sql, version);
     if (!version) await fill?.(sql);
-    await sql.exec(`PRAGMA user_version = ${MIGRATIONS.length}`);
   });
 }

@@ -17,8 +17,8 @@ const ADDITIONS = `
     at INTEGER NOT NULL,
     collectionId TEXT NOT NULL,
     body TEXT NOT NULL,
-    PRIMARY KEY (seq, at)
-  ) WITHOUT ROWID;
+    UNIQUE (seq, at)
+  );
   CREATE INDEX historyByAction ON history (collectionId, at);`;
 
 const NAMES = 'SELECT json_group_object(id, name) FROM collections';
