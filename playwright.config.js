@@ -17,7 +17,7 @@ module.exports = defineConfig({
     actionTimeout: 15_000,
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
-    permissions: ['microphone'],
+    permissions: ['microphone', 'camera'],
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: findChromium(),

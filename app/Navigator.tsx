@@ -6,6 +6,7 @@ import { Platform } from 'react-native';
 
 import { CrashGuard } from '@/components/CrashGuard';
 import { dismissOverlays } from '@/components/overlay/overlays';
+import { isJobUnderWay, stayDuringJob } from '@/components/overlay/withProgress';
 import { usePalette } from '@/components/themed';
 import type { Routes } from '@/constants/routes';
 import { appName } from '@/device/system/appInfo';
@@ -28,7 +29,7 @@ const HOME = { routes: [{ name: 'Collections' }] };
 
 function onScreenChange(): void {
   silence();
-  dismissOverlays();
+  if (!isJobUnderWay()) dismissOverlays();
 }
 
 export function Navigator({
@@ -56,6 +57,7 @@ export function Navigator({
           // Any wider, and the swipe back takes a drag from the start of a slider.
           gestureResponseDistance: 20,
         }}
+        screenListeners={{ beforeRemove: stayDuringJob }}
         screenLayout={({ children, navigation }) => (
           <CrashGuard onLeave={navigation.canGoBack() ? () => navigation.goBack() : undefined}>
             {children}

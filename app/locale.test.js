@@ -5,8 +5,8 @@ import { csv } from '@/testing/importing';
 import phone from '@/testing/phone';
 import { control, openApp, settle, tap, tapAll } from '@/testing/ui/app';
 
-test('on a German phone the counts are grouped as the amounts beside them are', async () => {
-  phone.state.locale = 'de-DE';
+test('in English in Germany, the counts are grouped as the amounts beside them are', async () => {
+  Object.assign(phone.state, { locale: 'en-US', region: 'de-DE' });
   await openApp();
   const rows = range(1_001).map((at) => `Owl ${at};2,50`);
   phone.willPickDocument(csv('Name;Paid', ...rows), 'Attic.csv');

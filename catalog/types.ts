@@ -138,7 +138,6 @@ export interface MarkStroke {
   /** x and y in turn. */
   points: number[];
   width: number;
-  /** Null for the eraser. */
   color: string | null;
 }
 
@@ -178,4 +177,6 @@ export type MediaById = Record<string, Media>;
 export interface Locale {
   tag: string;
   decimalMark: string;
+  /** Without it, the language's own. */
+  groupMark?: string;
 }

@@ -14,6 +14,8 @@ export const LIMITS = {
   sliderSteps: 100_000,
   searchWords: 20,
   sortLevels: 3,
+  savedViews: 20,
+  viewName: 40,
   captionLength: 200,
   videoMs: 2 * 60_000,
   audioMs: 10 * 60_000,

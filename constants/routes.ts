@@ -10,6 +10,10 @@ export type Routes = {
     fieldId?: string;
     /** What a new item's title starts as. */
     title?: string;
+    /** What a new item's barcode starts as. */
+    barcode?: string;
+    /** A stored item, such as a checklist's, that says which figure a new item is. */
+    entryId?: string;
   };
   Template: InCollection;
   Map: InCollection;

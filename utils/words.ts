@@ -1,18 +1,36 @@
 import { memoize } from 'es-toolkit';
 
-/** Groups a number's digits as this locale does, and keeps them Latin. */
-export const groupedFormat = memoize((tag: string) => new Intl.NumberFormat(`${tag}-u-nu-latn`));
+interface Grouping {
+  tag: string;
+  /** On an iPhone it is the region's, which may not be the language's. */
+  groupMark?: string;
+}
 
-let countLocale = 'en-US';
+/** Where a locale parts so many digits, as in #,###. Formatting is slow on phones. */
+const groupPattern = memoize((tagAndLength: string) => {
+  const [tag, length] = tagAndLength.split(' ');
+  const sample = new Intl.NumberFormat(`${tag}-u-nu-latn`).format(10 ** (Number(length) - 1));
+  // iPhones write the locale's own digits, whatever they are asked for.
+  return sample.replace(/\p{Cf}/gu, '').replace(/\p{Nd}/gu, '#');
+});
+
+export function groupDigits(digits: string, { tag, groupMark }: Grouping): string {
+  if (digits.length < 4) return digits;
+  let [grouped, at] = ['', 0];
+  for (const sign of groupPattern(`${tag} ${digits.length}`))
+    grouped += sign === '#' ? digits[at++] : (groupMark ?? sign);
+  return grouped;
+}
+
+let countGrouping: Grouping = { tag: 'en-US' };
 
 /** Set at launch: counts are worded in layers that cannot ask the device. */
-export function groupCountsAs(tag: string): void {
-  countLocale = tag;
+export function groupCountsAs(locale: Grouping | string): void {
+  countGrouping = typeof locale === 'string' ? { tag: locale } : locale;
 }
 
 export function thousands(count: number): string {
-  // Formatting crosses into the platform on phones, and most counts have nothing to group.
-  return count < 1000 ? String(count) : groupedFormat(countLocale).format(count);
+  return count < 1000 ? String(count) : groupDigits(String(Math.round(count)), countGrouping);
 }
 
 export function counted(count: number, one: string, many = `${one}s`): string {

@@ -1,5 +1,5 @@
 import { naturalKey } from '../finding/folding';
-import { isString, type RulesOf } from './rules';
+import { isString, type Parsed, type RulesOf } from './rules';
 import { typedText } from './typedText';
 
 // A colon followed by a port, as in example.com:8080, does not start a scheme.
@@ -9,19 +9,42 @@ const LABEL = String.raw`[\p{L}\p{M}\p{N}_-]`;
 const HOST = String.raw`(?:${LABEL}+\.)+\p{L}${LABEL}*\.?|localhost|\d{1,3}(?:\.\d{1,3}){3}`;
 const WEB_LINK = new RegExp(String.raw`^https?://(?:${HOST})(?::\d+)?(?:[/?#]\S*)?$`, 'iu');
 
+const LINK_START = /(^|[\s(<"“：])((?:https?:\/\/|www\.)[^<>"“”\n]+)/i;
+const PUNCTUATED = /[.,;:!?)]$/;
+/** A word that goes on a path: it has a slash, a query or a file's ending. */
+const PATH_WORD = /\S\/|\?\S|\w\.[a-z]\w{1,3}[.,;:!?)]*$/i;
+
+/** A path may have spaces in it. The words after its last part are a sentence's. */
+function splitAfterLink(text: string): [link: string, hasDoubtfulRest: boolean] {
+  const words = text.trim().split(' ');
+  const stop = words.findIndex((word) => PUNCTUATED.test(word));
+  const hasPath = /[^:/]\//.test(words[0]!);
+  const possible = words.slice(0, hasPath ? stop + 1 || undefined : 1);
+  const end = possible.findLastIndex((word, at) => !at || PATH_WORD.test(word)) + 1;
+  return [possible.slice(0, end).join('%20'), end < possible.length];
+}
+
 /** Shops and messengers share a link inside a sentence. */
-function linkIn(text: string): string {
-  if (!/[\s<>"“”]/.test(text)) return text;
-  const [, before = '', link] =
-    /(^|[\s(<"“：])((?:https?:\/\/|www\.)[^\s<>"“”]+)/i.exec(text) ?? [];
-  if (!link) return text;
+function linkIn(text: string): Parsed<string> {
+  if (!/[\s<>"“”]/.test(text)) return { value: text };
+  if (/(?:https?:\/\/|www\.).*\s(?:https?:\/\/|www\.)/is.test(text))
+    return { error: 'Enter one link.' };
+  const found = LINK_START.exec(text);
+  const [, before = '', start = text] = found ?? [];
+  const [link, hasDoubtfulRest] = splitAfterLink(start);
+  if (hasDoubtfulRest && !before) {
+    return { error: 'Enter the link without the words after it. Write a space in it as %20.' };
+  }
+  if (!found && !link.includes('/')) return { value: text };
   const isBracketed = before === '(' || !link.includes('(');
-  return link.replace(isBracketed ? /\)?[.,;:!?]*$/ : /[.,;:!?]*$/, '');
+  return { value: link.replace(isBracketed ? /\)?[.,;:!?]*$/ : /[.,;:!?]*$/, '') };
 }
 
 export const url: RulesOf<'url'> = {
   ...typedText((typed) => {
-    const link = linkIn(typed);
+    const found = linkIn(typed);
+    if (found.error !== undefined) return found;
+    const { value: link = '' } = found;
     const value = SCHEME.test(link) ? link : `https://${link}`;
     return WEB_LINK.test(value)
       ? { value }

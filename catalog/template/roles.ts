@@ -22,7 +22,11 @@ export const ROLE_RULES: Record<Role, RoleRules> = {
     usualNames: ['Number'],
     isNeverNegative: true,
   },
-  boxCode: { label: 'Box code', types: ['text'], usualNames: ['Box code'] },
+  boxCode: {
+    label: 'Lettered number',
+    types: ['text'],
+    usualNames: ['Lettered number', 'Box code'],
+  },
   paid: {
     label: 'Paid',
     types: ['number'],

@@ -18,9 +18,21 @@ const ANGLE = new RegExp(
   String.raw`^([+-]?)(${NUMBER})(?:[° ]+(${NUMBER})(?:[' ]+(${NUMBER}))?)?[°'" ]*$`,
 );
 
+const DEGREES = String.raw`(-?\d+\.\d+)`;
+const LINKED_PAIR = String.raw`${DEGREES}(?:,|%2C)(?:\+|%20| )?${DEGREES}`;
+
+/** A map's link may name both a place and the centre of the view, so the place is tried first. */
+const IN_LINKS = [
+  `.*!3d${DEGREES}!4d${DEGREES}`,
+  `.*[?&]mlat=${DEGREES}&mlon=${DEGREES}`,
+  `.*?(?:[?&](?:q|query|coordinate|daddr|destination)=|/(?:place|search)/)${LINKED_PAIR}`,
+  `(?!.*/dir/).*?[@=]${LINKED_PAIR}`,
+  String.raw`.*#map=[\d.]+/${DEGREES}/${DEGREES}`,
+].map((pattern) => new RegExp(`^(?:geo|https?):${pattern}`, 'i'));
+
 /** Each gives a latitude and a longitude, with their compass letters if it has any. */
 const PAIRS = [
-  /^(?:geo:|https?:).*?[@=](-?\d+\.\d+)(?:,|%2C)\+?(-?\d+\.\d+)/i,
+  ...IN_LINKS,
   /^geo:(-?[\d.]+),(-?[\d.]+)(?:[,;?]|$)/i,
   /^([^NSEW]+[NS])[,; ]*([^NSEW]+[EW])$/i,
   /^([NS][^NSEW]+?)[,; ]*([EW][^NSEW]+)$/i,

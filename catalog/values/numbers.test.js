@@ -120,3 +120,30 @@ test.each([
 ])('the amount %s of %j is shown whole, with its label', (plain, field, locale, shown) => {
   expect(showAmount(plain, field, locale)).toBe(shown);
 });
+
+describe('on an iPhone', () => {
+  const euros = { isMoney: true, currency: 'EUR' };
+
+  // Hermes drops a locale's extensions there, the one that asks for Latin digits among them.
+  beforeEach(() => {
+    const { NumberFormat } = Intl;
+    jest
+      .spyOn(Intl, 'NumberFormat')
+      .mockImplementation((tag, options) => new NumberFormat(tag.replace(/-u-.*/, ''), options));
+  });
+  afterEach(() => jest.restoreAllMocks());
+
+  test.each([
+    ['ar-EG', '1,234,567.50'],
+    ['fa-IR', '1,234,567.50'],
+    ['bn-BD', '12,34,567.50'],
+  ])('set to %s, a price keeps its digits', (tag, digits) => {
+    const shown = showAmount('1234567.50', euros, { tag, decimalMark: '.', groupMark: ',' });
+    expect([shown.includes(digits), shown.match(/\p{Nd}/gu).length]).toEqual([true, 9]);
+  });
+
+  test('set to English in Germany, both separators are the region’s', () => {
+    const locale = { tag: 'en-GB', decimalMark: ',', groupMark: '.' };
+    expect(showAmount('1234.50', euros, locale)).toBe('€1.234,50');
+  });
+});

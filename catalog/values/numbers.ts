@@ -1,23 +1,22 @@
 // Reads numbers as people type them, and shows them in the device's locale.
-import { memoize } from 'es-toolkit';
-
 import { LIMITS } from '@/constants/limits';
-import { groupedFormat } from '@/utils/words';
+import { groupDigits } from '@/utils/words';
 
 import type { FieldDef, Locale } from '../types';
+import { CURRENCY_MARK, currencyPatterns } from './currencies';
 
 export interface TypedNumber {
   value: number;
   /** Not counting trailing zeros. */
   decimals: number;
   digits: number;
+  /** The currency signs and codes around it. */
+  marks: string[];
 }
 
-const CODES = `USD EUR GBP JPY CAD AUD NZD CHF SEK NOK DKK ISK PLN CZK HUF RON BGN UAH RUB TRY ILS AED SAR ZAR
-  INR CNY RMB HKD TWD KRW SGD MYR THB IDR PHP VND MXN BRL ARS CLP COP PEN`;
-const CURRENCY = String.raw`(?:(?:[A-Z]{1,3} ?)?\p{Sc}(?:US|CA)?|#|${CODES.replace(/\s+/g, '|')}|kr\.?|Fr\.?|Rs\.?|RM|zł|Kč|Ft|円|元)`;
+const MARK = `(?:#|(${CURRENCY_MARK}))`;
 const AMOUNT = new RegExp(
-  String.raw`^([+-]?)\s*${CURRENCY}?\s*([+-]?)([\d.,][\d.,' ]*?)\s*${CURRENCY}?$`,
+  String.raw`^([+-]?)\s*${MARK}?\s*([+-]?)([\d.,][\d.,' ]*?)\s*${MARK}?$`,
   'iu',
 );
 // Threes, or the Indian twos that end in a three.
@@ -45,7 +44,8 @@ function splitAtDecimalMark(body: string, locale: Locale): [string, string] {
 }
 
 export function readNumber(typed: string, locale: Locale): TypedNumber | null {
-  const [, outerSign, innerSign, body] = AMOUNT.exec(toAscii(typed.slice(0, 100))) ?? [];
+  const [, outerSign, before, innerSign, body, after] =
+    AMOUNT.exec(toAscii(typed.slice(0, 100))) ?? [];
   if (!body || !/\d/.test(body) || (outerSign && innerSign) || typed.length > 100) return null;
 
   const [whole, fraction] = splitAtDecimalMark(body, locale);
@@ -57,7 +57,8 @@ export function readNumber(typed: string, locale: Locale): TypedNumber | null {
   const decimals = fraction.replace(/0+$/, '').length;
   const size = Number(`${wholeDigits || 0}.${fraction || 0}`);
   const value = size && (outerSign || innerSign) === '-' ? -size : size;
-  return { value, decimals, digits: wholeDigits.length + decimals };
+  const marks = [before, after].filter((mark) => mark !== undefined);
+  return { value, decimals, digits: wholeDigits.length + decimals, marks };
 }
 
 export function decimalsOf(value: number): number {
@@ -79,9 +80,7 @@ export function editableNumber(value: number, decimals: number, locale: Locale):
 
 function grouped(plain: string, locale: Locale): string {
   const [, sign = '', whole = '', fraction] = /^(-?)(\d+)(?:\.(\d+))?$/.exec(plain) ?? [];
-  const fitsDouble = whole.length <= LIMITS.numberDigits;
-  const digits = fitsDouble ? groupedFormat(locale.tag).format(Number(whole)) : whole;
-  return `${sign}${digits}${fraction ? locale.decimalMark + fraction : ''}`;
+  return `${sign}${groupDigits(whole, locale)}${fraction ? locale.decimalMark + fraction : ''}`;
 }
 
 /** Shows a plain decimal string, with grouping unless it is a whole-number field's. */
@@ -98,18 +97,6 @@ export const currenciesDiffer = (one: FieldDef, other: FieldDef): boolean =>
   Boolean(one.currency && other.currency) &&
   one.currency !== other.currency;
 
-/** How the locale writes 1 and -1 of a currency. An amount's own digits take the place of the 1. */
-const currencyPatterns = memoize((tagAndCurrency: string) => {
-  const [tag, currency] = tagAndCurrency.split(' ');
-  const format = new Intl.NumberFormat(`${tag}-u-nu-latn`, {
-    style: 'currency',
-    currency,
-    minimumFractionDigits: 0,
-    maximumFractionDigits: 0,
-  });
-  return { positive: format.format(1), negative: format.format(-1) };
-});
-
 /** Shows a plain decimal string as its field does. Money is grouped, and labelled with its currency. */
 export function showAmount(
   plain: string,
@@ -120,7 +107,7 @@ export function showAmount(
   if (!currency || !isCurrencyCode(currency)) return grouped(plain, locale);
   const { positive, negative } = currencyPatterns(`${locale.tag} ${currency}`);
   const pattern = plain.startsWith('-') ? negative : positive;
-  return pattern.replace('1', grouped(plain.replace('-', ''), locale));
+  return pattern.replace('#', grouped(plain.replace('-', ''), locale));
 }
 
 /** The value in its smallest unit (cents for two decimals), halves rounded away from zero. */
