@@ -14,7 +14,7 @@ export interface LoggedError {
 }
 
 interface Settings {
-  indexVersion: number;
+  indexVersion: number | string;
   pin: PinRecord;
   pinAttempts: Attempts;
   crashReports: boolean;

@@ -23,7 +23,8 @@ import type {
   Media,
 } from '../types';
 import { upgradeView, type FirstChoices, type FirstField } from './upgrade';
-import type { SortChoice, View } from '../order/views';
+import type { Filters } from '../finding/filters';
+import type { Arrangement, SavedView, SortChoice, View } from '../order/views';
 
 /** Gives undefined for a value of the wrong shape. */
 type Reader<T> = (raw: unknown) => T | undefined;
@@ -105,14 +106,27 @@ const choices = recordOf<FirstChoices>({
   tableFieldIds: minor(texts, []),
 });
 
-const VIEW: Shape<View> = {
+const ARRANGEMENT: Shape<Arrangement> = {
   sort,
   isGrouped: yesOrNo,
   ignoresArticles: yesOrNo,
-  recentSorts: listOf(sort),
   viewMode,
   gridSize: oneOf(['large', 'small']),
   tableFieldIds: texts,
+};
+
+/** One that has lost a filter would show other items under its name, so it goes whole. */
+const savedView = recordOf<SavedView>({
+  ...ARRANGEMENT,
+  name,
+  filters: (raw) => (isPlainObject(raw) ? (raw as Filters) : undefined),
+});
+
+const VIEW: Shape<View & { savedViews: SavedView[] }> = {
+  ...ARRANGEMENT,
+  recentSorts: listOf(sort),
+  savedViews: (raw) =>
+    Array.isArray(raw) ? raw.flatMap((one) => savedView(one) ?? []) : undefined,
 };
 
 export interface CollectionRecord extends Collection {
