@@ -19,10 +19,13 @@ export async function openFile(content, { into, name = 'List.csv', job } = {}) {
 export const choose = (file, change) => file.preview({ ...file.latest.choices, ...change });
 
 export const planFor = (file, name) =>
-  file.latest.columns.find(({ column }) => column.name === name);
+  file.latest.main.columns.find(({ column }) => column.name === name);
 
 export function send(file, name, destination) {
-  const { choices, columns } = file.latest;
+  const {
+    choices,
+    main: { columns },
+  } = file.latest;
   const { column } = planFor(file, name);
   return choose(file, { columns: withDestination(choices.columns, columns, column, destination) });
 }
@@ -41,7 +44,7 @@ export async function addPictures(file, contents) {
 }
 
 export const store = (file, job) =>
-  storeImport(file.latest, file.latest.target.template.collection.name, job).finally(() =>
+  storeImport(file.latest, file.latest.main.target.template.collection.name, job).finally(() =>
     file.pictures.close(),
   );
 
@@ -56,8 +59,8 @@ function byName(values, fields) {
   return Object.fromEntries(held.map(({ id, name }) => [name, values[id]]));
 }
 
-export const previewed = ({ latest: { writes, fields } }) =>
-  writes.map(({ values }) => byName(values, fields));
+export const previewed = ({ latest: { parts } }) =>
+  parts.flatMap(({ writes, fields }) => writes.map(({ values }) => byName(values, fields)));
 
 /** Oldest first, with values by field name. */
 export async function itemsIn(collectionId) {

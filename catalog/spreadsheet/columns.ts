@@ -6,7 +6,7 @@ import { LIMITS } from '@/constants/limits';
 import { rulesOf } from '../fields';
 import { isDateField } from '../fields/traits';
 import { freeName } from '../template/naming';
-import { fieldWithRole } from '../template/roles';
+import { fieldWithRole, isSingleRole } from '../template/roles';
 import { FIGURE_DEFAULT, type FieldSpec } from '../template/templates';
 import type { FieldDef, Template } from '../types';
 import { cellText } from './cells';
@@ -131,7 +131,9 @@ export function withDestination(
   const holder = plans.find(({ field }) =>
     destination.kind === 'field'
       ? destination.fieldId === field?.id
-      : destination.kind === 'new' && destination.role && destination.role === field?.role,
+      : destination.kind === 'new' &&
+        isSingleRole(destination.role) &&
+        destination.role === field?.role,
   );
   const vacated = holder?.field
     ? withChoice(choices, holder.column, {

@@ -5,7 +5,7 @@ import { LIMITS } from '@/constants/limits';
 import { giveWay } from '@/utils/job';
 
 import { sameName } from '../template/naming';
-import { fieldWithRole, rolesFor } from '../template/roles';
+import { fieldWithRole, isSingleRole, rolesFor } from '../template/roles';
 import type { FieldDef, FieldType, Role } from '../types';
 import { isCode } from './amounts';
 import { meaningOf, headingKey, namesTitles, standsFor } from './meanings';
@@ -20,6 +20,8 @@ export type Destination =
   | { kind: 'new'; type: FieldType; role: Role | null }
   /** The label of the location in the column before it. */
   | { kind: 'label' }
+  /** It says which collection each row goes to. */
+  | { kind: 'status' }
   | { kind: 'skip' };
 
 export type Destinations = Map<Column, Destination>;
@@ -55,7 +57,9 @@ const MATCHES: ((column: Column, field: FieldDef) => boolean)[] = [
   (column, field) => headingKey(column.heading) === headingKey(field.name),
   (column, field) => {
     const meaning = meaningOf(column.heading);
-    return meaning !== undefined && standsFor(meaning.usual, field);
+    return (
+      meaning !== undefined && meaning.usual.role !== 'variant' && standsFor(meaning.usual, field)
+    );
   },
 ];
 
@@ -81,10 +85,10 @@ async function proposeFields(columns: Column[], fields: FieldDef[], context: Con
   const proposed: Destinations = new Map();
   const takenRoles = new Set(fields.map(({ role }) => role));
   for (const column of byRemoteness(columns)) {
-    const type = await proposeType(column, context);
     const wanted = meaningOf(column.heading)?.usual.role ?? null;
-    const role =
-      wanted && !takenRoles.has(wanted) && rolesFor(type).includes(wanted) ? wanted : null;
+    const isTaken = isSingleRole(wanted) && takenRoles.has(wanted);
+    const type = await proposeType(column, context, !isTaken);
+    const role = wanted && !isTaken && rolesFor(type).includes(wanted) ? wanted : null;
     takenRoles.add(role);
     const isOfOtherMedia = type !== 'photos' && namesStoredFiles(column);
     proposed.set(column, isOfOtherMedia ? { kind: 'skip' } : { kind: 'new', type, role });

@@ -2,34 +2,19 @@
 import { LIMITS } from '@/constants/limits';
 
 import { rulesOf } from '../fields';
-import { fold } from '../finding/folding';
-import { optionError } from '../template/naming';
 import { decimalsOf, isCurrencyCode } from '../values/numbers';
 import { ROLE_RULES } from '../template/roles';
 import { FIGURE_DEFAULT, fieldSpec, type FieldSpec } from '../template/templates';
 import type { FieldType, Role } from '../types';
 import { readAmount } from './amounts';
-import { cellText } from './cells';
-import { everyInTurns, inTurns } from './inTurns';
-import { splitList } from './lists';
+import { inTurns } from './inTurns';
 import { meaningOf, headingKey, namesMoney } from './meanings';
+import { optionSettings } from './options';
 import { onceFor, type Context } from './readColumn';
 import type { Style } from './styles';
 import type { Column } from './table';
 
 const MONEY_DECIMALS = 2;
-
-async function optionsFor(column: Column, spec: FieldSpec, { job }: Context) {
-  const options = new Map(spec.options.map((option) => [fold(option), option]));
-  await everyInTurns(column.distinct, job, (cell) => {
-    for (const option of splitList(cellText(cell))) {
-      const isNew = !options.has(fold(option)) && options.size < LIMITS.options;
-      if (isNew && !optionError(option, [])) options.set(fold(option), option);
-    }
-    return options.size < LIMITS.options;
-  });
-  return { options: [...options.values()] };
-}
 
 async function decimalsIn(column: Column, { decimalMark }: Style, { job }: Context) {
   return onceFor(column, ['decimals', decimalMark], async () => {
@@ -45,7 +30,8 @@ async function decimalsIn(column: Column, { decimalMark }: Style, { job }: Conte
 function currencyFor(sign: string, deviceCurrency: string | null): string | null {
   if (isCurrencyCode(sign)) return sign;
   // A dollar sign does not say whose dollar, so only a device that counts in dollars settles it.
-  return !sign || (sign === '$' && deviceCurrency?.endsWith('D')) ? deviceCurrency : null;
+  if (sign === '$') return deviceCurrency?.endsWith('D') ? deviceCurrency : 'USD';
+  return sign ? null : deviceCurrency;
 }
 
 async function numberSettings(column: Column, spec: FieldSpec, style: Style, context: Context) {
@@ -76,7 +62,7 @@ export async function newFieldFor(
   const spec = isUsual ? { ...usual, name } : fieldSpec(name, type, { role, showInList });
 
   const { settings } = rulesOf(spec);
-  if (settings === 'options') return { ...spec, ...(await optionsFor(column, spec, context)) };
+  if (settings === 'options') return { ...spec, ...optionSettings(column, spec) };
   if (settings !== 'decimals') return spec;
   return { ...spec, ...(await numberSettings(column, spec, style, context)) };
 }

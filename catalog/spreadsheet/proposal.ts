@@ -1,4 +1,5 @@
 // Proposes a type for a column. It fits every cell, or else it is Text.
+import { fold } from '../finding/folding';
 import type { FieldType } from '../types';
 import { isCode, readAmount } from './amounts';
 import { cellText, isPlaceholder } from './cells';
@@ -8,6 +9,7 @@ import { everyInTurns } from './inTurns';
 import { splitList } from './lists';
 import { meaningOf, namesCodes, namesDates, namesPhones, namesRatings } from './meanings';
 import { newFieldFor } from './newField';
+import { valuesByCell } from './options';
 import { fileNamesIn, isPictureName, isWebAddress } from './pictures';
 import { readTick } from './readCell';
 import { onceFor, readColumn, styleOf, type Context } from './readColumn';
@@ -34,10 +36,10 @@ const isShortList = (text: string) =>
 const someCell = (pattern: RegExp) => (column: Column) =>
   column.distinct.some((cell) => pattern.test(String(cell)));
 
-function hasFewValues({ distinct, filled }: Column): boolean {
-  if (distinct.length > FEW_OPTIONS ** 2) return false;
-  const { size } = new Set(distinct.flatMap((cell) => splitList(cellText(cell).toLowerCase())));
-  return size > 1 && size <= FEW_OPTIONS && filled >= size * REPEATS;
+function hasFewValues(column: Column): boolean {
+  if (column.distinct.length > FEW_OPTIONS ** 2) return false;
+  const { size } = new Set(valuesByCell(column).flat().map(fold));
+  return size > 1 && size <= FEW_OPTIONS && column.filled >= size * REPEATS;
 }
 
 /** A column of nothing but ones is as likely a count. */
@@ -45,11 +47,17 @@ function isYesOrNo({ distinct, heading }: Column): boolean {
   return distinct.length > 1 || !isAmount(String(distinct[0])) || heading.endsWith('?');
 }
 
+const TICKS: Candidate = {
+  type: 'checkbox',
+  suits: (text) => readTick(text) !== null,
+  when: isYesOrNo,
+};
+
 /** In order of preference. */
 const CANDIDATES: Candidate[] = [
   { type: 'photos', suits: (text) => fileNamesIn(text).every(isPictureName) },
   { type: 'rating', suits: always, when: ({ heading }) => namesRatings(heading) },
-  { type: 'checkbox', suits: (text) => readTick(text) !== null, when: isYesOrNo },
+  TICKS,
   { type: 'date', suits: isADate, when: ({ heading }) => namesDates(heading) },
   { type: 'phone', suits: always, when: ({ heading }) => namesPhones(heading) },
   { type: 'phone', suits: (text) => text[0] === '+' },
@@ -80,6 +88,7 @@ function candidatesByName({ heading, distinct }: Column): Candidate[] {
   if (usual.type === 'choices' && distinct.length > FEW_OPTIONS * 2) return [];
   const isCount = usual.type === 'number' && !usual.isMoney;
   const named = { type: usual.type, suits: isCount ? (text: string) => !isCode(text) : always };
+  if (usual.role === 'variant') return [TICKS, named];
   // A box number that is not a number is still the box number.
   return isCount ? [named, { type: 'text', suits: always }] : [named];
 }
@@ -94,11 +103,15 @@ export async function fitsEveryCell(
   return !(await readColumn(column, spec, style, context.job)).misfits;
 }
 
-export function proposeType(column: Column, context: Context): Promise<FieldType> {
-  return onceFor(column, 'type', async () => {
+/** A column that has lost its usual meaning to another goes by its cells alone. */
+export function proposeType(column: Column, context: Context, byName = true): Promise<FieldType> {
+  return onceFor(column, ['type', byName], async () => {
     const first = column.distinct.find((cell) => !isPlaceholder(cell));
     const byCells = first === undefined ? [] : CANDIDATES;
-    for (const { type, suits, when = always } of [...candidatesByName(column), ...byCells]) {
+    for (const { type, suits, when = always } of [
+      ...(byName ? candidatesByName(column) : []),
+      ...byCells,
+    ]) {
       const isSuited =
         suits(cellText(first ?? '')) &&
         when(column) &&

@@ -1,8 +1,6 @@
 // Reads a cell into a field. Spellings peculiar to spreadsheets come first, then the type's rules.
 import { memoize } from 'es-toolkit';
 
-import { cleanText } from '@/utils/words';
-
 import { rulesOf } from '../fields';
 import { EXPORT_LOCALE, type Parsed } from '../fields/rules';
 import { holdsFiles } from '../fields/traits';
@@ -15,6 +13,7 @@ import { cellText, isPlaceholder, type Cell } from './cells';
 import { readDuration, readTime } from './clock';
 import { readDate } from './dates';
 import { splitList } from './lists';
+import { splitLoosely } from './options';
 import { fileNamesIn } from './pictures';
 import type { Style } from './styles';
 
@@ -64,9 +63,9 @@ const choices: Reader = (field) => {
   );
   return (cell) => {
     const text = cellText(cell);
-    const options = [splitList(text), text.split(/[;,|/]/).map(cleanText)]
+    const options = [splitList(text), splitLoosely(text)]
       .map((parts) => parts.map(optionFor))
-      .find((found): found is string[] => found.every(Boolean));
+      .find((found): found is string[] => found.length > 0 && found.every(Boolean));
     return options ? accepted(options, field) : readExported(text, field);
   };
 };

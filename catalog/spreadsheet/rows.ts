@@ -8,6 +8,7 @@ import { cellText, isFilled, type Cell } from './cells';
 import type { ColumnPlan } from './columns';
 import { inTurns } from './inTurns';
 import { isStoredName, isWebAddress } from './pictures';
+import { statusOf } from './status';
 import type { Table } from './table';
 
 export interface ImportRow<F = unknown> {
@@ -62,6 +63,7 @@ export async function readRows<F>(
     return (row: ImportRow<F>, { [column.index]: cell }: Cell[]) => {
       if (!isFilled(cell)) return;
       if (destination.kind === 'label' && addLabel(row, plans[at - 1]?.field, cell)) return;
+      if (destination.kind === 'status' && statusOf(cell) && !statusOf(cell)?.saysMore) return;
       const reading = readings ? readings.get(cell) : null;
       if (reading === undefined) return;
       if (reading === null || !field) row.kept.push(noteLine(column.name, cellText(cell)));

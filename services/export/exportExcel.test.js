@@ -123,7 +123,7 @@ describe('exporting and importing again', () => {
         const bytes = await exported(shelf, exporter);
         await importFile(bytes, { into });
         expect(await itemsIn(into)).toEqual(await itemsIn(shelf));
-        expect((await openFile(bytes, { into: shelf })).latest.writes).toEqual([]);
+        expect((await openFile(bytes, { into: shelf })).latest.main.writes).toEqual([]);
       }),
       { seed: SEED, numRuns: 40 },
     );

@@ -1,7 +1,6 @@
 // A spreadsheet between being picked and being imported.
-import { isEqual, maxBy } from 'es-toolkit';
+import { maxBy } from 'es-toolkit';
 
-import { clippedName, freeName } from '@/catalog/template/naming';
 import type { Sheet } from '@/catalog/spreadsheet/cells';
 import { findHeader } from '@/catalog/spreadsheet/header';
 import { meaningOf } from '@/catalog/spreadsheet/meanings';
@@ -11,54 +10,41 @@ import {
   type PlanChoices,
   type Target,
 } from '@/catalog/spreadsheet/plan';
-import { tableOf, type Cut, type Table } from '@/catalog/spreadsheet/table';
-import { withSql } from '@/db/connection';
-import { readSeqs, visitRecords } from '@/db/items';
-import { readTemplate } from '@/db/templates';
+import { findStatusColumn, sharesOf } from '@/catalog/spreadsheet/status';
+import { tableOf, type Column, type Cut, type Table } from '@/catalog/spreadsheet/table';
 import { newId } from '@/device/privacy/crypto';
 import type { PickedDocument } from '@/device/files/documents';
 import { deviceCurrency, deviceLocale } from '@/device/system/locale';
 import { Refusal } from '@/utils/errors';
 import type { Job } from '@/utils/job';
-import { cleanText } from '@/utils/words';
 
-import { loadTemplates, newTemplate } from '../collections';
 import { discardTemporary } from '../media/mediaFiles';
 import { PicturePile, type PictureFile } from './pictureFiles';
 import { readSheets } from './spreadsheetFile';
+import { Targets } from './targets';
 
 /** What the collector can change in the preview. What is left out is worked out from the file. */
 export interface Choices extends PlanChoices<PictureFile>, Partial<Cut> {
   sheet: Sheet;
 }
 
-export interface Preview extends ImportPlan<PictureFile> {
-  choices: Choices;
-  table: Table;
+/** What the import does to one collection. */
+export interface Part extends ImportPlan<PictureFile> {
   target: Target;
 }
 
+export interface Preview {
+  choices: Choices;
+  table: Table;
+  /** The column that can divide the rows among collections. */
+  status?: Column;
+  /** Of the collection that the import was started for. */
+  main: Part;
+  /** The main part, and one for each other kind of collection that a status column names. */
+  parts: Part[];
+}
+
 const NO_ROWS = 'This spreadsheet has no rows to import.';
-
-async function blankTarget(fileName: string): Promise<Target> {
-  const stem = cleanText(fileName.replace(/\.[a-z]{3,4}$/i, '').replace(/\s+/g, ' '));
-  const name = clippedName(stem).trim() || 'Imported';
-  const taken = (await loadTemplates()).map(({ collection }) => collection.name);
-  return { template: newTemplate(freeName(name, taken), []), items: [], isNew: true };
-}
-
-function storedTarget(collectionId: string, known: Target | undefined, job: Job): Promise<Target> {
-  return withSql(async (sql) => {
-    const template = await readTemplate(sql, collectionId);
-    // Every change to its items dates the collection.
-    if (known && isEqual(template, known.template)) return known;
-    const items: Target['items'] = [];
-    await visitRecords(sql, await readSeqs(sql, collectionId), job, (records) => {
-      items.push(...records.map(({ seq, values }) => ({ seq, values })));
-    });
-    return { template, items, isNew: false };
-  });
-}
 
 /** The first with a column that we know, since notes or a chart often come before it. */
 function likeliestSheet(sheets: Sheet[]): Sheet | undefined {
@@ -78,6 +64,7 @@ export class OpenImport {
   private constructor(
     readonly fileName: string,
     readonly sheets: Sheet[],
+    private readonly targets: Targets,
   ) {}
 
   static async open(
@@ -88,25 +75,37 @@ export class OpenImport {
     const sheets = await readSheets(document, job).finally(() => discardTemporary(document.uri));
     const sheet = likeliestSheet(sheets);
     if (!sheet) throw new Refusal(NO_ROWS);
-    const target = await (collectionId
-      ? storedTarget(collectionId, undefined, { signal: job.signal })
-      : blankTarget(document.name));
-    const opened = new OpenImport(document.name, sheets);
+    const opened = new OpenImport(document.name, sheets, new Targets(document.name, collectionId));
     const choices: Choices = { sheet, columns: {}, whenOwned: 'skip', pictures: [] };
-    const { table } = await opened.plan(choices, target, job);
+    const { table } = await opened.preview(choices, job);
     if (!table.rows.length && sheets.length === 1) throw new Refusal(NO_ROWS);
     return opened;
   }
 
   async preview(choices: Choices, job: Job = {}): Promise<Preview> {
-    const { target } = this.latest;
-    const { id } = target.template.collection;
-    return this.plan(choices, target.isNew ? target : await storedTarget(id, target, job), job);
+    const earlier: Preview | undefined = this.latest;
+    const isOutdated = await this.targets.refresh();
+    if (earlier?.choices === choices && !isOutdated) return earlier;
+    const target = await this.targets.main(job);
+    const table = await this.tableFor(choices, target, job);
+    const context = { locale: deviceLocale(), currency: deviceCurrency(), job, newId };
+    const status = findStatusColumn(table.columns, target.template);
+    const parts: Part[] = [];
+    for (const share of await sharesOf(table, status, target, choices.columns, job)) {
+      const own = await this.targets.ofKind(share.kind, !parts.length, job);
+      const plan = await planImport(
+        share.table,
+        own,
+        { ...choices, columns: share.columns },
+        context,
+      );
+      parts.push({ ...plan, target: own });
+    }
+    return (this.latest = { choices, table, status, main: parts[0]!, parts });
   }
 
-  private async plan(choices: Choices, target: Target, job: Job): Promise<Preview> {
+  private async tableFor(choices: Choices, target: Target, job: Job): Promise<Table> {
     const earlier: Preview | undefined = this.latest;
-    if (earlier?.choices === choices && earlier.target === target) return earlier;
     const { sheet, keepsTotals } = choices;
     const fieldNames = target.template.fields.map(({ name }) => name);
     const { headerAt = findHeader(sheet.rows, fieldNames) } = choices;
@@ -114,11 +113,6 @@ export class OpenImport {
       earlier?.choices.sheet === sheet &&
       earlier.choices.keepsTotals === keepsTotals &&
       earlier.table.headerAt === headerAt;
-    const table = isCutAlike
-      ? earlier.table
-      : await tableOf(sheet.rows, { headerAt, keepsTotals }, job);
-    const context = { locale: deviceLocale(), currency: deviceCurrency(), job, newId };
-    const plan = await planImport(table, target, choices, context);
-    return (this.latest = { ...plan, choices, table, target });
+    return isCutAlike ? earlier.table : tableOf(sheet.rows, { headerAt, keepsTotals }, job);
   }
 }

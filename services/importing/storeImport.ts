@@ -1,10 +1,11 @@
 // Carries out a preview: first the pictures' files, then one write that can be undone.
 import { chunk, isEqual } from 'es-toolkit';
 
+import { kindProposedFor } from '@/catalog/collection/kinds';
 import { filesOf } from '@/catalog/item/items';
 import type { RowWrite } from '@/catalog/spreadsheet/plan';
 import { withFields } from '@/catalog/template/templates';
-import type { ItemRecord, Media, Template } from '@/catalog/types';
+import type { ItemRecord, Media } from '@/catalog/types';
 import { BATCH_SIZE, readRecords } from '@/db/items';
 import { findTemplate } from '@/db/templates';
 import { newId } from '@/device/privacy/crypto';
@@ -16,7 +17,7 @@ import { newTemplate } from '../collections';
 import { deleteFiles } from '../media/mediaFiles';
 import type { NewMedia } from '../media/mediaImport';
 import { writeUndoably, type Plan, type Undo } from '../writing';
-import type { Preview } from './openImport';
+import type { Part, Preview } from './openImport';
 import type { PictureFile } from './pictureFiles';
 
 export interface Imported {
@@ -49,52 +50,69 @@ function withRow(item: ItemRecord, write: Write, photos: Photos): ItemRecord {
   return { ...item, values, media };
 }
 
-function planOf(
-  { target, writes }: Preview,
-  after: Template,
-  photos: Photos,
-  onStored: (rows: number) => void,
-): Plan {
-  const collectionId = after.collection.id;
-  const before = target.isNew ? undefined : target.template;
+function planOf(parts: Part[], photos: Photos, onStored: (rows: number) => void): Plan {
+  const templates = parts.map(({ target, fields }) => ({
+    before: target.isNew ? undefined : target.template,
+    after: withFields(target.template.collection, fields),
+  }));
   return async (sql) => {
-    if (!isEqual(await findTemplate(sql, collectionId), before)) {
-      throw new Refusal('The collection changed meanwhile. Check the preview, then import again.');
+    for (const { before, after } of templates) {
+      if (!isEqual(await findTemplate(sql, after.collection.id), before)) {
+        throw new Refusal(
+          'The collection changed meanwhile. Check the preview, then import again.',
+        );
+      }
     }
     const now = nowIso();
-    const blank = { collectionId, values: {}, media: [], createdAt: now, updatedAt: now };
     return {
-      templates: [{ before, after }],
+      templates,
       async items(apply) {
-        for (const some of chunk(writes, BATCH_SIZE)) {
-          const seqs = some.flatMap(({ seq }) => seq ?? []);
-          const records = seqs.length ? await readRecords(sql, seqs) : [];
-          const bySeq = new Map(records.map((record) => [record.seq, record]));
-          await apply(
-            some.map((write) => {
-              const stored = bySeq.get(write.seq ?? -1);
-              const item = stored ?? { ...blank, id: newId() };
-              return { before: stored, after: withRow(item, write, photos) };
-            }),
-          );
-          onStored(some.length);
+        for (const { target, writes } of parts) {
+          const collectionId = target.template.collection.id;
+          const blank = { collectionId, values: {}, media: [], createdAt: now, updatedAt: now };
+          for (const some of chunk(writes, BATCH_SIZE)) {
+            const seqs = some.flatMap(({ seq }) => seq ?? []);
+            const records = seqs.length ? await readRecords(sql, seqs) : [];
+            const bySeq = new Map(records.map((record) => [record.seq, record]));
+            await apply(
+              some.map((write) => {
+                const stored = bySeq.get(write.seq ?? -1);
+                const item = stored ?? { ...blank, id: newId() };
+                return { before: stored, after: withRow(item, write, photos) };
+              }),
+            );
+            onStored(some.length);
+          }
         }
       },
     };
   };
 }
 
-/** `name` is for a new collection. */
+/** A kind that came from the file outweighs one that the new name suggests. */
+function renamed(part: Part, name: string): Part {
+  const { template, isNew } = part.target;
+  if (!isNew) return part;
+  const { id, kind, name: proposed } = template.collection;
+  const named = newTemplate(name, []).collection;
+  const isFromFile =
+    kind !== kindProposedFor(proposed) ||
+    part.columns.some(({ destination }) => destination.kind === 'status');
+  const collection = { ...named, id, kind: isFromFile ? kind : named.kind };
+  return { ...part, target: { ...part.target, template: { ...template, collection } } };
+}
+
+/** `name` is for the main collection, if that is new. */
 export async function storeImport(
   preview: Preview,
   name: string,
   job: Job = {},
 ): Promise<Imported> {
-  const { target, fields, writes, obstacle } = preview;
+  const obstacle = preview.parts.find((part) => part.obstacle)?.obstacle;
   if (obstacle) throw new Refusal(obstacle);
-  const own = target.template.collection;
-  const collection = target.isNew ? { ...newTemplate(name, []).collection, id: own.id } : own;
-  const after = withFields(collection, fields);
+  const main = renamed(preview.main, name);
+  const parts = [main, ...preview.parts.slice(1).filter(({ writes }) => writes.length)];
+  const writes = parts.flatMap((part) => part.writes);
 
   const wanted = writes.filter(({ pictures }) => pictures.length).flatMap(picturesOf);
   const total = writes.length + wanted.length * ROWS_PER_PICTURE;
@@ -112,12 +130,13 @@ export async function storeImport(
       }
       proceed(ROWS_PER_PICTURE);
     }
-    const undo = await writeUndoably(planOf(preview, after, photos, proceed), {
+    const undo = await writeUndoably(planOf(parts, photos, proceed), {
       signal: job.signal,
     });
     const added = writes.filter(({ seq }) => seq === undefined).length;
     const updated = writes.length - added;
-    return { collectionId: own.id, added, updated, unreadable: [...unreadable], undo };
+    const collectionId = main.target.template.collection.id;
+    return { collectionId, added, updated, unreadable: [...unreadable], undo };
   } catch (error) {
     await deleteFiles(filesOf([...photos.values()].flat().map(([, photo]) => photo)));
     throw error;

@@ -83,7 +83,7 @@ describe('rows that are already owned', () => {
     await own('Name,Condition,Paid', 'Batman,Mint,10');
     expect(
       await added('Name,Condition,Paid,Variant', 'Batman,Loose,5,Common', 'Batman,Mint,12,Common'),
-    ).toEqual([{ Name: 'Batman', Condition: ['Loose'], 'Purchase price': 5, Variant: 'Common' }]);
+    ).toEqual([{ Name: 'Batman', Condition: ['Loose'], 'Purchase price': 5, Variant: ['Common'] }]);
   });
 
   test('can update their items, where an empty cell erases nothing and a "no" unticks', async () => {
@@ -161,7 +161,7 @@ describe('pictures', () => {
       '__MACOSX/._eel.jpg': [0],
     });
     await addPictures(file, { 'all.zip': zip });
-    expect(file.latest.missingPictures).toEqual([{ row: 4, name: 'eel.jpg' }]);
+    expect(file.latest.main.missingPictures).toEqual([{ row: 4, name: 'eel.jpg' }]);
 
     expect((await store(file)).unreadable).toEqual(['“cod.jpg” could not be read as a picture.']);
     const items = await itemsIn(into);
@@ -254,7 +254,7 @@ describe('all or nothing', () => {
     await new Promise((resolve) => setTimeout(resolve, 2));
     await saveItem(into, { Name: 'Fox' });
     await expect(store(file)).rejects.toThrow('changed meanwhile');
-    expect((await choose(file, {})).owned).toMatchObject([{ row: 2 }]);
+    expect((await choose(file, {})).main.owned).toMatchObject([{ row: 2 }]);
   });
 });
 
@@ -263,7 +263,7 @@ test('of more than 50 columns, the collector chooses which to keep', async () =>
   const file = await openFile(
     csv(headings.join(), headings.map((heading) => `My ${heading}`).join()),
   );
-  expect(file.latest).toMatchObject({
+  expect(file.latest.main).toMatchObject({
     isCrowded: true,
     obstacle: undefined,
     fields: { length: 50 },

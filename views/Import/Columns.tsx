@@ -16,6 +16,7 @@ import type { PartProps } from './parts';
 const SAMPLES = 3;
 
 function describe({ destination, field, column }: ColumnPlan): string {
+  if (destination.kind === 'status') return 'Chooses the collection';
   if (!field) return destination.kind === 'label' ? 'Label of the location' : 'Skipped';
   if (destination.kind === 'field') return `Into ${field.name}`;
   const name = field.name === column.name ? '' : ` “${field.name}”`;
@@ -26,19 +27,19 @@ function describe({ destination, field, column }: ColumnPlan): string {
 export function Columns({ preview, choices, choose }: PartProps): ReactNode {
   async function redirect(plan: ColumnPlan): Promise<void> {
     const destination = await present<ColumnPlan['destination']>((close) => (
-      <DestinationSheet plan={plan} fields={preview.target.template.fields} onClose={close} />
+      <DestinationSheet plan={plan} fields={preview.main.target.template.fields} onClose={close} />
     ));
     if (!destination) return;
     choose({
-      columns: withDestination(choices.columns, preview.columns, plan.column, destination),
+      columns: withDestination(choices.columns, preview.main.columns, plan.column, destination),
     });
   }
 
-  if (!preview.columns.length) return null;
+  if (!preview.main.columns.length) return null;
   return (
     <Section title="Columns" help="Tap one to change where it goes.">
       <Column marginHorizontal={-SPACE.tight}>
-        {preview.columns.map((plan) => {
+        {preview.main.columns.map((plan) => {
           const { column, field, remark } = plan;
           const samples = column.distinct.slice(0, SAMPLES).map(cellText).map(oneLine).join(' · ');
           return (

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { FIELD_RULES, FIELD_TYPES } from '@/catalog/fields';
-import { ROLE_RULES, rolesFor } from '@/catalog/template/roles';
+import { ROLE_RULES, fieldWithRole, isSingleRole, rolesFor } from '@/catalog/template/roles';
 import type { ColumnPlan } from '@/catalog/spreadsheet/columns';
 import type { Destination } from '@/catalog/spreadsheet/matching';
 import { meaningOf } from '@/catalog/spreadsheet/meanings';
@@ -31,7 +31,7 @@ export function DestinationSheet({
   const made = chosen.kind === 'new' ? chosen : undefined;
   const wantedRole = made?.role ?? meaningOf(plan.column.heading)?.usual.role;
   const freeRoles = (type: FieldType) =>
-    rolesFor(type).filter((role) => !fields.some((field) => field.role === role));
+    rolesFor(type).filter((role) => !isSingleRole(role) || !fieldWithRole(role, fields));
 
   const existing = fields
     .filter(({ type }) => canBeImported(type))

@@ -1,5 +1,5 @@
 // What the import leaves out or cannot read, by row.
-import { useMemo, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 
 import { rowText } from '@/catalog/spreadsheet/cells';
 import { possibleHeaders } from '@/catalog/spreadsheet/header';
@@ -22,8 +22,8 @@ const REASONS: Record<LeftOutRow['reason'], string> = {
   totals: 'Totals',
 };
 
-export function Unread({ preview: { writes, missingRequired } }: { preview: Preview }): ReactNode {
-  const kept = useMemo(() => writes.filter((write) => write.kept.length), [writes]);
+export function Unread({ preview: { parts, main } }: { preview: Preview }): ReactNode {
+  const kept = parts.flatMap(({ writes }) => writes.filter((write) => write.kept.length));
   return (
     <>
       {kept.length > 0 && (
@@ -34,7 +34,7 @@ export function Unread({ preview: { writes, missingRequired } }: { preview: Prev
           <RowList entries={kept} lineOf={(write) => [write.number, write.kept.join(' · ')]} />
         </Section>
       )}
-      {missingRequired.map(({ field, rows }) => (
+      {main.missingRequired.map(({ field, rows }) => (
         <Section
           key={field.name}
           title={`${counted(rows.length, 'row has', 'rows have')} no ${field.name}`}

@@ -13,7 +13,8 @@ import { counted, oneLine } from '@/utils/words';
 const SHOWN = 3;
 const FACE = 52;
 
-export function FirstRows({ preview: { writes, fields } }: { preview: Preview }): ReactNode {
+export function FirstRows({ preview }: { preview: Preview }): ReactNode {
+  const { writes, fields } = preview.main;
   if (!writes.length) return null;
   return (
     <Section title="First items">

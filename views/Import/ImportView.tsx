@@ -1,4 +1,5 @@
 // The one screen between picking a spreadsheet and having it in a collection.
+import { sumBy } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 
 import { nameError } from '@/catalog/template/naming';
@@ -20,6 +21,7 @@ import { BAR_HEIGHT, ImportBar } from './ImportBar';
 import type { PartProps } from './parts';
 import { Pictures } from './Pictures';
 import { AlreadyOwned, ColumnsToKeep, Readings } from './Questions';
+import { Statuses } from './Statuses';
 import { useFinishImport } from './useFinishImport';
 import { useImportSpreadsheet } from './useImportSpreadsheet';
 
@@ -45,7 +47,9 @@ function Sheets({ file, choices, choose }: PartProps & { file: OpenImport }): Re
 
 function ImportForm({ file, ...part }: PartProps & { file: OpenImport }): ReactNode {
   const { preview, choices } = part;
-  const { target, table, writes, obstacle } = preview;
+  const { main, parts, table } = preview;
+  const { target } = main;
+  const obstacle = parts.find((one) => one.obstacle)?.obstacle;
   const [name, setName] = useState(target.template.collection.name);
   const { submit, failure } = useFinishImport(file, part);
   const error = nameError(name);
@@ -68,6 +72,7 @@ function ImportForm({ file, ...part }: PartProps & { file: OpenImport }): ReactN
           <Sheets file={file} {...part} />
           {!table.rows.length && <Text>There is nothing under this header to import.</Text>}
         </Section>
+        <Statuses {...part} />
         <Readings {...part} />
         <ColumnsToKeep {...part} />
         <AlreadyOwned {...part} />
@@ -78,7 +83,7 @@ function ImportForm({ file, ...part }: PartProps & { file: OpenImport }): ReactN
         <LeftOut {...part} />
       </ScrollBody>
       <ImportBar
-        count={writes.length}
+        count={sumBy(parts, ({ writes }) => writes.length)}
         failure={obstacle ? new Refusal(obstacle) : failure}
         onImport={() => submit(name)}
       />

@@ -17,7 +17,9 @@ export function Pictures({
   choices,
   choose,
 }: PartProps & { file: OpenImport }): ReactNode {
-  const { writes, missingPictures, columns } = preview;
+  const { columns } = preview.main;
+  const writes = preview.parts.flatMap((part) => part.writes);
+  const missingPictures = preview.parts.flatMap((part) => part.missingPictures);
   if (!columns.some(({ field }) => field?.type === 'photos')) return null;
   const found = sumBy(writes, ({ pictures }) => sumBy(pictures, ({ files }) => files.length));
 

@@ -20,7 +20,7 @@ export const questionText = ({ column }: ColumnPlan, { cell }: Question): string
   `What is ${cell} in ${column.name}?`;
 
 export function Readings({ preview, choices, choose }: PartProps): ReactNode {
-  return preview.columns.map((plan) => {
+  return preview.main.columns.map((plan) => {
     const { column, question } = plan;
     if (!question) return null;
     const title = questionText(plan, question);
@@ -49,7 +49,9 @@ const WHEN_OWNED: { value: WhenOwned; label: string; help: string }[] = [
 ];
 
 export function AlreadyOwned({ preview, choices, choose }: PartProps): ReactNode {
-  const { owned, target } = preview;
+  const owned = preview.parts.flatMap((part) =>
+    part.owned.map(({ row, values }) => ({ row, title: titleOf(values, part) })),
+  );
   if (!owned.length) return null;
   const title = `${counted(owned.length, 'row is', 'rows are')} already owned`;
   return (
@@ -64,17 +66,14 @@ export function AlreadyOwned({ preview, choices, choose }: PartProps): ReactNode
           />
         ))}
       </Column>
-      <RowList
-        entries={owned}
-        lineOf={({ row, values }) => [row, titleOf(values, target.template)]}
-      />
+      <RowList entries={owned} lineOf={({ row, title }) => [row, title]} />
     </Section>
   );
 }
 
 export function ColumnsToKeep({ preview, choices, choose }: PartProps): ReactNode {
-  if (!preview.isCrowded) return null;
-  const plans = preview.columns.filter(({ proposed }) => proposed.kind !== 'skip');
+  if (!preview.main.isCrowded) return null;
+  const plans = preview.main.columns.filter(({ proposed }) => proposed.kind !== 'skip');
   const isKept = ({ column, destination }: ColumnPlan) =>
     (choices.columns[column.index]?.destination ?? destination).kind !== 'skip';
   const keep = (names: string[]) => {
@@ -86,7 +85,7 @@ export function ColumnsToKeep({ preview, choices, choose }: PartProps): ReactNod
   return (
     <Section
       title="Choose the columns to keep"
-      help={`A collection holds up to ${LIMITS.fields} fields. With the ticked columns it has ${preview.fields.length}.`}
+      help={`A collection holds up to ${LIMITS.fields} fields. With the ticked columns it has ${preview.main.fields.length}.`}
     >
       <CheckChips
         label="Columns to keep"

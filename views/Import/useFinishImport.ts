@@ -30,7 +30,7 @@ export function useFinishImport(
   /** Resolves with nothing if the collector leaves a question unanswered. */
   async function answered() {
     let { columns } = choices;
-    for (const [plan, question] of openQuestions((await file.preview(choices)).columns)) {
+    for (const [plan, question] of openQuestions((await file.preview(choices)).main.columns)) {
       const answer = await chooseFrom(
         questionText(plan, question),
         question.answers.map(({ label, style }) => ({ label, value: style })),

@@ -1,0 +1,62 @@
+// The options that a column of choices holds.
+import { sortBy, uniqBy } from 'es-toolkit';
+
+import { LIMITS } from '@/constants/limits';
+import { cleanText } from '@/utils/words';
+
+import { fold, naturalKey } from '../finding/folding';
+import { optionError } from '../template/naming';
+import type { FieldSpec } from '../template/templates';
+import { cellText, isPlaceholder } from './cells';
+import { byGrade, tintOfGrade } from './grades';
+import { splitList } from './lists';
+import { meaningOf } from './meanings';
+import type { Column } from './table';
+
+/** Past this many different cells, a column has more options than a field holds. */
+const CELLS_READ = LIMITS.options * 5;
+
+/** A slash between digits is a score or a scale. */
+export const splitLoosely = (text: string): string[] =>
+  text
+    .split(/[;,|]|\/(?!\d)/)
+    .map(cleanText)
+    .filter(Boolean);
+
+/**
+ * The values in each different cell. A comma divides "Glow, Flocked" but not "Salem, Oregon": it
+ * takes a part that also stands alone, or that stands first in one cell and later in another.
+ */
+export function valuesByCell({ distinct, heading }: Column): string[][] {
+  const texts = distinct
+    .slice(0, CELLS_READ)
+    .filter((cell) => !isPlaceholder(cell))
+    .map(cellText);
+  const split = texts.map(splitLoosely);
+  const leading = new Set(split.map(([first = '']) => fold(first)));
+  const alone = new Set(texts.map(fold));
+  const isVariant = meaningOf(heading)?.usual.role === 'variant';
+  const isDivided = split.some(
+    ([first = '', ...later]) =>
+      later.length &&
+      (isVariant || alone.has(fold(first)) || later.some((part) => leading.has(fold(part)))),
+  );
+  return isDivided ? split : texts.map(splitList);
+}
+
+export function optionSettings(column: Column, { role }: FieldSpec): Partial<FieldSpec> {
+  const cells = valuesByCell(column);
+  const found = uniqBy(cells.flat(), fold).filter((option) => !optionError(option, []));
+  const alphabetical = sortBy(
+    found.slice(0, LIMITS.options).map((option) => ({ option, key: naturalKey(option) })),
+    ['key'],
+  ).map(({ option }) => option);
+  const isGraded = role === 'condition' || /\bcondition\b/i.test(column.heading);
+  const options = isGraded ? byGrade(alphabetical) : alphabetical;
+  return {
+    options,
+    optionColors: isGraded ? options.map(tintOfGrade) : [],
+    chooseOne: cells.every(({ length }) => length < 2),
+    sortsAlphabetically: !isGraded,
+  };
+}

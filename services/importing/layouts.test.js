@@ -1,0 +1,79 @@
+// Whole sheets, laid out as different people keep them.
+import { listCollections, loadTemplate } from '@/services/collections';
+import { createShelf, launch } from '@/testing/catalog';
+import { csv, importFile, itemsIn, openFile, previewed, send } from '@/testing/importing';
+
+beforeEach(launch);
+
+describe('a status column', () => {
+  const TEXT = csv('Name,Status', 'Owl,Have', 'Eel,Wishlist', 'Fox,sold', 'Bat,Pre-order', 'Cod,');
+  async function contents() {
+    const collections = await listCollections();
+    const entries = collections.map(async ({ id, name, kind }) => [
+      name,
+      [kind, await itemsIn(id)],
+    ]);
+    return Object.fromEntries(await Promise.all(entries));
+  }
+
+  test('makes a collection of each kind, and the same file then adds nothing to any', async () => {
+    const { collectionId } = await importFile(TEXT);
+    expect(await contents()).toEqual({
+      List: ['owned', [{ Name: 'Owl' }, { Name: 'Cod' }]],
+      Wishlist: ['wishlist', [{ Name: 'Eel' }, { Name: 'Bat', Notes: 'Status: Pre-order' }]],
+      Sold: ['sold', [{ Name: 'Fox' }]],
+    });
+    expect(await importFile(TEXT, { into: collectionId })).toMatchObject({ added: 0 });
+  });
+
+  test('keeps wishes off a shelf, and Undo takes back every collection', async () => {
+    const { undo } = await importFile(TEXT, { into: await createShelf() });
+    expect((await contents()).Shelf[1]).toEqual([{ Name: 'Owl' }, { Name: 'Cod' }]);
+    await undo.run();
+    expect(await contents()).toEqual({ Shelf: ['owned', []] });
+  });
+
+  test('can be a field instead', async () => {
+    const file = await openFile(TEXT);
+    await send(file, 'Status', { kind: 'new', type: 'text', role: null });
+    expect(file.latest.parts).toHaveLength(1);
+    expect(previewed(file)[1]).toEqual({ Name: 'Eel', Status: 'Wishlist' });
+  });
+});
+
+test('columns get their roles, and choices their options in order', async () => {
+  const shelves = ['Loft 10', 'Den', 'Loft 2'];
+  const grades = ['Out of box', 'Very good', 'Mint', 'Good', 'Box damaged', 'Near mint'];
+  const variants = ['"Glow, Flocked"', '"Flocked, Glow"', 'Chase'];
+  const rows = Array.from({ length: 9 }, (_, at) =>
+    [
+      `Figure ${at}`,
+      shelves[at % 3],
+      grades[at % 6],
+      variants[at % 3],
+      '"Salem, OR"',
+      'yes',
+      `0400${at}`,
+      'Sam',
+      9,
+      4,
+      '2024-01-02',
+      '2023-01-02',
+    ].join(),
+  );
+  const header =
+    'Name,Shelf,Condition,Variant,Town,Exclusive,UPC,Loaned to,PPG value,Sale price,Date sold,Date bought';
+  const { fields } = await loadTemplate((await importFile(csv(header, ...rows))).collectionId);
+  expect(fields.slice(1, 12)).toMatchObject([
+    { options: ['Den', 'Loft 2', 'Loft 10'], chooseOne: true, sortsAlphabetically: true },
+    {
+      role: 'condition',
+      options: ['Mint', 'Near mint', 'Very good', 'Good', 'Box damaged', 'Out of box'],
+      sortsAlphabetically: false,
+    },
+    { role: 'variant', options: ['Chase', 'Flocked', 'Glow'], chooseOne: false },
+    { type: 'text' },
+    { role: 'variant', type: 'checkbox' },
+    ...['barcode', 'lentTo', 'value', 'soldFor', 'soldOn', 'boughtOn'].map((role) => ({ role })),
+  ]);
+});
