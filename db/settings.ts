@@ -24,8 +24,8 @@ interface Settings {
   changesSinceBackup: number;
   /** What lay in the media folder when this database was created: an earlier one owned it. */
   setAsideFiles: string[];
-  /** Absent in a database of release 1.0.0 until its videos have been cleaned. */
-  videosHaveNoPosition: true;
+  /** The version of the cleaning that every stored video has had. */
+  videoCleaning: number;
   [reduxState: `persist:${string}`]: string;
 }
 

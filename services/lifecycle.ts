@@ -10,7 +10,7 @@ import { readSetting, writeSetting } from '@/db/settings';
 import { releaseSpace } from '@/db/space';
 import { readAllTemplates } from '@/db/templates';
 import { files } from '@/device/files/files';
-import { deviceLocale } from '@/device/system/locale';
+import { readDeviceLocale } from '@/device/system/locale';
 import { takeInterruptedPick } from '@/device/pictures/picker';
 import { clearImageCaches } from '@/device/privacy/privacy';
 import { keepSecureCopy } from '@/device/privacy/secureCopy';
@@ -21,8 +21,8 @@ import { groupCountsAs } from '@/utils/words';
 
 import { EditorSession } from './editor/session';
 import { noteFailure } from './errorLog';
-import { sweepStrayFiles } from './media/mediaFiles';
-import { cleanOlderVideos } from './media/olderVideos';
+import { forgetHolds, sweepStrayFiles } from './media/mediaFiles';
+import { VIDEO_CLEANING, cleanOlderVideos } from './media/olderVideos';
 import { loadPin } from './pin';
 import { adoptLeftFiles, damagedCollections, mendAndReport } from './recovery';
 import { endUndo } from './writing';
@@ -50,7 +50,7 @@ async function prepareDatabase(job: Job): Promise<{ followsLoss: boolean }> {
   let followsLoss = false;
   if (version > 0 && version < DATABASE_VERSION) job.onProgress?.(0, 1);
   await migrate(async (sql) => {
-    await writeSetting(sql, 'videosHaveNoPosition', true);
+    await writeSetting(sql, 'videoCleaning', VIDEO_CLEANING);
     followsLoss = await adoptLeftFiles(sql);
   });
   if ((await withSql((sql) => readSetting(sql, 'indexVersion'))) !== INDEX_VERSION) {
@@ -79,7 +79,7 @@ export interface Opened {
 
 /** Resolves when the app is usable. Only an upgrade or a repair reports progress. */
 export async function openCatalog(job: Job = {}, tidyAfterMs = 0): Promise<Opened> {
-  groupCountsAs(deviceLocale().tag);
+  groupCountsAs(readDeviceLocale());
   onFirstDamage(null);
   damagedCollections.set([]);
   await connect();
@@ -99,6 +99,7 @@ export async function openCatalog(job: Job = {}, tidyAfterMs = 0): Promise<Opene
 export async function wipeEverything(): Promise<void> {
   await stopJobs();
   await endUndo();
+  forgetHolds();
   await files.clear('media');
   await clearImageCaches();
   await files.clearTemporary();

@@ -1,5 +1,7 @@
 import { createHash } from 'node:crypto';
 
+import { delay } from 'es-toolkit';
+
 import { withSql } from '@/db/connection';
 import { readSetting } from '@/db/settings';
 import { launch } from '@/testing/catalog';
@@ -101,6 +103,19 @@ test('on a full disk tries stay limited and the right PIN still opens', async ()
   expect((await tryWrong(5)).waitMs).toBe(30_000);
   pass(30_000);
   expect(await opens('1234')).toBe(true);
+});
+
+test('tries are answered during a long write, and stored after it', async () => {
+  let finishWrite;
+  const write = withSql(() => new Promise((resolve) => (finishWrite = resolve)));
+  const answers = Promise.all([opens('1234'), tryWrong(5), pinWaitLeft()]);
+  const first = await Promise.race([answers, delay(5_000)]);
+  finishWrite();
+  await write;
+  expect(first).toEqual([true, { isCorrect: false, triesLeft: 5, waitMs: 30_000 }, 30_000]);
+  await storedPin();
+  await launch();
+  expect(await pinWaitLeft()).toBe(30_000);
 });
 
 test('a keychain that outlived an uninstall locks nobody out', async () => {

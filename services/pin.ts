@@ -29,52 +29,56 @@ export interface PinCheck {
 export const hasPin = observable(false);
 
 const inTurn = oneAtATime();
-/** Holds the count while a full disk cannot, so that tries stay limited and the right PIN still works. */
-let unstoredAttempts: Attempts | null = null;
+/** In memory, so that neither a long write nor a full disk holds up an answer or lifts the limit. */
+let record: PinRecord | null = null;
+let attempts = NO_ATTEMPTS;
+
+/** A try is stored before it is answered, unless the database is busy for longer than this. */
+const LONGEST_STORE_MS = 100;
 
 const hashOf = (pin: string, salt: string) => sha256(`${salt}:${pin}`);
 
-async function storeAttempts(attempts: Attempts): Promise<void> {
-  unstoredAttempts = await withSql((sql) => writeSetting(sql, 'pinAttempts', attempts)).then(
-    () => null,
-    () => attempts,
-  );
+async function keepAttempts(next: Attempts): Promise<void> {
+  if (next === attempts) return;
+  attempts = next;
+  await new Promise<void>((resolve) => {
+    const timer = setTimeout(resolve, LONGEST_STORE_MS);
+    void withSql((sql) => writeSetting(sql, 'pinAttempts', next))
+      .catch(() => undefined)
+      .then(() => resolve(clearTimeout(timer)));
+  });
 }
 
-async function currentAttempts(): Promise<Attempts> {
-  const stored =
-    unstoredAttempts ?? (await withSql((sql) => readSetting(sql, 'pinAttempts'))) ?? NO_ATTEMPTS;
-  const checked = withClockChecked(stored, thisMoment());
-  if (checked !== stored) await storeAttempts(checked);
-  return checked;
-}
+const checkClock = () => keepAttempts(withClockChecked(attempts, thisMoment()));
 
-async function announce(record: PinRecord | null): Promise<void> {
+async function announce(next: PinRecord | null): Promise<void> {
+  record = next;
   hasPin.set(record !== null);
   // The database is the authority, so a keychain that fails must not keep anyone out.
-  await keepSecureCopy(record && JSON.stringify(record)).catch(noteFailure);
-  await hideFromAppSwitcher(record !== null).catch(noteFailure);
+  await Promise.all([
+    keepSecureCopy(record && JSON.stringify(record)).catch(noteFailure),
+    hideFromAppSwitcher(record !== null).catch(noteFailure),
+  ]);
 }
 
 /** Also repairs the keychain's copy, which outlives an uninstall and does not survive a transfer. */
 export async function loadPin(): Promise<void> {
-  unstoredAttempts = null;
-  await announce(await withSql((sql) => readSetting(sql, 'pin')));
+  const stored = await withSql((sql) => readSetting(sql, 'pin'));
+  attempts = (stored && (await withSql((sql) => readSetting(sql, 'pinAttempts')))) ?? NO_ATTEMPTS;
+  await announce(stored);
 }
 
 export function pinWaitLeft(): Promise<number> {
-  return inTurn(async () => waitLeft(await currentAttempts(), thisMoment()));
+  return inTurn(() => checkClock().then(() => waitLeft(attempts, thisMoment())));
 }
 
 export function checkPin(pin: string): Promise<PinCheck> {
   return inTurn(async () => {
-    let attempts = await currentAttempts();
+    await checkClock();
     let isCorrect = false;
     if (!waitLeft(attempts, thisMoment())) {
-      const record = await withSql((sql) => readSetting(sql, 'pin'));
       isCorrect = !record || (await hashOf(pin, record.pinSalt)) === record.pinHash;
-      attempts = isCorrect ? NO_ATTEMPTS : afterWrongTry(attempts, thisMoment());
-      await storeAttempts(attempts);
+      await keepAttempts(isCorrect ? NO_ATTEMPTS : afterWrongTry(attempts, thisMoment()));
     }
     const triesLeft = TRIES_PER_ROUND - (attempts.failedAttempts % TRIES_PER_ROUND);
     return { isCorrect, triesLeft, waitMs: waitLeft(attempts, thisMoment()) };
@@ -87,7 +91,7 @@ export async function replacePin(current: string, next: string | null): Promise<
   if (error) throw new Refusal(error);
   if (!(await checkPin(current)).isCorrect) throw new Refusal('The current PIN is wrong.');
   const pinSalt = await newSalt();
-  const record = next === null ? null : { pinSalt, pinHash: await hashOf(next, pinSalt) };
-  await transact((sql) => writeSetting(sql, 'pin', record));
-  await announce(record);
+  const replaced = next === null ? null : { pinSalt, pinHash: await hashOf(next, pinSalt) };
+  await transact((sql) => writeSetting(sql, 'pin', replaced));
+  await announce(replaced);
 }

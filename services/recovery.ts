@@ -14,7 +14,7 @@ import { observable } from '@/utils/observable';
 import { stopJobs } from '@/utils/runningJobs';
 import { today } from '@/utils/time';
 
-import { deleteFiles } from './media/mediaFiles';
+import { releaseFiles } from './media/mediaFiles';
 import { endUndo } from './writing';
 import { addMedia, writeZip } from './zip/writeZip';
 
@@ -62,5 +62,5 @@ export async function packSetAside(job: Job = {}): Promise<() => Promise<void>> 
 export async function deleteSetAside(job: Job = {}): Promise<void> {
   const names = await listSetAside();
   await withSql((sql) => writeSetting(sql, 'setAsideFiles', null));
-  await deleteFiles(names, job);
+  await releaseFiles(names, job);
 }

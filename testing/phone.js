@@ -41,6 +41,7 @@ function reset() {
     faultStruck: false,
     keychain: new Map(),
     locale: 'en-US',
+    region: null,
     currency: null,
     permissions: { camera: true, library: true, microphone: true, location: true },
     permissionsAsked: [],

@@ -4,23 +4,35 @@ export class Refusal extends Error {}
 /** Thrown through a long job when the collector presses Cancel. */
 export class Cancelled extends Error {}
 
-export const NOT_ENOUGH_STORAGE = 'Not enough storage';
+const NOT_ENOUGH_STORAGE = 'Not enough storage';
 
-const FULL_DISK =
-  /disk is full|ENOSPC|no space (left|available)|not enough (storage|space)|out of space|quota/i;
-const DAMAGE = /malformed|not a database|no such table|unsupported file format/i;
+export class StorageFull extends Error {
+  constructor(cause: unknown) {
+    super(NOT_ENOUGH_STORAGE, { cause });
+  }
+}
+
+/** The database's file does not hold what was written to it. */
+export class DatabaseDamaged extends Error {}
 
 export function messageOf(error: unknown): string {
   return error instanceof Error ? error.message : String(error);
 }
 
+/** Browsers name the failure, and Android's modules pass on the system's code for it. */
 export function isStorageFull(error: unknown): boolean {
-  return FULL_DISK.test(messageOf(error));
+  if (error instanceof Refusal) return false;
+  const { name } = (error ?? {}) as { name?: string };
+  return (
+    error instanceof StorageFull ||
+    name === 'QuotaExceededError' ||
+    /\bENOSPC \(/.test(messageOf(error))
+  );
 }
 
-/** SQLite's words for a damaged file. A SyntaxError comes from a stored value that is not JSON. */
+/** For what a query throws. A SyntaxError comes from a stored value that is no longer JSON. */
 export function isDamage(error: unknown): boolean {
-  return error instanceof SyntaxError || DAMAGE.test(messageOf(error));
+  return error instanceof DatabaseDamaged || error instanceof SyntaxError;
 }
 
 /** For `catch`: answers with `instead` where the database is damaged, and lets all else through. */

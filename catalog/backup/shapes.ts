@@ -195,7 +195,7 @@ const marks = recordOf<Marks>({
     recordOf<MarkStroke>({
       points: listOf(number),
       width: number,
-      color: optional(when(isColor), null),
+      color: when(isColor),
     }),
   ),
   isHidden: minor(yesOrNo, false),

@@ -1,7 +1,7 @@
 import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteStatement } from 'expo-sqlite';
 import { Platform } from 'react-native';
 
-import { NOT_ENOUGH_STORAGE, messageOf } from '@/utils/errors';
+import { DatabaseDamaged, StorageFull, messageOf } from '@/utils/errors';
 
 import { claimStorage } from './soleInstance';
 
@@ -19,10 +19,22 @@ export interface Sqlite {
   close(): Promise<void>;
 }
 
-/** A browser that has run out of its quota makes SQLite report an I/O error. */
+const CODES = { error: 1, io: 10, corrupt: 11, full: 13, notADatabase: 26 };
+/** SQLite has no code of its own for these, and the app's queries cause none in a sound file. */
+const GENERAL_DAMAGE = ['malformed JSON', 'no such table', 'unsupported file format'];
+
+/** On every platform the code arrives inside the message, ahead of SQLite's own words. */
 function rethrow(error: unknown): never {
-  const isOverQuota = Platform.OS === 'web' && messageOf(error).includes('disk I/O error');
-  throw isOverQuota ? new Error(NOT_ENOUGH_STORAGE, { cause: error }) : error;
+  const [, digits, words = ''] = /Error code (\d+): (.*)/.exec(messageOf(error)) ?? [];
+  const code = Number(digits) & 0xff;
+  // A browser that has run out of its quota makes SQLite report an I/O error.
+  if (code === CODES.full || (code === CODES.io && Platform.OS === 'web'))
+    throw new StorageFull(error);
+  const isDamaged =
+    code === CODES.corrupt ||
+    code === CODES.notADatabase ||
+    (code === CODES.error && GENERAL_DAMAGE.some((start) => words.startsWith(start)));
+  throw isDamaged ? new DatabaseDamaged(words, { cause: error }) : error;
 }
 
 const release = (statement: SQLiteStatement) => statement.finalizeAsync().catch(() => undefined);
@@ -59,7 +71,7 @@ export async function openSqlite(name: string): Promise<Sqlite> {
     const prepared = idle.get(source);
     // Out of the map while it runs, so that two reads at once never share a cursor.
     idle.delete(source);
-    const statement = prepared ?? (await database.prepareAsync(source));
+    const statement = prepared ?? (await database.prepareAsync(source).catch(rethrow));
     const cell = await firstCell(statement, params);
     if (idle.has(source)) await release(statement);
     else idle.set(source, statement);

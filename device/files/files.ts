@@ -1,13 +1,12 @@
 import { Directory, File, FileMode, Paths, type FileHandle } from 'expo-file-system';
 import { cacheDirectory, documentDirectory, readDirectoryAsync } from 'expo-file-system/legacy';
 
-import { NOT_ENOUGH_STORAGE } from '@/utils/errors';
 import { oneAtATime } from '@/utils/queue';
 
 import { newId } from '../privacy/crypto';
+import { explainedByFullDisk } from './fullDisk';
 import type { FileReader, Files, Folder } from './fileTypes';
 
-const NEARLY_FULL_BYTES = 50 * 1024 * 1024;
 /** Android passes each read and write through one Java array. */
 const SLICE_BYTES = 1024 * 1024;
 
@@ -25,14 +24,13 @@ function deleteIfPresent(entry: File | Directory): void {
   if (entry.exists) entry.delete();
 }
 
-/** No error code means "disk full", and iOS words it in the phone's language. */
 async function writing<T>(target: File, write: (target: File) => Promise<T> | T): Promise<T> {
   try {
     return await write(target);
   } catch (error) {
-    const isFull = Paths.availableDiskSpace < NEARLY_FULL_BYTES;
+    const failure = explainedByFullDisk(error);
     deleteIfPresent(target);
-    throw isFull ? new Error(NOT_ENOUGH_STORAGE, { cause: error }) : error;
+    throw failure;
   }
 }
 

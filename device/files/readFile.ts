@@ -25,3 +25,20 @@ export async function* slicesOf(file: FileReader): AsyncGenerator<Uint8Array> {
     yield file.read(offset, Math.min(SLICE_BYTES, file.size - offset));
   }
 }
+
+const KEPT_BLOCKS = 4;
+
+/** For many small reads near each other: each call to the device costs alike. Stops at the file's end. */
+export function inBlocks(file: FileReader): FileReader['read'] {
+  const blocks = new Map<number, Promise<Uint8Array>>();
+  return async (offset, length) => {
+    const end = Math.min(offset + length, file.size);
+    if (end <= offset) return new Uint8Array();
+    const start = offset - (offset % SLICE_BYTES);
+    if (end > start + SLICE_BYTES) return file.read(offset, end - offset);
+    const block = blocks.get(start) ?? file.read(start, Math.min(SLICE_BYTES, file.size - start));
+    blocks.set(start, block);
+    if (blocks.size > KEPT_BLOCKS) blocks.delete(blocks.keys().next().value!);
+    return (await block).slice(offset - start, end - start);
+  };
+}

@@ -2,7 +2,7 @@
 // other small pictures are records in IndexedDB.
 import { clear, createStore, delMany, get, keys, setMany } from 'idb-keyval';
 
-import { NOT_ENOUGH_STORAGE } from '@/utils/errors';
+import { StorageFull } from '@/utils/errors';
 import { oneAtATime } from '@/utils/queue';
 
 /** Chromium would make a file of a larger record anyway. */
@@ -28,7 +28,7 @@ const put = inBatches((entries: [string, Uint8Array][]) =>
   setMany(entries, store).catch((error: DOMException | null) => {
     // It comes without a message.
     const isFull = error?.name === 'QuotaExceededError';
-    throw isFull ? new Error(NOT_ENOUGH_STORAGE, { cause: error }) : error;
+    throw isFull ? new StorageFull(error) : error;
   }),
 );
 

@@ -12,7 +12,7 @@ import { writeFile } from '@/device/files/writeFile';
 import { Refusal } from '@/utils/errors';
 import type { Job } from '@/utils/job';
 
-import { withDeletionsHeld } from '../media/mediaFiles';
+import { holdingFiles, type FileHold } from '../media/mediaFiles';
 import { damagedCollections } from '../recovery';
 import { addMedia, writeZip, type AddEntry } from '../zip/writeZip';
 import { writeSnapshot, type Snapshot } from './snapshot';
@@ -37,10 +37,14 @@ export interface BackupState {
 const TITLE = 'Catalog backup';
 const DUE_AFTER = { changes: 20, days: 30 };
 
-async function addCatalog(add: AddEntry, job: Job): Promise<Snapshot> {
-  const snapshot = await withSql((sql) =>
-    writeFile('exports', CATALOG_ENTRY, (write) => writeSnapshot(sql, write, job)),
-  );
+async function addCatalog(add: AddEntry, hold: FileHold, job: Job): Promise<Snapshot> {
+  const snapshot = await withSql(async (sql) => {
+    const taken = await writeFile('exports', CATALOG_ENTRY, (write) =>
+      writeSnapshot(sql, write, job),
+    );
+    hold.add(taken.fileNames);
+    return taken;
+  });
   try {
     const file = await files.openReader(await files.uriOf('exports', CATALOG_ENTRY));
     if (file.size > LIMITS.backupCatalogBytes) {
@@ -72,9 +76,9 @@ export async function backUp(job: Job = {}): Promise<Backup> {
   }
   // With the time, so that a second backup on one day can be saved beside the first.
   const name = exportFileName(TITLE, dayjs().format('YYYY-MM-DD HHmm'), 'zip');
-  const { missingFiles, ...covered } = await withDeletionsHeld(() =>
+  const { missingFiles, ...covered } = await holdingFiles((hold) =>
     writeZip(name, job, async (add) => {
-      const { fileNames, ...snapshot } = await addCatalog(add, job);
+      const { fileNames, ...snapshot } = await addCatalog(add, hold, job);
       const gone = await addMedia(add, MEDIA_FOLDER, [...fileNames], job);
       return { ...snapshot, missingFiles: snapshot.missingFiles.size + gone };
     }),

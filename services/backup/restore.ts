@@ -48,7 +48,8 @@ async function giveFreeNames(sql: Sql, shelves: BackedUpCollection[]): Promise<v
 function batchOf(sql: Sql, shelves: BackedUpCollection[], onItems: (count: number) => void): Batch {
   const copies = shelves.map((shelf) => renewed(shelf, newId));
   return {
-    keepsDates: true,
+    keepsEditDates: true,
+    skipsBackupReminder: true,
     templates: copies.map(({ template }) => ({ after: template })),
     drafts: copies.flatMap(({ drafts }) => drafts.map((after) => ({ after }))),
     async items(apply) {

@@ -10,7 +10,7 @@ import { isStorageFull } from '@/utils/errors';
 import { giveWay, type Job } from '@/utils/job';
 import { oneAtATime } from '@/utils/queue';
 
-import { deleteFiles, type NameFile } from '../media/mediaFiles';
+import { releaseFiles, type NameFile } from '../media/mediaFiles';
 import { makeThumbnail } from '../media/mediaImport';
 import { removeVideoPosition } from '../media/videoPosition';
 import { ifEntryIsDamaged, type ZipEntry } from '../zip/readZip';
@@ -121,6 +121,6 @@ export async function unpackMedia(
     }
   }
   const unclaimed = [...copies.values()].filter(({ mediaId }) => mediaId === null);
-  await deleteFiles(unclaimed.flatMap(({ name }) => name ?? []));
+  await releaseFiles(unclaimed.flatMap(({ name }) => name ?? []));
   return losses;
 }

@@ -8,7 +8,7 @@ import { unzipped, zipped } from '@/testing/zip';
 import { openCatalog } from '../lifecycle';
 
 const PLACE = '+47.9790-122.2021/';
-const fixture = (name) => path.join(__dirname, '../testing/fixtures/1.0.0', name);
+const fixture = (name) => path.join(__dirname, '../../testing/fixtures/1.0.0', name);
 
 function box(type, ...parts) {
   const bytes = Buffer.concat([`    ${type}`, ...parts].map((part) => Buffer.from(part, 'latin1')));

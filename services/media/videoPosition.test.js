@@ -2,6 +2,7 @@ import fs from 'node:fs';
 
 import fc from 'fast-check';
 
+import { launch } from '@/testing/catalog';
 import phone from '@/testing/phone';
 
 import { importVideo } from './mediaImport';
@@ -116,16 +117,99 @@ test('readings said to lie outside the media data are left alone', async () => {
   expect(await cleaned(film({ inMovie: [timed] }))).toEqual(film({ inMovie: [padding(timed)] }));
 });
 
+const SHORT_TABLES = track('meta', [
+  box('stsc', words(0, 1, 1, 1, 1)),
+  box('stsz', words(0, 0, 9, 3)),
+  box('stco', words(0, 9, MEDIA_START)),
+]);
+
+test('a track whose tables are cut short goes with the readings that they do list', async () => {
+  expect(await cleaned(film({ data: `@@@${FRAMES}`, inMovie: [SHORT_TABLES] }))).toEqual(
+    film({ data: `\0\0\0${FRAMES}`, inMovie: [padding(SHORT_TABLES)] }),
+  );
+});
+
+describe('the readings in a fragmented film', () => {
+  const numbered = (id, handler) =>
+    box('trak', box('tkhd', words(0, 0, 0, id)), box('mdia', box('hdlr', words(0, 0), handler)));
+  const head = Buffer.concat([
+    FILE_TYPE,
+    box(
+      'moov',
+      numbered(1, 'vide'),
+      numbered(2, 'meta'),
+      box('mvex', box('trex', words(0, 2, 1, 0, 3, 0))),
+    ),
+  ]);
+  const frames = (at) =>
+    box('traf', box('tfhd', words(0x10, 1, FRAMES.length)), box('trun', words(1, 1, at)));
+
+  test.each([
+    ['after the frames, with the track’s usual size', () => [words(0, 2), words(0, 2)]],
+    ['from the fragment’s start', (at) => [words(0x20000, 2), words(0x301, 2, at, 9, 4, 9, 2)]],
+    ['at a stated place', (at) => [words(0x19, 2, 0, head.length + at, 9, 6), words(0, 1)]],
+  ])('are emptied when they lie %s', async (_name, tablesAt) => {
+    const fragment = (dataAt) => {
+      const [header, run] = tablesAt(dataAt + FRAMES.length);
+      return box('moof', frames(dataAt), box('traf', box('tfhd', header), box('trun', run)));
+    };
+    const whole = (readings) =>
+      Buffer.concat([
+        head,
+        fragment(fragment(0).length + 8),
+        box('mdat', FRAMES, readings, 'more'),
+      ]);
+    expect(await cleaned(whole('@@@@@@'))).toEqual(whole(Buffer.alloc(6)));
+  });
+});
+
+test.each([
+  ['known', undefined],
+  ['unknown', 0xff],
+])('a WebM film with clusters of %s size loses its tags and timed text', async (_name, size) => {
+  const sized = (stated, id, ...parts) => {
+    const body = Buffer.concat(parts.map(bytesOf));
+    const length = stated ? Buffer.from([stated]) : words(0x10000000 + body.length);
+    return Buffer.concat([Buffer.from(id, 'hex'), length, body]);
+  };
+  const element = (...parts) => sized(undefined, ...parts);
+  const entry = (number, type) => element('ae', element('d7', number), element('83', type));
+  const block = (id, number, data) => element(id, number, '\0\0\0', data);
+  const voided = ({ length }) =>
+    Buffer.concat([bytesOf('\xec'), words(0x01000000, length - 9), Buffer.alloc(length - 9)]);
+  const webm = (secret) =>
+    Buffer.concat([
+      element('1a45dfa3', 'webm'),
+      sized(
+        size,
+        '18538067',
+        element('1549a966', secret(element('7ba9', PLACE))),
+        element('1654ae6b', entry('\x01', '\x01'), entry('\x02', '\x21')),
+        sized(
+          size,
+          '1f43b675',
+          block('a3', '\x81', FRAMES),
+          secret(block('a3', '\x82', PLACE)),
+          secret(element('a0', block('a1', '\x82', PLACE))),
+          element('a0', block('a1', '\x81', FRAMES)),
+        ),
+        secret(element('1254c367', element('7373', 'LOCATION', PLACE))),
+      ),
+    ]);
+  expect(await cleaned(webm((kept) => kept))).toEqual(webm(voided));
+});
+
 test.each([
   ['a film without metadata', film()],
   ['a film cut short', film().subarray(0, -20)],
-  ['a WebM file', Buffer.from('1a45dfa39f4286810142f7810175647461', 'hex')],
   ['an empty file', Buffer.alloc(0)],
 ])('%s stays as it is', async (_name, bytes) => {
   expect(await cleaned(bytes)).toEqual(bytes);
 });
 
 describe('a picked video', () => {
+  beforeEach(launch);
+
   const pick = () => ({
     uri: phone.cacheFile('mov', film({ inMovie: [box('udta', box('©xyz', PLACE))] })),
   });
@@ -135,6 +219,15 @@ describe('a picked video', () => {
     const stored = fs.readFileSync(phone.mediaPath(localUri));
     expect([stored.includes(PLACE), stored.includes(FRAMES)]).toEqual([false, true]);
     expect(stored).toHaveLength(bytes);
+  });
+
+  test.each([
+    ['of another format', `RIFF....AVI ${PLACE}`],
+    ['whose readings cannot all be found', film({ inMovie: [SHORT_TABLES] })],
+  ])('%s is refused by name', async (_name, bytes) => {
+    const importing = importVideo({ uri: phone.cacheFile('mov', bytes) }, 'The film');
+    await expect(importing).rejects.toThrow(/^The film may say where it was filmed/);
+    expect(phone.mediaFiles()).toEqual([]);
   });
 
   test('is not kept if any write on the way fails', async () => {

@@ -1,9 +1,11 @@
 // Takes the place where a video was filmed out of its stored file, without touching a frame.
-import { findVideoMetadata, type Span, type VideoMetadata } from '@/catalog/media/videoMetadata';
+import { findMp4Metadata, isMp4 } from '@/catalog/media/mp4Metadata';
+import type { Span, VideoMetadata } from '@/catalog/media/videoMetadata';
+import { findWebmMetadata, isWebm } from '@/catalog/media/webmMetadata';
 import { files } from '@/device/files/files';
-import type { Patch } from '@/device/files/fileTypes';
+import type { FileReader, Patch } from '@/device/files/fileTypes';
+import { inBlocks } from '@/device/files/readFile';
 
-const PADDING_TYPE = new TextEncoder().encode('free');
 const SLICE_BYTES = 1024 * 1024;
 
 function* zeroing({ start, end }: Span): Iterable<Patch> {
@@ -11,19 +13,31 @@ function* zeroing({ start, end }: Span): Iterable<Patch> {
     yield { offset, bytes: new Uint8Array(Math.min(SLICE_BYTES, end - offset)) };
 }
 
-function* erasing({ boxes, samples }: VideoMetadata): Iterable<Patch> {
-  for (const span of samples) yield* zeroing(span);
-  for (const { start, body, end } of boxes) {
-    // Emptied before it is renamed, so that a second run finds whatever a kill left.
-    yield* zeroing({ start: body, end });
-    yield { offset: start + 4, bytes: PADDING_TYPE };
+/** In this order a second run finds whatever a kill left, since padding is itself emptied. */
+function* erasing({ readings, padding }: VideoMetadata): Iterable<Patch> {
+  for (const span of readings) yield* zeroing(span);
+  for (const { start, end, header } of padding) {
+    yield { offset: start, bytes: header };
+    yield* zeroing({ start: start + header.length, end });
   }
 }
 
-/** `name` is a file in the media folder. If this fails, the file must not be kept. */
-export async function removeVideoPosition(name: string): Promise<void> {
-  const reader = await files.openMedia(name);
-  if (!reader) throw new Error('The video was not stored.');
-  const found = await findVideoMetadata(reader.read, reader.size).finally(() => reader.close());
-  if (found.boxes.length) await files.patchMedia(name, erasing(found));
+async function findMetadata(file: FileReader): Promise<VideoMetadata> {
+  const read = inBlocks(file);
+  const start = await read(0, 8);
+  if (isMp4(start)) return findMp4Metadata(read, file.size);
+  if (isWebm(start)) return findWebmMetadata(read, file.size);
+  return { readings: [], padding: [], isComplete: false };
+}
+
+/**
+ * `name` is a file in the media folder. Resolves with false if a position may be left in it: it is
+ * of another format, or misstates where its readings are.
+ */
+export async function removeVideoPosition(name: string): Promise<boolean> {
+  const file = await files.openMedia(name);
+  if (!file) throw new Error('The video was not stored.');
+  const found = await findMetadata(file).finally(() => file.close());
+  if (found.readings.length || found.padding.length) await files.patchMedia(name, erasing(found));
+  return found.isComplete;
 }

@@ -10,6 +10,9 @@ const FileMode = { ReadOnly: 'r', WriteOnly: 'w', ReadWrite: 'rw' };
 /** Android passes each read and write through one Java array, and a large one exhausts its heap. */
 const LARGEST_ARRAY = 2 ** 20;
 
+/** Deleting a file of this size ends a full disk, unless a test is breaking writes. */
+const ENOUGH_ROOM = 2 ** 20;
+
 const isAndroid = () => require('react-native').Platform.OS === 'android';
 const isProvided = (file) => file.startsWith(state.provider);
 
@@ -52,6 +55,7 @@ class Entry {
 
   delete() {
     countWrite();
+    if (!state.fault && this.size >= ENOUGH_ROOM) state.isDiskFull = false;
     fs.rmSync(allowed(this.path), { recursive: true });
   }
 }

@@ -42,9 +42,13 @@ const PNG_COLOR_TYPE = { at: 25, alpha: 4 };
 const isTransparentPng = (bytes) =>
   isPng(bytes) && Boolean(bytes[PNG_COLOR_TYPE.at] & PNG_COLOR_TYPE.alpha);
 
-const videoBytes = (facts) => JSON.stringify(facts);
+/** The start of an MP4 file, whose media data run to its end. */
+const VIDEO_START = '\0\0\0\x08ftyp\0\0\0\0mdat';
+
+const videoBytes = (facts) => VIDEO_START + JSON.stringify(facts);
 
 /** Returns { durationMs, width, height }, and throws for a file that is no video. */
-const readVideo = (uri) => JSON.parse(fs.readFileSync(pathOf(uri), 'utf8'));
+const readVideo = (uri) =>
+  JSON.parse(fs.readFileSync(pathOf(uri), 'utf8').replace(VIDEO_START, ''));
 
 module.exports = { BLACKENED, isTransparentPng, jpegBytes, readPicture, videoBytes, readVideo };

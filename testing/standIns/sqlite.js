@@ -10,10 +10,12 @@ const state = require('./state');
 
 const NEEDS_NO_SPACE = /^\s*(BEGIN|ROLLBACK|PRAGMA (?!user_version))/i;
 
+const CODES = { ERROR: 1, BUSY: 5, IOERR: 10, CORRUPT: 11, FULL: 13, CONSTRAINT: 19, NOTADB: 26 };
+
 const located = (databasePath) => path.join(state.documents, databasePath);
 
 function beforeWrite(connection) {
-  const fault = nextFault('database or disk is full');
+  const fault = nextFault('Error code 13: database or disk is full');
   if (!fault) return;
   // As SQLite does when it runs out of space.
   if (state.isDiskFull && connection.inTransaction) connection.exec('ROLLBACK');
@@ -25,7 +27,8 @@ function natively(call) {
   try {
     return call();
   } catch (error) {
-    throw new Error(error.message);
+    const code = CODES[error.code?.split('_')[1]];
+    throw new Error(code ? `Error code ${code}: ${error.message}` : error.message);
   }
 }
 
@@ -58,8 +61,6 @@ class NativeDatabase {
       state.connections.push(this.opened);
       // Off by default on phones.
       this.opened.pragma('foreign_keys = OFF');
-      // better-sqlite3 alone forbids writing to the schema.
-      this.opened.unsafeMode(true);
       // A test's kill is no power cut, so nothing need reach the disk.
       if (state.skipsSync) this.opened.pragma('synchronous = OFF');
     }
