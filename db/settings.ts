@@ -26,6 +26,8 @@ interface Settings {
   setAsideFiles: string[];
   /** The version of the cleaning that every stored video has had. */
   videoCleaning: number;
+  /** Set until the file has been rewritten without what was deleted. */
+  holdsDeletedText: true;
   [reduxState: `persist:${string}`]: string;
 }
 

@@ -101,6 +101,7 @@ export async function wipeEverything(): Promise<void> {
   await endUndo();
   forgetHolds();
   await files.clear('media');
+  await files.clear('reserve');
   await clearImageCaches();
   await files.clearTemporary();
   await deleteDatabase();

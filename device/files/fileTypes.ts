@@ -1,5 +1,8 @@
-/** Media last as long as their items. Exports are cleared at the next launch. */
-export type Folder = 'media' | 'exports';
+/**
+ * Media last as long as their items. Exports are cleared at the next launch. The reserve takes up
+ * room that is given back when the disk is full.
+ */
+export type Folder = 'media' | 'exports' | 'reserve';
 
 export interface FileReader {
   size: number;

@@ -12,7 +12,7 @@ const SLICE_BYTES = 1024 * 1024;
 
 // Addresses are joined as text: each File or Directory object takes 0.5 ms to make on a phone.
 const addressOf = (folder: Folder, name = '') =>
-  `${folder === 'media' ? documentDirectory : cacheDirectory}${folder}/${encodeURIComponent(name)}`;
+  `${folder === 'exports' ? cacheDirectory : documentDirectory}${folder}/${encodeURIComponent(name)}`;
 
 const directory = (folder: Folder) => new Directory(addressOf(folder));
 const fileIn = (folder: Folder, name: string) => new File(addressOf(folder, name));
