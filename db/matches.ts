@@ -1,14 +1,14 @@
 // Puts a collection's rows through a search or a filter, from the indexes alone.
 import { rulesOf } from '@/catalog/fields';
 import { optionMark } from '@/catalog/fields/choices';
-import type { SortKey } from '@/catalog/fields/rules';
-import type { FieldFilter } from '@/catalog/finding/filters';
+import type { FieldFilter, Filter } from '@/catalog/finding/filters';
 import { CAPTION_INDEX, isSearched, orderIndex, wordIndex } from '@/catalog/index/entries';
-import { rowsIn, spanBetween, type KeyList } from '@/catalog/index/keyList';
+import { rowsIn, spanBetween, type KeyList, type KeySpan } from '@/catalog/index/keyList';
 import type { Sieve } from '@/catalog/index/sieve';
 import { admitWordsContaining, joinAsSpaced, joinsSpelling } from '@/catalog/index/wordMatching';
 import { phraseTerm, searchTerms, type Term, type TextTerm } from '@/catalog/finding/search';
 import type { FieldDef, Template } from '@/catalog/types';
+import { spansOfBand } from '@/catalog/order/groups';
 import type { Order } from '@/catalog/order/views';
 import { deviceLocale } from '@/device/system/locale';
 
@@ -43,7 +43,10 @@ export async function readNumbered(sql: Sql, fields: FieldDef[], typed: string):
     const rules = rulesOf(field);
     const parsed = rules.parse(typed, field, deviceLocale());
     if (parsed.error !== undefined || parsed.value === undefined) continue;
-    const [list, key] = [await readKeys(sql, field), rules.sortKey(parsed.value, field)];
+    const [list, key] = [
+      await readKeys(sql, field),
+      rules.sortKey(parsed.value, field, deviceLocale()),
+    ];
     rows = rows.concat(rowsIn(list, spanBetween(list, key, key)));
   }
   return rows;
@@ -94,29 +97,51 @@ export async function applyContains(
   sieve.finish();
 }
 
-export async function applyFilter(
+async function readPassingKeys(
+  sql: Sql,
+  field: FieldDef,
+  filter: Filter,
+): Promise<[KeyList, KeySpan[]]> {
+  const [rules, locale] = [rulesOf(field), deviceLocale()];
+  if (filter.kind === 'band') {
+    const list = await readSortKeys(sql, field, filter);
+    return [list, spansOfBand(filter.name, field, list, locale)];
+  }
+  const list = await readKeys(sql, field);
+  if (filter.kind === 'values') {
+    const keys = filter.values.map(
+      (text) => rules.keyOfText?.(text, locale) ?? rules.sortKey(text, field, locale),
+    );
+    return [list, keys.map((key) => spanBetween(list, key, key))];
+  }
+  if (filter.kind === 'choices') {
+    const marks = filter.options.map((option) => optionMark(option, field)).sort();
+    const passes = (key: string) =>
+      filter.isExact ? key === marks.join('') : marks.some((mark) => key.includes(mark));
+    return [list, list.keys.flatMap((key, at) => (passes(key as string) ? [[at, at + 1]] : []))];
+  }
+  const isRange = filter.kind === 'numberRange' || filter.kind === 'dateRange';
+  return [list, [isRange ? spanBetween(list, filter.from, filter.to) : spanBetween(list)]];
+}
+
+const asksForNoValue = (filter: Filter) =>
+  filter.kind === 'checkbox' ? !filter.ticked : filter.kind === 'presence' && !filter.hasValue;
+
+export async function applyFieldFilter(
   sql: Sql,
   { field, filter }: FieldFilter,
-  order: Order,
   sieve: Sieve,
 ): Promise<void> {
   if (filter.kind === 'text') return applyContains(sql, field, filter.text, sieve);
-  const list = await readSortKeys(sql, field, filter.kind === 'groups' ? filter : order);
-  const admitBetween = (from?: SortKey, to?: SortKey) =>
-    sieve.admit(list, spanBetween(list, from, to));
-
-  if (filter.kind === 'checkbox' || filter.kind === 'presence') {
-    if (!(filter.kind === 'checkbox' ? filter.ticked : filter.hasValue))
-      return sieve.exclude(list.rows);
-    admitBetween();
-  } else if (filter.kind === 'choices') {
-    const marks = filter.options.map((option) => optionMark(option, field));
-    list.keys.forEach((key, at) => {
-      if (marks.some((mark) => String(key).includes(mark))) sieve.admit(list, [at, at + 1]);
-    });
-  } else {
-    for (const { from, to } of filter.kind === 'groups' ? filter.groups : [filter])
-      admitBetween(from, to);
+  if (asksForNoValue(filter)) return sieve.exclude(await readHolders(sql, field));
+  if (filter.kind === 'all') {
+    for (const part of filter.filters) await applyFieldFilter(sql, { field, filter: part }, sieve);
+    return;
   }
+  const [list, spans] = await readPassingKeys(sql, field, filter);
+  for (const span of spans) sieve.admit(list, span);
   sieve.finish();
 }
+
+export const applyFilter = (sql: Sql, active: FieldFilter, _: Order, sieve: Sieve): Promise<void> =>
+  applyFieldFilter(sql, active, sieve);

@@ -1,17 +1,28 @@
 // A collection's full order and its groups, kept between keystrokes until the data or the sort changes.
 import { displayValue, rulesOf } from '@/catalog/fields';
-import { bandsOf, emptiesLabel, type Group } from '@/catalog/order/groups';
 import { MEMBER_INDEX, orderIndex, sortIndex } from '@/catalog/index/entries';
 import { rekeyed, startsOf, type KeyList } from '@/catalog/index/keyList';
 import { orderBy, withEmptiesLast, type RankedLevel } from '@/catalog/index/ranking';
-import { sortLevels, type SortLevel } from '@/catalog/order/sorting';
-import type { FieldDef, Template } from '@/catalog/types';
+import { bandsOf, emptiesLabel, groupsOfBands, type Group } from '@/catalog/order/groups';
+import { rulingField, sortLevels, type SortLevel } from '@/catalog/order/sorting';
 import type { Order } from '@/catalog/order/views';
+import type { FieldDef, Template } from '@/catalog/types';
 import { deviceLocale } from '@/device/system/locale';
 
 import type { Sql } from './connection';
-import { LATEST_ORDER, recall, remember } from './index/cache';
-import { readExtent, readIndex, readIndexRows, readMemberRuns } from './index/read';
+import { recall, remember } from './index/cache';
+import {
+  EXTENT,
+  MEMBER_RUNS,
+  listOf,
+  readExtent,
+  readIndex,
+  readIndexRows,
+  readMemberRuns,
+  readParts,
+  rowsOf,
+  type Wanted,
+} from './index/read';
 import { readValues } from './items';
 
 export interface AskedOrder extends Order {
@@ -26,15 +37,25 @@ export interface Ordered {
   groups: Group[];
 }
 
+const BYTES_PER_ROW = 16;
+
 /** The keys that a field sorts by at this moment, which are the ones that its groups name. */
 export async function readSortKeys(
   sql: Sql,
   field: FieldDef,
   { ignoresArticles }: { ignoresArticles?: boolean },
 ): Promise<KeyList> {
-  const list = await readIndex(sql, field.collectionId, sortIndex(field, ignoresArticles));
-  const [{ movingKeys }, now] = [rulesOf(field), Date.now()];
-  return movingKeys ? rekeyed(list, movingKeys.prefix, (key) => movingKeys.asOf(key, now)) : list;
+  const [{ collectionId }, index] = [field, sortIndex(field, ignoresArticles)];
+  const list = await readIndex(sql, collectionId, index);
+  const [rules, now] = [rulesOf(field), Date.now()];
+  const { movingKeys } = rules;
+  if (movingKeys) return rekeyed(list, movingKeys.prefix, (key) => movingKeys.asOf(key, now));
+  const resorted = rules.resorting?.(field, deviceLocale());
+  if (!resorted) return list;
+  const place = { collectionId, index, part: `sorted among ${field.options.join('\n')}` };
+  return (
+    recall(place) ?? remember(place, rekeyed(list, '', resorted), list.rows.length * BYTES_PER_ROW)
+  );
 }
 
 const indexOf = ({ id, field }: SortLevel, { ignoresArticles }: Order) =>
@@ -48,38 +69,18 @@ async function readValueGroups(
   sql: Sql,
   level: SortLevel,
   list: KeyList,
-  order: AskedOrder,
+  { ignoresArticles, isBroad = false }: Pick<AskedOrder, 'ignoresArticles' | 'isBroad'>,
 ): Promise<Group[]> {
-  const { field } = level;
-  const { keys, rows } = list;
-  const { ignoresArticles, isBroad = false } = order;
-  const [starts, locale, isTick] = [startsOf(list), deviceLocale(), isYesOrNo(level)];
-  const { edges, labels } = bandsOf(level, list, { locale, isBroad });
-  const isByValue = field && labels.includes(undefined);
-  const values = isByValue
-    ? await readValues(
-        sql,
-        field,
-        labels.map((_, at) => rows[starts[edges[at]!]!]!),
-      )
-    : [];
-  return labels.map((named, at) => {
-    const from = edges[at]!;
-    const below = edges[at + 1]!;
-    const label = named ?? displayValue(field!, values[at], locale);
-    return {
-      label,
-      start: 0,
-      count: starts[below]! - starts[from]!,
-      isOneValue: named === undefined || isTick,
-      isEmpties: false,
-      filter: {
-        kind: 'groups',
-        groups: [{ label, from: keys[from]!, to: keys[below - 1]! }],
-        ignoresArticles,
-      },
-    };
-  });
+  const [{ field }, locale] = [level, deviceLocale()];
+  const bands = bandsOf(rulingField(level), list, { locale, isBroad });
+  const { grouping, spans } = bands;
+  let shown: string[] = [];
+  if (field && spans.some(([from]) => grouping.label?.(list.keys[from]!) === undefined)) {
+    const firstRows = spans.map(([from]) => list.rows[startsOf(list)[from]!]!);
+    const values = await readValues(sql, field, firstRows);
+    shown = values.map((value) => displayValue(field, value, locale));
+  }
+  return groupsOfBands(bands, list, shown, ignoresArticles);
 }
 
 export async function readGroups(
@@ -96,6 +97,7 @@ export async function readGroups(
     count: total - holders,
     isOneValue: true,
     isEmpties: !isYesOrNo(level),
+    hasValues: false,
     filter: isYesOrNo(level)
       ? { kind: 'checkbox', ticked: false }
       : { kind: 'presence', hasValue: false },
@@ -126,28 +128,42 @@ async function readRanked(
 
 /** Its stored rows are already in its order. */
 const isAsStored = (level: SortLevel) =>
-  level.direction === 'asc' && !emptiesLead(level) && !followsClock(level);
+  level.direction === 'asc' &&
+  !emptiesLead(level) &&
+  !followsClock(level) &&
+  !level.field?.sortsAlphabetically;
 
+/** All that the sort may read. Of a last level that is stored in order, its rows are enough. */
+function partsFor(levels: SortLevel[], order: Order): Wanted[] {
+  const lists = levels.map((level) => listOf(indexOf(level, order)));
+  if (!isAsStored(levels.at(-1)!)) return [EXTENT, ...lists, rowsOf(MEMBER_INDEX)];
+  if (levels.length > 1) lists.push(rowsOf(lists.pop()!.index));
+  return [EXTENT, MEMBER_RUNS, ...lists];
+}
+
+/** `alsoWanted` is read in the same trip. */
 export async function readOrder(
   sql: Sql,
   { collection: { id }, fields }: Template,
   order: AskedOrder,
+  alsoWanted: Wanted[] = [],
 ): Promise<Ordered> {
   const levels = sortLevels(fields, order.sort);
   const question = JSON.stringify([levels, order.isGrouped, order.isBroad, order.ignoresArticles]);
-  const known = recall<Ordered & { question: string }>(id, LATEST_ORDER);
-  if (known?.question === question) return known;
+  const latest = { collectionId: id, part: 'latest order' };
+  const known = recall<Ordered & { question: string }>(latest);
+  const isKnown = known?.question === question;
+  await readParts(sql, id, isKnown ? alsoWanted : [...partsFor(levels, order), ...alsoWanted]);
+  if (isKnown) return known;
 
   const [total, lastSeq] = await readExtent(sql, id);
   const first = await readRanked(sql, id, levels[0], order);
+  const isTieless = first.list.keys.length === total;
   // From the last level to the first, each keeping the order of its ties.
-  const waiting = first.list.keys.length === total ? levels.slice(0, 1) : [...levels];
-  const startsSorted = isAsStored(waiting[waiting.length - 1]!);
-  const start = await readIndexRows(
-    sql,
-    id,
-    startsSorted ? indexOf(waiting.pop()!, order) : MEMBER_INDEX,
-  );
+  const waiting = isTieless ? levels.slice(0, 1) : [...levels];
+  const startsSorted = isAsStored(waiting.at(-1)!);
+  const startIndex = startsSorted ? indexOf(waiting.pop()!, order) : MEMBER_INDEX;
+  const start = isTieless ? first.list.rows : await readIndexRows(sql, id, startIndex);
   let seqs: Int32Array =
     start.length === total
       ? new Int32Array(start)
@@ -164,6 +180,6 @@ export async function readOrder(
     lastSeq,
     groups: await readGroups(sql, levels[0], first.list, total, order),
   };
-  if (!levels.some(followsClock)) remember(id, LATEST_ORDER, { ...ordered, question }, total);
+  if (!levels.some(followsClock)) remember(latest, { ...ordered, question }, seqs.byteLength);
   return ordered;
 }

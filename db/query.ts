@@ -1,13 +1,24 @@
 // Combines sort, search and filters into a list of row numbers, with its groups.
-import type { Amounts } from '@/catalog/totals/amounts';
-import { activeFilters, type Filters } from '@/catalog/finding/filters';
-import type { Group } from '@/catalog/order/groups';
+import {
+  DOUBLES,
+  NOT_OWNED,
+  fieldFilters,
+  marksOwned,
+  type Filters,
+} from '@/catalog/finding/filters';
+import { orderIndex } from '@/catalog/index/entries';
 import { Sieve } from '@/catalog/index/sieve';
-import type { Template } from '@/catalog/types';
+import type { Group } from '@/catalog/order/groups';
+import { rulingField, sortLevels } from '@/catalog/order/sorting';
+import type { Amounts } from '@/catalog/totals/amounts';
+import type { FieldDef, Template } from '@/catalog/types';
 
-import { readWorth } from './amounts';
+import { readAmounts, readWorth } from './amounts';
 import type { Sql } from './connection';
-import { applyFilter, applySearch, termsFor } from './matches';
+import { EVERYTHING, recall, remember } from './index/cache';
+import { readDoubles, readOwnedElsewhere } from './index/figures';
+import { listOf, type Wanted } from './index/read';
+import { applyFieldFilter, applySearch, searchedIndexes, termsFor } from './matches';
 import { readOrder, type AskedOrder } from './order';
 
 export interface ItemQuery {
@@ -17,6 +28,8 @@ export interface ItemQuery {
   filters: Filters;
   /** Keeps to these rows, such as a selection. */
   among?: number[];
+  /** Leaves these rows out. */
+  except?: number[];
 }
 
 export interface QueryResult {
@@ -24,8 +37,12 @@ export interface QueryResult {
   seqs: Int32Array;
   /** In order, and none without items. With groups off there is at most the one of the empties. */
   groups: Group[];
-  /** What the headings add up. Null with groups off, or when no item has an amount. */
+  /** What the headings add up: the sorted money, or else Value or Paid. Null with groups off. */
   worth: Amounts | null;
+  /** By row number, 1 where the figure is owned. Null but in a wishlist or a checklist. */
+  owned: Uint8Array | null;
+  /** The typed words that were left out, because no item has them all. */
+  setAside: string[];
   /** Items in the collection, whatever the search and filters. */
   total: number;
   /** Matches of the search that the filters hide. */
@@ -44,24 +61,62 @@ function regrouped(groups: Group[], starts: number[], count: number): Group[] {
   return kept;
 }
 
+interface Owned {
+  rows: number[];
+  marks: Uint8Array;
+}
+
+async function readOwned(sql: Sql, template: Template, lastSeq: number): Promise<Owned | null> {
+  if (!marksOwned(template.collection)) return null;
+  const place = { collectionId: template.collection.id, index: EVERYTHING, part: 'owned' };
+  const known = recall<Owned>(place);
+  if (known) return known;
+  const [rows, marks] = [await readOwnedElsewhere(sql, template), new Uint8Array(lastSeq + 1)];
+  for (const row of rows) marks[row] = 1;
+  return remember(place, { rows, marks }, lastSeq + rows.length * 8);
+}
+
+function sortedMoney({ template, order }: ItemQuery): FieldDef | undefined {
+  const field = rulingField(sortLevels(template.fields, order.sort)[0]);
+  return field?.isMoney ? field : undefined;
+}
+
+function readHeadingAmounts(sql: Sql, query: ItemQuery, lastSeq: number): Promise<Amounts | null> {
+  const [{ fields }, money] = [query.template, sortedMoney(query)];
+  return money ? readAmounts(sql, fields, money, lastSeq) : readWorth(sql, fields, lastSeq);
+}
+
+const ADDED_UP = ['value', 'paid', 'quantity'];
+
+/** What the query is likely to read besides its order, so that one trip fetches it all. */
+function partsFor({ template: { fields }, order, search, filters }: ItemQuery): Wanted[] {
+  const keyed = fields.filter(
+    ({ id, role }) =>
+      (filters[id] && filters[id].kind !== 'text') || (order.isGrouped && ADDED_UP.includes(role!)),
+  );
+  const searched = search.trim() ? searchedIndexes(fields) : [];
+  return [...keyed.map(({ id }) => orderIndex(id)), ...searched].map(listOf);
+}
+
 export async function runQuery(sql: Sql, query: ItemQuery): Promise<QueryResult> {
-  const { template, order, among } = query;
+  const { template, order, filters, among, except } = query;
   const { fields } = template;
   const terms = termsFor(query.search, fields);
-  const { seqs: all, lastSeq, groups } = await readOrder(sql, template, order);
-  const worth = order.isGrouped ? await readWorth(sql, fields, lastSeq) : null;
+  const { seqs: all, lastSeq, groups } = await readOrder(sql, template, order, partsFor(query));
+  const worth = order.isGrouped ? await readHeadingAmounts(sql, query, lastSeq) : null;
+  const owned = await readOwned(sql, template, lastSeq);
 
   const sieve = new Sieve(lastSeq, all.length);
   await applySearch(sql, template, terms, sieve);
   const found = sieve.remaining;
-  for (const active of activeFilters(query.filters, fields))
-    await applyFilter(sql, active, order, sieve);
+  for (const active of fieldFilters(filters, fields)) await applyFieldFilter(sql, active, sieve);
+  if (filters[DOUBLES]) sieve.keep(await readDoubles(sql, template));
+  if (filters[NOT_OWNED] && owned) sieve.exclude(owned.rows);
   const hiddenByFilters = terms.length ? found - sieve.remaining : 0;
-  if (among) {
-    const wanted = new Set(among);
-    sieve.admitRows(all.filter((seq) => wanted.has(seq)));
-    sieve.finish();
-  }
+  // Given rows may have left the collection since.
+  const members = (seqs: number[], wanted = new Set(seqs)) => all.filter((seq) => wanted.has(seq));
+  if (among) sieve.keep(members(among));
+  if (except) sieve.exclude(members(except));
   const { rows: seqs, edges } = sieve.sift(
     all,
     groups.map(({ start }) => start),
@@ -70,6 +125,8 @@ export async function runQuery(sql: Sql, query: ItemQuery): Promise<QueryResult>
     seqs,
     groups: seqs === all ? groups : regrouped(groups, edges, seqs.length),
     worth,
+    owned: owned?.marks ?? null,
+    setAside: [],
     total: all.length,
     hiddenByFilters,
     lastSeq,

@@ -1,10 +1,16 @@
-import type { View } from '@/catalog/order/views';
+import { mapValues } from 'es-toolkit';
+
+import { DEFAULT_VIEW, type View } from '@/catalog/order/views';
 
 import type { Sql } from './connection';
 
 /** By collection id. A collection that was never sorted has none. */
-export function readViews(sql: Sql): Promise<Record<string, View>> {
-  return sql.json('SELECT json_group_object(collectionId, json(body)) FROM views');
+export async function readViews(sql: Sql): Promise<Record<string, View>> {
+  const stored = await sql.json<Record<string, Partial<View>>>(
+    'SELECT json_group_object(collectionId, json(body)) FROM views',
+  );
+  // An earlier release stored fewer choices.
+  return mapValues(stored, (view) => ({ ...DEFAULT_VIEW, ...view }));
 }
 
 /** Does nothing once the collection has gone. */

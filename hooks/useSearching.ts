@@ -12,8 +12,9 @@ import {
   searchEverywhere,
   type CollectionMatches,
 } from '@/services/finding/searching';
+import { editField } from '@/services/templateChanges';
 
-import { reportError } from './queryClient';
+import { reportError, useWrite } from './queryClient';
 
 /** A change of fields is a write, which refreshes every query of items. */
 const idsOf = (templates: Template[]) => templates.map(({ collection }) => collection.id);
@@ -47,13 +48,20 @@ export function useNearSpelling(templates: Template[], search: string): string |
   return data ?? null;
 }
 
-export function useRepeatingValues(template: Template, field: FieldDef, order: Order): Group[] {
+export function useRepeatingValues(template: Template, field: FieldDef, _order?: Order): Group[] {
   const { data } = useQuery({
-    queryKey: ['items', 'values', field, order.ignoresArticles],
-    queryFn: () => repeatingValues(template, field, order),
+    queryKey: ['items', 'values', field],
+    queryFn: () => repeatingValues(template, field),
     structuralSharing: false,
   });
   return data ?? [];
+}
+
+/** Switches a choices field between A to Z and the order of its options. */
+export function useSortAlphabetically(): (field: FieldDef, isOn: boolean) => Promise<void> {
+  const edit = useWrite(editField);
+  return (field, sortsAlphabetically) =>
+    edit(field, { spec: { ...field, sortsAlphabetically }, renames: new Map() });
 }
 
 /** Call it when a search box gains the focus. */

@@ -9,6 +9,7 @@ const MONTHS =
 function initialOf(text, { ignoresArticles, field }) {
   const named = ignoresArticles && field.type === 'text' ? text.replace(/^(the|an?) /i, '') : text;
   const [initial] = named.normalize('NFD').match(/[\p{L}\p{N}]/u);
+  if (/\p{Script=Han}/u.test(initial)) return '漢';
   return /\d/.test(initial) ? '#' : initial.toUpperCase();
 }
 

@@ -11,7 +11,11 @@ export const checkbox: RulesOf<'checkbox'> = {
   isValue: (value) => typeof value === 'boolean',
   isEmpty: (ticked) => !ticked,
   sortKey: () => 1,
-  grouping: (_, { name }) => ({ label: () => `${name}: yes` }),
+  grouping: (_, { name }) => ({
+    label: () => `${name}: yes`,
+    isByValue: true,
+    filter: () => ({ kind: 'checkbox', ticked: true }),
+  }),
   directions: () => ['Unticked first', 'Ticked first'],
   display: () => 'Yes',
   exportText: () => 'Yes',

@@ -1,15 +1,71 @@
-import { rangeRight, union } from 'es-toolkit';
+import { rangeRight, sortBy, union } from 'es-toolkit';
 
 import type { TintName } from '@/constants/tints';
 
+import { textKey } from '../order/textKeys';
 import { nameKey } from '../template/naming';
-import type { FieldDef } from '../types';
-import { byValue } from './groupings';
-import { type Parsed, isStrings, joined, same, type RulesOf } from './rules';
+import type { FieldDef, Locale } from '../types';
+import {
+  alphabetical,
+  isStrings,
+  joined,
+  same,
+  type Grouping,
+  type Parsed,
+  type RulesOf,
+  type SortKey,
+  type Spread,
+} from './rules';
+
+const FIRST_MARK = 0x100;
+/** Above the marks of any field, so that no key is mistaken for one in the other order. */
+const FIRST_ALPHABETICAL_MARK = 0x4000;
 
 /** One character per option, ordered as the template orders them. */
 export function optionMark(option: string, field: FieldDef): string {
-  return String.fromCharCode(0x100 + field.options.indexOf(option));
+  return String.fromCharCode(FIRST_MARK + field.options.indexOf(option));
+}
+
+function fromAToZ(options: string[], locale: Locale): string[] {
+  const keyed = options.map((option) => ({ option, key: textKey(option, locale) }));
+  return sortBy(keyed, ['key']).map(({ option }) => option);
+}
+
+const optionsMarked = (key: SortKey, options: string[], firstMark: number) =>
+  Array.from(String(key), (mark) => options[mark.charCodeAt(0) - firstMark]!);
+
+/** Keys are stored in the template's order, so that a new option or this switch rewrites no item. */
+function resorting(field: FieldDef, locale: Locale): ((key: string) => string) | undefined {
+  if (!field.sortsAlphabetically) return undefined;
+  const sorted = fromAToZ(field.options, locale);
+  return (key) =>
+    optionsMarked(key, field.options, FIRST_MARK)
+      .map((option) => String.fromCharCode(FIRST_ALPHABETICAL_MARK + sorted.indexOf(option)))
+      .sort()
+      .join('');
+}
+
+function byOptions({ keys, locale }: Spread, field: FieldDef): Grouping {
+  const [options, firstMark] = field.sortsAlphabetically
+    ? [fromAToZ(field.options, locale), FIRST_ALPHABETICAL_MARK]
+    : [field.options, FIRST_MARK];
+  const isExact = !field.chooseOne || keys.some((key) => String(key).length > 1);
+  return {
+    isByValue: true,
+    label: (key) => optionsMarked(key, options, firstMark).join(', '),
+    filter: (key) => ({
+      kind: 'choices',
+      options: optionsMarked(key, options, firstMark),
+      ...(isExact && { isExact }),
+    }),
+  };
+}
+
+function directions({ options, sortsAlphabetically }: FieldDef): [string, string] {
+  if (sortsAlphabetically) return alphabetical();
+  return options.length > 1
+    ? [`${options[0]} first`, `${options[options.length - 1]} first`]
+    : ['In option order', 'In reverse order'];
 }
 
 export function colorOfOption(option: string, field: FieldDef): TintName | null {
@@ -66,11 +122,9 @@ export const choices: RulesOf<'choices'> = {
       .map((option) => optionMark(option, field))
       .sort()
       .join(''),
-  grouping: byValue,
-  directions: ({ options }) =>
-    options.length > 1
-      ? [`${options[0]} first`, `${options[options.length - 1]} first`]
-      : ['In option order', 'In reverse order'],
+  resorting,
+  grouping: byOptions,
+  directions,
   searchText: (value) => value.join(' '),
   display: (value) => value.join(', '),
   exportText: joined,

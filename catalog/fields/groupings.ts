@@ -1,8 +1,10 @@
 // The ways of dividing a sorted list under headings, from which each type chooses.
-import { memoize } from 'es-toolkit';
+import dayjs from 'dayjs';
+import { isEqual, memoize } from 'es-toolkit';
 
+import { initialOf, orderKey } from '../order/textKeys';
 import { decimalsOf, editableNumber, plainNumber, showAmount } from '../values/numbers';
-import type { FieldDef } from '../types';
+import type { FieldDef, Locale } from '../types';
 import type { Grouping, SortKey, Spread } from './rules';
 
 const MOST_VALUE_GROUPS = 5_000;
@@ -10,42 +12,80 @@ const MOST_MONTHS = 36;
 /** How many bands most of a field's numbers should fall into. */
 const BANDS = 12;
 
-export const byValue = (): Grouping => ({});
-
-function initialOf(key: SortKey): string {
-  return (key as string) < 'a' ? '#' : String.fromCodePoint((key as string).codePointAt(0)!);
-}
-
-export const byLetter = (): Grouping => ({
-  bandOf: initialOf,
-  label: (key) => initialOf(key).toUpperCase(),
+export const byText = (): Grouping => ({
+  filter: (_key, label) => ({ kind: 'values', values: [label] }),
 });
 
-/** Titles go by letter, and other text by value where it repeats. */
-export function byValueOrLetter({ keys, holders }: Spread, { role }: FieldDef): Grouping {
-  const repeats = role === 'series' || keys.length <= Math.max(BANDS, holders / 2);
-  return repeats && role !== 'title' && keys.length <= MOST_VALUE_GROUPS ? byValue() : byLetter();
+export function byLetter({ locale }: Pick<Spread, 'locale'>): Grouping {
+  const letterOf = (key: SortKey) => initialOf(key as string, locale);
+  return {
+    bandOf: letterOf,
+    label: letterOf,
+    renamed: (letter) => letterOf(orderKey(letter, locale)),
+  };
 }
 
+/** Titles go by letter, and other text by value where it repeats. */
+export function byValueOrLetter(spread: Spread, { role }: FieldDef): Grouping {
+  const { keys, holders, isByLetter } = spread;
+  const repeats = role === 'series' || keys.length <= Math.max(BANDS, holders / 2);
+  const isByValue = repeats && !isByLetter && role !== 'title' && keys.length <= MOST_VALUE_GROUPS;
+  return isByValue ? byText() : byLetter(spread);
+}
+
+export function byNumber(show: (value: number) => string): Grouping {
+  return {
+    isByValue: true,
+    label: (key) => show(Number(key)),
+    filter: (key) => ({ kind: 'numberRange', from: Number(key), to: Number(key) }),
+  };
+}
+
+// The bands are Gregorian months, whichever calendar the locale prefers.
 const monthFormat = memoize(
   (tag: string) =>
-    new Intl.DateTimeFormat(tag, { month: 'long', year: 'numeric', timeZone: 'UTC' }),
+    new Intl.DateTimeFormat(tag, {
+      month: 'long',
+      year: 'numeric',
+      calendar: 'gregory',
+      timeZone: 'UTC',
+    }),
 );
+
+/** A period is YYYY or YYYY-MM. */
+function showPeriod(period: string, { tag }: Locale): string {
+  return period.length > 4 ? monthFormat(tag).format(new Date(`${period}-15T12:00:00Z`)) : period;
+}
+
+function daysOf(period: string): { from: string; to: string } {
+  if (period.length === 4) return { from: `${period}-01-01`, to: `${period}-12-31` };
+  return { from: `${period}-01`, to: `${period}-${dayjs(`${period}-15`).daysInMonth()}` };
+}
+
+/** The name of the year or month that these days are, if they are one. */
+export function periodSpanning(
+  { from = '', to }: { from?: string; to?: string },
+  locale: Locale,
+): string | undefined {
+  const period = [from.slice(0, 4), from.slice(0, 7)].find((one) =>
+    isEqual(daysOf(one), { from, to }),
+  );
+  return period && showPeriod(period, locale);
+}
 
 /** By month, or by year once there would be too many. `dateOf` starts with YYYY-MM. */
 export function byPeriod(
   { keys, locale, isBroad }: Spread,
   dateOf: (key: SortKey) => string,
 ): Grouping {
-  const yearOf = (key: SortKey) => dateOf(key).slice(0, 4);
-  const monthOf = (key: SortKey) => dateOf(key).slice(0, 7);
-  const monthCount = (key: SortKey) => Number(yearOf(key)) * 12 + Number(monthOf(key).slice(5));
-  if (isBroad || monthCount(keys[keys.length - 1]!) - monthCount(keys[0]!) >= MOST_MONTHS) {
-    return { bandOf: yearOf, label: yearOf };
-  }
+  const monthCount = (key: SortKey) =>
+    Number(dateOf(key).slice(0, 4)) * 12 + Number(dateOf(key).slice(5, 7));
+  const isByYear = isBroad || monthCount(keys.at(-1)!) - monthCount(keys[0]!) >= MOST_MONTHS;
+  const periodOf = (key: SortKey) => dateOf(key).slice(0, isByYear ? 4 : 7);
   return {
-    bandOf: monthOf,
-    label: (key) => monthFormat(locale.tag).format(new Date(`${monthOf(key)}-15T12:00:00Z`)),
+    bandOf: periodOf,
+    label: (key) => showPeriod(periodOf(key), locale),
+    filter: (key) => ({ kind: 'dateRange', ...daysOf(periodOf(key)) }),
   };
 }
 
@@ -57,9 +97,17 @@ function roundAmountsAround(amount: number): [number, number] {
   return [Number(`${steps[above - 1]}e${power}`), Number(`${steps[above]}e${power}`)];
 }
 
+/** A bare number beside a count says nothing. Money has its sign, and the sum that names it. */
+function headingOf(numbers: string[], { role, name, isMoney }: FieldDef): string {
+  if (role === 'boxNumber') return numbers.map((number) => `#${number}`).join(' – ');
+  const range = numbers.join(' – ');
+  return isMoney ? range : `${role === 'quantity' ? 'Qty' : name} ${range}`;
+}
+
 /** Prices spread by factors, so their bands widen. Other numbers get bands of one width. */
 export function inRoundBands({ keys, locale }: Spread, field: FieldDef): Grouping {
-  if (!field.isMoney && keys.length <= BANDS) return byValue();
+  if (!field.isMoney && keys.length <= BANDS)
+    return byNumber((value) => headingOf([editableNumber(value, 0, locale)], field));
   const decimals = Math.max(field.decimals, decimalsOf(field.step), decimalsOf(field.min));
   const scale = 10 ** decimals;
   const inUnits = (key: SortKey | undefined) => Math.round(Number(key) * scale);
@@ -86,7 +134,12 @@ export function inRoundBands({ keys, locale }: Spread, field: FieldDef): Groupin
     label(key) {
       const [from, below] = bandAround(key);
       if (from === -Infinity) return 'Below 0';
-      return below - from === 1 ? show(from) : `${show(from)} – ${show(below - 1)}`;
+      return headingOf((below - from === 1 ? [from] : [from, below - 1]).map(show), field);
+    },
+    filter(key) {
+      const [from, below] = bandAround(key);
+      const to = (below - 1) / scale;
+      return { kind: 'numberRange', ...(from > -Infinity && { from: from / scale }), to };
     },
   };
 }

@@ -1,7 +1,7 @@
 import { LIMITS } from '@/constants/limits';
 import { cleanText } from '@/utils/words';
 
-import { naturalKey } from '../finding/folding';
+import { orderKey } from '../order/textKeys';
 import { byLetter } from './groupings';
 import { EXPORT_LOCALE, alphabetical, isStrings, joined, type RulesOf } from './rules';
 import { lengthError } from './typedText';
@@ -25,7 +25,7 @@ export const list: RulesOf<'list'> = {
   },
   isValue: isStrings,
   isEmpty: (rows) => !rows.some(cleanText),
-  sortKey: (rows) => naturalKey(rows.find(cleanText) ?? ''),
+  sortKey: (rows, _field, locale) => orderKey(rows.find(cleanText) ?? '', locale),
   grouping: byLetter,
   directions: alphabetical,
   searchText: (rows) => rows.join(' '),

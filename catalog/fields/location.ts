@@ -2,13 +2,16 @@ import { LIMITS } from '@/constants/limits';
 import { cleanText } from '@/utils/words';
 
 import { isOnEarth, readCoordinates, showCoordinates } from '../values/coordinates';
-import { naturalKey } from '../finding/folding';
-import type { Place } from '../types';
+import { textKey } from '../order/textKeys';
+import type { Locale, Place } from '../types';
 import { byValueOrLetter } from './groupings';
 import { EXPORT_LOCALE, EMPTY, isNumber, isString, type RulesOf, type SortKey } from './rules';
 import { lengthError } from './typedText';
 
-const isUnlabelled = (key: SortKey) => String(key).startsWith('b');
+const UNLABELLED = 'Without a label';
+
+const keyOfLabel = (label: string, locale: Locale) => `a${textKey(label, locale)}`;
+const isLabelled = (key: SortKey) => String(key).startsWith('a');
 
 export const location: RulesOf<'location'> = {
   label: 'Location',
@@ -30,14 +33,17 @@ export const location: RulesOf<'location'> = {
     const { lat, lng, label } = (value ?? {}) as Partial<Place>;
     return isNumber(lat) && isNumber(lng) && isString(label) && isOnEarth({ lat, lng });
   },
-  sortKey: ({ lat, label }) =>
-    label ? `a${naturalKey(label)}` : `b${(90 - lat).toFixed(12).padStart(16, '0')}`,
+  sortKey: ({ lat, label }, _field, locale) =>
+    label ? keyOfLabel(label, locale) : `b${(90 - lat).toFixed(12).padStart(16, '0')}`,
+  keyOfText: keyOfLabel,
   grouping(spread, field) {
-    const byLabel = byValueOrLetter(spread, field);
-    const labelOf = (key: SortKey) => String(key).slice(1);
+    const { bandOf, label, filter, renamed } = byValueOrLetter(spread, field);
+    const inner = (key: SortKey) => String(key).slice(1);
     return {
-      bandOf: (key) => (isUnlabelled(key) ? '' : `=${byLabel.bandOf?.(labelOf(key)) ?? key}`),
-      label: (key) => (isUnlabelled(key) ? 'Without a label' : byLabel.label?.(labelOf(key))),
+      bandOf: (key) => (isLabelled(key) ? (bandOf?.(inner(key)) ?? key) : UNLABELLED),
+      renamed: (name) => (name === UNLABELLED ? name : renamed!(name)),
+      label: (key) => (isLabelled(key) ? label?.(inner(key)) : UNLABELLED),
+      filter: (key, shown) => (isLabelled(key) ? filter?.(inner(key), shown) : undefined),
     };
   },
   directions: () => ['Label A to Z', 'Label Z to A'],

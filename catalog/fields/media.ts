@@ -3,7 +3,6 @@ import { LIMITS } from '@/constants/limits';
 import { counted } from '@/utils/words';
 
 import type { MediaKind } from '../types';
-import { byValue } from './groupings';
 import { isStrings, joined, same, type FieldRules, type IconName } from './rules';
 
 export const MEDIA_FIELD_IS_FULL = `A field holds up to ${LIMITS.mediaPerField} files.`;
@@ -27,7 +26,7 @@ function mediaRules(
     isValue: isStrings,
     isEmpty: (ids) => !ids.length,
     sortKey: (ids) => ids.length,
-    grouping: byValue,
+    grouping: () => ({ label: (count) => counted(Number(count), ...noun), isByValue: true }),
     directions: () => ['Fewest first', 'Most first'],
     display: (ids) => counted(ids.length, ...noun),
     exportText: (ids, _field, fileNameOf) => joined(ids.map(fileNameOf)),

@@ -1,6 +1,6 @@
 import { LIMITS } from '@/constants/limits';
 
-import { naturalKey } from '../finding/folding';
+import { orderKey } from '../order/textKeys';
 import { byLetter } from './groupings';
 import type { RulesOf } from './rules';
 import { typedText } from './typedText';
@@ -12,7 +12,7 @@ export const notes: RulesOf<'notes'> = {
   ...typedText(undefined, LIMITS.notesLength),
   label: 'Notes',
   icon: 'document-text',
-  sortKey: (value) => naturalKey(value.slice(0, SORTED_LENGTH)),
+  sortKey: (value, _field, locale) => orderKey(value.slice(0, SORTED_LENGTH), locale),
   grouping: byLetter,
   singleLine: false,
 };

@@ -1,6 +1,6 @@
 import { counted } from '@/utils/words';
 
-import { byValue } from './groupings';
+import { byNumber } from './groupings';
 import { EMPTY, byAmount, isNumber, same, type RulesOf } from './rules';
 
 export const MAX_STARS = 5;
@@ -16,7 +16,7 @@ export const rating: RulesOf<'rating'> = {
     isNumber(value) && Number.isInteger(value) && value >= 0 && value <= MAX_STARS,
   sortKey: same,
   startsHighest: true,
-  grouping: byValue,
+  grouping: () => byNumber((stars) => counted(stars, 'star')),
   directions: byAmount,
   display: (value) => counted(value, 'star'),
   exportText: (value) => String(value),

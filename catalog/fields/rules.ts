@@ -1,6 +1,7 @@
 // The contract that each of the 20 field types fulfils.
 import type Ionicons from '@expo/vector-icons/Ionicons';
 
+import type { Filter } from '../finding/filters';
 import type { FieldDef, FieldType, InputByType, Locale, MediaKind, ValueByType } from '../types';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
@@ -21,13 +22,21 @@ export interface Spread {
   locale: Locale;
   /** Asks for the widest groups, such as years for dates. */
   isBroad: boolean;
+  /** Asks for text by letter, however few its values are. */
+  isByLetter?: boolean;
 }
 
 export interface Grouping {
-  /** The same for the neighbouring keys that make one group. Absent: each key is a group. */
+  /** A lasting name for the neighbouring keys that make one group. Absent: each key is a group. */
   bandOf?(key: SortKey): SortKey;
+  /** What a band that was named in another language is called in this one. */
+  renamed?(name: string): string;
   /** Given a group's lowest key. Without an answer, the heading is that key's value as displayed. */
   label?(key: SortKey): string | undefined;
+  /** Each label is one value, although it was told from the key. */
+  isByValue?: boolean;
+  /** For all that the key's group could ever hold. Without an answer, its band's name serves. */
+  filter?(key: SortKey, label: string): Filter | undefined;
 }
 
 export interface FieldRules<V, I> {
@@ -51,7 +60,11 @@ export interface FieldRules<V, I> {
   /** Fits a stored value to the field's changed settings. */
   conform?(value: V, field: FieldDef, renames: Renames): V | undefined;
 
-  sortKey(value: V, field: FieldDef): SortKey;
+  sortKey(value: V, field: FieldDef, locale: Locale): SortKey;
+  /** The key of the value that is displayed as this text, where the value is more than its text. */
+  keyOfText?(text: string, locale: Locale): SortKey;
+  /** Where a setting of the field changes its order: what each stored key then sorts as. */
+  resorting?(field: FieldDef, locale: Locale): ((key: string) => string) | undefined;
   /** For values that change with the clock: the keys that start with `prefix`, as of now. */
   movingKeys?: { prefix: string; asOf(key: string, now: number): string };
   /** Its text may start with The, A or An, which a sort can ignore. */

@@ -2,7 +2,7 @@
 import { LIMITS } from '@/constants/limits';
 import { characterCount, cleanText, thousands } from '@/utils/words';
 
-import { naturalKey } from '../finding/folding';
+import { textKey } from '../order/textKeys';
 import { byValueOrLetter } from './groupings';
 import { EMPTY, alphabetical, isString, same, type FieldRules, type Parsed } from './rules';
 
@@ -35,7 +35,7 @@ export function typedText(
     parse,
     isValue: isString,
     isEmpty: (value) => !cleanText(value),
-    sortKey: naturalKey,
+    sortKey: (value, _field, locale) => textKey(value, locale),
     grouping: byValueOrLetter,
     directions: alphabetical,
     searchText: same,

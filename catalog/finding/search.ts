@@ -78,3 +78,8 @@ export function phraseTerm(typed: string): TextTerm {
   const words = spokenWords(folded);
   return { text: words.join(''), ...(words.length > 1 && { spaced: words }) };
 }
+
+/** For a search that shows what comes closest. */
+export function describeSetAside(words: string[]): string {
+  return `Nothing has every word. Showing matches without ${words.map((word) => `“${word}”`).join(' and ')}.`;
+}

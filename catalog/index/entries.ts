@@ -3,13 +3,21 @@ import { isEqual } from 'es-toolkit';
 
 import { rulesOf } from '../fields';
 import type { SortKey } from '../fields/rules';
-import { withoutArticle } from '../finding/folding';
+import { LEADS, changesFigureKeys, figureIndex, figureSources } from '../finding/figureIndex';
 import { indexedText, type IndexedText } from '../finding/search';
+import { alphabetOf } from '../order/alphabets';
+import { GAIN, gainReader } from '../order/gain';
 import { DATE_ADDED, LAST_EDITED } from '../order/sorting';
-import type { FieldDef, ItemRecord } from '../types';
+import { textKey } from '../order/textKeys';
+import type { FieldDef, ItemRecord, Locale } from '../types';
 
 /** Raise this with any change to folding, sort keys, words or the derived tables. */
-export const INDEX_VERSION = 3;
+export const INDEX_VERSION = 4;
+
+/** Indexes that were made under another of these must be made again. */
+export function indexVersionFor(locale: Locale): string {
+  return [INDEX_VERSION, locale.decimalMark, alphabetOf(locale).id].join(' ');
+}
 
 export const orderIndex = (sortableId: string): string => `order:${sortableId}`;
 const bareOrderIndex = (fieldId: string) => `bare order:${fieldId}`;
@@ -39,13 +47,13 @@ export function isSearched(field: FieldDef): boolean {
 
 const hasWords = (field: FieldDef) => isSearched(field) || rulesOf(field).filter === 'text';
 
-function sourcesOfField(field: FieldDef): IndexSource[] {
+function sourcesOfField(field: FieldDef, locale: Locale): IndexSource[] {
   const rules = rulesOf(field);
   const valueIn = ({ values }: ItemRecord) => values[field.id];
   const order: IndexSource = {
     name: orderIndex(field.id),
     valueIn,
-    entriesOf: (value) => oneKey(rules.sortKey(value, field)),
+    entriesOf: (value) => oneKey(rules.sortKey(value, field, locale)),
   };
   const words: IndexSource = {
     name: wordIndex(field.id),
@@ -55,7 +63,7 @@ function sourcesOfField(field: FieldDef): IndexSource[] {
   const bareOrder: IndexSource = {
     name: bareOrderIndex(field.id),
     valueIn,
-    entriesOf: (text) => order.entriesOf(withoutArticle(text) as never),
+    entriesOf: (text) => oneKey(textKey(text, locale, true)),
   };
   return [order, ...(rules.hasArticles ? [bareOrder] : []), ...(hasWords(field) ? [words] : [])];
 }
@@ -88,18 +96,45 @@ export function indexesAlike(before: FieldDef, after: FieldDef): boolean {
   );
 }
 
+/** The indexes that draw on several fields, by their roles. */
+function sourcesOfRoles(fields: FieldDef[]): IndexSource[] {
+  const gainIn = gainReader(fields);
+  return [
+    ...figureSources(fields),
+    { name: orderIndex(GAIN), valueIn: ({ values }) => gainIn(values), entriesOf: oneKey },
+  ];
+}
+
+const partInGain = ({ role }: FieldDef) => (role === 'paid' || role === 'value' ? role : null);
+
+/** The indexes that a change of roles alters for items that it leaves as they are. */
+export function outdatedByRoles(before: FieldDef[], after: FieldDef[]): string[] {
+  const changesGain =
+    before !== after &&
+    after.some((field) =>
+      before.some((old) => old.id === field.id && partInGain(old) !== partInGain(field)),
+    );
+  return [
+    ...(changesFigureKeys(before, after) ? LEADS.map(figureIndex) : []),
+    ...(changesGain ? [orderIndex(GAIN)] : []),
+  ];
+}
+
 /** A collection's indexes on either side of a write. One that is alike is the same object in both. */
 export function sourcesAround(
   before: FieldDef[],
   after: FieldDef[],
+  locale: Locale,
 ): { before: IndexSource[]; after: IndexSource[] } {
-  const sourcesAfter = new Map(after.map((field) => [field, sourcesOfField(field)]));
+  const sourcesAfter = new Map(after.map((field) => [field, sourcesOfField(field, locale)]));
   const sourcesBefore = before.flatMap((field) => {
     const twin = after.find((other) => other.id === field.id && indexesAlike(field, other));
-    return twin ? sourcesAfter.get(twin)! : sourcesOfField(field);
+    return twin ? sourcesAfter.get(twin)! : sourcesOfField(field, locale);
   });
+  const ofRoles = sourcesOfRoles(after);
+  const ofRolesBefore = isEqual(before, after) ? ofRoles : sourcesOfRoles(before);
   return {
-    before: [...ITEM_SOURCES, ...sourcesBefore],
-    after: [...ITEM_SOURCES, ...[...sourcesAfter.values()].flat()],
+    before: [...ITEM_SOURCES, ...ofRolesBefore, ...sourcesBefore],
+    after: [...ITEM_SOURCES, ...ofRoles, ...[...sourcesAfter.values()].flat()],
   };
 }

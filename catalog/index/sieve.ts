@@ -63,9 +63,16 @@ export class Sieve {
     this.admitted = 0;
   }
 
+  /** A whole condition, which only the listed rows meet. */
+  keep(rows: ArrayLike<number>): void {
+    this.admitRows(rows);
+    this.finish();
+  }
+
   /** A whole condition, which the listed rows fail. */
-  exclude(rows: number[]): void {
-    for (const row of rows) {
+  exclude(rows: ArrayLike<number>): void {
+    for (let at = 0; at < rows.length; at++) {
+      const row = rows[at]!;
       if (!this.awaits(row)) continue;
       this.marks[row] = RULED_OUT;
       this.remaining--;

@@ -5,7 +5,8 @@ import { rulesOf } from '../fields';
 import { byPeriod } from '../fields/groupings';
 import type { Grouping, SortKey, Spread } from '../fields/rules';
 import type { Filter } from '../finding/filters';
-import type { KeyList } from '../index/keyList';
+import { startsOf, type KeyList, type KeySpan } from '../index/keyList';
+import type { FieldDef, Locale } from '../types';
 import type { Sortable } from './sorting';
 
 export interface Group {
@@ -17,24 +18,23 @@ export interface Group {
   isOneValue: boolean;
   /** Its items have no value to sort by. It is the last group. */
   isEmpties: boolean;
-  /** On the sorted field, this shows the group's items alone. */
+  /** Its items are in the field's index, as the empties and the unticked are not. */
+  hasValues: boolean;
+  /** It holds the exact matches of a search, whatever their values. It is the first group. */
+  isExact?: boolean;
+  /** On the sorted field, this shows the group's items alone, and any that join it later. */
   filter: Filter;
 }
 
 export interface Bands {
-  /** Where each band starts among the keys, and after the last where they end. */
-  edges: number[];
-  /** Undefined where the value itself is the heading. */
-  labels: (string | undefined)[];
+  grouping: Grouping;
+  /** Among the keys, from the lowest up. */
+  spans: KeySpan[];
 }
 
 function localMonth(instant: SortKey): string {
   const date = new Date(instant);
   return `${date.getFullYear()}-${String(date.getMonth() + 1).padStart(2, '0')}`;
-}
-
-function groupingOf({ field }: Sortable, spread: Spread): Grouping {
-  return field ? rulesOf(field).grouping(spread, field) : byPeriod(spread, localMonth);
 }
 
 /** Found by halving, so that few keys are looked at. */
@@ -43,21 +43,65 @@ function endOfBand(keys: SortKey[], from: number, bandOf: (key: SortKey) => Sort
   return firstPast(from + 1, keys.length, (at) => bandOf(keys[at]!) !== band);
 }
 
-/** From the lowest key up. */
+/** Without a field, the keys are instants. */
 export function bandsOf(
-  sortable: Sortable,
+  field: FieldDef | undefined,
   { keys, rows }: KeyList,
-  wishes: Pick<Spread, 'locale' | 'isBroad'>,
+  wishes: Omit<Spread, 'keys' | 'holders'>,
 ): Bands {
-  const bands: Bands = { edges: [0], labels: [] };
-  if (!keys.length) return bands;
-  const { bandOf, label } = groupingOf(sortable, { ...wishes, keys, holders: rows.length });
+  if (!keys.length) return { grouping: {}, spans: [] };
+  const spread = { ...wishes, keys, holders: rows.length };
+  const grouping = field ? rulesOf(field).grouping(spread, field) : byPeriod(spread, localMonth);
+  const spans: KeySpan[] = [];
   for (let from = 0; from < keys.length;) {
-    bands.labels.push(label?.(keys[from]!));
-    from = bandOf ? endOfBand(keys, from, bandOf) : from + 1;
-    bands.edges.push(from);
+    const below = grouping.bandOf ? endOfBand(keys, from, grouping.bandOf) : from + 1;
+    spans.push([from, below]);
+    from = below;
   }
-  return bands;
+  return { grouping, spans };
+}
+
+const bandNameOf = ({ bandOf }: Grouping, key: SortKey) => String(bandOf?.(key) ?? key);
+
+/** The keys that a band's filter asks for. */
+export function spansOfBand(
+  name: string,
+  field: FieldDef,
+  list: KeyList,
+  locale: Locale,
+): KeySpan[] {
+  const { grouping, spans } = bandsOf(field, list, { locale, isBroad: false, isByLetter: true });
+  const wanted = grouping.renamed?.(name) ?? name;
+  return spans.filter(([from]) => bandNameOf(grouping, list.keys[from]!) === wanted);
+}
+
+/** From the lowest key up, and not yet placed. `shown` has the values of the bands without a label. */
+export function groupsOfBands(
+  { grouping, spans }: Bands,
+  list: KeyList,
+  shown: string[],
+  ignoresArticles: boolean,
+): Group[] {
+  const starts = startsOf(list);
+  return spans.map(([from, below], at) => {
+    const key = list.keys[from]!;
+    const named = grouping.label?.(key);
+    const label = named ?? shown[at]!;
+    return {
+      label,
+      start: 0,
+      count: starts[below]! - starts[from]!,
+      isOneValue: named === undefined || Boolean(grouping.isByValue),
+      isEmpties: false,
+      hasValues: true,
+      filter: grouping.filter?.(key, label) ?? {
+        kind: 'band',
+        name: bandNameOf(grouping, key),
+        label,
+        ...(ignoresArticles && { ignoresArticles }),
+      },
+    };
+  });
 }
 
 /** "Gift from", "Where I got it", "Bought" and "#" cannot follow "No". */

@@ -4,13 +4,15 @@ import { uniqBy } from 'es-toolkit';
 import { LIMITS } from '@/constants/limits';
 
 import { showDayOf } from '../values/calendar';
-import { rulesOf } from '../fields';
+import { displayValue, rulesOf } from '../fields';
 import type { IconName } from '../fields/rules';
 import { briefValue } from '../item/items';
 import { fieldWithRole } from '../template/roles';
 import type { Direction, FieldDef, Item, Locale } from '../types';
+import { GAIN, gainField, gainReader } from './gain';
 import type { SortChoice } from './views';
 
+export { GAIN };
 export const DATE_ADDED = 'createdAt';
 export const LAST_EDITED = 'updatedAt';
 
@@ -20,6 +22,8 @@ export interface Sortable {
   icon: IconName;
   directions: [string, string];
   field?: FieldDef;
+  /** For Gain: a field that no item holds, and the fields that it is worked out from. */
+  standIn?: { field: FieldDef; from: FieldDef[] };
 }
 
 export interface SortLevel extends Sortable {
@@ -53,15 +57,29 @@ function sortableOf(field: FieldDef): Sortable {
   };
 }
 
-export function sortablesOf(fields: FieldDef[]): Sortable[] {
-  return [...fields.map(sortableOf), ...DATES];
+function sortablesBeyond(fields: FieldDef[]): Sortable[] {
+  const field = gainField(fields);
+  if (!field) return DATES;
+  const from = fields.filter(({ role }) => role === 'paid' || role === 'value');
+  const { id, name, directions } = sortableOf(field);
+  return [{ id, name, icon: 'trending-up', directions, standIn: { field, from } }, ...DATES];
 }
+
+export function sortablesOf(fields: FieldDef[]): Sortable[] {
+  return [...fields.map(sortableOf), ...sortablesBeyond(fields)];
+}
+
+/** The field whose rules order and group it. The two dates have none. */
+export const rulingField = ({ field, standIn }: Sortable): FieldDef | undefined =>
+  field ?? standIn?.field;
 
 /** The chosen levels that still exist. After a lone one the title breaks ties, then the oldest item. */
 export function sortLevels(fields: FieldDef[], sort: SortChoice[]): [SortLevel, ...SortLevel[]] {
   const levels = uniqBy(sort, ({ id }) => id).flatMap(({ id, direction }) => {
     const field = fields.find((candidate) => candidate.id === id);
-    const sortable = field ? sortableOf(field) : DATES.find((date) => date.id === id);
+    const sortable = field
+      ? sortableOf(field)
+      : sortablesBeyond(fields).find((one) => one.id === id);
     return sortable ? [{ ...sortable, direction }] : [];
   });
   const [first = { ...dateAdded, direction: 'desc' }, ...rest] = levels.slice(0, LIMITS.sortLevels);
@@ -76,10 +94,14 @@ export function directionWords({ directions, direction }: SortLevel): string {
 
 export function sortedValue(level: Sortable, item: Item, locale: Locale): string {
   if (level.field) return briefValue(level.field, item.values, locale);
+  if (level.standIn) {
+    const gain = gainReader(level.standIn.from)(item.values);
+    return `${gain! > 0 ? '+' : ''}${displayValue(level.standIn.field, gain, locale)}`;
+  }
   return showDayOf(level.id === DATE_ADDED ? item.createdAt : item.updatedAt, locale);
 }
 
-/** Money, ratings and the two dates start with the highest or newest. */
+/** Money, Gain, ratings and the two dates start with the highest or newest. */
 function startingDirection({ field }: Sortable): Direction {
   return !field || field.isMoney || rulesOf(field).startsHighest ? 'desc' : 'asc';
 }

@@ -1,64 +1,73 @@
 // What has been read or worked out from the indexes, kept across collections until a write outdates it.
 
-/** Each row costs about 20 bytes with its share of keys and ranks. */
-const MOST_ROWS = 3_000_000;
-/** What is in use stays whatever its size, or each keystroke of a search would read it all again. */
-const IN_USE_MS = 60_000;
+/** The ceiling. A collection of 100,000 items takes about a third of it. */
+export const MOST_BYTES = 96 * 1024 * 1024;
 
-interface Entry {
+export interface Place {
   collectionId: string;
+  /** The index that it comes from. Without one, a change to any of the collection's outdates it. */
+  index?: string;
+  part: string;
+}
+
+interface Entry extends Place {
   value: unknown;
-  rows: number;
-  usedAt: number;
+  bytes: number;
 }
 
 /** Least recently used first. */
 const entries = new Map<string, Entry>();
-let heldRows = 0;
+let heldBytes = 0;
 
-/** Names of what is kept about a whole collection. A change to any of its indexes outdates them. */
-export const LATEST_ORDER = 'latest order';
-export const EXTENT = 'extent';
-export const MEMBERS = 'member runs';
+/** In the place of an index: it draws on other collections, so that any write outdates it. */
+export const EVERYTHING = 'everything';
 
-export const rowsOnly = (index: string): string => `rows of ${index}`;
-
-const keyOf = (collectionId: string, name: string) => `${collectionId} ${name}`;
+const keyOf = ({ collectionId, index = '', part }: Place) => `${collectionId} ${index} ${part}`;
 
 function drop(key: string): void {
-  heldRows -= entries.get(key)?.rows ?? 0;
+  heldBytes -= entries.get(key)?.bytes ?? 0;
   entries.delete(key);
 }
 
-export function recall<T>(collectionId: string, name: string): T | undefined {
-  const key = keyOf(collectionId, name);
+function dropAll(isOutdated: (entry: Entry) => boolean): void {
+  for (const [key, entry] of entries)
+    if (entry.index === EVERYTHING || isOutdated(entry)) drop(key);
+}
+
+export function recall<T>(place: Place): T | undefined {
+  const key = keyOf(place);
   const entry = entries.get(key);
   if (!entry) return undefined;
-  entry.usedAt = performance.now();
   entries.delete(key);
   entries.set(key, entry);
   return entry.value as T;
 }
 
-export function remember(collectionId: string, name: string, value: unknown, rows: number): void {
-  drop(keyOf(collectionId, name));
-  const usedAt = performance.now();
-  for (const [key, oldest] of entries) {
-    if (heldRows + rows <= MOST_ROWS || usedAt - oldest.usedAt < IN_USE_MS) break;
+/** `bytes` is an estimate, with room for the ranks and sums that are worked out from the value. */
+export function remember<T>(place: Place, value: T, bytes: number): T {
+  drop(keyOf(place));
+  if (bytes > MOST_BYTES) return value;
+  for (const key of entries.keys()) {
+    if (heldBytes + bytes <= MOST_BYTES) break;
     drop(key);
   }
-  entries.set(keyOf(collectionId, name), { collectionId, value, rows, usedAt });
-  heldRows += rows;
+  entries.set(keyOf(place), { ...place, value, bytes });
+  heldBytes += bytes;
+  return value;
 }
 
-export function forgetIndex(collectionId: string, name: string): void {
-  for (const outdated of [name, rowsOnly(name), LATEST_ORDER, EXTENT, MEMBERS])
-    drop(keyOf(collectionId, outdated));
+/** After a write to a collection, which changed these of its indexes. */
+export function forgetChanged(collectionId: string, indexes: string[]): void {
+  dropAll(
+    ({ collectionId: holder, index }) =>
+      holder === collectionId && (index ? indexes.includes(index) : indexes.length > 0),
+  );
 }
+
+export const forgetIndex = (collectionId: string, index: string): void =>
+  forgetChanged(collectionId, [index]);
 
 /** Of one collection, or of all when none is given. */
 export function forgetIndexes(collectionId?: string): void {
-  for (const [key, entry] of [...entries]) {
-    if (entry.collectionId === (collectionId ?? entry.collectionId)) drop(key);
-  }
+  dropAll((entry) => entry.collectionId === (collectionId ?? entry.collectionId));
 }

@@ -1,3 +1,6 @@
+// Reads indexes through the cache. All that is asked for at once takes one trip to SQLite.
+import { chunk, isEqual, uniqWith } from 'es-toolkit';
+
 import { MEMBER_INDEX } from '@/catalog/index/entries';
 import type { KeyList } from '@/catalog/index/keyList';
 import { listOfPages, numbersIn } from '@/catalog/index/pages';
@@ -5,85 +8,120 @@ import type { RowRuns } from '@/catalog/index/ranking';
 import type { Join } from '@/catalog/index/wordMatching';
 
 import type { Sql } from '../connection';
-import { EXTENT, MEMBERS, recall, remember, rowsOnly } from './cache';
+import { recall, remember } from './cache';
 import { PAGE_ORDER, phraseId } from './tables';
 
-const INDEX_ID = '(SELECT id FROM indexes WHERE collectionId = ? AND name = ?)';
 const fromPages = (columns: string) =>
-  `FROM (SELECT ${columns} FROM indexPages WHERE indexId = ${INDEX_ID} ORDER BY ${PAGE_ORDER})`;
+  `FROM (SELECT ${columns} FROM indexPages WHERE indexId = asked.indexId ORDER BY ${PAGE_ORDER})`;
 const joined = (column: string) => `coalesce(group_concat("${column}", ''), '')`;
 
-const WHOLE = `SELECT json_group_array(keyCount) || '|' || ${joined('rows')} || '|' || ${joined('sizes')}
-  || '|' || ${joined('keys')} ${fromPages('keyCount, "rows", sizes, keys')}`;
-const ROWS = `SELECT ${joined('rows')} ${fromPages('"rows"')}`;
-
-/** The list is shared, and must not be changed. */
-export async function readIndex(sql: Sql, collectionId: string, name: string): Promise<KeyList> {
-  const known = recall<KeyList>(collectionId, name);
-  if (known) return known;
-  const text = await sql.text(WHOLE, [collectionId, name]);
+function readList(text: string): KeyList {
   // The keys come last, since they may hold the bar themselves.
   const [counts = '', rows = '', sizes = ''] = text.split('|', 3);
   const keys = text.slice(counts.length + rows.length + sizes.length + 3);
-  const list = listOfPages({ keys, sizes, rows }, JSON.parse(counts) as number[]);
-  remember(collectionId, name, list, list.rows.length);
-  return list;
+  return listOfPages({ keys, sizes, rows }, JSON.parse(counts) as number[]);
 }
 
-export async function readIndexes(
+/** What can be read of an index. */
+const PARTS = {
+  list: {
+    select: `SELECT json_group_array(keyCount) || '|' || ${joined('rows')} || '|' || ${joined('sizes')}
+      || '|' || ${joined('keys')} ${fromPages('keyCount, "rows", sizes, keys')}`,
+    read: readList,
+  },
+  rows: { select: `SELECT ${joined('rows')} ${fromPages('"rows"')}`, read: numbersIn },
+  // A page's rows ascend, so it has no gap if it ends where its length says.
+  runs: {
+    select: `SELECT coalesce(group_concat(iif(substr("rows", -length(ending)) = ending, ',-' || first || ',' || rowCount, "rows"), ''), '')
+      ${fromPages(`"rows", rowCount, start ->> 1 AS first, ',' || ((start ->> 1) + rowCount - 1) AS ending`)}`,
+    read: numbersIn,
+  },
+  extent: {
+    select: `SELECT ',' || coalesce(sum(rowCount), 0) || ',' ||
+        coalesce((SELECT seq FROM sqlite_sequence WHERE name = 'items'), 0)
+      FROM indexPages WHERE indexId = asked.indexId`,
+    read: numbersIn,
+  },
+};
+
+export interface Wanted {
+  index: string;
+  part: keyof typeof PARTS;
+}
+
+export const listOf = (index: string): Wanted => ({ index, part: 'list' });
+export const rowsOf = (index: string): Wanted => ({ index, part: 'rows' });
+export const MEMBER_RUNS: Wanted = { index: MEMBER_INDEX, part: 'runs' };
+export const EXTENT: Wanted = { index: MEMBER_INDEX, part: 'extent' };
+
+const CASES = Object.entries(PARTS).map(([part, { select }]) => `WHEN '${part}' THEN (${select})`);
+// No key holds a carriage return.
+const READ_PARTS = `
+  WITH asked AS MATERIALIZED (
+    SELECT key, value ->> 'part' AS part,
+      (SELECT id FROM indexes WHERE collectionId = ? AND name = value ->> 'index') AS indexId
+    FROM json_each(?))
+  SELECT group_concat(key || char(13) || CASE part ${CASES.join(' ')} END, char(13)) FROM asked`;
+
+/** A stored row is about six characters, and in memory a number, a rank and an amount. */
+const BYTES_PER_CHARACTER = 3;
+
+function recallPart(collectionId: string, { index, part }: Wanted): unknown {
+  const list = part === 'rows' ? recall<KeyList>({ collectionId, index, part: 'list' }) : undefined;
+  return list?.rows ?? recall({ collectionId, index, part });
+}
+
+/** Call it ahead with all that a query will need. The answers are shared, and must not be changed. */
+export async function readParts(
   sql: Sql,
   collectionId: string,
-  names: string[],
-): Promise<KeyList[]> {
-  const lists: KeyList[] = [];
-  for (const name of names)
-    lists.push(recall(collectionId, name) ?? (await readIndex(sql, collectionId, name)));
-  return lists;
+  wanted: Wanted[],
+): Promise<unknown[]> {
+  const answers = wanted.map((one) => recallPart(collectionId, one));
+  const missing = uniqWith(
+    wanted.filter((_, at) => !answers[at]),
+    isEqual,
+  );
+  if (!missing.length) return answers;
+  const cell = await sql.text(READ_PARTS, [collectionId, JSON.stringify(missing)]);
+  for (const [key, text = ''] of chunk(cell.split('\r'), 2)) {
+    const one = missing[Number(key)]!;
+    const answer = PARTS[one.part].read(text);
+    remember({ collectionId, ...one }, answer, text.length * BYTES_PER_CHARACTER);
+    wanted.forEach((other, at) => isEqual(one, other) && (answers[at] = answer));
+  }
+  return answers;
+}
+
+async function readPart<T>(sql: Sql, collectionId: string, wanted: Wanted): Promise<T> {
+  return (recallPart(collectionId, wanted) ??
+    (await readParts(sql, collectionId, [wanted]))[0]) as T;
+}
+
+export function readIndex(sql: Sql, collectionId: string, name: string): Promise<KeyList> {
+  return readPart(sql, collectionId, listOf(name));
+}
+
+export function readIndexes(sql: Sql, collectionId: string, names: string[]): Promise<KeyList[]> {
+  return readParts(sql, collectionId, names.map(listOf)) as Promise<KeyList[]>;
 }
 
 /** An index's rows in key order, for when its keys do not matter. */
-export async function readIndexRows(
-  sql: Sql,
-  collectionId: string,
-  name: string,
-): Promise<number[]> {
-  const known =
-    recall<KeyList>(collectionId, name)?.rows ?? recall<number[]>(collectionId, rowsOnly(name));
-  if (known) return known;
-  const rows = numbersIn(await sql.text(ROWS, [collectionId, name]));
-  remember(collectionId, rowsOnly(name), rows, rows.length);
-  return rows;
+export function readIndexRows(sql: Sql, collectionId: string, name: string): Promise<number[]> {
+  return readPart(sql, collectionId, rowsOf(name));
 }
 
-// A page's rows ascend, so it has no gap if it ends where its length says.
-const MEMBER_RUNS = `
-  SELECT coalesce(group_concat(iif(substr("rows", -length(ending)) = ending, ',-' || first || ',' || rowCount, "rows"), ''), '')
-  FROM (SELECT "rows", rowCount, start ->> 1 AS first, ',' || ((start ->> 1) + rowCount - 1) AS ending
-        FROM indexPages WHERE indexId = ${INDEX_ID})`;
-
-/** A collection's rows, in no order. Items are mostly added one after another, so this is short. */
-export async function readMemberRuns(sql: Sql, collectionId: string): Promise<RowRuns> {
-  const known = recall<RowRuns>(collectionId, MEMBERS);
-  if (known) return known;
-  const runs = numbersIn(await sql.text(MEMBER_RUNS, [collectionId, MEMBER_INDEX]));
-  remember(collectionId, MEMBERS, runs, runs.length);
-  return runs;
+/** A collection's rows. Items are mostly added one after another, so this is short. */
+export function readMemberRuns(sql: Sql, collectionId: string): Promise<RowRuns> {
+  return readPart(sql, collectionId, MEMBER_RUNS);
 }
 
 /** How many items a collection has, and a row number that none of them exceeds. */
-export async function readExtent(
+export function readExtent(
   sql: Sql,
   collectionId: string,
 ): Promise<[total: number, lastSeq: number]> {
-  const known = recall<[number, number]>(collectionId, EXTENT);
-  if (known) return known;
-  const extent = await sql.json<[number, number]>(
-    `SELECT json_array(total(rowCount), coalesce((SELECT seq FROM sqlite_sequence WHERE name = 'items'), 0))
-       FROM indexPages WHERE indexId = ${INDEX_ID}`,
-    [collectionId, MEMBER_INDEX],
-  );
-  remember(collectionId, EXTENT, extent, 0);
-  return extent;
+  return readPart(sql, collectionId, EXTENT);
 }
 
 /** The rows whose phrase really has the words of its join side by side. */

@@ -1,14 +1,20 @@
 import { sumBy } from 'es-toolkit';
 
-import { INDEX_VERSION } from '@/catalog/index/entries';
+import { indexVersionFor } from '@/catalog/index/entries';
+import { deviceLocale } from '@/device/system/locale';
 import { advance, type Job } from '@/utils/job';
 
 import type { Sql } from '../connection';
 import { readSeqs, visitRecords } from '../items';
-import { writeSetting } from '../settings';
+import { readSetting, writeSetting } from '../settings';
 import { readAllTemplates } from '../templates';
 import { resetDerivedTables } from './tables';
 import { IndexWriter } from './writer';
+
+/** False after an upgrade, and once the device's language has another alphabet. */
+export async function hasCurrentIndexes(sql: Sql): Promise<boolean> {
+  return (await readSetting(sql, 'indexVersion')) === indexVersionFor(deviceLocale());
+}
 
 /** Makes the derived tables anew from the items. Run it in a transaction. */
 export async function rebuildDerivedTables(
@@ -32,5 +38,5 @@ export async function rebuildDerivedTables(
     });
     await writer.finish();
   }
-  await writeSetting(sql, 'indexVersion', INDEX_VERSION);
+  await writeSetting(sql, 'indexVersion', indexVersionFor(deviceLocale()));
 }

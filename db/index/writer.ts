@@ -1,13 +1,17 @@
 // Gathers what one transaction changes in a collection's indexes, and writes it in few passes.
+import { partition } from 'es-toolkit';
+
 import type { SortKey } from '@/catalog/fields/rules';
-import { sourcesAround, type IndexSource } from '@/catalog/index/entries';
+import { outdatedByRoles, sourcesAround, type IndexSource } from '@/catalog/index/entries';
 import type { KeyChanges } from '@/catalog/index/keyList';
 import type { FieldDef, ItemRecord } from '@/catalog/types';
+import { deviceLocale } from '@/device/system/locale';
 import type { Job } from '@/utils/job';
 
 import type { Sql } from '../connection';
+import { readSeqs, visitRecords } from '../items';
 import { IN_LIST } from '../records';
-import { forgetIndex } from './cache';
+import { forgetChanged } from './cache';
 import { phraseId } from './tables';
 import { writePages } from './writePages';
 
@@ -26,7 +30,9 @@ interface Target {
 const NOTHING = { keys: [] as SortKey[], phrase: null };
 
 export class IndexWriter {
-  private readonly targets: Target[];
+  private targets: Target[];
+  /** To be made anew from all the items, once those are written. */
+  private readonly outdated: Target[];
   private readonly dropped: string[];
   private ids: Record<string, number> | undefined;
   private waiting = 0;
@@ -37,17 +43,19 @@ export class IndexWriter {
     fields: { before: FieldDef[]; after: FieldDef[] },
     private readonly job: Job,
   ) {
-    const { before, after } = sourcesAround(fields.before, fields.after);
-    this.targets = after.map((source) => ({
+    const { before, after } = sourcesAround(fields.before, fields.after, deviceLocale());
+    const targets = after.map((source): Target => ({
       name: source.name,
       before: before.find(({ name }) => name === source.name),
       after: source,
       changes: new Map(),
       phrases: [],
     }));
+    const outdated = outdatedByRoles(fields.before, fields.after);
+    [this.outdated, this.targets] = partition(targets, ({ name }) => outdated.includes(name));
     this.dropped = before
       .map(({ name }) => name)
-      .filter((name) => !after.some((kept) => kept.name === name));
+      .filter((name) => !this.targets.some((kept) => kept.name === name));
   }
 
   /** Either side is absent where the item is not in this collection. */
@@ -119,7 +127,10 @@ export class IndexWriter {
     const changed = this.targets.filter(({ changes }) => changes.size);
     if (!changed.length) return;
     const ids = await this.indexIds();
-    for (const { name } of changed) forgetIndex(this.collectionId, name);
+    forgetChanged(
+      this.collectionId,
+      changed.map(({ name }) => name),
+    );
     await writePages(
       this.sql,
       new Map(changed.map(({ name, changes }) => [ids[name]!, changes])),
@@ -129,14 +140,26 @@ export class IndexWriter {
     this.waiting = 0;
   }
 
+  private async refill(): Promise<void> {
+    [this.targets, this.ids] = [this.outdated, undefined];
+    const seqs = await readSeqs(this.sql, this.collectionId);
+    await visitRecords(this.sql, seqs, this.job, (records) => {
+      for (const record of records) this.note(record.seq, undefined, record);
+    });
+    await this.flush();
+  }
+
+  /** Call it once the items are written. */
   async finish(): Promise<void> {
     await this.keepUp();
     await this.flush();
-    if (!this.dropped.length) return;
-    for (const name of this.dropped) forgetIndex(this.collectionId, name);
-    await this.sql.run(`DELETE FROM indexes WHERE collectionId = ? AND name ${IN_LIST}`, [
-      this.collectionId,
-      JSON.stringify(this.dropped),
-    ]);
+    forgetChanged(this.collectionId, this.dropped);
+    if (this.dropped.length) {
+      await this.sql.run(`DELETE FROM indexes WHERE collectionId = ? AND name ${IN_LIST}`, [
+        this.collectionId,
+        JSON.stringify(this.dropped),
+      ]);
+    }
+    if (this.outdated.length) await this.refill();
   }
 }

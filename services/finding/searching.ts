@@ -126,7 +126,7 @@ export function nearSpelling(templates: Template[], search: string): Promise<str
 export async function repeatingValues(
   template: Template,
   field: FieldDef,
-  { ignoresArticles }: Order,
+  { ignoresArticles }: Order = DEFAULT_VIEW,
 ): Promise<Group[]> {
   const [level] = sortLevels(template.fields, [{ id: field.id, direction: 'asc' }]);
   const order = { ...DEFAULT_VIEW, ignoresArticles };

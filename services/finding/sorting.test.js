@@ -69,7 +69,7 @@ describe('sorting', () => {
       added: ['"Macho" Max', '¡Amigos!', 'Batman', 'Zorro'],
       sorted: ['¡Amigos!', 'Batman', '"Macho" Max', 'Zorro'],
     },
-    { added: ['🚀', '\uf8ff', 'Z', '𠮷'], sorted: ['Z', '\uf8ff', '🚀', '𠮷'] },
+    { added: ['🚀', '\uf8ff', 'Z', '𠮷'], sorted: ['\uf8ff', '🚀', 'Z', '𠮷'] },
   ])('names sort as $sorted', async ({ added, sorted }) => {
     await saveNamed(shelf, added);
     expect(await titlesBy('Name')).toEqual(sorted);
