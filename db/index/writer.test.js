@@ -1,6 +1,7 @@
 import { range, sortBy } from 'es-toolkit';
 import fc from 'fast-check';
 
+import { rulesOf } from '@/catalog/fields';
 import { orderIndex } from '@/catalog/index/entries';
 import { ROWS_PER_PAGE } from '@/catalog/index/pages';
 import { fieldSpec } from '@/catalog/template/templates';
@@ -9,6 +10,7 @@ import { changing, write } from '@/services/writing';
 import { seededDraw } from '@/testing/arbitraries';
 import { createShelf, launch } from '@/testing/catalog';
 import { expectConsistent } from '@/testing/contents';
+import { ENGLISH } from '@/testing/fields';
 
 import { withSql } from '../connection';
 import { readRecords, readSeqs } from '../items';
@@ -55,13 +57,14 @@ test('indexes of many pages list what the items hold, after any batches', async 
       }),
     }));
 
-    for (const { id } of fields) {
+    for (const field of fields) {
+      const { id } = field;
       const holders = (await stored()).filter(({ values }) => id in values);
       const { keys, sizes, rows } = await withSql((sql) => readIndex(sql, shelf, orderIndex(id)));
       const expected = sortBy(holders, [({ values }) => values[id], 'seq']);
       expect(rows).toEqual(expected.map(({ seq }) => seq));
       expect(keys.flatMap((key, at) => Array(sizes[at]).fill(key))).toEqual(
-        expected.map(({ values }) => values[id]),
+        expected.map(({ values }) => rulesOf(field).sortKey(values[id], field, ENGLISH)),
       );
       expect(new Set(keys).size).toBe(keys.length);
 
