@@ -1,6 +1,8 @@
 const { version } = require('./package.json');
 
 const androidGoogleMapsApiKey = process.env.ANDROID_MAPS_API_KEY;
+const cameraPermission =
+  'The camera takes photos and videos of the items in your collection, and reads their barcodes.';
 const microphonePermission =
   'The microphone records voice notes and the sound of videos for your items.';
 
@@ -11,7 +13,15 @@ module.exports = {
   version,
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: 'app.collectiblecatalog', supportsTablet: true },
+  ios: {
+    bundleIdentifier: 'app.collectiblecatalog',
+    supportsTablet: true,
+    infoPlist: {
+      // Without it, Save Image in the share sheet ends the app.
+      NSPhotoLibraryAddUsageDescription:
+        'A picture that you share is added to your photos when you choose Save Image.',
+    },
+  },
   android: {
     package: 'app.collectiblecatalog',
     adaptiveIcon: { foregroundImage: './assets/figure.png', backgroundColor: '#FFCCA7' },
@@ -39,12 +49,14 @@ module.exports = {
     [
       'expo-image-picker',
       {
-        cameraPermission: 'The camera takes photos and videos of the items in your collection.',
+        cameraPermission,
         photosPermission:
           'Photos and videos that you pick are attached to items in your collection.',
         microphonePermission,
       },
     ],
+    ['expo-camera', { cameraPermission, microphonePermission, barcodeScannerEnabled: false }],
+    './scripts/withoutMlKit.js',
     ['expo-audio', { microphonePermission, enableBackgroundPlayback: false }],
     [
       'expo-location',
@@ -57,6 +69,8 @@ module.exports = {
         motionUsagePermission: false,
       },
     ],
+    // Android would mirror the layout but not the touches, and the app is in English.
+    ['expo-localization', { supportsRTL: false }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     ['react-native-maps', { androidGoogleMapsApiKey }],
     './scripts/withTransferOnlyBackup.js',

@@ -15,7 +15,7 @@ const ANDROID_PERMISSIONS = {
   ACCESS_COARSE_LOCATION: 'location fields',
   ACCESS_FINE_LOCATION: 'location fields',
   ACCESS_NETWORK_STATE: "the map's offline banner",
-  CAMERA: 'photos and videos',
+  CAMERA: 'photos, videos and barcodes',
   DETECT_SCREEN_CAPTURE: 'expo-screen-capture registers for it at launch on Android 14 and later',
   INTERNET: 'map tiles',
   MODIFY_AUDIO_SETTINGS: 'playing voice notes through the loudspeaker',
@@ -28,6 +28,7 @@ const IOS_PURPOSES = [
   'NSCameraUsageDescription',
   'NSLocationWhenInUseUsageDescription',
   'NSMicrophoneUsageDescription',
+  'NSPhotoLibraryAddUsageDescription',
   'NSPhotoLibraryUsageDescription',
 ];
 
@@ -47,25 +48,37 @@ function prebuild(folder) {
   expoTool('cli', ['prebuild', '--no-install'], folder);
 }
 
-/** The manifests of the libraries that autolinking builds into the app. */
-function libraryManifests() {
+/** The libraries that autolinking builds into the Android app. */
+function androidLibraries() {
   const ask = (command) =>
     JSON.parse(expoTool('autolinking', [command, '--platform', 'android', '--json'], ROOT));
-  const folders = [
-    ...ask('resolve').modules.flatMap(({ projects }) => projects.map(({ sourceDir }) => sourceDir)),
+  const { modules, configuration } = ask('resolve');
+  const fromSource = (configuration?.buildFromSource ?? []).map((name) => RegExp(`^${name}$`));
+  return [
+    ...modules.flatMap(({ projects }) => projects),
     ...Object.values(ask('react-native-config').dependencies).flatMap(
-      ({ platforms }) => platforms.android?.sourceDir ?? [],
+      ({ platforms }) => platforms.android ?? [],
     ),
-  ];
-  return folders
-    .map((folder) => path.join(folder, 'src/main/AndroidManifest.xml'))
-    .filter((file) => fs.existsSync(file));
+  ].map(({ name, sourceDir, publication }) => ({
+    sourceDir,
+    isPrebuilt: Boolean(publication) && !fromSource.some((pattern) => pattern.test(name)),
+  }));
 }
+
+const filesOf = (libraries, name) =>
+  libraries
+    .map(({ sourceDir }) => path.join(sourceDir, name))
+    .filter((file) => fs.existsSync(file));
+
+const textOf = (...parts) => fs.readFileSync(path.join(...parts), 'utf8');
 
 const readXml = (file) => XML.readXMLAsync({ path: file });
 
-async function checkAndroidPermissions(main) {
-  const files = [path.join(main, 'AndroidManifest.xml'), ...libraryManifests()];
+async function checkAndroidPermissions(main, libraries) {
+  const files = [
+    path.join(main, 'AndroidManifest.xml'),
+    ...filesOf(libraries, 'src/main/AndroidManifest.xml'),
+  ];
   const requests = (await Promise.all(files.map(readXml)))
     .flatMap(({ manifest }) => [manifest['uses-permission'], manifest['uses-permission-sdk-23']])
     .flatMap((entries) => entries ?? [])
@@ -84,6 +97,7 @@ async function checkAndroidApplication(main) {
   const manifest = await readXml(path.join(main, 'AndroidManifest.xml'));
   const { $: settings, service } = AndroidConfig.Manifest.getMainApplicationOrThrow(manifest);
   assert.equal(service, undefined, 'The app declares a service');
+  assert.equal(settings['android:supportsRtl'], 'false', 'The layout would be mirrored');
   assert.equal(settings['android:allowBackup'], 'true', 'Transfer needs allowBackup');
 
   const rules = (setting, folder) =>
@@ -109,6 +123,32 @@ async function checkAndroidApplication(main) {
   assertNothingKept((await rules('android:fullBackupContent', 'xml'))['full-backup-content']);
 }
 
+/** ML Kit reports to Google. Only expo-camera may name it, and only behind its two switches. */
+function checkNoMlKit(folder, libraries) {
+  const ML_KIT = /mlkit|code-scanner/i;
+  const isSwitched = (line) => /^\s*add\(\w+DependencyConfiguration, /.test(line);
+  for (const library of libraries) {
+    const lines = ['build.gradle', 'build.gradle.kts']
+      .flatMap((name) => filesOf([library], name))
+      .flatMap((file) => textOf(file).split('\n'))
+      .filter((line) => ML_KIT.test(line));
+    const isLinked = lines.some((line) => library.isPrebuilt || !isSwitched(line));
+    assert.ok(!isLinked, `ML Kit is linked by ${library.sourceDir}`);
+  }
+  const properties = textOf(folder, 'android/gradle.properties').split('\n');
+  for (const scanner of ['barcode', 'document']) {
+    const isOff = properties.includes(`expo.camera.${scanner}-scanner-enabled=false`);
+    assert.ok(isOff, `ML Kit is linked by expo-camera's ${scanner} scanner`);
+  }
+  assert.match(
+    textOf(folder, 'android/app/src/main/AndroidManifest.xml'),
+    /mlkit\.vision\.DEPENDENCIES" tools:node="remove"/,
+    'Google Play is asked to fetch ML Kit',
+  );
+  const pods = JSON.parse(textOf(folder, 'ios/Podfile.properties.json'));
+  assert.equal(pods['expo.camera.barcode-scanner-enabled'], 'false', 'iOS links a scanner');
+}
+
 function checkIos(folder) {
   const info = fs.readFileSync(IOSConfig.Paths.getInfoPlistPath(folder), 'utf8');
   const purposes = [
@@ -127,7 +167,9 @@ async function main() {
   try {
     prebuild(folder);
     const androidMain = path.join(folder, 'android/app/src/main');
-    await checkAndroidPermissions(androidMain);
+    const libraries = androidLibraries();
+    await checkAndroidPermissions(androidMain, libraries);
+    checkNoMlKit(folder, libraries);
     await checkAndroidApplication(androidMain);
     checkIos(folder);
   } finally {
@@ -136,7 +178,9 @@ async function main() {
   for (const [name, reason] of Object.entries(ANDROID_PERMISSIONS))
     console.log(`Android ${name}: ${reason}`);
   console.log(`iOS ${IOS_PURPOSES.join(', ')}`);
-  console.log('No background modes. Android cloud backup is off and phone transfer is on.');
+  console.log(
+    'No background modes and no ML Kit. Android cloud backup is off and phone transfer is on.',
+  );
 }
 
 main().catch((error) => {

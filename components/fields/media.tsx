@@ -11,6 +11,7 @@ import { useObservable } from '@/hooks/useObservable';
 import type { Attachments } from '@/services/editor/attachments';
 import { counted } from '@/utils/words';
 
+import { photographInto } from '../camera/PhotoCamera';
 import { Spinner } from '../Loaded';
 import { DraftViewer } from '../media/DraftViewer';
 import { Gallery } from '../media/Gallery';
@@ -177,18 +178,19 @@ function AudioDisplay({ field, value, media }: DisplayProps<'audio'>): ReactNode
   ));
 }
 
-const pickers = (cameraIcon: IconName): Source[] => [
-  {
-    label: 'Camera',
-    icon: cameraIcon,
-    open: (attachments, field) => attachments.pick(field, 'camera'),
-  },
-  {
-    label: 'Library',
-    icon: 'images',
-    open: (attachments, field) => attachments.pick(field, 'library'),
-  },
-];
+const photoCamera: Source = { label: 'Camera', icon: 'camera', open: photographInto };
+
+const videoCamera: Source = {
+  label: 'Camera',
+  icon: 'videocam',
+  open: (attachments, field) => attachments.pick(field, 'camera'),
+};
+
+const library: Source = {
+  label: 'Library',
+  icon: 'images',
+  open: (attachments, field) => attachments.pick(field, 'library'),
+};
 
 const sketchPad: Source = {
   label: 'Draw',
@@ -208,8 +210,8 @@ const pictures = (sources: Source[]): FieldViews<'photos'> => ({
   hasControls: true,
 });
 
-export const photos = pictures(pickers('camera'));
-export const videos = pictures(pickers('videocam'));
+export const photos = pictures([photoCamera, library]);
+export const videos = pictures([videoCamera, library]);
 export const sketch = pictures([sketchPad]);
 export const audio: FieldViews<'audio'> = {
   Input: mediaInput(VoiceNotes, [{ label: 'Record', icon: 'mic', open: recordInto }]),

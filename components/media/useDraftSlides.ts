@@ -3,12 +3,14 @@ import { useObservable } from '@/hooks/useObservable';
 import type { Attachments } from '@/services/editor/attachments';
 
 import { recordsOf, slidesOf, type Slide } from './slides';
+import { useDraftIds } from './useDraftIds';
 
 /** A field's media as the draft has them, with turns shown before they are encoded. */
 export function useDraftSlides(attachments: Attachments, field: FieldDef): Slide[] {
+  const ids = useDraftIds(attachments, field);
   const byId = useObservable(attachments.media);
   const edits = useObservable(attachments.edits.all);
-  return slidesOf(field.name, recordsOf(attachments.idsIn(field), byId)).map((slide) => {
+  return slidesOf(field.name, recordsOf(ids, byId)).map((slide) => {
     const editing = edits[slide.media.id];
     const turns = editing ? editing.wanted.quarterTurns - editing.applied.quarterTurns : 0;
     return { ...slide, turns: (turns + 4) % 4 };

@@ -1,18 +1,23 @@
 import type { ReactNode } from 'react';
 
 import { Screen } from '../Screen';
-import { Button } from '../themed';
+import { Button, Column, Text } from '../themed';
 import { ModalView, type ModalProps } from './ModalView';
 import { useOverlayFrame } from './useOverlayFrame';
 
 interface FullScreenProps extends ModalProps {
+  subtitle?: string;
   closeLabel?: string;
+  /** In place of the button that closes it. */
+  left?: ReactNode;
   action?: ReactNode;
 }
 
 export function FullScreen({
   title,
+  subtitle,
   closeLabel = 'Cancel',
+  left,
   action,
   onClose,
   children,
@@ -21,8 +26,21 @@ export function FullScreen({
   return (
     <ModalView title={title} onClose={onClose}>
       <Screen
-        title={title}
-        left={<Button label={closeLabel} tone="neutral" onPress={onClose} />}
+        title={
+          subtitle ? (
+            <Column flex={1}>
+              <Text bold centered role="heading" aria-level={1} numberOfLines={1}>
+                {title}
+              </Text>
+              <Text small quiet centered numberOfLines={1}>
+                {subtitle}
+              </Text>
+            </Column>
+          ) : (
+            title
+          )
+        }
+        left={left ?? <Button label={closeLabel} tone="neutral" onPress={onClose} />}
         right={action}
       >
         {children}

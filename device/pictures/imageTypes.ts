@@ -23,3 +23,6 @@ export interface VideoFacts {
   durationMs: number | null;
   poster: EncodedImage | null;
 }
+
+/** The longest side of a picture that is searched for a barcode. */
+export const SMALL_SIDE = 1280;

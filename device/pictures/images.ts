@@ -1,20 +1,23 @@
 // Writes fresh, upright pixels, so no orientation or GPS tag survives.
 import { ImageManipulator, SaveFormat, type SaveOptions } from 'expo-image-manipulator';
-import type { VideoThumbnail } from 'expo-video';
 
 import { pixelsOf, type PhotoEdit } from '@/catalog/media/photoEdit';
 
 import { files } from '../files/files';
+import { explainedByFullDisk } from '../files/fullDisk';
 import type { EncodedImage, EncodedPhoto, JpegSpec, PhotoSpec } from './imageTypes';
 import { mayBeTransparent, onWhite } from './transparency';
 
 /** A decoded 12-megapixel photo takes 48 MB. */
 export const PHOTOS_AT_ONCE = 1;
 
+/** An address, or a picture that a native module holds. */
+type Source = Parameters<typeof ImageManipulator.manipulate>[0];
+
 const asJpeg = ({ quality }: JpegSpec) => ({ format: SaveFormat.JPEG, compress: quality });
 
 async function encode(
-  source: string | VideoThumbnail,
+  source: Source,
   side: number,
   options: SaveOptions,
   edit?: PhotoEdit,
@@ -30,6 +33,8 @@ async function encode(
     if (edit?.quarterTurns) context.rotate(edit.quarterTurns * 90);
     if (edit) context.crop(pixelsOf(edit.crop, await render()));
     return await (await render()).saveAsync(options);
+  } catch (error) {
+    throw explainedByFullDisk(error);
   } finally {
     held.forEach((object) => object.release());
   }
@@ -37,7 +42,7 @@ async function encode(
 
 /** Clear pixels become white. */
 export async function encodeJpeg(
-  source: string | VideoThumbnail,
+  source: Source,
   spec: JpegSpec,
   edit?: PhotoEdit,
 ): Promise<EncodedImage> {

@@ -1,14 +1,17 @@
 // Adds, changes and removes a draft's media while the collector carries on typing.
-import { isEqual, limitAsync, noop, omit, sum } from 'es-toolkit';
+import { isEqual, limitAsync, noop, sum } from 'es-toolkit';
 
+import { readBarcode } from '@/catalog/barcodes/readBarcode';
 import type { Draft } from '@/catalog/editor/drafts';
 import { MEDIA_FIELD_IS_FULL } from '@/catalog/fields/media';
 import { rulesOf } from '@/catalog/fields';
 import { filesOf } from '@/catalog/item/items';
 import type { FieldDef, Input, Media, MediaById } from '@/catalog/types';
 import { LIMITS } from '@/constants/limits';
+import { files } from '@/device/files/files';
 import { newId } from '@/device/privacy/crypto';
 import { PHOTOS_AT_ONCE } from '@/device/pictures/images';
+import { decodeSmall } from '@/device/pictures/pixels';
 import type { Drawing } from '@/device/sketch/sketchTypes';
 import type { Take } from '@/device/sound/microphone';
 import { pickMedia, type PickSource, type PickedFile } from '@/device/pictures/picker';
@@ -16,7 +19,7 @@ import { Refusal } from '@/utils/errors';
 import { observable, type Observable } from '@/utils/observable';
 import { characterCount, cleanText, counted } from '@/utils/words';
 
-import { deleteFiles, discardTemporary } from '../media/mediaFiles';
+import { releaseFiles, discardTemporary } from '../media/mediaFiles';
 import {
   importPhoto,
   importSketch,
@@ -64,6 +67,8 @@ const without = <T extends { id: string }>(list: T[], id: string) =>
 export class Attachments extends FieldWork {
   /** By field id, in the order they will stand. */
   readonly arrivals = observable<Record<string, Arrival[]>>({});
+  /** The digits of a barcode that the camera saw in a shot. */
+  readonly seenBarcode = observable<string | null>(null);
   readonly edits = new PhotoEdits();
   private readonly refusals = new Map<string, number>();
   private readonly undoable = new Set<Media>();
@@ -74,6 +79,10 @@ export class Attachments extends FieldWork {
 
   constructor(private readonly host: AttachmentHost) {
     super();
+  }
+
+  get draft(): Observable<Draft> {
+    return this.host.draft;
   }
 
   get media(): Observable<MediaById> {
@@ -103,7 +112,7 @@ export class Attachments extends FieldWork {
   }
 
   async pick(field: FieldDef, source: PickSource): Promise<void> {
-    this.problems.set(omit(this.problems.get(), [field.id]));
+    this.forgetProblems(field);
     this.refusals.delete(field.id);
     let picked: PickedFile[] = [];
     try {
@@ -137,10 +146,25 @@ export class Attachments extends FieldWork {
     const imports = picked.slice(0, room).map((file, index) => {
       const name = file.name ? `“${file.name}”` : `File ${index + 1}`;
       const produce = () => (isVideo ? importVideo : importPhoto)(file, name).catch(refuse);
-      return this.add(field, produce, !isVideo && index < PREVIEWS ? file.uri : undefined);
+      const previewUri = !isVideo && index < PREVIEWS ? file.uri : undefined;
+      return this.add(field, produce, { id: newId(), previewUri });
     });
     await Promise.all(imports);
     for (const { uri } of picked) discardTemporary(uri);
+  }
+
+  /** Takes the shot's place at once, while the camera is still at work. Returns its id. */
+  addShot(field: FieldDef, taking: Promise<string>): string {
+    const id = newId();
+    this.forgetProblems(field);
+    taking.catch(noop);
+    const produce = async () => importPhoto({ uri: await taking }, 'The photo');
+    void this.add(field, () => produce().catch((error) => void this.report(field, error)), { id })
+      .then((photo) => photo && this.lookForBarcode(photo))
+      // The photo itself is in, and a barcode can still be typed.
+      .catch(noop)
+      .finally(() => taking.then(discardTemporary, noop));
+    return id;
   }
 
   addTake(field: FieldDef, take: Take): Promise<Media | undefined> {
@@ -167,8 +191,10 @@ export class Attachments extends FieldWork {
     if (media) this.put(field, { ...media, caption });
   }
 
-  /** A stored file stays on disk until Save. */
+  /** A stored file stays on disk until Save. One that is on its way in never arrives. */
   remove(field: FieldDef, id: string): void {
+    this.forgetProblems(field);
+    this.setArrivals(field, without(this.arrivalsIn(field), id));
     const ids = this.idsIn(field).filter((other) => other !== id);
     this.host.change((draft) =>
       this.host.withInput({ ...draft, media: without(draft.media, id) }, field, ids),
@@ -210,23 +236,31 @@ export class Attachments extends FieldWork {
   private add(
     field: FieldDef,
     produce: () => Promise<NewMedia | undefined>,
-    previewUri?: string,
+    arrival: Arrival = { id: newId() },
   ): Promise<Media | undefined> {
-    const id = newId();
-    this.setArrivals(field, [...this.arrivalsIn(field), { id, previewUri }]);
-    const producing = this.inTurn(async () => (this.isOpen(field) ? produce() : undefined));
+    const { id } = arrival;
+    const isWanted = () => this.isOpen(field) && this.arrivalsIn(field).includes(arrival);
+    this.setArrivals(field, [...this.arrivalsIn(field), arrival]);
+    const producing = this.inTurn(async () => (isWanted() ? produce() : undefined));
     // Its failure is met below, when its turn comes.
     producing.catch(noop);
     return this.track(field, async () => {
       const [outcome] = await Promise.allSettled([producing]);
+      const isKept = isWanted();
       this.setArrivals(field, without(this.arrivalsIn(field), id));
       if (outcome.status === 'rejected') throw outcome.reason;
       if (!outcome.value) return undefined;
       const media = { ...outcome.value, id, itemId: this.host.draft.get().itemId };
-      if (!this.isOpen(field)) return void (await deleteFiles(filesOf([media])));
+      if (!isKept) return void (await releaseFiles(filesOf([media])));
       this.put(field, media, [...this.idsIn(field), id]);
       return media;
     });
+  }
+
+  private async lookForBarcode({ localUri }: Media): Promise<void> {
+    if (this.seenBarcode.get()) return;
+    const barcode = readBarcode(await decodeSmall(await files.uriOf('media', localUri)));
+    if (barcode) this.seenBarcode.set(barcode);
   }
 
   private async applyEdit(field: FieldDef, id: string): Promise<void> {

@@ -16,6 +16,7 @@ export class FieldWork {
   /** By field id: what went wrong in the latest attempt. */
   readonly problems = observable<Record<string, unknown[]>>({});
   private readonly enqueue = oneAtATime();
+  private reportCount = 0;
 
   async settled(): Promise<void> {
     do await this.enqueue(() => Promise.resolve());
@@ -24,9 +25,9 @@ export class FieldWork {
 
   /** False if a file failed during the wait: leaving now would hide that from the collector. */
   async settledCleanly(): Promise<boolean> {
-    const before = this.problems.get();
+    const before = this.reportCount;
     await this.settled();
-    return this.problems.get() === before;
+    return this.reportCount === before;
   }
 
   protected track<T>(field: FieldDef, work: () => Promise<T>): Promise<T> {
@@ -36,7 +37,13 @@ export class FieldWork {
 
   protected report(field: FieldDef, error: unknown): void {
     const all = this.problems.get();
+    this.reportCount++;
     this.problems.set({ ...all, [field.id]: [...(all[field.id] ?? []), error] });
+  }
+
+  /** For when their cause may have gone: another attempt begins, or a file makes room. */
+  protected forgetProblems(field: FieldDef): void {
+    if (this.problems.get()[field.id]) this.problems.set(omit(this.problems.get(), [field.id]));
   }
 
   private count(field: FieldDef, more: Progress): void {

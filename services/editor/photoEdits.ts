@@ -7,7 +7,7 @@ import { UNEDITED, isSameEdit, turned, type PhotoEdit } from '@/catalog/media/ph
 import type { Media } from '@/catalog/types';
 import { observable } from '@/utils/observable';
 
-import { deleteFiles } from '../media/mediaFiles';
+import { releaseFiles } from '../media/mediaFiles';
 import { editedPhoto } from '../media/mediaImport';
 
 export interface Editing {
@@ -49,7 +49,7 @@ export class PhotoEdits {
     try {
       const version = isSameEdit(wanted, UNEDITED) ? original : await editedPhoto(original, wanted);
       if (keep(version)) this.note(photo, { applied: wanted });
-      else if (version !== original) await deleteFiles(filesOf([version]));
+      else if (version !== original) await releaseFiles(filesOf([version]));
     } catch (error) {
       this.want(photo, applied);
       throw error;

@@ -84,7 +84,10 @@ function storePhoto({ full, thumbnail }: EncodedPhoto) {
   })).finally(() => discardTemporary(thumbnail.uri));
 }
 
-export async function importPhoto(picked: PickedFile, name: string): Promise<NewMedia> {
+export async function importPhoto(
+  picked: Partial<PickedFile> & { uri: string },
+  name: string,
+): Promise<NewMedia> {
   const encoded = await encodePhoto(picked.uri, PHOTO).catch(
     unreadable(`${name} could not be read as a picture.`),
   );
@@ -104,9 +107,10 @@ export async function importVideo(picked: PickedFile, name: string): Promise<New
   const facts = await inspectVideo(picked.uri, THUMBNAIL).catch(
     unreadable(`${name} could not be read as a video.`),
   );
+  const discardPoster = () => facts.poster && discardTemporary(facts.poster.uri);
   const durationMs = Math.round(facts.durationMs ?? picked.durationMs ?? NaN);
   if (!(durationMs <= LIMITS.videoMs + VIDEO_TOLERANCE_MS)) {
-    if (facts.poster) discardTemporary(facts.poster.uri);
+    discardPoster();
     const length = isNaN(durationMs) ? 'of unknown length' : `${clockTime(durationMs)} long`;
     throw new Refusal(
       `${name} is ${length}. Videos can be up to ${LIMITS.videoMs / 60_000} minutes.`,
@@ -115,7 +119,11 @@ export async function importVideo(picked: PickedFile, name: string): Promise<New
   return addingFiles(async (nameFile) => {
     const extension = extensionOf(picked.uri, extensionOf(picked.name ?? '', 'mp4'));
     const file = await adopt(picked.uri, nameFile(extension));
-    await removeVideoPosition(file.localUri);
+    if (!(await removeVideoPosition(file.localUri))) {
+      throw new Refusal(
+        `${name} may say where it was filmed, and that cannot be removed from this file. Save it as MP4, then add it again.`,
+      );
+    }
     return record('video', {
       ...file,
       thumbUri: facts.poster && (await adoptThumbnail(facts.poster, nameFile)),
@@ -124,7 +132,7 @@ export async function importVideo(picked: PickedFile, name: string): Promise<New
       mime: picked.mime ?? 'video/mp4',
       durationMs,
     });
-  });
+  }).finally(discardPoster);
 }
 
 export function importTake({ uri, extension, mime, durationMs }: Take): Promise<NewMedia> {

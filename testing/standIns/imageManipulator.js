@@ -5,6 +5,7 @@ const fs = require('node:fs');
 const { countWrite } = require('./faults');
 const { NO_SPACE, cacheFile, pathOf } = require('./fileSystem');
 const { BLACKENED, isTransparentPng, jpegBytes, readPicture } = require('./mediaFormats');
+const { barcodeShownIn, showing } = require('./scenes');
 const state = require('./state');
 
 const SaveFormat = { JPEG: 'jpeg', PNG: 'png' };
@@ -49,7 +50,11 @@ function manipulate(source, { maxWidth = Infinity, maxHeight = Infinity } = {}) 
         async saveAsync({ format }) {
           countWrite(NO_SPACE);
           if (format === SaveFormat.PNG) return { uri: cacheFile('png', original), ...size };
-          const comment = `encoded ${state.cachedFiles} ${original && isTransparentPng(original) ? BLACKENED : ''}`;
+          const comment = [
+            `encoded ${state.cachedFiles}`,
+            original && isTransparentPng(original) ? BLACKENED : '',
+            showing(barcodeShownIn(original || (source.comment ?? ''))),
+          ].join(' ');
           return { uri: cacheFile('jpg', jpegBytes({ ...size, comment })), ...size };
         },
       };

@@ -20,6 +20,7 @@ jest.mock('@react-native-community/netinfo', () =>
 );
 
 jest.mock('expo-audio', () => require('./standIns/audio'));
+jest.mock('expo-camera', () => require('./standIns/camera'));
 jest.mock('expo-video', () => require('./standIns/video'));
 jest.mock('@shopify/react-native-skia', () => require('./standIns/skia'));
 jest.mock('react-native-sortables', () => require('./standIns/lists').sortables);

@@ -1,0 +1,133 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { replacePin } from '@/services/pin';
+import { withCheckDigit } from '@/testing/barcodes';
+import phone from '@/testing/phone';
+import { holdEncoder } from '@/testing/standIns/imageManipulator';
+import {
+  alerts,
+  control,
+  killAndReopen,
+  leaveApp,
+  maybeControl,
+  openApp,
+  openNewItem,
+  returnAfter,
+  settle,
+  tap,
+  tapAll,
+} from '@/testing/ui/app';
+import { camera } from '@/testing/ui/standIns/camera';
+
+import { present } from '../overlay';
+import { BarcodeScanner } from './BarcodeScanner';
+
+const [UPC, EAN] = ['88969812345', '454587102938'].map(withCheckDigit);
+
+const shotsInStrip = () => screen.queryByTestId('shots')?.props['aria-label'];
+
+async function openCamera() {
+  await openNewItem();
+  await tap('Camera for Photos');
+}
+
+test('takes shot after shot without waiting, and each outlives a kill', async () => {
+  await openCamera();
+  const [releaseShutter, encoder] = [camera.holdShutter(), holdEncoder()];
+  await tapAll('Shutter', 'Shutter', 'Shutter', 'Remove last shot');
+  expect(shotsInStrip()).toBe('2 photos');
+  await act(releaseShutter);
+  await tap('Shutter');
+  await act(encoder.release);
+  await tapAll('Shutter', 'Remove last shot');
+  await tap('Torch', 'switch');
+  expect([shotsInStrip(), alerts(), camera.running().enableTorch]).toEqual(['3 photos', [], true]);
+  expect([phone.mediaFiles().length, phone.cacheFiles()]).toEqual([6, []]);
+
+  await killAndReopen();
+  if (!maybeControl('Photos 3 of 3')) await tapAll(/^Shelf, /, 'Add item');
+  expect(control('Photos 3 of 3')).toBeTruthy();
+});
+
+test('Done waits for the shot being taken, and the system camera has the lens to itself', async () => {
+  await openCamera();
+  let answer;
+  phone.state.picks.push(new Promise((resolve) => (answer = resolve)));
+  await tap('System camera');
+  expect(camera.running()).toBeUndefined();
+  await act(() => answer([phone.photo()]));
+  await settle();
+  await settle();
+
+  const release = camera.holdShutter();
+  await tapAll('Shutter', 'Done');
+  await act(release);
+  await settle();
+  expect([camera.running(), alerts()]).toEqual([undefined, []]);
+  expect(control('Photos 2 of 2')).toBeTruthy();
+});
+
+test('stops in the background and under the lock, and says so of a shot that was cut off', async () => {
+  await openCamera();
+  await act(() => replacePin('', '1234'));
+  camera.holdShutter();
+  await tap('Shutter');
+  await leaveApp();
+  expect(camera.running()).toBeUndefined();
+  await returnAfter(1_000);
+  expect(camera.running()).toBeDefined();
+  expect(alerts()).toEqual(['The camera stopped before the photo was taken.']);
+
+  await leaveApp();
+  await returnAfter(61_000);
+  expect(camera.running()).toBeUndefined();
+});
+
+test('explains a refusal, a busy camera and a full disk, and recovers from each', async () => {
+  phone.deny('camera');
+  await openCamera();
+  expect(alerts()).toEqual([expect.stringMatching(/^Camera access is off/)]);
+  expect(control('Open settings')).toBeTruthy();
+  expect(phone.state.permissionsAsked).toEqual(['camera']);
+
+  await leaveApp();
+  phone.allow('camera');
+  camera.isBusy();
+  await returnAfter(1_000);
+  expect(alerts()).toEqual([expect.stringMatching(/^The camera could not be started/)]);
+  camera.isBusy(false);
+  await tap('Try again');
+
+  phone.fillDisk();
+  await tap('Shutter');
+  expect(alerts()).toEqual([expect.stringMatching(/^Not enough storage/)]);
+  phone.mend();
+  await tap('Shutter');
+  expect([alerts(), shotsInStrip()]).toEqual([[], '1 photo']);
+});
+
+test('the scanner reports each box once, in silence, and leaves no still behind', async () => {
+  const codes = [];
+  await openApp();
+  await act(
+    () => void present((close) => <BarcodeScanner onCode={(c) => codes.push(c)} onClose={close} />),
+  );
+  for (const [code, stills] of [
+    [UPC, 3],
+    [EAN, 2],
+    [null, 2],
+    [EAN, 2],
+    [null, 9],
+    [EAN, 1],
+  ]) {
+    camera.sees(code);
+    const before = camera.stills().length;
+    while (camera.stills().length <= before + stills) await settle();
+  }
+  expect(codes).toEqual([UPC, EAN, EAN]);
+  expect(camera.running().animateShutter).toBe(false);
+
+  await tap('Done');
+  expect([camera.running(), phone.cacheFiles()]).toEqual([undefined, []]);
+  expect(camera.stills().filter((still) => still.shutterSound || !still.isReleased)).toEqual([]);
+});
