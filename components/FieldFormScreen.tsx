@@ -11,7 +11,8 @@ import {
   type FieldForm,
 } from '@/catalog/template/fieldForm';
 import { rulesOf } from '@/catalog/fields';
-import { fieldWithRole, rolesFor } from '@/catalog/template/roles';
+import { lacksCurrency } from '@/catalog/template/money';
+import { fieldWithRole, isSingleRole, rolesFor, withRole } from '@/catalog/template/roles';
 import { fieldSpec, type FieldSpec } from '@/catalog/template/templates';
 import { SPACE } from '@/constants/theme';
 import { deviceCurrency, deviceLocale } from '@/device/system/locale';
@@ -69,7 +70,10 @@ export function FieldFormScreen({
   const otherNames = others.map(({ name }) => name);
   const { edit, errors } = readFieldForm(form, { before, otherNames, locale });
   const shownErrors = wasSubmitted ? errors : {};
-  const roles = rolesFor(form.type).filter((role) => !leavesRoles || !fieldWithRole(role, others));
+  const roles = rolesFor(form.type).filter(
+    (role) => !leavesRoles || !isSingleRole(role) || !fieldWithRole(role, others),
+  );
+  const isAlwaysListed = edit.spec.role === 'title' || edit.spec.role === 'variant';
 
   const { submit, failure } = useSubmit(async () => {
     setWasSubmitted(true);
@@ -123,12 +127,22 @@ export function FieldFormScreen({
                 role={edit.spec.role}
                 offered={roles}
                 others={others}
-                onChange={(role) => update({ role })}
+                onChange={(role) => update(before ? withRole(form, role) : { role })}
               />
             )}
             {Settings && (
               <View ref={(row) => scroller.setRow('settings', row)} collapsable={false}>
-                <Settings form={form} spec={edit.spec} errors={shownErrors} update={update} />
+                <Settings
+                  form={form}
+                  spec={edit.spec}
+                  errors={shownErrors}
+                  sharesCurrency={
+                    before && edit.spec.currency !== before.currency
+                      ? others.filter(lacksCurrency)
+                      : []
+                  }
+                  update={update}
+                />
               </View>
             )}
           </Column>
@@ -141,7 +155,9 @@ export function FieldFormScreen({
           />
           <SwitchRow
             label="Shown in list"
-            isOn={form.showInList}
+            help={isAlwaysListed ? 'Its role puts it there.' : undefined}
+            disabled={isAlwaysListed}
+            isOn={isAlwaysListed || form.showInList}
             onChange={(showInList) => update({ showInList })}
           />
           <SwitchRow

@@ -16,6 +16,7 @@ export const LIMITS = {
   sortLevels: 3,
   savedViews: 20,
   viewName: 40,
+  historyPerItem: 200,
   captionLength: 200,
   videoMs: 2 * 60_000,
   audioMs: 10 * 60_000,

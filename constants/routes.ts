@@ -15,6 +15,8 @@ export type Routes = {
     /** A stored item, such as a checklist's, that says which figure a new item is. */
     entryId?: string;
   };
+  History: InCollection & { itemId: string };
+  RecentChanges: InCollection;
   Template: InCollection;
   Map: InCollection;
   Totals: InCollection;

@@ -5,18 +5,28 @@ import { useDispatch } from 'react-redux';
 import { IS_USUAL_IN, isPrintable, type LayoutName } from '@/catalog/pdf/layouts';
 import type { FieldDef, Template } from '@/catalog/types';
 import type { ItemQuery } from '@/services/finding/browsing';
-import { countToExport } from '@/services/export/exportedRows';
+import { countToExport, type ExportCount } from '@/services/export/exportedRows';
 import { exportExcel } from '@/services/export/exportExcel';
 import { exportCsv } from '@/services/export/exportCsv';
 import { exportPdf } from '@/services/export/exportPdf';
-import { exportFieldsChosen } from '@/store/preferences';
+import { exportFieldsChosen, type ExportFormat } from '@/store/preferences';
 
+import { useWrite } from './queryClient';
 import { questionOf } from './useListing';
 import { useStoreValue } from './useStore';
 
-export const EXPORTERS = { csv: exportCsv, excel: exportExcel, pdf: exportPdf };
+// Each is named inside a function, so that its libraries load when it is first run.
+const EXPORTERS: Record<ExportFormat, () => typeof exportPdf> = {
+  csv: () => exportCsv,
+  excel: () => exportExcel,
+  pdf: () => exportPdf,
+};
 
-export function useExportCount(query: ItemQuery): number | undefined {
+export function useExport(format: ExportFormat): typeof exportPdf {
+  return useWrite((...args) => EXPORTERS[format]()(...args));
+}
+
+export function useExportCount(query: ItemQuery): ExportCount | undefined {
   return useQuery({
     queryKey: ['items', 'count', questionOf(query), query.template.fields],
     queryFn: () => countToExport(query),

@@ -10,9 +10,6 @@ export interface Printable {
   toBody(pieces: string[], isStart: boolean): string;
 }
 
-/** Stands in each part of a piece, where a printer can put a link that tells it the part's page. */
-export const MARK = '<!--mark-->';
-
 // WebKit ignores `break-after`, so a heading shares one unbroken box with its first item.
 const STYLE = `
 @page { margin: 16mm; }
@@ -22,7 +19,6 @@ table { border-collapse: collapse; }
 th, td { padding: 0; font-weight: normal; text-align: left; vertical-align: top; }
 td, .long { white-space: pre-wrap; }
 img { display: block; object-fit: contain; }
-section, tbody { position: relative; }
 th, dt, small, figcaption, .quiet { color: #555; }
 .whole { break-inside: avoid; page-break-inside: avoid; }
 
@@ -37,12 +33,20 @@ small { display: block; font-size: 8.5pt; font-weight: normal; }
 .group { display: flex; flex-wrap: wrap; justify-content: space-between; align-items: baseline; column-gap: 4mm; padding: 3mm 0 1mm; border-bottom: 1pt solid #171717; }
 h2 { font-size: 13pt; }
 
-article { display: flex; gap: 5mm; padding: 1.5mm 0; border-top: 0.5pt solid #ccc; }
+.frame { position: relative; display: inline-block; max-width: 100%; vertical-align: top; }
+.frame svg { position: absolute; top: 0; left: 0; width: 100%; height: 100%; }
+
+article { display: flex; gap: 4mm; padding: 1.5mm 0; border-top: 0.5pt solid #ccc; }
 .group + article { border-top: 0; }
 article > div { flex: 1; min-width: 0; }
-article > img { flex: none; align-self: flex-start; max-width: 66mm; max-height: 55mm; }
-h3 { margin-bottom: 1mm; font-size: 11.5pt; }
-article th { width: 32mm; min-width: 32mm; padding-right: 3mm; }
+article > .frame { flex: none; align-self: flex-start; }
+article img { max-width: 44mm; max-height: 33mm; }
+h3 { font-size: 11pt; }
+article dl { display: flex; flex-wrap: wrap; font-size: 8.5pt; line-height: 1.25; }
+article dl div { width: 26mm; padding: 0.7mm 2mm 0 0; box-sizing: border-box; }
+article dl .wide { width: 52mm; }
+article dt { font-size: 6.5pt; }
+article dd { white-space: pre-wrap; }
 p.long { padding-bottom: 2mm; }
 .long b { display: block; color: #555; font-weight: normal; }
 figure { display: inline-block; width: 25%; padding: 0 2mm 2mm 0; box-sizing: border-box; vertical-align: top; font-size: 8.5pt; }
@@ -55,15 +59,16 @@ figure img { max-width: 100%; max-height: 55mm; }
 .items td.long { padding: 0 0 1.5mm 4mm; }
 .items .long b { display: inline; margin-right: 1.5mm; }
 .items .number { padding-right: 3mm; text-align: right; }
-.items img { width: 10mm; height: 10mm; }
+.items img { max-width: 12mm; max-height: 12mm; }
 
 .tiles { display: flex; padding-top: 2mm; }
 .tiles > div { width: 25%; padding: 0 1.5mm; box-sizing: border-box; font-size: 8.5pt; text-align: center; }
+.tiles .frame { display: block; }
 .tiles img, .face { width: 100%; height: 42mm; margin-bottom: 1mm; }
 .face { border-radius: 2mm; font-size: 20pt; font-weight: bold; line-height: 42mm; }
 .tiles h3 { margin: 0; font-size: 9.5pt; }`;
 
 /** `style` is what one printer adds. */
-export function pdfDocument(title: string, body: string, style: string): string {
+export function pdfDocument(title: string, body: string, style = ''): string {
   return `<!DOCTYPE html><html><head><meta charset="utf-8"><title>${escape(title)}</title><style>${STYLE}${style}</style></head><body>${body}</body></html>`;
 }

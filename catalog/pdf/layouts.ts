@@ -8,14 +8,15 @@ import { faceOf } from '../item/face';
 import { displayValue, rulesOf } from '../fields';
 import { holdsFiles, isDateField } from '../fields/traits';
 import { briefValue, fieldsHolding, mediaIdsIn, titleOf } from '../item/items';
-import type { FieldDef, Locale, Values } from '../types';
-import { MARK } from './document';
+import type { FieldDef, Locale, Role, Values } from '../types';
 
 export type LayoutName = 'blocks' | 'table' | 'sheet';
 
 export interface Picture {
   uri: string;
   caption: string | null;
+  /** SVG that lies over the picture. */
+  marks?: string;
 }
 
 export interface Entry {
@@ -33,6 +34,8 @@ export interface Layout {
 
 /** Past this, a value runs on under its item and may break across pages. */
 const LONG = { characters: 160, lines: 4 };
+/** A short value with more than this takes two of a block's columns. */
+const COLUMN_CHARACTERS = 24;
 
 const isLong = (text: string) =>
   text.length > LONG.characters || text.split('\n').length > LONG.lines;
@@ -61,7 +64,9 @@ const factsOf = (values: Values, fields: FieldDef[], locale: Locale): Fact[] =>
 
 const inFull = ({ field, text }: Fact) => `<b>${escape(field.name)}</b>${escape(text)}`;
 const image = (picture: Picture | undefined) =>
-  picture ? `<img alt="" src="${escape(picture.uri)}">` : '';
+  picture
+    ? `<span class="frame"><img alt="" src="${escape(picture.uri)}">${picture.marks ?? ''}</span>`
+    : '';
 
 /** The title as a heading, if it is among the fields, and the other fields that hold text. */
 function titleAndRest(fields: FieldDef[]): [(values: Values) => string, FieldDef[]] {
@@ -77,8 +82,9 @@ function blocks(fields: FieldDef[], locale: Locale): Layout {
   function block({ values, pictures: [first, ...others] }: Entry, heading: string): string {
     const facts = factsOf(values, rest, locale).filter(({ text }) => text);
     const [long, short] = partition(facts, ({ text }) => isLong(text));
-    const rows = short.map(
-      ({ field, text }) => `<tr><th>${escape(field.name)}</th><td>${escape(text)}</td></tr>`,
+    const cells = short.map(
+      ({ field, text }) =>
+        `<div${text.length > COLUMN_CHARACTERS ? ' class="wide"' : ''}><dt>${escape(field.name)}</dt><dd>${escape(text)}</dd></div>`,
     );
     const below = [
       ...long.map((fact) => `<p class="long">${inFull(fact)}</p>`),
@@ -87,8 +93,8 @@ function blocks(fields: FieldDef[], locale: Locale): Layout {
           `<figure class="whole">${image(picture)}<figcaption>${escape(picture.caption ?? '')}</figcaption></figure>`,
       ),
     ];
-    const article = `<article><div>${titleIn(values)}<table>${rows.join('')}</table></div>${image(first)}</article>`;
-    return `<section>${MARK}<div class="whole">${heading}${article}</div>${below.join('')}</section>`;
+    const article = `<article><div>${titleIn(values)}<dl>${cells.join('')}</dl></div>${image(first)}</article>`;
+    return `<section><div class="whole">${heading}${article}</div>${below.join('')}</section>`;
   }
   return { across: 1, piece: ([entry], heading) => block(entry!, heading), around: String };
 }
@@ -97,6 +103,22 @@ const isNumeric = (field: FieldDef) => rulesOf(field).settings === 'decimals';
 
 /** Any more, and amounts would break across lines. */
 const MOST_COLUMNS = 8;
+
+/** By their claim to a column. */
+const COLUMN_ROLES: (Role | null)[] = [
+  'title',
+  'series',
+  'boxNumber',
+  'paid',
+  'value',
+  'soldFor',
+  'quantity',
+  'condition',
+  'variant',
+  'boxCode',
+  'boughtOn',
+  'soldOn',
+];
 
 function shareOfWidth(field: FieldDef): number {
   if (field.role === 'title') return 6.5;
@@ -108,7 +130,7 @@ function shareOfWidth(field: FieldDef): number {
 function table(fields: FieldDef[], locale: Locale): Layout {
   const written = fields.filter(isWritten);
   const ranked = sortBy(written, [
-    ({ role }) => (role ? 0 : 1),
+    ({ role }) => COLUMN_ROLES.indexOf(role) + 1 || COLUMN_ROLES.length + 1,
     (field) => (IS_USUAL_IN.table(field) ? 0 : 1),
   ]);
   const [columns, others] = partition(written, (field) => ranked.indexOf(field) < MOST_COLUMNS);
@@ -133,9 +155,9 @@ function table(fields: FieldDef[], locale: Locale): Layout {
       ...facts.filter(({ text }) => isLong(text)),
       ...factsOf(values, others, locale).filter(({ text }) => text),
     ];
-    const line = `<tr class="item">${cells.join('').replace('</td>', `${MARK}</td>`)}</tr>`;
+    const line = `<tr class="item">${cells.join('')}</tr>`;
     const under = below.length
-      ? `<tbody>${wide(MARK + below.map(inFull).join(' · '), 'long')}</tbody>`
+      ? `<tbody>${wide(below.map(inFull).join(' · '), 'long')}</tbody>`
       : '';
     return `<tbody class="whole">${heading && wide(heading)}${line}</tbody>${under}`;
   }
@@ -165,7 +187,7 @@ function sheet(fields: FieldDef[], locale: Locale): Layout {
   return {
     across: 4,
     piece: (entries, heading) =>
-      `<section class="whole">${MARK}${heading}<div class="tiles">${entries.map(tile).join('')}</div></section>`,
+      `<section class="whole">${heading}<div class="tiles">${entries.map(tile).join('')}</div></section>`,
     around: String,
   };
 }
@@ -180,10 +202,14 @@ export const LAYOUTS: Record<LayoutName, (fields: FieldDef[], locale: Locale) =>
 export const IS_USUAL_IN: Record<LayoutName, (field: FieldDef) => boolean> = {
   blocks: () => true,
   table: (field) =>
-    isWritten(field) &&
-    Boolean(field.role || field.showInList || field.isMoney || isDateField(field)),
+    isWritten(field)
+      ? COLUMN_ROLES.includes(field.role) || field.showInList || field.isMoney || isDateField(field)
+      : rulesOf(field).mediaKind === 'photo',
   sheet: (field) =>
-    ['title', 'series', 'boxNumber', 'boxCode'].includes(field.role ?? '') ||
+    ['title', 'series', 'boxNumber', 'boxCode', 'variant'].includes(field.role ?? '') ||
     rulesOf(field).mediaKind === 'photo' ||
     (field.showInList && rulesOf(field).filter === 'choices'),
 };
+
+/** The owner's line may be a policy number, which is not for a friend. */
+export const namesOwner = (layout: LayoutName): boolean => layout !== 'sheet';

@@ -10,7 +10,7 @@ import type { Renames } from '../fields/rules';
 import { lastStep } from '../fields/slider';
 import { fieldNameError, nameKey, optionErrorAmong } from './naming';
 import { decimalsOf, editableNumber, isCurrencyCode, readNumber } from '../values/numbers';
-import { ROLE_RULES, fieldWithRole, rolesFor, withUsualRoles } from './roles';
+import { fieldWithRole, isMoneyByRole, rolesFor, withUsualRoles } from './roles';
 import { fieldSpec, type FieldSpec } from './templates';
 import type { ListRow, Locale } from '../types';
 
@@ -71,8 +71,7 @@ export function suggestionsFor(
 }
 
 function isMoney(form: FieldForm): boolean {
-  const isByRole = Boolean(form.role && ROLE_RULES[form.role].isMoney);
-  return rulesOf(form).settings === 'decimals' && (form.isMoney || isByRole);
+  return rulesOf(form).settings === 'decimals' && (isMoneyByRole(form.role) ?? form.isMoney);
 }
 
 function rangeError(range: Pick<FieldSpec, 'min' | 'max' | 'step'>): string | undefined {

@@ -7,6 +7,7 @@ interface RoleRules {
   types: FieldType[];
   /** By preference. A field from an older release or a spreadsheet gets the role by its name. */
   usualNames: string[];
+  /** Where it is stated, the role decides. */
   isMoney?: boolean;
   isNeverNegative?: boolean;
   /** Several fields of a collection may have it. */
@@ -20,6 +21,7 @@ export const ROLE_RULES: Record<Role, RoleRules> = {
     label: 'Box number',
     types: ['number', 'text'],
     usualNames: ['Number'],
+    isMoney: false,
     isNeverNegative: true,
   },
   boxCode: {
@@ -45,6 +47,7 @@ export const ROLE_RULES: Record<Role, RoleRules> = {
     label: 'Quantity',
     types: ['number'],
     usualNames: ['Quantity'],
+    isMoney: false,
     isNeverNegative: true,
   },
   condition: { label: 'Condition', types: ['choices'], usualNames: ['Condition'] },
@@ -88,6 +91,16 @@ export function isSingleRole(role: Role | null): role is Role {
   return role !== null && !ROLE_RULES[role].isShared;
 }
 
+export const isMoneyByRole = (role: Role | null): boolean | undefined =>
+  role ? ROLE_RULES[role].isMoney : undefined;
+
+type Priced = Pick<FieldDef, 'role' | 'isMoney' | 'currency'>;
+
+/** A field that its role made money stays so only if it has been given a currency. */
+export function withRole(field: Priced, role: Role | null): Pick<FieldDef, 'role' | 'isMoney'> {
+  return { role, isMoney: isMoneyByRole(field.role) ? Boolean(field.currency) : field.isMoney };
+}
+
 /** Each role stays with the first field that claims it and can hold it. */
 export function withRolesSettled<F extends Cast>(fields: F[]): F[] {
   const taken = new Set<Role | null>();
@@ -96,16 +109,16 @@ export function withRolesSettled<F extends Cast>(fields: F[]): F[] {
       field.role && !taken.has(field.role) && rolesFor(field.type).includes(field.role);
     const role = keepsRole ? field.role : null;
     if (isSingleRole(role)) taken.add(role);
-    const isMoney = field.isMoney || Boolean(role && ROLE_RULES[role].isMoney);
+    const isMoney = isMoneyByRole(role) ?? field.isMoney;
     return role === field.role && isMoney === field.isMoney ? field : { ...field, role, isMoney };
   });
 }
 
 /** Takes the holder's role from whichever other field has it. */
-export function withRoleMovedTo<F extends Cast>(holder: F, fields: F[]): F[] {
+export function withRoleMovedTo<F extends Priced>(holder: F, fields: F[]): F[] {
   return fields.map((field) =>
     field !== holder && isSingleRole(field.role) && field.role === holder.role
-      ? { ...field, role: null }
+      ? { ...field, ...withRole(field, null) }
       : field,
   );
 }

@@ -5,7 +5,7 @@ import type { FieldForm, FieldFormErrors } from '@/catalog/template/fieldForm';
 import type { FieldRules } from '@/catalog/fields/rules';
 import { OPTIONS_ARE_FULL } from '@/catalog/template/naming';
 import { showAmount, plainNumber } from '@/catalog/values/numbers';
-import { ROLE_RULES } from '@/catalog/template/roles';
+import { isMoneyByRole } from '@/catalog/template/roles';
 import type { FieldSpec } from '@/catalog/template/templates';
 import { LIMITS } from '@/constants/limits';
 import { SPACE } from '@/constants/theme';
@@ -20,6 +20,8 @@ interface SettingsProps {
   /** The field as the form now reads. */
   spec: FieldSpec;
   errors: FieldFormErrors;
+  /** The other fields that a newly chosen currency will label. */
+  sharesCurrency: FieldSpec[];
   update(change: Partial<FieldForm>): void;
 }
 
@@ -36,7 +38,14 @@ function Options({ form, errors, update }: SettingsProps): ReactNode {
         isOn={form.chooseOne}
         onChange={(chooseOne) => update({ chooseOne })}
       />
-      <Labelled label="Options, in the order they sort" error={errors.options}>
+      <SwitchRow
+        tone="card"
+        label="Sort A to Z"
+        help="Otherwise items sort in the order of the options."
+        isOn={form.sortsAlphabetically}
+        onChange={(sortsAlphabetically) => update({ sortsAlphabetically })}
+      />
+      <Labelled label="Options" error={errors.options}>
         <TextRows
           hasColors
           rowName="Option"
@@ -72,12 +81,12 @@ function Range({ form, errors, update }: SettingsProps): ReactNode {
   );
 }
 
-function Amounts({ form, spec, errors, update }: SettingsProps): ReactNode {
+function Amounts({ form, spec, errors, sharesCurrency, update }: SettingsProps): ReactNode {
   const decimals = spec.decimals >= 0 && spec.decimals <= LIMITS.decimals ? spec.decimals : 0;
   const example = showAmount(plainNumber(EXAMPLE_AMOUNT, decimals), spec, deviceLocale());
   return (
     <Column gap={SPACE.section}>
-      {!(spec.role && ROLE_RULES[spec.role].isMoney) && (
+      {isMoneyByRole(spec.role) === undefined && (
         <SwitchRow
           tone="card"
           label="Money"
@@ -114,6 +123,11 @@ function Amounts({ form, spec, errors, update }: SettingsProps): ReactNode {
         <Text small quiet>
           {`Shown like ${example}.${spec.isMoney ? ' A currency is only a label: nothing is converted.' : ''}`}
         </Text>
+        {spec.currency && sharesCurrency.length > 0 && (
+          <Text small quiet>
+            {`It also labels ${sharesCurrency.map(({ name }) => name).join(', ')}.`}
+          </Text>
+        )}
         <ErrorText>{errors.decimals}</ErrorText>
         <ErrorText>{errors.currency}</ErrorText>
       </Column>

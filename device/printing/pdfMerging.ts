@@ -54,9 +54,10 @@ export class PdfMerger {
     return merger;
   }
 
-  async add(source: PDFDocument, pages: number[]): Promise<void> {
+  async add(source: PDFDocument): Promise<void> {
     const { merged } = this;
-    for (const page of await merged.copyPages(source, pages)) merged.addPage(page);
+    for (const page of await merged.copyPages(source, source.getPageIndices()))
+      merged.addPage(page);
     const streams = this.unwritten().filter(([, object]) => object instanceof PDFRawStream);
     await this.writeObjects(streams);
     // Numbering a page looks up its contents, and needs only to find a stream there.

@@ -5,6 +5,7 @@ import { describeConditions } from '@/catalog/template/conditions';
 import { exportFileName } from '@/catalog/export/fileNames';
 import {
   LAYOUTS,
+  namesOwner,
   pictureIdsOf,
   type Entry,
   type LayoutName,
@@ -121,7 +122,7 @@ export async function exportPdf(
 
   const { name } = query.template.collection;
   const conditions = query.among ? ['Selected items'] : describeConditions(query, locale, fields);
-  const owner = cleanText(choices.owner);
+  const owner = namesOwner(choices.layout) ? cleanText(choices.owner) : '';
   const summary = pdfSummary(
     { name, date: today(), owner, figures, total: listed.total, conditions },
     locale,

@@ -20,8 +20,15 @@ export async function rowsToExport(query: ItemQuery, fields: FieldDef[]): Promis
   return (await listToExport(query, fields)).seqs;
 }
 
-export async function countToExport(query: ItemQuery): Promise<number> {
-  return (await withSql((sql) => runQuery(sql, query))).seqs.length;
+export interface ExportCount {
+  count: number;
+  /** In the whole collection. */
+  total: number;
+}
+
+export async function countToExport(query: ItemQuery): Promise<ExportCount> {
+  const { seqs, total } = await withSql((sql) => runQuery(sql, query));
+  return { count: seqs.length, total };
 }
 
 export async function* chunksOf(

@@ -47,7 +47,7 @@ test('a PDF has the chosen fields of the searched items, and the owner', async (
   await select('PDF');
   await tick('Purchase price');
   await type('Owner', 'Policy 44');
-  expect(screen.getByText('2 items, in the current sort order.')).toBeVisible();
+  expect(screen.getByText('2 of 3 items, in the current sort order.')).toBeVisible();
   expect((await exportAndShare()).mimeType).toBe('application/pdf');
   const holds = (text) => phone.state.printed[0].includes(text);
   const wanted = ['Cowboy', 'Rex', 'data:image/jpeg', '2 of 3 items', 'Owner: Policy 44'];

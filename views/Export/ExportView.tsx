@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useDispatch } from 'react-redux';
 
 import { describeConditions } from '@/catalog/template/conditions';
-import { pictureFields } from '@/catalog/pdf/layouts';
+import { namesOwner, pictureFields } from '@/catalog/pdf/layouts';
 import type { Template } from '@/catalog/types';
 import { BottomBar } from '@/components/BottomBar';
 import { FieldChecklist } from '@/components/FieldChecklist';
@@ -17,11 +17,12 @@ import { SPACE } from '@/constants/theme';
 import { deviceLocale } from '@/device/system/locale';
 import { shareWhenUnlocked } from '@/hooks/useAppLock';
 import { useTemplate } from '@/hooks/useCatalog';
-import { EXPORTERS, useExportCount, useExportFields } from '@/hooks/useExport';
+import { useExport, useExportCount, useExportFields } from '@/hooks/useExport';
 import { useItemQuery } from '@/hooks/useListing';
 import { useSelectedSeqs } from '@/hooks/useSelection';
 import { useStoreValue } from '@/hooks/useStore';
 import { useSubmit } from '@/hooks/useSubmit';
+import type { ExportCount } from '@/services/export/exportedRows';
 import { NO_CRITERIA } from '@/store/criteria';
 import { exportChosen } from '@/store/preferences';
 import { counted, thousands } from '@/utils/words';
@@ -44,6 +45,13 @@ const FORMATS = [
   },
 ] as const;
 
+function describeCount({ count, total }: ExportCount, isOfSelection?: boolean): string {
+  if (isOfSelection) return counted(count, 'selected item');
+  return count < total
+    ? `${thousands(count)} of ${counted(total, 'item')}`
+    : counted(count, 'item');
+}
+
 interface ExportFormProps {
   template: Template;
   isOfSelection?: boolean;
@@ -64,6 +72,7 @@ function ExportForm({ template, isOfSelection }: ExportFormProps): ReactNode {
   // A selection can span several searches.
   const query = isOfSelection ? { ...whole, among: selected } : appliesFilter ? shown : whole;
   const count = useExportCount(query);
+  const runExport = useExport(exportFormat);
 
   // A refusal is about the choices that it was given, and goes when they change.
   const choices = JSON.stringify([exportFormat, layout, chosen.map(({ id }) => id), appliesFilter]);
@@ -71,11 +80,9 @@ function ExportForm({ template, isOfSelection }: ExportFormProps): ReactNode {
   const { submit, failure } = useSubmit(async () => {
     setTried(choices);
     const pdf = { layout: pdfLayout, hasAllPhotos: pdfHasAllPhotos, owner: pdfOwner };
-    const share = await withProgress(
-      'Exporting',
-      (job) => EXPORTERS[exportFormat](query, chosen, job, pdf),
-      { cancellable: true },
-    );
+    const share = await withProgress('Exporting', (job) => runExport(query, chosen, job, pdf), {
+      cancellable: true,
+    });
     await shareWhenUnlocked(share);
   });
 
@@ -94,6 +101,7 @@ function ExportForm({ template, isOfSelection }: ExportFormProps): ReactNode {
           ))}
         </Card>
         {layout && <LayoutChoice layout={layout} />}
+        {layout && namesOwner(layout) && <OwnerLine />}
         <Labelled label="Fields">
           <FieldChecklist
             fields={offered}
@@ -101,7 +109,6 @@ function ExportForm({ template, isOfSelection }: ExportFormProps): ReactNode {
             onChange={choose}
           />
         </Labelled>
-        {layout && <OwnerLine />}
         {(offersAllPhotos || !isOfSelection) && (
           <Card gap={0} padding={SPACE.tight}>
             {offersAllPhotos && (
@@ -128,9 +135,9 @@ function ExportForm({ template, isOfSelection }: ExportFormProps): ReactNode {
         <Column gap={SPACE.hair} padding={SPACE.hair}>
           <Problem error={tried === choices && failure} />
           <Text small quiet centered>
-            {count === undefined
-              ? 'Counting…'
-              : `${counted(count, isOfSelection ? 'selected item' : 'item')}, in the current sort order.`}
+            {count
+              ? `${describeCount(count, isOfSelection)}, in the current sort order.`
+              : 'Counting…'}
           </Text>
           <Button label="Export and share" icon="share" tone="confirm" onPress={() => submit()} />
         </Column>

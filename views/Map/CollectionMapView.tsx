@@ -37,7 +37,6 @@ export function CollectionMapView({ collectionId }: { collectionId: string }): R
         <MapView markers={query.data} height={height * 0.45} onMarkerPress={open} />
         <LongList
           data={query.data}
-          keyExtractor={({ key }) => key}
           contentContainerStyle={{ padding: SPACE.tight, paddingBottom: bottom + SPACE.tight }}
           renderItem={({ item: marker }) => (
             <ListRow
