@@ -14,6 +14,7 @@ const UNCOMPILED_PACKAGES = [
   '@reduxjs',
   'immer',
   'hucre',
+  'saxen',
 ];
 
 const RULES = '<rootDir>/(catalog|constants|utils)/';
@@ -29,6 +30,7 @@ const PLATFORM_MATTERS = [
   '<rootDir>/testing/fixtures/*.test.js',
 ];
 
+const SCREENS = String.raw`^(?!.*/node_modules/).*\.tsx?$`;
 const ALIAS = { '^@/(.*)$': '<rootDir>/$1' };
 const modulePathIgnorePatterns = ['<rootDir>/(dist|dist-native|ios|android)/'];
 
@@ -37,12 +39,15 @@ const rules = {
   testMatch: [`${RULES}**/*.test.js`],
   moduleNameMapper: ALIAS,
   modulePathIgnorePatterns,
-  transformIgnorePatterns: ['/node_modules/(?!hucre)'],
+  transformIgnorePatterns: ['/node_modules/(?!hucre|saxen)'],
   transform: { '\\.m?[jt]sx?$': 'babel-jest' },
 };
 
 function phone(platform, testMatch) {
   const { watchPlugins, passWithNoTests, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  const [babel, { caller, ...options }] = preset.transform['\\.[jt]sx?$'];
+  // Screens are tested as they ship, memoised by React's compiler.
+  const compiled = [babel, { ...options, caller: { ...caller, supportsReactCompiler: true } }];
   return {
     ...preset,
     displayName: platform,
@@ -51,7 +56,11 @@ function phone(platform, testMatch) {
     resolver: 'react-native-reanimated/jest/resolver',
     moduleNameMapper: { ...preset.moduleNameMapper, ...ALIAS },
     // Tamagui ships .mjs files.
-    transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transform: {
+      [SCREENS]: compiled,
+      ...preset.transform,
+      '\\.mjs$': [babel, { ...options, caller }],
+    },
     transformIgnorePatterns: [
       `/node_modules/(?!(${UNCOMPILED_PACKAGES.join('|')}))`,
       ...preset.transformIgnorePatterns.slice(1),

@@ -138,7 +138,7 @@ export interface MarkStroke {
   /** x and y in turn. */
   points: number[];
   width: number;
-  color: string | null;
+  color: string;
 }
 
 /** Kept apart from the photo's pixels, so that they can be hidden or removed. */

@@ -25,8 +25,12 @@ export const LIMITS = {
   pdfItems: 2_500,
   sheetRows: 200_000,
   sheetColumns: 250,
-  /** Of the file, and of a workbook once unpacked. */
-  sheetBytes: 100 * 1024 * 1024,
+  /** Of one sheet, with the empty cells between filled ones. */
+  sheetCells: 2_000_000,
+  /** Of one sheet once unpacked. */
+  workbookPartBytes: 200 * 1024 * 1024,
+  /** Of a CSV file, and of the text in one sheet of a workbook. */
+  sheetBytes: 50 * 1024 * 1024,
   zippedPictureBytes: 100 * 1024 * 1024,
   /** Excel's own limit. */
   excelCellLength: 32_767,

@@ -14,6 +14,8 @@ export type Routes = {
     barcode?: string;
     /** A stored item, such as a checklist's, that says which figure a new item is. */
     entryId?: string;
+    /** The name of the collection that the item has just been moved from. */
+    movedFrom?: string;
   };
   History: InCollection & { itemId: string };
   RecentChanges: InCollection;

@@ -47,7 +47,7 @@ const bare = (mark: string) =>
     .toUpperCase();
 
 /** Letters beside a shared sign start its code, as in C$, JP¥ and $US. */
-function currenciesMeantBy(mark: string): string[] {
+export function currenciesMeantBy(mark: string): string[] {
   const key = bare(mark);
   if (CODES.has(key)) return [key];
   const letters = MEANINGS[key] ? '' : key.replace(/\p{Sc}/u, '');

@@ -1,6 +1,6 @@
+import { TamaguiProvider, Theme } from '@tamagui/core';
 import { createContext, useContext, useMemo, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
-import { TamaguiProvider, Theme } from 'tamagui';
 
 import { ACCENTS, paletteOf, type Palette, type Scheme, type ThemeChoice } from '@/constants/theme';
 import { TINTS, type Tint, type TintName } from '@/constants/tints';

@@ -1,11 +1,18 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactNode } from 'react';
+import { StyleSheet, Text } from 'react-native';
 
 import type { IconName } from '@/catalog/fields/rules';
 import type { ColorName } from '@/constants/theme';
 
 import { usePalette } from './AppTheme';
+import { sheetStyle } from './layout';
 
+const styles = StyleSheet.create({
+  glyph: { fontFamily: Ionicons.getFontFamily(), userSelect: 'none' },
+});
+
+/** The font is loaded at launch. The library's own component asks after it again for every icon. */
 export function Icon({
   name,
   size = 20,
@@ -15,5 +22,14 @@ export function Icon({
   size?: number;
   color?: ColorName;
 }): ReactNode {
-  return <Ionicons name={name} size={size} color={usePalette()[color]} aria-hidden />;
+  const look = [
+    styles.glyph,
+    sheetStyle('fontSize', size),
+    sheetStyle('color', usePalette()[color]),
+  ];
+  return (
+    <Text allowFontScaling={false} aria-hidden style={look}>
+      {String.fromCodePoint(Ionicons.glyphMap[name] as number)}
+    </Text>
+  );
 }

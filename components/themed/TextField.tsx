@@ -1,20 +1,23 @@
+import { memoize } from 'es-toolkit';
 import { createContext, useContext, useState, type ReactNode, type Ref } from 'react';
 import {
+  StyleSheet,
   TextInput,
   type TextInputInstance,
   type TextInputProps,
   type TextStyle,
 } from 'react-native';
 
-import { FONT, FONT_SIZE, RADIUS, SPACE, TOUCH } from '@/constants/theme';
+import { FONT, FONT_SIZE, RADIUS, SPACE, TOUCH, type Palette } from '@/constants/theme';
 import { GROWS_WITH_TEXT, SheetTextInput } from '@/device/input/textInput';
 
 import { usePalette } from './AppTheme';
-import { splitLayout, type LayoutProps } from './layout';
+import { takeStyles, type LayoutProps } from './layout';
 
 export const InSheet = createContext(false);
 
-export interface TextFieldProps extends Omit<TextInputProps, 'style'>, LayoutProps {
+export interface TextFieldProps
+  extends Omit<TextInputProps, 'style' | 'pointerEvents'>, LayoutProps {
   label: string;
   invalid?: boolean;
   /** Takes the spare width of a row. */
@@ -23,21 +26,28 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'>, LayoutPro
   ref?: Ref<TextInputInstance>;
 }
 
-export function useInputStyle(invalid = false, isFocused = false): TextStyle {
-  const palette = usePalette();
-  const outline = isFocused ? palette.quiet : palette.input;
-  return {
+const inputStylesOf = memoize((palette: Palette) => {
+  const outlined = (borderColor: string) => ({
     minHeight: TOUCH,
     minWidth: 0,
     paddingHorizontal: SPACE.inset,
     borderRadius: RADIUS.control,
     borderWidth: 1,
-    borderColor: invalid ? palette.error : outline,
+    borderColor,
     backgroundColor: palette.input,
     color: palette.text,
     fontFamily: FONT.regular,
     fontSize: FONT_SIZE.body,
-  };
+  });
+  return StyleSheet.create({
+    resting: outlined(palette.input),
+    focused: outlined(palette.quiet),
+    invalid: outlined(palette.error),
+  });
+});
+
+export function useInputStyle(invalid = false, isFocused = false): TextStyle {
+  return inputStylesOf(usePalette())[invalid ? 'invalid' : isFocused ? 'focused' : 'resting'];
 }
 
 const MULTILINE: TextStyle = {
@@ -57,9 +67,10 @@ export function TextField({
   onBlur,
   ...props
 }: TextFieldProps): ReactNode {
-  const [layout, rest] = splitLayout(props);
   const Input = useContext(InSheet) ? SheetTextInput : TextInput;
   const palette = usePalette();
+  const layout: TextStyle[] = [];
+  const rest = takeStyles(props, layout, palette);
   const [isFocused, setIsFocused] = useState(false);
   return (
     <Input

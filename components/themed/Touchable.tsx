@@ -1,16 +1,17 @@
 import { useId, type ReactNode } from 'react';
-import { Pressable, type PressableProps, type ViewStyle } from 'react-native';
+import { Pressable, StyleSheet, type PressableProps, type ViewStyle } from 'react-native';
 
 import { TOUCH, type Palette } from '@/constants/theme';
 import { isStrayTap } from '@/device/input/doubleTap';
 
 import { usePalette } from './AppTheme';
-import { splitLayout, type LayoutProps } from './layout';
+import { sheetStyle, takeStyles, type LayoutProps } from './layout';
 
 /** Each tone has one meaning. `clear` and `card` are surfaces that only show a press. */
 export type Tone = 'neutral' | 'action' | 'confirm' | 'danger' | 'current' | 'clear' | 'card';
 
-export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'>, LayoutProps {
+export interface TouchableProps
+  extends Omit<PressableProps, 'style' | 'children' | 'pointerEvents'>, LayoutProps {
   tone?: Tone;
   /** A colour of its own, in place of a tone's. */
   fill?: string;
@@ -21,6 +22,12 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
   style?: ViewStyle;
   children?: ReactNode;
 }
+
+const styles = StyleSheet.create({
+  touchable: { minWidth: TOUCH, minHeight: TOUCH },
+  disabled: { opacity: 0.5 },
+  faded: { opacity: 0.75 },
+});
 
 function colorOf(tone: Tone, isPressed: boolean, palette: Palette): string | undefined {
   if (tone !== 'clear' && tone !== 'card')
@@ -41,7 +48,8 @@ export function Touchable({
   ...props
 }: TouchableProps): ReactNode {
   const palette = usePalette();
-  const [layout, rest] = splitLayout(props);
+  const layout: ViewStyle[] = [];
+  const rest = takeStyles(props, layout, palette);
   const id = useId();
   // A button that changes its name, as Record does to Stop, is another control.
   const control = repeatsAs ?? `${id} ${rest['aria-label']}`;
@@ -51,13 +59,10 @@ export function Touchable({
       disabled={disabled}
       onPress={onPress && ((press) => (isStrayTap(press, control) ? undefined : onPress(press)))}
       style={({ pressed }) => [
-        {
-          minWidth: TOUCH,
-          minHeight: TOUCH,
-          backgroundColor: fill ?? colorOf(tone, pressed && !fades, palette),
-          opacity: disabled ? 0.5 : pressed && fades ? 0.75 : 1,
-          ...layout,
-        },
+        styles.touchable,
+        sheetStyle('backgroundColor', fill ?? colorOf(tone, pressed && !fades, palette)),
+        disabled ? styles.disabled : pressed && fades && styles.faded,
+        layout,
         style,
       ]}
       {...rest}

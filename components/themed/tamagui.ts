@@ -1,6 +1,4 @@
-import { animations } from '@tamagui/config/animations-reanimated';
-import { defaultConfig } from '@tamagui/config/v6';
-import { createFont, createTamagui } from 'tamagui';
+import { createFont, createTamagui } from '@tamagui/core';
 
 import { ACCENTS, FONT, FONT_SIZE, paletteOf, type Palette } from '@/constants/theme';
 
@@ -20,8 +18,6 @@ const tinted = (['light', 'dark'] as const).flatMap((scheme) =>
 const font = (family: string) => createFont({ family, size: { true: FONT_SIZE.body } });
 
 export const tamaguiConfig = createTamagui({
-  ...defaultConfig,
-  animations,
   themes: {
     light: themeOf(paletteOf('light')),
     dark: themeOf(paletteOf('dark')),
@@ -29,8 +25,7 @@ export const tamaguiConfig = createTamagui({
   },
   fonts: { body: font(FONT.regular), heading: font(FONT.bold) },
   settings: {
-    ...defaultConfig.settings,
-    onlyAllowShorthands: false,
+    defaultFont: 'body',
     allowedStyleValues: false,
     styleCompat: 'react-native',
     // The collector's choice decides the scheme, not only the system's.
