@@ -5,5 +5,9 @@ const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push('wasm');
 // The browser build has the app's version compiled in, which a cached copy would keep.
 config.cacheVersion = require('./package.json').version;
+// A module runs when it is first used, not at launch.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
 
 module.exports = config;

@@ -25,8 +25,8 @@ export function groupDigits(digits: string, { tag, groupMark }: Grouping): strin
 let countGrouping: Grouping = { tag: 'en-US' };
 
 /** Set at launch: counts are worded in layers that cannot ask the device. */
-export function groupCountsAs(locale: Grouping | string): void {
-  countGrouping = typeof locale === 'string' ? { tag: locale } : locale;
+export function groupCountsAs(locale: Grouping): void {
+  countGrouping = locale;
 }
 
 export function thousands(count: number): string {

@@ -1,4 +1,4 @@
-import { naturalKey } from '../finding/folding';
+import { textKey } from '../order/textKeys';
 import { isString, type Parsed, type RulesOf } from './rules';
 import { typedText } from './typedText';
 
@@ -53,5 +53,5 @@ export const url: RulesOf<'url'> = {
   label: 'Link',
   icon: 'link',
   isValue: (value): value is string => isString(value) && /^https?:\/\//i.test(value),
-  sortKey: (value) => naturalKey(value.replace(/^https?:\/\/(www\.)?/i, '')),
+  sortKey: (value, _field, locale) => textKey(value.replace(/^https?:\/\/(www\.)?/i, ''), locale),
 };

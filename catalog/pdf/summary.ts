@@ -62,7 +62,9 @@ export function pdfGroupHeading(
   locale: Locale,
 ): string {
   // On paper nothing else says what "2024" or "10 – 19.99" is of.
-  const isPlain = isOneValue || sortedBy.field?.role === 'title';
+  const { field } = sortedBy;
+  const isPlain =
+    isOneValue || field?.role === 'title' || (field?.type === 'number' && !field.isMoney);
   const facts = subtotals
     .filter(({ holders }) => holders)
     .map((sum) => `${moneyLabel(sum.field)} ${showTotal(sum, locale)}`);

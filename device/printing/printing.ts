@@ -8,6 +8,7 @@ import { Refusal } from '@/utils/errors';
 import { stopIfCancelled, type Job } from '@/utils/job';
 
 import { files } from '../files/files';
+import { explainedByFullDisk } from '../files/fullDisk';
 import { deviceLocale } from '../system/locale';
 import { PdfMerger } from './pdfMerging';
 import { shareExport } from '../sharing/sharing';
@@ -33,7 +34,7 @@ async function print(html: string): Promise<PDFDocument> {
   ).catch((error: unknown) => {
     throw error instanceof TimeoutError
       ? new Refusal('The PDF took too long to make. Try fewer items.')
-      : error;
+      : explainedByFullDisk(error);
   });
   files.discardTemporary(uri);
   return PDFDocument.load(base64!);
