@@ -1,6 +1,6 @@
 import type { Amounts, Numbers } from '@/catalog/totals/amounts';
 import { fieldWithRole } from '@/catalog/template/roles';
-import type { FieldDef } from '@/catalog/types';
+import type { FieldDef, Role } from '@/catalog/types';
 
 import type { Sql } from './connection';
 import { readKeys } from './matches';
@@ -24,18 +24,22 @@ export async function readAmounts(
   };
 }
 
-const WORTH_ROLES = ['value', 'paid'] as const;
-
-/** What a collection's headings add up: Value, or else Paid where no item has a value. */
-export async function readWorth(
+/** Those of the first of these roles in which any item has an amount. */
+export async function readFirstAmounts(
   sql: Sql,
   fields: FieldDef[],
+  roles: Role[],
   lastSeq: number,
 ): Promise<Amounts | null> {
-  for (const role of WORTH_ROLES) {
+  for (const role of roles) {
     const field = fieldWithRole(role, fields);
     if (field && (await readKeys(sql, field)).keys.length)
       return readAmounts(sql, fields, field, lastSeq);
   }
   return null;
+}
+
+/** What a collection's headings add up: Value, or else Paid where no item has a value. */
+export function readWorth(sql: Sql, fields: FieldDef[], lastSeq: number): Promise<Amounts | null> {
+  return readFirstAmounts(sql, fields, ['value', 'paid'], lastSeq);
 }

@@ -2,16 +2,40 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useId } from 'react';
 
 import type { Forecast } from '@/catalog/bulk/movePlan';
-import type { Holdings } from '@/catalog/bulk/setting';
+import type { Holdings, Setting } from '@/catalog/bulk/setting';
 import type { FieldDef } from '@/catalog/types';
 import type { Chosen } from '@/services/bulk/chosen';
-import { forecastMove, type Move } from '@/services/bulk/moving';
-import { loadHoldings } from '@/services/bulk/setting';
+import { deleteItems } from '@/services/bulk/deleting';
+import { copyItems, forecastMove, moveItems, type Move } from '@/services/bulk/moving';
+import { loadHoldings, setField } from '@/services/bulk/setting';
+import { storeDeal } from '@/services/shopping/deals';
+import type { Job } from '@/utils/job';
 
-// These refresh nothing by themselves: a screen may have to leave before its item does.
-export { deleteItems } from '@/services/bulk/deleting';
-export { copyItems, moveItems } from '@/services/bulk/moving';
-export { setField } from '@/services/bulk/setting';
+import { useRefresh } from './queryClient';
+
+type FieldSetting = Chosen & { field: FieldDef; setting: Setting };
+
+/** Each calls `onStored` before the screens show the change: one may have to leave before its item does. */
+export function useBulkWrites() {
+  const refresh = useRefresh();
+  function refreshing<Request, Result>(write: (request: Request, job: Job) => Promise<Result>) {
+    return async (request: Request, job: Job = {}, onStored?: () => void): Promise<Result> => {
+      const result = await write(request, job);
+      onStored?.();
+      await refresh();
+      return result;
+    };
+  }
+  return {
+    setField: refreshing(({ field, setting, ...chosen }: FieldSetting, job) =>
+      setField(chosen, field, setting, job),
+    ),
+    move: refreshing(moveItems),
+    copy: refreshing(copyItems),
+    deal: refreshing(storeDeal),
+    remove: refreshing(deleteItems),
+  };
+}
 
 // The chosen rows stay the same while a sheet is open, and are too many to be part of a key.
 

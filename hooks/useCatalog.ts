@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 
 import type { Template } from '@/catalog/types';
 import * as collections from '@/services/collections';
@@ -6,8 +6,9 @@ import { discardDraft } from '@/services/editor/saveDraft';
 
 import { useWrite } from './queryClient';
 
-export function useOverviews(): UseQueryResult<collections.CollectionOverview[]> {
-  return useQuery({ queryKey: ['collections'], queryFn: collections.listCollections });
+/** While it is not `enabled`, it keeps what it has and reads nothing. */
+export function useOverviews(enabled = true): UseQueryResult<collections.CollectionOverview[]> {
+  return useQuery({ queryKey: ['collections'], queryFn: collections.listCollections, enabled });
 }
 
 export function useTemplate(collectionId: string): UseQueryResult<Template> {
@@ -17,6 +18,18 @@ export function useTemplate(collectionId: string): UseQueryResult<Template> {
   });
 }
 
+const ALL_TEMPLATES = { queryKey: ['template', 'all'], queryFn: collections.loadTemplates };
+
+export function useTemplates(enabled = true): UseQueryResult<Template[]> {
+  return useQuery({ ...ALL_TEMPLATES, enabled });
+}
+
+/** For a tap that needs them once, as they are now. */
+export function useLoadTemplates(): () => Promise<Template[]> {
+  const client = useQueryClient();
+  return () => client.fetchQuery({ ...ALL_TEMPLATES, staleTime: 0 });
+}
+
 export function useDrafts(collectionId: string): UseQueryResult<collections.DraftSummary[]> {
   return useQuery({
     queryKey: ['drafts', collectionId],
@@ -24,17 +37,15 @@ export function useDrafts(collectionId: string): UseQueryResult<collections.Draf
   });
 }
 
+export const useCreateCollection = () => useWrite(collections.startCollection);
+
 export function useCollectionWrites() {
   return {
-    create: useWrite(collections.startCollection),
     duplicateTemplate: useWrite(collections.duplicateTemplate),
     rename: useWrite(collections.renameCollection),
+    changeKind: useWrite(collections.changeKind),
     chooseCover: useWrite(collections.chooseCover),
     remove: useWrite(collections.eraseCollection),
     discardDraft: useWrite(discardDraft),
   };
-}
-
-export function useTemplates(): UseQueryResult<Template[]> {
-  return useQuery({ queryKey: ['template', 'all'], queryFn: collections.loadTemplates });
 }

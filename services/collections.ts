@@ -2,11 +2,10 @@ import { hasChanges, type Draft } from '@/catalog/editor/drafts';
 import { titleOf } from '@/catalog/item/items';
 import { checkedName } from '@/catalog/template/naming';
 import { blankCollection, withFields, type FieldSpec } from '@/catalog/template/templates';
-import type { Collection, Template, Values } from '@/catalog/types';
-import { withSql } from '@/db/connection';
+import type { Collection, CollectionKind, Template, Values } from '@/catalog/types';
+import { withSql, type Sql } from '@/db/connection';
 import { readDrafts } from '@/db/drafts';
 import { readItem } from '@/db/items';
-import { releaseSpace } from '@/db/space';
 import {
   readAllTemplates,
   readOverviews,
@@ -34,8 +33,9 @@ export function loadTemplates(): Promise<Template[]> {
 }
 
 /** A collection that is not stored yet. */
-export function newTemplate(name: string, specs: FieldSpec[]): Template {
-  const collection = blankCollection(newId(), checkedName(name), nowIso());
+export function newTemplate(name: string, specs: FieldSpec[], kind?: CollectionKind): Template {
+  const blank = blankCollection(newId(), checkedName(name), nowIso());
+  const collection = { ...blank, kind: kind ?? blank.kind };
   const collectionId = collection.id;
   return withFields(
     collection,
@@ -43,31 +43,62 @@ export function newTemplate(name: string, specs: FieldSpec[]): Template {
   );
 }
 
-export async function startCollection(name: string, specs: FieldSpec[]): Promise<Template> {
-  const after = newTemplate(name, specs);
-  await write(() => ({ templates: [{ after }], keepsDates: true }));
+/** The name as it will be stored, unless another collection has it. */
+export async function unusedName(sql: Sql, name: string, ownId?: string): Promise<string> {
+  const others = (await readAllTemplates(sql)).filter(({ collection }) => collection.id !== ownId);
+  return checkedName(
+    name,
+    others.map(({ collection }) => collection.name),
+  );
+}
+
+/** Without a kind, the name proposes one. */
+export async function startCollection(
+  name: string,
+  specs: FieldSpec[],
+  kind?: CollectionKind,
+): Promise<Template> {
+  const after = newTemplate(name, specs, kind);
+  await write(async (sql) => {
+    await unusedName(sql, name);
+    return { templates: [{ after }], keepsEditDates: true };
+  });
   return after;
 }
 
 /** A new, empty collection with the same fields. */
-export async function duplicateTemplate(collectionId: string, name: string): Promise<Template> {
-  return startCollection(name, (await loadTemplate(collectionId)).fields);
+export async function duplicateTemplate(
+  collectionId: string,
+  name: string,
+  kind?: CollectionKind,
+): Promise<Template> {
+  return startCollection(name, (await loadTemplate(collectionId)).fields, kind);
 }
 
-function patchCollection(collectionId: string, patch: Partial<Collection>): Promise<void> {
+function patchCollection(
+  collectionId: string,
+  patch: (sql: Sql) => Promise<Partial<Collection>> | Partial<Collection>,
+): Promise<void> {
   return write(async (sql) => {
     const before = await readTemplate(sql, collectionId);
-    const after = { ...before, collection: { ...before.collection, ...patch } };
-    return { templates: [{ before, after }], keepsDates: true };
+    const after = { ...before, collection: { ...before.collection, ...(await patch(sql)) } };
+    return { templates: [{ before, after }], keepsEditDates: true };
   });
 }
 
 export async function renameCollection(collectionId: string, name: string): Promise<void> {
-  await patchCollection(collectionId, { name: checkedName(name), updatedAt: nowIso() });
+  await patchCollection(collectionId, async (sql) => ({
+    name: await unusedName(sql, name, collectionId),
+    updatedAt: nowIso(),
+  }));
+}
+
+export function changeKind(collectionId: string, kind: CollectionKind): Promise<void> {
+  return patchCollection(collectionId, () => ({ kind, updatedAt: nowIso() }));
 }
 
 export function chooseCover(collectionId: string, coverMediaId: string): Promise<void> {
-  return patchCollection(collectionId, { coverMediaId });
+  return patchCollection(collectionId, () => ({ coverMediaId }));
 }
 
 export async function eraseCollection(collectionId: string, job: Job = {}): Promise<void> {
@@ -75,7 +106,6 @@ export async function eraseCollection(collectionId: string, job: Job = {}): Prom
     async (sql) => ({ templates: [{ before: await readTemplate(sql, collectionId) }] }),
     job,
   );
-  await releaseSpace();
 }
 
 export interface DraftSummary {

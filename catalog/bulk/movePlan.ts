@@ -23,7 +23,7 @@ export interface MoveChoices {
   newId(): string;
 }
 
-export interface Tally {
+export interface ItemsByField {
   name: string;
   items: number;
 }
@@ -32,32 +32,35 @@ export interface Tally {
 export interface Forecast {
   addedFields: string[];
   addedOptions: { name: string; options: string[] }[];
-  keptInNotes: Tally[];
-  lackingRequired: Tally[];
+  keptInNotes: ItemsByField[];
+  lackingRequired: ItemsByField[];
 }
 
+/** How one of the source's fields reaches the target. Without `to`, its values go to the notes. */
 interface FieldMapping {
   from: FieldDef;
   to: FieldDef | undefined;
   fit(value: Value): Fit;
-  misfits: number;
+  /** How many items' values did not fit whole. */
+  misfitCount: number;
 }
 
 export class MovePlan {
   /** The target's fields as they will be. */
   private readonly fields: FieldDef[];
   private readonly mappings: FieldMapping[];
-  private readonly lacking: Map<FieldDef, number>;
+  /** By required field of the target, how many items leave it empty. */
+  private readonly lackingRequired: Map<FieldDef, number>;
 
-  /** `held` is the values of every item that will be carried. */
+  /** `itemValues` holds those of every item that will be carried. */
   constructor(
     private readonly source: Template,
     private readonly target: Template,
-    held: Values[],
+    itemValues: Values[],
     private readonly choices: MoveChoices,
   ) {
     this.fields = [...target.fields];
-    const isUsed = ({ id }: FieldDef) => held.some((values) => values[id] !== undefined);
+    const isUsed = ({ id }: FieldDef) => itemValues.some((values) => values[id] !== undefined);
     const used = source.fields.filter(isUsed);
     // An unused field must not take the partner that a used one could have.
     const pairs = pairFields(used, target.fields);
@@ -74,11 +77,11 @@ export class MovePlan {
 
     this.mappings = source.fields.map((from) => {
       const paired = pairs.get(from.id);
-      const to = paired && choices.addsMissing ? this.addOptions(from, paired, held) : paired;
-      return { from, to, fit: fitter(from, to), misfits: 0 };
+      const to = paired && choices.addsMissing ? this.addOptions(from, paired, itemValues) : paired;
+      return { from, to, fit: fitter(from, to), misfitCount: 0 };
     });
     const required = target.fields.filter(mustHoldValue);
-    this.lacking = new Map(required.map((field) => [field, 0]));
+    this.lackingRequired = new Map(required.map((field) => [field, 0]));
   }
 
   private add(spec: FieldSpec, purpose: string): FieldDef {
@@ -120,9 +123,9 @@ export class MovePlan {
     }
   }
 
-  private addOptions(from: FieldDef, to: FieldDef, held: Values[]): FieldDef {
+  private addOptions(from: FieldDef, to: FieldDef, itemValues: Values[]): FieldDef {
     if (!hasOptions(to)) return to;
-    const values = held.map((one) => one[from.id]).filter((value) => value !== undefined);
+    const values = itemValues.map((one) => one[from.id]).filter((value) => value !== undefined);
     return (this.fields[this.fields.indexOf(to)] = withOptionsFor(values, from, to));
   }
 
@@ -131,32 +134,39 @@ export class MovePlan {
     return this.mappings.find(({ from }) => from.id === fieldId)?.to;
   }
 
+  /** By the id of each of the source's fields, the id of the one that takes its values. */
+  get fieldPairs(): Record<string, string> {
+    return Object.fromEntries(
+      this.mappings.flatMap(({ from, to }) => (to ? [[from.id, to.id]] : [])),
+    );
+  }
+
   /** Call it once for each item. `lines` are those that its notes gained. */
-  carry(held: Values): { values: Values; lines: string[] } {
+  carry(original: Values): { values: Values; lines: string[] } {
     const values: Values = {};
     const lines: string[] = [];
     for (const mapping of this.mappings) {
-      const given = held[mapping.from.id];
+      const given = original[mapping.from.id];
       if (given === undefined) continue;
       const { value, isWhole } = mapping.fit(given);
       if (value !== undefined) values[mapping.to!.id] = value;
       if (isWhole) continue;
-      mapping.misfits++;
+      mapping.misfitCount++;
       lines.push(noteLine(mapping.from.name, wholeText(given, mapping.from, this.choices.locale)));
     }
-    if (lines.length) this.keepInNotes(lines, values, held);
-    for (const [field, count] of this.lacking)
-      if (values[field.id] === undefined) this.lacking.set(field, count + 1);
+    if (lines.length) this.keepInNotes(lines, values, original);
+    for (const [field, count] of this.lackingRequired)
+      if (values[field.id] === undefined) this.lackingRequired.set(field, count + 1);
     return { values, lines };
   }
 
-  private keepInNotes(lines: string[], values: Values, held: Values): void {
+  private keepInNotes(lines: string[], values: Values, original: Values): void {
     const { id } =
       notesFieldOf(this.fields) ?? this.add(NOTES_SPEC, 'notes to keep what does not fit');
     const notes = withNoteLines(values[id] as string | undefined, lines);
     if (lengthError(notes, LIMITS.notesLength)) {
       throw new Refusal(
-        `What does not fit would take the notes of “${titleOf(held, this.source)}” past ${thousands(LIMITS.notesLength)} characters. Shorten them first.`,
+        `What does not fit would take the notes of “${titleOf(original, this.source)}” past ${thousands(LIMITS.notesLength)} characters. Shorten them first.`,
       );
     }
     values[id] = notes;
@@ -169,7 +179,7 @@ export class MovePlan {
 
   get forecast(): Forecast {
     const { fields: before } = this.target;
-    const counted = (tallies: Tally[]) => tallies.filter(({ items }) => items > 0);
+    const withItems = (all: ItemsByField[]) => all.filter(({ items }) => items > 0);
     return {
       addedFields: this.fields.slice(before.length).map(({ name }) => name),
       addedOptions: before
@@ -178,10 +188,12 @@ export class MovePlan {
           options: this.fields[at]!.options.slice(options.length),
         }))
         .filter(({ options }) => options.length),
-      keptInNotes: counted(
-        this.mappings.map(({ from, misfits }) => ({ name: from.name, items: misfits })),
+      keptInNotes: withItems(
+        this.mappings.map(({ from, misfitCount }) => ({ name: from.name, items: misfitCount })),
       ),
-      lackingRequired: counted([...this.lacking].map(([{ name }, items]) => ({ name, items }))),
+      lackingRequired: withItems(
+        [...this.lackingRequired].map(([{ name }, items]) => ({ name, items })),
+      ),
     };
   }
 }

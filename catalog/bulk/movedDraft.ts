@@ -25,11 +25,11 @@ function inputAcross(input: Input, from: FieldDef, to: FieldDef, { locale }: Mov
 export function movedDraft(
   given: Draft,
   source: Template,
-  movePlan: MovePlan,
+  plan: MovePlan,
   lines: string[],
   choices: MoveChoices,
 ): Draft {
-  const { collection, fields } = movePlan.template;
+  const { collection, fields } = plan.template;
   const draft = reconciled(given, source.fields);
   const moved: Draft = {
     ...draft,
@@ -43,7 +43,7 @@ export function movedDraft(
     const input = draft.inputs[from.id];
     const isAdded = draft.addedFields.some(({ id }) => id === from.id);
     if (input === undefined && !isAdded) continue;
-    const to = movePlan.partnerOf(from.id);
+    const to = plan.partnerOf(from.id);
     const across = to && input !== undefined ? inputAcross(input, from, to, choices) : undefined;
     if (to && across !== undefined) {
       moved.inputs[to.id] = across;

@@ -12,9 +12,15 @@ export function sameName(one: string, other: string): boolean {
   return nameKey(one) === nameKey(other);
 }
 
+// Joiners, direction marks, variation selectors, and the blanks of Hangul and Braille.
+const UNSEEN = /[\p{Cf}\p{Cc}\u115f\u1160\u2800\u3164\uffa0]|\u034f|[\ufe00-\ufe0f]/gu;
+
+const asSeen = (name: string) =>
+  cleanText(name.replace(/\s/g, ' ').replace(UNSEEN, '').replace(/ +/g, ' '));
+
 export function nameError(typed: string, limit: number = LIMITS.nameLength): string | undefined {
+  if (!asSeen(typed)) return 'Enter a name.';
   const length = characterCount(cleanText(typed));
-  if (!length) return 'Enter a name.';
   return length > limit ? `Use at most ${limit} characters. This has ${length}.` : undefined;
 }
 
@@ -23,9 +29,14 @@ export function fieldNameError(typed: string, taken: string[]): string | undefin
   return isTaken ? `There is already a field called “${cleanText(typed)}”.` : nameError(typed);
 }
 
+export function collectionNameError(typed: string, taken: string[]): string | undefined {
+  const twin = taken.find((name) => sameName(asSeen(name), asSeen(typed)));
+  return nameError(typed) ?? (twin && `There is already a collection called “${twin}”.`);
+}
+
 /** A collection's name as it is stored. */
-export function checkedName(typed: string): string {
-  const error = nameError(typed);
+export function checkedName(typed: string, taken: string[] = []): string {
+  const error = collectionNameError(typed, taken);
   if (error) throw new Refusal(error);
   return cleanText(typed);
 }

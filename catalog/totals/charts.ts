@@ -1,24 +1,44 @@
 // Turns the list's groups into bars with counts and sums, from the indexes alone.
-import { sumBy } from 'es-toolkit';
+import { partition, range, sumBy } from 'es-toolkit';
 
 import type { TintName } from '@/constants/tints';
 
 import { sumFrom, sumOf, type Amounts, type Sum } from './amounts';
 import { rulesOf } from '../fields';
-import { colorOfOption, optionMark } from '../fields/choices';
-import { isDateField } from '../fields/traits';
-import type { Filter } from '../finding/filters';
+import { colorOfOption } from '../fields/choices';
+import { fieldFilters, narrowedTo, type Filter, type Filters } from '../finding/filters';
 import type { Group } from '../order/groups';
 import type { KeyList } from '../index/keyList';
-import { sameName } from '../template/naming';
 import { fieldWithRole } from '../template/roles';
-import type { FieldDef } from '../types';
+import type { CollectionKind, FieldDef, Role } from '../types';
+
+interface ChartRoles {
+  /** The bars add up the first of these that a listed item has. */
+  worth: Role[];
+  /** Absent where no money has changed hands. */
+  years?: { money: Role; date: Role; title: string };
+}
+
+export const CHART_ROLES: Record<CollectionKind, ChartRoles> = {
+  owned: {
+    worth: ['value', 'paid'],
+    years: { money: 'paid', date: 'boughtOn', title: 'Spending by year' },
+  },
+  sold: {
+    worth: ['soldFor', 'paid'],
+    years: { money: 'soldFor', date: 'soldOn', title: 'Sales by year' },
+  },
+  wishlist: { worth: ['value', 'paid'] },
+  checklist: { worth: [] },
+};
 
 export interface Bar {
   label: string;
   count: number;
   /** Null where there is no money to add up. */
   amount: Sum | null;
+  /** How many of its items are owned. Null but in a wishlist or a checklist. */
+  ownedCount: number | null;
   /** On the chart's field, this shows the bar's items alone. */
   filter: Filter;
   isEmpties: boolean;
@@ -39,18 +59,33 @@ export interface Listed {
   total: number;
   /** By row, 1 for those in `seqs`. Null when that is the whole collection. */
   marks: Uint8Array | null;
+  /** By row, 1 where the figure is owned. */
+  owned: Uint8Array | null;
 }
 
-export function listedOf(seqs: Int32Array, total: number, lastRow: number): Listed {
-  if (seqs.length === total) return { seqs, total, marks: null };
-  const marks = new Uint8Array(lastRow + 1);
+export function listedOf({
+  seqs,
+  total,
+  owned,
+  lastSeq,
+}: Omit<Listed, 'marks'> & { lastSeq: number }): Listed {
+  if (seqs.length === total) return { seqs, total, owned, marks: null };
+  const marks = new Uint8Array(lastSeq + 1);
   for (let at = 0, count = seqs.length; at < count; at++) marks[seqs[at]!] = 1;
-  return { seqs, total, marks };
+  return { seqs, total, owned, marks };
 }
 
-function addedUp(bars: Bar[]): Pick<Sum, 'units' | 'holders'> & { count: number } {
+export function ownedAmong(rows: ArrayLike<number>, { owned }: Listed): number | null {
+  if (!owned) return null;
+  let count = 0;
+  for (let at = 0; at < rows.length; at++) count += owned[rows[at]!]!;
+  return count;
+}
+
+function addedUp(bars: Bar[]): Pick<Sum, 'units' | 'holders'> & Pick<Bar, 'count' | 'ownedCount'> {
   return {
     count: sumBy(bars, ({ count }) => count),
+    ownedCount: bars[0]?.ownedCount === null ? null : sumBy(bars, (bar) => bar.ownedCount!),
     units: bars.reduce((units, { amount }) => units + (amount?.units ?? 0n), 0n),
     holders: sumBy(bars, ({ amount }) => amount?.holders ?? 0),
   };
@@ -69,17 +104,24 @@ function listedAmong(rows: number[], from: number, below: number, { marks }: Lis
 /** A bar for each of the list's groups that has listed rows. The groups ascend, as the index does. */
 export function barsOf(groups: Group[], list: KeyList, listed: Listed, measure: Measure): Bar[] {
   let next = 0;
-  const bars = groups.map(({ label, filter, isEmpties, count }): Bar => {
-    const rows =
-      filter.kind === 'groups' ? listedAmong(list.rows, next, (next += count), listed) : [];
+  const bars = groups.map(({ label, filter, isEmpties, hasValues, count }): Bar => {
+    const rows = hasValues ? listedAmong(list.rows, next, (next += count), listed) : [];
     const amount = measure && sumOf(measure.amounts, rows);
-    return { label, filter, isEmpties, count: rows.length, amount };
+    return {
+      label,
+      filter,
+      isEmpties,
+      count: rows.length,
+      ownedCount: ownedAmong(rows, listed),
+      amount,
+    };
   });
   // No index lists the rows without a value: they are what the other bars leave.
-  const rest = bars.find(({ filter }) => filter.kind !== 'groups');
+  const rest = bars[groups.findIndex(({ hasValues }) => !hasValues)];
   if (rest) {
-    const { count, units, holders } = addedUp(bars);
+    const { count, ownedCount, units, holders } = addedUp(bars);
     rest.count = listed.seqs.length - count;
+    if (ownedCount !== null) rest.ownedCount = ownedAmong(listed.seqs, listed)! - ownedCount;
     rest.amount =
       measure &&
       sumFrom(measure.amounts, measure.whole.units - units, measure.whole.holders - holders);
@@ -90,15 +132,13 @@ export function barsOf(groups: Group[], list: KeyList, listed: Listed, measure: 
 /** Joins a choices field's bars by option, so an item with two options counts under both. */
 export function barsByOption(bars: Bar[], field: FieldDef, measure: Measure): Bar[] {
   const byOption = field.options.map((option): Bar => {
-    const mark = optionMark(option, field);
-    const { count, units, holders } = addedUp(
-      bars.filter(
-        ({ filter }) => filter.kind === 'groups' && String(filter.groups[0]!.from).includes(mark),
-      ),
+    const { count, ownedCount, units, holders } = addedUp(
+      bars.filter(({ filter }) => filter.kind === 'choices' && filter.options.includes(option)),
     );
     return {
       label: option,
       count,
+      ownedCount,
       amount: measure && sumFrom(measure.amounts, units, holders),
       filter: { kind: 'choices', options: [option] },
       isEmpties: false,
@@ -120,10 +160,43 @@ export function inReadingOrder(bars: Bar[], field: FieldDef): Bar[] {
     .map(({ bar }) => bar);
 }
 
+/** Years without any are named one by one up to this many in a row, and beyond it as one stretch. */
+const MOST_EMPTY_YEARS = 2;
+
+function emptyYears(first: number, last: number): Bar[] {
+  const labels =
+    last - first < MOST_EMPTY_YEARS ? range(first, last + 1).map(String) : [`${first} – ${last}`];
+  const filter: Filter = { kind: 'presence', hasValue: true };
+  return labels.map((label) => ({
+    label,
+    count: 0,
+    amount: null,
+    ownedCount: null,
+    filter,
+    isEmpties: false,
+  }));
+}
+
+/** Takes a date field's bars, and gives them newest first with no year skipped. */
+export function withEmptyYears(bars: Bar[]): Bar[] {
+  const [undated, dated] = partition(bars, ({ isEmpties }) => isEmpties);
+  const yearOf = ({ filter }: Bar) => (filter.kind === 'dateRange' ? parseInt(filter.from!) : NaN);
+  const years = dated.flatMap((bar, at) => {
+    const next = dated[at + 1];
+    return next ? [bar, ...emptyYears(yearOf(bar) + 1, yearOf(next) - 1)] : bar;
+  });
+  return [...years.reverse(), ...undated];
+}
+
+/** What to put in the place of the field's filter, so that the list shows just the bar's items. */
+export function filterForBar(filters: Filters, field: FieldDef, bar: Pick<Bar, 'filter'>): Filter {
+  return narrowedTo(fieldFilters(filters, [field])[0]?.filter, bar.filter);
+}
+
 /** Each bar's length from 0 to 1: by amount, or by count where no bar has one. */
 export function sharesOf(bars: Bar[], measure: 'amount' | 'count'): number[] {
   const byAmount = measure === 'amount' && bars.some(({ amount }) => amount && amount.units > 0n);
-  const sizes = bars.map(({ amount, count }) => (byAmount ? Number(amount!.units) : count));
+  const sizes = bars.map(({ amount, count }) => (byAmount ? Number(amount?.units ?? 0) : count));
   const largest = sizes.reduce((most, size) => Math.max(most, size), 1);
   return sizes.map((size) => Math.max(0, size) / largest);
 }
@@ -143,10 +216,4 @@ export function firstBreakdownField(fields: FieldDef[]): FieldDef | undefined {
     fields.find((field) => !field.role && rulesOf(field).filter === 'text') ??
     fields[0]
   );
-}
-
-/** No role marks the day of purchase: it is the date field of that name, or else the first. */
-export function purchaseDateField(fields: FieldDef[]): FieldDef | undefined {
-  const dates = fields.filter(isDateField);
-  return dates.find(({ name }) => sameName(name, 'Purchase date')) ?? dates[0];
 }

@@ -11,6 +11,7 @@ interface NameDialogProps {
   label: string;
   action: string;
   initial?: string;
+  onChange?(name: string): void;
   /** What it throws is shown under the input, and the dialog stays. */
   onSubmit(name: string): unknown;
   onClose(): void;
@@ -22,12 +23,13 @@ export function NameDialog({
   label,
   action,
   initial = '',
+  onChange,
   onSubmit,
   onClose,
   children,
 }: NameDialogProps): ReactNode {
   const [name, setName] = useState(initial);
-  const { submit, failure } = useSubmit(async () => {
+  const { submit, failure, reset } = useSubmit(async () => {
     await onSubmit(name);
     onClose();
   });
@@ -49,7 +51,11 @@ export function NameDialog({
           value={name}
           invalid={Boolean(failure)}
           returnKeyType="done"
-          onChangeText={setName}
+          onChangeText={(typed) => {
+            setName(typed);
+            if (failure) reset();
+            onChange?.(typed);
+          }}
           onSubmitEditing={() => submit()}
         />
       </Labelled>

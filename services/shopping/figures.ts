@@ -1,7 +1,7 @@
 // Finds stored figures across the collections: by likeness, by barcode, and on a checklist by title.
-import { sortBy, uniq } from 'es-toolkit';
+import { sortBy, sumBy, uniq } from 'es-toolkit';
 
-import { KINDS } from '@/catalog/collection/kinds';
+import { KINDS, ownedFirst } from '@/catalog/collection/kinds';
 import { figureAt, figuresLedBy, rowsOf, type Lead } from '@/catalog/finding/figureIndex';
 import {
   barcodeKey,
@@ -26,9 +26,12 @@ import { readRows, type ItemRow } from '@/db/items';
 import { applyContains, readHolders, readNumbered } from '@/db/matches';
 import { readAllTemplates } from '@/db/templates';
 
+import { searchEverywhere } from '../finding/searching';
+
 /** Of each collection. */
 const MOST_COMPARED = 200;
 const MOST_SUGGESTED = 6;
+const MOST_NAMED = 12;
 
 export interface Figure {
   template: Template;
@@ -49,7 +52,7 @@ async function readFigures(sql: Sql, templates: Template[], seqs: number[]): Pro
   });
 }
 
-const ownedFirst = ({ template }: Figure) => KINDS.indexOf(template.collection.kind);
+const byKind = ({ template }: Figure) => KINDS.indexOf(template.collection.kind);
 
 async function readNamesakes(sql: Sql, { collection }: Template, lead: Lead, asked: FigureKeys) {
   if (!asked[lead]) return [];
@@ -82,7 +85,7 @@ export function findFiguresLike(
       if (!differences) return [];
       return { template, item, differences, whatDiffers: describeDifferences(differences, stored) };
     });
-    return sortBy(alike, [({ differences }) => Math.sign(differences.length), ownedFirst]);
+    return sortBy(alike, [({ differences }) => Math.sign(differences.length), byKind]);
   });
 }
 
@@ -91,6 +94,8 @@ export interface BarcodeFindings {
   figures: Figure[];
   /** How many owned items have no barcode, so that the code may be theirs. */
   ownedWithoutCode: number;
+  /** Of all the collections. */
+  templates: Template[];
 }
 
 async function countWithoutCode(sql: Sql, { collection, fields }: Template): Promise<number> {
@@ -128,8 +133,24 @@ export function findByBarcode(code: string): Promise<BarcodeFindings> {
       }
     }
     const figures = coded.concat(await readFigures(sql, templates, uncoded));
-    return { figures: sortBy(figures, [ownedFirst]), ownedWithoutCode };
+    return { figures: sortBy(figures, [byKind]), ownedWithoutCode, templates };
   });
+}
+
+export interface NameFindings {
+  /** The first few, owned ones first. */
+  figures: Figure[];
+  count: number;
+}
+
+export async function findByName(search: string): Promise<NameFindings> {
+  const templates = ownedFirst(await withSql(readAllTemplates));
+  const listings = await searchEverywhere(templates, search);
+  const seqs = listings.flatMap((listing) => Array.from(listing.seqs.slice(0, MOST_NAMED)));
+  return {
+    figures: await withSql((sql) => readFigures(sql, templates, seqs.slice(0, MOST_NAMED))),
+    count: sumBy(listings, (listing) => listing.seqs.length),
+  };
 }
 
 async function readTitled(sql: Sql, template: Template, likeness: Likeness): Promise<number[]> {

@@ -1,77 +1,86 @@
 // Counts, sums and charts for the items that a query matches.
-import type { Amounts } from '@/catalog/totals/amounts';
+import { hasOptions } from '@/catalog/fields/traits';
+import { fieldWithRole } from '@/catalog/template/roles';
 import {
+  CHART_ROLES,
   barsByOption,
   firstBreakdownField,
   highestRows,
   inReadingOrder,
   listedOf,
-  purchaseDateField,
-  type Bar,
+  ownedAmong,
+  withEmptyYears,
   type Chart,
   type Measure,
 } from '@/catalog/totals/charts';
-import { rulesOf } from '@/catalog/fields';
-import { activeFilters, type Filter } from '@/catalog/finding/filters';
 import type { Figures } from '@/catalog/totals/totals';
-import type { FieldDef } from '@/catalog/types';
-import { readWorth } from '@/db/amounts';
+import type { FieldDef, Role } from '@/catalog/types';
 import { withSql, type Sql } from '@/db/connection';
 import { readRows, type ItemRow } from '@/db/items';
 import { runQuery, type ItemQuery } from '@/db/query';
-import { readBars, readFigures, readMoney, readOverlap } from '@/db/totals';
+import { readBars, readFigures, readMoney } from '@/db/totals';
 
 const MOST_VALUABLE = 5;
 
 export interface Totals extends Figures {
+  /** The matching items' row numbers. */
+  seqs: Int32Array;
   /** In the collection, matched or not. */
   total: number;
+  /** The typed words that were left out of the search. */
+  setAside: string[];
+  /** How many of a wishlist's or a checklist's items are owned. Null in other collections. */
+  ownedCount: number | null;
   /** Null for a template without fields. */
   breakdown: Chart | null;
-  /** What was paid in each year. Null without a date field or a price. */
-  spending: Chart | null;
-  /** Each choices field, by option. */
-  choices: Chart[];
-  /** By Value, or else Paid, for one copy. */
+  /** What was paid in each year, or what sales fetched. Null without such amounts and their dates. */
+  years: Chart | null;
+  /** By option. */
+  condition: Chart | null;
+  /** By the amount for one copy. */
   highest: { field: FieldDef; rows: ItemRow[] } | null;
 }
 
 async function readTotals(sql: Sql, query: ItemQuery, breakdownId?: string): Promise<Totals> {
-  const { fields } = query.template;
+  const { fields, collection } = query.template;
+  const roles = CHART_ROLES[collection.kind];
   const result = await runQuery(sql, query);
-  const { seqs, total, lastSeq } = result;
-  const listed = listedOf(seqs, total, lastSeq);
-  const money = await readMoney(sql, fields, fields, lastSeq);
-  const figures = await readFigures(sql, fields, money, result);
+  const listed = listedOf(result);
+  const money = await readMoney(sql, fields, fields, result.lastSeq);
+  const figures = await readFigures(sql, fields, money, result, collection.kind);
 
-  const measureOf = (amounts: Amounts | null | undefined): Measure => {
-    const whole = figures.money.find(({ field }) => field === amounts?.money?.field);
-    return amounts && whole?.holders ? { amounts, whole } : null;
-  };
-  const worth = measureOf(await readWorth(sql, fields, lastSeq));
-  const paid = measureOf(money.find((amounts) => amounts.money!.field.role === 'paid'));
-  const chartOf = async (field: FieldDef, measure: Measure): Promise<Chart> => ({
-    field,
-    money: measure?.amounts.money!.field,
-    bars: inReadingOrder(await readBars(sql, query, field, listed, measure), field),
-  });
-
-  const choices: Chart[] = [];
-  for (const field of fields) {
-    if (rulesOf(field).filter !== 'choices' || field.role === 'series') continue;
-    const chart = await chartOf(field, worth);
-    choices.push({ ...chart, bars: barsByOption(chart.bars, field, worth) });
+  /** Null unless a listed item has such an amount. */
+  function measureOf(role: Role | undefined): Measure {
+    const whole = figures.money.find(({ field, holders }) => field.role === role && holders);
+    const amounts = whole && money.find((one) => one.money!.field === whole.field);
+    return amounts ? { amounts, whole } : null;
   }
+  async function chartOf(field: FieldDef | undefined, measure: Measure): Promise<Chart | null> {
+    if (!field) return null;
+    const bars = await readBars(sql, query, field, listed, measure);
+    const isByOption = hasOptions(field) && field.role !== 'series';
+    return {
+      field,
+      money: measure?.amounts.money!.field,
+      bars: isByOption ? barsByOption(bars, field, measure) : inReadingOrder(bars, field),
+    };
+  }
+
+  const worth = roles.worth.map(measureOf).find(Boolean) ?? null;
   const dividing = fields.find(({ id }) => id === breakdownId) ?? firstBreakdownField(fields);
-  const date = purchaseDateField(fields);
-  const ranked = worth?.amounts.money;
+  const yearly = measureOf(roles.years?.money);
+  const years = yearly && (await chartOf(fieldWithRole(roles.years!.date, fields), yearly));
+  const ranked = roles.years && worth?.amounts.money;
   const rows = ranked && (await readRows(sql, highestRows(ranked.list, listed, MOST_VALUABLE)));
   return {
     ...figures,
-    total,
-    breakdown: dividing ? await chartOf(dividing, worth) : null,
-    spending: date && paid ? await chartOf(date, paid) : null,
-    choices,
+    seqs: result.seqs,
+    total: result.total,
+    setAside: result.setAside,
+    ownedCount: ownedAmong(result.seqs, listed),
+    breakdown: await chartOf(dividing, worth),
+    years: years && { ...years, bars: withEmptyYears(years.bars) },
+    condition: await chartOf(fieldWithRole('condition', fields), worth),
     highest: rows ? { field: ranked.field, rows: rows.filter((row) => row !== null) } : null,
   };
 }
@@ -79,16 +88,4 @@ async function readTotals(sql: Sql, query: ItemQuery, breakdownId?: string): Pro
 /** `breakdownId` names the field to break them down by, which is Series unless given. */
 export function computeTotals(query: ItemQuery, breakdownId?: string): Promise<Totals> {
   return withSql((sql) => readTotals(sql, query, breakdownId));
-}
-
-/** What to put in the place of the field's filter, so that the list shows just the bar's items. */
-export async function filterForBar(
-  query: ItemQuery,
-  field: FieldDef,
-  bar: Pick<Bar, 'label' | 'filter'>,
-): Promise<Filter> {
-  const [standing] = activeFilters(query.filters, [field]);
-  // No filter tells one item without a value from another.
-  if (!standing || !['groups', 'choices'].includes(bar.filter.kind)) return bar.filter;
-  return withSql((sql) => readOverlap(sql, query, field, standing.filter, bar));
 }

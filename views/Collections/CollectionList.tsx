@@ -1,59 +1,45 @@
-import { FlashList } from '@shopify/flash-list';
-import { memo, type ReactNode } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { ReactNode } from 'react';
+import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { BackupReminder } from '@/components/backup/BackupReminder';
-import { FLOATING_CLEARANCE } from '@/components/FloatingButton';
-import { Button, Column, type ButtonProps } from '@/components/themed';
+import { Column } from '@/components/themed';
 import { SPACE } from '@/constants/theme';
 import { DRAG_HIDES_KEYBOARD } from '@/device/input/textInput';
-import { useCollectionValues } from '@/hooks/useCollectionValues';
+import { useCollectionGlances } from '@/hooks/useCollectionGlances';
 import type { CollectionOverview } from '@/services/collections';
-import { useImportSpreadsheet } from '@/views/Import/useImportSpreadsheet';
 
 import { CollectionRow } from './CollectionRow';
+import { showcaseFor } from './Showcase';
+import { useCollectionMenu } from './useCollectionMenu';
 
-export function ImportButton(props: Partial<ButtonProps>): ReactNode {
-  const { pickAndImport } = useImportSpreadsheet();
+const styles = StyleSheet.create({ content: { padding: SPACE.inset, paddingTop: SPACE.tight } });
+
+const FOOTER = (
+  <Column readable>
+    <BackupReminder />
+  </Column>
+);
+
+/** FlatList draws its first rows at once, where FlashList measures before it shows any. */
+export function CollectionList({ collections }: { collections: CollectionOverview[] }): ReactNode {
+  const showcase = showcaseFor(collections.length, useWindowDimensions().width);
+  const glances = useCollectionGlances(showcase ? showcase.across * showcase.mostLines : 0);
+  const openMenu = useCollectionMenu(collections);
   return (
-    <Button
-      label="Import spreadsheet"
-      icon="document-attach"
-      onPress={() => pickAndImport()}
-      {...props}
+    <FlatList
+      data={collections}
+      renderItem={({ item }) => (
+        <CollectionRow
+          collection={item}
+          glance={glances[item.id]}
+          showcase={showcase}
+          onMenu={openMenu}
+        />
+      )}
+      ListFooterComponent={FOOTER}
+      keyboardShouldPersistTaps="handled"
+      {...DRAG_HIDES_KEYBOARD}
+      contentContainerStyle={styles.content}
     />
   );
 }
-
-export const CollectionList = memo(function CollectionList({
-  collections,
-}: {
-  collections: CollectionOverview[];
-}): ReactNode {
-  const { bottom } = useSafeAreaInsets();
-  const values = useCollectionValues();
-  const names = collections.map(({ name }) => name);
-  return (
-    <FlashList
-      data={collections}
-      keyExtractor={({ id }) => id}
-      renderItem={({ item }) => (
-        <CollectionRow collection={item} value={values[item.id]} takenNames={names} />
-      )}
-      ListFooterComponent={
-        <Column readable gap={SPACE.tight}>
-          <BackupReminder />
-          <ImportButton small tone="clear" alignSelf="center" />
-        </Column>
-      }
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      {...DRAG_HIDES_KEYBOARD}
-      contentContainerStyle={{
-        padding: SPACE.inset,
-        paddingTop: SPACE.tight,
-        paddingBottom: FLOATING_CLEARANCE + bottom,
-      }}
-    />
-  );
-});

@@ -1,24 +1,47 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 
+import { BottomBar } from '@/components/BottomBar';
 import { EmptyState } from '@/components/EmptyState';
-import { FloatingButton } from '@/components/FloatingButton';
 import { Pending } from '@/components/Loaded';
 import { present, runOrTell } from '@/components/overlay';
+import { ScanButton } from '@/components/scan/ScanButton';
 import { Screen, useAppNavigation } from '@/components/Screen';
-import { Button, Column, IconButton } from '@/components/themed';
+import { Button, Column, IconButton, InBar, Row } from '@/components/themed';
 import { SPACE } from '@/constants/theme';
 import { Veil } from '@/device/privacy/Veil';
-import { useOverviews, useTemplates } from '@/hooks/useCatalog';
+import { reportError } from '@/hooks/queryClient';
+import { useLoadTemplates, useOverviews } from '@/hooks/useCatalog';
 import { warmUpSearch } from '@/hooks/useSearching';
 import type { CollectionOverview } from '@/services/collections';
 import { SearchBox } from '@/views/Collection/SearchBox';
+import { useImportSpreadsheet } from '@/views/Import/useImportSpreadsheet';
 import { usePickAndRestore } from '@/views/Settings/usePickAndRestore';
 
-import { CollectionList, ImportButton } from './CollectionList';
+import { CollectionList } from './CollectionList';
 import { CreateDialog } from './CreateDialog';
 import { SearchResults } from './SearchResults';
 
-const create = () => void present((close) => <CreateDialog onClose={() => close()} />);
+const SCAN_BUTTON = <ScanButton />;
+
+function CreateButton({ isFirst = false }: { isFirst?: boolean }): ReactNode {
+  const create = () =>
+    void present((close) => <CreateDialog isFirst={isFirst} onClose={() => close()} />);
+  return <Button label="Create" icon="add" tone="confirm" grow onPress={create} />;
+}
+
+function ImportButton(): ReactNode {
+  const { pickAndImport } = useImportSpreadsheet();
+  return (
+    <Button
+      label="Import spreadsheet"
+      icon="document-attach"
+      grow
+      flexShrink={1}
+      onPress={() => pickAndImport()}
+    />
+  );
+}
 
 function FirstSteps(): ReactNode {
   const pickAndRestore = usePickAndRestore();
@@ -29,7 +52,7 @@ function FirstSteps(): ReactNode {
       help="Start one for your shelf or your wishlist. Everything stays on this device."
     >
       <Column gap={SPACE.tight} marginTop={SPACE.tight} minWidth={240}>
-        <Button label="Create" icon="add" tone="confirm" onPress={create} />
+        <CreateButton isFirst />
         <Button
           label="Restore backup"
           icon="download"
@@ -43,15 +66,8 @@ function FirstSteps(): ReactNode {
 
 function Shelves({ collections }: { collections: CollectionOverview[] }): ReactNode {
   const [search, setSearch] = useState('');
-  const templates = useTemplates();
-
+  const loadTemplates = useLoadTemplates();
   const isSearching = Boolean(search.trim());
-
-  function results(): ReactNode {
-    if (!templates.data) return <Pending query={templates} />;
-    return <SearchResults templates={templates.data} search={search} onRespell={setSearch} />;
-  }
-
   return (
     <>
       <Column
@@ -63,31 +79,39 @@ function Shelves({ collections }: { collections: CollectionOverview[] }): ReactN
         <SearchBox
           label="Search all collections"
           search={search}
+          beside={SCAN_BUTTON}
           onChange={setSearch}
-          onFocus={() => warmUpSearch(templates.data ?? [])}
+          onFocus={() => void loadTemplates().then(warmUpSearch, reportError)}
         />
       </Column>
       <Column flex={1}>
         {/* It stays mounted, or clearing the search would have to draw every row anew. */}
         <Veil inert={isSearching} hidden={isSearching}>
           <CollectionList collections={collections} />
-          <FloatingButton label="Create" showsLabel onPress={create} />
+          <BottomBar>
+            <InBar>
+              <Row padding={SPACE.hair}>
+                <ImportButton />
+                <CreateButton />
+              </Row>
+            </InBar>
+          </BottomBar>
         </Veil>
-        {isSearching && results()}
+        {isSearching && <SearchResults search={search} onRespell={setSearch} />}
       </Column>
     </>
   );
 }
 
+function Body(): ReactNode {
+  // Behind another screen it reads nothing, and catches up when it is shown again.
+  const query = useOverviews(useIsFocused());
+  if (!query.data) return <Pending query={query} />;
+  return query.data.length ? <Shelves collections={query.data} /> : <FirstSteps />;
+}
+
 export function CollectionsView(): ReactNode {
   const navigation = useAppNavigation();
-  const query = useOverviews();
-
-  function body(): ReactNode {
-    if (!query.data) return <Pending query={query} />;
-    return query.data.length ? <Shelves collections={query.data} /> : <FirstSteps />;
-  }
-
   return (
     <Screen
       title="Collections"
@@ -100,7 +124,7 @@ export function CollectionsView(): ReactNode {
         />
       }
     >
-      {body()}
+      <Body />
     </Screen>
   );
 }

@@ -1,10 +1,13 @@
 import { useState, type ReactNode } from 'react';
 
+import { KINDS, KIND_HELP, KIND_LABELS, kindProposedFor } from '@/catalog/collection/kinds';
 import { FIGURE_DEFAULT, inCurrency } from '@/catalog/template/templates';
+import type { CollectionKind } from '@/catalog/types';
 import { NameDialog } from '@/components/overlay';
-import { Column, Labelled, RadioRow } from '@/components/themed';
+import { RadioChips } from '@/components/RadioChips';
+import { Column, Labelled, RadioRow, Text } from '@/components/themed';
 import { deviceCurrency } from '@/device/system/locale';
-import { useCollectionWrites } from '@/hooks/useCatalog';
+import { useCreateCollection } from '@/hooks/useCatalog';
 
 const STARTS = [
   {
@@ -15,21 +18,70 @@ const STARTS = [
   { label: 'Blank', help: 'Add your own fields', fields: [] },
 ];
 
-export function CreateDialog({ onClose }: { onClose(): void }): ReactNode {
-  const { create } = useCollectionWrites();
-  const [chosen, setChosen] = useState(FIGURE_DEFAULT);
+interface NewCollectionProps {
+  title: string;
+  initial?: string;
+  /** The first collection is a shelf, unless its name says otherwise. */
+  isFirst?: boolean;
+  onSubmit(name: string, kind: CollectionKind): unknown;
+  onClose(): void;
+  children?: ReactNode;
+}
+
+/** Asks for a name and a kind. The kind follows the name until one is chosen. */
+export function NewCollectionDialog({
+  initial = '',
+  isFirst,
+  onSubmit,
+  children,
+  ...rest
+}: NewCollectionProps): ReactNode {
+  const [proposed, setProposed] = useState(() => kindProposedFor(initial));
+  const [chosen, setChosen] = useState<CollectionKind>();
+  const kind = chosen ?? proposed;
   return (
     <NameDialog
-      title="New collection"
+      {...rest}
       label="Collection name"
       action="Create collection"
-      onSubmit={(name) =>
+      initial={initial}
+      onChange={(name) => setProposed(kindProposedFor(name))}
+      onSubmit={(name) => onSubmit(name, kind)}
+    >
+      {(!isFirst || chosen || proposed !== 'owned') && (
+        <Labelled label="Kind">
+          <RadioChips
+            grow
+            label="Kind"
+            options={KINDS}
+            nameOf={(option) => KIND_LABELS[option]}
+            selected={kind}
+            onChange={setChosen}
+          />
+          <Text small quiet>
+            {KIND_HELP[kind]}
+          </Text>
+        </Labelled>
+      )}
+      {children}
+    </NameDialog>
+  );
+}
+
+export function CreateDialog(props: { isFirst: boolean; onClose(): void }): ReactNode {
+  const create = useCreateCollection();
+  const [chosen, setChosen] = useState(FIGURE_DEFAULT);
+  return (
+    <NewCollectionDialog
+      {...props}
+      title="New collection"
+      onSubmit={(name, kind) =>
         create(
           name,
           chosen.map((spec) => inCurrency(spec, deviceCurrency())),
+          kind,
         )
       }
-      onClose={onClose}
     >
       <Labelled label="Starting template">
         <Column role="radiogroup" aria-label="Starting template">
@@ -44,6 +96,6 @@ export function CreateDialog({ onClose }: { onClose(): void }): ReactNode {
           ))}
         </Column>
       </Labelled>
-    </NameDialog>
+    </NewCollectionDialog>
   );
 }

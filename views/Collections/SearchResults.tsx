@@ -1,24 +1,29 @@
 // The matches in every collection, each under its collection's name.
+import { useIsFocused } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch } from 'react-redux';
 
+import { STANDINGS, ownedFirst } from '@/catalog/collection/kinds';
 import { fieldWithRole } from '@/catalog/template/roles';
 import type { Template } from '@/catalog/types';
+import { useAddFigure } from '@/components/itemActions/useAddFigure';
+import { Pill } from '@/components/items/marks';
 import { Pending } from '@/components/Loaded';
 import { LongList } from '@/components/LongList';
-import { choose, runOrTell } from '@/components/overlay';
+import { runOrTell } from '@/components/overlay';
 import { useAppNavigation } from '@/components/Screen';
 import { Icon, Touchable, usePalette } from '@/components/themed';
 import { SPACE } from '@/constants/theme';
 import { DRAG_HIDES_KEYBOARD } from '@/device/input/textInput';
+import { useTemplates } from '@/hooks/useCatalog';
 import { useSearchEverywhere } from '@/hooks/useSearching';
 import type { Listing } from '@/services/finding/browsing';
 import { searchTyped } from '@/store/criteria';
 import { counted } from '@/utils/words';
 import { ListCell } from '@/views/Collection/cells';
 import { HeadingWords } from '@/views/Collection/GroupHeading';
-import { Lines, typeOfLine, type Line, type Section } from '@/views/Collection/lines';
+import { Lines, type Line, type Section } from '@/views/Collection/lines';
 import { NoMatches } from '@/views/Collection/NoMatches';
 
 type Found = Section & { listing: Listing };
@@ -27,13 +32,14 @@ function CollectionHeading({ listing: { query, seqs } }: { listing: Listing }): 
   const navigation = useAppNavigation();
   const dispatch = useDispatch();
   const { canvas } = usePalette();
-  const { id: collectionId, name } = query.template.collection;
+  const { id: collectionId, name, kind } = query.template.collection;
   return (
     <Touchable
       aria-label={`Open ${name}: ${counted(seqs.length, 'match', 'matches')}`}
       fill={canvas}
       row
       readable
+      gap={SPACE.tight}
       paddingHorizontal={SPACE.inset}
       onPress={() => {
         dispatch(searchTyped({ collectionId, search: query.search }));
@@ -41,6 +47,7 @@ function CollectionHeading({ listing: { query, seqs } }: { listing: Listing }): 
       }}
     >
       <HeadingWords label={name} count={seqs.length} />
+      {kind !== 'owned' && <Pill {...STANDINGS[kind]} />}
       <Icon name="chevron-forward" size={16} color="quiet" />
     </Touchable>
   );
@@ -74,7 +81,6 @@ function Matches({ listings }: { listings: Listing[] }): ReactNode {
       data={lines}
       subject={listings[0]?.query.search}
       stickyHeaderIndices={lines.headings}
-      getItemType={typeOfLine}
       renderItem={renderLine}
       {...DRAG_HIDES_KEYBOARD}
       contentContainerStyle={{ paddingBottom: bottom + SPACE.inset }}
@@ -83,24 +89,19 @@ function Matches({ listings }: { listings: Listing[] }): ReactNode {
 }
 
 interface SearchResultsProps {
-  templates: Template[];
   search: string;
   onRespell(search: string): void;
 }
 
-export function SearchResults({ templates, search, onRespell }: SearchResultsProps): ReactNode {
-  const navigation = useAppNavigation();
+function Results({
+  templates,
+  search,
+  onRespell,
+}: SearchResultsProps & { templates: Template[] }): ReactNode {
+  const addFigure = useAddFigure();
   const query = useSearchEverywhere(templates, search);
   const titled = templates.filter(({ fields }) => fieldWithRole('title', fields));
-
-  async function add(title: string): Promise<void> {
-    const entries = titled.map(({ collection }) => ({
-      label: collection.name,
-      value: collection.id,
-    }));
-    const collectionId = entries.length > 1 ? await choose('Add to', entries) : entries[0]!.value;
-    if (collectionId) navigation.navigate('ItemEditor', { collectionId, title });
-  }
+  const add = (title: string) => addFigure.toOneOf(titled, { title });
 
   if (!query.data || query.error) return <Pending query={query} />;
   if (query.data.length) return <Matches listings={query.data} />;
@@ -113,4 +114,10 @@ export function SearchResults({ templates, search, onRespell }: SearchResultsPro
       onAdd={titled.length ? (title) => runOrTell('Could not add', () => add(title)) : undefined}
     />
   );
+}
+
+export function SearchResults(props: SearchResultsProps): ReactNode {
+  const query = useTemplates(useIsFocused());
+  if (!query.data) return <Pending query={query} />;
+  return <Results {...props} templates={ownedFirst(query.data)} />;
 }

@@ -2,29 +2,56 @@ import type { ReactNode } from 'react';
 
 import type { Template } from '@/catalog/types';
 import { BottomBar, Tool } from '@/components/BottomBar';
+import { describeHidden, useItemActions } from '@/components/itemActions/useItemActions';
+import { present } from '@/components/overlay';
 import { useAppNavigation } from '@/components/Screen';
 import { Row } from '@/components/themed';
+import { useUndoOffer } from '@/components/useUndoOffer';
 import { SPACE } from '@/constants/theme';
 import { endSelection, selectedSeqs, useSelectedCount } from '@/hooks/useSelection';
 
-import { useItemActions } from './useItemActions';
+import { SetFieldSheet } from './SetFieldSheet';
 
-export function SelectionBar({ template }: { template: Template }): ReactNode {
+interface SelectionBarProps {
+  template: Template;
+  /** How many of the ticked items the search and filters hide. It is asked at a tap. */
+  hiddenCount?(): number;
+}
+
+export function SelectionBar({ template, hiddenCount }: SelectionBarProps): ReactNode {
   const collectionId = template.collection.id;
   const navigation = useAppNavigation();
   const actions = useItemActions();
+  const offerUndo = useUndoOffer();
   const shared = { tone: 'action', disabled: useSelectedCount(collectionId) === 0 } as const;
-  const target = () => ({ template, seqs: selectedSeqs(collectionId), onDone: endSelection });
+  const target = () => ({
+    template,
+    seqs: selectedSeqs(collectionId),
+    hiddenCount: hiddenCount?.(),
+    onDone: endSelection,
+  });
+
+  function setField(): void {
+    const ticked = target();
+    void present((close) => (
+      <SetFieldSheet
+        template={template}
+        chosen={{ collectionId, seqs: ticked.seqs }}
+        note={describeHidden(ticked)}
+        onClose={close}
+        onStored={() => {
+          close();
+          endSelection();
+        }}
+        onDone={offerUndo}
+      />
+    ));
+  }
 
   return (
     <BottomBar>
       <Row alignItems="stretch" padding={SPACE.hair}>
-        <Tool
-          {...shared}
-          label="Set field"
-          icon="create"
-          onPress={() => actions.setField(target())}
-        />
+        <Tool {...shared} label="Set field" icon="create" onPress={setField} />
         <Tool {...shared} label="Move" icon="arrow-redo" onPress={() => actions.move(target())} />
         <Tool
           {...shared}

@@ -3,27 +3,29 @@ import { useState, type ReactNode } from 'react';
 import { rulesOf } from '@/catalog/fields';
 import { holdsFiles } from '@/catalog/fields/traits';
 import type { FieldDef, Template } from '@/catalog/types';
+import { askForDetail } from '@/components/askForDetail';
 import { Sheet, runOrTell } from '@/components/overlay';
-import { Button, Chip, Row } from '@/components/themed';
+import { Button, Chip, Row, Text } from '@/components/themed';
 import { newId } from '@/device/privacy/crypto';
 import type { Chosen } from '@/services/bulk/chosen';
 import { Refusal } from '@/utils/errors';
 
-import { askForDetail } from '../ItemEditor/askForDetail';
-import { SettingForm, type FieldSet } from './SettingForm';
+import { SettingForm, type SettingHandlers } from './SettingForm';
 
-interface SetFieldSheetProps {
+interface SetFieldSheetProps extends SettingHandlers {
   template: Template;
   chosen: Chosen;
-  onDone(done: FieldSet): Promise<void>;
+  /** Said above the fields. */
+  note: string;
   onClose(): void;
 }
 
 export function SetFieldSheet({
   template,
   chosen,
-  onDone,
+  note,
   onClose,
+  ...handlers
 }: SetFieldSheetProps): ReactNode {
   const [field, setField] = useState<FieldDef>();
   const { fields } = template;
@@ -38,6 +40,7 @@ export function SetFieldSheet({
 
   return (
     <Sheet title="Set field" closeLabel="Cancel" isPinned={Boolean(field)} onClose={onClose}>
+      {note !== '' && <Text quiet>{note}</Text>}
       <Row wrap role="radiogroup" aria-label="Field">
         {/* The others make way, so that the input and Apply fit above the keyboard. */}
         {(field ? [field] : fields.filter((one) => !holdsFiles(one))).map((one) => (
@@ -53,7 +56,7 @@ export function SetFieldSheet({
         {field && <Chip label="Another field" tone="action" onPress={() => setField(undefined)} />}
       </Row>
       {field ? (
-        <SettingForm key={field.id} chosen={chosen} field={field} onDone={onDone} />
+        <SettingForm key={field.id} chosen={chosen} field={field} {...handlers} />
       ) : (
         <Button
           label="Add a detail"

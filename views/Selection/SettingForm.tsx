@@ -14,15 +14,16 @@ import { Problem } from '@/components/Problem';
 import { RadioChips } from '@/components/RadioChips';
 import { Button, Labelled, Text } from '@/components/themed';
 import { deviceLocale } from '@/device/system/locale';
-import { setField, useHoldings } from '@/hooks/useBulkWrites';
+import { useBulkWrites, useHoldings } from '@/hooks/useBulkWrites';
 import { useSubmit } from '@/hooks/useSubmit';
 import type { Chosen } from '@/services/bulk/chosen';
 import type { Undo } from '@/services/undo';
 import { counted, thousands } from '@/utils/words';
 
-export interface FieldSet {
-  message: string;
-  undo: Undo;
+export interface SettingHandlers {
+  /** Called before the screens show the change. */
+  onStored(): void;
+  onDone(message: string, undo: Undo): void;
 }
 
 type Mode = 'Set' | 'Add' | 'Remove' | 'Clear';
@@ -60,17 +61,22 @@ function inWords({ changed, replaced, spared }: Outcome, mode: Mode, { name }: F
     .join(' ');
 }
 
-interface SettingFormProps {
+interface SettingFormProps extends SettingHandlers {
   chosen: Chosen;
   field: FieldDef;
-  onDone(done: FieldSet): Promise<void>;
 }
 
-export function SettingForm({ chosen, field: given, onDone }: SettingFormProps): ReactNode {
+export function SettingForm({
+  chosen,
+  field: given,
+  onStored,
+  onDone,
+}: SettingFormProps): ReactNode {
   const [field, setGrown] = useState(given);
   const [mode, setMode] = useState<Mode>('Set');
   const [input, setInput] = useState(rulesOf(given).blank);
   const [showsError, setShowsError] = useState(false);
+  const writes = useBulkWrites();
   const holdings = useHoldings(chosen, field);
   const { Input } = viewsOf(field);
   const modes = modesFor(field);
@@ -82,13 +88,10 @@ export function SettingForm({ chosen, field: given, onDone }: SettingFormProps):
     setShowsError(Boolean(error));
     if (!setting || !canApply) return;
     const undo = await withProgressIfLong(`Setting ${field.name}`, (job) =>
-      setField(chosen, field, setting, job),
+      writes.setField({ ...chosen, field, setting }, job, onStored),
     );
     const verb = mode === 'Clear' ? 'Cleared' : mode === 'Set' ? 'Set' : 'Changed';
-    await onDone({
-      message: `${verb} “${field.name}” on ${counted(undo.itemCount, 'item')}`,
-      undo,
-    });
+    onDone(`${verb} “${field.name}” on ${counted(undo.itemCount, 'item')}`, undo);
   });
 
   function addOption(typed: string): void {

@@ -1,26 +1,16 @@
-import { useState, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 
 import { tintOfSeries } from '@/catalog/item/face';
 import { sharesOf, type Bar, type Chart } from '@/catalog/totals/charts';
-import {
-  Button,
-  Column,
-  Meter,
-  Row,
-  Text,
-  Touchable,
-  usePalette,
-  useTint,
-} from '@/components/themed';
+import { Column, Meter, Row, Text, Touchable, usePalette, useTint } from '@/components/themed';
 import { RADIUS, SPACE } from '@/constants/theme';
-import { counted, thousands } from '@/utils/words';
 
-import { amountOf, barInWords, type OpenBar } from './barWords';
+import { amountOf, barInWords, countOf, type OpenBar } from './barWords';
+import { ShowingMore } from './ShowingMore';
 
-const FIRST_SHOWN = 8;
-const STEP = 100;
-/** Holds "9,999 items", so that the bars have one length. */
+/** They hold "9,999 items" and "999 of 999 owned", so that the bars have one length. */
 const COUNT_WIDTH = 76;
+const OWNED_WIDTH = 116;
 
 interface BarListProps {
   chart: Chart;
@@ -37,6 +27,18 @@ function BarRow({
 }: Omit<BarListProps, 'measure'> & { bar: Bar; share: number }): ReactNode {
   const tint = chart.field.role === 'series' ? tintOfSeries(bar.label) : bar.tint;
   const [{ strong }, { quiet }] = [useTint(tint ?? 'blue'), usePalette()];
+  if (!bar.count) {
+    return (
+      <Row paddingHorizontal={SPACE.gap} paddingVertical={SPACE.tight}>
+        <Text flex={1} quiet>
+          {bar.label}
+        </Text>
+        <Text small quiet>
+          None
+        </Text>
+      </Row>
+    );
+  }
   return (
     <Touchable
       aria-label={barInWords(bar, chart)}
@@ -55,8 +57,13 @@ function BarRow({
         <Column flex={1}>
           <Meter share={share} color={bar.isEmpties ? quiet : strong} />
         </Column>
-        <Text small quiet minWidth={COUNT_WIDTH} textAlign="right">
-          {counted(bar.count, 'item')}
+        <Text
+          small
+          quiet
+          minWidth={bar.ownedCount === null ? COUNT_WIDTH : OWNED_WIDTH}
+          textAlign="right"
+        >
+          {countOf(bar)}
         </Text>
       </Row>
     </Touchable>
@@ -64,26 +71,18 @@ function BarRow({
 }
 
 export function BarList({ measure, ...rest }: BarListProps): ReactNode {
-  const [room, setRoom] = useState(FIRST_SHOWN);
   const { bars } = rest.chart;
   const shares = sharesOf(bars, measure);
-  // The button would take as much room as one more bar.
-  const shown = bars.length > room + 1 ? bars.slice(0, room) : bars;
-  const hidden = bars.length - shown.length;
   return (
-    <>
-      {shown.map((bar, at) => (
-        <BarRow key={at} bar={bar} share={shares[at]!} {...rest} />
-      ))}
-      {hidden > 0 && (
-        <Button
-          small
-          tone="clear"
-          icon="chevron-down"
-          label={`Show ${hidden > STEP ? `${STEP} of ` : ''}${thousands(hidden)} more`}
-          onPress={() => setRoom(room + STEP)}
+    <ShowingMore entries={bars}>
+      {(bar, at) => (
+        <BarRow
+          key={at}
+          bar={bar}
+          share={bar.ownedCount === null ? shares[at]! : bar.ownedCount / bar.count}
+          {...rest}
         />
       )}
-    </>
+    </ShowingMore>
   );
 }

@@ -1,14 +1,18 @@
 import type { ReactNode } from 'react';
 
+import { KIND_LABELS } from '@/catalog/collection/kinds';
 import {
+  gainLabel,
   moneyLabel,
   showCount,
   showGain,
   showGainBasis,
   showLacking,
+  showOwned,
   showTotal,
   whyNoGain,
 } from '@/catalog/totals/totals';
+import type { CollectionKind } from '@/catalog/types';
 import { Card, Column, Row, Text } from '@/components/themed';
 import { SPACE, type ColorName } from '@/constants/theme';
 import { deviceLocale } from '@/device/system/locale';
@@ -42,15 +46,20 @@ function Figure({ label, amount, color = 'text', children }: FigureProps): React
 
 interface HeadlineProps {
   totals: Totals;
+  kind: CollectionKind;
   /** The search and filters, in words. */
   conditions: string[];
   onOpen: OpenBar;
 }
 
-export function Headline({ totals, conditions, onOpen }: HeadlineProps): ReactNode {
-  const { count, total, money, gain } = totals;
+export function Headline({ totals, kind, conditions, onOpen }: HeadlineProps): ReactNode {
+  const { count, total, money, gain, ownedCount } = totals;
   const locale = deviceLocale();
-  const note = whyNoGain(totals);
+  const isWanted = ownedCount !== null;
+  const note =
+    isWanted && money.length
+      ? 'These amounts do not count towards what you own.'
+      : whyNoGain(totals, kind);
   return (
     <Column gap={SPACE.gap}>
       <Column paddingHorizontal={SPACE.hair}>
@@ -58,6 +67,7 @@ export function Headline({ totals, conditions, onOpen }: HeadlineProps): ReactNo
         <Text quiet>{conditions.join('; ') || 'In this collection'}</Text>
       </Column>
       <Row wrap alignItems="stretch" gap={SPACE.gap}>
+        {isWanted && <Figure label={KIND_LABELS[kind]} amount={showOwned(ownedCount, count)} />}
         {money.map((sum) => {
           const { field, holders } = sum;
           const label = showLacking(sum, count);
@@ -65,18 +75,18 @@ export function Headline({ totals, conditions, onOpen }: HeadlineProps): ReactNo
           return (
             <Figure
               key={field.id}
-              label={moneyLabel(field)}
+              label={isWanted ? field.name : moneyLabel(field)}
               amount={holders ? showTotal(sum, locale) : 'None yet'}
             >
               {holders < count && (
-                <OpeningRow label={label} onPress={() => onOpen(field, { label, filter })} />
+                <OpeningRow label={label} onPress={() => onOpen(field, { filter })} />
               )}
             </Figure>
           );
         })}
         {gain && gain.holders > 0 && (
           <Figure
-            label="Gain"
+            label={gainLabel(gain)}
             amount={showGain(gain, locale)}
             color={gain.units < 0n ? 'error' : 'on'}
           >

@@ -21,7 +21,11 @@ interface MostValuableProps {
 export function MostValuable({ field, rows, fields }: MostValuableProps): ReactNode {
   const [navigation, locale] = [useAppNavigation(), deviceLocale()];
   return (
-    <Section flush title="Most valuable" help={`${field.name} of one copy`}>
+    <Section
+      flush
+      title={field.role === 'soldFor' ? 'Best sales' : 'Most valuable'}
+      help={`${field.name} of one copy`}
+    >
       {rows.map(({ id, collectionId, values, files }) => {
         const title = titleOf(values, { fields });
         const facts = subtitleOf(values, fields, locale);

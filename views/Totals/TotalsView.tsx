@@ -2,11 +2,11 @@ import { useState, type ReactNode } from 'react';
 
 import { describeConditions } from '@/catalog/template/conditions';
 import { rulesOf } from '@/catalog/fields';
-import type { Chart } from '@/catalog/totals/charts';
+import { CHART_ROLES, filterForBar, type Chart } from '@/catalog/totals/charts';
 import type { Template } from '@/catalog/types';
 import { EmptyState } from '@/components/EmptyState';
 import { LoadedScreen, Pending } from '@/components/Loaded';
-import { runOrTell, showMenu } from '@/components/overlay';
+import { showMenu } from '@/components/overlay';
 import { Screen, ScrollBody, useAppNavigation } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { Button } from '@/components/themed';
@@ -14,15 +14,16 @@ import { deviceLocale } from '@/device/system/locale';
 import { useTemplate } from '@/hooks/useCatalog';
 import { useItemQuery } from '@/hooks/useListing';
 import { useCriteriaActions } from '@/hooks/useStore';
-import { filterForBar, useTotals } from '@/hooks/useTotals';
+import { useTotals } from '@/hooks/useTotals';
 
 import { BarList } from './BarList';
 import type { OpenBar } from './barWords';
+import { Gaps } from './Gaps';
 import { Headline } from './Headline';
 import { MostValuable } from './MostValuable';
-import { Spending } from './Spending';
 
-const hasValues = ({ bars }: Chart) => bars.some(({ isEmpties }) => !isEmpties);
+const hasValues = (chart: Chart | null): chart is Chart =>
+  Boolean(chart?.bars.some(({ isEmpties }) => !isEmpties));
 
 function Body({ template }: { template: Template }): ReactNode {
   const { collection, fields } = template;
@@ -33,17 +34,16 @@ function Body({ template }: { template: Template }): ReactNode {
   const answer = useTotals(query, breakdownId);
   if (!answer.data) return <Pending query={answer} />;
 
-  const { count, total, breakdown, spending, choices, highest } = answer.data;
+  const { count, total, breakdown, years, condition, highest } = answer.data;
   if (!count) {
     const help = total ? 'Nothing matches the search and filters.' : 'Add an item to see totals.';
     return <EmptyState icon="stats-chart" title="Nothing to add up" help={help} />;
   }
 
-  const open: OpenBar = (field, bar) =>
-    runOrTell('The items could not be shown', async () => {
-      setFilter(field.id, await filterForBar(query, field, bar));
-      navigation.popTo('Collection', { collectionId: collection.id });
-    });
+  const open: OpenBar = (field, bar) => {
+    setFilter(field.id, filterForBar(query.filters, field, bar));
+    navigation.popTo('Collection', { collectionId: collection.id });
+  };
 
   const chooseBreakdown = () =>
     showMenu(
@@ -60,6 +60,7 @@ function Body({ template }: { template: Template }): ReactNode {
     <ScrollBody>
       <Headline
         totals={answer.data}
+        kind={collection.kind}
         conditions={describeConditions(query, deviceLocale())}
         onOpen={open}
       />
@@ -80,18 +81,26 @@ function Body({ template }: { template: Template }): ReactNode {
           <BarList key={breakdown.field.id} chart={breakdown} measure="amount" onOpen={open} />
         </Section>
       )}
-      {spending && <Spending chart={spending} onOpen={open} />}
-      {choices.filter(hasValues).map((chart) => (
+      {hasValues(years) && (
         <Section
           flush
-          key={chart.field.id}
-          title={chart.field.name}
-          help={chart.money && `Items, with their ${chart.money.name}`}
+          title={CHART_ROLES[collection.kind].years!.title}
+          help={`${years.money!.name}, by ${years.field.name}`}
         >
-          <BarList chart={chart} measure="count" onOpen={open} />
+          <BarList chart={years} measure="amount" onOpen={open} />
         </Section>
-      ))}
+      )}
+      {hasValues(condition) && condition.field !== breakdown?.field && (
+        <Section
+          flush
+          title={condition.field.name}
+          help={condition.money && `Items, with their ${condition.money.name}`}
+        >
+          <BarList chart={condition} measure="count" onOpen={open} />
+        </Section>
+      )}
       {highest && <MostValuable {...highest} fields={fields} />}
+      <Gaps query={query} />
     </ScrollBody>
   );
 }

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 
-import type { Forecast, Tally } from '@/catalog/bulk/movePlan';
-import { Labelled, Text } from '@/components/themed';
+import type { Forecast, ItemsByField } from '@/catalog/bulk/movePlan';
 import { counted, thousands } from '@/utils/words';
+
+import { Labelled, Text } from '../themed';
 
 const NAMED_OPTIONS = 5;
 
@@ -20,14 +21,14 @@ export function MoveForecast({
   forecast: Forecast;
   itemCount: number;
 }): ReactNode {
-  const tallied = (tallies: Tally[]) =>
-    tallies
+  const listed = (fields: ItemsByField[]) =>
+    fields
       .map(({ name, items }) => (itemCount > 1 ? `${name} (${counted(items, 'item')})` : name))
       .join(', ');
   const options = forecast.addedOptions.map(({ name, options }) => `${name}: ${someOf(options)}`);
   const parts = Object.entries({
-    'Does not fit, and is kept in the notes': tallied(forecast.keptInNotes),
-    'Required there, and empty until you fill it in': tallied(forecast.lackingRequired),
+    'Does not fit, and is kept in the notes': listed(forecast.keptInNotes),
+    'Required there, and empty until you fill it in': listed(forecast.lackingRequired),
     'Fields that will be added': forecast.addedFields.join(', '),
     'Options that will be added': options.join('\n'),
   }).filter(([, text]) => text);

@@ -1,15 +1,16 @@
 import { useState, type ReactNode } from 'react';
 
 import { fold } from '@/catalog/finding/folding';
-import { checkedName, nameError, sameName } from '@/catalog/template/naming';
-import { Picture } from '@/components/media/Picture';
-import { NameDialog, present } from '@/components/overlay';
-import { Problem } from '@/components/Problem';
-import { Column, ListRow, TextField } from '@/components/themed';
+import { checkedName, collectionNameError } from '@/catalog/template/naming';
 import { RADIUS, SPACE, TOUCH } from '@/constants/theme';
 import { useOverviews } from '@/hooks/useCatalog';
 import type { Destination } from '@/services/bulk/moving';
 import { cleanText, counted } from '@/utils/words';
+
+import { Picture } from '../media/Picture';
+import { NameDialog, present } from '../overlay';
+import { Problem } from '../Problem';
+import { Column, ListRow, TextField } from '../themed';
 
 export interface Picked {
   to: Destination;
@@ -30,10 +31,11 @@ export function CollectionPicker({
   const { data: all = [], error } = useOverviews();
   const sought = cleanText(typed);
   const found = all.filter(({ id, name }) => id !== exceptId && fold(name).includes(fold(sought)));
-  const isNewName = !nameError(sought) && !all.some(({ name }) => sameName(name, sought));
+  const taken = all.map(({ name }) => name);
+  const isNewName = !collectionNameError(sought, taken);
 
   function pickNew(given: string): void {
-    onPick({ to: { newName: given }, name: checkedName(given) });
+    onPick({ to: { newName: given }, name: checkedName(given, taken) });
   }
   const askName = () =>
     present((close) => (

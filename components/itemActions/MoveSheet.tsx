@@ -1,31 +1,30 @@
 // Move or copy: first where to, then what that will do.
 import { useState, type ReactNode } from 'react';
 
-import { Spinner } from '@/components/Loaded';
-import { Sheet } from '@/components/overlay';
-import { withProgressIfLong } from '@/components/overlay/withProgressIfLong';
-import { Problem } from '@/components/Problem';
-import { RadioChips } from '@/components/RadioChips';
-import { Button, Column, ListRow, SwitchRow, Text } from '@/components/themed';
 import { SPACE } from '@/constants/theme';
-import { copyItems, moveItems, useForecast } from '@/hooks/useBulkWrites';
+import { useBulkWrites, useForecast } from '@/hooks/useBulkWrites';
 import { useSubmit } from '@/hooks/useSubmit';
 import type { Chosen } from '@/services/bulk/chosen';
 import type { Moved } from '@/services/bulk/moving';
 import { counted } from '@/utils/words';
 
+import { Spinner } from '../Loaded';
+import { Sheet } from '../overlay';
+import { withProgressIfLong } from '../overlay/withProgressIfLong';
+import { Problem } from '../Problem';
+import { RadioChips } from '../RadioChips';
+import { Button, Column, ListRow, SwitchRow, Text } from '../themed';
 import { CollectionPicker, type Picked } from './CollectionPicker';
 import { MoveForecast } from './MoveForecast';
 
 const WAYS = {
-  Move: { run: moveItems, doing: 'Moving', done: 'Moved' },
-  Copy: { run: copyItems, doing: 'Copying', done: 'Copied' },
-};
+  Move: { write: 'move', doing: 'Moving', done: 'Moved' },
+  Copy: { write: 'copy', doing: 'Copying', done: 'Copied' },
+} as const;
 type Way = keyof typeof WAYS;
 
 export interface MoveDone extends Moved {
   message: string;
-  isCopy: boolean;
   opensItem: boolean;
 }
 
@@ -33,7 +32,8 @@ interface MoveProps {
   chosen: Chosen;
   /** "3 items", or one item's title. */
   what: string;
-  onDone(done: MoveDone): Promise<void>;
+  onStored(outcome: { hasLeft: boolean }): void;
+  onDone(done: MoveDone): void;
 }
 
 function Confirmation({
@@ -41,17 +41,21 @@ function Confirmation({
   what,
   way,
   picked,
+  onStored,
   onDone,
 }: MoveProps & { way: Way; picked: Picked }): ReactNode {
   const [addsMissing, setAddsMissing] = useState(true);
   const move = { ...chosen, to: picked.to, addsMissing };
   const { data: forecast, error, isPending } = useForecast(move);
-  const { run, doing, done } = WAYS[way];
+  const writes = useBulkWrites();
+  const { write, doing, done } = WAYS[way];
   const { submit, isBusy, failure } = useSubmit(async (opensItem: boolean) => {
-    const moved = await withProgressIfLong(doing, (job) => run(move, job));
+    const moved = await withProgressIfLong(doing, (job) =>
+      writes[write](move, job, () => onStored({ hasLeft: way === 'Move' })),
+    );
     // Over the editor the notice stays one line high, clear of the field being filled in.
     const message = opensItem ? done : `${done} ${what} to ${picked.name}`;
-    await onDone({ ...moved, message, isCopy: way === 'Copy', opensItem });
+    onDone({ ...moved, message, opensItem });
   });
   const itemCount = chosen.seqs.length;
   const disabled = isBusy || !forecast;
@@ -92,14 +96,15 @@ function Confirmation({
 }
 
 export function MoveSheet({
-  suggested,
+  note,
   onClose,
   ...props
-}: MoveProps & { suggested?: Picked; onClose(): void }): ReactNode {
+}: MoveProps & { note: string; onClose(): void }): ReactNode {
   const [way, setWay] = useState<Way>('Move');
-  const [picked, setPicked] = useState(suggested);
+  const [picked, setPicked] = useState<Picked>();
   return (
     <Sheet title={`${way} ${props.what}`} closeLabel="Cancel" onClose={onClose}>
+      {note !== '' && <Text quiet>{note}</Text>}
       <RadioChips
         grow
         label="Move or copy"
