@@ -1,8 +1,10 @@
 // FlashList lays out every entry it is given, and takes the first ones to be 200 high. So it gets
 // only those down to where the list has been, and a blank of the right height stands for the rest.
+// It gets them as numbered slots, which new contents leave as they are, so it need not render then.
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import {
-  useCallback,
+  createContext,
+  useContext,
   useImperativeHandle,
   useLayoutEffect,
   useMemo,
@@ -11,7 +13,13 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
-import { Platform, View, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  View,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+  type ViewStyle,
+} from 'react-native';
 
 import { useObservable } from '@/hooks/useObservable';
 import { firstPast } from '@/utils/lists';
@@ -20,38 +28,92 @@ import { observable, type Observable } from '@/utils/observable';
 /** More than the tallest screen shows of the lowest rows. */
 const FIRST_REACH = 50;
 const LOOK_AHEAD = 150;
-/** The phones' default. The browser's is twice that, and every row drawn ahead delays a sort. */
-const DRAW_DISTANCE = 250;
+/** Rows are drawn ahead only once the list is scrolled, since each delays a sort or a keystroke. */
+const DRAW_DISTANCE = { atRest: 10, scrolled: 250 };
+const SPARE_CELLS = 4;
+/** The first screenful is drawn at once, not two rows at a time. */
+const FIRST_DRAWING = { initialDrawBatchSize: FIRST_REACH };
 const NOT_FOLLOWING_ROWS = { disabled: true };
 /** A browser would keep the blank in view as entries take its place, and so run to the end. */
 const NO_ANCHOR = Platform.select({ web: { overflowAnchor: 'none' } as ViewStyle });
 const STICKING = { useNativeDriver: Platform.OS !== 'web' };
+const NO_HEADINGS: number[] = [];
 
 export interface LongListRef {
   jumpTo(index: number): void;
+  /** Lays every entry out now, so that a jump need not. */
+  prepareJump(): void;
 }
 
-interface LongListProps<T> extends Omit<FlashListProps<T>, 'data' | 'onScroll'> {
-  /** An array, or something that makes its entries when they are asked for. */
-  data: { length: number; slice(from: 0, to: number): T[] };
+interface Contents<T> {
+  /** An array, or something that makes an entry when it is asked for. */
+  data: { length: number; at(index: number): T | undefined };
+  renderItem(entry: { item: T; isStuck: boolean }): ReactNode;
+}
+
+type Scrolling = Pick<
+  FlashListProps<number>,
+  'testID' | 'contentContainerStyle' | 'keyboardDismissMode' | 'onTouchMove'
+>;
+
+interface LongListProps<T> extends Contents<T>, Scrolling {
+  /** Ascending. These entries are headings, and stay in view over those that follow. */
+  stickyHeaderIndices?: number[];
   /** When it changes, the list goes back to its top. */
   subject?: string;
-  /** Read once, when the list appears. */
-  startIndex?: number;
+  /** Asked once, when the list appears. */
+  getStartIndex?(): number;
   onTopChange?(entry: T): void;
+  getItemType?: unknown;
+  keyExtractor?(entry: T): string;
   ref?: Ref<LongListRef>;
 }
 
-function Blank({ height }: { height: Observable<number> }): ReactNode {
-  return <View style={{ height: useObservable(height) }} />;
+/** Twice its entry's index, and one more for a heading. */
+type Slot = number;
+
+const ContentsContext = createContext<Contents<unknown> | null>(null);
+const IsScrolled = createContext(observable(false));
+
+function slotsOf(count: number, headings: number[]): Slot[] {
+  const slots = new Array<Slot>(count);
+  for (let index = 0; index < count; index++) slots[index] = 2 * index;
+  for (const index of headings) slots[index]!++;
+  return slots;
+}
+
+const typeOfSlot = (slot: Slot) => (slot % 2 ? 'heading' : 'entry');
+
+function Entry({ index, isStuck }: { index: number; isStuck: boolean }): ReactNode {
+  const { data, renderItem } = useContext(ContentsContext)!;
+  const item = data.at(index);
+  return item !== undefined && renderItem({ item, isStuck });
 }
 
 /** At the top, a sticky heading would lie on its own original and be read out twice. */
-function OnceScrolled(props: { isScrolled: Observable<boolean>; children: ReactNode }): ReactNode {
-  return useObservable(props.isScrolled) && props.children;
+function StuckEntry({ index }: { index: number }): ReactNode {
+  return useObservable(useContext(IsScrolled)) && <Entry index={index} isStuck />;
 }
 
-function scrollAtOnce<T>(list: FlashListRef<T>, offset: number): void {
+const renderSlot: FlashListProps<Slot>['renderItem'] = ({ index, target }) =>
+  target === 'StickyHeader' ? (
+    <StuckEntry index={index} />
+  ) : (
+    <Entry index={index} isStuck={false} />
+  );
+
+function Blank({
+  given,
+  meanHeight,
+}: {
+  given: number;
+  meanHeight: Observable<number>;
+}): ReactNode {
+  const { length } = useContext(ContentsContext)!.data;
+  return <View style={{ height: Math.round((length - given) * useObservable(meanHeight)) }} />;
+}
+
+function scrollAtOnce(list: FlashListRef<Slot>, offset: number): void {
   list.scrollToOffset({ offset, animated: false });
   if (Platform.OS !== 'web') return;
   // A browser reports it only with the next frame, which would be painted without rows.
@@ -61,53 +123,61 @@ function scrollAtOnce<T>(list: FlashListRef<T>, offset: number): void {
 
 export function LongList<T>({
   data,
-  subject,
-  startIndex,
-  stickyHeaderIndices,
   renderItem,
+  stickyHeaderIndices = NO_HEADINGS,
+  subject,
+  getStartIndex,
   onTopChange,
+  testID,
+  contentContainerStyle,
+  keyboardDismissMode,
+  onTouchMove,
   ref,
-  ...rest
 }: LongListProps<T>): ReactNode {
-  const list = useRef<FlashListRef<T>>(null);
-  const [blankHeight] = useState(() => observable(0));
+  const list = useRef<FlashListRef<Slot>>(null);
+  const [meanHeight] = useState(() => observable(0));
   const [isScrolled] = useState(() => observable(false));
   /** A jump that has not arrived. Its entry moves as the ones above it are measured. */
-  const jump = useRef<{ index: number; offset?: number }>(
-    startIndex ? { index: startIndex } : null,
-  );
+  const jump = useRef<{ index: number; offset?: number }>(null);
+  const offsetJumpedTo = useRef(0);
 
-  const [reached, setReached] = useState({ subject, count: FIRST_REACH });
-  if (reached.subject !== subject) setReached({ subject, count: FIRST_REACH });
-  const given = useMemo(() => data.slice(0, reached.count), [data, reached.count]);
-  const sticky = useMemo(
-    () => stickyHeaderIndices?.filter((index) => index < given.length),
-    [stickyHeaderIndices, given.length],
+  const [reached, setReached] = useState({ subject, count: FIRST_REACH, isBrowsed: false });
+  const hasReached = reached.count > FIRST_REACH || reached.isBrowsed;
+  if (hasReached && reached.subject !== subject)
+    setReached({ subject, count: FIRST_REACH, isBrowsed: false });
+  const given = Math.min(reached.count, data.length);
+  const headingCount = firstPast(
+    0,
+    stickyHeaderIndices.length,
+    (at) => stickyHeaderIndices[at]! >= given,
   );
-
-  const meanHeight = () => list.current!.getChildContainerDimensions().height / given.length;
+  // As text, so that equal headings are the same dependency.
+  const headingsText = JSON.stringify(stickyHeaderIndices.slice(0, headingCount));
+  const headings = useMemo(() => JSON.parse(headingsText) as number[], [headingsText]);
+  const slots = useMemo(() => slotsOf(given, headings), [given, headings]);
 
   /** False where the entries after `index` have yet to be given. */
   function reach(index: number): boolean {
-    if (Math.min(index + FIRST_REACH, data.length) <= given.length) return true;
-    setReached({ subject, count: Math.ceil(index) + LOOK_AHEAD });
+    if (Math.min(index + FIRST_REACH, data.length) <= given) return true;
+    setReached({ ...reached, subject, count: Math.ceil(index) + LOOK_AHEAD });
     return false;
   }
 
   /** The height of the sticky heading that lies over this entry when it is at the top. */
   function coverOver(index: number): number {
-    const heading = sticky?.[firstPast(0, sticky.length, (at) => sticky[at]! > index) - 1] ?? index;
-    return heading === index ? 0 : (list.current!.getLayout(heading)?.height ?? 0);
+    const heading = headings[firstPast(0, headings.length, (at) => headings[at]! > index) - 1];
+    if (heading === undefined || heading === index) return 0;
+    return list.current!.getLayout(heading)?.height ?? 0;
   }
 
   /** Reports the first entry of which at least half is in view. */
   function reportTop(offset: number): void {
     const first = list.current!.getFirstVisibleIndex();
-    const isSeen = (index: number) => {
-      const layout = list.current!.getLayout(index);
-      return layout && layout.y + layout.height / 2 > offset + coverOver(index);
-    };
-    const top = given[[first, first + 1, first + 2].find(isSeen) ?? -1];
+    const index = [first, first + 1, first + 2].find((near) => {
+      const layout = list.current!.getLayout(near);
+      return layout && layout.y + layout.height / 2 > offset + coverOver(near);
+    });
+    const top = index === undefined ? undefined : data.at(index);
     if (top) onTopChange?.(top);
   }
 
@@ -120,6 +190,7 @@ export function LongList<T>({
     const offset = index && layout.y - coverOver(index) + 1;
     const visible = list.current.computeVisibleIndices();
     const isInView = index >= visible.startIndex && index <= visible.endIndex;
+    offsetJumpedTo.current = offset;
     if (!isInView || offset !== jump.current.offset) scrollAtOnce(list.current, offset);
     jump.current = isInView ? null : { index, offset };
   }
@@ -134,60 +205,82 @@ export function LongList<T>({
       void list.current!.scrollToIndex({ index, viewOffset: 1 - coverOver(index) });
   }
 
+  function afterLayout(): void {
+    if (!given || !list.current) return;
+    meanHeight.set(list.current.getChildContainerDimensions().height / given);
+    const offset = list.current.getAbsoluteLastScrollOffset();
+    if (jump.current) pursueJump();
+    else if (offset > 0) reportTop(offset);
+  }
+
+  function afterScroll(offset: number): void {
+    isScrolled.set(offset > 0);
+    if (!given || !list.current) return;
+    if (offset > 0 && meanHeight.get()) reach(offset / meanHeight.get());
+    const isByHand = offset > 0 && Math.abs(offset - offsetJumpedTo.current) > 1;
+    if (isByHand && !reached.isBrowsed)
+      setReached((before) => ({ ...before, subject, isBrowsed: true }));
+    settleJump(offset);
+    reportTop(offset);
+  }
+
+  const latest = useRef({ afterLayout, afterScroll });
+  useLayoutEffect(() => void (latest.current = { afterLayout, afterScroll }));
+  const [events] = useState(() => ({
+    onCommitLayoutEffect: () => latest.current.afterLayout(),
+    onScroll: ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) =>
+      latest.current.afterScroll(nativeEvent.contentOffset.y),
+    onScrollBeginDrag: () => void (jump.current = null),
+  }));
+
   useImperativeHandle(ref, () => ({
     jumpTo(index) {
       jump.current = { index };
       pursueJump();
     },
+    prepareJump: () => void reach(data.length),
   }));
 
-  const shownSubject = useRef(subject);
+  const shown = useRef<{ subject?: string }>(null);
   useLayoutEffect(() => {
-    if (subject === shownSubject.current) return;
-    shownSubject.current = subject;
-    jump.current = null;
-    list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [subject]);
+    if (shown.current && shown.current.subject === subject) return;
+    const index = shown.current ? 0 : getStartIndex?.();
+    shown.current = { subject };
+    jump.current = index ? { index } : null;
+    offsetJumpedTo.current = 0;
+    if (isScrolled.get() && list.current) scrollAtOnce(list.current, 0);
+  });
 
-  const renderEntry = useCallback<NonNullable<typeof renderItem>>(
-    (info) =>
-      info.target === 'StickyHeader' ? (
-        <OnceScrolled isScrolled={isScrolled}>{renderItem?.(info)}</OnceScrolled>
-      ) : (
-        (renderItem?.(info) ?? null)
-      ),
-    [renderItem, isScrolled],
+  const footer = useMemo(
+    () => <Blank given={given} meanHeight={meanHeight} />,
+    [given, meanHeight],
   );
-  const footer = useMemo(() => <Blank height={blankHeight} />, [blankHeight]);
+  const contents = useMemo(() => ({ data, renderItem }), [data, renderItem]);
 
   return (
-    <FlashList
-      ref={list}
-      data={given}
-      renderItem={renderEntry}
-      stickyHeaderIndices={sticky}
-      stickyHeaderConfig={STICKING}
-      drawDistance={DRAW_DISTANCE}
-      maintainVisibleContentPosition={NOT_FOLLOWING_ROWS}
-      keyboardShouldPersistTaps="handled"
-      ListFooterComponent={footer}
-      ListFooterComponentStyle={NO_ANCHOR}
-      onCommitLayoutEffect={() => {
-        if (!given.length || !list.current) return;
-        blankHeight.set(Math.round((data.length - given.length) * meanHeight()));
-        const offset = list.current.getAbsoluteLastScrollOffset();
-        if (jump.current) pursueJump();
-        else if (offset > 0) reportTop(offset);
-      }}
-      onScrollBeginDrag={() => void (jump.current = null)}
-      onScroll={({ nativeEvent: { contentOffset } }) => {
-        isScrolled.set(contentOffset.y > 0);
-        if (!given.length || !list.current) return;
-        if (contentOffset.y > 0) reach(contentOffset.y / meanHeight());
-        settleJump(contentOffset.y);
-        reportTop(contentOffset.y);
-      }}
-      {...rest}
-    />
+    <ContentsContext value={contents as Contents<unknown>}>
+      <IsScrolled value={isScrolled}>
+        <FlashList
+          ref={list}
+          testID={testID}
+          data={slots}
+          renderItem={renderSlot}
+          getItemType={typeOfSlot}
+          stickyHeaderIndices={headings}
+          stickyHeaderConfig={STICKING}
+          drawDistance={reached.isBrowsed ? DRAW_DISTANCE.scrolled : DRAW_DISTANCE.atRest}
+          maxItemsInRecyclePool={SPARE_CELLS}
+          overrideProps={FIRST_DRAWING}
+          maintainVisibleContentPosition={NOT_FOLLOWING_ROWS}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode={keyboardDismissMode}
+          contentContainerStyle={contentContainerStyle}
+          ListFooterComponent={footer}
+          ListFooterComponentStyle={NO_ANCHOR}
+          onTouchMove={onTouchMove}
+          {...events}
+        />
+      </IsScrolled>
+    </ContentsContext>
   );
 }

@@ -3,7 +3,7 @@ import { range } from 'es-toolkit';
 import { useEffect, useRef } from 'react';
 
 import { sortLevels } from '@/catalog/order/sorting';
-import type { Template } from '@/catalog/types';
+import type { FieldDef, Template } from '@/catalog/types';
 import { browse, type ItemQuery, type ItemRow, type Listing } from '@/services/finding/browsing';
 
 import { reportError } from './queryClient';
@@ -11,39 +11,52 @@ import { useObservable } from './useObservable';
 import { useCriteria } from './useStore';
 import { useView } from './useView';
 
-/** Equal for two queries that differ only in the data behind them. */
-export function questionOf({ template, order, search, filters, among }: ItemQuery): string {
+/** Equal for two queries that list the same kind of thing, whichever rows are ticked. */
+export function subjectOf({ template, order, search, filters, among, except }: ItemQuery): string {
   const sort = sortLevels(template.fields, order.sort).map(({ id, direction }) => [id, direction]);
-  const { isGrouped, ignoresArticles } = order;
-  return JSON.stringify([
-    template.collection.id,
-    sort,
-    isGrouped,
-    ignoresArticles,
-    search,
-    filters,
-    among,
-  ]);
+  const { id, kind } = template.collection;
+  const choices = [order.isGrouped, order.ignoresArticles, Boolean(among), Boolean(except)];
+  return JSON.stringify([id, kind, sort, choices, search, filters]);
+}
+
+/** Equal for two queries that differ only in the data behind them. */
+export function questionOf(query: ItemQuery): string {
+  return `${subjectOf(query)} ${(query.among ?? query.except)?.join() ?? ''}`;
+}
+
+const fieldTexts = new WeakMap<FieldDef[], string>();
+
+/** A key is written out at every render, which takes far longer for objects than for a text. */
+function keyOfFields(fields: FieldDef[]): string {
+  if (!fieldTexts.has(fields)) fieldTexts.set(fields, JSON.stringify(fields));
+  return fieldTexts.get(fields)!;
 }
 
 /** What the collection's screen shows now: its sort, search and filters. */
 export function useItemQuery(template: Template): ItemQuery {
   const { id } = template.collection;
-  return { template, order: useView(id), ...useCriteria(id) };
+  const order = useView(id);
+  const { search, filters } = useCriteria(id);
+  return { template, order, search, filters };
 }
 
 export function useListing(query: ItemQuery): UseQueryResult<Listing> {
   const latest = useRef<Listing>(undefined);
-  const question = questionOf(query);
   return useQuery({
-    queryKey: ['items', 'listing', question, query.template.fields],
+    // What is owned depends on the kinds of the other collections too.
+    queryKey: [
+      ['items', 'collections'],
+      'listing',
+      questionOf(query),
+      keyOfFields(query.template.fields),
+    ],
     async queryFn({ signal }) {
       const previous = latest.current;
       const mounted = previous?.rows.heldRows ?? [];
-      // A new question starts at the top, with as many rows as the screen holds now.
-      const shown =
-        previous && questionOf(previous.query) === question ? mounted : range(mounted.length);
-      return (latest.current = await browse(query, shown, signal));
+      // A new subject starts at the top, with as many rows as the screen holds now.
+      const isSame = previous && subjectOf(previous.query) === subjectOf(query);
+      latest.current = await browse(query, isSame ? mounted : range(mounted.length), signal);
+      return latest.current;
     },
     placeholderData: keepPreviousData,
     structuralSharing: false,

@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 import {
   NO_ROWS,
   areAllMarked,
+  countMarked,
   isMarked,
   markedRows,
   withRowsMarked,
@@ -12,19 +13,30 @@ import { observable } from '@/utils/observable';
 
 import { useObservable } from './useObservable';
 
-const NONE = { collectionId: null as string | null, rows: NO_ROWS };
+/** Which rows the list shows while selecting. */
+export type Showing = 'all' | 'ticked' | 'unticked';
+
+const NONE = { collectionId: null as string | null, rows: NO_ROWS, showing: 'all' as Showing };
 const selection = observable(NONE);
 
 const rowsIn = (collectionId: string, current = selection.get()) =>
   current.collectionId === collectionId ? current.rows : NO_ROWS;
 
+const showingIn = (collectionId: string, current = selection.get()) =>
+  current.collectionId === collectionId ? current.showing : 'all';
+
 /** Starts selecting if need be, also with no rows. */
 export function selectRows(collectionId: string, seqs: ArrayLike<number>, isOn = true): void {
-  selection.set({ collectionId, rows: withRowsMarked(rowsIn(collectionId), seqs, isOn) });
+  const rows = withRowsMarked(rowsIn(collectionId), seqs, isOn);
+  selection.set({ collectionId, rows, showing: showingIn(collectionId) });
 }
 
 export function toggleRow(collectionId: string, seq: number): void {
   selectRows(collectionId, [seq], !isMarked(rowsIn(collectionId), seq));
+}
+
+export function showOnly(showing: Showing): void {
+  selection.set({ ...selection.get(), showing });
 }
 
 export function endSelection(): void {
@@ -55,4 +67,24 @@ export function selectedSeqs(collectionId: string): number[] {
 export function useSelectedSeqs(collectionId: string): number[] {
   const rows = useObservable(selection, (current) => rowsIn(collectionId, current));
   return useMemo(() => markedRows(rows), [rows]);
+}
+
+/** How many of the selected rows are not among these. */
+export function countSelectedBeyond(collectionId: string, seqs: ArrayLike<number>): number {
+  const rows = rowsIn(collectionId);
+  return rows.count - countMarked(rows, seqs);
+}
+
+export function useShowing(collectionId: string): Showing {
+  return useObservable(selection, (current) => showingIn(collectionId, current));
+}
+
+/** What a query adds in order to list only the ticked or only the unticked rows. */
+export function useShownRows(collectionId: string): { among?: number[]; except?: number[] } {
+  const showing = useShowing(collectionId);
+  const rows = useObservable(selection, (current) => (showing === 'all' ? NO_ROWS : current.rows));
+  return useMemo(() => {
+    if (showing === 'all') return {};
+    return showing === 'ticked' ? { among: markedRows(rows) } : { except: markedRows(rows) };
+  }, [showing, rows]);
 }

@@ -11,6 +11,11 @@ export function useView(collectionId: string): View {
   return useStoreValue((state) => state.views[collectionId] ?? DEFAULT_VIEW);
 }
 
+/** For what need not render when another choice changes. */
+export function useViewChoice<K extends keyof View>(collectionId: string, name: K): View[K] {
+  return useStoreValue((state) => (state.views[collectionId] ?? DEFAULT_VIEW)[name]);
+}
+
 export function useChooseView(collectionId: string): (choice: Partial<View>) => void {
   const dispatch = useDispatch();
   return useCallback(

@@ -28,8 +28,12 @@ export const criteria = createSlice({
       if (payload.filter) filters[payload.fieldId] = payload.filter;
       else delete filters[payload.fieldId];
     },
-    filtersCleared(state, { payload }: In<object>) {
-      of(state, payload.collectionId).filters = {};
+    filtersSet(state, { payload }: In<{ filters: Filters }>) {
+      of(state, payload.collectionId).filters = payload.filters;
+    },
+    /** The field has been deleted, or given another type. */
+    fieldEmptied(state, { payload }: In<{ fieldId: string }>) {
+      delete of(state, payload.collectionId).filters[payload.fieldId];
     },
     optionsChanged(
       state,
@@ -43,4 +47,5 @@ export const criteria = createSlice({
   },
 });
 
-export const { searchTyped, filterSet, filtersCleared, optionsChanged } = criteria.actions;
+export const { searchTyped, filterSet, filtersSet, fieldEmptied, optionsChanged } =
+  criteria.actions;

@@ -1,9 +1,18 @@
 // Each collection's sort and view. A choice shows at once, and is stored behind it.
-import { createListenerMiddleware, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  createListenerMiddleware,
+  createSlice,
+  isAnyOf,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
 
+import { followOptions } from '@/catalog/finding/filters';
+import { withFilterChanged } from '@/catalog/order/savedViews';
 import { DEFAULT_VIEW, type View } from '@/catalog/order/views';
 import { noteFailure } from '@/services/errorLog';
 import { storeView } from '@/services/finding/viewChoices';
+
+import { fieldEmptied, optionsChanged } from './criteria';
 
 type State = Record<string, View>;
 
@@ -17,6 +26,19 @@ export const views = createSlice({
       state[collectionId] = { ...(state[collectionId] ?? DEFAULT_VIEW), ...choice };
     },
   },
+  extraReducers: (builder) =>
+    builder
+      .addCase(optionsChanged, (state, { payload }) => {
+        const view = state[payload.collectionId];
+        if (!view) return;
+        view.savedViews = withFilterChanged(view.savedViews, payload.fieldId, (filter) =>
+          followOptions(filter, payload.options, new Map(payload.renames)),
+        );
+      })
+      .addCase(fieldEmptied, (state, { payload }) => {
+        const view = state[payload.collectionId];
+        if (view) view.savedViews = withFilterChanged(view.savedViews, payload.fieldId, () => null);
+      }),
 });
 
 export const { viewsLoaded, viewChosen } = views.actions;
@@ -24,10 +46,12 @@ export const { viewsLoaded, viewChosen } = views.actions;
 export const viewKeeper = createListenerMiddleware<{ views: State }>();
 
 viewKeeper.startListening({
-  actionCreator: viewChosen,
-  async effect({ payload: { collectionId } }, { delay, getState }) {
+  matcher: isAnyOf(viewChosen, optionsChanged, fieldEmptied),
+  async effect(action, { delay, getState }) {
+    const { collectionId } = (action as PayloadAction<{ collectionId: string }>).payload;
     // The rows for the new choice are read first.
     await delay(0);
-    await storeView(collectionId, getState().views[collectionId]!).catch(noteFailure);
+    const view = getState().views[collectionId];
+    if (view) await storeView(collectionId, view).catch(noteFailure);
   },
 });

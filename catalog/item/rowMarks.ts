@@ -31,6 +31,12 @@ export function areAllMarked({ marks, count }: RowMarks, seqs: ArrayLike<number>
   return true;
 }
 
+export function countMarked({ marks }: RowMarks, seqs: ArrayLike<number>): number {
+  let count = 0;
+  for (let at = 0; at < seqs.length; at++) count += marks[seqs[at]!] ?? 0;
+  return count;
+}
+
 /** Ascending. */
 export function markedRows({ marks }: RowMarks): number[] {
   const seqs: number[] = [];

@@ -1,5 +1,5 @@
 // How a collection is sorted and shown. It is kept apart from the template, so neither disturbs the other.
-import type { Filters } from '../finding/filters';
+import { filtersWithFieldIds, type Filters } from '../finding/filters';
 import type { Direction, FieldDef, ViewMode } from '../types';
 
 export interface SortChoice {
@@ -31,6 +31,7 @@ export interface SavedView extends Arrangement {
 
 export interface View extends Arrangement {
   recentSorts: SortChoice[][];
+  savedViews: SavedView[];
 }
 
 export const DEFAULT_VIEW: View = {
@@ -38,6 +39,7 @@ export const DEFAULT_VIEW: View = {
   isGrouped: true,
   ignoresArticles: false,
   recentSorts: [],
+  savedViews: [],
   viewMode: 'list',
   gridSize: 'small',
   tableFieldIds: [],
@@ -45,18 +47,31 @@ export const DEFAULT_VIEW: View = {
 
 export function withFieldIds(view: View, newIdOf: (id: string) => string): View {
   const follow = (sort: SortChoice[]) => sort.map((level) => ({ ...level, id: newIdOf(level.id) }));
+  const followed = ({ sort, tableFieldIds }: Arrangement) => ({
+    sort: follow(sort),
+    tableFieldIds: tableFieldIds.map(newIdOf),
+  });
   return {
     ...view,
-    sort: follow(view.sort),
+    ...followed(view),
     recentSorts: view.recentSorts.map(follow),
-    tableFieldIds: view.tableFieldIds.map(newIdOf),
+    savedViews: view.savedViews.map((saved) => ({
+      ...saved,
+      ...followed(saved),
+      filters: filtersWithFieldIds(saved.filters, newIdOf),
+    })),
   };
 }
 
-/** The chosen columns. Until some are chosen: the title and the fields shown in the list. */
-export function tableColumns(fields: FieldDef[], { tableFieldIds }: View): FieldDef[] {
+/** The chosen columns. Until some are chosen: the title and what else the list shows. */
+export function tableColumns(
+  fields: FieldDef[],
+  { tableFieldIds }: Pick<View, 'tableFieldIds'>,
+): FieldDef[] {
   const chosen = fields.filter((field) => tableFieldIds.includes(field.id));
   if (chosen.length) return chosen;
-  const usual = fields.filter((field) => field.role === 'title' || field.showInList);
+  const usual = fields.filter(
+    ({ role, showInList }) => showInList || role === 'title' || role === 'variant',
+  );
   return usual.length ? usual : fields.slice(0, 3);
 }

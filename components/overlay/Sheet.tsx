@@ -1,6 +1,15 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet, {
+  BottomSheetScrollView,
+  type BottomSheetScrollViewMethods,
+} from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewInstance,
+  type ViewProps,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SPACE, SPRING, TOUCH } from '@/constants/theme';
@@ -11,6 +20,7 @@ import { InSheet } from '../themed/TextField';
 import { Backdrop } from './Backdrop';
 import { ModalView, type ModalProps } from './ModalView';
 import { useNoticeRoom } from './noticeRoom';
+import { useFocusInView } from './useFocusInView';
 import { useOverlayFrame } from './useOverlayFrame';
 
 interface SheetProps extends ModalProps {
@@ -19,14 +29,22 @@ interface SheetProps extends ModalProps {
   isPinned?: boolean;
   /** Takes about half the screen and dims nothing, so that what it changes shows behind it. */
   isLow?: boolean;
+  /** Takes its full height at once, so that it does not move as its contents grow. */
+  isTall?: boolean;
+  /** Stands between the title and the button that closes the sheet. */
+  besideTitle?: ReactNode;
   /** Stays in view under the title while the rest scrolls. */
   header?: ReactNode;
 }
 
 const EXIT_MS = 220;
 const LOW_SHARE = 0.56;
+/** A phone on its side has no room for both the sheet and what is behind it. */
+const LOWEST = 330;
+const FULL_HEIGHT = ['100%'];
 
 const styles = StyleSheet.create({
+  body: { paddingHorizontal: SPACE.inset, gap: SPACE.inset },
   background: {
     borderTopLeftRadius: RADIUS.card,
     borderTopRightRadius: RADIUS.card,
@@ -52,6 +70,8 @@ export function Sheet({
   closeLabel = 'Done',
   isPinned,
   isLow,
+  isTall,
+  besideTitle,
   header,
   onClose,
   children,
@@ -59,6 +79,11 @@ export function Sheet({
   const sheet = useRef<BottomSheet>(null);
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  const topInset = insets.top + TOUCH;
+  const lowHeight = Math.max(height * LOW_SHARE, LOWEST);
+  const scroller = useRef<BottomSheetScrollViewMethods>(null);
+  const body = useRef<ViewInstance>(null);
+  const focus = useFocusInView(scroller, body);
   const { isClosing } = useOverlayFrame(onClose, EXIT_MS);
   useNoticeRoom('top');
   useEffect(() => {
@@ -73,8 +98,10 @@ export function Sheet({
         accessible={false}
         accessibilityRole={null}
         accessibilityLabel={null}
-        topInset={insets.top + TOUCH}
-        maxDynamicContentSize={isLow ? height * LOW_SHARE : undefined}
+        topInset={topInset}
+        snapPoints={isTall ? FULL_HEIGHT : undefined}
+        enableDynamicSizing={!isTall}
+        maxDynamicContentSize={isLow && lowHeight < height - topInset ? lowHeight : undefined}
         animationConfigs={SPRING}
         enablePanDownToClose={!isPinned}
         // The room for dragging too far lies below the screen, where a browser can scroll to it.
@@ -88,9 +115,14 @@ export function Sheet({
       >
         <InSheet value>
           <BottomSheetScrollView
+            ref={scroller}
+            testID="sheet-scroller"
             stickyHeaderIndices={[0]}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={READABLE}
+            style={{ marginLeft: insets.left, marginRight: insets.right }}
+            onLayout={focus.onLayout}
+            onScroll={focus.onScroll}
           >
             <Column
               backgroundColor="card"
@@ -102,17 +134,21 @@ export function Sheet({
                 <Text bold large flex={1} role="heading" aria-level={2} numberOfLines={2}>
                   {title}
                 </Text>
+                {besideTitle}
                 <Button label={closeLabel} tone="neutral" onPress={onClose} />
               </Row>
               {header}
             </Column>
-            <Column
-              paddingHorizontal={SPACE.inset}
-              paddingBottom={insets.bottom + SPACE.section}
-              gap={SPACE.inset}
+            <View
+              ref={body}
+              testID="sheet-body"
+              collapsable={false}
+              style={[styles.body, { paddingBottom: insets.bottom + SPACE.section }]}
+              onLayout={focus.onBodyLayout}
+              onFocus={focus.onFocus}
             >
               {children}
-            </Column>
+            </View>
           </BottomSheetScrollView>
         </InSheet>
       </BottomSheet>

@@ -1,33 +1,39 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
-import type { Collection } from '@/catalog/types';
-import { showMenu } from '@/components/overlay';
+import type { Template } from '@/catalog/types';
+import { showMenu, type MenuEntry } from '@/components/overlay';
 import { useAppNavigation } from '@/components/Screen';
 import { IconButton } from '@/components/themed';
+import { useIsAnyHeld } from '@/hooks/useIsAnyHeld';
+import { useObservable } from '@/hooks/useObservable';
 import { selectRows } from '@/hooks/useSelection';
 import { useImportSpreadsheet } from '@/views/Import/useImportSpreadsheet';
 
-export const CollectionMenu = memo(function CollectionMenu({
-  collection: { id: collectionId, name },
-  hasItems,
-}: {
-  collection: Collection;
-  hasItems: boolean;
-}): ReactNode {
+import { useLatestListing } from './Listed';
+
+type Entry = MenuEntry<() => unknown>;
+
+export function CollectionMenu({ template }: { template: Template }): ReactNode {
+  const { id: collectionId, name } = template.collection;
   const navigation = useAppNavigation();
   const { pickAndImport } = useImportSpreadsheet();
-  const opening = (screen: 'Template' | 'Totals' | 'Map' | 'Export') => () =>
-    navigation.navigate(screen, { collectionId });
-  const select = {
-    label: 'Select',
-    icon: 'checkmark-circle',
-    value: () => selectRows(collectionId, []),
-  } as const;
-  const openMenu = () =>
-    showMenu(name, [
-      ...(hasItems ? [select] : []),
+  const latest = useLatestListing();
+  const hasItems = useObservable(latest, (listing) => Boolean(listing?.total));
+  const hasPlaces = useIsAnyHeld(
+    template.fields.filter(({ type }) => hasItems && type === 'location'),
+  );
+
+  function openMenu(): void {
+    const opening = (screen: 'Template' | 'Totals' | 'Map' | 'Export') => () =>
+      navigation.navigate(screen, { collectionId });
+    const entries: (Entry | false)[] = [
+      hasItems && {
+        label: 'Select',
+        icon: 'checkmark-circle',
+        value: () => selectRows(collectionId, []),
+      },
       { label: 'Totals', icon: 'stats-chart', value: opening('Totals') },
-      { label: 'Map', icon: 'map', value: opening('Map') },
+      hasPlaces && { label: 'Map', icon: 'map', value: opening('Map') },
       { label: 'Edit template', icon: 'construct', value: opening('Template') },
       {
         label: 'Import spreadsheet',
@@ -35,6 +41,12 @@ export const CollectionMenu = memo(function CollectionMenu({
         value: () => pickAndImport(collectionId),
       },
       { label: 'Export', icon: 'share', value: opening('Export') },
-    ]);
+    ];
+    showMenu(
+      name,
+      entries.filter((entry) => entry !== false),
+    );
+  }
+
   return <IconButton label="Menu" icon="ellipsis-horizontal" onPress={openMenu} />;
-});
+}

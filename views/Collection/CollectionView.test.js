@@ -64,13 +64,18 @@ async function openSorted(items, field) {
 
 describe('sorting', () => {
   test.each(['List', 'Grid', 'Large grid', 'Table'])(
-    '%s has headings with a count and a sum, and the empties last both ways',
+    '%s has headings with a count, a named sum unless it is a grid, and the empties last both ways',
     async (view) => {
       await openShelf(FIGURES);
       await showAs(view);
       await sortOn('Series');
       expect(titles()).toEqual(['The Knight', 'Rex', 'Cowboy', 'Skywalker']);
-      expect(headings().sort()).toEqual(['Castle · 1 12.50', 'No series · 1', 'Toys · 2 5.10']);
+      const sums = /grid/i.test(view) ? ['', ''] : [' Paid 12.50', ' Paid 5.10'];
+      expect(headings().sort()).toEqual([
+        `Castle · 1${sums[0]}`,
+        'No series · 1',
+        `Toys · 2${sums[1]}`,
+      ]);
       await sortOn('Descending');
       expect(titles()).toEqual(['Rex', 'Cowboy', 'The Knight', 'Skywalker']);
     },
@@ -87,7 +92,7 @@ describe('sorting', () => {
     expect(rows()).toContain('Cowboy#2 · ToysMint');
     expect(headings()).toEqual(['No series · 1']);
     await sortOn('Purchase price');
-    expect(rows()).toContain('Cowboy5.00#2 · ToysMint');
+    expect(rows()).toContain('Cowboy#2 · ToysMint5.00');
   });
 
   test('takes three levels, drops one, and remembers them', async () => {
@@ -121,6 +126,17 @@ describe('sorting', () => {
     expect(titles()).toEqual(['The Knight', 'Rex', 'Cowboy', 'Skywalker']);
   });
 
+  test('options sort in their own order or from A to Z', async () => {
+    await openShelf(FIGURES);
+    await sortOn('Condition');
+    expect(titles()).toEqual(['Cowboy', 'Rex', 'The Knight', 'Skywalker']);
+    await tap(/^Sort: /);
+    await select('A to Z');
+    expect(control('A to Z', 'radio')).toBeChecked();
+    await tap('Done');
+    expect(titles()).toEqual(['The Knight', 'Cowboy', 'Rex', 'Skywalker']);
+  });
+
   test('a switch ignores a leading article', async () => {
     await openSorted(FIGURES, 'Name');
     await tap(/^Sort: /);
@@ -130,8 +146,48 @@ describe('sorting', () => {
   });
 });
 
+describe('rows', () => {
+  const SPECS = [
+    ...FIGURE_DEFAULT,
+    fieldSpec('Exclusive', 'text', { role: 'variant' }),
+    fieldSpec('Qty', 'number', { role: 'quantity' }),
+    fieldSpec('Lent to', 'text', { role: 'lentTo' }),
+  ];
+  const BATMAN = { Name: 'Batman', Series: 'Heroes', Number: '1' };
+
+  test.each(['List', 'Grid'])(
+    'the %s tells namesakes apart, and says a number once',
+    async (view) => {
+      const fair = { ...BATMAN, Exclusive: 'Fair', Qty: '2', 'Lent to': 'Sam', Notes: 'Dent' };
+      await openShelf([fair, { ...BATMAN, Exclusive: 'Toy Barn', Photos: 1 }], SPECS);
+      await showAs(view);
+      for (const said of [/×2/, /Lent/]) expect(control(/^Batman.*Fair/)).toHaveTextContent(said);
+      expect(control(/^Batman.*Toy Barn/)).not.toHaveTextContent(/×|Lent/);
+      expect(screen.getAllByText(/#1/, { includeHiddenElements: true })).toHaveLength(2);
+      expect(screen.getAllByText(/#1/)).toHaveLength(2);
+      expect(screen.queryAllByLabelText('Has a note')).toHaveLength(view === 'List' ? 1 : 0);
+    },
+  );
+
+  test('a checklist marks what is owned, counts it, and can leave it out', async () => {
+    await givenShelf(FIGURES);
+    const wanted = ['Rex', 'Piglet'].map((Name) => ({ Name, Series: 'Toys' }));
+    await saveItems(await createShelf(FIGURE_DEFAULT, 'Checklist'), wanted);
+    await openApp();
+    await tap(/^Checklist, /);
+    await sortOn('Series');
+    expect(headings()).toEqual(['Toys · 1 of 2 owned']);
+    expect(control(/Rex/)).toHaveTextContent(/Owned/);
+    expect(control(/Piglet/)).not.toHaveTextContent(/Owned/);
+    await tap('Filter');
+    await tap('Not owned', 'switch');
+    await tap('Done');
+    expect(titles()).toEqual(['Piglet']);
+  });
+});
+
 describe('the table', () => {
-  test('shows only the ticked columns, sorts by a heading and brings its column into view', async () => {
+  test('shows the ticked columns and the sorted one, sorts by a heading and brings its column into view', async () => {
     jest.spyOn(PixelRatio, 'getFontScale').mockReturnValue(1);
     await openShelf(FIGURES);
     await tapAll('View: List', 'Table columns');
@@ -139,8 +195,10 @@ describe('the table', () => {
       await tick(name);
     await tapAll('Done', 'Purchase price column');
     expect(titles()).toEqual(['The Knight', 'Cowboy', 'Rex', 'Skywalker']);
-    await sortOn('Series');
     expect(maybeControl(/^Series column/)).toBeNull();
+    await sortOn('Series');
+    expect(control(/^Series column, /)).toBeVisible();
+    expect(control(/The Knight/)).toHaveTextContent(/Castle/);
     await sortOn('Notes');
     // Seven columns of 875 points in all, on a screen of 750.
     expect(scrollsMade('table').at(-1).x).toBe(125);
@@ -274,6 +332,7 @@ describe('finding', () => {
     await openShelf(FIGURES);
     await tap('Filter');
     await tick('Mint');
+    await tap('Purchase price');
     await type('Purchase price from', '4');
     expect(screen.getByText('Showing 1 of 4')).toBeVisible();
     await tap('Done');
@@ -291,6 +350,7 @@ describe('finding', () => {
   test('any field filters by having a value, and repeating text by its values', async () => {
     await openShelf(FIGURES);
     await tap('Filter');
+    await tapAll('Photos', 'Series');
     await tick('Photos is empty');
     await type('Series contains', 'cas');
     expect(maybeControl('Toys · 2', 'checkbox')).toBeNull();
@@ -304,9 +364,70 @@ describe('finding', () => {
     expect(titles()).toEqual(['Cowboy']);
   });
 
+  test('the Filter sheet has a line a field, and opens on what is filtered', async () => {
+    await openShelf([...FIGURES, { ...FIGURES[2], 'Purchase date': '2026-03-04' }]);
+    await tap('Filter');
+    expect(screen.queryByLabelText('Purchase date from')).toBeNull();
+    await tap('Doubles', 'switch');
+    await tapAll('Done');
+    expect(titles()).toEqual(['Rex', 'Rex']);
+    await tapAll('Remove filter Doubles', 'Menu', 'Totals');
+    await tap(/^2026/);
+    await tap('Filter');
+    expect(screen.getAllByRole('button', { expanded: true })[0]).toBe(
+      control('Purchase date: 2026'),
+    );
+  });
+
+  test('exact matches lead under their own heading, and a word set aside is named', async () => {
+    await openShelf([{ Name: 'Rex' }, { Name: 'T-Rex Rider' }, { Name: 'Yeti' }]);
+    await tap(/^Sort: /);
+    await tap('Group under headings', 'switch');
+    await tap('Done');
+    await type('Search', 'rex');
+    expect(titles()).toEqual(['Rex', 'T-Rex Rider']);
+    expect(headings().sort()).toEqual([expect.stringMatching(/^Exact/), 'Other matches · 1']);
+    await type('Search', 'giant yeti');
+    expect(titles()).toEqual(['Yeti']);
+    expect(screen.getByText(/without “giant”/)).toBeVisible();
+  });
+
+  test('a saved view is one tap, follows its field, and is never applied at launch', async () => {
+    await openShelf(FIGURES);
+    await sortOn('Name');
+    await tap('Filter');
+    await tick('Mint');
+    await tapAll('Done', /^View: /, 'Save this view');
+    await type('View name', 'Best');
+    await tap('Save view');
+    expect(control('Best, saved view, shown')).toBeVisible();
+    await sortOn('Number');
+    await showAs('Grid');
+    await tapAll('Menu', 'Edit template', /^Condition/);
+    await type('Option 1', 'Sealed');
+    await tap('Save');
+
+    await killAndReopen();
+    await tap(/^Shelf, /);
+    expect(titles()).toHaveLength(4);
+    await tap('Best, saved view');
+    expect(titles()).toEqual(['Cowboy', 'Rex']);
+    expect(control('View: List')).toBeVisible();
+    expect(control('Remove filter Condition: Sealed')).toBeVisible();
+    await tapAll(/^View: /, 'Edit saved views', 'Best', 'Delete', 'Delete view');
+    expect(maybeControl(/saved view/)).toBeNull();
+  });
+
+  test('the menu has no Map until an item has a place', async () => {
+    await openShelf(FIGURES, [...FIGURE_DEFAULT, fieldSpec('Place', 'location')]);
+    await tap('Menu');
+    expect([maybeControl('Map'), control('Totals')]).toEqual([null, expect.anything()]);
+  });
+
   test('a filter goes when its field changes type', async () => {
     await openShelf(FIGURES, [...FIGURE_DEFAULT, fieldSpec('Lent to', 'text')]);
     await tap('Filter');
+    await tap('Lent to');
     await tick('Lent to has a value');
     await tapAll('Done', 'Menu', 'Edit template', 'Lent to', /^Type: /);
     await select('Date');
@@ -337,6 +458,20 @@ describe('selecting', () => {
       expect(titles()).toHaveLength(4);
     },
   );
+
+  test('showing only the unticked makes it a shelf check', async () => {
+    await openShelf(FIGURES);
+    await tapAll('Menu', 'Select', /^Rex/);
+    await select('Unticked');
+    await openItem('Cowboy');
+    expect(titles()).toEqual(['Skywalker', 'The Knight']);
+    await select('Ticked');
+    expect([titles(), selected()]).toEqual([['Rex', 'Cowboy'], '2 selected']);
+    await tap('Deselect all 2');
+    expect(screen.getByText('Nothing is ticked')).toBeVisible();
+    await tap('Cancel');
+    expect(titles()).toHaveLength(4);
+  });
 
   test('takes all that match, and keeps them through the next search', async () => {
     await openShelf(FIGURES);

@@ -6,6 +6,7 @@ import { rulesOf } from '@/catalog/fields';
 import { colorOfOption } from '@/catalog/fields/choices';
 import type { FilterKind } from '@/catalog/fields/rules';
 import type { Filter } from '@/catalog/finding/filters';
+import type { FieldDef } from '@/catalog/types';
 import { editableNumber, readNumber } from '@/catalog/values/numbers';
 import { CalendarField } from '@/components/CalendarField';
 import { CheckChips } from '@/components/CheckChips';
@@ -122,10 +123,17 @@ const CONTROLS: { [K in FilterKind]: ComponentType<ControlProps<K>> } = {
   dateRange: DateRangeControl,
 };
 
+/** Whether the field's control can show it. */
+export function isOwnFilter(filter: Filter, field: FieldDef): boolean {
+  if (filter.kind === 'choices' && filter.isExact) return false;
+  return rulesOf(field).filter === (filter.kind === 'values' ? 'text' : filter.kind);
+}
+
 export function FilterControl({ filter, ...props }: ControlProps<Filter['kind']>): ReactNode {
   const kind = rulesOf(props.field).filter;
   if (!kind) return null;
   const Control = CONTROLS[kind] as ComponentType<ControlProps<Filter['kind']>>;
-  const isOwn = filter?.kind === kind || (kind === 'text' && filter?.kind === 'groups');
-  return <Control {...props} filter={isOwn ? filter : undefined} />;
+  return (
+    <Control {...props} filter={filter && isOwnFilter(filter, props.field) ? filter : undefined} />
+  );
 }

@@ -1,139 +1,126 @@
 import { sortBy } from 'es-toolkit';
-import { memo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
-import { rulesOf } from '@/catalog/fields';
-import { activeFilters, type Filter } from '@/catalog/finding/filters';
-import type { FieldDef, Template } from '@/catalog/types';
+import {
+  DOUBLES,
+  NOT_OWNED,
+  activeFilters,
+  flagsOf,
+  type Filters,
+  type Flag,
+} from '@/catalog/finding/filters';
+import { gainField } from '@/catalog/order/gain';
+import type { FieldDef, Role, Template } from '@/catalog/types';
 import { Sheet } from '@/components/overlay';
-import { Button, Column, Icon, Row, Text, Touchable } from '@/components/themed';
-import { RADIUS, SPACE, TOUCH } from '@/constants/theme';
-import { useItemQuery, useListing } from '@/hooks/useListing';
-import { useCriteriaActions, useFilters } from '@/hooks/useStore';
+import { Button, Column, Row, SwitchRow, Text } from '@/components/themed';
+import { SPACE } from '@/constants/theme';
+import { useObservable } from '@/hooks/useObservable';
+import { useCriteriaActions, useFilter, useIsFiltered } from '@/hooks/useStore';
+import type { Listing } from '@/services/finding/browsing';
+import type { Observable } from '@/utils/observable';
 
-import { FilterControl } from './FilterControl';
-import { countOf } from './rowText';
+import { FilterLine } from './FilterLine';
+import { countOf } from './Listed';
 
-const PRESENCES = [
-  [true, 'Has a value'],
-  [false, 'Is empty'],
-] as const;
+/** The usual filters lead. The fields with any other role follow them, and then the rest. */
+const LEADING_ROLES: (Role | null)[] = ['condition', 'series', 'variant'];
 
-const FieldFilter = memo(function FieldFilter({
-  template,
-  field,
-  filter,
-}: {
-  template: Template;
-  field: FieldDef;
-  filter: Filter | undefined;
-}): ReactNode {
-  const { setFilter } = useCriteriaActions(template.collection.id);
-  // A field has one filter, so choosing its presence starts its control afresh.
-  const [turn, setTurn] = useState(0);
-  const presence = ([hasValue, label]: (typeof PRESENCES)[number]) => {
-    const selected = filter?.kind === 'presence' && filter.hasValue === hasValue;
-    return (
-      <Touchable
-        key={label}
-        role="checkbox"
-        aria-label={`${field.name} ${label.toLowerCase()}`}
-        aria-checked={selected}
-        fades
-        centered
-        onPress={() => {
-          setFilter(field.id, selected ? null : { kind: 'presence', hasValue });
-          setTurn(turn + 1);
-        }}
-      >
-        <Row
-          gap={2}
-          paddingHorizontal={SPACE.gap}
-          paddingVertical={SPACE.hair}
-          borderRadius={RADIUS.chip}
-          backgroundColor={selected ? 'confirm' : 'input'}
-        >
-          {selected && <Icon name="checkmark" size={14} />}
-          <Text small>{label}</Text>
-        </Row>
-      </Touchable>
-    );
-  };
-  return (
-    <Column gap={SPACE.tight} paddingTop={SPACE.hair} borderTopWidth={1} borderColor="line">
-      <Row wrap gap={SPACE.hair} minHeight={TOUCH}>
-        <Text bold flexGrow={1} flexShrink={1}>
-          {field.name}
-        </Text>
-        {!rulesOf(field).isYesOrNo && <Row gap={SPACE.hair}>{PRESENCES.map(presence)}</Row>}
-      </Row>
-      <FilterControl
-        key={turn}
-        template={template}
-        field={field}
-        filter={filter}
-        onChange={(next) => setFilter(field.id, next)}
-      />
-    </Column>
-  );
-});
+const FLAG_HELP: Record<string, string> = {
+  [DOUBLES]: 'Figures that are here more than once',
+  [NOT_OWNED]: 'What is still missing from your shelves',
+};
 
-/** Chips first: they are the usual filters, and need no keyboard. */
-function rankOf(field: FieldDef): number {
-  const { filter } = rulesOf(field);
-  if (filter === 'choices' || filter === 'checkbox') return 0;
-  return field.role === 'series' ? 1 : 2;
+function rankOf({ role }: FieldDef): number {
+  const place = LEADING_ROLES.indexOf(role);
+  return place >= 0 ? place : LEADING_ROLES.length + Number(role === null);
 }
 
-function Outcome({ template, onClear }: { template: Template; onClear(): void }): ReactNode {
-  const query = useItemQuery(template);
-  const { data: listing } = useListing(query);
+function FlagSwitch({ collectionId, flag }: { collectionId: string; flag: Flag }): ReactNode {
+  const { setFilter } = useCriteriaActions(collectionId);
+  return (
+    <SwitchRow
+      label={flag.name}
+      help={FLAG_HELP[flag.id]}
+      isOn={useFilter(collectionId, flag.id) !== undefined}
+      paddingHorizontal={SPACE.hair}
+      onChange={(isOn) => setFilter(flag.id, isOn ? { kind: 'flag' } : null)}
+    />
+  );
+}
+
+interface FilterSheetProps {
+  template: Template;
+  /** As they were when it opened. Lines keep their places, so that none moves under a finger. */
+  filters: Filters;
+  listed: Observable<Listing | undefined>;
+  onClose(): void;
+}
+
+function Outcome({
+  template,
+  listed,
+  onClear,
+}: Pick<FilterSheetProps, 'template' | 'listed'> & { onClear(): void }): ReactNode {
+  const count = useObservable(listed, (listing) => listing && countOf(listing));
   return (
     <Row>
       <Text quiet flex={1} aria-live="polite">
-        {listing && `Showing ${countOf(listing)}`}
+        {count && `Showing ${count}`}
       </Text>
       <Button
         small
         label="Clear all"
         icon="close"
         tone="clear"
-        disabled={!activeFilters(query.filters, template.fields).length}
+        disabled={!useIsFiltered(template)}
         onPress={onClear}
       />
     </Row>
   );
 }
 
-export function FilterSheet({
-  template,
-  onClose,
-}: {
-  template: Template;
-  onClose(): void;
-}): ReactNode {
-  const filters = useFilters(template.collection.id);
-  const { clearFilters } = useCriteriaActions(template.collection.id);
+export function FilterSheet({ template, filters, listed, onClose }: FilterSheetProps): ReactNode {
+  const { collection, fields } = template;
+  const { clearFilters } = useCriteriaActions(collection.id);
   // The controls hold half-typed bounds of their own, so clearing starts them afresh.
   const [clearings, setClearings] = useState(0);
   const clear = () => {
     clearFilters();
     setClearings(clearings + 1);
   };
+
+  const activeIds = activeFilters(filters, fields).map(({ field }) => field.id);
+  const isActive = ({ id }: Flag) => activeIds.includes(id);
+  const filterable = fields.concat(gainField(fields) ?? []);
+  const lines = sortBy(filterable, [(field) => Number(!isActive(field)), rankOf]).map((field) => (
+    <FilterLine
+      key={`${field.id}:${clearings}`}
+      template={template}
+      field={field}
+      startsOpen={isActive(field) || field.role === 'condition'}
+    />
+  ));
+  const switches = (isLeading: boolean) =>
+    flagsOf(collection)
+      .filter((flag) => (flag.id === NOT_OWNED || isActive(flag)) === isLeading)
+      .map((flag) => <FlagSwitch key={flag.id} collectionId={collection.id} flag={flag} />);
+
   return (
     <Sheet
       title="Filter"
-      header={<Outcome template={template} onClear={clear} />}
+      isTall
+      header={<Outcome template={template} listed={listed} onClear={clear} />}
       onClose={onClose}
     >
-      {sortBy(template.fields, [rankOf]).map((field) => (
-        <FieldFilter
-          key={`${field.id}:${clearings}`}
-          template={template}
-          field={field}
-          filter={filters[field.id]}
-        />
-      ))}
-      {!template.fields.length && <Text quiet>This template has no fields to filter by.</Text>}
+      <Column>
+        {switches(true)}
+        {lines}
+        {fields.length ? (
+          switches(false)
+        ) : (
+          <Text quiet>This template has no fields to filter by.</Text>
+        )}
+      </Column>
     </Sheet>
   );
 }

@@ -1,65 +1,86 @@
-import { memo, useContext, useMemo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useContext, useMemo, type ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { groupFacts } from '@/catalog/order/groupFacts';
 import type { Group } from '@/catalog/order/groups';
-import { showTotal, totalOf } from '@/catalog/totals/totals';
+import { CellText, colored } from '@/components/items/CellText';
+import { TICK_SIZE, Tick } from '@/components/items/Tick';
 import { Touchable, usePalette } from '@/components/themed';
 import { READABLE } from '@/components/themed/layout';
 import { SPACE, TOUCH } from '@/constants/theme';
 import { deviceLocale } from '@/device/system/locale';
+import { useObservable } from '@/hooks/useObservable';
 import { selectRows, useAreSelected } from '@/hooks/useSelection';
 import type { Listing } from '@/services/finding/browsing';
+import { observable, type Observable } from '@/utils/observable';
 import { oneLine, thousands } from '@/utils/words';
 
-import { CellText, colored } from '@/components/items/CellText';
-import { ANYWHERE_ACROSS } from './tableLayout';
+import { TILE_GUTTER } from './cells';
 import { IsSelecting } from './ItemTouchable';
-import { TICK_SIZE, Tick } from '@/components/items/Tick';
+import { ANYWHERE_ACROSS } from './tableLayout';
 
 const styles = StyleSheet.create({
-  bar: {
-    minHeight: TOUCH,
+  bar: { minHeight: TOUCH, flexDirection: 'row', paddingHorizontal: SPACE.inset },
+  readable: READABLE,
+  // What finds no room beside a long name goes under it, which is still within the bar's height.
+  words: {
+    flex: 1,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACE.inset,
-    paddingHorizontal: SPACE.inset,
+    alignContent: 'center',
   },
-  words: { flex: 1, flexDirection: 'row', alignItems: 'center' },
-  tickRoom: { width: TICK_SIZE },
-  label: { flexShrink: 1 },
-  whole: { flexShrink: 0 },
-  rule: { flex: 1, minWidth: 1, height: 1, marginHorizontal: SPACE.gap },
+  besideTick: { marginLeft: TICK_SIZE + SPACE.tight },
+  label: { maxWidth: '100%' },
+  rule: { flex: 1, height: 1, marginHorizontal: SPACE.tight },
+  tick: { ...StyleSheet.absoluteFill, justifyContent: 'center' },
+  tiles: { flexDirection: 'row', paddingHorizontal: SPACE.inset - TILE_GUTTER },
+  overTiles: { paddingHorizontal: TILE_GUTTER },
 });
 
-interface HeadingProps {
+interface HeadingWordsProps {
   label: string;
-  count: number;
+  /** A number, or words such as "12 of 20 owned". */
+  count: number | string;
   sum?: string;
+  style?: StyleProp<ViewStyle>;
 }
 
-export function HeadingWords({ label, count, sum }: HeadingProps): ReactNode {
+export function HeadingWords({ label, count, sum, style }: HeadingWordsProps): ReactNode {
   const { line } = usePalette();
+  const tally = typeof count === 'number' ? thousands(count) : count;
   return (
-    <View accessible role="heading" aria-level={2} testID="group-header" style={styles.words}>
+    <View
+      accessible
+      role="heading"
+      aria-level={2}
+      testID="group-header"
+      style={[styles.words, style]}
+    >
       <CellText bold numberOfLines={1} style={styles.label}>
         {oneLine(label)}
       </CellText>
-      <CellText quiet style={styles.whole}>{`\u00a0· ${thousands(count)}`}</CellText>
+      <CellText quiet numberOfLines={1}>{`\u00a0· ${tally}`}</CellText>
       <View style={[styles.rule, colored(line).fill]} />
-      {sum ? <CellText small quiet style={styles.whole}>{` ${sum}`}</CellText> : null}
+      {sum ? (
+        <CellText small quiet numberOfLines={1}>
+          {` ${sum}`}
+        </CellText>
+      ) : null}
     </View>
   );
 }
 
-function GroupTick({
-  collectionId,
-  seqs,
-  label,
-}: {
-  collectionId: string;
-  seqs: Int32Array;
-  label: string;
-}): ReactNode {
+export type Headed = Pick<Group, 'label' | 'start' | 'count'>;
+
+interface HeadingProps {
+  listing: Listing;
+  group: Headed;
+}
+
+function GroupTick({ listing, group, inset }: HeadingProps & { inset: number }): ReactNode {
+  const { start, count, label } = group;
+  const seqs = useMemo(() => listing.seqs.subarray(start, start + count), [listing, start, count]);
   const isOn = useAreSelected(seqs);
   return (
     <Touchable
@@ -67,15 +88,10 @@ function GroupTick({
       aria-label={`Select group ${label}`}
       aria-checked={isOn}
       fades
-      position="absolute"
-      top={0}
-      right={0}
-      bottom={0}
-      left={0}
-      justifyContent="center"
-      paddingLeft={SPACE.inset}
+      style={styles.tick}
+      paddingLeft={inset}
       pressRetentionOffset={ANYWHERE_ACROSS}
-      onPress={() => selectRows(collectionId, seqs, !isOn)}
+      onPress={() => selectRows(listing.query.template.collection.id, seqs, !isOn)}
     >
       <Tick isOn={isOn} />
     </Touchable>
@@ -83,32 +99,90 @@ function GroupTick({
 }
 
 /** While selecting, the whole heading ticks its group. */
-export const GroupHeading = memo(function GroupHeading({
+function Heading({
   listing,
-  group: { label, start, count },
-  isNarrow,
-}: {
-  listing: Listing;
-  group: Pick<Group, 'label' | 'start' | 'count'>;
-  /** As wide as the list's rows, on a tablet. */
-  isNarrow?: boolean;
-}): ReactNode {
-  const { canvas } = usePalette();
+  group,
+  hasSum,
+  inset,
+  style,
+}: HeadingProps & { hasSum?: boolean; inset: number; style: StyleProp<ViewStyle> }): ReactNode {
   const isSelecting = useContext(IsSelecting);
-  const { worth, query } = listing;
-  const seqs = useMemo(() => listing.seqs.subarray(start, start + count), [listing, start, count]);
-  const total = useMemo(() => worth && totalOf(worth, seqs), [worth, seqs]);
+  const { count, sum } = groupFacts(
+    hasSum ? listing : { ...listing, worth: null },
+    group,
+    deviceLocale(),
+  );
   return (
-    <View style={[styles.bar, isNarrow && READABLE, colored(canvas).fill]}>
-      {isSelecting && <View style={styles.tickRoom} />}
+    <View style={[styles.bar, style]}>
       <HeadingWords
-        label={label}
+        label={group.label}
         count={count}
-        sum={total?.holders ? showTotal(total, deviceLocale()) : undefined}
+        sum={sum}
+        style={isSelecting && styles.besideTick}
       />
-      {isSelecting && (
-        <GroupTick collectionId={query.template.collection.id} seqs={seqs} label={label} />
-      )}
+      {isSelecting && <GroupTick listing={listing} group={group} inset={inset} />}
     </View>
   );
-});
+}
+
+/** `isNarrow` makes it as wide as the list's rows, on a tablet. */
+export function GroupHeading({
+  listing,
+  group,
+  isNarrow,
+}: HeadingProps & { isNarrow: boolean }): ReactNode {
+  const { canvas } = usePalette();
+  const style = useMemo(
+    () => [isNarrow && styles.readable, colored(canvas).fill],
+    [isNarrow, canvas],
+  );
+  return <Heading listing={listing} group={group} hasSum inset={SPACE.inset} style={style} />;
+}
+
+interface GridHeadingsProps {
+  listing: Listing;
+  groups: Headed[];
+  /** The position of the first tile in the line below. */
+  start: number;
+  abreast: number;
+  tileWidth: number;
+  /** The first position in view, for headings that stay in view while their tiles pass. */
+  top?: Observable<number>;
+}
+
+const AT_THE_TOP = observable(0);
+
+/** Each stands over its first tile. A grid is what gets shown to a friend, so it has no sums. */
+export function GridHeadings({
+  listing,
+  groups,
+  start,
+  abreast,
+  tileWidth,
+  top = AT_THE_TOP,
+}: GridHeadingsProps): ReactNode {
+  const { canvas } = usePalette();
+  // Only the last group goes on below the first line.
+  const isPastFirstLine = useObservable(top, (position) => position >= start + abreast);
+  const shown = isPastFirstLine ? groups.slice(-1) : groups;
+  const columns = isPastFirstLine ? [0] : groups.map((group) => group.start - start);
+  return (
+    <View style={[styles.tiles, colored(canvas).fill]}>
+      {shown.map((group, at) => (
+        <Heading
+          key={at}
+          listing={listing}
+          group={group}
+          inset={TILE_GUTTER}
+          style={[
+            styles.overTiles,
+            {
+              marginLeft: at ? 0 : columns[0]! * tileWidth,
+              width: ((columns[at + 1] ?? abreast) - columns[at]!) * tileWidth,
+            },
+          ]}
+        />
+      ))}
+    </View>
+  );
+}

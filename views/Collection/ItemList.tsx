@@ -1,38 +1,29 @@
 // The list, grid and table. The list is given only positions, and each cell loads its own row.
-import { clamp, range } from 'es-toolkit';
-import {
-  memo,
-  useCallback,
-  useLayoutEffect,
-  useMemo,
-  useRef,
-  useState,
-  type ReactNode,
-} from 'react';
+import { range } from 'es-toolkit';
+import { useLayoutEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Group } from '@/catalog/order/groups';
-import type { View as ViewChoices } from '@/catalog/order/views';
 import { FLOATING_CLEARANCE } from '@/components/FloatingButton';
 import { LongList, type LongListRef } from '@/components/LongList';
 import { SPACE } from '@/constants/theme';
 import { DRAG_HIDES_KEYBOARD } from '@/device/input/textInput';
 import { reportError } from '@/hooks/queryClient';
-import { questionOf } from '@/hooks/useListing';
+import { subjectOf } from '@/hooks/useListing';
+import { useViewChoice } from '@/hooks/useView';
 import type { Listing } from '@/services/finding/browsing';
 import { observable } from '@/utils/observable';
 
 import { GridCell, ListCell, TILE_GUTTER } from './cells';
-import { GroupHeading } from './GroupHeading';
+import { tilesAcross } from './gridLayout';
+import { GridHeadings, GroupHeading, type Headed } from './GroupHeading';
 import { JumpIndex } from './JumpIndex';
-import { Lines, typeOfLine, type Line, type Section } from './lines';
+import { Lines, type Line, type Section } from './lines';
 import { Fixed, Table, TableCell } from './table';
 
 type Stretch = Section & Pick<Group, 'isOneValue'>;
 
-const TILE_WIDTHS = { small: 112, large: 190 };
-const FEWEST_TILES = { small: 3, large: 2 };
 const GRID_MARGIN = SPACE.inset - TILE_GUTTER;
 /** A list with fewer lines is crossed in a swipe or two. */
 const LINES_WORTH_AN_INDEX = 20;
@@ -42,69 +33,73 @@ const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', paddingHorizontal: GRID_MARGIN },
 });
 
-/** Tiles widen with large text, so that their captions hold as much. */
-function tilesAcross(room: number, size: ViewChoices['gridSize'], fontScale: number): number {
-  const usual = Math.max(FEWEST_TILES[size], Math.floor(room / TILE_WIDTHS[size]));
-  return clamp(Math.round(usual / fontScale), 1, usual);
-}
-
-/** With groups off, what stands before the empties has no heading. */
+/** With groups off, what stands before the empties has no heading, unless exact matches lead. */
 function stretchesOf({ groups, seqs }: Listing): Stretch[] {
-  const count = groups[0]?.start ?? seqs.length;
-  return count ? [{ start: 0, count, isOneValue: false }, ...groups] : groups;
+  const exact = groups[0]?.isExact ? groups[0] : undefined;
+  const sorted = exact ? groups.slice(1) : groups;
+  const start = exact?.count ?? 0;
+  const count = (sorted[0]?.start ?? seqs.length) - start;
+  if (!count) return groups;
+  const rest = { start, count, isOneValue: false };
+  return exact ? [exact, { ...rest, label: 'Other matches' }, ...sorted] : [rest, ...sorted];
 }
 
-/** Drawn from the listing's own template, so that a new sort draws the rows once, not twice. */
-export const ItemList = memo(function ItemList({
-  listing,
-  viewMode,
-  gridSize,
-}: { listing: Listing } & Pick<ViewChoices, 'viewMode' | 'gridSize'>): ReactNode {
-  const { template } = listing.query;
+/** Drawn from the listing's own query, so that a new sort draws the rows once, not twice. */
+export function ItemList({ listing }: { listing: Listing }): ReactNode {
+  const collectionId = listing.query.template.collection.id;
+  const viewMode = useViewChoice(collectionId, 'viewMode');
+  const gridSize = useViewChoice(collectionId, 'gridSize');
   const list = useRef<LongListRef>(null);
   const jumps = useRef(0);
-  const { width, fontScale } = useWindowDimensions();
+  const screen = useWindowDimensions();
   const { bottom, left, right } = useSafeAreaInsets();
-  const room = width - left - right;
-  const abreast = viewMode === 'grid' ? tilesAcross(room, gridSize, fontScale) : 1;
+  const room = screen.width - left - right;
+  const abreast = viewMode === 'grid' ? tilesAcross(room, gridSize, screen) : 1;
+  const tileWidth = (room - 2 * GRID_MARGIN) / abreast;
   const lines = useMemo(() => new Lines(stretchesOf(listing), abreast), [listing, abreast]);
+  const clearance = useMemo(() => ({ paddingBottom: FLOATING_CLEARANCE + bottom }), [bottom]);
 
   /** The position of the first item in view, which outlasts a change of view. */
   const [top] = useState(() => observable(0));
-  const question = questionOf(listing.query);
-  useLayoutEffect(() => top.set(0), [top, question]);
+  const subject = subjectOf(listing.query);
+  useLayoutEffect(() => top.set(0), [top, subject]);
 
-  const renderLine = useCallback(
-    ({ item: { section, start, count } }: { item: Line<Stretch> }) => {
-      if (!count) {
-        const heading = (
-          <GroupHeading listing={listing} group={section as Group} isNarrow={viewMode === 'list'} />
-        );
-        return viewMode === 'table' ? <Fixed width={room}>{heading}</Fixed> : heading;
-      }
-      if (viewMode === 'list') return <ListCell listing={listing} index={start} group={section} />;
-      if (viewMode === 'table') return <TableCell listing={listing} index={start} />;
-      return (
-        <View style={styles.tiles}>
-          {range(count).map((place) => (
-            <GridCell
-              key={place}
-              listing={listing}
-              index={start + place}
-              group={section}
-              width={(room - 2 * GRID_MARGIN) / abreast}
-              isLarge={gridSize === 'large'}
-            />
-          ))}
-        </View>
-      );
-    },
-    [listing, viewMode, gridSize, room, abreast],
-  );
+  function renderHeading({ section, headed, start }: Line<Stretch>, isStuck: boolean): ReactNode {
+    if (viewMode === 'grid') {
+      const place = { start, abreast, tileWidth, top: isStuck ? top : undefined };
+      return <GridHeadings listing={listing} groups={headed as Headed[]} {...place} />;
+    }
+    const heading = (
+      <GroupHeading listing={listing} group={section as Headed} isNarrow={viewMode === 'list'} />
+    );
+    return viewMode === 'table' ? <Fixed width={room}>{heading}</Fixed> : heading;
+  }
+
+  function renderLine({ item, isStuck }: { item: Line<Stretch>; isStuck: boolean }): ReactNode {
+    const { section, start, count } = item;
+    if (!count) return renderHeading(item, isStuck);
+    if (viewMode === 'list') return <ListCell listing={listing} index={start} group={section} />;
+    if (viewMode === 'table') return <TableCell listing={listing} index={start} />;
+    return (
+      <View style={styles.tiles}>
+        {range(count).map((place) => (
+          <GridCell
+            key={place}
+            listing={listing}
+            index={start + place}
+            group={lines.sections[lines.sectionAt(start + place)]}
+            width={tileWidth}
+            isLarge={gridSize === 'large'}
+          />
+        ))}
+      </View>
+    );
+  }
 
   /** The rows are read first, so that they are drawn once. A later jump overtakes this one. */
   function jumpTo(position: number): void {
-    const turn = ++jumps.current;
+    jumps.current += 1;
+    const turn = jumps.current;
     listing.rows
       .reach(position)
       .then(() => turn === jumps.current && list.current?.jumpTo(lines.lineAt(position)))
@@ -113,35 +108,40 @@ export const ItemList = memo(function ItemList({
 
   const items = (
     <LongList
-      key={`${viewMode} ${abreast} ${fontScale}`}
+      // Heights that were measured at another size would be wrong.
+      key={`${viewMode} ${screen.fontScale} ${viewMode === 'grid' && tileWidth}`}
       ref={list}
       testID="item-list"
       data={lines}
-      subject={question}
-      startIndex={lines.lineAt(Math.min(top.get(), listing.seqs.length - 1))}
+      subject={subject}
+      getStartIndex={() => lines.lineAt(Math.min(top.get(), listing.seqs.length - 1))}
       stickyHeaderIndices={lines.headings}
-      getItemType={typeOfLine}
       renderItem={renderLine}
       onTopChange={({ start, count }) => {
         // Within one line of tiles the item stays the same, or each change of view would drift.
         if (top.get() < start || top.get() >= start + (count || abreast)) top.set(start);
       }}
       {...DRAG_HIDES_KEYBOARD}
-      contentContainerStyle={{ paddingBottom: FLOATING_CLEARANCE + bottom }}
+      contentContainerStyle={clearance}
     />
   );
   return (
     <View style={styles.body}>
       {viewMode === 'table' ? (
-        <Table template={template} room={room}>
+        <Table query={listing.query} room={room} isEmpty={!lines.length}>
           {items}
         </Table>
       ) : (
         items
       )}
       {lines.sections.length > 1 && lines.length >= LINES_WORTH_AN_INDEX && (
-        <JumpIndex lines={lines} top={top} onJump={jumpTo} />
+        <JumpIndex
+          lines={lines}
+          top={top}
+          onPrepare={() => list.current?.prepareJump()}
+          onJump={jumpTo}
+        />
       )}
     </View>
   );
-});
+}

@@ -1,56 +1,64 @@
 import { createContext, useContext, type ReactNode } from 'react';
-import { Platform } from 'react-native';
+import { Platform, type StyleProp, type ViewStyle } from 'react-native';
 
-import type { Group } from '@/catalog/order/groups';
 import { useAppNavigation } from '@/components/Screen';
-import { Touchable, type TouchableProps } from '@/components/themed';
+import { Touchable } from '@/components/themed';
 import { tick } from '@/device/input/haptics';
 import { toggleRow, useIsSelected } from '@/hooks/useSelection';
-import type { ItemRow, Listing } from '@/services/finding/browsing';
-
-export interface CellProps {
-  listing: Listing;
-  index: number;
-  /** The group whose heading stands over it. */
-  group?: Pick<Group, 'isOneValue'>;
-}
+import type { ItemRow } from '@/services/finding/browsing';
 
 /** Null in a list whose rows cannot be selected. */
 export const IsSelecting = createContext<boolean | null>(null);
 
+const TICKED_STATE = Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected';
+
 /** Undefined while nothing is being selected. */
-export function useIsTicked({ listing, index }: CellProps): boolean | undefined {
-  const isSelected = useIsSelected(listing.seqs[index]);
+export function useIsTicked(item: ItemRow | undefined): boolean | undefined {
+  const isSelected = useIsSelected(item?.seq);
   return useContext(IsSelecting) ? isSelected : undefined;
 }
 
-interface ItemTouchableProps extends TouchableProps {
-  cell: CellProps;
+interface ItemTouchableProps {
   item: ItemRow | undefined;
   isTicked: boolean | undefined;
+  fades?: boolean;
+  style: StyleProp<ViewStyle>;
+  children: ReactNode;
 }
 
 /** A tap opens the item, and a hold starts selecting. It keeps its size while its row loads. */
-export function ItemTouchable({ cell, item, isTicked, ...rest }: ItemTouchableProps): ReactNode {
+export function ItemTouchable({
+  item,
+  isTicked,
+  fades,
+  style,
+  children,
+}: ItemTouchableProps): ReactNode {
   const navigation = useAppNavigation();
   const isSelecting = useContext(IsSelecting);
-  const collectionId = cell.listing.query.template.collection.id;
-  const toggle = () => toggleRow(collectionId, cell.listing.seqs[cell.index]!);
-  const open = () => item && navigation.navigate('ItemDetail', { collectionId, itemId: item.id });
+  const toggle = () => item && toggleRow(item.collectionId, item.seq);
+  const open = () =>
+    item && navigation.navigate('ItemDetail', { collectionId: item.collectionId, itemId: item.id });
   const hold = () => {
     tick();
     toggle();
   };
+  // It stays a button: a browser would replace the element, and lose the finger that holds it.
+  const state = { [TICKED_STATE]: isTicked };
   return (
     <Touchable
       testID={item && 'item-row'}
-      // It stays a button: a browser would replace the element, and lose the finger that holds it.
-      {...{ [Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected']: isTicked }}
+      {...state}
       aria-label={item ? undefined : 'Loading'}
       tone={isTicked ? 'confirm' : 'clear'}
+      fades={fades}
+      // A ticked row may leave the list, and the next one take its place under the finger.
+      repeatsAs={item?.id}
+      style={style as ViewStyle}
       onPress={isSelecting ? toggle : open}
       onLongPress={isSelecting === null ? undefined : hold}
-      {...rest}
-    />
+    >
+      {children}
+    </Touchable>
   );
 }

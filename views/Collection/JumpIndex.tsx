@@ -10,6 +10,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FLOATING_CLEARANCE } from '@/components/FloatingButton';
+import { CellText } from '@/components/items/CellText';
 import { present } from '@/components/overlay';
 import { Icon, Touchable, usePalette } from '@/components/themed';
 import { RAISED } from '@/components/themed/layout';
@@ -18,7 +19,6 @@ import { useObservable } from '@/hooks/useObservable';
 import type { Observable } from '@/utils/observable';
 import { counted, oneLine } from '@/utils/words';
 
-import { CellText } from '@/components/items/CellText';
 import { JumpSheet, labelOf } from './JumpSheet';
 import type { Lines, Section } from './lines';
 import { FINE_STEP, scrubbed, stopOf, type Scrub } from './scrubbing';
@@ -67,10 +67,12 @@ interface JumpIndexProps {
   lines: Lines<Section>;
   /** The position of the first item in view. */
   top: Observable<number>;
+  /** A jump is about to be chosen. */
+  onPrepare(): void;
   onJump(position: number): void;
 }
 
-export function JumpIndex({ lines, top, onJump }: JumpIndexProps): ReactNode {
+export function JumpIndex({ lines, top, onPrepare, onJump }: JumpIndexProps): ReactNode {
   const { sections } = lines;
   const stops = sections.length;
   const { floating } = usePalette();
@@ -100,6 +102,7 @@ export function JumpIndex({ lines, top, onJump }: JumpIndexProps): ReactNode {
       <JumpSheet
         sections={sections}
         current={sections[current]!}
+        onPrepare={onPrepare}
         onJump={onJump}
         onClose={() => close()}
       />

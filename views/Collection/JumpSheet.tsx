@@ -1,5 +1,5 @@
 import { range } from 'es-toolkit';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 
 import { Sheet } from '@/components/overlay';
 import { Chip, Column, Row, Text } from '@/components/themed';
@@ -13,6 +13,8 @@ import { SearchBox } from './SearchBox';
 const WORTH_A_SEARCH = 30;
 /** The rows are drawn before the sheet uncovers them, or its leaving would hold them up. */
 const DRAWING_MS = 50;
+/** The list gets ready once the sheet has slid in, while its groups are being read. */
+const OPENING_MS = 300;
 
 export const labelOf = ({ label }: Section): string => label ?? 'Top';
 
@@ -25,11 +27,22 @@ function spread<T>(all: T[], most: number): T[] {
 interface JumpSheetProps {
   sections: Section[];
   current: Section;
+  onPrepare(): void;
   onJump(position: number): void;
   onClose(): void;
 }
 
-export function JumpSheet({ sections, current, onJump, onClose }: JumpSheetProps): ReactNode {
+export function JumpSheet({
+  sections,
+  current,
+  onPrepare,
+  onJump,
+  onClose,
+}: JumpSheetProps): ReactNode {
+  useEffect(() => {
+    const timer = setTimeout(onPrepare, OPENING_MS);
+    return () => clearTimeout(timer);
+  }, [onPrepare]);
   const [search, setSearch] = useState('');
   const isLong = sections.length > WORTH_A_SEARCH;
   const found = withLabelContaining(

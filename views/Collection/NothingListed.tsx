@@ -41,7 +41,7 @@ function MatchesElsewhere({
 }
 
 export function NothingListed({ listing, onAdd }: NothingListedProps): ReactNode {
-  const { template, search, filters } = listing.query;
+  const { template, search, filters, among, except } = listing.query;
   const collectionId = template.collection.id;
   const { setSearch, clearFilters } = useCriteriaActions(collectionId);
   const { pickAndImport } = useImportSpreadsheet();
@@ -68,13 +68,25 @@ export function NothingListed({ listing, onAdd }: NothingListedProps): ReactNode
 
   const isOnlyHidden = listing.hiddenByFilters > 0;
   const isFiltered = activeFilters(filters, template.fields).length > 0;
-  const isSearched = search.trim() !== '' && !isOnlyHidden;
+  if ((among ?? except) && !isFiltered && search.trim() === '') {
+    return among ? (
+      <EmptyState icon="ellipse-outline" title="Nothing is ticked" help="Tick items under All." />
+    ) : (
+      <EmptyState icon="checkmark-circle" title="Everything is ticked" help="No item is left." />
+    );
+  }
+
+  const isSearched = search.trim() !== '' && !isOnlyHidden && !among && !except;
   return (
     <NoMatches
       search={isSearched ? search : ''}
       searched={[template]}
       help={
-        isFiltered && !isSearched ? 'Try fewer filters.' : 'Check the spelling, or try fewer words.'
+        among || except
+          ? `Only the ${among ? 'ticked' : 'unticked'} items are shown.`
+          : isFiltered && !isSearched
+            ? 'Try fewer filters.'
+            : 'Check the spelling, or try fewer words.'
       }
       elsewhere={elsewhere}
       onRespell={setSearch}

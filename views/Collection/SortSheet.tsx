@@ -1,14 +1,7 @@
 // Low, so that the list shows each choice as it is made.
-import {
-  memo,
-  useCallback,
-  useLayoutEffect,
-  useMemo,
-  useRef,
-  useState,
-  type ReactNode,
-} from 'react';
+import { useCallback, useLayoutEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 
+import { hasOptions } from '@/catalog/fields/traits';
 import {
   chosenLevels,
   recentSortsOf,
@@ -24,17 +17,21 @@ import {
   type SortLevel,
   type Sortable,
 } from '@/catalog/order/sorting';
-import type { Direction, Template } from '@/catalog/types';
+import type { Direction, FieldDef, Template } from '@/catalog/types';
 import type { SortChoice } from '@/catalog/order/views';
-import { Sheet } from '@/components/overlay';
+import { Sheet, runOrTell } from '@/components/overlay';
 import { Chip, ChipLine, Column, Row, SwitchRow } from '@/components/themed';
 import { SPACE } from '@/constants/theme';
-import { useChooseView, useView } from '@/hooks/useView';
+import { useTemplate } from '@/hooks/useCatalog';
+import { useObservable } from '@/hooks/useObservable';
+import { useSortAlphabetically } from '@/hooks/useSearching';
+import { useChooseView, useView, useViewChoice } from '@/hooks/useView';
+import { observable, type Observable } from '@/utils/observable';
 
 import { DirectionChoice, LevelTabs } from './SortLevels';
 
 /** A choice redraws two of these, however many fields there are. */
-const FieldChoice = memo(function FieldChoice({
+function FieldChoice({
   sortable,
   selected,
   onPick,
@@ -52,9 +49,9 @@ const FieldChoice = memo(function FieldChoice({
       onPress={() => !selected && onPick(sortable)}
     />
   );
-});
+}
 
-const RecentSorts = memo(function RecentSorts({
+function RecentSorts({
   sorts,
   onPick,
 }: {
@@ -75,9 +72,9 @@ const RecentSorts = memo(function RecentSorts({
       ))}
     </ChipLine>
   );
-});
+}
 
-const Switches = memo(function Switches({
+function Switches({
   collectionId,
   isGrouped,
   ignoresArticles,
@@ -103,15 +100,56 @@ const Switches = memo(function Switches({
       />
     </Column>
   );
-});
+}
 
 interface SortSheetProps {
   template: Template;
   onClose(): void;
 }
 
-function SortChoices({ template, onClose }: SortSheetProps): ReactNode {
-  const { collection, fields } = template;
+interface OpenLevelProps {
+  template: Template;
+  /** The level whose tab is open. */
+  openLevel: Observable<number>;
+}
+
+/** The fields as they are now, since the sheet can change one. */
+function useFields(template: Template): FieldDef[] {
+  return (useTemplate(template.collection.id).data ?? template).fields;
+}
+
+/** Beside the title, where it can come and go without moving the fields under a finger. */
+function OptionOrder({ template, openLevel }: OpenLevelProps): ReactNode {
+  const sort = useViewChoice(template.collection.id, 'sort');
+  const field = chosenLevels(useFields(template), sort)[useObservable(openLevel)]?.field;
+  return field && hasOptions(field) && <OptionOrderChoice field={field} />;
+}
+
+function OptionOrderChoice({ field }: { field: FieldDef }): ReactNode {
+  const sortAlphabetically = useSortAlphabetically();
+  return (
+    <Row role="radiogroup" aria-label={`Order of ${field.name}`} gap={2} flexShrink={1}>
+      {[true, false].map((isOn) => (
+        <Chip
+          key={String(isOn)}
+          role="radio"
+          label={isOn ? 'A to Z' : 'Own order'}
+          aria-checked={isOn === field.sortsAlphabetically}
+          tone={isOn === field.sortsAlphabetically ? 'confirm' : 'neutral'}
+          flexShrink={1}
+          paddingHorizontal={SPACE.gap}
+          onPress={() =>
+            runOrTell('Could not change the order', () => sortAlphabetically(field, isOn))
+          }
+        />
+      ))}
+    </Row>
+  );
+}
+
+function SortChoices({ template, openLevel, onClose }: SortSheetProps & OpenLevelProps): ReactNode {
+  const { collection } = template;
+  const fields = useFields(template);
   const view = useView(collection.id);
   const chooseView = useChooseView(collection.id);
   // What was only tried in the sheet does not count as a recent sort.
@@ -119,7 +157,7 @@ function SortChoices({ template, onClose }: SortSheetProps): ReactNode {
   const recentSorts = useMemo(() => recentSortsOf(opened, fields), [opened, fields]);
   const sortables = useMemo(() => sortablesOf(fields), [fields]);
   const levels = chosenLevels(fields, view.sort);
-  const [openAt, setOpenAt] = useState(0);
+  const openAt = useObservable(openLevel);
   const level = levels[openAt];
   /** A direction that is chosen before the level's field holds for that field. */
   const early = useRef<{ direction?: Direction } | null>({});
@@ -144,14 +182,14 @@ function SortChoices({ template, onClose }: SortSheetProps): ReactNode {
       const direction = early.current?.direction;
       early.current = null;
       apply(direction ? withDirection(sort, sortable.id, direction) : sort);
-      setOpenAt(sort.findIndex(({ id }) => id === sortable.id));
+      openLevel.set(sort.findIndex(({ id }) => id === sortable.id));
     },
-    [apply, fields],
+    [apply, fields, openLevel],
   );
 
   function open(at: number): void {
     early.current = {};
-    setOpenAt(at);
+    openLevel.set(at);
   }
 
   return (
@@ -196,10 +234,16 @@ function SortChoices({ template, onClose }: SortSheetProps): ReactNode {
   );
 }
 
-export function SortSheet(props: SortSheetProps): ReactNode {
+export function SortSheet({ template, onClose }: SortSheetProps): ReactNode {
+  const [openLevel] = useState(() => observable(0));
   return (
-    <Sheet title="Sort" isLow onClose={props.onClose}>
-      <SortChoices {...props} />
+    <Sheet
+      title="Sort"
+      isLow
+      besideTitle={<OptionOrder template={template} openLevel={openLevel} />}
+      onClose={onClose}
+    >
+      <SortChoices template={template} openLevel={openLevel} onClose={onClose} />
     </Sheet>
   );
 }

@@ -3,28 +3,28 @@ import { useRef, useState, type ReactNode } from 'react';
 import type { TextInputInstance } from 'react-native';
 
 import { rulesOf } from '@/catalog/fields';
-import type { KeyRange } from '@/catalog/finding/filters';
 import type { Group } from '@/catalog/order/groups';
+import type { Role } from '@/catalog/types';
 import { Chip, Row, TextField } from '@/components/themed';
 import { useRepeatingValues } from '@/hooks/useSearching';
-import { useView } from '@/hooks/useView';
+import { toggled } from '@/utils/lists';
 import { thousands } from '@/utils/words';
 
 import type { ControlProps } from './filterProps';
 import { MOST_CHIPS, countedLabel, withLabelContaining } from './groupChips';
 
-type TextFilterProps = ControlProps<'text' | 'groups'>;
+type TextFilterProps = ControlProps<'text' | 'values'>;
 
 const FIRST_CHIPS = 6;
 
-const rangesOf = (filter: Group['filter'] | undefined): KeyRange[] =>
-  filter?.kind === 'groups' ? filter.groups : [];
+/** Each of these names one figure, so its values are searched for, not picked from. */
+const NAMING_ROLES: (Role | null)[] = ['title', 'boxNumber', 'boxCode', 'barcode'];
 
 function Values({ template, field, filter, onChange }: TextFilterProps): ReactNode {
-  const values = useRepeatingValues(template, field, useView(template.collection.id));
+  const values = useRepeatingValues(template, field);
   const [most, setMost] = useState(FIRST_CHIPS);
-  const chosen = rangesOf(filter);
-  const isChosen = (value: Group) => chosen.some(({ label }) => label === value.label);
+  const chosen = filter?.kind === 'values' ? filter.values : [];
+  const isChosen = (value: Group) => chosen.includes(value.label);
   const found = withLabelContaining(filter?.kind === 'text' ? filter.text : '', values);
   const commonest = new Set(
     [...found].sort((one, other) => other.count - one.count).slice(0, most),
@@ -33,14 +33,6 @@ function Values({ template, field, filter, onChange }: TextFilterProps): ReactNo
   if (!shown.length) return null;
   const more = `${thousands(found.length - shown.length)} more`;
 
-  const toggle = (value: Group) =>
-    onChange({
-      ...value.filter,
-      kind: 'groups',
-      groups: isChosen(value)
-        ? chosen.filter(({ label }) => label !== value.label)
-        : [...chosen, ...rangesOf(value.filter)],
-    });
   return (
     <Row wrap role="group" aria-label={`Values of ${field.name}`}>
       {shown.map((value) => (
@@ -49,7 +41,7 @@ function Values({ template, field, filter, onChange }: TextFilterProps): ReactNo
           role="checkbox"
           label={countedLabel(value.label, value.count)}
           selected={isChosen(value)}
-          onPress={() => toggle(value)}
+          onPress={() => onChange({ kind: 'values', values: toggled(chosen, value.label) })}
         />
       ))}
       {shown.length < found.length && (
@@ -80,7 +72,7 @@ export function TextFilter(props: TextFilterProps): ReactNode {
         defaultValue={initial}
         onChangeText={(text) => onChange({ kind: 'text', text })}
       />
-      {rulesOf(field).singleLine && field.role !== 'title' && (
+      {rulesOf(field).singleLine && !NAMING_ROLES.includes(field.role) && (
         <Values
           {...props}
           onChange={(picked) => {

@@ -1,103 +1,41 @@
-import { memo, useCallback, type ReactNode } from 'react';
+// What stands over the list. Each part watches only what it shows.
+import type { ReactNode } from 'react';
 
-import type { IconName } from '@/catalog/fields/rules';
 import { activeFilters, describeFilter } from '@/catalog/finding/filters';
-import { chosenLevels, sortName } from '@/catalog/order/sortChoices';
-import { directionWords } from '@/catalog/order/sorting';
 import type { Template } from '@/catalog/types';
-import type { View } from '@/catalog/order/views';
-import { present, showMenu } from '@/components/overlay';
-import {
-  Chip,
-  ChipLine,
-  Column,
-  Icon,
-  IconButton,
-  ListRow,
-  Row,
-  Text,
-  Touchable,
-} from '@/components/themed';
-import { RADIUS, SPACE } from '@/constants/theme';
+import { Chip, ChipLine, Column, ListRow, Row, Text } from '@/components/themed';
+import { SPACE } from '@/constants/theme';
 import { deviceLocale } from '@/device/system/locale';
 import { warmUpSearch } from '@/hooks/useSearching';
-import { useCriteriaActions, useFilters } from '@/hooks/useStore';
-import { useChooseView, useView } from '@/hooks/useView';
-import type { ItemQuery, Listing } from '@/services/finding/browsing';
+import { useCriteriaActions, useFilters, useSearch } from '@/hooks/useStore';
 import { counted } from '@/utils/words';
 
-import { ColumnsSheet } from './ColumnsSheet';
-import { FilterSheet } from './FilterSheet';
-import { countOf } from './rowText';
+import { countOf, setAsideNote, useListed } from './Listed';
+import { SavedViewChips } from './SavedViews';
 import { SearchBox } from './SearchBox';
-import { ARROWS } from './SortLevels';
-import { SortSheet } from './SortSheet';
+import { FilterButton, SortButton, ViewButton } from './ViewControls';
 
-const VIEWS: { label: string; icon: IconName; choice: Partial<View> }[] = [
-  { label: 'List', icon: 'list', choice: { viewMode: 'list' } },
-  { label: 'Grid', icon: 'apps', choice: { viewMode: 'grid', gridSize: 'small' } },
-  { label: 'Large grid', icon: 'grid', choice: { viewMode: 'grid', gridSize: 'large' } },
-  { label: 'Table', icon: 'reader', choice: { viewMode: 'table' } },
-];
+/** With room for two of these, as on a phone on its side, the search and the buttons share a line. */
+const HALF_LINE = { flexGrow: 1, flexShrink: 1, flexBasis: 280 } as const;
 
-const Controls = memo(function Controls({ template }: { template: Template }): ReactNode {
-  const collectionId = template.collection.id;
-  const view = useView(collectionId);
-  const chooseView = useChooseView(collectionId);
-  const isFiltered = activeFilters(useFilters(collectionId), template.fields).length > 0;
-  const levels = chosenLevels(template.fields, view.sort);
-  const shown = VIEWS.find(
-    ({ choice }) =>
-      choice.viewMode === view.viewMode && (choice.gridSize ?? view.gridSize) === view.gridSize,
-  )!;
+function Search({ template }: { template: Template }): ReactNode {
+  const { setSearch } = useCriteriaActions(template.collection.id);
+  const search = useSearch(template.collection.id);
+  const warmUp = () => warmUpSearch([template]);
+  return <SearchBox label="Search" search={search} onChange={setSearch} onFocus={warmUp} />;
+}
 
-  const switchView = () =>
-    showMenu('View', [
-      ...VIEWS.map(({ choice, ...entry }) => ({
-        ...entry,
-        selected: choice === shown.choice,
-        value: () => chooseView(choice),
-      })),
-      {
-        label: 'Table columns',
-        icon: 'options',
-        value: () =>
-          present((close) => <ColumnsSheet collectionId={collectionId} onClose={() => close()} />),
-      },
-    ]);
-
+function ItemCount(): ReactNode {
+  const listing = useListed();
+  const count = listing && countOf(listing);
   return (
-    <>
-      <Touchable
-        aria-label={`Sort: ${sortName(levels)}, ${directionWords(levels[0])}`}
-        row
-        flexShrink={1}
-        gap={SPACE.hair}
-        paddingHorizontal={SPACE.gap}
-        borderRadius={RADIUS.control}
-        onPress={() =>
-          void present((close) => <SortSheet template={template} onClose={() => close()} />)
-        }
-      >
-        <Icon name={ARROWS[levels[0].direction]} size={16} />
-        <Text small numberOfLines={1} flexShrink={1}>
-          {sortName(levels)}
-        </Text>
-      </Touchable>
-      <IconButton
-        label="Filter"
-        icon="filter"
-        tone={isFiltered ? 'confirm' : 'clear'}
-        onPress={() =>
-          void present((close) => <FilterSheet template={template} onClose={() => close()} />)
-        }
-      />
-      <IconButton label={`View: ${shown.label}`} icon={shown.icon} onPress={switchView} />
-    </>
+    <Text small quiet testID="item-count" flexGrow={1} flexShrink={0} aria-live="polite">
+      {count}
+    </Text>
   );
-});
+}
 
-const FilterChips = memo(function FilterChips({ template }: { template: Template }): ReactNode {
+function FilterChips({ template }: { template: Template }): ReactNode {
   const filters = activeFilters(useFilters(template.collection.id), template.fields);
   const { setFilter } = useCriteriaActions(template.collection.id);
   if (!filters.length) return null;
@@ -119,35 +57,57 @@ const FilterChips = memo(function FilterChips({ template }: { template: Template
       })}
     </ChipLine>
   );
-});
+}
 
+function HiddenMatches({ collectionId }: { collectionId: string }): ReactNode {
+  const hidden = useListed()?.hiddenByFilters;
+  const { clearFilters } = useCriteriaActions(collectionId);
+  if (!hidden) return null;
+  return (
+    <ListRow
+      icon="eye"
+      label={`${counted(hidden, 'more match', 'more matches')} hidden by filters`}
+      help="Tap to show"
+      onPress={clearFilters}
+    />
+  );
+}
+
+function SetAside(): ReactNode {
+  const words = useListed()?.setAside;
+  if (!words?.length) return null;
+  return (
+    <Text small quiet testID="set-aside" aria-live="polite" numberOfLines={2}>
+      {setAsideNote(words)}
+    </Text>
+  );
+}
+
+/** The children stand under the buttons, in place of the saved views. */
 export function Toolbar({
-  query: { template, search },
-  listing,
+  template,
+  children,
 }: {
-  query: ItemQuery;
-  listing: Listing | undefined;
+  template: Template;
+  children?: ReactNode;
 }): ReactNode {
-  const { setSearch, clearFilters } = useCriteriaActions(template.collection.id);
-  const warmUp = useCallback(() => warmUpSearch([template]), [template]);
   return (
     <Column paddingHorizontal={SPACE.inset} paddingTop={SPACE.gap} gap={SPACE.hair} readable>
-      <SearchBox label="Search" search={search} onChange={setSearch} onFocus={warmUp} />
-      <Row gap={0}>
-        <Text small quiet testID="item-count" flexGrow={1} flexShrink={0} aria-live="polite">
-          {listing && countOf(listing)}
-        </Text>
-        <Controls template={template} />
+      <Row wrap columnGap={SPACE.inset} rowGap={SPACE.hair}>
+        <Column {...HALF_LINE}>
+          <Search template={template} />
+        </Column>
+        <Row gap={0} {...HALF_LINE}>
+          <ItemCount />
+          <SortButton template={template} />
+          <FilterButton template={template} />
+          <ViewButton template={template} />
+        </Row>
       </Row>
+      {children || <SavedViewChips template={template} />}
       <FilterChips template={template} />
-      {listing && listing.hiddenByFilters > 0 && (
-        <ListRow
-          icon="eye"
-          label={`${counted(listing.hiddenByFilters, 'more match', 'more matches')} hidden by filters`}
-          help="Tap to show"
-          onPress={clearFilters}
-        />
-      )}
+      <SetAside />
+      <HiddenMatches collectionId={template.collection.id} />
     </Column>
   );
 }

@@ -1,50 +1,60 @@
 import fc from 'fast-check';
-import { chunk, range } from 'es-toolkit';
+import { range, sum } from 'es-toolkit';
 
 import { SEED } from '@/testing/fields';
 
 import { Lines } from './lines';
 import { FINE_FROM, FINE_STEP, scrubbed, stopOf } from './scrubbing';
 
-const sections = fc
-  .array(fc.record({ count: fc.integer({ min: 1, max: 9 }), isHeaded: fc.boolean() }), {
-    minLength: 1,
-  })
-  .map((drawn) => {
-    let next = 0;
-    return drawn.map(({ count, isHeaded }) => ({
-      start: (next += count) - count,
-      count,
-      label: isHeaded ? 'Heading' : undefined,
-    }));
-  });
-
-function writtenOut(all, abreast) {
-  return all.flatMap((section) => [
-    ...(section.label ? [{ section, start: section.start, count: 0 }] : []),
-    ...chunk(range(section.start, section.start + section.count), abreast).map((row) => ({
-      section,
-      start: row[0],
-      count: row.length,
-    })),
-  ]);
+function sectionsOf(counts, startsBare = false) {
+  let next = 0;
+  return counts.map((count, at) => ({
+    start: (next += count) - count,
+    count,
+    label: startsBare && !at ? undefined : 'ABCDEFGHIJKL'[at],
+  }));
 }
 
-test('lines made bit by bit are those of the list written out, and every item is found', () => {
-  const abreasts = fc.integer({ min: 1, max: 4 });
+const allOf = (lines) => range(lines.length).map((at) => lines.at(at));
+
+test.each([
+  [[2, 1], 1, 'A 1 1 B 1'],
+  [[4, 4], 3, 'A 3 1 B 3 1'],
+  [[1, 1, 1, 1], 3, 'ABC 3 D 1'],
+  [[1, 7], 3, 'AB 3 3 2'],
+  [[4, 1, 1, 5], 3, 'A 3 BC 3 D 3 2'],
+  [[2, 2], 3, 'A 2 B 2'],
+])('groups of %j, %i abreast, are laid out as %s', (counts, abreast, drawn) => {
+  const lines = allOf(new Lines(sectionsOf(counts), abreast));
+  const draw = ({ count, headed }) => count || headed.map(({ label }) => label).join('');
+  expect(lines.map(draw).join(' ')).toBe(drawn);
+});
+
+test('every item has one place, under its heading, and no short group has a line to itself', () => {
+  const counts = fc.array(fc.integer({ min: 1, max: 9 }), { minLength: 1, maxLength: 12 });
   fc.assert(
-    fc.property(sections, abreasts, fc.array(fc.nat(60)), (all, abreast, reaches) => {
-      const [lines, expected] = [new Lines(all, abreast), writtenOut(all, abreast)];
-      for (const reach of [...reaches, Infinity])
-        expect(lines.slice(0, reach)).toEqual(expected.slice(0, reach));
-      expect(lines).toHaveLength(expected.length);
-      expect(lines.headings).toEqual(range(expected.length).filter((at) => !expected[at].count));
-      for (const position of range(all.at(-1).start + all.at(-1).count)) {
-        const shows = ({ start, count }) => position >= start && position < start + (count || 1);
-        expect(lines.lineAt(position)).toBe(expected.findIndex(shows));
+    fc.property(counts, fc.boolean(), fc.integer({ min: 1, max: 6 }), (sizes, isBare, abreast) => {
+      const sections = sectionsOf(sizes, isBare);
+      const lines = new Lines(sections, abreast);
+      const all = allOf(lines);
+      const positions = range(sum(sizes));
+      expect(all.flatMap(({ start, count }) => range(start, start + count))).toEqual(positions);
+      expect(Math.max(...all.map(({ count }) => count))).toBeLessThanOrEqual(abreast);
+      expect(all.flatMap(({ headed }) => headed)).toEqual(sections.filter(({ label }) => label));
+      expect(lines.headings).toEqual(range(all.length).filter((at) => !all[at].count));
+      for (const at of lines.headings) {
+        const { start, count } = all[at + 1];
+        for (const section of all[at].headed)
+          expect(range(start, start + count)).toContain(section.start);
+        const isAlone = all[at].headed[0].start === start && at + 2 < all.length;
+        if (isAlone) expect(count).toBeGreaterThan(abreast / 2);
+      }
+      for (const position of positions) {
+        const at = all.findIndex(({ start, count }) => position < start + count);
+        expect(lines.lineAt(position)).toBe(all[at - 1]?.count === 0 ? at - 1 : at);
       }
     }),
-    { seed: SEED, numRuns: 60 },
+    { seed: SEED, numRuns: 200 },
   );
 });
 

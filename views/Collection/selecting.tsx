@@ -1,10 +1,19 @@
-// The collection's header while items are being selected.
+// The controls over the list while items are being selected.
+import { capitalize } from 'es-toolkit';
 import type { ReactNode } from 'react';
 
+import { RadioChips } from '@/components/RadioChips';
 import { Button, Text } from '@/components/themed';
-import { selectRows, useAreSelected, useSelectedCount } from '@/hooks/useSelection';
-import type { Listing } from '@/services/finding/browsing';
+import {
+  selectRows,
+  showOnly,
+  useAreSelected,
+  useSelectedCount,
+  useShowing,
+} from '@/hooks/useSelection';
 import { thousands } from '@/utils/words';
+
+import { useListed } from './Listed';
 
 export function SelectedCount({ collectionId }: { collectionId: string }): ReactNode {
   return (
@@ -15,7 +24,8 @@ export function SelectedCount({ collectionId }: { collectionId: string }): React
 }
 
 /** All that the search and the filters match. */
-export function SelectAll({ listing: { seqs, query } }: { listing: Listing }): ReactNode {
+export function SelectAll({ collectionId }: { collectionId: string }): ReactNode {
+  const seqs = useListed()?.seqs ?? [];
   const areAll = useAreSelected(seqs) && seqs.length > 0;
   const label = areAll ? 'Deselect all' : 'Select all';
   return (
@@ -24,7 +34,23 @@ export function SelectAll({ listing: { seqs, query } }: { listing: Listing }): R
       label={label}
       aria-label={`${label} ${thousands(seqs.length)}`}
       disabled={!seqs.length}
-      onPress={() => selectRows(query.template.collection.id, seqs, !areAll)}
+      onPress={() => selectRows(collectionId, seqs, !areAll)}
+    />
+  );
+}
+
+const SHOWINGS = ['all', 'ticked', 'unticked'] as const;
+
+/** With only the unticked shown, ticking off what is on a shelf leaves what is missing from it. */
+export function ShowingChoice({ collectionId }: { collectionId: string }): ReactNode {
+  return (
+    <RadioChips
+      label="Show"
+      options={SHOWINGS}
+      nameOf={capitalize}
+      grow
+      selected={useShowing(collectionId)}
+      onChange={showOnly}
     />
   );
 }

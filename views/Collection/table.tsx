@@ -2,7 +2,6 @@
 import { sumBy } from 'es-toolkit';
 import {
   createContext,
-  memo,
   useContext,
   useEffect,
   useMemo,
@@ -23,21 +22,29 @@ import {
 import { displayValue } from '@/catalog/fields';
 import { titleOf } from '@/catalog/item/items';
 import { chosenLevels, sortedBy, withDirection, withFieldAt } from '@/catalog/order/sortChoices';
-import { directionWords, sortLevels } from '@/catalog/order/sorting';
-import type { Template } from '@/catalog/types';
+import { directionWords, sortLevels, sortedValue } from '@/catalog/order/sorting';
+import type { FieldDef, Item, Template } from '@/catalog/types';
 import { tableColumns } from '@/catalog/order/views';
+import { CellText } from '@/components/items/CellText';
+import { Tick } from '@/components/items/Tick';
 import { Icon, Row, Text, Touchable, usePalette } from '@/components/themed';
 import { SPACE, TOUCH } from '@/constants/theme';
 import { deviceLocale } from '@/device/system/locale';
 import { useRow } from '@/hooks/useListing';
-import { useChooseView, useView } from '@/hooks/useView';
+import { useChooseView, useView, useViewChoice } from '@/hooks/useView';
+import type { ItemQuery } from '@/services/finding/browsing';
 import { oneLine } from '@/utils/words';
 
-import { CellText } from '@/components/items/CellText';
-import { ItemTouchable, useIsTicked, type CellProps } from './ItemTouchable';
+import { ItemTouchable, useIsTicked } from './ItemTouchable';
 import { ARROWS } from './SortLevels';
-import { ANYWHERE_ACROSS, layOutColumns, offsetShowing, type TableColumn } from './tableLayout';
-import { Tick } from '@/components/items/Tick';
+import {
+  ANYWHERE_ACROSS,
+  columnsOf,
+  layOutColumns,
+  offsetShowing,
+  type TableColumn,
+} from './tableLayout';
+import type { CellProps } from './useCell';
 
 const TableContext = createContext<{ columns: TableColumn[]; slid: Animated.Value } | null>(null);
 
@@ -115,22 +122,28 @@ function ColumnHeading({
 
 /** `room` is the width of the screen's body. The children are the list of rows. */
 export function Table({
-  template,
+  query: {
+    template,
+    order: { sort },
+  },
   room,
+  isEmpty,
   children,
 }: {
-  template: Template;
+  query: ItemQuery;
   room: number;
+  isEmpty: boolean;
   children: ReactNode;
 }): ReactNode {
-  const view = useView(template.collection.id);
+  const { collection, fields } = template;
+  const tableFieldIds = useViewChoice(collection.id, 'tableFieldIds');
   const scroller = useRef<ScrollViewInstance>(null);
   const [slid] = useState(() => new Animated.Value(0));
   const offset = useRef(0);
   const table = useMemo(() => {
-    const shown = tableColumns(template.fields, view);
+    const shown = columnsOf(fields, tableColumns(fields, { tableFieldIds }), sort);
     return { columns: layOutColumns(shown, room, PixelRatio.getFontScale()), slid };
-  }, [template.fields, view, room, slid]);
+  }, [fields, tableFieldIds, sort, room, slid]);
   const [fixed, ...sliding] = table.columns;
 
   const onScroll = useMemo(
@@ -145,12 +158,12 @@ export function Table({
     return () => slid.removeListener(listener);
   }, [slid]);
   useEffect(() => {
-    const [{ id }] = sortLevels(template.fields, view.sort);
+    const [{ id }] = sortLevels(fields, sort);
     const sorted = table.columns.find((column) => column.id === id);
     if (!sorted || !fixed) return;
     const x = offsetShowing(sorted, fixed, room, offset.current);
     scroller.current?.scrollTo({ x, animated: false });
-  }, [table, fixed, room, template.fields, view.sort]);
+  }, [table, fixed, room, fields, sort]);
 
   return (
     <TableContext value={table}>
@@ -171,16 +184,18 @@ export function Table({
             ),
           }}
         >
-          <Row gap={0} alignItems="stretch" minHeight={TOUCH}>
-            {fixed && (
-              <Fixed width={fixed.width}>
-                <ColumnHeading template={template} column={fixed} />
-              </Fixed>
-            )}
-            {sliding.map((column) => (
-              <ColumnHeading key={column.id} template={template} column={column} />
-            ))}
-          </Row>
+          {!isEmpty && (
+            <Row gap={0} alignItems="stretch" minHeight={TOUCH}>
+              {fixed && (
+                <Fixed width={fixed.width}>
+                  <ColumnHeading template={template} column={fixed} />
+                </Fixed>
+              )}
+              {sliding.map((column) => (
+                <ColumnHeading key={column.id} template={template} column={column} />
+              ))}
+            </Row>
+          )}
           {children}
         </View>
       </Animated.ScrollView>
@@ -188,22 +203,26 @@ export function Table({
   );
 }
 
-export const TableCell = memo(function TableCell(cell: CellProps): ReactNode {
+function valueIn(column: TableColumn, item: Item, fields: FieldDef[]): string {
+  const field = fields.find(({ id }) => id === column.id);
+  if (field) return displayValue(field, item.values[field.id], deviceLocale());
+  return sortedValue(column, item, deviceLocale());
+}
+
+export function TableCell(cell: CellProps): ReactNode {
   const { template } = cell.listing.query;
   const [fixed, ...sliding] = useContext(TableContext)!.columns;
   const row = useRow(cell.listing, cell.index);
-  const isTicked = useIsTicked(cell);
+  const isTicked = useIsTicked(row);
   const { line, canvas, confirm } = usePalette();
 
-  function text({ field }: TableColumn, style: ViewStyle): ReactNode {
+  function text(column: TableColumn, style: ViewStyle): ReactNode {
     if (!row) return null;
-    const isTitle = field.role === 'title';
-    const shown = isTitle
-      ? titleOf(row.values, template)
-      : displayValue(field, row.values[field.id], deviceLocale());
+    const isTitle = column.field?.role === 'title';
+    const shown = isTitle ? titleOf(row.values, template) : valueIn(column, row, template.fields);
     return (
       <CellText
-        key={field.id}
+        key={column.id}
         small
         bold={isTitle}
         quiet={!shown}
@@ -219,7 +238,6 @@ export const TableCell = memo(function TableCell(cell: CellProps): ReactNode {
   const cover = { backgroundColor: isTicked ? confirm : canvas, borderColor: line };
   return (
     <ItemTouchable
-      cell={cell}
       item={row}
       isTicked={isTicked}
       fades
@@ -229,9 +247,14 @@ export const TableCell = memo(function TableCell(cell: CellProps): ReactNode {
         <Fixed width={fixed.width} style={{ ...styles.first, ...cover }}>
           <Tick isOn={isTicked} />
           {text(fixed, styles.shrinking)}
+          {row && cell.listing.owned?.[row.seq] === 1 && (
+            <View role="img" aria-label="Owned">
+              <Icon name="checkmark-circle" size={16} color="on" />
+            </View>
+          )}
         </Fixed>
       )}
       {sliding.map((column) => text(column, { ...styles.cell, width: column.width }))}
     </ItemTouchable>
   );
-});
+}
