@@ -21,6 +21,7 @@ import {
   listCollections,
   loadTemplate,
   renameCollection,
+  startCollection,
 } from './collections';
 import { loadItem } from './items';
 import { listMarkers } from './finding/places';
@@ -48,6 +49,18 @@ test('a name has 1 to 60 characters', async () => {
   await expect(renameCollection(shelf, 'x'.repeat(61))).rejects.toThrow('at most 60');
   await renameCollection(shelf, ` ${'🚀'.repeat(60)} `);
   expect(await listCollections()).toMatchObject([{ name: '🚀'.repeat(60), itemCount: 0 }]);
+});
+
+test('a name is visible, and no other collection’s', async () => {
+  const other = await createShelf([], 'Attic');
+  for (const unseen of ['\u200b', '\u3164 \ufe0f'])
+    await expect(startCollection(unseen, [])).rejects.toThrow('Enter a name.');
+  for (const taken of ['shelf ', 'She\u200blf']) {
+    await expect(startCollection(taken, [])).rejects.toThrow('already a collection called “Shelf”');
+    await expect(renameCollection(other, taken)).rejects.toThrow('already a collection');
+  }
+  await renameCollection(shelf, 'SHELF');
+  expect(await listCollections()).toMatchObject([{ name: 'SHELF' }, { name: 'Attic' }]);
 });
 
 test('a duplicated template has the same fields and title, and no items', async () => {

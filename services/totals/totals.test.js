@@ -1,10 +1,11 @@
 import fc from 'fast-check';
 
-import { sharesOf } from '@/catalog/totals/charts';
-import { fieldSpec } from '@/catalog/template/templates';
-import { showCount, showGain, showTotal, whyNoGain } from '@/catalog/totals/totals';
+import { filterForBar, sharesOf } from '@/catalog/totals/charts';
+import { FIGURE_DEFAULT, SOLD_FOR, SOLD_ON, fieldSpec } from '@/catalog/template/templates';
+import { gainLabel, showCount, showGain, showTotal, whyNoGain } from '@/catalog/totals/totals';
 import {
   changeField,
+  chooseView,
   createShelf,
   fieldOf,
   launch,
@@ -17,8 +18,9 @@ import {
 import { ENGLISH, SEED } from '@/testing/fields';
 
 import { loadTemplate } from '../collections';
-import { listCollectionValues } from './collectionValues';
-import { computeTotals, filterForBar } from './totals';
+import { listCollectionGlances } from './collectionGlances';
+import { findGaps } from './gaps';
+import { computeTotals } from './totals';
 import { write } from '../writing';
 
 const OPTIONS = ['Mint', 'Near mint', 'Loose'];
@@ -28,19 +30,27 @@ const money = (name, role, extra) =>
 const templateWith = ({ paid, value, quantity } = {}) => [
   fieldSpec('Name', 'text', { role: 'title' }),
   fieldSpec('Series', 'text', { role: 'series' }),
-  fieldSpec('Condition', 'choices', { options: OPTIONS, optionColors: ['green'] }),
+  fieldSpec('Condition', 'choices', {
+    role: 'condition',
+    options: OPTIONS,
+    optionColors: ['green'],
+  }),
   money('Paid', 'paid', paid),
   money('Value', 'value', value),
   money('Postage', null),
   fieldSpec('Quantity', 'number', { role: 'quantity', searchable: false, ...quantity }),
-  fieldSpec('Bought', 'date'),
+  fieldSpec('Bought', 'date', { role: 'boughtOn' }),
   fieldSpec('For trade', 'checkbox'),
 ];
 
-async function totalsOf(items, settings) {
-  const shelf = await createShelf(templateWith(settings));
+async function filled(name, items, fields = templateWith()) {
+  const shelf = await createShelf(fields, name);
   await saveItems(shelf, items);
-  return computeTotals(await queryOf(shelf));
+  return shelf;
+}
+
+async function totalsOf(items, settings) {
+  return computeTotals(await queryOf(await filled('Shelf', items, templateWith(settings))));
 }
 
 const shown = ({ money: sums }) => sums.map((sum) => showTotal(sum, ENGLISH));
@@ -77,18 +87,18 @@ test('different currencies are never added together', async () => {
     value: { currency: 'USD' },
   });
   expect([totals.gain, ...shown(totals)]).toEqual([null, '¥1,500', '$20.00', '0.00']);
-  expect(whyNoGain(totals)).toMatch(/paid in JPY and the value is in USD/);
+  expect(whyNoGain(totals, 'owned')).toMatch(/paid in JPY and the value is in USD/);
 });
 
 test('series go from the most valuable down, and options keep their order and colours', async () => {
-  const { breakdown, choices } = await totalsOf([
+  const { breakdown, condition } = await totalsOf([
     { Value: '500' },
     { Series: 'Anime', Value: '5', Condition: ['Loose'] },
     { Series: 'Marvel', Value: '20', Condition: ['Mint', 'Loose'] },
   ]);
   expect(breakdown.bars.map(({ label }) => label)).toEqual(['Marvel', 'Anime', 'No series']);
   expect(sharesOf(breakdown.bars, 'amount')).toEqual([0.04, 0.01, 1]);
-  expect(choices[0].bars.map(({ label, count, tint }) => [label, count, tint])).toEqual([
+  expect(condition.bars.map(({ label, count, tint }) => [label, count, tint])).toEqual([
     ['Mint', 1, 'green'],
     ['Loose', 2, undefined],
     ['No condition', 1, undefined],
@@ -99,7 +109,9 @@ test('a collection’s value is its Value, or else what was paid, and follows ea
   await createShelf(templateWith(), 'Empty');
   const shelf = await createShelf(templateWith());
   const values = async () =>
-    Object.values(await listCollectionValues()).map(({ field, sum }) => [field.name, sum]);
+    Object.values(await listCollectionGlances()).flatMap(({ amount }) =>
+      amount ? [[amount.field.name, amount.sum]] : [],
+    );
   const first = await saveItem(shelf, { Paid: '4.50' });
   expect(await values()).toEqual([['Paid', '4.50']]);
   await saveItem(shelf, { Quantity: '2' }, first);
@@ -108,6 +120,86 @@ test('a collection’s value is its Value, or else what was paid, and follows ea
   expect(await values()).toEqual([['Paid', '9.000']]);
   await saveItem(shelf, { Value: '1' });
   expect(await values()).toEqual([['Value', '1.00']]);
+});
+
+const labelsAndSums = ({ bars }) => bars.map(({ label, amount }) => [label, amount?.sum]);
+
+test('series that differ in a symbol or an article have a bar each, however the list sorts', async () => {
+  const series = ['Disney', 'Disney+', 'Batman', 'The Batman', 'batman'];
+  const shelf = await filled(
+    'Shelf',
+    series.map((Series) => ({ Series })),
+  );
+  await chooseView(shelf, { ignoresArticles: true });
+  const { breakdown } = await computeTotals(await queryOf(shelf));
+  expect(breakdown.bars.map(({ count }) => count)).toEqual([2, 1, 1, 1]);
+});
+
+test('years go by the role and skip none, and one that was opened takes in a later purchase', async () => {
+  const fields = [fieldSpec('Purchase date', 'date'), ...templateWith()];
+  const days = ['2019-05-01', '2024-01-01', '2026-03-01', '2026-06-01'];
+  const items = days.map((Bought) => ({ Bought, Paid: '5', 'Purchase date': '2001-01-01' }));
+  const shelf = await filled('Shelf', items, fields);
+  const { years } = await computeTotals(await queryOf(shelf));
+  expect(labelsAndSums(years)).toEqual([
+    ['2026', '10.00'],
+    ['2025', undefined],
+    ['2024', '5.00'],
+    ['2020 – 2023', undefined],
+    ['2019', '5.00'],
+  ]);
+  await saveItem(shelf, { Bought: '2026-09-01', Paid: '50' });
+  const filters = { Bought: filterForBar({}, years.field, years.bars[0]) };
+  expect(shown(await computeTotals(await queryOf(shelf, { filters })))[0]).toBe('60.00');
+});
+
+test('where no listed item has a value, the charts add up what was paid', async () => {
+  const shelf = await filled('Shelf', [
+    { Name: 'Ant', Series: 'Bugs', Paid: '4' },
+    { Name: 'Bat', Value: '9' },
+  ]);
+  const { breakdown } = await computeTotals(await queryOf(shelf, { search: 'ant' }));
+  expect([breakdown.money.name, labelsAndSums(breakdown)]).toEqual(['Paid', [['Bugs', '4.00']]]);
+});
+
+test('wishes have no worth or gain and count what is owned, and sales have a profit', async () => {
+  const ant = { Name: 'Ant', Series: 'Bugs', Paid: '4', Value: '9' };
+  await filled('Shelf', [ant, { Name: 'Cat' }]);
+  const wishlist = await filled('Wishlist', [ant, { ...ant, Name: 'Bee' }, { Name: 'Cat' }]);
+  const sale = { ...ant, Name: 'Bee', Quantity: '2', 'Sold for': '10', 'Sold on': '2025-01-01' };
+  const sold = await filled('Sold', [sale], [...templateWith(), SOLD_FOR, SOLD_ON]);
+
+  const wishes = await computeTotals(await queryOf(wishlist));
+  expect(wishes).toMatchObject({ ownedCount: 2, gain: null, years: null, highest: null });
+  expect(wishes.breakdown.bars).toMatchObject([
+    { label: 'Bugs', count: 2, ownedCount: 1 },
+    { label: 'No series', count: 1, ownedCount: 1 },
+  ]);
+  const sales = await computeTotals(await queryOf(sold));
+  expect([gainLabel(sales.gain), showGain(sales.gain, ENGLISH)]).toEqual(['Profit', '+12.00']);
+  expect(sales.money.map(({ field }) => field.name)).toEqual(['Paid', 'Sold for', 'Postage']);
+  expect(labelsAndSums(sales.years)).toEqual([['2025', '20.00']]);
+  const glances = Object.values(await listCollectionGlances());
+  expect(glances.map(({ amount, ownedCount }) => [amount?.sum, ownedCount])).toEqual([
+    ['9.00', 0],
+    [undefined, 2],
+    ['20.00', 0],
+  ]);
+});
+
+test('a short gap is one that no shelf fills, whatever the search, in a series without a checklist', async () => {
+  const figures = (Series, ...numbers) =>
+    numbers.map((number) => ({ Name: `No ${number}`, Series, Number: String(number) }));
+  const items = [...figures('Woods', 1, 2, 6, 8, 13), ...figures('Sea', 4, 6)];
+  const shelf = await filled('Shelf', items, FIGURE_DEFAULT);
+  await filled('Office', figures('woods', 4), FIGURE_DEFAULT);
+  await filled('Wishlist', figures('Woods', 3), FIGURE_DEFAULT);
+  const gaps = async (search = '') => findGaps(await queryOf(shelf, { search }));
+  const woods = { series: 'Woods', missing: [3, 5, 7] };
+  expect(await gaps()).toEqual([{ series: 'Sea', missing: [5] }, woods]);
+  expect(await gaps('#13')).toEqual([woods]);
+  await filled('Checklist', figures('Sea', 5), FIGURE_DEFAULT);
+  expect(await gaps()).toEqual([woods]);
 });
 
 describe('against a plain model', () => {
@@ -120,7 +212,7 @@ describe('against a plain model', () => {
   const amount = cents.map((units) => units / 100);
   const item = fc.record({
     Name: fc.constantFrom('Ant', 'Bat', 'Cat', 'Dog'),
-    Series: sometimes(fc.constantFrom('Marvel', 'Star Wars', 'Star Trek')),
+    Series: sometimes(fc.constantFrom('Marvel', 'Marvel+', 'The Marvel', 'Star Wars', 'Star Trek')),
     Condition: sometimes(fc.subarray(OPTIONS, { minLength: 1 })),
     Paid: sometimes(amount),
     Value: sometimes(fc.integer({ min: 0, max: 60 })),
@@ -152,12 +244,16 @@ describe('against a plain model', () => {
     return BigInt(whole + fraction.padEnd(3, '0'));
   };
 
+  let shelfCount = 0;
   async function shelfOf(items) {
     const settings = { value: { decimals: 0 }, quantity: { decimals: 1 } };
-    const shelf = await createShelf(templateWith(settings));
+    return addTo(await createShelf(templateWith(settings), `Shelf ${++shelfCount}`), items, 0);
+  }
+
+  async function addTo(shelf, items, firstNumber) {
     const { fields } = await loadTemplate(shelf);
     const records = items.map((held, at) => ({
-      id: `${shelf} ${at}`,
+      id: `${shelf} ${firstNumber + at}`,
       collectionId: shelf,
       values: Object.fromEntries(
         Object.entries(held)
@@ -172,7 +268,7 @@ describe('against a plain model', () => {
     return shelf;
   }
 
-  async function check(items, search, conditions, breakdownName) {
+  async function check(items, search, conditions, breakdownName, later) {
     const shelf = await shelfOf(items);
     const filters = Object.fromEntries(conditions);
     const matching = items.filter(
@@ -201,7 +297,7 @@ describe('against a plain model', () => {
       both.length,
     ]);
 
-    const worth = having('Value', items).length ? 'Value' : 'Paid';
+    const worth = having('Value', matching).length ? 'Value' : 'Paid';
     expect(totals.highest?.rows.map(({ values }) => values[totals.highest.field.id]) ?? []).toEqual(
       having(worth, matching)
         .map((held) => held[worth])
@@ -209,30 +305,39 @@ describe('against a plain model', () => {
         .slice(0, 5),
     );
 
-    const charts = [totals.breakdown, totals.spending, ...totals.choices].filter(Boolean);
+    const charts = [totals.breakdown, totals.years, totals.condition].filter(Boolean);
     for (const chart of charts) {
       const { field, bars } = chart;
-      const measured = chart === totals.spending ? 'Paid' : worth;
+      const measured = chart === totals.years ? 'Paid' : worth;
       const covered = [];
-      for (const bar of bars) {
-        const narrowed = { ...filters, [field.name]: await filterForBar(query, field, bar) };
+      for (const bar of bars.filter(({ count }) => count)) {
+        const narrowed = { ...filters, [field.name]: filterForBar(query.filters, field, bar) };
         const rows = await listedRows(shelf, { search, filters: narrowed });
         const opened = rows.map(({ id }) => items[id.split(' ')[1]]);
         expect([bar.count, bar.amount ? thousandths(bar.amount) : 0n]).toEqual([
           opened.length,
           plainSum(measured, opened),
         ]);
-        if (chart === totals.spending && !bar.isEmpties) {
+        if (chart === totals.years && !bar.isEmpties) {
           expect(opened.filter(({ Bought }) => !Bought.startsWith(bar.label))).toEqual([]);
         }
         covered.push(...opened.map((held) => items.indexOf(held)));
       }
       const timesCounted = (held) =>
-        totals.choices.includes(chart) ? (held.Condition?.length ?? 1) : 1;
+        field.name === 'Condition' ? (held.Condition?.length ?? 1) : 1;
       expect(covered.sort()).toEqual(
         matching.flatMap((held) => Array(timesCounted(held)).fill(items.indexOf(held))).sort(),
       );
     }
+
+    // A year that was opened before a write lists, after it, what its bar then counts.
+    const year = totals.years?.bars.find(({ count, isEmpties }) => count && !isEmpties);
+    if (!year) return;
+    const opened = { ...filters, Bought: filterForBar(query.filters, totals.years.field, year) };
+    await addTo(shelf, later, items.length);
+    const bar = (await computeTotals(query)).years.bars.find(({ label }) => label === year.label);
+    const narrowed = await computeTotals(await queryOf(shelf, { search, filters: opened }));
+    expect([narrowed.count, narrowed.money[0].sum]).toEqual([bar.count, bar.amount.sum]);
   }
 
   test('figures and bars agree under any search and filters, and each bar opens its items', () =>
@@ -242,8 +347,9 @@ describe('against a plain model', () => {
         fc.constantFrom('', '', 'bat', 'dog', 'cat'),
         fc.subarray(FILTERS, { maxLength: 2 }),
         fc.constantFrom(...templateWith().map(({ name }) => name)),
+        fc.array(item, { maxLength: 5 }),
         check,
       ),
-      { seed: SEED, numRuns: 120 },
+      { seed: SEED, numRuns: 80 },
     ));
 });

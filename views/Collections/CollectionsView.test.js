@@ -31,7 +31,10 @@ test('refuses an empty name, and starts a Blank collection with no fields', asyn
   await openApp();
   await tapAll('Create', 'Create collection');
   expect(alerts()).toHaveLength(1);
+  expect(maybeControl('Owned', 'radio')).toBeNull();
   await type('Collection name', 'Wishlist');
+  expect(alerts()).toEqual([]);
+  expect(control('Wishlist', 'radio')).toBeChecked();
   await select('Blank');
   await tapAll('Create collection', /^Wishlist, /, 'Add');
   expect(screen.getByText(/no fields yet/)).toBeVisible();
@@ -59,6 +62,23 @@ test('a row gives its value and the date of its last change', async () => {
   jest.useRealTimers();
   await openApp();
   expect(control('Shelf, 3 items, paid 17.50, Updated Mar 14, 2026')).toBeVisible();
+});
+
+test('only an owned collection has a worth, and a kind can be chosen and changed', async () => {
+  await givenShelf(FIGURES);
+  await openApp();
+  await tap('Create');
+  await type('Collection name', 'shelf');
+  await select('Checklist');
+  await tap('Create collection');
+  expect(alerts()).toEqual(['There is already a collection called “Shelf”.']);
+  await type('Collection name', 'All sold out');
+  await tapAll('Create collection', 'Actions for Shelf', 'Change kind');
+  await select('Wishlist');
+  expect(control(/^All sold out, 0 items, Checklist, /)).toBeVisible();
+  expect(control(/^Shelf, 3 items, Wishlist, /)).toBeVisible();
+  await type('Search all collections', 'batman');
+  expect(screen.getAllByText('On your wishlist')[0]).toBeVisible();
 });
 
 test('the value of a few items is not passed off as the worth of all', async () => {

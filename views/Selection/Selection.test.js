@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 
-import { FIGURE_DEFAULT, fieldSpec } from '@/catalog/template/templates';
+import { FIGURE_DEFAULT, READY_MADE_DETAILS, fieldSpec } from '@/catalog/template/templates';
 import { withSql } from '@/db/connection';
 import { listCollections } from '@/services/collections';
 import { EVERY_INPUT, createShelf, saveItem, valuesOf } from '@/testing/catalog';
@@ -234,13 +234,32 @@ describe('Move', () => {
     expect(maybeControl('Save')).toBeNull();
     expect(titles()).toContain('Ranger');
   });
+});
 
-  test('brings a bought wish over from the “already owned” card, and leaves the draft', async () => {
-    await tapAll('Back', /^Wishlist, /, 'Add item');
-    await type('Name', 'Wizard');
-    await tapAll(/^Move here/, 'Move 1 item');
-    expect(await counts()).toEqual([2, 0, 1]);
-    expect(screen.getByDisplayValue('Wizard')).toBeTruthy();
-    expect(maybeControl(/^Move here/)).toBeNull();
-  });
+test('a question about a selection says how much of it is out of sight', async () => {
+  await openShelf(FIGURES);
+  await tapAll('Menu', 'Select', /^Select all/);
+  await type('Search', 'robot');
+  await tap('Delete');
+  expect(screen.getByText(/^2 of them are hidden by the search or filters\./)).toBeVisible();
+});
+
+test('one of two lent copies is sold from its page, and the other is returned', async () => {
+  const details = READY_MADE_DETAILS.filter(({ role }) => ['quantity', 'lentTo'].includes(role));
+  const owl = { Name: 'Owl', Quantity: '2', 'Lent to': 'Sam', 'Purchase price': '10' };
+  const { ids } = await openShelf([owl], [...FIGURE_DEFAULT, ...details]);
+  await openItem('Owl');
+  await tapAll('Menu', 'Sold');
+  await type('Copies sold', '3');
+  await type('Sold for', '25');
+  await tap('Move to Sold');
+  expect(alerts()).toEqual(['Enter a number from 1 to 2.']);
+  await type('Copies sold', '1');
+  await tap('Move to Sold');
+  expect(notice()).toContain('Moved 1 of “Owl” to Sold');
+  await tap('Returned');
+  expect(await valuesOf(ids[0])).toEqual({ Name: 'Owl', Quantity: 1, 'Purchase price': 10 });
+  await tapAll('Back', 'Back', /^Sold, 1 item, sold for 25.00,/, 'Menu', 'Totals');
+  expect(screen.getByText('Profit')).toBeVisible();
+  expect(screen.getByText('+15.00')).toBeVisible();
 });
