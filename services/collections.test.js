@@ -109,7 +109,7 @@ test('deleting a collection removes its items, drafts and files, and nobody else
 });
 
 test('the map has a pin for each item with a location', async () => {
-  shelf = await createShelf(EVERY_TYPE);
+  shelf = await createShelf(EVERY_TYPE, 'Atlas');
   await saveItem(shelf, { text: 'Nowhere' });
   const itemId = await saveItem(shelf, { location: { coordinates: '0, -1.5', label: 'Sea' } });
   expect(await listMarkers(shelf)).toMatchObject([
