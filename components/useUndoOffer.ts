@@ -48,6 +48,7 @@ export function useUndoOffer(): (message: string, undo: Undo) => void {
       const takeDown = showNotice({ message, action: { label: 'Undo', run }, onEnd: undo.end });
       undo.isOpen.subscribe(takeDown);
     }
-    offer();
+    if (undo.isOpen.get()) offer();
+    else showNotice({ message });
   };
 }

@@ -1,6 +1,7 @@
 // What a write asks for, and what it leaves behind.
 import type { Draft } from '@/catalog/editor/drafts';
-import type { Cause } from '@/catalog/history/entries';
+import type { Cause, HistoryRecord } from '@/catalog/history/entries';
+import type { Conforming } from '@/catalog/history/following';
 import type { ItemRecord, Template } from '@/catalog/types';
 import type { Job } from '@/utils/job';
 
@@ -19,6 +20,12 @@ export type ItemChange = Change<ItemRecord>;
 /** Hands changes over some at a time, so that they need not all be in memory. */
 export type Feed = (apply: (changes: ItemChange[]) => Promise<void>) => Promise<void>;
 
+/** What a write added to the counters. */
+export interface Counted {
+  changes: number;
+  deletions: number;
+}
+
 export interface Batch {
   /**
    * Where a field’s change alters its keys (see `indexesAlike`), `items` must list its holders.
@@ -30,22 +37,24 @@ export interface Batch {
   drafts?: Change<Draft>[];
   /** What History says made the change. Without it, none is recorded. */
   cause?: Cause;
+  /** For a revert: the time of the action that it reverts. */
+  reverts?: number;
+  /** For a change of a field's settings that alters its values: History's follow. */
+  conforming?: Conforming;
   /** For a move: by the id of each field left behind, the id of the one that takes its values. */
   fieldPairs?: Record<string, string>;
   /** Otherwise changed items and their collections are dated now. */
   keepsEditDates?: boolean;
   /** Otherwise each changed item counts towards the reminder to back up. */
   skipsBackupReminder?: boolean;
-  /** @deprecated */
-  keepsDates?: boolean;
+  /** The write that an undo takes back, as if it had never been: items get their row numbers again. */
+  undoes?: Counted & { at: number | null; history: HistoryRecord[] };
 }
 
 export interface UndoBatch extends Batch {
   templates: Change<Template>[];
   items: ItemChange[];
   drafts: Change<Draft>[];
-  /** The write that it takes back, as if that had never been: items get their row numbers again. */
-  undoes: { at: number; countedChanges: number };
 }
 
 export interface Applied {
@@ -55,6 +64,8 @@ export interface Applied {
   removedCollectionIds: string[];
   /** Deleted, or moved to another collection. */
   departedItemIds: Set<string>;
+  /** An item, a field or a collection was deleted. */
+  hasDeleted: boolean;
   /** Its items are listed only when asked for. It cannot bring back a removed collection. */
   undo: UndoBatch;
 }

@@ -3,14 +3,15 @@ import { chunk } from 'es-toolkit';
 
 import { keyOfDraft, type Draft } from '@/catalog/editor/drafts';
 import { filesOf } from '@/catalog/item/items';
-import type { Template } from '@/catalog/types';
+import type { FieldDef, Template } from '@/catalog/types';
 import { advance, giveWay, type Job } from '@/utils/job';
 import { nowIso } from '@/utils/time';
 
-import type { Applied, Batch, Change, ItemChange, UndoBatch } from './batch';
-import { noteChanged } from './changedSubjects';
+import type { Applied, Batch, Change, Counted, ItemChange } from './batch';
 import type { Sql } from './connection';
+import { addToCounter } from './counters';
 import { readDrafts, removeDraft, storeDraft } from './drafts';
+import { HistoryWriter } from './historyWriter';
 import { forgetIndexes } from './index/cache';
 import { IndexWriter } from './index/writer';
 import { BATCH_SIZE, readLastSeq, type StoredRecord } from './items';
@@ -41,17 +42,20 @@ class BatchWriter {
   private readonly departed = new Set<string>();
   private readonly draftChanges: Change<Draft>[];
   private readonly undoItems: ItemChange[] = [];
+  private readonly history: HistoryWriter;
   private readonly now = nowIso();
   private lastSeq: number | undefined;
   private changedItems = 0;
+  private hasDeleted = false;
 
   constructor(
     private readonly sql: Sql,
-    private readonly batch: Batch & Partial<Pick<UndoBatch, 'undoes'>>,
+    private readonly batch: Batch,
     private readonly job: Job,
     private readonly keepsUndo: boolean,
   ) {
     this.draftChanges = [...(batch.drafts ?? [])];
+    this.history = new HistoryWriter(sql, batch, this.touched, keepsUndo);
   }
 
   async run(): Promise<Applied> {
@@ -73,19 +77,21 @@ class BatchWriter {
       await this.settle(id, touched);
       undoTemplates.push(reversed(touched));
     }
-    const countedChanges = await this.countChanges();
+    await this.history.finish(this.job);
+    const counted = await this.count();
     const drafts = this.draftChanges.map(reversed);
     return {
       releasedFiles: [...this.released],
       collectionIds: [...this.touched.keys()],
       removedCollectionIds: [...this.touched].flatMap(([id, { after }]) => (after ? [] : id)),
       departedItemIds: this.departed,
+      hasDeleted: this.hasDeleted,
       undo: {
         templates: undoTemplates,
         items: this.undoItems,
         drafts,
         keepsEditDates: true,
-        undoes: { at: Date.parse(this.now), countedChanges },
+        undoes: { at: this.history.at, history: this.history.earlier, ...counted },
       },
     };
   }
@@ -94,6 +100,9 @@ class BatchWriter {
     const fields = { before: before?.fields ?? [], after: after?.fields ?? [] };
     const indexes = after && new IndexWriter(this.sql, id, fields, this.job);
     this.touched.set(id, { before, after, indexes });
+    if (before === after) return;
+    const isKept = ({ id }: FieldDef) => fields.after.some((field) => field.id === id);
+    this.hasDeleted ||= !after || !fields.before.every(isKept);
   }
 
   private release(holder: Pick<Draft, 'media'> | undefined): void {
@@ -111,10 +120,10 @@ class BatchWriter {
         const template = await readTemplate(this.sql, id);
         this.touch(id, template, template);
       }
-      this.lastSeq ??= await readLastSeq(this.sql);
+      if (some.some(({ before }) => !before)) this.lastSeq ??= await readLastSeq(this.sql);
       const stored = some.map((change) => this.accept(change));
       for (const { before, after } of stored) if (!after) await this.dropDraftOf(before!);
-      await writeRecords(this.sql, stored);
+      await this.history.around(stored, () => writeRecords(this.sql, stored));
       for (const { indexes } of this.touched.values()) await indexes?.keepUp();
       advance(job, (done += some.length), changes.length);
       await giveWay(this.job);
@@ -136,6 +145,7 @@ class BatchWriter {
     }
     if (before && from !== to) this.departed.add(before.id);
     if (before?.media !== after?.media) this.release(before);
+    if (!after) this.hasDeleted = true;
     this.changedItems++;
     if (this.keepsUndo) this.undoItems.push({ before: after, after: before });
     return { before, after };
@@ -165,17 +175,14 @@ class BatchWriter {
     await removeCollection(this.sql, id);
   }
 
-  private async countChanges(): Promise<number> {
+  /** An undo takes back what its write counted. */
+  private async count(): Promise<Counted> {
     const { undoes, skipsBackupReminder } = this.batch;
-    const count = undoes ? -undoes.countedChanges : skipsBackupReminder ? 0 : this.changedItems;
-    if (!count) return 0;
-    noteChanged('settings');
-    await this.sql.run(
-      `INSERT INTO settings VALUES ('changesSinceBackup', max(CAST(? AS INTEGER), 0))
-       ON CONFLICT DO UPDATE SET value = max(value + CAST(? AS INTEGER), 0)`,
-      [count, count],
-    );
-    return count;
+    const changes = undoes || skipsBackupReminder ? 0 : this.changedItems;
+    const deletions = Number(this.hasDeleted);
+    await addToCounter(this.sql, 'changesSinceBackup', changes - (undoes?.changes ?? 0));
+    await addToCounter(this.sql, 'deletionsToErase', deletions - (undoes?.deletions ?? 0));
+    return { changes, deletions };
   }
 }
 
@@ -186,6 +193,5 @@ export function applyBatch(
   job: Job = {},
   { keepsUndo = false } = {},
 ): Promise<Applied> {
-  if (batch.keepsDates) batch = { ...batch, keepsEditDates: true, skipsBackupReminder: true };
   return new BatchWriter(sql, batch, job, keepsUndo).run();
 }

@@ -30,8 +30,8 @@ const selectItems = (extra = '') => `
     'seq', seq, 'id', items.id, 'collectionId', collectionId,
     'createdAt', createdAt, 'updatedAt', updatedAt ${extra}), 2)), '') || ']' FROM items`;
 const ITEMS = selectItems();
-const ROWS = selectItems(`, 'files', (
-  SELECT json_group_array(json_array(id, localUri, thumbUri)) FROM media WHERE itemId = items.id)`);
+const ROWS = selectItems(`, 'files', json((
+  SELECT json_group_array(json_array(id, localUri, thumbUri)) FROM media WHERE itemId = items.id))`);
 
 async function readInOrder<T extends StoredItem>(sql: Sql, select: string, seqs: Seqs) {
   const found = await sql.json<T[]>(`${select} WHERE seq ${IN_LIST}`, [`[${seqs.join()}]`]);

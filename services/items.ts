@@ -18,7 +18,7 @@ export interface ItemWithMedia {
   media: MediaById;
 }
 
-async function requireRecord(sql: Sql, itemId: string): Promise<StoredRecord> {
+export async function requireRecord(sql: Sql, itemId: string): Promise<StoredRecord> {
   const record = await readRecord(sql, itemId);
   if (!record) throw new Refusal(ITEM_IS_GONE);
   return record;

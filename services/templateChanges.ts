@@ -6,6 +6,7 @@ import type { FieldEdit } from '@/catalog/template/fieldForm';
 import { rulesOf } from '@/catalog/fields';
 import { indexesAlike } from '@/catalog/index/entries';
 import { mediaIdsIn, withValue } from '@/catalog/item/items';
+import { withCurrencyOf } from '@/catalog/template/money';
 import { checkFieldName } from '@/catalog/template/naming';
 import { withRoleMovedTo } from '@/catalog/template/roles';
 import { TYPE_IS_LOCKED, withFields, type FieldSpec } from '@/catalog/template/templates';
@@ -20,17 +21,28 @@ import { Refusal } from '@/utils/errors';
 import type { Job } from '@/utils/job';
 import { nowIso } from '@/utils/time';
 
-import { changing, write, type Batch, type Change } from './writing';
+import { despiteFullDisk } from './space';
+import {
+  changing,
+  write,
+  writeStep,
+  type Batch,
+  type Change,
+  type Feed,
+  type Plan,
+} from './writing';
 
 export interface Affected {
   items: number;
   drafts: number;
 }
 
+const UNEDITED = { keepsEditDates: true, skipsBackupReminder: true };
+
 /** The collection is dated, and its items are not: nobody edited them. */
 function reshaping(before: Template, fields: FieldDef[]): Batch {
   const after = withFields({ ...before.collection, updatedAt: nowIso() }, fields);
-  return { templates: [{ before, after }], keepsEditDates: true, skipsBackupReminder: true };
+  return { templates: [{ before, after }], ...UNEDITED };
 }
 
 async function locate(sql: Sql, { collectionId, id }: FieldDef) {
@@ -120,7 +132,7 @@ export function editField(edited: FieldDef, edit: FieldEdit, job: Job = {}): Pro
     const field = { ...old, ...edit.spec };
     checkFieldName(field.name, others);
     const fields = template.fields.map((other) => (other === old ? field : other));
-    const batch = reshaping(template, withRoleMovedTo(field, fields));
+    const batch = reshaping(template, withCurrencyOf(old, field, withRoleMovedTo(field, fields)));
 
     if (field.type !== old.type) {
       const { items, drafts } = await usageOf(sql, old);
@@ -136,6 +148,7 @@ export function editField(edited: FieldDef, edit: FieldEdit, job: Job = {}): Pro
       isConformed ? rulesOf(field).conform?.(value, field, edit.renames) : value;
     return {
       ...batch,
+      conforming: isConformed ? { before: old, after: field, renames: edit.renames } : undefined,
       items: changing(sql, await readHolders(sql, old), job, (before) => ({
         before,
         after: {
@@ -150,30 +163,41 @@ export function editField(edited: FieldDef, edit: FieldEdit, job: Job = {}): Pro
   }, job);
 }
 
+const outside = <M extends { id: string }>(field: FieldDef, media: M[], values: Values = {}) =>
+  media.filter(({ id }) => !mediaIdsIn(values, [field]).includes(id));
+
+function emptying(sql: Sql, field: FieldDef, seqs: number[], job: Job): Feed {
+  return changing(sql, seqs, job, (before) => ({
+    before,
+    after: {
+      ...before,
+      values: withValue(before.values, field, undefined),
+      media: outside(field, before.media, before.values),
+    },
+  }));
+}
+
 /** `successorId` names the field that takes over its role. */
 export function deleteField(deleted: FieldDef, job: Job = {}, successorId?: string): Promise<void> {
-  return write(async (sql) => {
+  const readSeqs = async (sql: Sql) => Array.from(await readHolders(sql, deleted));
+  const plan: Plan = async (sql) => {
     const { template, field, others } = await locate(sql, deleted);
     const fields = others.map((other) =>
       other.id === successorId ? { ...other, role: field.role } : other,
     );
-    const outside = <M extends { id: string }>(media: M[], values: Values = {}) =>
-      media.filter(({ id }) => !mediaIdsIn(values, [field]).includes(id));
     return {
       ...reshaping(template, fields),
-      items: changing(sql, await readHolders(sql, field), job, (before) => ({
-        before,
-        after: {
-          ...before,
-          values: withValue(before.values, field, undefined),
-          media: outside(before.media, before.values),
-        },
-      })),
+      items: emptying(sql, field, await readSeqs(sql), job),
       drafts: await changingDrafts(sql, field, async (draft) => {
         // An altered photo belongs to the draft although the draft never changed the field's list.
         const { media, ...rest } = withoutField(draft, field);
-        return { ...rest, media: outside(media, (await readRecord(sql, draft.itemId))?.values) };
+        const stored = await readRecord(sql, draft.itemId);
+        return { ...rest, media: outside(field, media, stored?.values) };
       }),
     };
-  }, job);
+  };
+  return despiteFullDisk(() => write(plan, job), {
+    readSeqs,
+    take: (seqs) => writeStep((sql) => ({ ...UNEDITED, items: emptying(sql, deleted, seqs, {}) })),
+  });
 }

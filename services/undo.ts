@@ -3,6 +3,7 @@ import { isEqual } from 'es-toolkit';
 
 import { keyOfDraft, type Draft } from '@/catalog/editor/drafts';
 import type { Applied, Batch } from '@/db/batch';
+import { eraseDeletedText } from '@/db/space';
 import { Refusal } from '@/utils/errors';
 import type { Job } from '@/utils/job';
 import { observable, type Observable } from '@/utils/observable';
@@ -33,7 +34,13 @@ export async function endUndo(): Promise<void> {
   await offer?.end();
 }
 
-/** Takes the place of the offer before it. */
+/** For a write that makes an offer of its own, before the queue moves on. */
+export function endUndoForNext(): void {
+  const earlier = offer;
+  offer = null;
+  void earlier?.end();
+}
+
 export function openUndo(applied: Applied, write: Write): Undo {
   const { templates, items } = applied.undo;
   const isOpen = observable(true);
@@ -45,8 +52,10 @@ export function openUndo(applied: Applied, write: Write): Undo {
   function end(): Promise<void> {
     hasEnded = true;
     if (isOpen.get() && !isRunning) {
-      if (offer?.applied === applied) offer = null;
-      clearing = hold.end();
+      // Of a run of deletions, only the last offer's end has the file rewritten.
+      const isLatest = offer?.applied === applied;
+      if (isLatest) offer = null;
+      clearing = hold.end().then(isLatest ? eraseDeletedText : undefined);
       isOpen.set(false);
     }
     return clearing;
@@ -77,20 +86,24 @@ export function openUndo(applied: Applied, write: Write): Undo {
     return items.some(({ before }) => before !== undefined && before.id === itemId);
   }
 
-  void endUndo();
   offer = { applied, itemCount: items.length, isOpen, run, end, removes, alters };
   return offer;
 }
 
 /** For a later write, before the queue moves on: the undo may be next in it. */
-export function endUndoIfOverwritten(batch: Batch, { collectionIds, undo }: Applied): void {
+export function endUndoIfOverwritten(
+  batch: Batch,
+  { collectionIds, hasDeleted, undo }: Applied,
+): void {
   if (!offer || batch === offer.applied.undo) return;
   const draftKeys = ({ drafts }: Applied['undo']) =>
     drafts.flatMap(({ before, after }) =>
       [before, after].flatMap((one) => (one ? keyOfDraft(one) : [])),
     );
   const offered = { ids: offer.applied.collectionIds, keys: draftKeys(offer.applied.undo) };
+  // Undoing brings back history, which may name what another collection has just lost.
   if (
+    hasDeleted ||
     collectionIds.some((id) => offered.ids.includes(id)) ||
     draftKeys(undo).some((key) => offered.keys.includes(key))
   )

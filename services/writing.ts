@@ -4,11 +4,18 @@ import type { Applied, Batch } from '@/db/batch';
 import { applyBatch } from '@/db/changes';
 import { transact, type Sql } from '@/db/connection';
 import { storeDraft } from '@/db/drafts';
+import { eraseDeletedText } from '@/db/space';
 import type { Job } from '@/utils/job';
 
 import { announceDepartures } from './departures';
 import { releaseFiles } from './media/mediaFiles';
-import { endUndoIfOverwritten, endUndoIfStranding, openUndo, type Undo } from './undo';
+import {
+  endUndoForNext,
+  endUndoIfOverwritten,
+  endUndoIfStranding,
+  openUndo,
+  type Undo,
+} from './undo';
 
 export { changing, type Batch, type Change, type Feed, type ItemChange } from '@/db/batch';
 export { endUndo, type Undo } from './undo';
@@ -20,7 +27,8 @@ async function commit(plan: Plan, job: Job, options?: { keepsUndo: true }): Prom
   const applied = await transact(async (sql) => {
     const batch = await plan(sql);
     const applied = await applyBatch(sql, batch, job, options);
-    endUndoIfOverwritten(batch, applied);
+    if (options?.keepsUndo) endUndoForNext();
+    else endUndoIfOverwritten(batch, applied);
     return applied;
   });
   announceDepartures(applied);
@@ -28,7 +36,14 @@ async function commit(plan: Plan, job: Job, options?: { keepsUndo: true }): Prom
 }
 
 export async function write(plan: Plan, job: Job = {}): Promise<void> {
-  await releaseFiles((await commit(plan, job)).releasedFiles, job);
+  const { releasedFiles, hasDeleted } = await commit(plan, job);
+  await releaseFiles(releasedFiles, job);
+  if (hasDeleted) await eraseDeletedText();
+}
+
+/** For part of a deletion, whose last write erases the text of them all. */
+export async function writeStep(plan: Plan): Promise<void> {
+  await releaseFiles((await commit(plan, {})).releasedFiles);
 }
 
 export async function writeUndoably(plan: Plan, job: Job = {}): Promise<Undo> {

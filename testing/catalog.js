@@ -5,6 +5,7 @@ import { readFieldForm, toFieldForm } from '@/catalog/template/fieldForm';
 import { rulesOf } from '@/catalog/fields';
 import { titleOf } from '@/catalog/item/items';
 import { DATE_ADDED, LAST_EDITED } from '@/catalog/order/sorting';
+import { freeName } from '@/catalog/template/naming';
 import { FIGURE_DEFAULT } from '@/catalog/template/templates';
 import { DEFAULT_VIEW } from '@/catalog/order/views';
 import { withSql } from '@/db/connection';
@@ -12,7 +13,7 @@ import { readRows } from '@/db/items';
 import { backUp } from '@/services/backup/backUp';
 import { restoreBackup } from '@/services/backup/restore';
 import { browse } from '@/services/finding/browsing';
-import { startCollection, loadTemplate } from '@/services/collections';
+import { startCollection, loadTemplate, loadTemplates } from '@/services/collections';
 import { EditorSession } from '@/services/editor/session';
 import { loadItem } from '@/services/items';
 import { openCatalog } from '@/services/lifecycle';
@@ -62,8 +63,9 @@ export async function launch() {
   await tidied;
 }
 
-export async function createShelf(specs = FIGURE_DEFAULT, name = 'Shelf') {
-  return (await startCollection(name, specs)).collection.id;
+export async function createShelf(specs = FIGURE_DEFAULT, name = 'Shelf', kind) {
+  const taken = (await loadTemplates()).map(({ collection }) => collection.name);
+  return (await startCollection(freeName(name, taken), specs, kind)).collection.id;
 }
 
 export function named(fields, name) {

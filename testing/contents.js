@@ -1,13 +1,14 @@
 // Reads back everything that is stored, and checks that its parts agree.
 import fs from 'node:fs';
 
-import { omit, sortBy, uniq } from 'es-toolkit';
+import { mapKeys, omit, sortBy, uniq } from 'es-toolkit';
 
 import { rulesOf } from '@/catalog/fields';
 import { filesOf, mediaIdsIn } from '@/catalog/item/items';
 import { DEFAULT_VIEW, withFieldIds } from '@/catalog/order/views';
 import { withSql } from '@/db/connection';
 import { readDrafts } from '@/db/drafts';
+import { readHistoryOf } from '@/db/history';
 import { readRecords, readSeqs } from '@/db/items';
 import { readFileNames } from '@/db/media';
 import { readAllTemplates, readOverviews } from '@/db/templates';
@@ -32,6 +33,10 @@ export function readShelves() {
         view: (await readViews(sql))[id] ?? DEFAULT_VIEW,
         items,
         media,
+        history: await readHistoryOf(
+          sql,
+          items.map(({ seq }) => seq),
+        ),
         drafts: await readDrafts(sql, id),
       });
     }
@@ -75,6 +80,21 @@ function withNamesForIds({ collection, fields, view, items, media, drafts }) {
 /** With names in place of ids and bytes in place of file names, so that two copies compare equal. */
 export async function readContents() {
   return (await readShelves()).map(withNamesForIds);
+}
+
+/** Each item's changes, oldest first, with names in place of ids and without their times. */
+export async function readHistories() {
+  const shelves = await readShelves();
+  const records = shelves.flatMap(({ collection, fields }) => [collection, ...fields]);
+  const nameOf = (id) => records.find((record) => record.id === id)?.name ?? id;
+  const described = ({ cause, values, movedFrom }) => ({
+    cause,
+    values: mapKeys(values, (_, id) => nameOf(id)),
+    movedFrom: nameOf(movedFrom),
+  });
+  return shelves.map(({ items, history }) =>
+    items.map(({ id }) => history.filter(({ itemId }) => itemId === id).map(described)),
+  );
 }
 
 /** With every id, row number, date, cover and file name, for what must come back exactly. */

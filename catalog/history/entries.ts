@@ -1,5 +1,7 @@
-// What History keeps of one change to one item.
-import type { Value } from '../types';
+// What History keeps of one change to one item. It holds values, never files.
+import { isEqual } from 'es-toolkit';
+
+import type { FieldDef, Value, Values } from '../types';
 
 export const CAUSES = ['editor', 'setField', 'import', 'move', 'sale', 'revert'] as const;
 export type Cause = (typeof CAUSES)[number];
@@ -7,14 +9,14 @@ export type Cause = (typeof CAUSES)[number];
 /** Null stands for empty. */
 export type ValuePair = [before: Value | null, after: Value | null];
 
+/** By field id. After a move, some may be of fields that stayed behind. */
+export type ValuePairs = Record<string, ValuePair>;
+
 export interface HistoryEntry {
   /** In milliseconds. The entries that one write made share it, and are one action. */
   at: number;
   cause: Cause;
-  /** When the item had last been edited, and so the earliest that its old values are known for. */
-  since: number;
-  /** By field id. */
-  values: Record<string, ValuePair>;
+  values: ValuePairs;
   /** The id of the collection that the item left, or null once that has been deleted. */
   movedFrom?: string | null;
   /** The `at` of the entry that this one reverts. */
@@ -25,3 +27,28 @@ export interface HistoryEntry {
 export interface HistoryRecord extends HistoryEntry {
   itemId: string;
 }
+
+type Held = Value | null | undefined;
+
+export const isSameValue = (one: Held, other: Held): boolean =>
+  (one ?? null) === (other ?? null) || (typeof one === 'object' && isEqual(one, other));
+
+/** Undefined where none of the fields differs. */
+export function changedValues(
+  before: Values,
+  after: Values,
+  fields: FieldDef[],
+): ValuePairs | undefined {
+  let pairs: ValuePairs | undefined;
+  for (let at = 0, count = fields.length; at < count; at++) {
+    const { id } = fields[at]!;
+    const old = before[id];
+    const fresh = after[id];
+    if (old !== fresh && !isSameValue(old, fresh))
+      (pairs ??= {})[id] = [old ?? null, fresh ?? null];
+  }
+  return pairs;
+}
+
+export const saysAnything = ({ values, movedFrom }: HistoryEntry): boolean =>
+  movedFrom !== undefined || Object.keys(values).length > 0;

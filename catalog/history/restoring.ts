@@ -3,7 +3,7 @@ import { isPlainObject } from 'es-toolkit';
 
 import { rulesOf } from '../fields';
 import type { FieldDef } from '../types';
-import { CAUSES, type HistoryRecord, type ValuePair } from './entries';
+import { CAUSES, saysAnything, type HistoryRecord, type ValuePair } from './entries';
 
 /** Each takes an id as the backup has it, and gives nothing for what is not on this device. */
 export interface Counterparts {
@@ -26,11 +26,10 @@ function isPair(field: FieldDef, raw: unknown): raw is ValuePair {
 /** Nothing for a record of the wrong shape, or one that has nothing left to say. */
 export function restoredRecord(raw: unknown, here: Counterparts): HistoryRecord | undefined {
   if (!isPlainObject(raw)) return undefined;
-  const { at, cause, since, values, movedFrom, reverts, ...rest } = raw as Partial<HistoryRecord>;
+  const { at, cause, values, movedFrom, reverts, ...rest } = raw as Partial<HistoryRecord>;
   const itemId = typeof rest.itemId === 'string' && here.itemIdOf(rest.itemId);
-  if (!itemId || !isInstant(at) || !isInstant(since) || !cause || !CAUSES.includes(cause))
-    return undefined;
-  const record: HistoryRecord = { itemId, at, cause, since, values: {} };
+  if (!itemId || !isInstant(at) || !cause || !CAUSES.includes(cause)) return undefined;
+  const record: HistoryRecord = { itemId, at, cause, values: {} };
   for (const [id, pair] of Object.entries(isPlainObject(values) ? values : {})) {
     const field = here.fieldOf(id);
     if (field && isPair(field, pair)) record.values[field.id] = pair;
@@ -38,5 +37,5 @@ export function restoredRecord(raw: unknown, here: Counterparts): HistoryRecord 
   if (movedFrom !== undefined)
     record.movedFrom = (typeof movedFrom === 'string' && here.collectionIdOf(movedFrom)) || null;
   if (isInstant(reverts)) record.reverts = reverts;
-  return movedFrom !== undefined || Object.keys(record.values).length ? record : undefined;
+  return saysAnything(record) ? record : undefined;
 }

@@ -19,7 +19,9 @@ const ADDITIONS = `
     body TEXT NOT NULL,
     UNIQUE (seq, at)
   );
-  CREATE INDEX historyByAction ON history (collectionId, at);`;
+  CREATE INDEX historyByAction ON history (collectionId, at);
+  -- The earlier releases left deleted text in the file. A new database has no settings yet.
+  INSERT INTO settings SELECT 'deletionsToErase', '1' WHERE EXISTS (SELECT 1 FROM settings);`;
 
 const NAMES = 'SELECT json_group_object(id, name) FROM collections';
 

@@ -114,9 +114,3 @@ export function discardTemporary(uri: string): void {
 
 /** @deprecated Use releaseFiles. */
 export const deleteFiles = releaseFiles;
-
-/** @deprecated Use holdingFiles. */
-export async function withDeletionsHeld<T>(work: () => Promise<T>): Promise<T> {
-  const present = await files.list('media');
-  return holdingFiles((hold) => (hold.add(present), work()));
-}
