@@ -33,6 +33,7 @@ module.exports = {
       'SYSTEM_ALERT_WINDOW',
     ].map((name) => `android.permission.${name}`),
   },
+  experiments: { reactCompiler: true },
   web: { favicon: './assets/favicon.png', output: 'single' },
   // The key itself is stripped from the config that the running app can read.
   extra: { hasAndroidMapsKey: Boolean(androidGoogleMapsApiKey) },
