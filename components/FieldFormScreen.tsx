@@ -127,7 +127,7 @@ export function FieldFormScreen({
                 role={edit.spec.role}
                 offered={roles}
                 others={others}
-                onChange={(role) => update(before ? withRole(form, role) : { role })}
+                onChange={(role) => update(before ? withRole(edit.spec, role) : { role })}
               />
             )}
             {Settings && (

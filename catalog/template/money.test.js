@@ -10,7 +10,7 @@ const number = (name, extra) => fieldSpec(name, 'number', extra);
 function givenRole(before, role) {
   const form = toFieldForm(before, ENGLISH);
   const context = { before, otherNames: [], locale: ENGLISH };
-  return readFieldForm({ ...form, ...withRole(form, role) }, context).edit.spec;
+  return readFieldForm({ ...form, ...withRole(before, role) }, context).edit.spec;
 }
 
 test.each([null, 'boxNumber', 'quantity'])(

@@ -94,11 +94,12 @@ export function isSingleRole(role: Role | null): role is Role {
 export const isMoneyByRole = (role: Role | null): boolean | undefined =>
   role ? ROLE_RULES[role].isMoney : undefined;
 
-type Priced = Pick<FieldDef, 'role' | 'isMoney' | 'currency'>;
+type Priced = Pick<FieldDef, 'role' | 'isMoney' | 'currency' | 'decimals'>;
 
-/** A field that its role made money stays so only if it has been given a currency. */
+/** A field that its role made money stays so only if it has a currency or cents. */
 export function withRole(field: Priced, role: Role | null): Pick<FieldDef, 'role' | 'isMoney'> {
-  return { role, isMoney: isMoneyByRole(field.role) ? Boolean(field.currency) : field.isMoney };
+  const isPrice = Boolean(field.currency) || field.decimals > 0;
+  return { role, isMoney: isMoneyByRole(field.role) ? isPrice : field.isMoney };
 }
 
 /** Each role stays with the first field that claims it and can hold it. */
