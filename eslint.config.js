@@ -81,6 +81,13 @@ module.exports = defineConfig([
       '@typescript-eslint/no-misused-promises': 'error',
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/ban-ts-comment': 'error',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: ':matches(ArrayExpression, Property) > CallExpression[callee.name="useRef"]',
+          message: 'React’s compiler would memoise this hook away. Give it a statement of its own.',
+        },
+      ],
       'no-restricted-properties': [
         'error',
         ...MISSING_ON_HERMES,

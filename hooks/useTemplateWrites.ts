@@ -3,7 +3,7 @@ import { useDispatch } from 'react-redux';
 import type { FieldEdit } from '@/catalog/template/fieldForm';
 import type { FieldDef } from '@/catalog/types';
 import * as changes from '@/services/templateChanges';
-import { filterSet, optionsChanged } from '@/store/criteria';
+import { fieldEmptied, optionsChanged } from '@/store/criteria';
 import type { Job } from '@/utils/job';
 
 import { useWrite } from './queryClient';
@@ -13,7 +13,7 @@ export function useTemplateWrites() {
   const editAndFollow = async (field: FieldDef, edit: FieldEdit, job: Job) => {
     await changes.editField(field, edit, job);
     const { collectionId, id: fieldId } = field;
-    if (edit.spec.type !== field.type) dispatch(filterSet({ collectionId, fieldId, filter: null }));
+    if (edit.spec.type !== field.type) dispatch(fieldEmptied({ collectionId, fieldId }));
     dispatch(
       optionsChanged({
         collectionId,
@@ -23,11 +23,15 @@ export function useTemplateWrites() {
       }),
     );
   };
+  const deleteAndFollow: typeof changes.deleteField = async (field, ...rest) => {
+    await changes.deleteField(field, ...rest);
+    dispatch(fieldEmptied({ collectionId: field.collectionId, fieldId: field.id }));
+  };
   return {
     add: useWrite(changes.addField),
     reorder: useWrite(changes.reorderFields),
     edit: useWrite(editAndFollow),
-    remove: useWrite(changes.deleteField),
+    remove: useWrite(deleteAndFollow),
     countUsage: changes.countUsage,
     countLosses: changes.countLosses,
   };

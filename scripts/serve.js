@@ -10,4 +10,5 @@ const serve = sirv(process.env.DIST ?? path.join(__dirname, '../dist'), {
   dev: true,
 });
 
-http.createServer(serve).listen(port, '127.0.0.1', () => console.log(`http://127.0.0.1:${port}`));
+const server = http.createServer(serve);
+server.listen(port, '127.0.0.1', () => console.log(`http://127.0.0.1:${server.address().port}`));

@@ -7,6 +7,7 @@ import { showDate } from '../values/calendar';
 import type { Group } from '../order/groups';
 import type { Sortable } from '../order/sorting';
 import {
+  gainLabel,
   moneyLabel,
   showCount,
   showGain,
@@ -16,10 +17,11 @@ import {
   type Figures,
   type MoneyTotal,
 } from '../totals/totals';
-import type { Locale } from '../types';
+import type { CollectionKind, FieldDef, Locale } from '../types';
 
 export interface Summary {
   name: string;
+  kind: CollectionKind;
   date: string;
   owner: string;
   figures: Figures;
@@ -29,15 +31,28 @@ export interface Summary {
   conditions: string[];
 }
 
+/** Nobody who is handed the pages may take them for a list of what is owned. */
+const KIND_NOTES: Record<CollectionKind, string> = {
+  owned: '',
+  wishlist: 'A wishlist: figures that are wanted.',
+  sold: 'Figures that have been sold.',
+  checklist: 'A checklist: figures that exist, whether owned or not.',
+};
+
+/** Nothing has been paid for a wish, so there an amount goes by its field's name. */
+const labelOf = (field: FieldDef, kind: CollectionKind) =>
+  kind === 'owned' || kind === 'sold' ? moneyLabel(field) : field.name;
+
 function figure(label: string, amount: string, note: string): string {
   return `<div><dt>${escape(label)}</dt><dd>${escape(amount)}<small>${escape(note)}</small></dd></div>`;
 }
 
 export function pdfSummary(summary: Summary, locale: Locale): string {
-  const { name, date, owner, figures, total, conditions } = summary;
+  const { name, kind, date, owner, figures, total, conditions } = summary;
   const { count, money, gain } = figures;
   const lines = [
-    owner && `Owner: ${owner}`,
+    owner && `${kind === 'owned' ? 'Owner' : 'Kept by'}: ${owner}`,
+    KIND_NOTES[kind],
     `${showDate(date, locale)} · ${showCount(figures, total)}`,
     conditions.join('; '),
   ].map((line) => line && `<p>${escape(line)}</p>`);
@@ -45,12 +60,13 @@ export function pdfSummary(summary: Summary, locale: Locale): string {
     .filter(({ holders }) => holders)
     .map((sum) =>
       figure(
-        moneyLabel(sum.field),
+        labelOf(sum.field, kind),
         showTotal(sum, locale),
         sum.holders < count ? showLacking(sum, count) : '',
       ),
     );
-  if (gain?.holders) sums.push(figure('Gain', showGain(gain, locale), showGainBasis(gain)));
+  if (gain?.holders)
+    sums.push(figure(gainLabel(gain), showGain(gain, locale), showGainBasis(gain)));
   const list = sums.length ? `<dl>${sums.join('')}</dl>` : '';
   return `<header><h1>${escape(name)}</h1>${lines.join('')}${list}</header>`;
 }
@@ -59,6 +75,7 @@ export function pdfGroupHeading(
   { label, count, isOneValue }: Group,
   sortedBy: Sortable,
   subtotals: MoneyTotal[],
+  kind: CollectionKind,
   locale: Locale,
 ): string {
   // On paper nothing else says what "2024" or "10 – 19.99" is of.
@@ -67,6 +84,6 @@ export function pdfGroupHeading(
     isOneValue || field?.role === 'title' || (field?.type === 'number' && !field.isMoney);
   const facts = subtotals
     .filter(({ holders }) => holders)
-    .map((sum) => `${moneyLabel(sum.field)} ${showTotal(sum, locale)}`);
+    .map((sum) => `${labelOf(sum.field, kind)} ${showTotal(sum, locale)}`);
   return `<div class="group"><h2>${escape(isPlain ? label : `${sortedBy.name}: ${label}`)}</h2><p>${escape([counted(count, 'item'), ...facts].join(' · '))}</p></div>`;
 }

@@ -80,6 +80,18 @@ describe('with figures', () => {
     ]);
   });
 
+  test('a wishlist says so, and has no gain', async () => {
+    shelf = await createShelf([...FIGURE_DEFAULT, ...DETAILS], 'Wishlist');
+    await saveItem(shelf, FIGURES[0]);
+    expect(summaryOf(await printed())).toEqual([
+      'Wishlist',
+      'A wishlist: figures that are wanted.',
+      'Jan 2, 2024 · 1 item, 3 copies',
+      ...['Purchase price', '37.50'],
+      ...['Current value', '60.00'],
+    ]);
+  });
+
   test('the summary says what was left out, and adds up only the rest', async () => {
     const filters = { 'Purchase price': { kind: 'numberRange', to: 6 } };
     expect(summaryOf(await printed({ criteria: { search: 'toys', filters } }))).toEqual([

@@ -52,19 +52,23 @@ async function readOutline(
   listed: QueryResult,
 ): Promise<{ figures: Figures; runs: Run[] }> {
   const { seqs, groups, lastSeq } = listed;
+  const { kind } = template.collection;
   const money = await withSql((sql) => readMoney(sql, template.fields, fields, lastSeq));
   // Sums are per copy, so they bring the count of copies with them.
   const counted = money.length ? template.fields : fields;
-  const figures = await withSql((sql) => readFigures(sql, counted, money, listed));
+  const figures = await withSql((sql) => readFigures(sql, counted, money, listed, kind));
   const [level] = sortLevels(template.fields, order.sort);
   const isSortShown = !level.field || fields.some(({ id }) => id === level.id);
   if (!order.isGrouped || !isSortShown || groups.length < 2) {
     return { figures, runs: [{ heading: '', seqs }] };
   }
+  const summed = money.filter((amounts) =>
+    figures.money.some(({ field }) => field.id === amounts.money?.field.id),
+  );
   const runs = groups.map((group) => {
     const rows = seqs.subarray(group.start, group.start + group.count);
-    const subtotals = money.map((amounts) => totalOf(amounts, rows));
-    return { heading: pdfGroupHeading(group, level, subtotals, deviceLocale()), seqs: rows };
+    const subtotals = summed.map((amounts) => totalOf(amounts, rows));
+    return { heading: pdfGroupHeading(group, level, subtotals, kind, deviceLocale()), seqs: rows };
   });
   return { figures, runs };
 }
@@ -120,11 +124,11 @@ export async function exportPdf(
     }
   }
 
-  const { name } = query.template.collection;
+  const { name, kind } = query.template.collection;
   const conditions = query.among ? ['Selected items'] : describeConditions(query, locale, fields);
   const owner = namesOwner(choices.layout) ? cleanText(choices.owner) : '';
   const summary = pdfSummary(
-    { name, date: today(), owner, figures, total: listed.total, conditions },
+    { name, kind, date: today(), owner, figures, total: listed.total, conditions },
     locale,
   );
   const toBody = (run: string[], isStart: boolean) =>
