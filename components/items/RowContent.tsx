@@ -7,7 +7,7 @@ import { SPACE } from '@/constants/theme';
 import { dotted } from '@/utils/words';
 
 import { Face, type FacePicture } from '../media/ItemFace';
-import { CellText } from './CellText';
+import { Text } from '../themed';
 import { AttachmentSigns, LENT, Pill, type Badge } from './marks';
 
 /** About that of a figure's box. */
@@ -60,19 +60,19 @@ export function RowContent({ text, badge, file, uri }: RowContentProps): ReactNo
   return (
     <>
       <View style={styles.words}>
-        <CellText bold testID="item-title" numberOfLines={2}>
+        <Text bold testID="item-title" numberOfLines={2}>
           {title}
-        </CellText>
+        </Text>
         {variant !== '' && (
-          <CellText small numberOfLines={1}>
+          <Text small numberOfLines={1}>
             {variant}
-          </CellText>
+          </Text>
         )}
         <View style={styles.line}>
           {facts !== '' && (
-            <CellText small quiet numberOfLines={1} style={styles.shrinking}>
+            <Text small quiet numberOfLines={1} style={styles.shrinking}>
               {facts}
-            </CellText>
+            </Text>
           )}
           {option !== '' && <Pill label={option} tint={text.optionTint} style={styles.option} />}
           {hasSigns && <AttachmentSigns hasNote={hasNote} hasRecording={hasRecording} />}
@@ -82,9 +82,9 @@ export function RowContent({ text, badge, file, uri }: RowContentProps): ReactNo
         <View style={styles.aside}>
           {flag && <Pill label={flag.label} tint={flag.tint} />}
           {figures !== '' && (
-            <CellText small numberOfLines={2} style={styles.sorted}>
+            <Text small numberOfLines={2} style={styles.sorted}>
               {figures}
-            </CellText>
+            </Text>
           )}
         </View>
       )}

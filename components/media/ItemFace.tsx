@@ -1,7 +1,5 @@
-// Plain React Native views: a screenful of rows cannot afford the themed ones.
 import { Image } from 'expo-image';
-import { memoize } from 'es-toolkit';
-import { memo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, Text, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { faceOf } from '@/catalog/item/face';
@@ -11,8 +9,8 @@ import type { TintName } from '@/constants/tints';
 import { deviceLocale } from '@/device/system/locale';
 import { useMediaFile } from '@/hooks/useMediaUri';
 
-import { colored } from '../items/CellText';
 import { Icon, usePalette, useTint } from '../themed';
+import { sheetStyle } from '../themed/layout';
 
 export interface FacePicture {
   /** A name in the media folder. */
@@ -33,6 +31,7 @@ interface FaceProps extends FacePicture {
 }
 
 const styles = StyleSheet.create({
+  letters: { fontFamily: FONT.bold, opacity: 0.8 },
   frame: {
     overflow: 'hidden',
     alignItems: 'center',
@@ -41,21 +40,8 @@ const styles = StyleSheet.create({
   },
 });
 
-const letters = memoize(
-  (fontSize: number) =>
-    StyleSheet.create({ text: { fontFamily: FONT.bold, opacity: 0.8, fontSize } }).text,
-);
-
 /** A picture, or else lettering on a tint. */
-export const Face = memo(function Face({
-  file,
-  uri,
-  lettering,
-  tint,
-  size,
-  isSpoken,
-  style,
-}: FaceProps): ReactNode {
+export function Face({ file, uri, lettering, tint, size, isSpoken, style }: FaceProps): ReactNode {
   const palette = usePalette();
   const { fill } = useTint(tint ?? 'blue');
   const stored = useMediaFile(file);
@@ -74,7 +60,11 @@ export const Face = memo(function Face({
         <Text
           allowFontScaling={false}
           numberOfLines={1}
-          style={[letters(fontSize), colored(palette.text).text]}
+          style={[
+            styles.letters,
+            sheetStyle('fontSize', fontSize),
+            sheetStyle('color', palette.text),
+          ]}
         >
           {lettering}
         </Text>
@@ -96,11 +86,14 @@ export const Face = memo(function Face({
   }
 
   return (
-    <View aria-hidden={!isSpoken} style={[styles.frame, colored(ground).fill, style]}>
+    <View
+      aria-hidden={!isSpoken}
+      style={[styles.frame, sheetStyle('backgroundColor', ground), style]}
+    >
       {content()}
     </View>
   );
-});
+}
 
 interface ItemFaceProps extends FacePicture {
   values: Values | undefined;
@@ -111,13 +104,7 @@ interface ItemFaceProps extends FacePicture {
 }
 
 /** An item's picture, or else its box number or initials on its series' tint. */
-export const ItemFace = memo(function ItemFace({
-  values,
-  fields,
-  size,
-  style,
-  ...picture
-}: ItemFaceProps): ReactNode {
+export function ItemFace({ values, fields, size, style, ...picture }: ItemFaceProps): ReactNode {
   const face = values && faceOf(values, fields, deviceLocale());
   const square = style?.width === undefined && { width: size, height: size };
   return (
@@ -129,4 +116,4 @@ export const ItemFace = memo(function ItemFace({
       style={[square, style]}
     />
   );
-});
+}

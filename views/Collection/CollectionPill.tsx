@@ -1,27 +1,24 @@
-import { memo, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 
+import { KIND_LABELS } from '@/catalog/collection/kinds';
 import type { Collection } from '@/catalog/types';
 import { showMenu } from '@/components/overlay';
 import { Icon, Text, Touchable } from '@/components/themed';
 import { SPACE } from '@/constants/theme';
 import { useOverviews } from '@/hooks/useCatalog';
-import { counted } from '@/utils/words';
+import { counted, dotted } from '@/utils/words';
 
 import { useSwitchCollection } from './useSwitchCollection';
 
-export const CollectionPill = memo(function CollectionPill({
-  collection,
-}: {
-  collection: Collection;
-}): ReactNode {
+export function CollectionPill({ collection }: { collection: Collection }): ReactNode {
   const switchTo = useSwitchCollection(collection.id);
   const { data: all = [] } = useOverviews();
   const switchCollection = () =>
     showMenu(
       'Switch collection',
-      all.map(({ id, name, itemCount }) => ({
+      all.map(({ id, name, kind, itemCount }) => ({
         label: name,
-        help: counted(itemCount, 'item'),
+        help: dotted(counted(itemCount, 'item'), kind !== 'owned' && KIND_LABELS[kind]),
         selected: id === collection.id,
         value: () => switchTo(id),
       })),
@@ -43,4 +40,4 @@ export const CollectionPill = memo(function CollectionPill({
       <Icon name="chevron-down" size={16} />
     </Touchable>
   );
-});
+}

@@ -9,7 +9,6 @@ import { Column, IconButton } from '@/components/themed';
 import { useTemplate } from '@/hooks/useCatalog';
 import { endSelection, useIsSelecting } from '@/hooks/useSelection';
 import { useCriteriaActions } from '@/hooks/useStore';
-import { SelectionBar } from '@/views/Selection/SelectionBar';
 
 import { CollectionMenu } from './CollectionMenu';
 import { CollectionPill } from './CollectionPill';
@@ -18,7 +17,7 @@ import { ItemList } from './ItemList';
 import { IsSelecting } from './ItemTouchable';
 import { Listed, useListed, useUnanswered } from './Listed';
 import { NothingListed } from './NothingListed';
-import { SelectAll, SelectedCount, ShowingChoice } from './selecting';
+import { SelectAll, SelectedCount, SelectionActions, ShowingChoice } from './selecting';
 import { Toolbar } from './Toolbar';
 
 /** The list stays under "No matches", since the next keystroke may need it again. */
@@ -80,7 +79,7 @@ function Shelf({ template }: { template: Template }): ReactNode {
           </IsSelecting>
         </Column>
         {isSelecting ? (
-          <SelectionBar template={template} />
+          <SelectionActions template={template} />
         ) : (
           <FloatingButton label="Add item" onPress={() => addItem()} />
         )}

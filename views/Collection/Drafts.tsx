@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 
 import { runOrTell, confirmLoss, showMenu } from '@/components/overlay';
 import { useAppNavigation } from '@/components/Screen';
@@ -9,7 +9,7 @@ import type { DraftSummary } from '@/services/collections';
 import { timeAgo } from '@/utils/time';
 
 /** One line however many there are, so that drafts never crowd out the shelf. */
-export const Drafts = memo(function Drafts({ collectionId }: { collectionId: string }): ReactNode {
+export function Drafts({ collectionId }: { collectionId: string }): ReactNode {
   const navigation = useAppNavigation();
   const { data: drafts = [] } = useDrafts(collectionId);
   const { discardDraft } = useCollectionWrites();
@@ -67,4 +67,4 @@ export const Drafts = memo(function Drafts({ collectionId }: { collectionId: str
       )}
     </Row>
   );
-});
+}

@@ -3,10 +3,9 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { groupFacts } from '@/catalog/order/groupFacts';
 import type { Group } from '@/catalog/order/groups';
-import { CellText, colored } from '@/components/items/CellText';
 import { TICK_SIZE, Tick } from '@/components/items/Tick';
-import { Touchable, usePalette } from '@/components/themed';
-import { READABLE } from '@/components/themed/layout';
+import { Text, Touchable, usePalette } from '@/components/themed';
+import { READABLE, sheetStyle } from '@/components/themed/layout';
 import { SPACE, TOUCH } from '@/constants/theme';
 import { deviceLocale } from '@/device/system/locale';
 import { useObservable } from '@/hooks/useObservable';
@@ -57,15 +56,15 @@ export function HeadingWords({ label, count, sum, style }: HeadingWordsProps): R
       testID="group-header"
       style={[styles.words, style]}
     >
-      <CellText bold numberOfLines={1} style={styles.label}>
+      <Text bold numberOfLines={1} style={styles.label}>
         {oneLine(label)}
-      </CellText>
-      <CellText quiet numberOfLines={1}>{`\u00a0· ${tally}`}</CellText>
-      <View style={[styles.rule, colored(line).fill]} />
+      </Text>
+      <Text quiet numberOfLines={1}>{`\u00a0· ${tally}`}</Text>
+      <View style={[styles.rule, sheetStyle('backgroundColor', line)]} />
       {sum ? (
-        <CellText small quiet numberOfLines={1}>
+        <Text small quiet numberOfLines={1}>
           {` ${sum}`}
-        </CellText>
+        </Text>
       ) : null}
     </View>
   );
@@ -133,7 +132,7 @@ export function GroupHeading({
 }: HeadingProps & { isNarrow: boolean }): ReactNode {
   const { canvas } = usePalette();
   const style = useMemo(
-    () => [isNarrow && styles.readable, colored(canvas).fill],
+    () => [isNarrow && styles.readable, sheetStyle('backgroundColor', canvas)],
     [isNarrow, canvas],
   );
   return <Heading listing={listing} group={group} hasSum inset={SPACE.inset} style={style} />;
@@ -167,7 +166,7 @@ export function GridHeadings({
   const shown = isPastFirstLine ? groups.slice(-1) : groups;
   const columns = isPastFirstLine ? [0] : groups.map((group) => group.start - start);
   return (
-    <View style={[styles.tiles, colored(canvas).fill]}>
+    <View style={[styles.tiles, sheetStyle('backgroundColor', canvas)]}>
       {shown.map((group, at) => (
         <Heading
           key={at}

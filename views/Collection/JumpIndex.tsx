@@ -10,9 +10,8 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FLOATING_CLEARANCE } from '@/components/FloatingButton';
-import { CellText } from '@/components/items/CellText';
 import { present } from '@/components/overlay';
-import { Icon, Touchable, usePalette } from '@/components/themed';
+import { Icon, Text, Touchable, usePalette } from '@/components/themed';
 import { RAISED } from '@/components/themed/layout';
 import { RADIUS, SPACE, TOUCH } from '@/constants/theme';
 import { useObservable } from '@/hooks/useObservable';
@@ -118,13 +117,13 @@ export function JumpIndex({ lines, top, onPrepare, onJump }: JumpIndexProps): Re
     >
       {dragged !== undefined && (
         <View testID="jump-bubble" style={[styles.bubble, { top: y, backgroundColor: floating }]}>
-          <CellText bold numberOfLines={1}>
+          <Text bold numberOfLines={1}>
             {oneLine(labelOf(section))}
-          </CellText>
-          <CellText small quiet>
+          </Text>
+          <Text small quiet>
             {counted(section.count, 'item')}
             {track / stops < FINE_STEP / 3 && ' · slide left to go slowly'}
-          </CellText>
+          </Text>
         </View>
       )}
       <View

@@ -1,4 +1,4 @@
-import { memo, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
+import { useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import type { TextInputInstance } from 'react-native';
 
 import { Column, Icon, IconButton, Row, TextField } from '@/components/themed';
@@ -19,13 +19,7 @@ interface SearchBoxProps {
  * The input keeps its own text, since a phone reorders fast typing that comes back through a store.
  * It is only started afresh for a search that was not typed into it.
  */
-export const SearchBox = memo(function SearchBox({
-  label,
-  search,
-  onChange,
-  onFocus,
-  beside,
-}: SearchBoxProps): ReactNode {
+export function SearchBox({ label, search, onChange, onFocus, beside }: SearchBoxProps): ReactNode {
   const input = useRef<TextInputInstance>(null);
   const typed = useRef(search);
   const [given, setGiven] = useState({ text: search, turn: 0 });
@@ -77,4 +71,4 @@ export const SearchBox = memo(function SearchBox({
       {beside}
     </Row>
   );
-});
+}

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { activeFilters, describeFilter } from '@/catalog/finding/filters';
 import type { Template } from '@/catalog/types';
+import { ScanButton } from '@/components/scan/ScanButton';
 import { Chip, ChipLine, Column, ListRow, Row, Text } from '@/components/themed';
 import { SPACE } from '@/constants/theme';
 import { deviceLocale } from '@/device/system/locale';
@@ -22,7 +23,15 @@ function Search({ template }: { template: Template }): ReactNode {
   const { setSearch } = useCriteriaActions(template.collection.id);
   const search = useSearch(template.collection.id);
   const warmUp = () => warmUpSearch([template]);
-  return <SearchBox label="Search" search={search} onChange={setSearch} onFocus={warmUp} />;
+  return (
+    <SearchBox
+      label="Search"
+      search={search}
+      onChange={setSearch}
+      onFocus={warmUp}
+      beside={<ScanButton collectionId={template.collection.id} />}
+    />
+  );
 }
 
 function ItemCount(): ReactNode {

@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 
 import type { RowText } from '@/catalog/item/rowText';
-import { CellText } from '@/components/items/CellText';
 import { LENT, Pill } from '@/components/items/marks';
 import { BlankRowContent, ROW_STYLES, RowContent, UPRIGHT } from '@/components/items/RowContent';
 import { Tick } from '@/components/items/Tick';
 import { Face } from '@/components/media/ItemFace';
+import { Text } from '@/components/themed';
 import { READABLE } from '@/components/themed/layout';
 import { FONT_SIZE, LINE_HEIGHT, RADIUS, SPACE } from '@/constants/theme';
 import { dotted } from '@/utils/words';
@@ -68,19 +68,19 @@ export function GridCell({
     <ItemTouchable item={item} isTicked={isTicked} fades style={[styles.tile, { width }]}>
       <View style={{ flexGrow: 1, minHeight: captionHeight(isLarge) }}>
         {text && (
-          <CellText small={!isLarge} bold testID="item-title" numberOfLines={first ? 1 : 2}>
+          <Text small={!isLarge} bold testID="item-title" numberOfLines={first ? 1 : 2}>
             {text.title}
-          </CellText>
+          </Text>
         )}
         {first ? (
-          <CellText small numberOfLines={1}>
+          <Text small numberOfLines={1}>
             {first}
-          </CellText>
+          </Text>
         ) : null}
         {last ? (
-          <CellText small quiet numberOfLines={1}>
+          <Text small quiet numberOfLines={1}>
             {last}
-          </CellText>
+          </Text>
         ) : null}
       </View>
       <Face

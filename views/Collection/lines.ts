@@ -29,8 +29,6 @@ interface Band {
   isHeaded: boolean;
 }
 
-export const typeOfLine = ({ count }: Line<unknown>): string => (count ? 'items' : 'heading');
-
 /**
  * Whether a section goes on in a line that has `taken` tiles. It does where it fits, or where a
  * short section would otherwise have most of a line to itself.

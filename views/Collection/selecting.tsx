@@ -1,10 +1,12 @@
-// The controls over the list while items are being selected.
+// The controls around the list while items are being selected.
 import { capitalize } from 'es-toolkit';
 import type { ReactNode } from 'react';
 
+import type { Template } from '@/catalog/types';
 import { RadioChips } from '@/components/RadioChips';
 import { Button, Text } from '@/components/themed';
 import {
+  countSelectedBeyond,
   selectRows,
   showOnly,
   useAreSelected,
@@ -12,8 +14,9 @@ import {
   useShowing,
 } from '@/hooks/useSelection';
 import { thousands } from '@/utils/words';
+import { SelectionBar } from '@/views/Selection/SelectionBar';
 
-import { useListed } from './Listed';
+import { useLatestListing, useListed } from './Listed';
 
 export function SelectedCount({ collectionId }: { collectionId: string }): ReactNode {
   return (
@@ -53,4 +56,10 @@ export function ShowingChoice({ collectionId }: { collectionId: string }): React
       onChange={showOnly}
     />
   );
+}
+
+export function SelectionActions({ template }: { template: Template }): ReactNode {
+  const latest = useLatestListing();
+  const hiddenCount = () => countSelectedBeyond(template.collection.id, latest.get()?.seqs ?? []);
+  return <SelectionBar template={template} hiddenCount={hiddenCount} />;
 }

@@ -25,7 +25,6 @@ import { chosenLevels, sortedBy, withDirection, withFieldAt } from '@/catalog/or
 import { directionWords, sortLevels, sortedValue } from '@/catalog/order/sorting';
 import type { FieldDef, Item, Template } from '@/catalog/types';
 import { tableColumns } from '@/catalog/order/views';
-import { CellText } from '@/components/items/CellText';
 import { Tick } from '@/components/items/Tick';
 import { Icon, Row, Text, Touchable, usePalette } from '@/components/themed';
 import { SPACE, TOUCH } from '@/constants/theme';
@@ -221,7 +220,7 @@ export function TableCell(cell: CellProps): ReactNode {
     const isTitle = column.field?.role === 'title';
     const shown = isTitle ? titleOf(row.values, template) : valueIn(column, row, template.fields);
     return (
-      <CellText
+      <Text
         key={column.id}
         small
         bold={isTitle}
@@ -231,7 +230,7 @@ export function TableCell(cell: CellProps): ReactNode {
         style={style}
       >
         {oneLine(shown) || '–'}
-      </CellText>
+      </Text>
     );
   }
 
