@@ -1,19 +1,19 @@
-// Puts a collection's rows through a search or a filter, from the indexes alone.
+// Puts a collection's rows through a filter, from the indexes alone.
 import { rulesOf } from '@/catalog/fields';
 import { optionMark } from '@/catalog/fields/choices';
 import type { FieldFilter, Filter } from '@/catalog/finding/filters';
-import { CAPTION_INDEX, isSearched, orderIndex, wordIndex } from '@/catalog/index/entries';
+import { orderIndex, wordIndex } from '@/catalog/index/entries';
 import { rowsIn, spanBetween, type KeyList, type KeySpan } from '@/catalog/index/keyList';
 import type { Sieve } from '@/catalog/index/sieve';
-import { admitWordsContaining, joinAsSpaced, joinsSpelling } from '@/catalog/index/wordMatching';
-import { phraseTerm, searchTerms, type Term, type TextTerm } from '@/catalog/finding/search';
-import type { FieldDef, Template } from '@/catalog/types';
+import { phraseTerm } from '@/catalog/finding/search';
+import type { FieldDef } from '@/catalog/types';
 import { spansOfBand } from '@/catalog/order/groups';
 import type { Order } from '@/catalog/order/views';
 import { deviceLocale } from '@/device/system/locale';
 
 import type { Sql } from './connection';
-import { readIndex, readIndexRows, readIndexes, readJoined } from './index/read';
+import { readIndex, readIndexRows } from './index/read';
+import { admitText } from './index/words';
 import { readSortKeys } from './order';
 
 export function readKeys(sql: Sql, field: FieldDef): Promise<KeyList> {
@@ -25,16 +25,8 @@ export function readHolders(sql: Sql, field: FieldDef): Promise<number[]> {
   return readIndexRows(sql, field.collectionId, orderIndex(field.id));
 }
 
-export function searchedIndexes(fields: FieldDef[]): string[] {
-  return [...fields.filter(isSearched).map(({ id }) => wordIndex(id)), CAPTION_INDEX];
-}
-
-const boxFields = (fields: FieldDef[]) =>
+export const boxFields = (fields: FieldDef[]): FieldDef[] =>
   fields.filter(({ role }) => role === 'boxNumber' || role === 'boxCode');
-
-export function termsFor(search: string, fields: FieldDef[]): Term[] {
-  return searchTerms(search, boxFields(fields).length > 0);
-}
 
 /** The rows with exactly this box number or code, as typed. */
 export async function readNumbered(sql: Sql, fields: FieldDef[], typed: string): Promise<number[]> {
@@ -52,48 +44,13 @@ export async function readNumbered(sql: Sql, fields: FieldDef[], typed: string):
   return rows;
 }
 
-async function admitText(
-  sql: Sql,
-  collectionId: string,
-  indexes: string[],
-  { text, spaced }: TextTerm,
-  sieve: Sieve,
-): Promise<void> {
-  const lists = await readIndexes(sql, collectionId, indexes);
-  for (const words of lists) if (!sieve.isFull) admitWordsContaining(text, words, sieve);
-  if (sieve.isFull) return;
-  const joins = lists.flatMap((words, at) =>
-    [
-      ...joinsSpelling(text, words, sieve),
-      ...(spaced ? [joinAsSpaced(spaced, words, sieve)] : []),
-    ].map((join) => ({
-      ...join,
-      index: indexes[at]!,
-    })),
-  );
-  if (joins.length) sieve.admitRows(await readJoined(sql, collectionId, joins));
-}
-
-export async function applySearch(
-  sql: Sql,
-  { collection, fields }: Template,
-  terms: Term[],
-  sieve: Sieve,
-): Promise<void> {
-  for (const term of terms) {
-    if ('boxNumber' in term) sieve.admitRows(await readNumbered(sql, fields, term.boxNumber));
-    else await admitText(sql, collection.id, searchedIndexes(fields), term, sieve);
-    sieve.finish();
-  }
-}
-
 export async function applyContains(
   sql: Sql,
   field: FieldDef,
   typed: string,
   sieve: Sieve,
 ): Promise<void> {
-  await admitText(sql, field.collectionId, [wordIndex(field.id)], phraseTerm(typed), sieve);
+  await admitText(sql, field.collectionId, [wordIndex(field)], phraseTerm(typed), sieve);
   sieve.finish();
 }
 

@@ -1,4 +1,6 @@
 // Combines sort, search and filters into a list of row numbers, with its groups.
+import { uniq } from 'es-toolkit';
+
 import {
   DOUBLES,
   NOT_OWNED,
@@ -7,8 +9,7 @@ import {
   type Filters,
 } from '@/catalog/finding/filters';
 import { orderIndex } from '@/catalog/index/entries';
-import { Sieve } from '@/catalog/index/sieve';
-import type { Group } from '@/catalog/order/groups';
+import { regrouped, type Group } from '@/catalog/order/groups';
 import { rulingField, sortLevels } from '@/catalog/order/sorting';
 import type { Amounts } from '@/catalog/totals/amounts';
 import type { FieldDef, Template } from '@/catalog/types';
@@ -18,8 +19,9 @@ import type { Sql } from './connection';
 import { EVERYTHING, recall, remember } from './index/cache';
 import { readDoubles, readOwnedElsewhere } from './index/figures';
 import { listOf, type Wanted } from './index/read';
-import { applyFieldFilter, applySearch, searchedIndexes, termsFor } from './matches';
+import { applyFieldFilter } from './matches';
 import { readOrder, type AskedOrder } from './order';
+import { find, partsSearched } from './search';
 
 export interface ItemQuery {
   template: Template;
@@ -30,6 +32,8 @@ export interface ItemQuery {
   among?: number[];
   /** Leaves these rows out. */
   except?: number[];
+  /** Otherwise a search that finds nothing lists what comes closest. */
+  needsEveryWord?: boolean;
 }
 
 export interface QueryResult {
@@ -43,22 +47,14 @@ export interface QueryResult {
   owned: Uint8Array | null;
   /** The typed words that were left out, because no item has them all. */
   setAside: string[];
+  /** The listed rows whose title or box number is exactly what was typed. */
+  exact: number[];
   /** Items in the collection, whatever the search and filters. */
   total: number;
   /** Matches of the search that the filters hide. */
   hiddenByFilters: number;
   /** No row number is higher. */
   lastSeq: number;
-}
-
-function regrouped(groups: Group[], starts: number[], count: number): Group[] {
-  const kept: Group[] = [];
-  for (let at = 0; at < groups.length; at++) {
-    const start = starts[at]!;
-    const size = (starts[at + 1] ?? count) - start;
-    if (size) kept.push({ ...groups[at]!, start, count: size });
-  }
-  return kept;
 }
 
 interface Owned {
@@ -94,25 +90,23 @@ function partsFor({ template: { fields }, order, search, filters }: ItemQuery): 
     ({ id, role }) =>
       (filters[id] && filters[id].kind !== 'text') || (order.isGrouped && ADDED_UP.includes(role!)),
   );
-  const searched = search.trim() ? searchedIndexes(fields) : [];
-  return [...keyed.map(({ id }) => orderIndex(id)), ...searched].map(listOf);
+  const searched = search.trim() ? partsSearched(fields) : [];
+  return [...keyed.map(({ id }) => listOf(orderIndex(id))), ...searched];
 }
 
 export async function runQuery(sql: Sql, query: ItemQuery): Promise<QueryResult> {
   const { template, order, filters, among, except } = query;
   const { fields } = template;
-  const terms = termsFor(query.search, fields);
   const { seqs: all, lastSeq, groups } = await readOrder(sql, template, order, partsFor(query));
   const worth = order.isGrouped ? await readHeadingAmounts(sql, query, lastSeq) : null;
   const owned = await readOwned(sql, template, lastSeq);
 
-  const sieve = new Sieve(lastSeq, all.length);
-  await applySearch(sql, template, terms, sieve);
+  const { sieve, exact, setAside } = await find(sql, query, { seqs: all, lastSeq });
   const found = sieve.remaining;
   for (const active of fieldFilters(filters, fields)) await applyFieldFilter(sql, active, sieve);
   if (filters[DOUBLES]) sieve.keep(await readDoubles(sql, template));
   if (filters[NOT_OWNED] && owned) sieve.exclude(owned.rows);
-  const hiddenByFilters = terms.length ? found - sieve.remaining : 0;
+  const hiddenByFilters = query.search.trim() ? found - sieve.remaining : 0;
   // Given rows may have left the collection since.
   const members = (seqs: number[], wanted = new Set(seqs)) => all.filter((seq) => wanted.has(seq));
   if (among) sieve.keep(members(among));
@@ -126,7 +120,8 @@ export async function runQuery(sql: Sql, query: ItemQuery): Promise<QueryResult>
     groups: seqs === all ? groups : regrouped(groups, edges, seqs.length),
     worth,
     owned: owned?.marks ?? null,
-    setAside: [],
+    setAside,
+    exact: sieve.awaiting(uniq(exact)),
     total: all.length,
     hiddenByFilters,
     lastSeq,

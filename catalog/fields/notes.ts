@@ -15,4 +15,5 @@ export const notes: RulesOf<'notes'> = {
   sortKey: (value, _field, locale) => orderKey(value.slice(0, SORTED_LENGTH), locale),
   grouping: byLetter,
   singleLine: false,
+  isLong: true,
 };

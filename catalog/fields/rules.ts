@@ -75,6 +75,8 @@ export interface FieldRules<V, I> {
   /** Ascending and descending, in this type's words. */
   directions(field: FieldDef): [string, string];
 
+  /** Its text may run to pages, so that a search reads only parts of its index. */
+  isLong?: boolean;
   /** Absent where the type has nothing to search. */
   searchText?(value: V, field: FieldDef): string;
   display(value: V, field: FieldDef, locale: Locale): string;

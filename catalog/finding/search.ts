@@ -10,7 +10,7 @@ import { fold, punctuationIn, wordsIn } from './folding';
 export interface IndexedText {
   /** Its distinct words and runs of punctuation. */
   keys: string[];
-  /** Its words in order, each after a space. Null when there are not two to join. */
+  /** Its words in order, each after a space. Null when there are too few. */
   phrase: string | null;
 }
 
@@ -21,8 +21,6 @@ export interface TextTerm {
   spaced?: string[];
 }
 
-export type Term = TextTerm | { boxNumber: string };
-
 const spokenWords = (folded: string) => wordsIn(folded.replaceAll('&', ' and '));
 
 export function searchWords(text: string): string[] {
@@ -31,14 +29,14 @@ export function searchWords(text: string): string[] {
 
 const ONLY_WORDS = /^[a-z\d]+(?: [a-z\d]+)*$/;
 
-export function indexedText(text: string): IndexedText {
+export function indexedText(text: string, fewestInPhrase = 2): IndexedText {
   const lowered = text.toLowerCase();
   const folded = ONLY_WORDS.test(lowered) ? null : fold(text);
   const words = folded === null ? lowered.split(' ') : spokenWords(folded);
   const keys = folded === null ? words : words.concat(punctuationIn(folded));
   return {
     keys: keys.length > 1 ? uniq(keys) : keys,
-    phrase: words.length > 1 ? ` ${words.join(' ')}` : null,
+    phrase: words.length >= fewestInPhrase ? ` ${words.join(' ')}` : null,
   };
 }
 
@@ -52,24 +50,26 @@ const tooLong = () =>
     `Search takes up to ${LIMITS.searchWords} words and ${LIMITS.textLength} characters.`,
   );
 
-const BOX_NUMBER = /#\s*(\d[a-z\d]*)/g;
+const BOX_NUMBER = /#\s*(\d[a-z\d]*)/;
+/** As it is printed under the bars, in groups. */
+const SPACED_BARCODE = /^\d(?:[\s-]*\d){10,13}$/;
 
-/** Every term must be found. Where the collection has no box numbers, #57 is the word 57. */
-export function searchTerms(typed: string, hasBoxNumbers: boolean): Term[] {
+const withoutZeros = (word: string) => word.replace(/^0+(?=\d)/, '');
+
+/** In their typed order. Where the collection has no box numbers, #57 is the word 57. */
+export function typedWords(typed: string, hasBoxNumbers: boolean): string[] {
   const folded = foldTyped(typed);
-  const numbers: Term[] = [];
-  const rest = hasBoxNumbers
-    ? folded.replace(BOX_NUMBER, (_, boxNumber: string) => (numbers.push({ boxNumber }), ' '))
-    : folded;
-  const words = wordsIn(folded).length ? spokenWords(rest) : punctuationIn(folded);
-  const texts = uniq(words.map((word) => word.replace(/^0+(?=\d)/, '')));
-  if (texts.length + numbers.length > LIMITS.searchWords) throw tooLong();
-  // The longest first, since it leaves the fewest rows for the others.
-  return [
-    ...numbers,
-    ...texts.sort((one, other) => other.length - one.length).map((text) => ({ text })),
-  ];
+  if (SPACED_BARCODE.test(folded)) return [withoutZeros(folded.replace(/\D/g, ''))];
+  const words = wordsIn(folded).length
+    ? (hasBoxNumbers ? folded.split(BOX_NUMBER) : [folded]).flatMap((part, at) =>
+        at % 2 ? `#${part}` : spokenWords(part).map(withoutZeros),
+      )
+    : punctuationIn(folded);
+  if (uniq(words).length > LIMITS.searchWords) throw tooLong();
+  return words;
 }
+
+export const boxNumberIn = (word: string): string | undefined => BOX_NUMBER.exec(word)?.[1];
 
 /** For "contains": the typed words in their order, however they are spaced. */
 export function phraseTerm(typed: string): TextTerm {

@@ -12,7 +12,7 @@ import { textKey } from '../order/textKeys';
 import type { FieldDef, ItemRecord, Locale } from '../types';
 
 /** Raise this with any change to folding, sort keys, words or the derived tables. */
-export const INDEX_VERSION = 4;
+export const INDEX_VERSION = 5;
 
 /** Indexes that were made under another of these must be made again. */
 export function indexVersionFor(locale: Locale): string {
@@ -21,10 +21,13 @@ export function indexVersionFor(locale: Locale): string {
 
 export const orderIndex = (sortableId: string): string => `order:${sortableId}`;
 const bareOrderIndex = (fieldId: string) => `bare order:${fieldId}`;
-export const wordIndex = (fieldId: string): string => `words:${fieldId}`;
+const PROSE = 'prose';
+export const wordIndex = (field: FieldDef): string =>
+  `${rulesOf(field).isLong ? PROSE : 'words'}:${field.id}`;
+export const isProse = (index: string): boolean => index.startsWith(PROSE);
 /** One key that every item holds, so it lists the rows oldest first. */
 export const MEMBER_INDEX = 'members';
-export const CAPTION_INDEX = wordIndex('captions');
+export const CAPTION_INDEX = 'words:captions';
 
 /** The index that a field sorts by, with or without its leading articles. */
 export function sortIndex(field: FieldDef, ignoresArticles = false): string {
@@ -56,9 +59,10 @@ function sourcesOfField(field: FieldDef, locale: Locale): IndexSource[] {
     entriesOf: (value) => oneKey(rules.sortKey(value, field, locale)),
   };
   const words: IndexSource = {
-    name: wordIndex(field.id),
+    name: wordIndex(field),
     valueIn,
-    entriesOf: (value) => indexedText(rules.searchText!(value, field)),
+    // Prose may be searched through its phrases alone, so even one word gets one.
+    entriesOf: (value) => indexedText(rules.searchText!(value, field), rules.isLong ? 1 : 2),
   };
   const bareOrder: IndexSource = {
     name: bareOrderIndex(field.id),

@@ -33,9 +33,13 @@ const wordsAsText = derivedFromList(({ keys }) => {
 /** Walking to the next word found is quicker than halving while it is this near. */
 const NEAR_WORDS = 32;
 
-export function admitWordsContaining(text: string, words: KeyList, sieve: Sieve): void {
+/** Visits each word that contains the text, until `visit` answers true. */
+function visitWordsContaining(
+  text: string,
+  words: KeyList,
+  visit: (word: number) => boolean,
+): void {
   const { all, ends } = wordsAsText(words);
-  const starts = startsOf(words);
   let word = 0;
   for (
     let at = all.indexOf(text);
@@ -46,39 +50,89 @@ export function admitWordsContaining(text: string, words: KeyList, sieve: Sieve)
     if (ends[word + NEAR_WORDS]! <= found)
       word = firstPast(word, ends.length, (next) => ends[next]! > found);
     while (ends[word]! <= found) word++;
-    sieve.admitRows(words.rows, starts[word], starts[word + 1]);
-    if (sieve.isFull) return;
+    if (visit(word)) return;
   }
 }
 
-/** The ways in which `text` divides into words that a row holds, the last of them maybe cut short. */
-export function joinsSpelling(text: string, words: KeyList, sieve: Sieve): Join[] {
+export function admitWordsContaining(text: string, words: KeyList, sieve: Sieve): void {
+  const starts = startsOf(words);
+  visitWordsContaining(text, words, (word) => {
+    sieve.admitRows(words.rows, starts[word], starts[word + 1]);
+    return sieve.isFull;
+  });
+}
+
+export function wordsContaining(text: string, words: KeyList): number[] {
+  const found: number[] = [];
+  visitWordsContaining(text, words, (word) => found.push(word) < 0);
+  return found;
+}
+
+/** Each whole word that `rest` starts with, short of all of it, by its length and its place. */
+function leadingWords(rest: string, words: KeyList): [length: number, span: KeySpan][] {
+  const leading: [number, KeySpan][] = [];
+  for (let length = 1; length < rest.length; length++) {
+    const word = rest.slice(0, length);
+    const [from, below] = spanStarting(words, word);
+    if (from === below) break;
+    if (words.keys[from] === word) leading.push([length, [from, from + 1]]);
+  }
+  return leading;
+}
+
+/** The whole words that `joinsSpelling` may look at. */
+export function wordsSpelling(text: string, words: KeyList): KeySpan[] {
+  const spans: KeySpan[] = [];
+  const reached = new Set([0]);
+  for (const start of reached) {
+    for (const [length, span] of leadingWords(text.slice(start), words)) {
+      reached.add(start + length);
+      spans.push(span);
+    }
+  }
+  return spans;
+}
+
+/**
+ * The ways in which `text` divides into words that a row holds, the last of them maybe cut short.
+ * Where the rows of the last are not held, the phrases alone decide.
+ */
+export function joinsSpelling(
+  text: string,
+  words: KeyList,
+  sieve: Sieve,
+  isHeld: (span: KeySpan) => boolean,
+): Join[] {
   const joins: Join[] = [];
   let divisions = 0;
   const holding = (span: KeySpan, among?: number[]) =>
     span[0] < span[1] ? sieve.awaiting(rowsIn(words, span), among) : [];
   function divide(rest: string, needle: string, among?: number[]): void {
-    const ending = among ? holding(spanStarting(words, rest), among) : [];
-    if (ending.length) joins.push({ needle: needle + rest, rows: ending });
-    for (let length = 1; length < rest.length && divisions < MOST_DIVISIONS; length++) {
-      const word = rest.slice(0, length);
-      const [from, below] = spanStarting(words, word);
-      if (from === below) return;
-      const rows = words.keys[from] === word ? holding([from, from + 1], among) : [];
+    if (among) {
+      const last = spanStarting(words, rest);
+      const rows = isHeld(last) ? holding(last, among) : among;
+      if (rows.length) joins.push({ needle: needle + rest, rows });
+    }
+    for (const [length, span] of leadingWords(rest, words)) {
+      const rows = divisions < MOST_DIVISIONS ? holding(span, among) : [];
       if (!rows.length) continue;
       divisions++;
-      divide(rest.slice(length), `${needle}${word} `, rows);
+      divide(rest.slice(length), `${needle}${rest.slice(0, length)} `, rows);
     }
   }
   divide(text, ' ');
   return joins;
 }
 
+export function secondWordOf(spaced: string[], words: KeyList): KeySpan {
+  const second = spaced[1]!;
+  return spaced.length > 2 ? spanBetween(words, second, second) : spanStarting(words, second);
+}
+
 /** For a phrase typed with its spaces, whose first word may be the end of a longer one. */
 export function joinAsSpaced(spaced: string[], words: KeyList, sieve: Sieve): Join {
-  const second = spaced[1]!;
-  const span = spaced.length > 2 ? spanBetween(words, second, second) : spanStarting(words, second);
-  return { needle: spaced.join(' '), rows: sieve.awaiting(rowsIn(words, span)) };
+  const rows = sieve.awaiting(rowsIn(words, secondWordOf(spaced, words)));
+  return { needle: spaced.join(' '), rows };
 }
 
 /** One letter added, dropped or changed, or two neighbours swapped. */
@@ -96,7 +150,7 @@ function isOneSlipFrom(typed: string, word: string): boolean {
 }
 
 /** The words that are one slip from the typed one. */
-export function nearSpellings(text: string, { keys }: KeyList): string[] {
+export function nearSpellings(text: string, { keys }: Pick<KeyList, 'keys'>): string[] {
   const near: string[] = [];
   if (text.length < SHORTEST_TO_CORRECT || /\d/.test(text)) return near;
   // One slip leaves one end of the word whole.

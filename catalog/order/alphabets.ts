@@ -19,7 +19,7 @@ const LATIN: Record<string, string> = {
   hu: 'c<cs d<dz<dzs g<gy l<ly n<ny o<ö=ő s<sz t<ty u<ü=ű z<zs',
   is: 'a<á d<ð e<é i<í o<ó u<ú y<ý z<þ<æ=ä<ö=ø<å',
   lt: 'c<č i=y s<š z<ž',
-  lv: 'c<č g<ģ k<ķ l<ļ n<ņ s<š z<ž',
+  lv: 'c<č g<ģ i<y k<ķ l<ļ n<ņ s<š z<ž',
   nb: DANISH,
   nn: DANISH,
   no: DANISH,
@@ -76,9 +76,7 @@ const DOT_BELOW = /\u0323/g;
 const alphabetFrom = memoize((id: string): Alphabet => {
   const { spellings, capitals } = readRuns(`${id} ${CYRILLIC}`.trim());
   const forms = [...spellings.keys()].sort((one, other) => other.length - one.length);
-  // The aa of aå is no letter of its own.
-  const whole = (form: string) => (/^[a-z]{2}/i.test(form) ? `${form}(?![\u0300-\u036f])` : form);
-  const moved = new RegExp(forms.map(whole).join('|'), 'g');
+  const moved = new RegExp(forms.join('|'), 'g');
   const movesAscii = forms.some((form) => !NOT_ASCII.test(form));
   const spell = (text: string) => text.replace(moved, (form) => spellings.get(form)!);
   return {

@@ -104,6 +104,17 @@ export function groupsOfBands(
   });
 }
 
+/** The groups at their new starts among `count` rows, without those that are left empty. */
+export function regrouped(groups: Group[], starts: number[], count: number): Group[] {
+  const kept: Group[] = [];
+  for (let at = 0; at < groups.length; at++) {
+    const start = starts[at]!;
+    const size = (starts[at + 1] ?? count) - start;
+    if (size) kept.push({ ...groups[at]!, start, count: size });
+  }
+  return kept;
+}
+
 /** "Gift from", "Where I got it", "Bought" and "#" cannot follow "No". */
 const IS_NO_NOUN =
   /^(?:where|when|who|how) | (?:in|to|from|by|for|at|on)$|(?:ed|bought|paid|sold|^#)$/i;

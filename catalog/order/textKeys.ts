@@ -6,7 +6,7 @@ import { AFTER, alphabetOf } from './alphabets';
 import { HAS_KANA_OR_JAMO, asFiled, eastAsianHeading } from './eastAsian';
 
 /** Below every character of a key. What follows it only tells apart values that sort as one. */
-export const TIE = '\u0001';
+const TIE = '\u0001';
 
 const PLAIN_WORDS = /^[a-z\d]+(?: [a-z\d]+)*$/;
 const HAS_NUMBER_MARKS = /\d[.,\u00a0\u202f]\d/;

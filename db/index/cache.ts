@@ -1,7 +1,7 @@
 // What has been read or worked out from the indexes, kept across collections until a write outdates it.
 
-/** The ceiling. A collection of 100,000 items takes about a third of it. */
-export const MOST_BYTES = 96 * 1024 * 1024;
+/** The ceiling. What a search of 100,000 items with long notes reads still fits. */
+export const MOST_BYTES = 128 * 1024 * 1024;
 
 export interface Place {
   collectionId: string;

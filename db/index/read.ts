@@ -1,15 +1,15 @@
 // Reads indexes through the cache. All that is asked for at once takes one trip to SQLite.
 import { chunk, isEqual, uniqWith } from 'es-toolkit';
 
-import { MEMBER_INDEX } from '@/catalog/index/entries';
+import { MEMBER_INDEX, isProse } from '@/catalog/index/entries';
 import type { KeyList } from '@/catalog/index/keyList';
 import { listOfPages, numbersIn } from '@/catalog/index/pages';
+import { Prose } from '@/catalog/index/prose';
 import type { RowRuns } from '@/catalog/index/ranking';
-import type { Join } from '@/catalog/index/wordMatching';
 
 import type { Sql } from '../connection';
 import { recall, remember } from './cache';
-import { PAGE_ORDER, phraseId } from './tables';
+import { PAGE_ORDER } from './tables';
 
 const fromPages = (columns: string) =>
   `FROM (SELECT ${columns} FROM indexPages WHERE indexId = asked.indexId ORDER BY ${PAGE_ORDER})`;
@@ -22,12 +22,30 @@ function readList(text: string): KeyList {
   return listOfPages({ keys, sizes, rows }, JSON.parse(counts) as number[]);
 }
 
+const SELECT_LIST = `SELECT json_group_array(keyCount) || '|' || ${joined('rows')} || '|' ||
+  ${joined('sizes')} || '|' || ${joined('keys')} ${fromPages('keyCount, "rows", sizes, keys')}`;
+
+/** Up to this many pages, one trip for the whole index is quicker than several for its parts. */
+export const MOST_PAGES_READ_WHOLE = 100;
+
+// As a list, but with each page's id and number of rows in the place of its rows.
+const SELECT_WORDS = `SELECT json_group_array(keyCount) || '|' || group_concat(',' || id || ',' || rowCount, '')
+  || '|' || ${joined('sizes')} || '|' || ${joined('keys')} ${fromPages('id, keyCount, rowCount, sizes, keys')}`;
+
+function readProse(text: string): KeyList | Prose {
+  const { rows, ...words } = readList(text.slice(1));
+  if (text.startsWith('L')) return { ...words, rows };
+  const pages = chunk(rows, 2).map(([id, rowCount]) => ({ id: id!, rowCount: rowCount! }));
+  return new Prose(words, pages);
+}
+
 /** What can be read of an index. */
 const PARTS = {
-  list: {
-    select: `SELECT json_group_array(keyCount) || '|' || ${joined('rows')} || '|' || ${joined('sizes')}
-      || '|' || ${joined('keys')} ${fromPages('keyCount, "rows", sizes, keys')}`,
-    read: readList,
+  list: { select: SELECT_LIST, read: readList },
+  prose: {
+    select: `SELECT iif(count(*) > ${MOST_PAGES_READ_WHOLE}, 'W' || (${SELECT_WORDS}), 'L' || (${SELECT_LIST}))
+      FROM indexPages WHERE indexId = asked.indexId`,
+    read: readProse,
   },
   rows: { select: `SELECT ${joined('rows')} ${fromPages('"rows"')}`, read: numbersIn },
   // A page's rows ascend, so it has no gap if it ends where its length says.
@@ -51,6 +69,10 @@ export interface Wanted {
 
 export const listOf = (index: string): Wanted => ({ index, part: 'list' });
 export const rowsOf = (index: string): Wanted => ({ index, part: 'rows' });
+export const wordsOf = (index: string): Wanted => ({
+  index,
+  part: isProse(index) ? 'prose' : 'list',
+});
 export const MEMBER_RUNS: Wanted = { index: MEMBER_INDEX, part: 'runs' };
 export const EXTENT: Wanted = { index: MEMBER_INDEX, part: 'extent' };
 
@@ -87,7 +109,8 @@ export async function readParts(
   for (const [key, text = ''] of chunk(cell.split('\r'), 2)) {
     const one = missing[Number(key)]!;
     const answer = PARTS[one.part].read(text);
-    remember({ collectionId, ...one }, answer, text.length * BYTES_PER_CHARACTER);
+    const unread = answer instanceof Prose ? answer.list.rows.length * 4 : 0;
+    remember({ collectionId, ...one }, answer, text.length * BYTES_PER_CHARACTER + unread);
     wanted.forEach((other, at) => isEqual(one, other) && (answers[at] = answer));
   }
   return answers;
@@ -100,10 +123,6 @@ async function readPart<T>(sql: Sql, collectionId: string, wanted: Wanted): Prom
 
 export function readIndex(sql: Sql, collectionId: string, name: string): Promise<KeyList> {
   return readPart(sql, collectionId, listOf(name));
-}
-
-export function readIndexes(sql: Sql, collectionId: string, names: string[]): Promise<KeyList[]> {
-  return readParts(sql, collectionId, names.map(listOf)) as Promise<KeyList[]>;
 }
 
 /** An index's rows in key order, for when its keys do not matter. */
@@ -122,23 +141,4 @@ export function readExtent(
   collectionId: string,
 ): Promise<[total: number, lastSeq: number]> {
   return readPart(sql, collectionId, EXTENT);
-}
-
-/** The rows whose phrase really has the words of its join side by side. */
-export function readJoined(
-  sql: Sql,
-  collectionId: string,
-  joins: (Join & { index: string })[],
-): Promise<number[]> {
-  // instr, unlike LIKE, has no wildcards to escape.
-  return sql.json(
-    `WITH asked AS MATERIALIZED (
-       SELECT indexes.id AS indexId, value ->> 'needle' AS needle, value -> 'rows' AS candidates
-       FROM json_each(?) CROSS JOIN indexes ON collectionId = ? AND name = value ->> 'index')
-     SELECT json_group_array(candidate.value)
-     FROM asked CROSS JOIN json_each(candidates) AS candidate
-     CROSS JOIN phrases ON phrases.id = ${phraseId('indexId', 'candidate.value')}
-     WHERE instr(text, needle)`,
-    [JSON.stringify(joins), collectionId],
-  );
 }

@@ -22,9 +22,9 @@ const SCHEMA = `
     start TEXT NOT NULL,
     keyCount INTEGER NOT NULL,
     rowCount INTEGER NOT NULL,
-    "rows" TEXT NOT NULL,
+    keys TEXT NOT NULL,
     sizes TEXT NOT NULL,
-    keys TEXT NOT NULL
+    "rows" TEXT NOT NULL
   );
   CREATE INDEX pagesInOrder ON indexPages (indexId, ${PAGE_ORDER});
   CREATE TABLE phrases (id INTEGER PRIMARY KEY, text TEXT NOT NULL);

@@ -51,9 +51,9 @@ async function storePages(sql: Sql, pages: Placed[], job: Job): Promise<void> {
         startOfPage(page),
         page.keys.length,
         page.rows.length,
-        text.rows,
-        text.sizes,
         text.keys,
+        text.sizes,
+        text.rows,
       ];
     });
     await sql.run(

@@ -1,4 +1,5 @@
 // Answers a query with its row numbers and a bounded window of the rows themselves.
+import { withExactFirst } from '@/catalog/order/exactFirst';
 import { withSql } from '@/db/connection';
 import { readRows, type ItemRow } from '@/db/items';
 import { runQuery, type ItemQuery, type QueryResult } from '@/db/query';
@@ -100,7 +101,8 @@ export interface Listing extends QueryResult {
 }
 
 export function listingOf(query: ItemQuery, result: QueryResult): Listing {
-  return { ...result, query, rows: new RowWindow(result.seqs) };
+  const { seqs, groups } = withExactFirst(result);
+  return { ...result, seqs, groups, query, rows: new RowWindow(seqs) };
 }
 
 /** Resolves with the `shown` rows already loaded, so that the list never flashes empty. */

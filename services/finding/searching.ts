@@ -1,5 +1,5 @@
 // What helps when a search is wider than one collection, or finds nothing in it.
-import { maxBy, takeWhile } from 'es-toolkit';
+import { isEqual, maxBy, sortBy, takeWhile } from 'es-toolkit';
 
 import { fold } from '@/catalog/finding/folding';
 import type { Group } from '@/catalog/order/groups';
@@ -7,16 +7,15 @@ import { sortIndex } from '@/catalog/index/entries';
 import { Sieve } from '@/catalog/index/sieve';
 import { nearSpellings } from '@/catalog/index/wordMatching';
 import { fieldWithRole } from '@/catalog/template/roles';
-import type { Term } from '@/catalog/finding/search';
 import { sortLevels } from '@/catalog/order/sorting';
 import type { FieldDef, Template } from '@/catalog/types';
 import { DEFAULT_VIEW, type Order } from '@/catalog/order/views';
 import { withSql, type Sql } from '@/db/connection';
-import { readExtent, readIndexes } from '@/db/index/read';
-import { readLastSeq } from '@/db/items';
-import { applySearch, searchedIndexes, termsFor } from '@/db/matches';
+import { EXTENT, listOf, readExtent, readParts } from '@/db/index/read';
+import { readVocabularies } from '@/db/index/words';
 import { readGroups, readSortKeys } from '@/db/order';
 import { runQuery } from '@/db/query';
+import { applySearch, partsSearched, searchedIndexes, wordsFor } from '@/db/search';
 import { stopIfCancelled } from '@/utils/job';
 
 import { listingOf, type Listing } from './browsing';
@@ -24,14 +23,10 @@ import { listingOf, type Listing } from './browsing';
 /** Enough for the first screen of results. The rest load as they are scrolled to. */
 const PRELOADED_ROWS = 12;
 
-async function countMatches(
-  sql: Sql,
-  template: Template,
-  terms: Term[],
-  lastSeq: number,
-): Promise<number> {
-  const sieve = new Sieve(lastSeq, Infinity);
-  await applySearch(sql, template, terms, sieve);
+async function countMatches(sql: Sql, template: Template, words: string[]): Promise<number> {
+  const [total, lastSeq] = await readExtent(sql, template.collection.id);
+  const sieve = new Sieve(lastSeq, total);
+  await applySearch(sql, template, words, sieve);
   return sieve.remaining;
 }
 
@@ -48,11 +43,10 @@ export function countEverywhere(
 ): Promise<CollectionMatches[]> {
   return withSql(async (sql) => {
     const found: CollectionMatches[] = [];
-    const lastSeq = await readLastSeq(sql);
     for (const template of templates) {
       stopIfCancelled({ signal });
-      const terms = termsFor(search, template.fields);
-      const count = terms.length && (await countMatches(sql, template, terms, lastSeq));
+      const words = wordsFor(search, template.fields);
+      const count = words.length && (await countMatches(sql, template, words));
       if (count) found.push({ template, count });
     }
     return found;
@@ -68,6 +62,16 @@ function byTitle({ fields }: Template): Order {
   };
 }
 
+/** Those that set aside the same words as the closest of all does. */
+function closestListings(listings: Listing[]): Listing[] {
+  const [closest] = sortBy(listings, [
+    ({ exact }) => Number(!exact.length),
+    ({ setAside }) => setAside.length,
+    ({ setAside }) => setAside.join('').length,
+  ]);
+  return listings.filter(({ setAside }) => isEqual(setAside, closest!.setAside));
+}
+
 /** One listing for each collection with matches, by title, with the first rows loaded. */
 export function searchEverywhere(
   templates: Template[],
@@ -76,14 +80,19 @@ export function searchEverywhere(
 ): Promise<Listing[]> {
   return withSql(async (sql) => {
     stopIfCancelled({ signal });
-    const queries = templates
-      .filter(({ fields }) => termsFor(search, fields).length)
-      .map((template) => ({ template, order: byTitle(template), search, filters: {} }));
-    // Together, since most of a query's time is spent waiting for SQLite to answer.
-    const all = await Promise.all(
-      queries.map(async (query) => listingOf(query, await runQuery(sql, query))),
-    );
-    const listings = all.filter(({ seqs }) => seqs.length);
+    const searched = templates.filter(({ fields }) => wordsFor(search, fields).length);
+    async function listAll(needsEveryWord: boolean): Promise<Listing[]> {
+      // Together, since most of a query's time is spent waiting for SQLite to answer.
+      const all = await Promise.all(
+        searched.map(async (template) => {
+          const query = { template, order: byTitle(template), search, filters: {}, needsEveryWord };
+          return listingOf(query, await runQuery(sql, query));
+        }),
+      );
+      return all.filter(({ seqs }) => seqs.length);
+    }
+    const whole = await listAll(true);
+    const listings = whole.length ? whole : closestListings(await listAll(false));
     let above = 0;
     const inSight = takeWhile(
       listings,
@@ -95,16 +104,15 @@ export function searchEverywhere(
 }
 
 async function respell(sql: Sql, template: Template, search: string): Promise<string | null> {
-  const terms = termsFor(search, template.fields);
-  const lists = await readIndexes(sql, template.collection.id, searchedIndexes(template.fields));
-  const lastSeq = await readLastSeq(sql);
+  const { collection, fields } = template;
+  const words = wordsFor(search, fields);
+  const known = await readVocabularies(sql, collection.id, searchedIndexes(fields));
   const working: { typed: string; word: string; count: number }[] = [];
-  for (const term of terms) {
-    if (!('text' in term)) continue;
-    for (const word of new Set(lists.flatMap((list) => nearSpellings(term.text, list)))) {
-      const tried = terms.map((other) => (other === term ? { text: word } : other));
-      const count = await countMatches(sql, template, tried, lastSeq);
-      if (count) working.push({ typed: term.text, word, count });
+  for (const typed of words) {
+    for (const word of new Set(known.flatMap((list) => nearSpellings(typed, list)))) {
+      const tried = words.map((other) => (other === typed ? word : other));
+      const count = await countMatches(sql, template, tried);
+      if (count) working.push({ typed, word, count });
     }
   }
   const best = maxBy(working, ({ count }) => count);
@@ -123,16 +131,11 @@ export function nearSpelling(templates: Template[], search: string): Promise<str
 }
 
 /** The values of a field that repeats, with their counts and filters. None where it does not. */
-export async function repeatingValues(
-  template: Template,
-  field: FieldDef,
-  { ignoresArticles }: Order = DEFAULT_VIEW,
-): Promise<Group[]> {
+export async function repeatingValues(template: Template, field: FieldDef): Promise<Group[]> {
   const [level] = sortLevels(template.fields, [{ id: field.id, direction: 'asc' }]);
-  const order = { ...DEFAULT_VIEW, ignoresArticles };
   const groups = await withSql(async (sql) => {
-    const list = await readSortKeys(sql, field, order);
-    return readGroups(sql, level, list, list.rows.length, order);
+    const list = await readSortKeys(sql, field, DEFAULT_VIEW);
+    return readGroups(sql, level, list, list.rows.length, DEFAULT_VIEW);
   });
   const values = groups.filter(({ isOneValue }) => isOneValue);
   return values.some(({ count }) => count > 1) ? values : [];
@@ -144,11 +147,8 @@ export async function prepareSearch(templates: Template[]): Promise<void> {
     templates.map(({ collection, fields }) =>
       withSql(async (sql) => {
         const title = fieldWithRole('title', fields);
-        await readExtent(sql, collection.id);
-        await readIndexes(sql, collection.id, [
-          ...searchedIndexes(fields),
-          ...(title ? [sortIndex(title)] : []),
-        ]);
+        const order = title ? [listOf(sortIndex(title))] : [];
+        await readParts(sql, collection.id, [EXTENT, ...partsSearched(fields), ...order]);
       }),
     ),
   );
