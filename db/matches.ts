@@ -8,7 +8,6 @@ import type { Sieve } from '@/catalog/index/sieve';
 import { phraseTerm } from '@/catalog/finding/search';
 import type { FieldDef } from '@/catalog/types';
 import { spansOfBand } from '@/catalog/order/groups';
-import type { Order } from '@/catalog/order/views';
 import { deviceLocale } from '@/device/system/locale';
 
 import type { Sql } from './connection';
@@ -99,6 +98,3 @@ export async function applyFieldFilter(
   for (const span of spans) sieve.admit(list, span);
   sieve.finish();
 }
-
-export const applyFilter = (sql: Sql, active: FieldFilter, _: Order, sieve: Sieve): Promise<void> =>
-  applyFieldFilter(sql, active, sieve);

@@ -12,9 +12,10 @@ import { orderIndex } from '@/catalog/index/entries';
 import { regrouped, type Group } from '@/catalog/order/groups';
 import { rulingField, sortLevels } from '@/catalog/order/sorting';
 import type { Amounts } from '@/catalog/totals/amounts';
+import { CHART_ROLES } from '@/catalog/totals/charts';
 import type { FieldDef, Template } from '@/catalog/types';
 
-import { readAmounts, readWorth } from './amounts';
+import { readAmounts, readFirstAmounts } from './amounts';
 import type { Sql } from './connection';
 import { EVERYTHING, recall, remember } from './index/cache';
 import { readDoubles, readOwnedElsewhere } from './index/figures';
@@ -41,7 +42,7 @@ export interface QueryResult {
   seqs: Int32Array;
   /** In order, and none without items. With groups off there is at most the one of the empties. */
   groups: Group[];
-  /** What the headings add up: the sorted money, or else Value or Paid. Null with groups off. */
+  /** What the headings add up: the sorted money, or else the collection's worth. Null with groups off. */
   worth: Amounts | null;
   /** By row number, 1 where the figure is owned. Null but in a wishlist or a checklist. */
   owned: Uint8Array | null;
@@ -78,17 +79,17 @@ function sortedMoney({ template, order }: ItemQuery): FieldDef | undefined {
 }
 
 function readHeadingAmounts(sql: Sql, query: ItemQuery, lastSeq: number): Promise<Amounts | null> {
-  const [{ fields }, money] = [query.template, sortedMoney(query)];
-  return money ? readAmounts(sql, fields, money, lastSeq) : readWorth(sql, fields, lastSeq);
+  const [{ collection, fields }, money] = [query.template, sortedMoney(query)];
+  if (money) return readAmounts(sql, fields, money, lastSeq);
+  return readFirstAmounts(sql, fields, CHART_ROLES[collection.kind].worth, lastSeq);
 }
 
-const ADDED_UP = ['value', 'paid', 'quantity'];
-
 /** What the query is likely to read besides its order, so that one trip fetches it all. */
-function partsFor({ template: { fields }, order, search, filters }: ItemQuery): Wanted[] {
+function partsFor({ template, order, search, filters }: ItemQuery): Wanted[] {
+  const { collection, fields } = template;
+  const addedUp = order.isGrouped ? [...CHART_ROLES[collection.kind].worth, 'quantity'] : [];
   const keyed = fields.filter(
-    ({ id, role }) =>
-      (filters[id] && filters[id].kind !== 'text') || (order.isGrouped && ADDED_UP.includes(role!)),
+    ({ id, role }) => (filters[id] && filters[id].kind !== 'text') || addedUp.includes(role!),
   );
   const searched = search.trim() ? partsSearched(fields) : [];
   return [...keyed.map(({ id }) => listOf(orderIndex(id))), ...searched];

@@ -2,7 +2,6 @@ import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react
 
 import type { Group } from '@/catalog/order/groups';
 import type { FieldDef, Template } from '@/catalog/types';
-import type { Order } from '@/catalog/order/views';
 import type { Listing } from '@/services/finding/browsing';
 import {
   countEverywhere,
@@ -22,8 +21,10 @@ const idsOf = (templates: Template[]) => templates.map(({ collection }) => colle
 export function useSearchEverywhere(
   templates: Template[],
   search: string,
+  enabled = true,
 ): UseQueryResult<Listing[]> {
   return useQuery({
+    enabled,
     queryKey: ['items', 'everywhere', idsOf(templates), search],
     queryFn: ({ signal }) => searchEverywhere(templates, search, signal),
     placeholderData: keepPreviousData,
@@ -48,7 +49,7 @@ export function useNearSpelling(templates: Template[], search: string): string |
   return data ?? null;
 }
 
-export function useRepeatingValues(template: Template, field: FieldDef, _order?: Order): Group[] {
+export function useRepeatingValues(template: Template, field: FieldDef): Group[] {
   const { data } = useQuery({
     queryKey: ['items', 'values', field],
     queryFn: () => repeatingValues(template, field),

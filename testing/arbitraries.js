@@ -18,9 +18,10 @@ const lead = fc.oneof(
   fc.constantFrom('The ', 'a ', 'A-', '"', '¡'),
 );
 const gap = fc.constantFrom(' ', ' ', '. ', '-', ': ');
+const end = fc.constantFrom('', '', '', '', '+');
 const phrase = fc
-  .tuple(lead, fc.array(word, { minLength: 1, maxLength: 3 }), gap)
-  .map(([start, words, between]) => start + words.join(between));
+  .tuple(lead, fc.array(word, { minLength: 1, maxLength: 3 }), gap, end)
+  .map(([start, words, between, last]) => start + words.join(between) + last);
 const handle = joined('', fc.constantFrom('a', 'B', 'ab'), fc.constantFrom(1, 2, 10));
 const channel = fc.constantFrom('00', '33', '80', 'FF');
 const fileCount = () => between(1, 2);

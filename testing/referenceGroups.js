@@ -17,7 +17,10 @@ const underLetter = (textOf) => (label, value, level) => label === initialOf(tex
 
 function inBand(label, value) {
   if (label === 'Below 0') return value < 0;
-  const [from, to = from] = label.split(' – ').map(Number);
+  const [from, to = from] = label
+    .replace(/^[a-z]+ /i, '')
+    .split(' – ')
+    .map(Number);
   return value >= from && value <= to;
 }
 
@@ -56,19 +59,25 @@ const PROMISES = {
   stopwatch: (label) => label === 'Under a minute',
 };
 
+/** Whether an item has its place under a heading, whose `first` item shows which value it is. */
+export function belongsUnder({ label, isOneValue }, first, level) {
+  const { name, type } = level.field;
+  return (item) =>
+    isOneValue
+      ? !compareAt(level, first, item)
+      : item.values[name] !== undefined && PROMISES[type](label, item.values[name], level);
+}
+
 /** Takes the items in their listed order, with values by field name. */
 export function expectTrueGroups(groups, items, level) {
-  const valueOf = ({ values }) => values[level.field.name];
+  const { name, type } = level.field;
   const parts = groups.map(({ start, count }) => items.slice(start, start + count));
   expect(parts.flat()).toEqual(items);
   expect(new Set(groups.map(({ label }) => label)).size).toBe(groups.length);
-  groups.forEach(({ label, isOneValue, isEmpties }, at) => {
+  groups.forEach((group, at) => {
     const [first] = parts[at];
-    expect(isEmpties).toBe(valueOf(first) === undefined && level.field.type !== 'checkbox');
-    const belongs = (item) =>
-      isOneValue
-        ? !compareAt(level, first, item)
-        : valueOf(item) !== undefined && PROMISES[level.field.type](label, valueOf(item), level);
-    expect([label, items.filter(belongs)]).toEqual([label, parts[at]]);
+    expect(group.isEmpties).toBe(first.values[name] === undefined && type !== 'checkbox');
+    const belonging = items.filter(belongsUnder(group, first, level));
+    expect([group.label, belonging]).toEqual([group.label, parts[at]]);
   });
 }

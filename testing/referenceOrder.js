@@ -21,6 +21,24 @@ function asText(oneText, otherText) {
   return one.length - other.length;
 }
 
+const articleOf = (text) => /^["(]*(the|an?) /i.exec(text)?.[1].toLowerCase() ?? '';
+const bare = (text) => text.replace(/^["(]*(the|an?) /i, '');
+const plusIn = (text) => text.endsWith('+');
+
+/** Values that differ only in a symbol or an article stand side by side, the plainest first. */
+function asName(one, other, { ignoresArticles } = {}) {
+  return (
+    (ignoresArticles ? asText(bare(one), bare(other)) : asText(one, other)) ||
+    plusIn(one) - plusIn(other) ||
+    plainly(articleOf(one), articleOf(other))
+  );
+}
+
+function placesOf(chosen, { options, sortsAlphabetically }) {
+  const ordered = sortsAlphabetically ? [...options].sort(asText) : options;
+  return chosen.map((one) => ordered.indexOf(one)).sort();
+}
+
 const by =
   (read, compare = plainly) =>
   (one, other, field) =>
@@ -41,7 +59,7 @@ export function hueThenLightness(hex) {
 }
 
 function byPlace(one, other) {
-  if (one.label && other.label) return asText(one.label, other.label);
+  if (one.label && other.label) return asName(one.label, other.label);
   return one.label || other.label ? plainly(!one.label, !other.label) : other.lat - one.lat;
 }
 
@@ -49,28 +67,25 @@ const elapsed = ({ elapsedMs, runningSince }) =>
   elapsedMs + (runningSince ? Date.now() - Date.parse(runningSince) : 0);
 
 const COMPARATORS = {
-  text: asText,
+  text: (one, other, _field, level) => asName(one, other, level),
   notes: asText,
   email: asText,
   url: by((url) => new URL(url).host.replace(/^www\./, ''), asText),
   phone: by((number) => number.match(/\d/g).join('')),
   list: by((rows) => rows[0], asText),
-  choices: by((chosen, { options }) => chosen.map((one) => options.indexOf(one)).sort(), inTurn),
+  choices: by(placesOf, inTurn),
   color: by(hueThenLightness, inTurn),
   location: byPlace,
   stopwatch: by(elapsed),
 };
 
-const bare = (text) => text?.replace(/^(the|an?) /i, '');
-
-export function compareAt({ field, direction, ignoresArticles }, one, other) {
+export function compareAt(level, one, other) {
+  const { field, direction } = level;
   const unset = field.type === 'checkbox' ? false : undefined;
-  const [a, b] = [one, other]
-    .map(({ values }) => values[field.name] ?? unset)
-    .map((value) => (ignoresArticles && field.type === 'text' ? bare(value) : value));
+  const [a, b] = [one, other].map(({ values }) => values[field.name] ?? unset);
   if (a === undefined || b === undefined) return (a === undefined) - (b === undefined);
   const compare = COMPARATORS[field.type] ?? plainly;
-  return compare(a, b, field) * (direction === 'asc' ? 1 : -1);
+  return compare(a, b, field, level) * (direction === 'asc' ? 1 : -1);
 }
 
 /** Items come oldest first, with values by field name and a count for each media field. */

@@ -1,5 +1,5 @@
 import { fieldSpec } from '../template/templates';
-import { inRoundBands } from './groupings';
+import { byPeriod, inRoundBands } from './groupings';
 
 const EN = { tag: 'en-US', decimalMark: '.' };
 const DE = { tag: 'de-DE', decimalMark: ',' };
@@ -12,3 +12,13 @@ test.each([
   const field = fieldSpec('Paid', 'number', { isMoney: true, decimals: 2, currency });
   expect(inRoundBands({ keys: [1234.5], locale }, field).label(1234.5)).toBe(label);
 });
+
+test.each(['ar-EG', 'fa-IR', 'bn-BD', 'th-TH'])(
+  'in %s a month keeps its days and its name',
+  (tag) => {
+    const grouping = byPeriod({ keys: ['2024-02-10'], locale: { tag, decimalMark: '.' } }, String);
+    const february = new Intl.DateTimeFormat(`${tag}-u-ca-gregory`, { month: 'long' });
+    expect(grouping.label('2024-02-10')).toContain(february.format(new Date(2024, 1, 15)));
+    expect(grouping.filter('2024-02-10')).toMatchObject({ from: '2024-02-01', to: '2024-02-29' });
+  },
+);

@@ -3,20 +3,13 @@ import { isEqual, mapKeys } from 'es-toolkit';
 
 import { rulesOf } from '../fields';
 import { periodSpanning } from '../fields/groupings';
-import { isNumber, isString, isStrings, type Renames, type SortKey } from '../fields/rules';
+import { isNumber, isString, isStrings, type Renames } from '../fields/rules';
 import { gainField } from '../order/gain';
 import type { Collection, FieldDef, Locale } from '../types';
 import { isDate, showDate } from '../values/calendar';
 import { editableNumber, plainNumber, showAmount } from '../values/numbers';
 
-export interface KeyRange {
-  label: string;
-  from: SortKey;
-  to: SortKey;
-}
-
 export type Filter =
-  | { kind: 'groups'; groups: KeyRange[]; ignoresArticles?: boolean }
   | { kind: 'presence'; hasValue: boolean }
   | { kind: 'text'; text: string }
   /** Any of these whole texts, however they are cased, accented or spaced. */
@@ -124,7 +117,6 @@ export function describeCondition(filter: Filter, locale: Locale, field?: FieldD
       return filter.label;
     case 'all':
       return filter.filters.map((part) => describeCondition(part, locale, field)).join(', and ');
-    case 'groups':
     case 'flag':
       return 'yes';
   }
@@ -186,7 +178,6 @@ const areEnds = ({ from, to }: Shape, isEnd: (end: unknown) => boolean) =>
   [from, to].every((end) => end === undefined || isEnd(end));
 
 const SHAPES: Record<Filter['kind'], (filter: Shape) => boolean> = {
-  groups: () => false,
   presence: ({ hasValue }) => isBoolean(hasValue),
   text: ({ text }) => isString(text),
   values: ({ values }) => isStrings(values),

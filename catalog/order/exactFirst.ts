@@ -7,16 +7,16 @@ interface Grouped {
   groups: Group[];
 }
 
-/** It has nothing to do with the sorted field, so its filter narrows nothing. */
-const heading = (label: string, start: number, count: number): Group => ({
-  label,
-  start,
-  count,
+const EXACT_MATCHES: Omit<Group, 'count'> = {
+  label: 'Exact matches',
+  start: 0,
   isOneValue: false,
   isEmpties: false,
   hasValues: false,
+  isExact: true,
+  // It has nothing to do with the sorted field, so this narrows nothing.
   filter: { kind: 'text', text: '' },
-});
+};
 
 /** Both parts keep the sort. Where every match is exact, there is nothing to set apart. */
 export function withExactFirst(listed: Grouped & { exact: number[]; lastSeq: number }): Grouped {
@@ -36,14 +36,5 @@ export function withExactFirst(listed: Grouped & { exact: number[]; lastSeq: num
 
   const starts = rest.edges.map((edge) => edge + exact.length);
   const groups = regrouped(listed.groups, starts, length);
-  // With groups off, the rest would seem to belong under the first heading.
-  const unheaded = (groups[0]?.start ?? length) - exact.length;
-  return {
-    seqs,
-    groups: [
-      { ...heading('Exact matches', 0, exact.length), isExact: true },
-      ...(unheaded ? [heading('Other matches', exact.length, unheaded)] : []),
-      ...groups,
-    ],
-  };
+  return { seqs, groups: [{ ...EXACT_MATCHES, count: exact.length }, ...groups] };
 }

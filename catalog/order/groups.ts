@@ -120,7 +120,9 @@ const IS_NO_NOUN =
   /^(?:where|when|who|how) | (?:in|to|from|by|for|at|on)$|(?:ed|bought|paid|sold|^#)$/i;
 
 /** "No purchase price", but "No EU release". */
-export function emptiesLabel({ name, field }: Sortable): string {
+export function emptiesLabel({ name, field, standIn }: Sortable): string {
+  // “No gain” would be a claim about them.
+  if (standIn) return 'No price or value';
   if (field && rulesOf(field).isYesOrNo) return `${name}: no`;
   if (IS_NO_NOUN.test(name)) return `${name}: empty`;
   const noun = name.replace(/^my /i, '');

@@ -1,40 +1,36 @@
-import { EXTENT, MEMBERS, forgetIndexes, recall, remember } from './cache';
-import { readExtent, readMemberRuns } from './read';
+import { EVERYTHING, MOST_BYTES, forgetChanged, forgetIndexes, recall, remember } from './cache';
 
-const LONG_NOTES = 2_000_000;
-const ANSWERS = [
-  ['shelf', 'words:name', 100],
-  ['shelf', 'words:notes', LONG_NOTES],
-  ['attic', 'words:notes', LONG_NOTES],
-  ['attic', 'words:name', 100],
+const place = (collectionId, index) => ({ collectionId, index, part: 'list' });
+const PLACES = [
+  place('shelf', 'name'),
+  place('shelf', 'notes'),
+  place('shelf', undefined),
+  place('attic', 'name'),
+  place('attic', EVERYTHING),
 ];
 
-const held = () => ANSWERS.filter(([collection, name]) => recall(collection, name));
+const held = () => PLACES.flatMap((one, at) => (recall(one) ? at : []));
 
 beforeEach(() => {
-  jest.useFakeTimers();
   forgetIndexes();
-  for (const [collection, name, rows] of ANSWERS) remember(collection, name, 'index', rows);
-});
-afterEach(() => jest.useRealTimers());
-
-test('all that one search read is there for the next keystroke, however large', () => {
-  expect(held()).toEqual(ANSWERS);
+  for (const one of PLACES) remember(one, 'answer', MOST_BYTES / 8);
 });
 
-test('once idle, the indexes unused for longest make room, and no more of them than need to', () => {
-  jest.advanceTimersByTime(10 * 60_000);
-  recall('shelf', 'words:name');
-  remember('wishlist', 'words:name', 'index', 100);
-  expect(held()).toEqual([ANSWERS[0], ANSWERS[2], ANSWERS[3]]);
+test('at the ceiling, what was unused for longest makes room, and no more than needs to', () => {
+  recall(PLACES[0]);
+  remember(place('loft', 'notes'), 'answer', MOST_BYTES / 2);
+  expect(held()).toEqual([0, 2, 3, 4]);
 });
 
-test.each([
-  [EXTENT, readExtent],
-  [MEMBERS, readMemberRuns],
-])('after a pause, reading the %s that is kept drops no words', async (name, read) => {
-  remember('shelf', name, [1, 1], 0);
-  jest.advanceTimersByTime(10 * 60_000);
-  expect(await read(null, 'shelf')).toEqual([1, 1]);
-  expect(held()).toEqual(ANSWERS);
+test('what is larger than the ceiling is not kept, and costs nothing that is', () => {
+  expect(remember(place('loft', 'notes'), 'answer', MOST_BYTES + 1)).toBe('answer');
+  expect(recall(place('loft', 'notes'))).toBeUndefined();
+  expect(held()).toEqual([0, 1, 2, 3, 4]);
+});
+
+test('a write outdates its indexes, its collection’s order and what draws on all collections', () => {
+  forgetChanged('shelf', []);
+  expect(held()).toEqual([0, 1, 2, 3]);
+  forgetChanged('shelf', ['notes']);
+  expect(held()).toEqual([0, 3]);
 });

@@ -64,9 +64,6 @@ export function forgetChanged(collectionId: string, indexes: string[]): void {
   );
 }
 
-export const forgetIndex = (collectionId: string, index: string): void =>
-  forgetChanged(collectionId, [index]);
-
 /** Of one collection, or of all when none is given. */
 export function forgetIndexes(collectionId?: string): void {
   dropAll((entry) => entry.collectionId === (collectionId ?? entry.collectionId));

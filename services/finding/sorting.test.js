@@ -11,6 +11,7 @@ import { deleteItem } from '@/testing/bulk';
 import {
   chooseView,
   createShelf,
+  fieldOf,
   launch,
   listedRows,
   listedTitles,
@@ -21,12 +22,14 @@ import {
 } from '@/testing/catalog';
 import { moveClock } from '@/testing/clock';
 import { EVERY_TYPE, SEED } from '@/testing/fields';
+import phone from '@/testing/phone';
 import { expectTrueGroups } from '@/testing/referenceGroups';
 import { inReferenceOrder } from '@/testing/referenceOrder';
 import { launchWithShelf, saveNamed } from '@/testing/shelfToQuery';
 
 import { browse } from './browsing';
 import { duplicateItem } from '../items';
+import { editField } from '../templateChanges';
 
 const DIRECTIONS = ['asc', 'desc'];
 const PRICE = 'Purchase price';
@@ -110,6 +113,41 @@ describe('sorting', () => {
     expect(await listedTitles(shelf)).toEqual(['First', 'Second']);
   });
 
+  test('a change of language sorts anew at the next launch, and a letter’s filter follows', async () => {
+    await saveNamed(shelf, ['Örn', 'Zorro', 'Åsa', 'Olle']);
+    expect(await titlesBy('Name')).toEqual(['Åsa', 'Olle', 'Örn', 'Zorro']);
+    phone.state.locale = 'sv-SE';
+    await launch();
+    expect(await listedTitles(shelf)).toEqual(['Olle', 'Zorro', 'Åsa', 'Örn']);
+    expect(await listedTitles(shelf, { search: 'asa' })).toEqual(['Åsa']);
+    const { groups } = await browse(await queryOf(shelf));
+    expect(groups.map(({ label }) => label)).toEqual(['O', 'Z', 'Å', 'Ö']);
+    const filters = { Name: groups[3].filter };
+    expect(await listedTitles(shelf, { filters })).toEqual(['Örn']);
+    phone.state.locale = 'en-GB';
+    await launch();
+    expect(await listedTitles(shelf, { filters })).toEqual(['Olle', 'Örn']);
+  });
+
+  test('choices switch between their own order and A to Z, which takes in a new option', async () => {
+    const conditions = ['Mint', 'Box damage', 'Loose'];
+    await saveItems(
+      shelf,
+      conditions.map((Name) => ({ Name, Condition: [Name] })),
+    );
+    expect(await titlesBy('Condition')).toEqual(conditions);
+    const { options } = await fieldOf(shelf, 'Condition');
+    const edit = async (change) => {
+      const field = await fieldOf(shelf, 'Condition');
+      await editField(field, { spec: { ...field, ...change }, renames: new Map() });
+    };
+    await edit({ sortsAlphabetically: true });
+    expect(await listedTitles(shelf)).toEqual(['Box damage', 'Loose', 'Mint']);
+    await edit({ options: [...options, 'Good'] });
+    await saveItem(shelf, { Name: 'Good', Condition: ['Good'] });
+    expect(await titlesBy('Condition', 'desc')).toEqual(['Mint', 'Loose', 'Good', 'Box damage']);
+  });
+
   test('a running stopwatch overtakes a stopped one as time passes', async () => {
     shelf = await createShelf(EVERY_TYPE);
     await saveItems(shelf, [
@@ -125,7 +163,8 @@ describe('sorting', () => {
     'every type sorts and groups as a plain comparator does, after random edits (seed %d)',
     async (seed) => {
       const draw = seededDraw(seed);
-      shelf = await createShelf(EVERY_TYPE);
+      const specs = EVERY_TYPE.map((spec) => ({ ...spec, sortsAlphabetically: seed > SEED }));
+      shelf = await createShelf(specs);
       let items = [];
       const save = async (fields, item) => {
         const drawn = fields.map((field) => [field, draw(valueOrEmpty(field))]);
@@ -140,7 +179,7 @@ describe('sorting', () => {
         await sortShelf(shelf, ...sort);
         await chooseView(shelf, { ignoresArticles });
         const levels = (
-          chosen[1] ? chosen : [...chosen, { field: EVERY_TYPE[0], direction: 'asc' }]
+          chosen[1] ? chosen : [...chosen, { field: specs[0], direction: 'asc' }]
         ).map((level) => ({ ...level, ignoresArticles }));
         const expected = inReferenceOrder(items, levels);
         expect([sort, (await listedRows(shelf)).map(({ id }) => id)]).toEqual([
@@ -157,17 +196,17 @@ describe('sorting', () => {
         );
       };
 
-      for (let count = 0; count < 24; count++) await save(EVERY_TYPE);
-      for (const field of EVERY_TYPE) {
+      for (let count = 0; count < 24; count++) await save(specs);
+      for (const field of specs) {
         const [edited, copied, deleted] = [0, 1, 2].map(() => draw.oneOf(items));
-        await save([field, draw.oneOf(EVERY_TYPE.filter((other) => other !== field))], edited);
+        await save([field, draw.oneOf(specs.filter((other) => other !== field))], edited);
         items.push({ id: await duplicateItem(copied.id), values: { ...copied.values } });
         await deleteItem(deleted.id);
         items = items.filter((item) => item !== deleted);
         moveClock(500);
 
         for (const direction of DIRECTIONS) {
-          const others = EVERY_TYPE.filter((candidate) => candidate !== field);
+          const others = specs.filter((candidate) => candidate !== field);
           const [other, third] = draw(
             fc.shuffledSubarray(others, { minLength: 2, maxLength: 2 }),
           ).map((one) => ({ field: one, direction: draw.oneOf(DIRECTIONS) }));
