@@ -14,6 +14,8 @@ import { silence } from '@/device/sound/playback';
 import { CollectionView } from '@/views/Collection/CollectionView';
 import { CollectionsView } from '@/views/Collections/CollectionsView';
 import { ExportView } from '@/views/Export/ExportView';
+import { HistoryView } from '@/views/History/HistoryView';
+import { RecentChangesView } from '@/views/History/RecentChangesView';
 import { ImportView } from '@/views/Import/ImportView';
 import { ItemDetailView } from '@/views/ItemDetail/ItemDetailView';
 import { ItemEditorView } from '@/views/ItemEditor/ItemEditorView';
@@ -65,7 +67,7 @@ export function Navigator({
         )}
       >
         <Stack.Screen name="Collections" component={CollectionsView} />
-        <Stack.Screen name="Settings" component={SettingsView} />
+        <Stack.Screen name="Settings" getComponent={() => SettingsView} />
         <Stack.Screen name="Collection">
           {({ route }) => <CollectionView {...route.params} />}
         </Stack.Screen>
@@ -74,6 +76,12 @@ export function Navigator({
         </Stack.Screen>
         <Stack.Screen name="ItemEditor">
           {({ route }) => <ItemEditorView {...route.params} />}
+        </Stack.Screen>
+        <Stack.Screen name="History">
+          {({ route }) => <HistoryView {...route.params} />}
+        </Stack.Screen>
+        <Stack.Screen name="RecentChanges">
+          {({ route }) => <RecentChangesView {...route.params} />}
         </Stack.Screen>
         <Stack.Screen name="Template">
           {({ route }) => <TemplateView {...route.params} />}

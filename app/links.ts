@@ -12,6 +12,8 @@ const config: LinkingOptions<Routes>['config'] = {
     Collection: 'collections/:collectionId',
     ItemDetail: 'collections/:collectionId/items/:itemId',
     ItemEditor: 'collections/:collectionId/edit/:itemId?',
+    History: 'collections/:collectionId/items/:itemId/history',
+    RecentChanges: 'collections/:collectionId/changes',
     Template: 'collections/:collectionId/template',
     Map: 'collections/:collectionId/map',
     Totals: 'collections/:collectionId/totals',
