@@ -217,7 +217,9 @@ export const readMedia = recordOf<Media>({
   createdAt: instant,
 });
 
-export type DraftRecord = Omit<Draft, 'addedFields'> & { addedFields: FieldRecord[] };
+export type DraftRecord = Omit<Draft, 'addedFields' | 'unfinished'> & {
+  addedFields: FieldRecord[];
+};
 
 export const readDraft = recordOf<DraftRecord>({
   collectionId: text,

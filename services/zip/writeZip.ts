@@ -47,8 +47,16 @@ export async function addMedia(
   return gone;
 }
 
-/** Copies a streamed ZIP with each entry's size stated ahead of it, as strict readers demand. */
-export async function copyWithSizesFirst(file: FileReader, write: Write, job: Job): Promise<void> {
+/**
+ * Copies a streamed ZIP with each entry's size stated ahead of it, as strict readers demand.
+ * `added` are further entries: each one's text, by its path.
+ */
+export async function copyWithSizesFirst(
+  file: FileReader,
+  write: Write,
+  job: Job,
+  added: Record<string, string> = {},
+): Promise<void> {
   const { Uint8ArrayReader, Uint8ArrayWriter, ZipReader, ZipSource, ZipWriter } = zipLibrary();
   const options = { dataDescriptor: false, extendedTimestamp: false };
   const zip = new ZipWriter(streamInto(write, job), options);
@@ -62,6 +70,9 @@ export async function copyWithSizesFirst(file: FileReader, write: Write, job: Jo
     });
     const facts = { passThrough: true, compressionMethod, uncompressedSize, signature };
     await zip.add(filename, new Uint8ArrayReader(bytes), facts);
+  }
+  for (const [path, text] of Object.entries(added)) {
+    await zip.add(path, new Uint8ArrayReader(new TextEncoder().encode(text)), { level: 0 });
   }
   await zip.close();
 }

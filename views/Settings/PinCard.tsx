@@ -24,7 +24,8 @@ function PinDialog({
   const gate = usePinGate();
   const [typed, setTyped] = useState<Entries>({ current: '', next: '', repeated: '' });
   const [errors, setErrors] = useState<Partial<Entries>>({});
-  const [nextBox, repeatBox] = [useRef<TextInputInstance>(null), useRef<TextInputInstance>(null)];
+  const nextBox = useRef<TextInputInstance>(null);
+  const repeatBox = useRef<TextInputInstance>(null);
   const [asksCurrent, asksNext] = [purpose !== 'set', purpose !== 'remove'];
 
   const { submit, failure } = useSubmit(async () => {
