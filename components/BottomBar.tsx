@@ -7,10 +7,13 @@ import { RADIUS, SPACE, TOUCH } from '@/constants/theme';
 import { useBottomBar } from './overlay';
 import { Column, Icon, InBar, Text, Touchable, type TouchableProps } from './themed';
 
+/** With one line of tools, at the standard text size. */
+export const TOOL_BAR_HEIGHT = TOUCH + 4 * SPACE.hair;
+
 /** Clear of the home bar, with notices clear of it. */
 export function BottomBar({ children }: { children: ReactNode }): ReactNode {
   const { bottom } = useSafeAreaInsets();
-  const [height, setHeight] = useState(TOUCH + 2 * SPACE.hair);
+  const [height, setHeight] = useState(TOOL_BAR_HEIGHT);
   useBottomBar(height);
   return (
     <Column backgroundColor="header" paddingBottom={bottom}>
@@ -41,6 +44,7 @@ export function Tool({ label, icon, destructive, ...rest }: ToolProps): ReactNod
       aria-label={label}
       flex={1}
       centered
+      minHeight={TOUCH + 2 * SPACE.hair}
       paddingVertical={SPACE.hair}
       borderRadius={RADIUS.control}
       {...rest}

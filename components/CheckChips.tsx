@@ -19,6 +19,15 @@ interface CheckChipsProps {
   children?: ReactNode;
 }
 
+export function withToggled(
+  selected: string[],
+  option: string,
+  { options, chooseOne }: Pick<CheckChipsProps, 'options' | 'chooseOne'>,
+): string[] {
+  const next = chooseOne && !selected.includes(option) ? [option] : toggled(selected, option);
+  return options.filter((other) => next.includes(other));
+}
+
 export function CheckChips({
   label,
   options,
@@ -29,10 +38,6 @@ export function CheckChips({
   onChange,
   children,
 }: CheckChipsProps): ReactNode {
-  const toggle = (option: string) => {
-    const next = chooseOne && !selected.includes(option) ? [option] : toggled(selected, option);
-    onChange(options.filter((other) => next.includes(other)));
-  };
   return (
     <Row wrap role="group" aria-label={label}>
       {options.map((option) => (
@@ -42,7 +47,7 @@ export function CheckChips({
           label={nameOf(option)}
           tint={colorOf?.(option) ?? undefined}
           selected={selected.includes(option)}
-          onPress={() => toggle(option)}
+          onPress={() => onChange(withToggled(selected, option, { options, chooseOne }))}
         />
       ))}
       {children}

@@ -35,6 +35,10 @@ export class FormScroller {
     setTimeout(() => this.follow(), SETTLE_MS);
   }
 
+  jumpToTop(): void {
+    this.scroller?.scrollTo({ y: 0, animated: false });
+  }
+
   /** For the content's `onLayout`: rows that come or go just after a scroll move its target. */
   follow(): void {
     if (!this.content || !this.target || Date.now() > this.target.until) return;

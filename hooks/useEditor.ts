@@ -1,11 +1,13 @@
+import { useNavigation } from '@react-navigation/native';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useEffect, useId } from 'react';
+import { useEffect, useEffectEvent, useId } from 'react';
 import { useDispatch, useStore } from 'react-redux';
 
 import type { FieldDef, Values } from '@/catalog/types';
 import type { Routes } from '@/constants/routes';
 import { canBecomeText, moveToBoxCode, turnIntoText } from '@/services/editor/boxCodes';
-import { suggestValues } from '@/services/editor/hints';
+import { rankOptions, suggestValues } from '@/services/editor/hints';
+import { moveHere } from '@/services/editor/moveHere';
 import { EditorSession, type HeadStart } from '@/services/editor/session';
 import type { AppState } from '@/store';
 import { filterSet } from '@/store/criteria';
@@ -17,17 +19,17 @@ import { useRefresh, useWrite } from './queryClient';
  * Opens once for each round of a mounted editor, and is never read again behind its back. The
  * round before stays on screen until the next is ready.
  */
-export function useEditorSession(
+export function useEditorSession<Round extends { number: number }>(
   { collectionId, itemId }: Routes['ItemEditor'],
   headStart: Omit<HeadStart, 'carried'>,
-  round: number,
-): UseQueryResult<{ session: EditorSession; round: number }> {
+  round: Round,
+): UseQueryResult<{ session: EditorSession; round: Round }> {
   const refresh = useRefresh();
   const store = useStore<AppState>();
   useEffect(() => () => void refresh(), [refresh]);
   return useQuery({
-    queryKey: ['editor', useId(), round],
-    async queryFn() {
+    queryKey: ['editor', useId(), round.number],
+    async queryFn({ signal }) {
       const carried = store.getState().carriedInputs.byCollection[collectionId];
       const session = await EditorSession.open(collectionId, itemId, { ...headStart, carried });
       if (!itemId) {
@@ -35,11 +37,44 @@ export function useEditorSession(
           store.dispatch(carriedChanged({ collectionId, carried: session.carried.get() })),
         );
       }
+      // The editor was left before it had opened.
+      if (signal.aborted) void session.close();
       return { session, round };
     },
     placeholderData: keepPreviousData,
     structuralSharing: false,
   });
+}
+
+/**
+ * Closes the session with its screen, and follows what a page opened over it has changed. If that
+ * has ended the session, `reopen` is called once the screen is in front.
+ */
+export function useSessionKept(session: EditorSession, reopen: () => void): void {
+  const navigation = useNavigation();
+  const refresh = useRefresh();
+  const reopenIfEnded = useEffectEvent(() => {
+    if (session.keeper.endedBecause.get() && navigation.isFocused()) reopen();
+  });
+  useEffect(() => {
+    let wasCovered = false;
+    const stops = [
+      session.keeper.endedBecause.subscribe(() => reopenIfEnded()),
+      navigation.addListener('blur', () => (wasCovered = true)),
+      navigation.addListener('focus', () => {
+        reopenIfEnded();
+        if (wasCovered) void session.keeper.reread();
+      }),
+    ];
+    return () => {
+      stops.forEach((stop) => stop());
+      if (!session.isClosed) void session.close().then(refresh);
+    };
+  }, [session, navigation, refresh]);
+}
+
+export function useMoveHere(): typeof moveHere {
+  return useWrite(moveHere);
 }
 
 /** Long enough for the next item's form to be up. */
@@ -57,7 +92,8 @@ export function useSave(session: EditorSession): (addsAnother: boolean) => Promi
 export interface CodeRemedy {
   /** Otherwise the code goes to a field of its own. */
   turnsIntoText: boolean;
-  apply(): unknown;
+  /** Answers with the field that the code went to. */
+  apply(): Promise<void> | FieldDef;
 }
 
 /** How to keep a box code that this field refuses, once that is known. */
@@ -77,9 +113,18 @@ export function useCodeRemedy(session: EditorSession, field: FieldDef): CodeReme
 
 export function useSuggestions(field: FieldDef, typed: string): string[] {
   const { data } = useQuery({
-    queryKey: ['hints', field.id, typed],
+    queryKey: ['hints', field.id, { typed }],
     queryFn: () => suggestValues(field, typed),
     placeholderData: keepPreviousData,
   });
   return data ?? [];
+}
+
+/** Read once while it is on screen, so that no chip changes its place. */
+export function useOptionsByUse(field: FieldDef): string[] | undefined {
+  const { data, isError } = useQuery({
+    queryKey: ['hints', field.id, 'options by use'],
+    queryFn: () => rankOptions(field),
+  });
+  return isError ? field.options : data;
 }

@@ -16,8 +16,6 @@ import { observable } from '@/utils/observable';
 import { reportError, useWrite } from './queryClient';
 import { useObservable } from './useObservable';
 
-export { shareItem };
-
 const itemQuery = (itemId: string | undefined) =>
   queryOptions({
     queryKey: ['items', 'one', itemId],
@@ -55,4 +53,8 @@ export function useMarkers(collectionId: string): UseQueryResult<ItemMarker[]> {
 
 export function useDuplicate(): typeof duplicateItem {
   return useWrite(duplicateItem);
+}
+
+export function useShareItem(): typeof shareItem {
+  return useWrite(shareItem);
 }

@@ -1,23 +1,31 @@
+// What the stored items can tell about the figure that is being entered.
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { debounce, isEqual } from 'es-toolkit';
 import { useEffect, useState } from 'react';
 
-import { likenessOf, type Likeness } from '@/catalog/finding/likeness';
-import { findSameFigures, type SameFigure } from '@/services/editor/hints';
+import { LIKENESS_ROLES, likenessOf, type Likeness } from '@/catalog/finding/likeness';
+import type { Template } from '@/catalog/types';
 import type { EditorSession } from '@/services/editor/session';
+import {
+  findFiguresLike,
+  suggestFromChecklists,
+  type Figure,
+  type LikeFigure,
+} from '@/services/shopping/figures';
 
 import { useTemplates } from './useCatalog';
 
 /** Half a name is often another figure's whole name, so the search waits for a pause. */
 const PAUSE_MS = 200;
 
+const isChecklist = ({ collection }: Template) => collection.kind === 'checklist';
+
 function likenessIn(session: EditorSession): Likeness {
-  const fields = session.fields.filter(({ role }) => role);
+  const fields = session.fields.filter(({ role }) => role && LIKENESS_ROLES.includes(role));
   return likenessOf(session.read(fields).values, fields);
 }
 
-/** The stored items that are the figure being entered. They are read again on each `isInFront`. */
-export function useSameFigures(session: EditorSession, isInFront: boolean): SameFigure[] {
+function useLikeness(session: EditorSession): Likeness {
   const [likeness, setLikeness] = useState(() => likenessIn(session));
   useEffect(() => {
     const follow = debounce(() => {
@@ -30,14 +38,35 @@ export function useSameFigures(session: EditorSession, isInFront: boolean): Same
       follow.cancel();
     };
   }, [session]);
+  return likeness;
+}
 
+/** The same figure and near ones. A checklist has every figure, so it counts only for itself. */
+export function useSameFigures(session: EditorSession): LikeFigure[] {
+  const likeness = useLikeness(session);
   const { data: templates = [], dataUpdatedAt } = useTemplates();
-  const { itemId } = session.draft.get();
+  const { itemId, collectionId } = session;
+  const searched = templates.filter(
+    (one) => !isChecklist(one) || one.collection.id === collectionId,
+  );
+  const isNamed = Boolean(likeness.title || likeness.barcode);
   const { data = [] } = useQuery({
-    queryKey: ['hints', itemId, likeness, dataUpdatedAt, isInFront],
-    queryFn: () => findSameFigures(templates, likeness, itemId),
-    enabled: Boolean(likeness.title && templates.length),
+    queryKey: ['items', 'alike', itemId, likeness, dataUpdatedAt],
+    queryFn: () => findFiguresLike(searched, likeness, itemId),
+    enabled: isNamed && searched.length > 0,
     placeholderData: keepPreviousData,
   });
-  return likeness.title ? data : [];
+  return isNamed ? data : [];
+}
+
+export function useChecklistEntries(session: EditorSession): Figure[] {
+  const likeness = useLikeness(session);
+  const { data: templates = [], dataUpdatedAt } = useTemplates();
+  const others = templates.filter(({ collection }) => collection.id !== session.collectionId);
+  const { data = [] } = useQuery({
+    queryKey: ['hints', 'checklists', likeness, dataUpdatedAt],
+    queryFn: () => suggestFromChecklists(others, likeness),
+    placeholderData: keepPreviousData,
+  });
+  return data;
 }

@@ -2,6 +2,7 @@ import { combineReducers, configureStore } from '@reduxjs/toolkit';
 import { PERSIST, REHYDRATE, persistReducer, persistStore } from 'redux-persist';
 
 import { withSql } from '@/db/connection';
+import { readDrafts } from '@/db/drafts';
 import { readSetting, writeSetting } from '@/db/settings';
 import { loadTemplates } from '@/services/collections';
 import { noteFailure } from '@/services/errorLog';
@@ -53,9 +54,12 @@ export async function loadStore(): Promise<AppStore> {
   const store = createStore();
   store.dispatch(viewsLoaded(await loadViews()));
   await new Promise<void>((resolve) => persistStore(store, null, resolve));
-  const listed = (await loadTemplates()).map(
-    ({ collection, fields }) => [collection.id, fields.map(({ id }) => id)] as const,
-  );
+  // A detail that only a draft has so far may be carried already.
+  const added = (await withSql((sql) => readDrafts(sql))).flatMap((draft) => draft.addedFields);
+  const listed = (await loadTemplates()).map(({ collection, fields }) => {
+    const own = [...fields, ...added.filter((field) => field.collectionId === collection.id)];
+    return [collection.id, own.map(({ id }) => id)] as const;
+  });
   store.dispatch(catalogListed(Object.fromEntries(listed)));
   return store;
 }

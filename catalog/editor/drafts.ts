@@ -1,11 +1,22 @@
 // A draft is the unsaved difference from a stored item and its template.
-import { isEqual, mapKeys, mapValues, omit, pickBy, uniq } from 'es-toolkit';
+import {
+  difference,
+  isEqual,
+  mapKeys,
+  mapValues,
+  omit,
+  omitBy,
+  pick,
+  pickBy,
+  uniq,
+} from 'es-toolkit';
 
 import { LIMITS } from '@/constants/limits';
 
 import { inputFor, readInput, rulesOf } from '../fields';
 import type { Renames } from '../fields/rules';
 import { mediaIdsIn } from '../item/items';
+import type { SketchInProgress } from '../media/strokes';
 import { OPTIONS_ARE_FULL, freeName, sameName } from '../template/naming';
 import type { FieldDef, Input, Locale, Media, Value, Values } from '../types';
 
@@ -20,6 +31,8 @@ export interface Draft {
   addedOptions: Record<string, string[]>;
   /** Records whose files belong to the draft: new media, and rotated versions of stored ones. */
   media: Media[];
+  /** By field id: work on pictures that has no file yet. Attachments finishes it before Save. */
+  unfinished?: Record<string, { sketch?: SketchInProgress; turns?: Record<string, number> }>;
   /** The field that an open camera or picker is for, in case Android kills the app behind it. */
   pickingFor: string | null;
   updatedAt: string;
@@ -53,9 +66,10 @@ export function emptyDraft(
   };
 }
 
-export function hasChanges({ inputs, addedFields, addedOptions, media }: Draft): boolean {
-  return [Object.keys(inputs), addedFields, Object.keys(addedOptions), media].some(
-    (list) => list.length,
+export function hasChanges(draft: Draft): boolean {
+  const { inputs, addedFields, addedOptions, media, unfinished = {} } = draft;
+  return [inputs, addedFields, addedOptions, media, unfinished].some(
+    (part) => Object.keys(part).length,
   );
 }
 
@@ -111,8 +125,33 @@ export function withoutField(draft: Draft, field: FieldDef): Draft {
     inputs: omit(draft.inputs, [field.id]),
     addedFields: draft.addedFields.filter(({ id }) => id !== field.id),
     addedOptions: omit(draft.addedOptions, [field.id]),
+    ...(draft.unfinished && { unfinished: omit(draft.unfinished, [field.id]) }),
     media: draft.media.filter(({ id }) => !mediaIds.includes(id)),
     pickingFor: draft.pickingFor === field.id ? null : draft.pickingFor,
+  };
+}
+
+/** The part that `withoutField` takes away. */
+export function onlyField(draft: Draft, field: FieldDef): Draft {
+  const rest = withoutField(draft, field);
+  return {
+    ...draft,
+    inputs: pick(draft.inputs, [field.id]),
+    addedFields: difference(draft.addedFields, rest.addedFields),
+    addedOptions: pick(draft.addedOptions, [field.id]),
+    media: difference(draft.media, rest.media),
+  };
+}
+
+/** Leaves out whatever is just as it was given: a head start is nothing that the collector entered. */
+export function withoutGiven(draft: Draft, given: Draft): Draft {
+  const differing = <T>(own: Record<string, T>, other: Record<string, T>) =>
+    omitBy(own, (entry, id) => isEqual(entry, other[id])) as Record<string, T>;
+  return {
+    ...draft,
+    inputs: differing(draft.inputs, given.inputs),
+    addedFields: difference(draft.addedFields, given.addedFields),
+    addedOptions: differing(draft.addedOptions, given.addedOptions),
   };
 }
 
@@ -162,6 +201,7 @@ export function reconciled(draft: Draft, stored: FieldDef[]): Draft {
         ...omit(next.addedOptions, [added.id]),
         ...(options.length && { [namesake.id]: options }),
       },
+      ...(next.unfinished && { unfinished: mapKeys(next.unfinished, (_, id) => moveKey(id)) }),
       pickingFor: next.pickingFor && moveKey(next.pickingFor),
     };
   }

@@ -1,7 +1,6 @@
 // Which field stands where on an item's page, and what may be said of the item to others.
 import { dotted } from '@/utils/words';
 
-import { hasOptions } from '../fields/traits';
 import { fieldsHolding, subtitleOf, titleOf } from './items';
 import { fieldWithRole } from '../template/roles';
 import type { FieldDef, Locale, Values } from '../types';
@@ -16,19 +15,13 @@ export interface PageLayout {
   facts: FieldDef[];
 }
 
-/** The first choices that the list shows, which in the default template is Condition. */
-function conditionField(fields: FieldDef[]): FieldDef | undefined {
-  return fields.find((field) => hasOptions(field) && field.showInList && !field.role);
-}
-
 export function layoutOf(values: Values, fields: FieldDef[]): PageLayout {
   const filled = fields.filter(({ id }) => values[id] !== undefined);
-  const condition = conditionField(fields);
   const heading = {
     title: fieldWithRole('title', fields),
     series: fieldWithRole('series', filled),
     number: fieldWithRole('boxNumber', filled) ?? fieldWithRole('boxCode', filled),
-    condition: filled.find((field) => field === condition),
+    condition: fieldWithRole('condition', filled),
   };
   const gallery = [...fieldsHolding('photo', filled), ...fieldsHolding('video', filled)];
   const placed = [...gallery, ...Object.values(heading)];

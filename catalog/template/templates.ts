@@ -1,11 +1,13 @@
 // Starting templates, ready-made details, and the rules that keep a template consistent.
+import { mapValues } from 'es-toolkit';
+
 import { LIMITS } from '@/constants/limits';
 import type { TintName } from '@/constants/tints';
 import { Refusal } from '@/utils/errors';
 
 import { kindProposedFor } from '../collection/kinds';
 import { rulesOf } from '../fields';
-import { sameName } from './naming';
+import { nameKey, sameName } from './naming';
 import { isSingleRole, withRolesSettled } from './roles';
 import type { Collection, FieldDef, FieldType, Template } from '../types';
 
@@ -70,8 +72,8 @@ const withColors = (colors: Record<string, TintName>) => ({
   optionColors: Object.values(colors),
 });
 
-const TITLE = fieldSpec('Name', 'text', { role: 'title' });
-export const BOX_CODE = fieldSpec('Box code', 'text', { role: 'boxCode' });
+export const TITLE = fieldSpec('Name', 'text', { role: 'title' });
+export const BOX_CODE = fieldSpec('Lettered number', 'text', { role: 'boxCode' });
 export const BARCODE = fieldSpec('Barcode', 'text', { role: 'barcode' });
 export const SOLD_FOR = fieldSpec('Sold for', 'number', { ...MONEY, role: 'soldFor' });
 export const SOLD_ON = fieldSpec('Sold on', 'date', { role: 'soldOn', searchable: false });
@@ -116,13 +118,41 @@ const DETAILS_BY_TOPIC: Record<string, FieldSpec[]> = {
 
 export const READY_MADE_DETAILS: FieldSpec[] = Object.values(DETAILS_BY_TOPIC).flat();
 
-/** The ready-made details whose name and role are free, by topic. Name leads where there is no title. */
+/** What collectors' own sheets call each detail. */
+const OTHER_NAMES: Record<string, RegExp> = {
+  'Box condition': /^(box|packag(e|ing))( (grade|state|condition))?$/,
+  Variant: /^(variants|variation|finish|features?|special(ty)?)$/,
+  Exclusive: /exclusi|^sticker$/,
+  Barcode: /\b(barcode|upc|ean|jan|gtin)\b/,
+  Quantity: /^(qty|count|copies)\b/,
+  'Current value': /\b(value|worth|ppg)\b/,
+  'My rating': /\b(rating|stars|score)\b/,
+  'Where I got it': /^((bought|purchased|acquired) (from|at)|store|shop|seller|source|retailer)$/,
+  'Gift from': /\b(gift(ed)?|present|given by)\b/,
+  'Stored in': /^(shelf|storage|stored|location|room|bin|kept in)\b/,
+  'Lent to': /\b(lent|loan(ed)?|borrow(ed|er))\b/,
+  Link: /\b(links?|url|website)\b/,
+  "Seller's phone": /\b(tele)?phone\b/,
+  "Seller's email": /\be-?mail\b/,
+  Video: /^videos$/,
+  Sketch: /^(sketches|drawings?)$/,
+};
+
+/**
+ * The ready-made details whose name and role are free, by topic. Name leads where there is no title,
+ * and those that the collection seems to have under another name go last.
+ */
 export function detailsOffered(fields: FieldSpec[]): [topic: string, details: FieldSpec[]][] {
   const isFree = ({ name, role }: FieldSpec) =>
     !fields.some(
       (field) => sameName(field.name, name) || (isSingleRole(role) && field.role === role),
     );
-  return Object.entries({ 'To head each item': [TITLE], ...DETAILS_BY_TOPIC })
+  const hasTwin = ({ name }: FieldSpec) =>
+    fields.some((field) => OTHER_NAMES[name]?.test(nameKey(field.name)));
+  const topics = mapValues({ 'To head each item': [TITLE], ...DETAILS_BY_TOPIC }, (details) =>
+    details.filter((detail) => !hasTwin(detail)),
+  );
+  return Object.entries({ ...topics, 'Like a field you have': READY_MADE_DETAILS.filter(hasTwin) })
     .map(([topic, details]): [string, FieldSpec[]] => [topic, details.filter(isFree)])
     .filter(([, details]) => details.length);
 }

@@ -21,7 +21,7 @@ function calendarViews(mode: 'date' | 'time'): Views<string, string> {
       </CalendarField>
     );
   }
-  return { Input, Display: PlainDisplay };
+  return { Input, Display: PlainDisplay, leastWidth: () => 216 };
 }
 
 export const date = calendarViews('date');

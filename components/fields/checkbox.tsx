@@ -16,4 +16,8 @@ function CheckboxInput({ field, value, onChange }: InputProps<'checkbox'>): Reac
   );
 }
 
-export const checkbox: FieldViews<'checkbox'> = { Input: CheckboxInput, Display: PlainDisplay };
+export const checkbox: FieldViews<'checkbox'> = {
+  Input: CheckboxInput,
+  Display: PlainDisplay,
+  leastWidth: () => 130,
+};

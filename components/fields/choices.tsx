@@ -1,14 +1,29 @@
-import type { ReactNode } from 'react';
+import { difference, union } from 'es-toolkit';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { optionLines, showsEveryOption, type ChipRoom } from '@/catalog/editor/optionLines';
 import { colorOfOption } from '@/catalog/fields/choices';
+import { READING_WIDTH, SPACE, TOUCH } from '@/constants/theme';
+import { useOptionsByUse } from '@/hooks/useEditor';
 
 import { CheckChips } from '../CheckChips';
 import { NameDialog, present } from '../overlay';
 import { Chip, Row } from '../themed';
+import { OptionChip } from './OptionChip';
 import { OptionLabel } from './OptionLabel';
+import { OptionsSheet } from './OptionsSheet';
 import type { DisplayProps, FieldViews, InputProps } from './types';
 
-function ChoicesInput({ field, value, onChange, onAddOption }: InputProps<'choices'>): ReactNode {
+type ChoicesProps = InputProps<'choices'>;
+
+const styles = StyleSheet.create({
+  lines: { gap: SPACE.tight },
+  line: { flexDirection: 'row', gap: SPACE.tight, minHeight: TOUCH },
+});
+
+function EveryOption({ field, value, onChange, onAddOption }: ChoicesProps): ReactNode {
   const addOption = () =>
     present((close) => (
       <NameDialog
@@ -38,6 +53,66 @@ function ChoicesInput({ field, value, onChange, onAddOption }: InputProps<'choic
         />
       )}
     </CheckChips>
+  );
+}
+
+/** What is ticked, then the most used, then a way to the rest. A tap on a chip moves none of them. */
+function LikelyOptions({ room, ...props }: ChoicesProps & { room: ChipRoom }): ReactNode {
+  const { field, value, onChange } = props;
+  const byUse = useOptionsByUse(field);
+  const [front, setFront] = useState(value);
+  const ranked = union(union(front, byUse ?? []), field.options).filter((option) =>
+    field.options.includes(option),
+  );
+  const lines = optionLines(ranked, room);
+  const unseen = difference(value, lines.flat());
+  // Something was ticked in the sheet.
+  if (unseen.length && front !== value) setFront(value);
+
+  const openSheet = () => present((close) => <OptionsSheet {...props} onClose={close} />);
+  return (
+    <View role="group" aria-label={field.name} style={styles.lines}>
+      {lines.map((line, at) => (
+        <View key={at} style={styles.line}>
+          {byUse &&
+            line.map((option) => (
+              <OptionChip
+                key={option}
+                field={field}
+                option={option}
+                value={value}
+                onChange={onChange}
+              />
+            ))}
+          {byUse && at === lines.length - 1 && (
+            <Chip
+              label={unseen.length ? `+${unseen.length}` : 'More'}
+              aria-label={`More options for ${field.name}${unseen.length ? `, ${unseen.length} ticked` : ''}`}
+              icon="search"
+              tone={unseen.length ? 'confirm' : 'action'}
+              paddingHorizontal={SPACE.gap}
+              onPress={() => void openSheet()}
+            />
+          )}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+function ChoicesInput(props: ChoicesProps): ReactNode {
+  const { field, isCompact } = props;
+  const { width, fontScale } = useWindowDimensions();
+  const { left, right } = useSafeAreaInsets();
+  const room = {
+    width: Math.min(width - left - right, READING_WIDTH) - 2 * SPACE.inset,
+    fontScale,
+    lines: isCompact && field.role !== 'condition' ? 1 : 2,
+  };
+  return showsEveryOption(field.options, room) ? (
+    <EveryOption {...props} />
+  ) : (
+    <LikelyOptions {...props} room={room} />
   );
 }
 

@@ -33,4 +33,4 @@ function ListDisplay({ value }: DisplayProps<'list'>): ReactNode {
   ));
 }
 
-export const list: FieldViews<'list'> = { Input: ListInput, Display: ListDisplay };
+export const list: FieldViews<'list'> = { Input: ListInput, Display: ListDisplay, isLong: true };

@@ -1,9 +1,15 @@
 import { useState, type ReactNode } from 'react';
 
+import { ROLE_RULES } from '@/catalog/template/roles';
+import type { FieldDef } from '@/catalog/types';
+
 import { Button, Row } from '../themed';
 import { PlainDisplay } from './PlainDisplay';
 import { TypedInput } from './text';
 import type { FieldViews, InputProps } from './types';
+
+const mayBeNegative = ({ isMoney, role }: FieldDef) =>
+  !isMoney && !(role && ROLE_RULES[role].isNeverNegative);
 
 /** Number pads have no minus key, and no letters for a box code such as SE. */
 function NumberInput(props: InputProps<'number'>): ReactNode {
@@ -29,9 +35,15 @@ function NumberInput(props: InputProps<'number'>): ReactNode {
         {...props}
         box={{ grow: true, autoCorrect: false, keyboardType: hasLetters ? 'default' : numberPad }}
       />
-      {isActive && <Button tone="neutral" tabIndex={-1} {...extraKey} />}
+      {isActive && (field.role === 'boxNumber' || mayBeNegative(field)) && (
+        <Button tone="neutral" tabIndex={-1} {...extraKey} />
+      )}
     </Row>
   );
 }
 
-export const number: FieldViews<'number'> = { Input: NumberInput, Display: PlainDisplay };
+export const number: FieldViews<'number'> = {
+  Input: NumberInput,
+  Display: PlainDisplay,
+  leastWidth: () => 130,
+};

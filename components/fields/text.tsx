@@ -12,7 +12,7 @@ import type { FieldViews, InputProps } from './types';
 type Typed = Pick<InputProps<'text'>, 'field' | 'value' | 'invalid' | 'keyboard' | 'onChange'>;
 
 /** Each item has its own, so earlier values are no help. */
-const UNREPEATED: (Role | null)[] = ['title', 'boxNumber', 'boxCode'];
+const UNREPEATED: (Role | null)[] = ['title', 'boxNumber', 'boxCode', 'barcode'];
 
 const styles = StyleSheet.create({
   title: { fontFamily: FONT.bold, fontSize: FONT_SIZE.large },
@@ -49,6 +49,7 @@ function TextInput(props: InputProps<'text'>): ReactNode {
         box={{
           autoCapitalize: 'words',
           autoCorrect: false,
+          keyboardType: field.role === 'barcode' ? 'number-pad' : undefined,
           style: field.role === 'title' ? styles.title : undefined,
         }}
       />
@@ -63,5 +64,14 @@ function NotesInput(props: InputProps<'notes'>): ReactNode {
   return <TypedInput {...props} box={{ multiline: true }} />;
 }
 
-export const text: FieldViews<'text'> = { Input: TextInput, Display: PlainDisplay };
-export const notes: FieldViews<'notes'> = { Input: NotesInput, Display: PlainDisplay };
+export const text: FieldViews<'text'> = {
+  Input: TextInput,
+  Display: PlainDisplay,
+  // Others need the whole line for their suggestions.
+  leastWidth: ({ role }) => (role === 'barcode' ? 160 : undefined),
+};
+export const notes: FieldViews<'notes'> = {
+  Input: NotesInput,
+  Display: PlainDisplay,
+  isLong: true,
+};

@@ -16,6 +16,8 @@ interface PropsForInput<I> {
   isActive?: boolean;
   /** This field supplies the item's thumbnail: it stands first in the editor, and large. */
   isLeading?: boolean;
+  /** It is one of many in a long form. */
+  isCompact?: boolean;
   /** Without it, a media field shows nothing. */
   attachments?: Attachments;
   /** Adds the typed option to the field and selects it. Without it, none can be added. */
@@ -33,6 +35,10 @@ export interface Views<I, V> {
   Display: ComponentType<PropsForValue<V>>;
   /** The display has controls of its own, so a tap on it does not open the editor. */
   hasControls?: boolean;
+  /** Its input needs more room than a sheet has, so a tap on its value opens the editor. */
+  isLong?: boolean;
+  /** Given where the input can share a line: the width that it needs. */
+  leastWidth?(field: FieldDef): number | undefined;
 }
 
 export type InputProps<T extends FieldType> = PropsForInput<InputByType[T]>;

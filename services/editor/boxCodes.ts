@@ -25,12 +25,13 @@ export async function turnIntoText(session: EditorSession, field: FieldDef): Pro
     const fields = before.fields.map((own) => (own.id === field.id ? { ...own, ...AS_TEXT } : own));
     return { templates: [{ before, after: withFields(before.collection, fields) }] };
   });
-  await session.rereadTemplate();
-  session.form.recheck(field);
+  await session.keeper.reread();
 }
 
-export function moveToBoxCode(session: EditorSession, field: FieldDef): void {
+/** Returns the field that now holds the code. */
+export function moveToBoxCode(session: EditorSession, field: FieldDef): FieldDef {
   const holder = fieldWithRole('boxCode', session.fields) ?? session.addField(BOX_CODE);
   session.setInput(holder, session.inputOf(field));
   session.setInput(field, '');
+  return holder;
 }

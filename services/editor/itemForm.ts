@@ -10,7 +10,7 @@ type Inputs = Record<string, Input>;
 interface FormHost {
   fields(): FieldDef[];
   errorOf(field: FieldDef, input: Input): string | undefined;
-  onInput(): void;
+  onInput(field: FieldDef): void;
 }
 
 /** A restored id may hold dots or brackets, which the form would read as a path. */
@@ -37,6 +37,8 @@ function resolverFor(host: FormHost): Resolver<Inputs> {
 
 export class ItemForm {
   private readonly form;
+  /** By input name. */
+  private readonly heldIds = new Map<string, string>();
   readonly control;
 
   constructor(private readonly host: FormHost) {
@@ -45,9 +47,10 @@ export class ItemForm {
     this.form.subscribe({
       formState: { values: true },
       callback: ({ name }) => {
-        const field = host.fields().find((candidate) => inputName(candidate) === name);
+        const id = name && this.heldIds.get(name);
+        const field = host.fields().find((candidate) => candidate.id === id);
         if (!field) return;
-        host.onInput();
+        host.onInput(field);
         this.recheck(field);
       },
     });
@@ -55,7 +58,10 @@ export class ItemForm {
 
   /** A field that the form already holds keeps its input. */
   hold(field: FieldDef, input: Input): void {
-    if (this.get(field) === undefined) this.form.register(inputName(field), { value: input });
+    const name = inputName(field);
+    if (this.heldIds.has(name)) return;
+    this.heldIds.set(name, field.id);
+    this.form.register(name, { value: input });
   }
 
   get(field: FieldDef): Input {
@@ -72,9 +78,13 @@ export class ItemForm {
   }
 
   /** Shows each error beside its field, and resolves with those fields. */
-  async validate(): Promise<FieldDef[]> {
-    await this.form.trigger();
-    return this.host.fields().filter((field) => this.isRefused(field));
+  async validate(fields = this.host.fields()): Promise<FieldDef[]> {
+    // Each field that is asked about costs a schema and a message to every row.
+    const doubtful = fields.filter(
+      (field) => this.isRefused(field) || this.host.errorOf(field, this.get(field)),
+    );
+    if (doubtful.length) await this.form.trigger(doubtful.map(inputName));
+    return doubtful.filter((field) => this.isRefused(field));
   }
 
   private isRefused(field: FieldDef): boolean {

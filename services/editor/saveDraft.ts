@@ -4,13 +4,15 @@ import { isEqual } from 'es-toolkit';
 import {
   fieldsWithDraft,
   keyOfDraft,
+  onlyField,
   readDraft,
   reconciled,
+  withoutField,
   type Draft,
 } from '@/catalog/editor/drafts';
 import { mediaIdsIn } from '@/catalog/item/items';
 import { withFields } from '@/catalog/template/templates';
-import type { ItemRecord, Values } from '@/catalog/types';
+import type { FieldDef, ItemRecord, Values } from '@/catalog/types';
 import type { Sql } from '@/db/connection';
 import { readStoredDraft } from '@/db/drafts';
 import { readRecord } from '@/db/items';
@@ -23,9 +25,13 @@ import { nowIso } from '@/utils/time';
 import { ITEM_IS_GONE } from '../items';
 import { write, type Batch } from '../writing';
 
-async function planSave(sql: Sql, unsettled: Draft): Promise<Batch & { values: Values }> {
-  const stored = await readTemplate(sql, unsettled.collectionId);
-  const draft = reconciled(unsettled, stored.fields);
+async function planSave(
+  sql: Sql,
+  whole: Draft,
+  only: FieldDef | undefined,
+): Promise<Batch & { values: Values }> {
+  const stored = await readTemplate(sql, whole.collectionId);
+  const draft = reconciled(only ? onlyField(whole, only) : whole, stored.fields);
   const template = withFields(stored.collection, fieldsWithDraft(stored.fields, draft));
 
   const before = (await readRecord(sql, draft.itemId)) ?? undefined;
@@ -37,7 +43,8 @@ async function planSave(sql: Sql, unsettled: Draft): Promise<Batch & { values: V
     before?.values ?? {},
     deviceLocale(),
   );
-  const [firstError] = Object.values(errors);
+  // A required field that was left empty before does not stand in the way of another.
+  const [, firstError] = Object.entries(errors).find(([id]) => !only || id in draft.inputs) ?? [];
   if (firstError) throw new Refusal(firstError);
 
   const records = [...draft.media, ...(before?.media ?? [])];
@@ -56,17 +63,19 @@ async function planSave(sql: Sql, unsettled: Draft): Promise<Batch & { values: V
   const isReshaped = !isEqual(template, stored);
   return {
     values,
+    cause: 'editor',
     templates:
       isChanged || isReshaped ? [{ before: stored, after: isReshaped ? template : stored }] : [],
     items: isChanged ? [{ before, after }] : [],
-    drafts: [{ before: draft }],
+    drafts: [{ before: whole, after: only && withoutField(whole, only) }],
   };
 }
 
-export async function saveDraft(draft: Draft): Promise<Values> {
+/** Given a field, it saves that alone and keeps the rest as the draft. */
+export async function saveDraft(draft: Draft, only?: FieldDef): Promise<Values> {
   let values: Values = {};
   await write(async (sql) => {
-    const batch = await planSave(sql, draft);
+    const batch = await planSave(sql, draft, only);
     ({ values } = batch);
     startStretch();
     return batch;
@@ -80,6 +89,6 @@ export function discardDraft(draft: Draft): Promise<void> {
     const stored = await readStoredDraft(sql, keyOfDraft(draft));
     if (stored?.itemId !== draft.itemId)
       return { drafts: [{ before: draft, after: stored ?? undefined }] };
-    return { drafts: [{ before: { ...stored, media: [...stored.media, ...draft.media] } }] };
+    return { drafts: [{ before: stored }] };
   });
 }

@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit';
 
-import { READY_MADE_DETAILS, fieldSpec } from '@/catalog/template/templates';
+import { FIGURE_DEFAULT, READY_MADE_DETAILS, fieldSpec } from '@/catalog/template/templates';
 import { LIMITS } from '@/constants/limits';
 import { deleteItem } from '@/testing/bulk';
 import {
@@ -21,10 +21,11 @@ import { EVERY_TYPE } from '@/testing/fields';
 import phone from '@/testing/phone';
 import { describeError } from '@/utils/errors';
 
-import { listCollections, listDrafts, loadTemplate } from '../collections';
+import { eraseCollection, listCollections, listDrafts, loadTemplate } from '../collections';
 import { loadItem } from '../items';
 import { addField } from '../templateChanges';
 import { turnIntoText } from './boxCodes';
+import { moveHere } from './moveHere';
 import { discardDraft } from './saveDraft';
 import { EditorSession } from './session';
 
@@ -43,7 +44,7 @@ beforeEach(async () => {
 
 describe('saving', () => {
   test('an item of all 20 types is stored, reopened and saved again unchanged', async () => {
-    shelf = await createShelf(EVERY_TYPE);
+    shelf = await createShelf(EVERY_TYPE, 'Every type');
     const id = await saveItem(shelf, EVERY_INPUT);
     const ids = (count) => Array(count).fill(expect.any(String));
     expect(await valuesOf(id)).toEqual({
@@ -161,7 +162,7 @@ test('a Save that overtakes making Number text never drops the code', async () =
   await expectConsistent();
 });
 
-describe('carried', () => {
+describe('carried inputs', () => {
   async function openCarrying(inputs) {
     const first = await startDraft(shelf, inputs);
     for (const name of Object.keys(inputs)) first.toggleCarried(named(first.fields, name));
@@ -275,7 +276,7 @@ describe('details and options added in the editor', () => {
 
   test('two drafts that each add the 200th option do not overfill the field', async () => {
     const options = range(LIMITS.options - 1).map(String);
-    shelf = await createShelf([fieldSpec('Tag', 'choices', { options })]);
+    shelf = await createShelf([fieldSpec('Tag', 'choices', { options })], 'Tagged');
     const id = await saveItem(shelf, { Tag: ['1'] });
     const [first, second] = [await startDraft(shelf, {}, id), await startDraft(shelf, {})];
     first.addOption(first.fields[0], 'First');
@@ -346,4 +347,98 @@ describe('details and options added in the editor', () => {
     await reopened.save();
     expect(await listedTitles(shelf)).toEqual(['Ranger']);
   });
+});
+
+describe('one editor to a draft', () => {
+  test('a second editor ends the first, whose Save can then lose no file', async () => {
+    const id = await saveItem(shelf, { Name: 'Ranger' });
+    const first = await startDraft(shelf, { Photos: 1 }, id);
+    const second = await EditorSession.open(shelf, id);
+    expect(inputOf(second, 'Photos')).toHaveLength(1);
+    await second.discard();
+    await expect(first.save()).rejects.toThrow('opened in another editor');
+    expect([await valuesOf(id), phone.mediaFiles()]).toEqual([{ Name: 'Ranger' }, []]);
+  });
+
+  test('nor can its Discard take the files that the second has saved', async () => {
+    const id = await saveItem(shelf, { Name: 'Ranger' });
+    const first = await startDraft(shelf, { Photos: 1 }, id);
+    await (await EditorSession.open(shelf, id)).save();
+    await first.discard();
+    expect(phone.mediaFiles()).toHaveLength(2);
+    await expectConsistent();
+  });
+
+  test('a draft that could not be stored is not handed over', async () => {
+    const first = await startDraft(shelf, {});
+    phone.fillDisk();
+    await fillIn(first, { Name: 'Ranger' });
+    expect(await EditorSession.open(shelf).catch(describeError)).toMatch(/^Not enough storage/);
+    phone.mend();
+    expect(inputOf(await EditorSession.open(shelf), 'Name')).toBe('Ranger');
+  });
+
+  test('it ends, saying why, when its item or collection goes', async () => {
+    const id = await saveItem(shelf, { Name: 'Ranger' });
+    const sessions = [
+      await startDraft(shelf, { Photos: 1 }, id),
+      await startDraft(shelf, { Photos: 1 }),
+    ];
+    const reasons = () => sessions.map(({ keeper }) => keeper.endedBecause.get());
+    await deleteItem(id);
+    await fillIn(sessions[0], { Notes: 'Too late' });
+    expect(reasons()).toEqual(['This item no longer exists.', null]);
+    await eraseCollection(shelf);
+    for (const session of sessions) await session.close();
+    expect([reasons()[1], phone.mediaFiles()]).toEqual(['This collection no longer exists.', []]);
+  });
+});
+
+test('a new item starts from a checklist’s entry and a scan, and that alone is no draft', async () => {
+  const exclusive = fieldSpec('Exclusive', 'text', { role: 'variant' });
+  const variant = (options) => fieldSpec('Variant', 'choices', { role: 'variant', options });
+  shelf = await createShelf([...FIGURE_DEFAULT, variant(['Glow'])], 'Mine');
+  const checklist = await createShelf([...FIGURE_DEFAULT, exclusive, variant(['Chase'])], 'All');
+  const figure = { Name: 'Rex', Series: 'Toys', Exclusive: 'Fair', Variant: ['Chase'] };
+  const entryId = await saveItem(checklist, { ...figure, Number: '7', Notes: 'Theirs', Photos: 1 });
+  const session = await EditorSession.open(shelf, undefined, { entryId, barcode: '040000000006' });
+  await fillIn(await fillIn(session, { Notes: 'a' }), { Notes: '' });
+  expect([session.isChanged.get(), await draftTitles()]).toEqual([false, []]);
+  await session.save();
+  expect(await valuesOf(session.itemId)).toEqual({ ...figure, Number: 7, Barcode: '040000000006' });
+});
+
+test('Move here ends with one figure that has the wish’s values and the new ones', async () => {
+  const wishlist = await createShelf([...FIGURE_DEFAULT, fieldSpec('Link', 'url')], 'Wishlist');
+  const wish = { Name: 'Spider-Man', Series: 'Marvel', Link: 'https://example.com/' };
+  const id = await saveItem(wishlist, {
+    ...wish,
+    'Purchase price': '20',
+    Notes: 'Wanted',
+    Photos: 1,
+  });
+  await startDraft(wishlist, { Number: '3' }, id);
+  const entered = { Name: 'spiderman', 'Purchase price': '15', Notes: 'Got it', Photos: 1 };
+  const session = await startDraft(shelf, entered);
+  session.addField(fieldSpec('Gift from', 'text'));
+  await fillIn(session, { 'Gift from': 'May' });
+  const [ownPhoto] = inputOf(session, 'Photos');
+
+  await moveHere(session, (await loadItem(id)).item);
+  await launch();
+  await (await EditorSession.open(shelf, id)).save();
+  expect(await valuesOf(id)).toEqual({
+    ...wish,
+    Number: 3,
+    'Purchase price': 15,
+    Notes: 'Wanted\nGot it',
+    Photos: [ownPhoto, expect.any(String)],
+    'Gift from': 'May',
+  });
+  expect([await listedTitles(shelf), await listedTitles(wishlist), await draftTitles()]).toEqual([
+    ['Spider-Man'],
+    [],
+    [],
+  ]);
+  await expectConsistent();
 });

@@ -1,9 +1,8 @@
 // One item being edited. Its form holds the inputs, and its draft is stored from them as they change.
-import { cloneDeep, difference, isEqual, keyBy, mapValues, omit, omitBy, union } from 'es-toolkit';
+import { cloneDeep, isEqual, keyBy, mapValues, omit } from 'es-toolkit';
 
+import { fittingCarried, type CarriedInputs } from '@/catalog/editor/carriedInputs';
 import {
-  draftKey,
-  emptyDraft,
   fieldsWithDraft,
   hasChanges,
   holdsValue,
@@ -11,51 +10,46 @@ import {
   readDraft,
   reconciled,
   withoutField,
+  withoutGiven,
   withoutUnchosenOptions,
   type Draft,
 } from '@/catalog/editor/drafts';
+import { withFigure, withoutVariantOrNumber, type GivenFigure } from '@/catalog/editor/givenFigure';
+import { foldedIds, isLongTemplate } from '@/catalog/editor/layout';
 import { inputFor } from '@/catalog/fields';
 import { withOptionChosen } from '@/catalog/fields/choices';
 import { filesOf } from '@/catalog/item/items';
 import { freeName } from '@/catalog/template/naming';
-import { fittingCarried, type CarriedInputs } from '@/catalog/editor/carriedInputs';
-import { fieldWithRole, withRolesSettled } from '@/catalog/template/roles';
+import { withRolesSettled } from '@/catalog/template/roles';
 import { checkFieldCount, type FieldSpec } from '@/catalog/template/templates';
 import { typedOption } from '@/catalog/template/typedOption';
-import type { FieldDef, Input, Media, MediaById, Template, Values } from '@/catalog/types';
-import { withSql } from '@/db/connection';
-import { readStoredDraft } from '@/db/drafts';
-import { readItem } from '@/db/items';
-import { readMediaOfItems } from '@/db/media';
-import { readTemplate } from '@/db/templates';
+import type { FieldDef, Input, MediaById, Template, Values } from '@/catalog/types';
+import type { Sql } from '@/db/connection';
 import { newId } from '@/device/privacy/crypto';
 import { deviceLocale } from '@/device/system/locale';
-import { Refusal } from '@/utils/errors';
 import { observable, type Observable } from '@/utils/observable';
 import { nowIso } from '@/utils/time';
 
-import { ITEM_IS_GONE } from '../items';
-import { deleteFiles } from '../media/mediaFiles';
-import { keepDraft } from '../writing';
 import { Attachments, type AttachmentHost } from './attachments';
+import { DraftKeeper } from './draftKeeper';
 import { ItemForm } from './itemForm';
+import { readOpening, readStored, type Given, type Opening, type Stored } from './opening';
 import { discardDraft, saveDraft } from './saveDraft';
 
-export interface Stored {
-  template: Template;
-  values: Values;
-  media: Media[];
-}
-
 /** What a new item starts with. None of it counts as a change. */
-export interface HeadStart {
+export interface HeadStart extends Given {
   carried?: CarriedInputs;
-  title?: string;
-  /** The item saved just before, which fills a field that is pinned while empty. */
+  /** The item saved just before, which fills a field that is carried while empty. */
   last?: Values;
 }
 
+const NO_CHANGES = { inputs: {}, addedFields: [], addedOptions: {} };
+
 export class EditorSession implements AttachmentHost {
+  readonly collectionId: string;
+  readonly itemId: string;
+  readonly isNew: boolean;
+  stored: Stored;
   readonly draft: Observable<Draft>;
   /** With the draft's additions. It keeps its identity while only values change. */
   readonly template: Observable<Template>;
@@ -63,64 +57,78 @@ export class EditorSession implements AttachmentHost {
   readonly carried: Observable<CarriedInputs>;
   /** Leaving would lose something that the collector entered. */
   readonly isChanged = observable(false);
-  /** Why the draft could not be stored, while that lasts. */
-  readonly storageFailure = observable<unknown>(null);
   /** When the draft that this session took up was last changed. */
   readonly restoredFrom: string | null;
-  readonly attachments = new Attachments(this);
+  /** The fields that start as a small control. */
+  readonly foldedIds: ReadonlySet<string>;
+  readonly isLong: boolean;
+  /** A new item was filled from a stored one, such as a checklist's. */
+  readonly isFromEntry: boolean;
+  /** A new item's title can be picked from a checklist. */
+  readonly hasChecklists: boolean;
+  readonly keeper: DraftKeeper;
+  readonly attachments: Attachments;
   readonly form = new ItemForm({
     fields: () => this.fields,
     errorOf: (field, input) =>
       this.read([field], this.withInput(this.draft.get(), field, input)).errors[field.id],
-    onInput: () => this.takeInputs(),
+    onInput: (field) => this.takeInputs([field]),
   });
 
-  private readonly givenTitle: Draft['inputs'];
+  /** The draft that the given figures alone would make. */
+  private readonly given: Draft;
   private readonly last: Values;
-  private pendingWrite: Promise<void> | null = null;
-  /** The stored draft may still name these, so they stay until it is replaced or gone. */
-  private unusedFiles: string[] = [];
   private saving: Promise<Values> | null = null;
-  private hasEnded = false;
 
-  private constructor(
-    public stored: Stored,
-    kept: Draft,
-    { carried = {}, title, last = {} }: HeadStart,
-  ) {
+  private constructor(opening: Opening, { carried = {}, last = {}, entryId }: HeadStart) {
+    const { stored, draft: kept } = opening;
+    const { fields } = stored.template;
+    ({ collectionId: this.collectionId, itemId: this.itemId, isNew: this.isNew } = kept);
+    this.stored = stored;
     this.last = last;
-    this.template = observable(stored.template);
-    this.media = observable(this.mediaWith(kept));
-    this.draft = observable(kept);
-    this.carried = observable(
-      fittingCarried(carried, fieldsWithDraft(stored.template.fields, kept)),
-    );
-    const titleField = fieldWithRole('title', stored.template.fields);
-    this.givenTitle = titleField && title ? { [titleField.id]: title } : {};
     this.restoredFrom = hasChanges(kept) ? kept.updatedAt : null;
-    if (!this.restoredFrom) this.draft.set({ ...kept, inputs: this.givenInputs });
-    this.reshape();
-    this.draft.set({ ...kept, inputs: this.changedInputs });
+    this.carried = observable(fittingCarried(carried, fieldsWithDraft(fields, kept)));
+    this.given = (this.restoredFrom ? [] : opening.figures).reduce(
+      (draft, figure) => this.withFigure(draft, figure),
+      { ...kept, ...NO_CHANGES } as Draft,
+    );
+    const draft = this.restoredFrom ? kept : this.headStart;
+    this.draft = observable(draft);
+    this.template = observable(stored.template);
+    this.media = observable(this.mediaWith(draft));
     this.isChanged.set(Boolean(this.restoredFrom));
+    this.reshape();
+    this.isLong = isLongTemplate(fields);
+    this.isFromEntry = Boolean(entryId);
+    this.hasChecklists = opening.hasChecklists;
+    this.foldedIds = foldedIds(
+      fields,
+      ({ id }) =>
+        opening.commonIds.has(id) ||
+        [stored.values, draft.inputs, draft.unfinished ?? {}, last, this.carried.get()].some(
+          (some) => id in some,
+        ),
+    );
+    this.keeper = new DraftKeeper(kept, opening.isDraftStored, {
+      draftToKeep: () => this.draftToKeep(),
+      filesInUse: () => [
+        ...filesOf([...this.stored.media, ...this.draft.get().media]),
+        ...this.attachments.heldFiles,
+      ],
+      reread: (sql) => this.reread(sql),
+      settled: () => this.attachments.settled(),
+    });
+    this.attachments = new Attachments(this);
   }
 
-  static open(
+  /** A draft has one editor at a time: any other that has it open ends. */
+  static async open(
     collectionId: string,
     itemId?: string,
     headStart: HeadStart = {},
   ): Promise<EditorSession> {
-    return withSql(async (sql) => {
-      const template = await readTemplate(sql, collectionId);
-      const item = itemId ? await readItem(sql, itemId) : null;
-      if (itemId && item?.collectionId !== collectionId) throw new Refusal(ITEM_IS_GONE);
-      const media = item ? await readMediaOfItems(sql, [item.id]) : [];
-      const kept = await readStoredDraft(sql, draftKey(collectionId, itemId));
-      const draft = kept
-        ? reconciled(kept, template.fields)
-        : emptyDraft(collectionId, itemId ?? newId(), !item, nowIso());
-      const stored = { template, values: item?.values ?? {}, media };
-      return new EditorSession(stored, draft, item ? {} : headStart);
-    });
+    const start = itemId ? {} : headStart;
+    return new EditorSession(await readOpening(collectionId, itemId, start), start);
   }
 
   get fields(): FieldDef[] {
@@ -128,7 +136,14 @@ export class EditorSession implements AttachmentHost {
   }
 
   get isClosed(): boolean {
-    return this.hasEnded;
+    return !this.keeper.isOpen;
+  }
+
+  /** Saving would make an item that holds nothing but carried inputs. */
+  get isBlank(): boolean {
+    const [draft, carried] = [this.draft.get(), this.carried.get()];
+    const isOwn = (id: string) => !isEqual(draft.inputs[id], carried[id]?.input);
+    return this.isNew && !Object.keys(this.read().values).some(isOwn);
   }
 
   inputOf(field: FieldDef): Input {
@@ -147,7 +162,7 @@ export class EditorSession implements AttachmentHost {
   withInput(draft: Draft, field: FieldDef, input: Input): Draft {
     return {
       ...draft,
-      inputs: this.isAsStored(field, input)
+      inputs: isUntouched(field, input, this.stored.values[field.id], deviceLocale())
         ? omit(draft.inputs, [field.id])
         : { ...draft.inputs, [field.id]: input },
     };
@@ -163,7 +178,7 @@ export class EditorSession implements AttachmentHost {
       spec.name,
       this.fields.map((field) => field.name),
     );
-    const { collectionId } = this.draft.get();
+    const { collectionId } = this;
     const field = { ...spec, name, id: newId(), collectionId, order: this.fields.length };
     this.change((draft) => ({ ...draft, addedFields: [...draft.addedFields, field] }));
     return field;
@@ -190,26 +205,34 @@ export class EditorSession implements AttachmentHost {
     });
   }
 
-  toggleCarried(field: FieldDef): void {
-    const carried = this.carried.get();
-    if (!carried[field.id] && !holdsValue(this.draft.get(), field))
-      this.setInput(field, inputFor(field, this.last[field.id], deviceLocale()));
-    this.carried.set(
-      carried[field.id] ? omit(carried, [field.id]) : { ...carried, ...this.carriedOf([field]) },
+  /** Enters the figure's values. A whole entry also takes away another's variant and number. */
+  fillFrom(figure: GivenFigure, { isWhole = false } = {}): void {
+    this.change((draft) =>
+      this.withFigure(isWhole ? withoutVariantOrNumber(draft, this.fields) : draft, figure),
     );
-    this.takeInputs();
   }
 
-  /** After a change to the stored template that left this item's values as they were. */
-  async rereadTemplate(): Promise<void> {
-    const template = await withSql((sql) => readTemplate(sql, this.draft.get().collectionId));
-    this.stored = { ...this.stored, template };
-    this.reshape();
+  toggleCarried(field: FieldDef): void {
+    const carried = this.carried.get();
+    if (carried[field.id]) return this.carry(omit(carried, [field.id]));
+    if (!holdsValue(this.draft.get(), field))
+      this.setInput(field, inputFor(field, this.last[field.id], deviceLocale()));
+    this.carry({ ...carried, ...this.carriedOf([field]) });
+  }
+
+  /** Stops carrying every field, and empties those that still hold what was carried in. */
+  clearCarried(): void {
+    const carried = this.carried.get();
+    const ids = Object.keys(carried).filter((id) =>
+      isEqual(this.draft.get().inputs[id], carried[id]!.input),
+    );
+    this.carried.set({});
+    this.change((draft) => ({ ...draft, inputs: omit(draft.inputs, ids) }));
   }
 
   /** For changes that reach beyond one input. The inputs that they alter go to the form. */
   change(update: (draft: Draft) => Draft): void {
-    if (this.hasEnded) return;
+    if (this.isClosed) return;
     const before = this.draft.get();
     const draft = update(before);
     this.publish(draft);
@@ -219,37 +242,18 @@ export class EditorSession implements AttachmentHost {
     }
   }
 
-  /** Stores the draft. Changes made while the write waits its turn go with it. */
+  /** Resolves once the draft is stored, or has failed to be. */
   flush(): Promise<void> {
-    return (this.pendingWrite ??= withSql(async (sql) => {
-      this.pendingWrite = null;
-      if (this.hasEnded) return [];
-      const unused = difference(this.unusedFiles, this.attachments.heldFiles);
-      const draft = this.draft.get();
-      // Behind the camera the app may be killed, and the picture must come back with its carried.
-      const isWorthKeeping = this.isChanged.get() || draft.pickingFor;
-      await keepDraft(sql, isWorthKeeping ? draft : { ...draft, inputs: {} });
-      this.unusedFiles = difference(this.unusedFiles, unused);
-      return unused;
-    }).then(
-      (unused) => {
-        if (this.storageFailure.get()) this.storageFailure.set(null);
-        return deleteFiles(unused);
-      },
-      (error: unknown) => {
-        this.pendingWrite = null;
-        this.storageFailure.set(error);
-      },
-    ));
+    return this.keeper.flush();
   }
 
-  /** Waits for imports. A second call while the first is under way shares its result. */
-  save(): Promise<Values> {
-    if (this.hasEnded && !this.saving) {
-      return Promise.reject(new Refusal('This draft was discarded.'));
-    }
+  /**
+   * Waits for imports. A second call while the first is under way shares its result.
+   * Given a field, it saves that alone, and the rest stays a draft.
+   */
+  save(only?: FieldDef): Promise<Values> {
     return (this.saving ??= this.attachments.settled().then(async () => {
-      const values = await this.endWith(saveDraft);
+      const values = await this.endWith((draft) => saveDraft(draft, only));
       const carried = this.carriedOf(this.fields.filter(({ id }) => this.carried.get()[id]));
       if (!isEqual(carried, this.carried.get())) this.carried.set(carried);
       return values;
@@ -260,28 +264,65 @@ export class EditorSession implements AttachmentHost {
   async setAside(): Promise<void> {
     await this.attachments.settled();
     await this.flush();
-    if (this.storageFailure.get()) throw this.storageFailure.get();
+    if (this.keeper.failure.get()) throw this.keeper.failure.get();
   }
 
   /** A save that is under way goes first: if it succeeds, the draft's files are the item's. */
   async discard(): Promise<void> {
     if (this.saving) await this.saving.catch(() => undefined);
-    if (!this.hasEnded) await this.endWith(discardDraft);
+    if (!this.isClosed) await this.endWith(discardDraft);
   }
 
-  private async endWith<T>(end: (draft: Draft) => Promise<T>): Promise<T> {
-    // From here no late write may bring the draft back.
-    this.hasEnded = true;
+  /** For an editor that leaves the screen. Whatever is stored of the draft stays. */
+  async close(): Promise<void> {
+    await this.saving?.catch(() => undefined);
+    await this.keeper.close();
+  }
+
+  async endWith<T>(write: (draft: Draft) => Promise<T>): Promise<T> {
     try {
-      const result = await end(this.draft.get());
-      await deleteFiles(this.unusedFiles.splice(0));
-      return result;
+      return await this.keeper.endWith(() => write(this.draft.get()));
     } catch (error) {
-      this.hasEnded = false;
       this.saving = null;
-      this.takeInputs();
+      this.takeInputs(this.fields);
       throw error;
     }
+  }
+
+  private get headStart(): Draft {
+    const carried = mapValues(this.carried.get(), ({ input }) => input);
+    return { ...this.given, inputs: { ...carried, ...this.given.inputs } };
+  }
+
+  /** Behind the camera the app may be killed, and the picture must come back with its head start. */
+  private draftToKeep(): Draft {
+    const draft = this.draft.get();
+    return this.isChanged.get() || draft.pickingFor ? draft : { ...draft, ...NO_CHANGES };
+  }
+
+  /** The item or its template may have been changed from a page that was opened over the editor. */
+  private async reread(sql: Sql): Promise<void> {
+    const stored = await readStored(sql, this.collectionId, this.isNew ? undefined : this.itemId);
+    const { template, ...item } = this.stored;
+    if (isEqual(stored, { ...item, template: { ...stored.template, fields: template.fields } }))
+      return;
+    this.stored = stored;
+    const draft = reconciled(this.draft.get(), stored.template.fields);
+    this.draft.set(draft);
+    this.media.set(this.mediaWith(draft));
+    this.reshape();
+    for (const field of this.fields) {
+      const input = this.inputIn(draft, field);
+      if (isEqual(input, this.form.get(field))) this.form.recheck(field);
+      else this.form.set(field, input);
+    }
+  }
+
+  private withFigure(draft: Draft, figure: GivenFigure): Draft {
+    return withFigure(draft, this.stored.template.fields, figure, {
+      locale: deviceLocale(),
+      newId,
+    });
   }
 
   private inputIn(draft: Draft, field: FieldDef): Input {
@@ -291,18 +332,9 @@ export class EditorSession implements AttachmentHost {
       : changed;
   }
 
-  private isAsStored(field: FieldDef, input: Input): boolean {
-    return isUntouched(field, input, this.stored.values[field.id], deviceLocale());
-  }
-
-  private get givenInputs(): Draft['inputs'] {
-    return { ...mapValues(this.carried.get(), ({ input }) => input), ...this.givenTitle };
-  }
-
-  private get changedInputs(): Draft['inputs'] {
-    const inputs = this.fields.map((field) => [field, this.form.get(field)] as const);
-    const changed = inputs.filter(([field, input]) => !this.isAsStored(field, input));
-    return Object.fromEntries(changed.map(([{ id }, input]) => [id, input]));
+  private carry(carried: CarriedInputs): void {
+    this.carried.set(carried);
+    this.takeInputs([]);
   }
 
   private carriedOf(fields: FieldDef[]): CarriedInputs {
@@ -314,25 +346,22 @@ export class EditorSession implements AttachmentHost {
     );
   }
 
-  private takeInputs(): void {
-    if (this.hasEnded) return;
-    this.publish(withoutUnchosenOptions({ ...this.draft.get(), inputs: this.changedInputs }));
+  private takeInputs(fields: FieldDef[]): void {
+    if (this.isClosed) return;
+    const taken = fields.reduce(
+      (draft, field) => this.withInput(draft, field, this.form.get(field)),
+      this.draft.get(),
+    );
+    this.publish(withoutUnchosenOptions(taken));
   }
 
   private publish(draft: Draft): void {
     const before = this.draft.get();
-    if (draft.media !== before.media) {
-      // A captioned record names the stored item's files, which only Save may remove.
-      const inUse = filesOf([...this.stored.media, ...draft.media]);
-      this.unusedFiles = difference(union(this.unusedFiles, filesOf(before.media)), inUse);
-      this.media.set(this.mediaWith(draft));
-    }
+    if (draft.media !== before.media) this.media.set(this.mediaWith(draft));
     this.draft.set({ ...draft, updatedAt: nowIso() });
     if (draft.addedFields !== before.addedFields || draft.addedOptions !== before.addedOptions)
       this.reshape();
-    const given = this.givenInputs;
-    const inputs = omitBy(draft.inputs, (input, id) => isEqual(input, given[id]));
-    this.isChanged.set(hasChanges({ ...draft, inputs } as Draft));
+    this.isChanged.set(hasChanges(withoutGiven(draft, this.headStart)));
     void this.flush();
   }
 
@@ -340,9 +369,11 @@ export class EditorSession implements AttachmentHost {
   private reshape(): void {
     const { collection, fields } = this.stored.template;
     // An unchanged field keeps its identity, so that its row is not drawn again.
-    const stable = withRolesSettled(fieldsWithDraft(fields, this.draft.get())).map(
-      (field) => this.fields.find((old) => old.id === field.id && isEqual(old, field)) ?? field,
-    );
+    const known = new Map(this.fields.map((field) => [field.id, field]));
+    const stable = withRolesSettled(fieldsWithDraft(fields, this.draft.get())).map((field) => {
+      const old = known.get(field.id);
+      return old && isEqual(old, field) ? old : field;
+    });
     for (const field of stable) this.form.hold(field, this.inputOf(field));
     this.template.set({ collection, fields: stable });
   }

@@ -106,7 +106,15 @@ export async function tapAll(...names) {
   for (const name of names) await tap(name);
 }
 
+/** Opens a field that a long form shows as a small control. Any other is left as it is. */
+export async function unfold(name) {
+  const folded = screen.queryAllByTestId('folded-field');
+  const control = folded.find(({ props }) => props.accessibilityLabel === name);
+  if (control) await fire(control, 'press');
+}
+
 export async function type(label, text) {
+  await unfold(label);
   await fireEvent(textBox(label), 'focus');
   await fire(textBox(label), 'changeText', text);
 }

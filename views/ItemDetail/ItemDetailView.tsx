@@ -1,8 +1,9 @@
 import { useLayoutEffect, useRef, type ReactNode } from 'react';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
-import type { FieldDef, Media, Template } from '@/catalog/types';
+import type { Media, Template } from '@/catalog/types';
 import { BottomBar } from '@/components/BottomBar';
+import { ItemStanding } from '@/components/itemActions/ItemStanding';
 import { LoadedScreen } from '@/components/Loaded';
 import { runOrTell, tell } from '@/components/overlay';
 import { Screen, ScrollBody, useAppNavigation } from '@/components/Screen';
@@ -20,6 +21,7 @@ import { ItemPage } from './ItemPage';
 import { Swipeable } from './Swipeable';
 import { useItemMenu } from './useItemMenu';
 import { useNeighbours } from './useNeighbours';
+import { usePageEdits } from './usePageEdits';
 
 interface DetailProps {
   template: Template;
@@ -30,10 +32,11 @@ interface DetailProps {
 function Detail({ template, shown, isCopy }: DetailProps): ReactNode {
   const { id: itemId, collectionId } = shown.item;
   const navigation = useAppNavigation();
-  const openMenu = useItemMenu(template, shown);
   const { chooseCover } = useCollectionWrites();
   const { index, count, previousId, nextId } = useNeighbours(template, shown.item.seq);
   const waiting = useDrafts(collectionId).data?.find(({ draft }) => draft.itemId === itemId);
+  const { openEditor, editValue, addPhoto } = usePageEdits(template, shown.item, Boolean(waiting));
+  const openMenu = useItemMenu(template, shown, addPhoto);
   const swiping = useDragging();
   const body = useRef<KeyboardAwareScrollViewRef>(null);
   useLayoutEffect(() => body.current?.scrollTo({ y: 0, animated: false }), [itemId]);
@@ -41,13 +44,6 @@ function Detail({ template, shown, isCopy }: DetailProps): ReactNode {
   const stepTo = (id?: string) =>
     id ? () => navigation.setParams({ itemId: id, isCopy: undefined }) : undefined;
   const [toPrevious, toNext] = [stepTo(previousId), stepTo(nextId)];
-
-  const edit = (field?: FieldDef) =>
-    navigation.navigate('ItemEditor', {
-      collectionId,
-      itemId,
-      ...(field && { fieldId: field.id }),
-    });
 
   const makeCover = (photo: Media) =>
     runOrTell('Could not set the cover', async () => {
@@ -64,7 +60,7 @@ function Detail({ template, shown, isCopy }: DetailProps): ReactNode {
     <Screen
       right={
         <>
-          <Button label="Edit" icon="pencil" onPress={() => edit()} />
+          <Button label="Edit" icon="pencil" onPress={() => openEditor()} />
           <IconButton label="Menu" icon="ellipsis-horizontal" onPress={openMenu} />
         </>
       }
@@ -84,16 +80,22 @@ function Detail({ template, shown, isCopy }: DetailProps): ReactNode {
                 icon="create"
                 label="Continue draft"
                 help={`Unsaved changes, ${timeAgo(waiting.draft.updatedAt)}`}
-                onPress={() => edit()}
+                onPress={() => openEditor()}
               />
             )}
             <ItemPage
-              item={shown.item}
-              media={shown.media}
+              shown={shown}
               fields={template.fields}
-              onEdit={(field) => swiping.unlessDragged(() => edit(field))()}
+              onEdit={(field) => swiping.unlessDragged(() => editValue(field))()}
+              onAddPhoto={addPhoto && swiping.unlessDragged(addPhoto)}
               onMakeCover={makeCover}
-            />
+            >
+              <ItemStanding
+                template={template}
+                item={shown.item}
+                onLeft={() => navigation.goBack()}
+              />
+            </ItemPage>
           </ScrollBody>
         </Swipeable>
       </Column>

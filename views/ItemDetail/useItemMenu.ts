@@ -2,18 +2,22 @@ import { AppState } from 'react-native';
 
 import { titleOf } from '@/catalog/item/items';
 import type { Template } from '@/catalog/types';
+import { useItemActions, type Target } from '@/components/itemActions/useItemActions';
 import { runOrTell, showMenu, showNotice, withProgress } from '@/components/overlay';
 import { useAppNavigation } from '@/components/Screen';
-import { shareItem, useDuplicate } from '@/hooks/useItems';
+import { useDuplicate, useShareItem } from '@/hooks/useItems';
 import type { ItemWithMedia } from '@/services/items';
 
-import { useItemActions, type Target } from '../Selection/useItemActions';
-
 /** Returns what opens the menu. */
-export function useItemMenu(template: Template, shown: ItemWithMedia): () => void {
+export function useItemMenu(
+  template: Template,
+  shown: ItemWithMedia,
+  addPhoto: (() => void) | undefined,
+): () => void {
   const { id: itemId, collectionId, values, seq } = shown.item;
   const navigation = useAppNavigation();
   const duplicateItem = useDuplicate();
+  const shareItem = useShareItem();
   const actions = useItemActions();
   const title = titleOf(values, template);
   const target: Target = {
@@ -40,17 +44,27 @@ export function useItemMenu(template: Template, shown: ItemWithMedia): () => voi
     }).finally(() => watch.remove());
   }
 
+  const sell = () => actions.sell({ template, item: shown.item, onDone: target.onDone });
   const telling = (failure: string, action: () => Promise<void>) => () =>
     runOrTell(failure, action);
   return () =>
     showMenu(title, [
+      ...(addPhoto ? [{ label: 'Add a photo', icon: 'camera' as const, value: addPhoto }] : []),
       {
         label: 'Duplicate',
         icon: 'copy',
         value: telling('Could not duplicate the item', duplicate),
       },
       { label: 'Move', icon: 'arrow-forward', value: () => actions.move(target) },
+      ...(template.collection.kind === 'owned'
+        ? [{ label: 'Sold', icon: 'cash' as const, value: sell }]
+        : []),
       { label: 'Share', icon: 'share', value: telling('Could not share the item', share) },
+      {
+        label: 'History',
+        icon: 'time',
+        value: () => navigation.push('History', { collectionId, itemId }),
+      },
       { label: 'Delete', icon: 'trash', destructive: true, value: () => actions.remove(target) },
     ]);
 }

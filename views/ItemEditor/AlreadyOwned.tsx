@@ -1,112 +1,86 @@
-// Shows the stored items that are the figure being entered. It never stands in the way of Save.
-import { useIsFocused } from '@react-navigation/native';
-import { memo, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
+// Says beside the title that the figure being entered is stored already. It has a place of its own
+// there, so nothing moves as it comes and goes, and it never stands in the way of Save.
+import type { ReactNode } from 'react';
 
-import { filesWithId, leadingMediaId, subtitleOf, titleOf } from '@/catalog/item/items';
-import type { Collection } from '@/catalog/types';
+import { filesWithId, leadingMediaId } from '@/catalog/item/items';
 import { ItemFace } from '@/components/media/ItemFace';
+import { present, runOrTell } from '@/components/overlay';
 import { useAppNavigation } from '@/components/Screen';
-import { Button, Card, Column, Icon, Row, Text, Touchable, useTint } from '@/components/themed';
-import { RADIUS, SPACE } from '@/constants/theme';
-import { deviceLocale } from '@/device/system/locale';
+import { Icon, InBar, Row, Text, Touchable, useTint } from '@/components/themed';
+import { RADIUS, SPACE, TOUCH } from '@/constants/theme';
+import { useMoveHere } from '@/hooks/useEditor';
 import { useSameFigures } from '@/hooks/useSameFigures';
-import type { SameFigure } from '@/services/editor/hints';
 import type { EditorSession } from '@/services/editor/session';
-import { thousands } from '@/utils/words';
+import type { LikeFigure } from '@/services/shopping/figures';
 
-import { useItemActions } from '../Selection/useItemActions';
+import { MatchesSheet, verdictOn } from './MatchesSheet';
 
-const MOST_SHOWN = 3;
-const FACE_SIZE = 56;
+const FACE_SIZE = 28;
 
-function Match({ template, item, home }: SameFigure & { home: Collection | undefined }): ReactNode {
+function Verdict({ session, matches }: { session: EditorSession; matches: LikeFigure[] }) {
   const navigation = useAppNavigation();
-  const actions = useItemActions();
-  const { fields, collection } = template;
-  const { values } = item;
-  const title = titleOf(values, template);
-  const facts = subtitleOf(values, fields, deviceLocale());
-  const place = `In ${collection.name}`;
-  const canMove = home && home.id !== collection.id;
-  function look(): void {
-    Keyboard.dismiss();
-    navigation.push('ItemDetail', { collectionId: collection.id, itemId: item.id });
+  const moveHere = useMoveHere();
+  const best = matches[0]!;
+  const { fill } = useTint(best.differences.length ? 'blue' : 'yellow');
+  const { values, files } = best.item;
+  const { fields } = best.template;
+  const words = verdictOn(best) + (matches.length > 1 ? ` +${matches.length - 1}` : '');
+
+  async function move({ item, template }: LikeFigure): Promise<void> {
+    await moveHere(session, item);
+    navigation.setParams({ itemId: item.id, movedFrom: template.collection.name });
   }
-  const moveHome = () =>
-    actions.move({
-      template,
-      seqs: [item.seq],
-      title,
-      to: home,
-      open: (route) => navigation.replace('ItemEditor', route),
-    });
+  const open = () =>
+    present((close) => (
+      <MatchesSheet
+        matches={matches}
+        home={session.isNew ? session.template.get().collection : undefined}
+        onLook={({ item }) =>
+          navigation.push('ItemDetail', { collectionId: item.collectionId, itemId: item.id })
+        }
+        onMove={(match) => {
+          close();
+          runOrTell('Could not move it here', () => move(match));
+        }}
+        onClose={close}
+      />
+    ));
+
   return (
-    <Row backgroundColor="card" borderRadius={RADIUS.control} gap={0}>
-      <Touchable
-        row
-        flex={1}
-        tone="card"
-        gap={SPACE.gap}
-        padding={SPACE.tight}
+    <Touchable
+      testID="already-owned"
+      aria-label={words}
+      accessibilityHint="Shows the figures like this one"
+      height={TOUCH}
+      maxWidth="62%"
+      justifyContent="flex-end"
+      fades
+      onPress={() => void open()}
+    >
+      <Row
+        backgroundColor={fill}
         borderRadius={RADIUS.control}
-        aria-label={['Look at ' + title, facts, place].filter(Boolean).join(', ')}
-        onPress={look}
+        padding={3}
+        marginBottom={SPACE.hair}
       >
         <ItemFace
           values={values}
           fields={fields}
-          file={filesWithId(leadingMediaId(values, fields), item.files).thumbUri}
+          file={filesWithId(leadingMediaId(values, fields), files).thumbUri}
           size={FACE_SIZE}
         />
-        <Column flex={1}>
-          <Text bold numberOfLines={1}>
-            {title}
+        <InBar>
+          <Text small bold flexShrink={1} numberOfLines={1} role="status" aria-live="polite">
+            {words}
           </Text>
-          {[facts, place].filter(Boolean).map((line) => (
-            <Text key={line} small quiet numberOfLines={1}>
-              {line}
-            </Text>
-          ))}
-        </Column>
-        {!canMove && <Icon name="chevron-forward" color="quiet" />}
-      </Touchable>
-      {canMove && (
-        <Button
-          small
-          label="Move here"
-          aria-label={`Move here: ${title}, from ${collection.name}`}
-          marginRight={SPACE.tight}
-          onPress={moveHome}
-        />
-      )}
-    </Row>
+        </InBar>
+        <Icon name="chevron-forward" size={16} />
+      </Row>
+    </Touchable>
   );
 }
 
-export const AlreadyOwned = memo(function AlreadyOwned({
-  session,
-}: {
-  session: EditorSession;
-}): ReactNode {
-  const matches = useSameFigures(session, useIsFocused());
-  const { fill } = useTint('yellow');
-  if (!matches.length) return null;
-  // A figure on the wishlist that has been bought is moved, not entered again.
-  const home = session.draft.get().isNew ? session.template.get().collection : undefined;
-  const unshown = matches.length - MOST_SHOWN;
-  return (
-    <Card testID="already-owned" backgroundColor={fill} padding={SPACE.tight} gap={SPACE.tight}>
-      <Row role="status" aria-live="polite" paddingHorizontal={SPACE.tight}>
-        <Icon name="copy" size={16} />
-        <Text small bold flex={1}>
-          Already owned
-        </Text>
-        {unshown > 0 && <Text small>{`and ${thousands(unshown)} more`}</Text>}
-      </Row>
-      {matches.slice(0, MOST_SHOWN).map((match) => (
-        <Match key={match.item.id} {...match} home={home} />
-      ))}
-    </Card>
-  );
-});
+export function AlreadyOwned({ session }: { session: EditorSession }): ReactNode {
+  const matches = useSameFigures(session);
+  return matches.length > 0 && <Verdict session={session} matches={matches} />;
+}

@@ -7,27 +7,34 @@ import { SPACE } from '@/constants/theme';
 import { useCodeRemedy } from '@/hooks/useEditor';
 import type { EditorSession } from '@/services/editor/session';
 
+import type { FieldFocus } from './fieldFocus';
+
 interface CodeOfferProps {
   session: EditorSession;
+  focus: FieldFocus;
   field: FieldDef;
   code: string;
 }
 
 /** One tap to keep a box code, such as SE or 027a, that the number field refuses. */
-export function CodeOffer({ session, field, code }: CodeOfferProps): ReactNode {
+export function CodeOffer({ session, focus, field, code }: CodeOfferProps): ReactNode {
   const remedy = useCodeRemedy(session, field);
   if (!remedy) return null;
   const [reason, label] = remedy.turnsIntoText
     ? [`As text, ${field.name} takes codes like “${code}” too.`, `Make ${field.name} a text field`]
-    : [`As a box code, “${code}” shows in the number’s place.`, 'Keep as box code'];
+    : [`A lettered number like “${code}” shows in the number’s place.`, 'Keep as lettered number'];
+  async function apply(): Promise<void> {
+    const holder = await remedy?.apply();
+    if (holder) focus.reveal(holder);
+  }
   return (
     <Card padding={SPACE.gap} gap={SPACE.tight}>
       <Text small>{reason}</Text>
       <Button
         small
         label={label}
-        icon="barcode"
-        onPress={() => runOrTell('Could not keep the code', remedy.apply)}
+        icon="text"
+        onPress={() => runOrTell('Could not keep the code', apply)}
       />
     </Card>
   );

@@ -1,6 +1,6 @@
 // The bar that rides on the keyboard: camera, library, microphone, "Add a detail" and the next item.
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,33 +9,28 @@ import { fieldsHolding } from '@/catalog/item/items';
 import { fieldSpec } from '@/catalog/template/templates';
 import type { FieldDef } from '@/catalog/types';
 import { askForDetail } from '@/components/askForDetail';
+import { BottomBar, Tool } from '@/components/BottomBar';
+import { photographInto } from '@/components/camera/PhotoCamera';
 import { recordInto } from '@/components/media/Recorder';
-import { runOrTell, choose, useBottomBar } from '@/components/overlay';
-import { Button, Column, IconButton, InBar, Row, Text, Touchable } from '@/components/themed';
-import { RADIUS, SPACE, TOUCH } from '@/constants/theme';
+import { choose, runOrTell } from '@/components/overlay';
+import { SPACE } from '@/constants/theme';
 import type { EditorSession } from '@/services/editor/session';
 
+import { BarcodeOffer } from './BarcodeOffer';
 import type { FieldFocus } from './fieldFocus';
 
-export const COMPOSER_HEIGHT = TOUCH + 2 * SPACE.tight;
-/** From this width both of the bar's last buttons have room for words. */
-const ROOM_FOR_WORDS = 375;
+const styles = StyleSheet.create({ tools: { flexDirection: 'row', gap: SPACE.hair } });
 
-export function Composer({
-  session,
-  focus,
-  onAddAnother,
-}: {
+interface ComposerProps {
   session: EditorSession;
   focus: FieldFocus;
   /** Given for a new item. */
   onAddAnother?(): void;
-}): ReactNode {
+}
+
+export function Composer({ session, focus, onAddAnother }: ComposerProps): ReactNode {
   const { bottom } = useSafeAreaInsets();
-  const { width, fontScale } = useWindowDimensions();
-  const isCramped = onAddAnother && width / fontScale < ROOM_FOR_WORDS;
   const { attachments } = session;
-  useBottomBar(COMPOSER_HEIGHT);
 
   /** Uses the one field of this type, asks among several, and adds one that stays only if it is used. */
   function fill(type: 'photos' | 'audio', action: (field: FieldDef) => Promise<void>): void {
@@ -66,55 +61,42 @@ export function Composer({
 
   return (
     <KeyboardStickyView offset={{ opened: bottom }}>
-      <Column backgroundColor="header" paddingBottom={bottom}>
-        <Row padding={SPACE.tight} paddingHorizontal={SPACE.gap} gap={0} readable>
-          <IconButton
-            label="Take photo"
+      <BottomBar>
+        <BarcodeOffer session={session} />
+        <View style={styles.tools}>
+          <Tool
+            label="Photo"
+            aria-label="Take photo"
             icon="camera"
-            onPress={() => fill('photos', (field) => attachments.pick(field, 'camera'))}
+            onPress={() => fill('photos', (field) => photographInto(attachments, field))}
           />
-          <IconButton
-            label="Choose photos"
+          <Tool
+            label="Choose"
+            aria-label="Choose photos"
             icon="images"
             onPress={() => fill('photos', (field) => attachments.pick(field, 'library'))}
           />
-          <IconButton
-            label="Record voice note"
+          <Tool
+            label="Record"
+            aria-label="Record voice note"
             icon="mic"
             onPress={() => fill('audio', (field) => recordInto(attachments, field))}
           />
-          <Row flex={1} justifyContent="flex-end">
-            <InBar>
-              {isCramped ? (
-                <IconButton label="Add a detail" icon="add" tone="action" onPress={addDetail} />
-              ) : (
-                <Button
-                  small={Boolean(onAddAnother)}
-                  label={onAddAnother ? 'Detail' : 'Add a detail'}
-                  aria-label="Add a detail"
-                  icon="add"
-                  onPress={addDetail}
-                />
-              )}
-              {onAddAnother && (
-                <Touchable
-                  centered
-                  tone="confirm"
-                  aria-label="Save and add another"
-                  flexShrink={1}
-                  paddingHorizontal={SPACE.gap}
-                  borderRadius={RADIUS.control}
-                  onPress={onAddAnother}
-                >
-                  <Text small centered numberOfLines={2}>
-                    Save and add another
-                  </Text>
-                </Touchable>
-              )}
-            </InBar>
-          </Row>
-        </Row>
-      </Column>
+          <Tool label="Detail" aria-label="Add a detail" icon="pricetag" onPress={addDetail} />
+          {onAddAnother && (
+            <Tool
+              label="Save and add"
+              aria-label="Save and add another"
+              icon="add-circle"
+              tone="confirm"
+              flex={0}
+              flexBasis="auto"
+              paddingHorizontal={SPACE.gap}
+              onPress={onAddAnother}
+            />
+          )}
+        </View>
+      </BottomBar>
     </KeyboardStickyView>
   );
 }

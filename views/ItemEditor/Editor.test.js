@@ -29,8 +29,10 @@ import {
   tick,
   titles,
   type,
+  unfold,
   wait,
 } from '@/testing/ui/app';
+import { camera } from '@/testing/ui/standIns/camera';
 import { fingersOn } from '@/testing/ui/standIns/fingers';
 import { loadSkia } from '@/testing/ui/standIns/skia';
 
@@ -56,7 +58,10 @@ describe('typing', () => {
   test('in a template of 50 fields a keystroke renders only its own field', async () => {
     const views = viewsOf({ type: 'text' });
     const input = jest.spyOn(views, 'Input');
-    await openNewItem([], FIFTY_FIELDS);
+    await openNewItem(
+      [Object.fromEntries(FIFTY_FIELDS.map(({ name }) => [name, 'x']))],
+      FIFTY_FIELDS,
+    );
     const renderedFields = () => [...new Set(input.mock.calls.map(([{ field }]) => field.name))];
     expect(renderedFields()).toHaveLength(50);
     await fire(textBox('Field 25'), 'focus');
@@ -82,8 +87,17 @@ describe('typing', () => {
     await type('Number', '12');
     expect(alerts()).toEqual([]);
     await type('Purchase price', '12');
-    await tap('Change the sign of Purchase price');
-    expect(textBox('Purchase price')).toHaveDisplayValue('-12');
+    expect(maybeControl(/^Change the sign/)).toBeNull();
+  });
+
+  test('an untouched form saves nothing, and a plain number has a sign key', async () => {
+    const { shelf } = await openNewItem([], [fieldSpec('Score', 'number')]);
+    await tap('Save');
+    expect(alerts()).toEqual([expect.stringMatching(/nothing to save/)]);
+    await type('Score', '12');
+    expect(alerts()).toEqual([]);
+    await tapAll('Change the sign of Score', 'Save');
+    expect(await onlyItemOf(shelf)).toEqual({ Score: -12 });
   });
 
   test('earlier values are suggested', async () => {
@@ -124,8 +138,7 @@ describe('saving and leaving', () => {
   test('a draft is offered back after the app is killed', async () => {
     const { shelf } = await openNewItem();
     await type('Name', 'Space Ranger');
-    phone.willPick(phone.photo());
-    await tap('Take photo');
+    await tapAll('Take photo', 'Shutter');
     await killAndReopen();
 
     await tapAll(/^Shelf, 0 items, 1 draft/, 'Continue draft: Space Ranger');
@@ -143,8 +156,7 @@ describe('saving and leaving', () => {
     await tapAll('Cancel', 'Add item');
 
     await type('Name', 'Rex');
-    phone.willPick(phone.photo());
-    await tapAll('Take photo', 'Cancel', 'Keep editing');
+    await tapAll('Take photo', 'Shutter', 'Done', 'Cancel', 'Keep editing');
     expect(textBox('Name')).toHaveDisplayValue('Rex');
     await tapAll('Cancel', 'Discard');
     expect(screen.getByText('No items')).toBeVisible();
@@ -183,6 +195,8 @@ describe('saving and leaving', () => {
     expect(alerts()).toEqual([expect.stringContaining('Not enough storage')]);
     expect(textBox('Series')).toHaveDisplayValue('Toys');
     phone.mend();
+    await type('Notes', 'There is room now');
+    expect(alerts()).toEqual([]);
     await tap('Save');
     expect(control(/Rex.*Toys/)).toBeVisible();
   });
@@ -204,7 +218,7 @@ describe('the composer', () => {
       expect(screen.getByText(/^A template holds up to 50 fields/)).toBeVisible();
       await tap('OK');
     }
-    expect(screen.getAllByTestId('field-row')).toHaveLength(50);
+    expect(screen.getAllByTestId('folded-field')).toHaveLength(50);
   });
 
   test('a detail joins the template only when the item is saved', async () => {
@@ -234,9 +248,20 @@ describe('the composer', () => {
     expect(alerts()).toEqual([expect.stringMatching(reason)]);
     await tap('Open settings');
     expect(phone.state.openedLinks).toEqual(['app-settings:']);
+    if (permission === 'camera') await tap('Done');
     await type('Name', 'Rex');
     await tap('Save');
     expect(titles()).toEqual(['Rex']);
+  });
+
+  test('offers the barcode that the camera saw', async () => {
+    const { shelf } = await openNewItem();
+    await type('Name', 'Rex');
+    camera.sees('889698123457');
+    await tapAll('Take photo', 'Shutter', 'Done', 'Keep barcode', 'Take photo', 'Shutter', 'Done');
+    expect(screen.queryByTestId('barcode-offer')).toBeNull();
+    await tap('Save');
+    expect((await onlyItemOf(shelf)).Barcode).toMatch(/889698123457$/);
   });
 });
 
@@ -262,6 +287,7 @@ describe('photos', () => {
 describe('every field type', () => {
   test('takes its value through its own input', async () => {
     const { shelf } = await openNewItem([], EVERY_TYPE);
+    for (const { name } of EVERY_TYPE) await unfold(name);
     for (const name of ['text', 'notes', 'number', 'url', 'phone', 'email', 'color'])
       await type(name, EVERY_INPUT[name]);
     await tick('Loose');
@@ -275,8 +301,7 @@ describe('every field type', () => {
     await fire(screen.getByLabelText('slider slider'), 'accessibilityAction', {
       nativeEvent: { actionName: 'increment' },
     });
-    phone.willPick(phone.photo());
-    await tap('Camera for photos');
+    await tapAll('Camera for photos', 'Shutter', 'Done');
     phone.willPick(phone.video());
     await tapAll('Camera for videos', 'Record for audio', 'Stop', 'Keep');
     await tap('Draw for sketch');

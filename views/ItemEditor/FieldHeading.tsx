@@ -1,52 +1,44 @@
-// The line above a field's input: its name, and the buttons that pin it or take it away again.
-import { memo, type ReactNode } from 'react';
+// The line above a field's input: its name, and the small buttons that concern it.
+import { memo, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { holdsValue } from '@/catalog/editor/drafts';
 import { canBeCarried } from '@/catalog/editor/carriedInputs';
+import { holdsValue } from '@/catalog/editor/drafts';
 import type { FieldDef } from '@/catalog/types';
+import { fieldLabel } from '@/components/fields/fieldLabel';
 import { confirmLoss } from '@/components/overlay';
-import { Icon, Row, Text, Touchable } from '@/components/themed';
-import { RADIUS, SPACE, TOUCH } from '@/constants/theme';
+import { Text } from '@/components/themed';
+import { SPACE, TOUCH } from '@/constants/theme';
 import { useObservable } from '@/hooks/useObservable';
 import type { EditorSession } from '@/services/editor/session';
+
+import { AlreadyOwned } from './AlreadyOwned';
+import { HeadingButton } from './HeadingButton';
 
 interface HeadingProps {
   field: FieldDef;
   session: EditorSession;
 }
 
-// The buttons reach up into the space between fields, so that they add no height.
-const AT_THE_FOOT = { justifyContent: 'flex-end', alignItems: 'flex-end', fades: true } as const;
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'flex-end' },
+  tall: { minHeight: TOUCH },
+});
 
-function Pin({ field, session }: HeadingProps): ReactNode {
-  const isPinned = useObservable(session.carried, (carried) => field.id in carried);
+function CarrySwitch({ field, session }: HeadingProps): ReactNode {
+  const isCarried = useObservable(session.carried, (carried) => field.id in carried);
   return (
-    <Touchable
+    <HeadingButton
       role="switch"
+      label={isCarried ? 'Pinned' : 'Pin'}
       aria-label={`Pin ${field.name}`}
-      aria-checked={isPinned}
+      aria-checked={isCarried}
       accessibilityHint="Keeps it filled for the next item"
-      {...AT_THE_FOOT}
+      icon={isCarried ? 'pin' : 'pin-outline'}
+      pill={isCarried ? 'confirm' : undefined}
+      color={isCarried ? 'text' : 'quiet'}
       onPress={() => session.toggleCarried(field)}
-    >
-      <Row
-        gap={SPACE.hair}
-        marginBottom={SPACE.hair}
-        paddingHorizontal={SPACE.tight}
-        paddingVertical={2}
-        borderRadius={RADIUS.round}
-        backgroundColor={isPinned ? 'confirm' : undefined}
-      >
-        <Icon
-          name={isPinned ? 'pin' : 'pin-outline'}
-          size={14}
-          color={isPinned ? 'text' : 'quiet'}
-        />
-        <Text small quiet={!isPinned}>
-          {isPinned ? 'Pinned' : 'Pin'}
-        </Text>
-      </Row>
-    </Touchable>
+    />
   );
 }
 
@@ -62,33 +54,33 @@ function Remove({ field, session }: HeadingProps): ReactNode {
     if (isAgreed) session.removeAddedField(field);
   }
   return (
-    <Touchable
+    <HeadingButton
+      label="Remove"
       aria-label={`Remove the detail ${field.name}`}
-      {...AT_THE_FOOT}
+      color="link"
       onPress={() => void remove()}
-    >
-      <Text small color="link" paddingHorizontal={SPACE.tight} paddingBottom={SPACE.hair + 2}>
-        Remove
-      </Text>
-    </Touchable>
+    />
   );
 }
 
-export const FieldHeading = memo(function FieldHeading(props: HeadingProps): ReactNode {
+export const FieldHeading = memo(function FieldHeading({
+  isInRun,
+  ...props
+}: HeadingProps & { isInRun: boolean }): ReactNode {
   const { field, session } = props;
+  const [wasCarried] = useState(() => field.id in session.carried.get());
   const isAdded = session.isAdded(field);
-  const remarks = [
-    field.isMoney && field.currency && ` in ${field.currency}`,
-    field.required && ' (required)',
-    isAdded && ' · new detail',
-  ];
+  const isTitle = field.role === 'title';
+  const offersCarry = (isInRun || wasCarried) && canBeCarried(field);
   return (
-    <Row minHeight={TOUCH} alignItems="flex-end" gap={0}>
-      <Text small quiet flex={1} paddingTop={SPACE.gap} paddingBottom={SPACE.hair + 2}>
-        {field.name + remarks.filter(Boolean).join('')}
+    // Neighbours in a run are equally tall, and the title keeps room for what is found.
+    <View style={[styles.line, (isInRun || isTitle || offersCarry) && styles.tall]}>
+      <Text small quiet flex={1} paddingTop={SPACE.gap} paddingBottom={SPACE.hair}>
+        {fieldLabel(field) + (isAdded ? ' · new detail' : '')}
       </Text>
+      {isTitle && <AlreadyOwned session={session} />}
       {isAdded && <Remove {...props} />}
-      {session.draft.get().isNew && canBeCarried(field) && <Pin {...props} />}
-    </Row>
+      {offersCarry && <CarrySwitch {...props} />}
+    </View>
   );
 });

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 
 import type { Values } from '@/catalog/types';
-import { Column, Icon, Row, Text } from '@/components/themed';
-import { RADIUS, SPACE } from '@/constants/theme';
+import { Column, Text } from '@/components/themed';
+
+import { TopNote } from './TopNote';
 
 /** What "Save and add another" has saved so far. */
 export interface Haul {
@@ -11,24 +12,16 @@ export interface Haul {
   message: string;
 }
 
-export function HaulSoFar({ haul, hasPins }: { haul: Haul; hasPins: boolean }): ReactNode {
+export function HaulSoFar({ haul }: { haul: Haul }): ReactNode {
   return (
-    <Row
-      role="status"
-      backgroundColor="confirm"
-      borderRadius={RADIUS.control}
-      paddingHorizontal={SPACE.gap}
-      paddingVertical={SPACE.tight}
-      marginBottom={SPACE.gap}
-    >
-      <Icon name="checkmark-circle" size={18} />
+    <TopNote role="status" icon="checkmark-circle" backgroundColor="confirm">
       <Column flex={1}>
         <Text small numberOfLines={2}>
           {haul.message}
         </Text>
-        {haul.count === 1 && !hasPins && <Text small>Pin a field to reuse what you entered.</Text>}
+        {haul.count === 1 && <Text small>Pin a field to reuse what you entered.</Text>}
       </Column>
       {haul.count > 1 && <Text small>{`${haul.count} added`}</Text>}
-    </Row>
+    </TopNote>
   );
 }

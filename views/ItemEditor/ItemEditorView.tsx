@@ -1,40 +1,59 @@
 import { useState, type ReactNode } from 'react';
 
+import { EmptyState } from '@/components/EmptyState';
 import { LoadedScreen } from '@/components/Loaded';
+import { Screen, useAppNavigation } from '@/components/Screen';
+import { Button } from '@/components/themed';
 import type { Routes } from '@/constants/routes';
 import { useEditorSession } from '@/hooks/useEditor';
+import { Refusal } from '@/utils/errors';
 
 import { Editor } from './Editor';
 import type { Haul } from './HaulSoFar';
 import { savedMessage } from './savedNotice';
 
-/** "Save and add another" and "Start over" each begin a new round with a fresh session. */
+/** One session of the screen. Saving to add another, or starting over, begins the next. */
+interface Round {
+  number: number;
+  haul?: Haul;
+}
+
+function Closed({ reason }: { reason: string }): ReactNode {
+  const navigation = useAppNavigation();
+  return (
+    <Screen>
+      <EmptyState icon="alert-circle" title="Nothing to edit" help={reason}>
+        <Button label="Close the editor" onPress={() => navigation.goBack()} />
+      </EmptyState>
+    </Screen>
+  );
+}
+
 function Rounds(params: Routes['ItemEditor']): ReactNode {
-  const [round, setRound] = useState(0);
-  const [haul, setHaul] = useState<Haul>();
+  const { title, barcode, entryId, fieldId, movedFrom } = params;
+  const [wanted, setWanted] = useState<Round>({ number: 0 });
   const query = useEditorSession(
     params,
-    haul ? { last: haul.last } : { title: params.title },
-    round,
+    wanted.haul ? { last: wanted.haul.last } : { title, barcode, entryId },
+    wanted,
   );
+  if (query.error instanceof Refusal) return <Closed reason={query.error.message} />;
   return (
     <LoadedScreen query={query}>
-      {(opened) => (
+      {({ session, round: { number, haul } }) => (
         <Editor
-          key={opened.round}
-          session={opened.session}
-          fieldId={opened.round ? undefined : params.fieldId}
+          session={session}
+          round={number}
+          fieldId={number ? undefined : fieldId}
+          movedFrom={number ? undefined : movedFrom}
           haul={haul}
-          onStartOver={() => setRound(opened.round + 1)}
-          onAddAnother={(last) => {
-            if (opened.round !== round) return;
-            setHaul({
-              count: (haul?.count ?? 0) + 1,
-              last,
-              message: savedMessage(opened.session, last),
-            });
-            setRound(round + 1);
-          }}
+          onReopen={() => setWanted({ number: number + 1, haul })}
+          onAddAnother={(last) =>
+            setWanted({
+              number: number + 1,
+              haul: { count: (haul?.count ?? 0) + 1, last, message: savedMessage(session, last) },
+            })
+          }
         />
       )}
     </LoadedScreen>

@@ -22,7 +22,7 @@ async function newestOf(shelf) {
   return valuesOf((await listedRows(shelf))[0].id);
 }
 
-test('the field of the thumbnail stands first, and the others in template order', async () => {
+test('the essentials stand first, and the others in template order', async () => {
   await openNewItem();
   const [first, ...rest] = textsOf('field-row');
   expect(first).toMatch(/Camera/);
@@ -31,9 +31,9 @@ test('the field of the thumbnail stands first, and the others in template order'
     'Series',
     'Number',
     'Condition',
+    'Notes',
     'Purchase price',
     'Purchase date',
-    'Notes',
   ]);
 });
 
@@ -98,7 +98,7 @@ describe('a box code that Number refuses', () => {
     expect(await fieldOf(shelf, 'Number')).toMatchObject({ type: 'text', role: 'boxNumber' });
   });
 
-  test('otherwise goes to Box code, which the row shows in the number’s place', async () => {
+  test('otherwise goes to Lettered number, which the row shows in the number’s place', async () => {
     const { shelf } = await openNewItem([{ Name: 'Knight', Number: '7' }]);
     for (const [name, code, save] of [
       ['Rex', 'SE', 'Save and add another'],
@@ -106,9 +106,9 @@ describe('a box code that Number refuses', () => {
     ]) {
       await type('Name', name);
       await type('Number', code);
-      await tapAll('Keep as box code', save);
+      await tapAll('Keep as lettered number', save);
     }
-    expect(await newestOf(shelf)).toEqual({ Name: 'Cowboy', 'Box code': '027a' });
+    expect(await newestOf(shelf)).toEqual({ Name: 'Cowboy', 'Lettered number': '027a' });
     expect(control(/Rex.*#SE/)).toBeVisible();
   });
 });
@@ -119,7 +119,7 @@ test('pasted values are read, and the phone is dialled without its (0)', async (
     email: 'Sam <sam@example.com>',
     phone: '+44 (0)20 7946 0000',
     location: `40°26'46.3"N 79°58'56.0"W`,
-    number: '120 SEK',
+    number: '120,-',
   };
   const { shelf } = await openNewItem(
     [],

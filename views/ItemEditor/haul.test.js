@@ -1,6 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 
-import { createShelf, listedRows, saveItem, valuesOf } from '@/testing/catalog';
+import { FIGURE_DEFAULT, fieldSpec } from '@/catalog/template/templates';
+import { createShelf, listedRows, saveItem, saveItems, valuesOf } from '@/testing/catalog';
 import phone from '@/testing/phone';
 import {
   control,
@@ -10,6 +11,7 @@ import {
   maybeControl,
   openApp,
   openNewItem,
+  openShelf,
   picturesIn,
   tap,
   tapAll,
@@ -26,48 +28,57 @@ async function enter(inputs) {
   for (const [name, text] of Object.entries(inputs)) await type(name, text);
 }
 
+async function saveAndAddAnother(inputs) {
+  await enter(inputs);
+  await tap('Save and add another');
+}
+
 describe('a pinned field', () => {
-  test('stays filled for the next figure and after a restart, and is no draft', async () => {
+  test('is offered once a run has begun, and stays filled and named until it is cleared', async () => {
     const { shelf } = await openNewItem();
-    expect(['Name', 'Photos'].map((name) => maybeControl(`Pin ${name}`, 'switch'))).toEqual([
-      null,
-      null,
-    ]);
-    await pin('Series');
-    await enter({ Name: 'Rex', Series: 'Toys', Number: '1', 'Purchase price': '12.5' });
-    await pin('Purchase price');
-    await tap('Save and add another');
+    expect(screen.queryAllByRole('switch')).toEqual([]);
+    await saveAndAddAnother({ Name: 'Rex', Series: 'Toys', Number: '1' });
     expect(screen.getByText('Saved “Rex”')).toBeVisible();
-    expect(textBox('Name')).toHaveDisplayValue('');
-    expect(textBox('Number')).toHaveDisplayValue('');
+    for (const name of ['Name', 'Photos']) expect(maybeControl(`Pin ${name}`, 'switch')).toBeNull();
+    await pin('Series');
+    expect(textBox('Series')).toHaveDisplayValue('Toys');
+    await pin('Purchase price');
+    await saveAndAddAnother({ Name: 'Buzz', Number: '2', 'Purchase price': '12.5' });
+    for (const name of ['Name', 'Number']) expect(textBox(name)).toHaveDisplayValue('');
     expect(textBox('Series')).toHaveDisplayValue('Toys');
 
     await killAndReopen();
-    await tap(/^Shelf, 1 item/);
+    await tap(/^Shelf, 2 items/);
     expect(maybeControl(/draft/)).toBeNull();
     await tapAll('Add item', 'Cancel', 'Add item');
+    expect(screen.getByText('Series: Toys · Purchase price: 12.50')).toBeVisible();
     await pin('Series');
-    await enter({ Name: 'Cowboy' });
-    await tap('Save and add another');
+    await saveAndAddAnother({ Name: 'Cowboy' });
     expect(textBox('Series')).toHaveDisplayValue('');
     const saved = await Promise.all((await listedRows(shelf)).map(({ id }) => valuesOf(id)));
     expect(saved).toContainEqual({ Name: 'Cowboy', Series: 'Toys', 'Purchase price': 12.5 });
+
+    await tap('Clear pinned values');
+    expect(textBox('Purchase price')).toHaveDisplayValue('');
+    await tapAll('Cancel', 'Add item');
+    expect(screen.queryByTestId('carried-in')).toBeNull();
   });
 
-  test('takes the last figure’s value when it is pinned too late', async () => {
+  test('outlasts a kill on a detail that only the draft has', async () => {
     await openNewItem();
-    await enter({ Name: 'Rex', Series: 'Toys' });
-    await tap('Save and add another');
-    await pin('Series');
-    expect(textBox('Series')).toHaveDisplayValue('Toys');
-    await tap('Cancel');
-    expect(titles()).toEqual(['Rex']);
+    await saveAndAddAnother({ Name: 'Rex' });
+    await tapAll('Add a detail', 'Gift from');
+    await enter({ 'Gift from': 'May' });
+    await pin('Gift from');
+    await killAndReopen();
+    await tapAll(/^Shelf, /, 'Add item');
+    expect(control('Pin Gift from', 'switch')).toBeChecked();
   });
 
   test('follows a renamed option, and goes with its field', async () => {
     const { shelf } = await openNewItem();
     await tick('Mint');
-    await enter({ Series: 'Toys' });
+    await saveAndAddAnother({ Name: 'Buzz', Series: 'Toys' });
     await pin('Condition');
     await pin('Series');
     await tapAll('Cancel', 'Menu', 'Edit template', 'Condition');
@@ -80,37 +91,87 @@ describe('a pinned field', () => {
   });
 });
 
-describe('a figure that is already owned', () => {
-  test('is told by its title, series and number', async () => {
-    await openNewItem([
-      { Name: 'Batman', Series: 'DC Heroes', Number: '1' },
-      { Name: 'Spider-Man' },
-      { Name: 'Gandalf the White', Series: 'Rings', Number: '845' },
-    ]);
-    await enter({ Name: 'Batman', Series: 'Batman 1966', Number: '1' });
+describe('a figure that is stored already', () => {
+  test('is told by its title, series and number, and a near one by what differs', async () => {
+    await openNewItem(
+      [
+        { Name: 'Batman', Series: 'DC Heroes', Number: '1', Exclusive: 'Fair' },
+        { Name: 'Spider-Man' },
+        { Name: 'Gandalf the White', Series: 'Rings', Number: '845' },
+      ],
+      [...FIGURE_DEFAULT, fieldSpec('Exclusive', 'text', { role: 'variant' })],
+    );
+    await enter({ Name: 'Batman' });
+    await tap('Similar one owned');
+    expect(screen.getByText('In Shelf · Other variant: Fair')).toBeVisible();
+    await tap('Close');
+    await enter({ Series: 'Batman 1966', Number: '1' });
     expect(ownedCard()).toBeNull();
     await enter({ Name: 'Spiderman' });
-    expect(control('Look at Spider-Man, In Shelf')).toBeVisible();
+    expect(control('Already owned')).toBeVisible();
     await enter({ Name: 'Gandalf White', Series: 'Rings', Number: '845' });
-    expect(control('Look at Gandalf the White, Rings · #845, In Shelf')).toBeVisible();
-    await tap('Save');
+    await tap('Already owned');
+    expect(control(/Gandalf the White/)).toBeVisible();
+    await tapAll('Close', 'Save');
     expect(titles()).toHaveLength(4);
   });
 
-  test('shows its photo, and can be looked at and moved without losing the draft', async () => {
-    await givenShelf();
-    await saveItem(await createShelf(undefined, 'Attic'), { Name: 'Rex', Photos: 1 });
+  test('on a wishlist shows its photo, can be looked at, and moves here with what was entered', async () => {
+    const { shelf } = await givenShelf();
+    const wish = { Name: 'Rex', Series: 'Toys', Photos: 1 };
+    const id = await saveItem(await createShelf(undefined, 'Wishlist'), wish);
     await openApp();
     await tapAll(/^Shelf, /, 'Add item');
     await enter({ Name: 'rex', Notes: 'From the fair' });
     expect(picturesIn(ownedCard())).toHaveLength(1);
-    await fire(within(ownedCard()).getByRole('button', { name: 'Look at Rex, In Attic' }), 'press');
+    await tapAll('On your wishlist', /Rex.*Toys/);
     expect(control('Edit')).toBeVisible();
     await tap('Back');
     expect(textBox('Notes')).toHaveDisplayValue('From the fair');
 
-    await tapAll('Move here: Rex, from Attic', 'Move 1 item');
-    expect(control('Look at Rex, In Shelf')).toBeVisible();
+    await tapAll('On your wishlist', 'Move here: Rex, from Wishlist', 'Save');
+    expect((await listedRows(shelf)).map((row) => row.id)).toEqual([id]);
+    expect(await valuesOf(id)).toMatchObject({
+      Name: 'Rex',
+      Series: 'Toys',
+      Notes: 'From the fair',
+    });
+  });
+
+  test('leads to a second editor of the same item, and then to its deletion', async () => {
+    await openShelf([
+      { Name: 'Rex', Notes: 'Twin' },
+      { Name: 'Rex', Series: 'Toys' },
+    ]);
+    await tapAll(/Rex.*Toys/, 'Edit', 'Take photo', 'Shutter', 'Done');
+    const visitOwnPage = async () => {
+      await tap('Already owned');
+      await fire(within(screen.getByTestId('match')).getByRole('button'), 'press');
+      await tap('Previous item');
+    };
+    await visitOwnPage();
+    await tapAll('Edit', 'Cancel', 'Discard', 'Back');
+    expect([maybeControl('Photos 1 of 1'), phone.mediaFiles()]).toEqual([null, []]);
+
+    await enter({ Notes: 'Unsaved' });
+    await visitOwnPage();
+    await tapAll('Menu', 'Delete', 'Delete item');
+    expect(screen.getByText('This item no longer exists.')).toBeVisible();
+    expect(maybeControl('Save')).toBeNull();
+  });
+
+  test('on a checklist is suggested, and fills in the rest', async () => {
+    const { shelf } = await givenShelf();
+    const specs = [...FIGURE_DEFAULT, fieldSpec('Chase', 'checkbox', { role: 'variant' })];
+    const rex = { Name: 'Rex', Series: 'Toys', Number: '7' };
+    await saveItems(await createShelf(specs, 'Checklist'), [rex, { ...rex, Chase: true }]);
+    await openApp();
+    await tapAll(/^Shelf, /, 'Add item');
+    await enter({ Name: 're' });
+    await tapAll('Use Rex · Chase · Toys · #7', 'Use Rex · Toys · #7');
+    expect(ownedCard()).toBeNull();
+    await tap('Save');
+    expect(await valuesOf((await listedRows(shelf))[0].id)).toEqual({ ...rex, Number: 7 });
   });
 });
 
@@ -121,8 +182,7 @@ test('after Save the list offers to view the item, also when a search hides it',
   await type('Search', 'knight');
   await tap('Add item');
   await enter({ Name: 'Rex' });
-  phone.willPick(phone.photo());
-  await tapAll('Take photo', 'Save');
+  await tapAll('Take photo', 'Shutter', 'Done', 'Save');
   expect(titles()).toEqual(['Knight']);
   expect(screen.getByTestId('notice')).toHaveTextContent(/Saved “Rex”/);
   await tap('View');

@@ -1,0 +1,83 @@
+// What an editor reads before it opens.
+import { draftKey, emptyDraft, reconciled, type Draft } from '@/catalog/editor/drafts';
+import { givenBarcode, givenTitle, type GivenFigure } from '@/catalog/editor/givenFigure';
+import { isLongTemplate } from '@/catalog/editor/layout';
+import type { Media, Template, Values } from '@/catalog/types';
+import { withSql, type Sql } from '@/db/connection';
+import { readStoredDraft } from '@/db/drafts';
+import { hasOtherChecklist, readCommonFields } from '@/db/editorHints';
+import { readItem, readRecord } from '@/db/items';
+import { readTemplate } from '@/db/templates';
+import { newId } from '@/device/privacy/crypto';
+import { Refusal } from '@/utils/errors';
+import { nowIso } from '@/utils/time';
+
+import { ITEM_IS_GONE } from '../items';
+import { takeOverDraft } from './draftKeeper';
+
+export interface Stored {
+  template: Template;
+  values: Values;
+  media: Media[];
+}
+
+/** What is known of a new item's figure. */
+export interface Given {
+  title?: string;
+  barcode?: string;
+  /** A stored item, such as a checklist's, that is the same figure. */
+  entryId?: string;
+}
+
+export interface Opening {
+  stored: Stored;
+  draft: Draft;
+  isDraftStored: boolean;
+  /** Later ones win. */
+  figures: GivenFigure[];
+  /** The ids of the fields that most items use. Left empty for a short template. */
+  commonIds: Set<string>;
+  hasChecklists: boolean;
+}
+
+export async function readStored(sql: Sql, collectionId: string, itemId?: string): Promise<Stored> {
+  const template = await readTemplate(sql, collectionId);
+  if (!itemId) return { template, values: {}, media: [] };
+  const record = await readRecord(sql, itemId);
+  if (!record) throw new Refusal(ITEM_IS_GONE);
+  if (record.collectionId !== collectionId)
+    throw new Refusal('This item is now in another collection, with any unsaved changes.');
+  return { template, values: record.values, media: record.media };
+}
+
+async function readFigures(sql: Sql, { title, barcode, entryId }: Given): Promise<GivenFigure[]> {
+  const figures = title ? [givenTitle(title)] : [];
+  const entry = entryId ? await readItem(sql, entryId) : null;
+  if (entry) figures.push({ ...(await readTemplate(sql, entry.collectionId)), ...entry });
+  return barcode ? [...figures, givenBarcode(barcode)] : figures;
+}
+
+export async function readOpening(
+  collectionId: string,
+  itemId: string | undefined,
+  given: Given,
+): Promise<Opening> {
+  const key = draftKey(collectionId, itemId);
+  await takeOverDraft(key);
+  return withSql(async (sql) => {
+    const stored = await readStored(sql, collectionId, itemId);
+    const { template } = stored;
+    const kept = await readStoredDraft(sql, key);
+    const draft = kept ?? emptyDraft(collectionId, itemId ?? newId(), !itemId, nowIso());
+    return {
+      stored,
+      draft: reconciled(draft, template.fields),
+      isDraftStored: kept !== null,
+      figures: await readFigures(sql, given),
+      hasChecklists: !itemId && (await hasOtherChecklist(sql, collectionId)),
+      commonIds: isLongTemplate(template.fields)
+        ? await readCommonFields(sql, template)
+        : new Set(),
+    };
+  });
+}

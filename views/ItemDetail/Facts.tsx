@@ -1,0 +1,107 @@
+// The fields under an item's heading, each of which a tap edits.
+import { memo, useDeferredValue, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { displayValue } from '@/catalog/fields';
+import { layoutOf } from '@/catalog/item/itemPage';
+import type { FieldDef, MediaById, Value } from '@/catalog/types';
+import { viewsOf } from '@/components/fields';
+import { Card, Text, Touchable, type TouchableProps } from '@/components/themed';
+import { RADIUS, SPACE } from '@/constants/theme';
+import { deviceLocale } from '@/device/system/locale';
+import type { ItemWithMedia } from '@/services/items';
+
+export type EditField = (field: FieldDef) => void;
+
+interface ValueProps {
+  field: FieldDef;
+  value: Value;
+  onEdit: EditField;
+}
+
+interface FactsProps {
+  shown: ItemWithMedia;
+  fields: FieldDef[];
+  onEdit: EditField;
+}
+
+/** What fits half the width of a small phone in two lines. */
+const SHORT_VALUE = /^.{0,22}$/;
+const SPOKEN_LENGTH = 2_000;
+/** They reach the foot of the screen. The others are drawn once these are up. */
+const FIRST_FACTS = 10;
+
+const styles = StyleSheet.create({
+  controls: { width: '100%', padding: SPACE.tight, gap: SPACE.hair },
+});
+
+export function Editable({
+  field,
+  value,
+  onEdit,
+  ...rest
+}: ValueProps & TouchableProps): ReactNode {
+  const shown = displayValue(field, value, deviceLocale());
+  return (
+    <Touchable
+      aria-label={`${field.name}: ${shown.slice(0, SPOKEN_LENGTH)}`}
+      accessibilityHint="Edits it"
+      borderRadius={RADIUS.control}
+      onPress={() => onEdit(field)}
+      {...rest}
+    />
+  );
+}
+
+function Fact({ media, ...editable }: ValueProps & { media: MediaById }): ReactNode {
+  const { field, value } = editable;
+  const { Display, hasControls } = viewsOf(field);
+  const content = (
+    <>
+      <Text small quiet>
+        {field.name}
+      </Text>
+      <Display field={field} value={value} media={media} />
+    </>
+  );
+  if (hasControls) return <View style={styles.controls}>{content}</View>;
+  const isShort = SHORT_VALUE.test(displayValue(field, value, deviceLocale()));
+  return (
+    <Editable {...editable} width={isShort ? '50%' : '100%'} padding={SPACE.tight} gap={SPACE.hair}>
+      {content}
+    </Editable>
+  );
+}
+
+const SomeFacts = memo(function SomeFacts({
+  shown: { item, media },
+  fields,
+  onEdit,
+  from,
+  to,
+}: FactsProps & { from: number; to?: number }): ReactNode {
+  return layoutOf(item.values, fields)
+    .facts.slice(from, to)
+    .map((field) => (
+      // Plain values are drawn over the last item's, which is quicker. Controls start afresh.
+      <Fact
+        key={viewsOf(field).hasControls ? item.id + field.id : field.id}
+        field={field}
+        value={item.values[field.id]!}
+        media={media}
+        onEdit={onEdit}
+      />
+    ));
+});
+
+export function Facts(props: FactsProps): ReactNode {
+  const later = useDeferredValue<FactsProps | null>(props, null);
+  const count = layoutOf(props.shown.item.values, props.fields).facts.length;
+  if (!count) return null;
+  return (
+    <Card flexDirection="row" flexWrap="wrap" gap={0} padding={SPACE.tight}>
+      <SomeFacts {...props} from={0} to={FIRST_FACTS} />
+      {later && count > FIRST_FACTS && <SomeFacts {...later} from={FIRST_FACTS} />}
+    </Card>
+  );
+}

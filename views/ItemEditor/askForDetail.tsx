@@ -1,1 +1,0 @@
-export { askForDetail } from '@/components/askForDetail';
