@@ -34,8 +34,24 @@ class Collector {
     for (const name of names) await this.button(name).click();
   }
 
+  /** Opens a field that a long form shows as a small control. */
+  async unfold(name) {
+    const folded = this.byTestId('folded-field').and(this.button(name));
+    await this.box(name).or(folded).first().waitFor();
+    if (await folded.count()) await folded.click();
+  }
+
   async fill(values) {
-    for (const [name, value] of Object.entries(values)) await this.box(name).fill(value);
+    for (const [name, value] of Object.entries(values)) {
+      await this.unfold(name);
+      await this.box(name).fill(value);
+    }
+  }
+
+  /** With the camera open. */
+  async shoot(count = 1) {
+    for (let shot = 0; shot < count; shot++) await this.tap('Shutter');
+    await this.tap('Done');
   }
 
   async addCollection(name = 'Shelf', template = 'Figure default') {
