@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import type { Template } from '@/catalog/types';
+import { goThrough } from '@/components/goThrough/goThrough';
 import { showMenu, type MenuEntry } from '@/components/overlay';
 import { useAppNavigation } from '@/components/Screen';
 import { IconButton } from '@/components/themed';
@@ -11,7 +12,10 @@ import { useImportSpreadsheet } from '@/views/Import/useImportSpreadsheet';
 
 import { useLatestListing } from './Listed';
 
-type Entry = MenuEntry<() => unknown>;
+/** So few are as quickly opened one by one. */
+const A_HANDFUL = 5;
+
+type MenuAction = MenuEntry<() => unknown>;
 
 export function CollectionMenu({ template }: { template: Template }): ReactNode {
   const { id: collectionId, name } = template.collection;
@@ -24,14 +28,23 @@ export function CollectionMenu({ template }: { template: Template }): ReactNode 
   );
 
   function openMenu(): void {
+    const listing = latest.get();
     const opening = (screen: 'Template' | 'Totals' | 'Map' | 'Export') => () =>
       navigation.navigate(screen, { collectionId });
-    const entries: (Entry | false)[] = [
+    const entries: (MenuAction | false)[] = [
       hasItems && {
         label: 'Select',
         icon: 'checkmark-circle',
         value: () => selectRows(collectionId, []),
       },
+      listing !== undefined &&
+        listing.total > A_HANDFUL &&
+        listing.seqs.length > 0 && {
+          label: 'Go through',
+          help: 'Add a photo or a value to one item after another',
+          icon: 'walk',
+          value: () => goThrough({ template, seqs: listing.seqs }),
+        },
       { label: 'Totals', icon: 'stats-chart', value: opening('Totals') },
       hasPlaces && { label: 'Map', icon: 'map', value: opening('Map') },
       { label: 'Edit template', icon: 'construct', value: opening('Template') },
