@@ -5,7 +5,7 @@ import { blankCollection, withFields, type FieldSpec } from '@/catalog/template/
 import type { Collection, CollectionKind, Template, Values } from '@/catalog/types';
 import { withSql, type Sql } from '@/db/connection';
 import { readDrafts } from '@/db/drafts';
-import { readItem } from '@/db/items';
+import { readItem, readSeqs } from '@/db/items';
 import {
   readAllTemplates,
   readOverviews,
@@ -16,6 +16,8 @@ import { newId } from '@/device/privacy/crypto';
 import type { Job } from '@/utils/job';
 import { nowIso } from '@/utils/time';
 
+import { deletingInSteps } from './bulk/deleting';
+import { despiteFullDisk } from './space';
 import { write } from './writing';
 
 export type { CollectionOverview };
@@ -101,10 +103,14 @@ export function chooseCover(collectionId: string, coverMediaId: string): Promise
   return patchCollection(collectionId, () => ({ coverMediaId }));
 }
 
-export async function eraseCollection(collectionId: string, job: Job = {}): Promise<void> {
-  await write(
-    async (sql) => ({ templates: [{ before: await readTemplate(sql, collectionId) }] }),
-    job,
+export function eraseCollection(collectionId: string, job: Job = {}): Promise<void> {
+  return despiteFullDisk(
+    () =>
+      write(
+        async (sql) => ({ templates: [{ before: await readTemplate(sql, collectionId) }] }),
+        job,
+      ),
+    deletingInSteps((sql) => readSeqs(sql, collectionId)),
   );
 }
 

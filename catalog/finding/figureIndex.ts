@@ -1,7 +1,14 @@
 // The two indexes behind "the same figure". One key holds all that the rule compares, and starts
 // with the title or with the barcode, so that namesakes are neighbours.
 import type { IndexSource } from '../index/entries';
-import { derivedFromList, rowsIn, spanStarting, startsOf, type KeyList } from '../index/keyList';
+import {
+  derivedFromList,
+  rowsIn,
+  spanStarting,
+  startsOf,
+  type KeyList,
+  type KeySpan,
+} from '../index/keyList';
 import { fieldWithRole } from '../template/roles';
 import type { FieldDef } from '../types';
 import { LIKENESS_ROLES, keysOf, likenessReader, type FigureKeys } from './likeness';
@@ -98,19 +105,26 @@ function figuresIn(list: KeyList, from: number, below: number): IndexedFigure[] 
   return figures;
 }
 
-/** Those with exactly this title's or barcode's key. */
+/** What the keys with exactly this title or barcode start with. */
+export const leadStart = (leadKey: string): string => leadKey + GAP;
+
 export function figuresLedBy(list: KeyList, leadKey: string): IndexedFigure[] {
-  return leadKey ? figuresIn(list, ...spanStarting(list, leadKey + GAP)) : [];
+  return leadKey ? figuresIn(list, ...spanStarting(list, leadStart(leadKey))) : [];
 }
 
-const startOf = (key: string) => key.slice(0, key.indexOf(GAP) + 1);
+const leadOf = (key: string) => key.slice(0, key.indexOf(GAP) + 1);
+const leadAndSeriesOf = (key: string) => key.slice(0, key.indexOf(GAP, key.indexOf(GAP) + 1) + 1);
 
-/** Visits each run of neighbouring keys with one lead. */
-function forEachRun(list: KeyList, visit: (start: string, from: number, below: number) => void) {
-  const keys = list.keys as string[];
-  for (let from = 0, below = 1; from < keys.length; from = below++) {
+/** Visits each run of neighbouring keys that start alike. */
+function forEachRun(
+  keys: string[],
+  [first, end]: KeySpan,
+  startOf: (key: string) => string,
+  visit: (start: string, from: number, below: number) => void,
+): void {
+  for (let from = first, below = first + 1; from < end; from = below++) {
     const start = startOf(keys[from]!);
-    while (below < keys.length && keys[below]!.startsWith(start)) below++;
+    while (below < end && keys[below]!.startsWith(start)) below++;
     visit(start, from, below);
   }
 }
@@ -124,23 +138,54 @@ function rowsAt(list: KeyList, places: Iterable<number>): number[] {
 
 /** The rows that are the same figure as another row of the list. */
 export const doubledRows = derivedFromList((list) => {
-  const places: number[] = [];
-  forEachRun(list, (_, from, below) => {
+  const [keys, places] = [list.keys as string[], [] as number[]];
+  function compareAll(_: string, from: number, below: number): void {
     if (below - from === 1) return void (list.sizes[from]! > 1 && places.push(from));
     const namesakes = new Namesakes(figuresIn(list, from, below));
-    for (const { at, keys } of namesakes.entries)
-      if (list.sizes[at]! > 1 || namesakes.sameAs(keys).length > 1) places.push(at);
+    for (const figure of namesakes.entries) {
+      if (list.sizes[figure.at]! > 1 || namesakes.sameAs(figure.keys).length > 1)
+        places.push(figure.at);
+    }
+  }
+  forEachRun(keys, [0, keys.length], leadOf, (lead, from, below) => {
+    // A figure without a series sorts first, and may be the same as one of any series.
+    if (below - from === 1 || keys[from]![lead.length] === GAP) compareAll(lead, from, below);
+    else forEachRun(keys, [from, below], leadAndSeriesOf, compareAll);
   });
   return rowsAt(list, places);
 });
+
+/** As `spanStarting`, without its calls: it runs once for each figure of a shelf, with no JIT. */
+function spanFrom(keys: string[], start: string, first: number): KeySpan {
+  let from = first;
+  for (let high = keys.length; from < high;) {
+    const middle = (from + high) >>> 1;
+    if (keys[middle]! < start) from = middle + 1;
+    else high = middle;
+  }
+  let below = from;
+  while (below < keys.length && keys[below]!.startsWith(start)) below++;
+  return [from, below];
+}
 
 function findRowsAlsoIn(list: KeyList, other: KeyList): number[] {
   const places = new Set<number>();
   const isShorter = list.keys.length < other.keys.length;
   const [short, long] = isShorter ? [list, other] : [other, list];
-  forEachRun(short, (start, from, below) => {
-    const namesakes = new Namesakes(figuresIn(long, ...spanStarting(long, start)));
-    for (let at = from; at < below && namesakes.entries.length; at++) {
+  const [asked, keys] = [short.keys as string[], long.keys as string[]];
+  forEachRun(asked, [0, asked.length], leadAndSeriesOf, (start, from, below) => {
+    const lead = leadOf(start);
+    const hasSeries = start.length > lead.length + 1;
+    const open = spanFrom(keys, hasSeries ? lead + GAP : lead, 0);
+    const placed: KeySpan = hasSeries ? spanFrom(keys, start, open[1]) : [0, 0];
+    const count = open[1] - open[0] + placed[1] - placed[0];
+    if (!count) return;
+    if (count === 1 && below - from === 1 && asked[from] === keys[placed[0]] && hasSeries)
+      return void places.add(isShorter ? from : placed[0]);
+    const namesakes = new Namesakes(
+      figuresIn(long, open[0], open[1]).concat(figuresIn(long, placed[0], placed[1])),
+    );
+    for (let at = from; at < below; at++) {
       const found = namesakes.sameAs(figureAt(short, at).keys);
       if (!isShorter) for (const figure of found) places.add(figure.at);
       else if (found.length) places.add(at);

@@ -2,7 +2,7 @@
 import { range } from 'es-toolkit';
 
 import { figureAt } from '../finding/figureIndex';
-import { derivedFromList, rowsIn, type KeyList } from '../index/keyList';
+import { derivedFromList, startsOf, type KeyList } from '../index/keyList';
 
 /** A longer jump is more likely another line's numbers than figures that are missing. */
 const LONGEST_GAP = 3;
@@ -14,14 +14,14 @@ interface SeriesHeld {
 
 /** By the series' key, from a collection's figures by title. */
 const seriesIn = derivedFromList((list) => {
-  const held = new Map<string, SeriesHeld>();
+  const [held, starts] = [new Map<string, SeriesHeld>(), startsOf(list)];
   for (let at = 0; at < list.keys.length; at++) {
     const { series, number } = figureAt(list, at).keys;
     if (!series) continue;
     if (!held.has(series)) held.set(series, { numbers: [], rows: [] });
     const { numbers, rows } = held.get(series)!;
     if (/^\d+$/.test(number)) numbers.push(Number(number));
-    for (const row of rowsIn(list, [at, at + 1])) rows.push(row);
+    for (let row = starts[at]!; row < starts[at + 1]!; row++) rows.push(list.rows[row]!);
   }
   return held;
 });

@@ -1,8 +1,8 @@
 // Finds stored figures across the collections: by likeness, by barcode, and on a checklist by title.
-import { sortBy, sumBy, uniq } from 'es-toolkit';
+import { groupBy, sortBy, sumBy, uniq } from 'es-toolkit';
 
 import { KINDS, ownedFirst } from '@/catalog/collection/kinds';
-import { figureAt, figuresLedBy, rowsOf, type Lead } from '@/catalog/finding/figureIndex';
+import { LEADS, figureAt, rowsOf } from '@/catalog/finding/figureIndex';
 import {
   barcodeKey,
   describeDifferences,
@@ -12,7 +12,6 @@ import {
   likenessOf,
   shareAPlace,
   type Difference,
-  type FigureKeys,
   type Likeness,
 } from '@/catalog/finding/likeness';
 import { spanStarting } from '@/catalog/index/keyList';
@@ -20,7 +19,12 @@ import { Sieve } from '@/catalog/index/sieve';
 import { fieldWithRole } from '@/catalog/template/roles';
 import type { Template } from '@/catalog/types';
 import { withSql, type Sql } from '@/db/connection';
-import { readFigureList } from '@/db/index/figures';
+import {
+  countOwnedWithoutCode,
+  readFigureList,
+  readFiguresLedBy,
+  type LedFigure,
+} from '@/db/index/figures';
 import { readExtent } from '@/db/index/read';
 import { readRows, type ItemRow } from '@/db/items';
 import { applyContains, readHolders, readNumbered } from '@/db/matches';
@@ -54,14 +58,10 @@ async function readFigures(sql: Sql, templates: Template[], seqs: number[]): Pro
 
 const byKind = ({ template }: Figure) => KINDS.indexOf(template.collection.kind);
 
-async function readNamesakes(sql: Sql, { collection }: Template, lead: Lead, asked: FigureKeys) {
-  if (!asked[lead]) return [];
-  const list = await readFigureList(sql, collection.id, lead);
-  const placed = figuresLedBy(list, asked[lead]).filter(({ keys }) => shareAPlace(keys, asked));
-  return sortBy(placed, [({ keys }) => Number(keys.variant !== asked.variant)])
-    .flatMap((figure) => rowsOf(list, figure))
-    .slice(0, MOST_COMPARED);
-}
+const firstRowsOf = (figures: LedFigure[]) =>
+  Object.values(groupBy(figures, ({ collectionId }) => collectionId)).flatMap((own) =>
+    own.flatMap(({ rows }) => rows).slice(0, MOST_COMPARED),
+  );
 
 /** The same figures and then the near ones, each with the owned first. Never the item itself. */
 export function findFiguresLike(
@@ -72,13 +72,15 @@ export function findFiguresLike(
   const asked = keysOf(likeness);
   return withSql(async (sql) => {
     const seqs: number[] = [];
-    for (const template of templates) {
-      seqs.push(...(await readNamesakes(sql, template, 'title', asked)));
-      seqs.push(...(await readNamesakes(sql, template, 'barcode', asked)));
-      if (!asked.title || !asked.series || !asked.number) continue;
-      const numbered = await readNumbered(sql, template.fields, likeness.number);
-      seqs.push(...numbered.slice(0, MOST_COMPARED));
+    for (const lead of LEADS) {
+      const led = await readFiguresLedBy(sql, lead, asked[lead]);
+      const placed = led.filter(({ keys }) => shareAPlace(keys, asked));
+      seqs.push(
+        ...firstRowsOf(sortBy(placed, [({ keys }) => Number(keys.variant !== asked.variant)])),
+      );
     }
+    for (const { fields } of asked.title && asked.series && asked.number ? templates : [])
+      seqs.push(...(await readNumbered(sql, fields, likeness.number)).slice(0, MOST_COMPARED));
     const alike = (await readFigures(sql, templates, seqs)).flatMap(({ template, item }) => {
       const stored = likenessOf(item.values, template.fields);
       const differences = item.id !== itemId && differencesBetween(likeness, stored);
@@ -98,42 +100,31 @@ export interface BarcodeFindings {
   templates: Template[];
 }
 
-async function countWithoutCode(sql: Sql, { collection, fields }: Template): Promise<number> {
-  const [total] = await readExtent(sql, collection.id);
-  if (!fieldWithRole('barcode', fields)) return total;
-  return total - (await readFigureList(sql, collection.id, 'barcode')).rows.length;
+/** A checklist knows the code of a figure that the shelf holds without one. */
+async function readUncodedTwins(sql: Sql, coded: Figure[]): Promise<number[]> {
+  const all = coded.map(({ template, item }) => keysOf(likenessOf(item.values, template.fields)));
+  const seqs: number[] = [];
+  for (const title of uniq(all.map((keys) => keys.title))) {
+    const twins = (await readFiguresLedBy(sql, 'title', title)).filter(
+      ({ keys }) => !keys.barcode && all.some((one) => haveSameKeys(one, keys)),
+    );
+    seqs.push(...firstRowsOf(twins));
+  }
+  return seqs;
 }
 
 export function findByBarcode(code: string): Promise<BarcodeFindings> {
   return withSql(async (sql) => {
     const templates = await readAllTemplates(sql);
-    const seqs: number[] = [];
-    let ownedWithoutCode = 0;
-    for (const template of templates) {
-      const { collection, fields } = template;
-      if (collection.kind === 'owned') ownedWithoutCode += await countWithoutCode(sql, template);
-      if (!fieldWithRole('barcode', fields)) continue;
-      const list = await readFigureList(sql, collection.id, 'barcode');
-      const rows = figuresLedBy(list, barcodeKey(code)).flatMap((figure) => rowsOf(list, figure));
-      seqs.push(...rows.slice(0, MOST_COMPARED));
-    }
+    const seqs = firstRowsOf(await readFiguresLedBy(sql, 'barcode', barcodeKey(code)));
     const coded = await readFigures(sql, templates, seqs);
-
-    // A checklist knows the code of a figure that the shelf holds without one.
-    const uncoded: number[] = [];
-    for (const { template, item } of coded) {
-      const asked = keysOf(likenessOf(item.values, template.fields));
-      for (const other of templates) {
-        if (other.collection.kind === 'checklist') continue;
-        const list = await readFigureList(sql, other.collection.id, 'title');
-        for (const figure of figuresLedBy(list, asked.title)) {
-          if (!figure.keys.barcode && haveSameKeys(figure.keys, asked))
-            uncoded.push(...rowsOf(list, figure).slice(0, MOST_COMPARED));
-        }
-      }
-    }
-    const figures = coded.concat(await readFigures(sql, templates, uncoded));
-    return { figures: sortBy(figures, [byKind]), ownedWithoutCode, templates };
+    const holding = templates.filter(({ collection }) => collection.kind !== 'checklist');
+    const twins = await readFigures(sql, holding, await readUncodedTwins(sql, coded));
+    return {
+      figures: sortBy([...coded, ...twins], [byKind]),
+      ownedWithoutCode: await countOwnedWithoutCode(sql),
+      templates,
+    };
   });
 }
 

@@ -1,3 +1,5 @@
+import { range } from 'es-toolkit';
+
 import { figureCards, unknownCodeWords } from '@/catalog/shopping/scanAnswer';
 import {
   BARCODE,
@@ -11,6 +13,7 @@ import { changeField, createShelf, launch, saveItem, saveItems, valuesOf } from 
 import { expectConsistent, readContents, readExactly } from '@/testing/contents';
 
 import { loadTemplate, loadTemplates } from '../collections';
+import { write } from '../writing';
 import { storeDeal } from './deals';
 import { findByBarcode, findFiguresLike, suggestFromChecklists } from './figures';
 
@@ -96,6 +99,20 @@ describe('a scanned code', () => {
       ['Fox', 'Owned'],
       ['Fox', 'On your checklist'],
     ]);
+  });
+
+  test('is found on whichever pages of a long index hold it', async () => {
+    const shelf = await createShelf(FIELDS);
+    const { fields, collection } = await loadTemplate(shelf);
+    const { id } = fields.find(({ role }) => role === 'barcode');
+    const items = range(3100).map((at) => {
+      const values = { [id]: String(1 + Math.floor(at / 90)) };
+      return { after: { ...collection, id: `item ${at}`, collectionId: shelf, values, media: [] } };
+    });
+    await write(() => ({ items }));
+    const counts = [];
+    for (const code of range(37)) counts.push((await findByBarcode(String(code))).figures.length);
+    expect(counts).toEqual([0, ...Array(34).fill(90), 40, 0]);
   });
 
   test('is called not owned only when it is whole and every owned figure has another', async () => {

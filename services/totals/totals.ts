@@ -23,8 +23,6 @@ import { readBars, readFigures, readMoney } from '@/db/totals';
 const MOST_VALUABLE = 5;
 
 export interface Totals extends Figures {
-  /** The matching items' row numbers. */
-  seqs: Int32Array;
   /** In the collection, matched or not. */
   total: number;
   /** The typed words that were left out of the search. */
@@ -74,7 +72,6 @@ async function readTotals(sql: Sql, query: ItemQuery, breakdownId?: string): Pro
   const rows = ranked && (await readRows(sql, highestRows(ranked.list, listed, MOST_VALUABLE)));
   return {
     ...figures,
-    seqs: result.seqs,
     total: result.total,
     setAside: result.setAside,
     ownedCount: ownedAmong(result.seqs, listed),

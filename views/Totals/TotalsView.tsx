@@ -5,6 +5,7 @@ import { rulesOf } from '@/catalog/fields';
 import { CHART_ROLES, filterForBar, type Chart } from '@/catalog/totals/charts';
 import type { Template } from '@/catalog/types';
 import { EmptyState } from '@/components/EmptyState';
+import { CollectionValueLine } from '@/components/history/CollectionValueLine';
 import { LoadedScreen, Pending } from '@/components/Loaded';
 import { showMenu } from '@/components/overlay';
 import { Screen, ScrollBody, useAppNavigation } from '@/components/Screen';
@@ -64,6 +65,7 @@ function Body({ template }: { template: Template }): ReactNode {
         conditions={describeConditions(query, deviceLocale())}
         onOpen={open}
       />
+      {collection.kind === 'owned' && <CollectionValueLine query={query} />}
       {breakdown && (
         <Section
           flush
