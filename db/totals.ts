@@ -29,7 +29,7 @@ export async function readFigures(
   fields: FieldDef[],
   money: Amounts[],
   { seqs, lastSeq }: QueryResult,
-  kind: CollectionKind = 'owned',
+  kind: CollectionKind,
 ): Promise<Figures> {
   return figuresOf(await readAmounts(sql, fields, undefined, lastSeq), money, seqs, kind);
 }

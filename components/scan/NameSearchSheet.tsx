@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { STANDINGS } from '@/catalog/collection/kinds';
+import { describeSetAside } from '@/catalog/finding/search';
 import { SPACE } from '@/constants/theme';
 import { useNameFindings } from '@/hooks/useShopping';
 import type { Figure } from '@/services/shopping/figures';
@@ -24,6 +25,7 @@ export function NameSearchSheet({ title, onClose }: NameSearchProps): ReactNode 
   return (
     <Sheet
       title={title}
+      isTall
       closeLabel="Cancel"
       onClose={() => onClose()}
       header={
@@ -38,6 +40,11 @@ export function NameSearchSheet({ title, onClose }: NameSearchProps): ReactNode 
       }
     >
       <Problem error={error} />
+      {data && data.setAside.length > 0 && (
+        <Text small quiet>
+          {describeSetAside(data.setAside)}
+        </Text>
+      )}
       <Column marginHorizontal={-SPACE.inset}>
         {data?.figures.map((figure) => (
           <ItemSummary

@@ -132,6 +132,8 @@ export interface NameFindings {
   /** The first few, owned ones first. */
   figures: Figure[];
   count: number;
+  /** The typed words that were left out, because no figure has them all. */
+  setAside: string[];
 }
 
 export async function findByName(search: string): Promise<NameFindings> {
@@ -141,6 +143,7 @@ export async function findByName(search: string): Promise<NameFindings> {
   return {
     figures: await withSql((sql) => readFigures(sql, templates, seqs.slice(0, MOST_NAMED))),
     count: sumBy(listings, (listing) => listing.seqs.length),
+    setAside: listings[0]?.setAside ?? [],
   };
 }
 

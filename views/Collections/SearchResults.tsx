@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch } from 'react-redux';
 
 import { STANDINGS, ownedFirst } from '@/catalog/collection/kinds';
+import { describeSetAside } from '@/catalog/finding/search';
 import { fieldWithRole } from '@/catalog/template/roles';
 import type { Template } from '@/catalog/types';
 import { useAddFigure } from '@/components/itemActions/useAddFigure';
@@ -13,7 +14,7 @@ import { Pending } from '@/components/Loaded';
 import { LongList } from '@/components/LongList';
 import { runOrTell } from '@/components/overlay';
 import { useAppNavigation } from '@/components/Screen';
-import { Icon, Touchable, usePalette } from '@/components/themed';
+import { Column, Icon, Text, Touchable, usePalette } from '@/components/themed';
 import { SPACE } from '@/constants/theme';
 import { DRAG_HIDES_KEYBOARD } from '@/device/input/textInput';
 import { useTemplates } from '@/hooks/useCatalog';
@@ -99,12 +100,26 @@ function Results({
   onRespell,
 }: SearchResultsProps & { templates: Template[] }): ReactNode {
   const addFigure = useAddFigure();
-  const query = useSearchEverywhere(templates, search);
+  const query = useSearchEverywhere(templates, search, useIsFocused());
   const titled = templates.filter(({ fields }) => fieldWithRole('title', fields));
   const add = (title: string) => addFigure.toOneOf(titled, { title });
 
   if (!query.data || query.error) return <Pending query={query} />;
-  if (query.data.length) return <Matches listings={query.data} />;
+  const [first] = query.data;
+  if (first) {
+    return (
+      <>
+        {first.setAside.length > 0 && (
+          <Column readable paddingHorizontal={SPACE.inset} paddingVertical={SPACE.hair}>
+            <Text small quiet role="status">
+              {describeSetAside(first.setAside)}
+            </Text>
+          </Column>
+        )}
+        <Matches listings={query.data} />
+      </>
+    );
+  }
   return (
     <NoMatches
       search={search}

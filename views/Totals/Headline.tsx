@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { KIND_LABELS } from '@/catalog/collection/kinds';
+import { describeSetAside } from '@/catalog/finding/search';
 import {
   gainLabel,
   moneyLabel,
@@ -65,6 +66,7 @@ export function Headline({ totals, kind, conditions, onOpen }: HeadlineProps): R
       <Column paddingHorizontal={SPACE.hair}>
         <Text heading>{showCount(totals, total)}</Text>
         <Text quiet>{conditions.join('; ') || 'In this collection'}</Text>
+        {totals.setAside.length > 0 && <Text quiet>{describeSetAside(totals.setAside)}</Text>}
       </Column>
       <Row wrap alignItems="stretch" gap={SPACE.gap}>
         {isWanted && <Figure label={KIND_LABELS[kind]} amount={showOwned(ownedCount, count)} />}
