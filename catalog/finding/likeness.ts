@@ -84,9 +84,6 @@ export function squashed(text: string): string {
   return joined || fold(text).replace(/\s/g, '');
 }
 
-/** Takes natural keys, one to a line. */
-export const squashKeys = (keys: string): string => keys.replace(/ and(?= )| /g, '');
-
 /** UPC-A, EAN-13 and a code without its leading zeros give the same. 8.9E+11 is no code at all. */
 export function barcodeKey(text: string): string {
   if (!text || /\de\+?\d/i.test(text)) return '';

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { Template } from '@/catalog/types';
 import { BottomBar, Tool } from '@/components/BottomBar';
+import { goThrough } from '@/components/goThrough/goThrough';
 import { describeHidden, useItemActions } from '@/components/itemActions/useItemActions';
 import { present } from '@/components/overlay';
 import { useAppNavigation } from '@/components/Screen';
@@ -23,7 +24,9 @@ export function SelectionBar({ template, hiddenCount }: SelectionBarProps): Reac
   const navigation = useAppNavigation();
   const actions = useItemActions();
   const offerUndo = useUndoOffer();
-  const shared = { tone: 'action', disabled: useSelectedCount(collectionId) === 0 } as const;
+  const disabled = useSelectedCount(collectionId) === 0;
+  // Five fit across the smallest phone only if each is as wide as its words.
+  const shared = { tone: 'action', flex: undefined, flexGrow: 1, flexShrink: 1, disabled } as const;
   const target = () => ({
     template,
     seqs: selectedSeqs(collectionId),
@@ -50,8 +53,14 @@ export function SelectionBar({ template, hiddenCount }: SelectionBarProps): Reac
 
   return (
     <BottomBar>
-      <Row alignItems="stretch" padding={SPACE.hair}>
+      <Row alignItems="stretch" gap={SPACE.hair} paddingVertical={SPACE.hair}>
         <Tool {...shared} label="Set field" icon="create" onPress={setField} />
+        <Tool
+          {...shared}
+          label="Go through"
+          icon="walk"
+          onPress={() => goThrough({ template, seqs: selectedSeqs(collectionId) })}
+        />
         <Tool {...shared} label="Move" icon="arrow-redo" onPress={() => actions.move(target())} />
         <Tool
           {...shared}
