@@ -47,6 +47,11 @@ export function CollectionMenu({ template }: { template: Template }): ReactNode 
         },
       { label: 'Totals', icon: 'stats-chart', value: opening('Totals') },
       hasPlaces && { label: 'Map', icon: 'map', value: opening('Map') },
+      hasItems && {
+        label: 'Recent changes',
+        icon: 'time',
+        value: () => navigation.navigate('RecentChanges', { collectionId }),
+      },
       { label: 'Edit template', icon: 'construct', value: opening('Template') },
       {
         label: 'Import spreadsheet',
