@@ -5,12 +5,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { optionLines, showsEveryOption, type ChipRoom } from '@/catalog/editor/optionLines';
 import { colorOfOption } from '@/catalog/fields/choices';
-import { READING_WIDTH, SPACE, TOUCH } from '@/constants/theme';
+import { RADIUS, READING_WIDTH, SPACE, TOUCH } from '@/constants/theme';
 import { useOptionsByUse } from '@/hooks/useEditor';
 
 import { CheckChips } from '../CheckChips';
 import { NameDialog, present } from '../overlay';
-import { Chip, Row } from '../themed';
+import { Chip, IconButton, Row } from '../themed';
 import { OptionChip } from './OptionChip';
 import { OptionLabel } from './OptionLabel';
 import { OptionsSheet } from './OptionsSheet';
@@ -18,16 +18,20 @@ import type { DisplayProps, FieldViews, InputProps } from './types';
 
 type ChoicesProps = InputProps<'choices'>;
 
+/** A narrower line would hold a single option. */
+const WIDE_LINE = 340;
+
 const styles = StyleSheet.create({
   lines: { gap: SPACE.tight },
   line: { flexDirection: 'row', gap: SPACE.tight, minHeight: TOUCH },
 });
 
-function EveryOption({ field, value, onChange, onAddOption }: ChoicesProps): ReactNode {
+function EveryOption({ field, value, isCompact, onChange, onAddOption }: ChoicesProps): ReactNode {
+  const name = `New option for ${field.name}`;
   const addOption = () =>
     present((close) => (
       <NameDialog
-        title={`New option for ${field.name}`}
+        title={name}
         label="Option"
         action="Add option"
         onSubmit={(name) => onAddOption?.(name)}
@@ -43,10 +47,13 @@ function EveryOption({ field, value, onChange, onAddOption }: ChoicesProps): Rea
       selected={value}
       onChange={onChange}
     >
-      {onAddOption && (
+      {onAddOption && isCompact && (
+        <IconButton label={name} icon="add" size={18} tone="action" borderRadius={RADIUS.chip} onPress={() => void addOption()} />
+      )}
+      {onAddOption && !isCompact && (
         <Chip
           label="New"
-          aria-label={`New option for ${field.name}`}
+          aria-label={name}
           icon="add"
           tone="action"
           onPress={() => void addOption()}
@@ -104,11 +111,9 @@ function ChoicesInput(props: ChoicesProps): ReactNode {
   const { field, isCompact } = props;
   const { width, fontScale } = useWindowDimensions();
   const { left, right } = useSafeAreaInsets();
-  const room = {
-    width: Math.min(width - left - right, READING_WIDTH) - 2 * SPACE.inset,
-    fontScale,
-    lines: isCompact && field.role !== 'condition' ? 1 : 2,
-  };
+  const roomWidth = Math.min(width - left - right, READING_WIDTH) - 2 * SPACE.inset;
+  const keepsToOne = isCompact && field.role !== 'condition' && roomWidth / fontScale >= WIDE_LINE;
+  const room = { width: roomWidth, fontScale, lines: keepsToOne ? 1 : 2 };
   return showsEveryOption(field.options, room) ? (
     <EveryOption {...props} />
   ) : (

@@ -62,9 +62,13 @@ export class DraftKeeper {
     return this.state === 'open';
   }
 
+  holdFiles(): void {
+    if (this.isOpen) this.hold.add(this.host.filesInUse());
+  }
+
   /** Changes made while the write waits its turn go with it. */
   flush(): Promise<void> {
-    if (this.isOpen) this.hold.add(this.host.filesInUse());
+    this.holdFiles();
     return (this.pendingWrite ??= withSql(async (sql) => {
       this.pendingWrite = null;
       await this.catchUp(sql);

@@ -217,6 +217,13 @@ describe('discarding', () => {
     expect(phone.mediaFiles()).toEqual([]);
   });
 
+  test('leaves no file of a photo that an earlier editor had added', async () => {
+    await startDraft(shelf, { Name: 'Ranger', Photos: 1 });
+    await launch();
+    await (await startDraft(shelf, { Photos: 0 })).discard();
+    expect(phone.mediaFiles()).toEqual([]);
+  });
+
   test('during a save takes no file from the saved item', async () => {
     const session = await startDraft(shelf, { Name: 'Ranger', Photos: 1 });
     await Promise.all([session.save(), session.discard()]);

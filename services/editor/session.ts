@@ -119,6 +119,7 @@ export class EditorSession implements AttachmentHost {
       settled: () => this.attachments.settled(),
     });
     this.attachments = new Attachments(this);
+    this.keeper.holdFiles();
   }
 
   /** A draft has one editor at a time: any other that has it open ends. */
