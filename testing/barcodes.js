@@ -27,12 +27,16 @@ function drawBarcode(code, options = {}) {
   const bars = code ? barsOf(code) : '';
   const [cos, sin] = [Math.cos, Math.sin].map((of) => of((degrees * Math.PI) / 180) / unit);
   const rgba = new Uint8ClampedArray(width * height * 4).fill(255);
-  const isDark = (x, y) =>
-    Math.abs(y * cos - x * sin) < 25 && bars[Math.floor(x * cos + y * sin + 47.5)] === '1';
+  const dark = Uint8Array.from(bars);
+  const { abs, floor } = Math;
+  const isDark = (along) => dark[floor(along + 47.5)] ?? 0;
   for (let at = 0; at < width * height; at++) {
-    const [x, y] = [(at % width) - width * middle[0], Math.floor(at / width) - height * middle[1]];
-    const share = (isDark(x - 0.3, y - 0.3) + isDark(x, y) + isDark(x + 0.3, y + 0.3)) / 3;
-    rgba.fill(paper + (ink - paper) * share + noise(), at * 4, at * 4 + 3);
+    const x = (at % width) - width * middle[0];
+    const y = floor(at / width) - height * middle[1];
+    const along = x * cos + y * sin;
+    const share = (isDark(along - 0.3 / unit) + isDark(along) + isDark(along + 0.3 / unit)) / 3;
+    const level = paper + (abs(y * cos - x * sin) < 25 ? (ink - paper) * share : 0) + noise();
+    rgba[at * 4] = rgba[at * 4 + 1] = rgba[at * 4 + 2] = level;
   }
   return { width, height, rgba };
 }

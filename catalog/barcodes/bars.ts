@@ -1,7 +1,7 @@
 // Finds the bars of a UPC-A or EAN-13 code along one line of a picture, without reading its digits.
 
 /** Guards, twelve digits of four bars and spaces each, and the guard between the halves. */
-const RUNS = 59;
+export const RUNS = 59;
 /** The width of a code in units of its thinnest bar. */
 export const UNITS = 95;
 /** Each part of a code as the number of its runs and its width in units. It reads the same backwards. */
@@ -11,39 +11,6 @@ const PARTS = [[3, 3] as const, ...HALF, [5, 5] as const, ...HALF, [3, 3] as con
 const WIDTH_TOLERANCE = 0.3;
 /** In units. The standard asks for seven, which real labels often lack. */
 const CLEAR_MARGIN = 2.5;
-
-/**
- * Where the line crosses from light to dark and back, to a fraction of a pixel. The first edge is
- * into dark. Each lies halfway between its own peak and trough, so uneven light does not shift it.
- */
-export function edgesOf(line: Int16Array, contrast: number): number[] {
-  const edges: number[] = [];
-  let [turn, extreme, level, isDarkening] = [-1, 0, line[0]!, false];
-  for (let at = 1; at <= line.length; at++) {
-    // Past the end the line turns, so that its last edge counts.
-    const value = at < line.length ? line[at]! : isDarkening ? Infinity : -Infinity;
-    const gain = isDarkening ? level - value : value - level;
-    if (gain > 0) {
-      extreme = at;
-      level = value;
-    } else if (-gain > contrast) {
-      if (turn >= 0) edges.push(crossing(line, turn, extreme));
-      turn = extreme;
-      extreme = at;
-      level = value;
-      isDarkening = !isDarkening;
-    }
-  }
-  return edges;
-}
-
-function crossing(line: Int16Array, from: number, to: number): number {
-  const middle = (line[from]! + line[to]!) / 2;
-  const sign = line[to]! > middle ? 1 : -1;
-  let at = from + 1;
-  while ((line[at]! - middle) * sign < 0) at++;
-  return at - (line[at]! - middle) / (line[at]! - line[at - 1]!);
-}
 
 /** The runs from this edge in units, each part scaled to its true width, if they have a code's shape. */
 function runsFrom(edges: number[], first: number): number[] | null {

@@ -2,19 +2,26 @@
 // only the stretches that have a code's shape, redrawn clean.
 import BitArray from '@zxing/library/cjs/core/common/BitArray';
 import EAN13Reader from '@zxing/library/cjs/core/oned/EAN13Reader';
-import { attempt } from 'es-toolkit';
+import { attempt, range } from 'es-toolkit';
 
 import type { Pixels } from '../media/pixels';
-import { UNITS, codeShapesAmong, edgesOf } from './bars';
+import { RUNS, UNITS, codeShapesAmong } from './bars';
+import { edgesBetween, sharpened, strongTurns, turnsOf } from './edges';
 
-/** How many are tried each way across the picture. */
+/** How many lines are tried each way across the picture. */
 const LINES = 28;
-/** The least step between a bar and a space, in a line that adds two pixels of up to 255. */
-const CONTRAST = 30;
-/** A line with fewer edges than this crosses no code, even a blurred one. */
-const BUSY = 30;
-/** One in ten misreadings passes the check digit, so lines must agree. */
+/** How many of the lines with most edges are tried again, sharpened. */
+const SHARPENED_LINES = 12;
+/** Steps between bar and space, out of 510. Low ones find faint bars, and high ones ignore grain. */
+const CONTRASTS = [24, 48, 96];
+const SHARPENINGS = [
+  { reach: 1, contrasts: [40, 80] },
+  { reach: 3, contrasts: [100] },
+];
+/** One in ten misreadings passes the check digit, so this many lines must agree. */
 const AGREEING = 3;
+/** Where to look for them, in the distance between two lines. */
+const BESIDE = [-0.15, 0.15, -0.3, 0.3, -0.45, 0.45];
 const BITS_PER_UNIT = 8;
 const MARGIN = 10 * BITS_PER_UNIT;
 
@@ -41,14 +48,6 @@ function lineOf({ rgba, width, height }: Pixels, isRow: boolean, place: number):
   return line;
 }
 
-/** Brings back thin bars that a soft focus has melted into their neighbours. */
-function sharpened(line: Int16Array, reach: number): Int16Array {
-  const sharp = line.slice();
-  for (let at = reach; at < line.length - reach; at++)
-    sharp[at] = 3 * line[at]! - line[at - reach]! - line[at + reach]!;
-  return sharp;
-}
-
 function codeAmong(edges: number[]): string | null {
   for (const runs of codeShapesAmong(edges)) {
     const code = digitsOf(runs) ?? digitsOf(runs.reverse());
@@ -57,40 +56,61 @@ function codeAmong(edges: number[]): string | null {
   return null;
 }
 
-function codeOn(line: Int16Array): string | null {
-  const edges = edgesOf(line, CONTRAST);
-  if (edges.length < BUSY) return null;
-  return (
-    codeAmong(edges) ??
-    codeAmong(edgesOf(line, 3 * CONTRAST)) ??
-    codeAmong(edgesOf(sharpened(line, 2), 3 * CONTRAST))
-  );
+interface Reading {
+  code: string | null;
+  edgeCount: number;
 }
 
-/** Upright, sideways or upside down. A UPC-A code comes as the twelve digits printed under it. */
-export function readBarcode(picture: Pixels): string | null {
-  const lines = new Map<string, number>();
-  function vote(isRow: boolean, share: number): string | null {
-    const last = (isRow ? picture.height : picture.width) - 2;
-    const code = codeOn(lineOf(picture, isRow, Math.round(share * last)));
-    if (code) lines.set(code, (lines.get(code) ?? 0) + 1);
-    return code;
+function readPlain(line: Int16Array, contrasts = CONTRASTS): Reading {
+  let turns = turnsOf(line, contrasts[0]!);
+  const edgeCount = turns.length - 1;
+  for (const [index, contrast] of contrasts.entries()) {
+    if (turns.length <= RUNS) break;
+    if (index) turns = strongTurns(line, turns, contrast);
+    const code = turns.length > RUNS && codeAmong(edgesBetween(line, turns));
+    if (code) return { code, edgeCount };
   }
-  const isAgreed = (code: string) =>
-    [...lines].reduce((lead, [other, count]) => lead + (other === code ? count : -count), 0) >=
-    AGREEING;
+  return { code: null, edgeCount };
+}
 
-  // From the middle outwards, where a code that is aimed at lies.
-  for (let step = 0; step < LINES; step++) {
-    const share = 0.5 + (Math.ceil(step / 2) * (step % 2 ? 1 : -1)) / (LINES + 2);
-    for (const isRow of [true, false]) {
-      const code = vote(isRow, share);
-      if (!code) continue;
-      for (const aside of [0, -0.2, 0.2, -0.4, 0.4]) {
-        if (aside) vote(isRow, share + aside / LINES);
-        if (isAgreed(code)) return code.replace(/^0/, '');
-      }
-    }
+function readSharpened(line: Int16Array): Reading {
+  for (const { reach, contrasts } of SHARPENINGS) {
+    const reading = readPlain(sharpened(line, reach), contrasts);
+    if (reading.code) return reading;
   }
-  return null;
+  return { code: null, edgeCount: 0 };
+}
+
+/**
+ * Upright, sideways or upside down. A UPC-A code comes as the twelve digits printed under it.
+ * With two codes in the picture there is no telling which is meant, and neither is given.
+ */
+export function readBarcode(picture: Pixels): string | null {
+  const votes = new Map<string, number>();
+  const agreed = () => [...votes].filter(([, count]) => count >= AGREEING).map(([code]) => code);
+
+  function vote(isRow: boolean, step: number, read: (line: Int16Array) => Reading): Reading {
+    const last = (isRow ? picture.height : picture.width) - 2;
+    const reading = read(lineOf(picture, isRow, Math.round(((step + 0.5) / LINES) * last)));
+    if (reading.code) votes.set(reading.code, (votes.get(reading.code) ?? 0) + 1);
+    return reading;
+  }
+
+  function tryLine(isRow: boolean, step: number, read: (line: Int16Array) => Reading) {
+    const { code, edgeCount } = vote(isRow, step, read);
+    for (const aside of BESIDE) {
+      if (code && votes.get(code)! < AGREEING) vote(isRow, step + aside, read);
+    }
+    return { isRow, step, edgeCount };
+  }
+
+  const lines = [true, false].flatMap((isRow) =>
+    range(LINES).map((step) => tryLine(isRow, step, readPlain)),
+  );
+  lines.sort((one, other) => other.edgeCount - one.edgeCount);
+  for (const { isRow, step } of lines.slice(0, SHARPENED_LINES)) {
+    if (!agreed().length) tryLine(isRow, step, readSharpened);
+  }
+  const [code, rival] = agreed();
+  return code && !rival ? code.replace(/^0/, '') : null;
 }

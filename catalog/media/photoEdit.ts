@@ -60,3 +60,7 @@ export function pixelsOf(crop: Crop, size: Size): Size & { originX: number; orig
     height,
   };
 }
+
+export function turnedTimes(edit: PhotoEdit, times: number): PhotoEdit {
+  return times ? turnedTimes(turned(edit), times - 1) : edit;
+}

@@ -1,31 +1,31 @@
 // Photos, videos, sketches and voice notes: the same frame around different previews and buttons.
 import { intersection, union } from 'es-toolkit';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { rulesOf } from '@/catalog/fields';
 import { MEDIA_FIELD_IS_FULL } from '@/catalog/fields/media';
 import type { IconName } from '@/catalog/fields/rules';
 import type { FieldDef } from '@/catalog/types';
-import { SPACE } from '@/constants/theme';
+import { LIMITS } from '@/constants/limits';
 import { useObservable } from '@/hooks/useObservable';
 import type { Attachments } from '@/services/editor/attachments';
 import { counted } from '@/utils/words';
 
 import { photographInto } from '../camera/PhotoCamera';
+import { drawInto } from '../drawing/SketchPad';
 import { Spinner } from '../Loaded';
 import { DraftViewer } from '../media/DraftViewer';
 import { Gallery } from '../media/Gallery';
 import { Invitation, SourceRow, SourceTile, type SourceButton } from '../media/MediaSources';
 import { MediaStrip } from '../media/MediaStrip';
 import { recordInto } from '../media/Recorder';
-import { SketchPad } from '../media/SketchPad';
 import { recordsOf, slidesOf, type Slide } from '../media/slides';
 import { useDraftSlides } from '../media/useDraftSlides';
 import { useRemoval } from '../media/useRemoval';
 import { VoiceNote } from '../media/VoiceNote';
 import { present } from '../overlay';
 import { Problem } from '../Problem';
-import { Row, Text } from '../themed';
+import { Button, Row, Text } from '../themed';
 import type { DisplayProps, FieldViews, InputProps } from './types';
 
 interface Source {
@@ -41,7 +41,7 @@ type PreviewProps = AttachingProps & {
   onRemove(id: string, name: string): void;
 };
 
-const TILE_HEIGHT = { leading: 208, other: 136 };
+const TILE_HEIGHT = { leading: 176, other: 136 };
 
 function Strip(props: PreviewProps): ReactNode {
   const { field, slides, buttons, attachments, isLeading, onChange, onRemove } = props;
@@ -110,25 +110,29 @@ function VoiceNotes({ field, attachments, slides, buttons, onRemove }: PreviewPr
   );
 }
 
-function Status({ field, value, attachments }: AttachingProps): ReactNode {
+function Status({
+  field,
+  value,
+  attachments,
+  isFull,
+}: AttachingProps & { isFull: boolean }): ReactNode {
   const progress = useObservable(attachments.progress, (all) => all[field.id]);
   const isAdding = useObservable(attachments.arrivals, (all) => Boolean(all[field.id]?.length));
   const { mediaKind = 'file' } = rulesOf(field);
   const hasStrip = mediaKind !== 'audio';
   const words = [
     isAdding && progress && `Adding ${progress.done + 1} of ${progress.total}`,
-    attachments.roomIn(field) <= 0 && MEDIA_FIELD_IS_FULL,
+    isFull && MEDIA_FIELD_IS_FULL,
     hasStrip &&
       value.length > 1 &&
       `${counted(value.length, mediaKind, mediaKind === 'sketch' ? 'sketches' : undefined)} · Hold one to move it`,
     hasStrip &&
       value.length === 1 &&
-      `1 ${mediaKind} · Tap it to ${mediaKind === 'photo' ? 'crop, turn or caption' : 'open'}`,
+      `1 ${mediaKind} · Tap it to ${mediaKind === 'photo' ? 'mark, crop or turn' : 'open'}`,
   ].find(Boolean);
   if (!words) return null;
-  // Drawn up into the spare height of the strip's buttons.
   return (
-    <Row marginTop={hasStrip ? -SPACE.inset : 0} pointerEvents="none">
+    <Row>
       {isAdding && <Spinner label="Adding files" />}
       <Text small quiet flex={1}>
         {words}
@@ -142,9 +146,12 @@ function mediaInput(Previews: (props: PreviewProps) => ReactNode, sources: Sourc
     const { field, attachments } = props;
     const slides = useDraftSlides(attachments, field);
     const problems = useObservable(attachments.problems, (all) => all[field.id]);
-    const isFull = useObservable(attachments.arrivals, () => attachments.roomIn(field) <= 0);
+    const arriving = useObservable(attachments.arrivals, (all) => all[field.id]?.length ?? 0);
+    const isFull = slides.length + arriving >= LIMITS.mediaPerField;
+    const isDrawing = useObservable(attachments.draft, (draft) =>
+      Boolean(draft.unfinished?.[field.id]?.sketch),
+    );
     const remove = useRemoval(attachments, field);
-    useEffect(() => () => void attachments.forgetEdits(field), [attachments, field]);
     const buttons = sources.map(({ label, icon, open }) => ({
       label,
       'aria-label': `${label} for ${field.name}`,
@@ -157,8 +164,15 @@ function mediaInput(Previews: (props: PreviewProps) => ReactNode, sources: Sourc
         {problems?.map((error, index) => (
           <Problem key={index} error={error} />
         ))}
+        {isDrawing && (
+          <Button
+            label="Continue drawing"
+            icon="brush"
+            onPress={() => void drawInto(attachments, field)}
+          />
+        )}
         <Previews {...props} slides={slides} buttons={buttons} onRemove={remove} />
-        <Status {...props} />
+        <Status {...props} isFull={isFull} />
       </>
     );
   }
@@ -169,7 +183,7 @@ function mediaInput(Previews: (props: PreviewProps) => ReactNode, sources: Sourc
 
 function GalleryDisplay({ field, value, media }: DisplayProps<'photos'>): ReactNode {
   const slides = slidesOf(field.name, recordsOf(value, media));
-  return slides.length > 0 && <Gallery key={value.join()} slides={slides} share={1 / 3} />;
+  return slides.length > 0 && <Gallery slides={slides} share={1 / 3} />;
 }
 
 function AudioDisplay({ field, value, media }: DisplayProps<'audio'>): ReactNode {
@@ -192,17 +206,7 @@ const library: Source = {
   open: (attachments, field) => attachments.pick(field, 'library'),
 };
 
-const sketchPad: Source = {
-  label: 'Draw',
-  icon: 'brush',
-  open: (attachments, field) =>
-    present((close) => (
-      <SketchPad
-        onSave={(drawing) => attachments.addSketch(field, drawing)}
-        onClose={() => close()}
-      />
-    )),
-};
+const sketchPad: Source = { label: 'Draw', icon: 'brush', open: drawInto };
 
 const pictures = (sources: Source[]): FieldViews<'photos'> => ({
   Input: mediaInput(Strip, sources),

@@ -1,28 +1,17 @@
 // A frame over the whole photo. Drag its corners and edges to size it, and its middle to move it.
-import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
 
 import { squared } from '@/catalog/media/cropFrame';
-import {
-  WHOLE,
-  fitted,
-  turned,
-  turnedSize,
-  type Crop,
-  type PhotoEdit,
-  type Size,
-} from '@/catalog/media/photoEdit';
+import { WHOLE, turned, turnedSize, type Crop, type PhotoEdit } from '@/catalog/media/photoEdit';
 import type { Media } from '@/catalog/types';
 import { SPACE } from '@/constants/theme';
-import { useMediaFile } from '@/hooks/useMediaUri';
 
 import { BottomBar } from '../BottomBar';
 import { FullScreen } from '../overlay';
-import { Button, Chip, Column, IconButton, Row } from '../themed';
+import { Button, Chip, IconButton, Row } from '../themed';
 import { CropFrame } from './CropFrame';
 import { CropSurface, MARGIN } from './CropSurface';
-import { MissingFile, turnedInto } from './SlidePicture';
-import { useRoom } from './useRoom';
+import { WholePhoto, usePhotoSize } from './WholePhoto';
 
 interface CropScreenProps {
   /** As it was before any edit. */
@@ -32,24 +21,15 @@ interface CropScreenProps {
 }
 
 export function CropScreen({ photo, initial, onClose }: CropScreenProps): ReactNode {
-  const { uri, isMissing } = useMediaFile(photo.localUri);
+  const measure = usePhotoSize(photo);
+  const pixels = measure.size;
   const [edit, setEdit] = useState(initial);
   const [isSquare, setIsSquare] = useState(false);
-  const [loaded, setLoaded] = useState<Size | 'failed'>();
-  const [room, onLayout] = useRoom(({ width, height }) => ({ width, height: height * 0.7 }));
-
-  const stated = photo.width && photo.height && { width: photo.width, height: photo.height };
-  const isLost = isMissing || loaded === 'failed';
-  const natural = isLost ? undefined : stated || loaded;
-  const size = fitted(turnedSize(natural ?? room, edit.quarterTurns), {
-    width: room.width - 2 * MARGIN,
-    height: room.height - 2 * MARGIN,
-  });
   const setCrop = (crop: Crop) => setEdit({ ...edit, crop });
 
   function choose(square: boolean, crop = edit.crop): void {
     setIsSquare(square);
-    setCrop(square ? squared(crop, size) : crop);
+    setCrop(square && pixels ? squared(crop, turnedSize(pixels, edit.quarterTurns)) : crop);
   }
 
   return (
@@ -57,34 +37,19 @@ export function CropScreen({ photo, initial, onClose }: CropScreenProps): ReactN
       title="Crop"
       onClose={() => onClose()}
       action={
-        <Button label="Done" tone="confirm" disabled={!natural} onPress={() => onClose(edit)} />
+        <Button label="Done" tone="confirm" disabled={!pixels} onPress={() => onClose(edit)} />
       }
     >
-      <Column flex={1} overflow="hidden" onLayout={onLayout}>
-        <Column covers centered>
-          {isLost ? (
-            <MissingFile />
-          ) : (
-            <Column padding={MARGIN}>
-              <Column {...size}>
-                <Image
-                  source={uri && { uri }}
-                  accessibilityLabel=""
-                  cachePolicy="memory"
-                  contentFit="contain"
-                  style={turnedInto(size, edit.quarterTurns)}
-                  onLoad={({ source: { width, height } }) => setLoaded({ width, height })}
-                  onError={() => setLoaded('failed')}
-                />
-                {natural && <CropFrame crop={edit.crop} size={size} />}
-              </Column>
-              {natural && (
-                <CropSurface crop={edit.crop} size={size} isSquare={isSquare} onCrop={setCrop} />
-              )}
-            </Column>
-          )}
-        </Column>
-      </Column>
+      <WholePhoto
+        measure={measure}
+        quarterTurns={edit.quarterTurns}
+        margin={MARGIN}
+        surface={(size) => (
+          <CropSurface crop={edit.crop} size={size} isSquare={isSquare} onCrop={setCrop} />
+        )}
+      >
+        {(size) => <CropFrame crop={edit.crop} size={size} />}
+      </WholePhoto>
       <BottomBar>
         <Row wrap gap={SPACE.hair} paddingVertical={SPACE.hair}>
           <Row role="radiogroup" aria-label="Shape" flexGrow={1}>

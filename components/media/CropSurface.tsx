@@ -13,8 +13,8 @@ interface CropSurfaceProps {
   onCrop(crop: Crop): void;
 }
 
-/** Around the photo, so that a finger can take a corner from outside and misses the Back swipe. */
-export const MARGIN = 28;
+/** Around the photo, so that a finger can take a corner from outside and misses Android's Back swipe. */
+export const MARGIN = 40;
 const REACH = 32;
 const NUDGE = 12;
 

@@ -1,12 +1,14 @@
 // The editor's viewer, with everything that can be done to a picture.
 import { useEffect, useState, type ReactNode } from 'react';
 
+import type { IconName } from '@/catalog/fields/rules';
 import type { PhotoEdit } from '@/catalog/media/photoEdit';
 import type { FieldDef, Media } from '@/catalog/types';
 import { TOUCH } from '@/constants/theme';
 import type { Attachments } from '@/services/editor/attachments';
 
 import { Tool } from '../BottomBar';
+import { MarkScreen } from '../drawing/MarkScreen';
 import { Spinner } from '../Loaded';
 import { NameDialog, present } from '../overlay';
 import { Button, Column, Row } from '../themed';
@@ -25,17 +27,11 @@ interface DraftViewerProps {
   onClose(): void;
 }
 
-export function DraftViewer({
-  attachments,
-  field,
-  onMakeFirst,
-  onRemove,
-  ...viewer
-}: DraftViewerProps): ReactNode {
+export function DraftViewer(props: DraftViewerProps): ReactNode {
+  const { attachments, field, start, onIndex, onMakeFirst, onRemove, onClose } = props;
   const slides = useDraftSlides(attachments, field);
-  const [isCropping, setIsCropping] = useState(false);
-  const { edits } = attachments;
-  // Turns are only shown until the viewer closes, so that any number of them costs one encoding.
+  const [index, setIndex] = useState(start);
+  const [isEncoding, setIsEncoding] = useState(false);
   useEffect(() => () => void attachments.applyEdits(field), [attachments, field]);
 
   const askForCaption = ({ media, name }: Slide) =>
@@ -50,34 +46,93 @@ export function DraftViewer({
       />
     ));
 
-  async function crop(photo: Media): Promise<void> {
-    const { original, wanted } = edits.of(photo);
-    const edit = await present<PhotoEdit>((close) => (
-      <CropScreen photo={original} initial={wanted} onClose={close} />
-    ));
-    if (!edit) return;
-    edits.want(photo, edit);
-    const problems = attachments.problems.get();
-    setIsCropping(true);
-    await attachments.applyEdits(field);
-    setIsCropping(false);
-    // The reason is shown with the field.
-    if (attachments.problems.get() !== problems) viewer.onClose();
+  /** The reason for a failure is shown with the field. */
+  async function encode({ id }: Media, edit?: PhotoEdit): Promise<boolean> {
+    setIsEncoding(true);
+    const isDone = await attachments.edit(field, id, edit);
+    setIsEncoding(false);
+    if (!isDone) onClose();
+    return isDone;
   }
 
+  async function crop(photo: Media): Promise<void> {
+    const { original, shown } = attachments.edits.of(field, photo);
+    const edit = await present<PhotoEdit>((close) => (
+      <CropScreen photo={original} initial={shown} onClose={close} />
+    ));
+    if (edit) await encode(photo, edit);
+  }
+
+  // Marks are measured on the file, so it must first have its turns.
+  async function mark({ media, turns }: Slide): Promise<void> {
+    if (turns && !(await encode(media))) return;
+    await present((close) => (
+      <MarkScreen
+        photo={attachments.media.get()[media.id] ?? media}
+        onChange={(marked) => attachments.setMarks(field, media.id, marked)}
+        onClose={() => close()}
+      />
+    ));
+  }
+
+  const toggleMarks = ({ id, marks }: Media) =>
+    attachments.setMarks(field, id, { marks: marks && { ...marks, isHidden: !marks.isHidden } });
+
   const closeAnd = (act: (media: Media) => void, media: Media) => () => {
-    viewer.onClose();
+    onClose();
     act(media);
   };
+
+  function tools(slide: Slide): ReactNode {
+    const { media, name } = slide;
+    const photoTool = (label: string, icon: IconName, onPress: () => unknown) =>
+      media.kind === 'photo' && (
+        <Tool
+          label={label}
+          aria-label={`${label} ${name}`}
+          icon={icon}
+          disabled={isEncoding}
+          onPress={() => void onPress()}
+        />
+      );
+    return (
+      <Row gap={0} alignItems="stretch">
+        {photoTool('Mark', 'brush', () => mark(slide))}
+        {photoTool('Crop', 'crop', () => crop(media))}
+        {photoTool('Rotate', 'refresh', () => attachments.turn(field, media.id))}
+        {slides.length > 1 && (
+          <Tool
+            label="Make first"
+            icon="star"
+            disabled={!index}
+            onPress={closeAnd(onMakeFirst, media)}
+          />
+        )}
+        <Tool
+          label="Remove"
+          aria-label={`Remove ${name}`}
+          icon="trash"
+          destructive
+          onPress={closeAnd(onRemove, media)}
+        />
+      </Row>
+    );
+  }
 
   return (
     <MediaViewer
       slides={slides}
-      {...viewer}
+      index={index}
+      onIndex={(next) => {
+        setIndex(next);
+        onIndex(next);
+      }}
+      onToggleMarks={toggleMarks}
+      onClose={onClose}
       caption={(slide) =>
-        isCropping ? (
+        isEncoding ? (
           <Column centered height={TOUCH}>
-            <Spinner label="Cropping" />
+            <Spinner label="Changing the photo" />
           </Column>
         ) : (
           <Button
@@ -89,41 +144,7 @@ export function DraftViewer({
           />
         )
       }
-      actions={({ media, name }) => (
-        <Row gap={0} alignItems="stretch">
-          {media.kind === 'photo' && (
-            <>
-              <Tool
-                label="Crop"
-                aria-label={`Crop ${name}`}
-                icon="crop"
-                onPress={() => void crop(media)}
-              />
-              <Tool
-                label="Rotate"
-                aria-label={`Rotate ${name}`}
-                icon="refresh"
-                onPress={() => edits.turn(media)}
-              />
-            </>
-          )}
-          {slides.length > 1 && (
-            <Tool
-              label="Make first"
-              icon="star"
-              disabled={media === slides[0]?.media}
-              onPress={closeAnd(onMakeFirst, media)}
-            />
-          )}
-          <Tool
-            label="Remove"
-            aria-label={`Remove ${name}`}
-            icon="trash"
-            destructive
-            onPress={closeAnd(onRemove, media)}
-          />
-        </Row>
-      )}
+      actions={tools}
     />
   );
 }

@@ -1,138 +1,110 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, type ScrollViewInstance } from 'react-native';
+import { xor } from 'es-toolkit';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
 import type { Media } from '@/catalog/types';
-import { RADIUS, READING_WIDTH, SPACE, TOUCH } from '@/constants/theme';
+import { RADIUS, READING_WIDTH, SPACE } from '@/constants/theme';
 
-import { present } from '../overlay';
-import { Button, Column, Icon, Text, Touchable } from '../themed';
+import { Presented } from '../overlay/Presented';
+import { Button, Text, Touchable } from '../themed';
 import { useDragging } from '../useDragging';
-import { MediaViewer } from './MediaViewer';
+import { MediaViewer, type ViewedFigure } from './MediaViewer';
 import { Pager } from './Pager';
-import { Picture } from './Picture';
 import { SlidePicture, frameFor } from './SlidePicture';
 import { labelOf, type Slide } from './slides';
+import { Thumbnails } from './Thumbnails';
 import { useRoom } from './useRoom';
 
 interface GalleryProps {
   slides: Slide[];
   /** The share of the screen's height that a picture may take. */
   share: number;
+  /** Lets the full screen go on to the figures beside this one. Their slides must then follow. */
+  figure?: ViewedFigure;
   onMakeCover?(photo: Media): void;
 }
 
-const THUMB_STEP = TOUCH + SPACE.hair;
-const styles = StyleSheet.create({
-  thumbs: { flexGrow: 1, justifyContent: 'center', gap: SPACE.hair },
-  thumb: { flex: 1, borderRadius: RADIUS.thumbnail, pointerEvents: 'none' },
-});
+const styles = StyleSheet.create({ gallery: { gap: SPACE.tight } });
 
-interface ThumbnailsProps {
-  slides: Slide[];
-  index: number;
-  width: number;
-  onIndex(index: number): void;
+function withMarksToggled(slide: Slide): Slide {
+  const { marks } = slide.media;
+  const toggled = marks && { ...marks, isHidden: !marks.isHidden };
+  return { ...slide, media: { ...slide.media, marks: toggled } };
 }
 
-function Thumbnails({ slides, index, width, onIndex }: ThumbnailsProps): ReactNode {
-  const line = useRef<ScrollViewInstance>(null);
-  const overflows = slides.length * THUMB_STEP > width;
-  useEffect(() => {
-    if (overflows)
-      line.current?.scrollTo({ x: Math.max(0, (index + 0.5) * THUMB_STEP - width / 2) });
-  }, [index, width, overflows]);
-  return (
-    <ScrollView
-      ref={line}
-      horizontal
-      scrollEnabled={overflows}
-      showsHorizontalScrollIndicator={false}
-      contentContainerStyle={styles.thumbs}
-    >
-      {slides.map(({ media, name }, at) => (
-        <Touchable
-          key={media.id}
-          aria-label={`Show ${name}`}
-          aria-current={at === index}
-          accessibilityState={{ selected: at === index }}
-          fades
-          onPress={() => onIndex(at)}
-        >
-          <Column
-            width={TOUCH}
-            height={TOUCH}
-            padding={1}
-            borderWidth={2}
-            borderRadius={RADIUS.tile}
-            borderColor={at === index ? 'text' : 'transparent'}
-          >
-            <Picture file={media.thumbUri} style={styles.thumb}>
-              <Icon name={media.kind === 'video' ? 'videocam' : 'image'} size={16} color="quiet" />
-            </Picture>
-          </Column>
-        </Touchable>
-      ))}
-    </ScrollView>
-  );
-}
-
-/** Whole pictures, uncropped. Give it a new key when its slides change. */
-export function Gallery({ slides, share, onMakeCover }: GalleryProps): ReactNode {
+/** Whole pictures, uncropped. */
+export function Gallery({ slides, share, figure, onMakeCover }: GalleryProps): ReactNode {
   const [{ width }, onLayout] = useRoom((window) => ({
     width: Math.min(window.width, READING_WIDTH) - 2 * SPACE.inset,
     height: 0,
   }));
   const room = { width, height: useWindowDimensions().height * share };
   const height = Math.max(...slides.map((slide) => frameFor(slide, room).height));
-  const [index, setIndex] = useState(0);
   const swiping = useDragging();
+  const [isViewing, setIsViewing] = useState(false);
+  /** A look under the marks, or at hidden ones, which changes nothing. */
+  const [toggledIds, setToggledIds] = useState<string[]>([]);
 
-  const view = (start: number) =>
-    present((close) => (
-      <MediaViewer
-        slides={slides}
-        start={start}
-        onIndex={setIndex}
-        onClose={() => close()}
-        actions={({ media }) =>
-          onMakeCover && (
-            <Button
-              label="Make collection cover"
-              icon="star"
-              disabled={media.kind !== 'photo'}
-              marginBottom={SPACE.hair}
-              onPress={() => {
-                close();
-                onMakeCover(media);
-              }}
-            />
-          )
-        }
+  // Other slides start at their first, or at their last when the viewer came to them backwards.
+  const ids = slides.map(({ media }) => media.id).join();
+  const [place, setPlace] = useState({ ids, index: 0, isGoingBack: false });
+  const arrival = place.isGoingBack ? slides.length - 1 : 0;
+  if (place.ids !== ids) setPlace({ ids, index: arrival, isGoingBack: false });
+  const index = place.ids === ids ? place.index : arrival;
+  const setIndex = (next: number) => setPlace({ ids, index: next, isGoingBack: false });
+
+  function close(): void {
+    setIsViewing(false);
+    setToggledIds([]);
+  }
+
+  function goBack(): void {
+    setPlace({ ...place, isGoingBack: true });
+    figure?.onPrevious?.();
+  }
+
+  const picture = (slide: Slide, at: number) => (
+    <Touchable
+      aria-label={labelOf(slide)}
+      tabIndex={at === index ? 0 : -1}
+      height={height}
+      centered
+      fades
+      onPress={swiping.unlessDragged(() => setIsViewing(true))}
+    >
+      <SlidePicture slide={slide} size={frameFor(slide, room)} radius={RADIUS.card} isSharp />
+    </Touchable>
+  );
+
+  const coverButton = ({ media }: Slide) =>
+    onMakeCover && (
+      <Button
+        label="Make collection cover"
+        icon="star"
+        disabled={media.kind !== 'photo'}
+        marginBottom={SPACE.hair}
+        onPress={() => {
+          close();
+          onMakeCover(media);
+        }}
       />
-    ));
+    );
 
   return (
-    <Column gap={SPACE.tight} onLayout={onLayout}>
-      <Pager
-        slides={slides}
-        size={{ width, height }}
-        index={index}
-        onIndex={setIndex}
-        onMove={swiping.noteMovement}
-      >
-        {(slide, at) => (
-          <Touchable
-            aria-label={labelOf(slide)}
-            tabIndex={at === index ? 0 : -1}
-            flex={1}
-            centered
-            fades
-            onPress={swiping.unlessDragged(() => void view(at))}
-          >
-            <SlidePicture slide={slide} size={frameFor(slide, room)} radius={RADIUS.card} isSharp />
-          </Touchable>
-        )}
-      </Pager>
+    <View style={styles.gallery} onLayout={onLayout}>
+      {slides.length > 1 ? (
+        <Pager
+          slides={slides}
+          size={{ width, height }}
+          index={index}
+          onIndex={setIndex}
+          onMove={swiping.noteMovement}
+        >
+          {picture}
+        </Pager>
+      ) : (
+        slides[0] && picture(slides[0], 0)
+      )}
       {slides.some(({ media }) => media.caption) && (
         // Always a line high, so that the page does not jump from slide to slide.
         <Text small quiet centered numberOfLines={2}>
@@ -142,6 +114,21 @@ export function Gallery({ slides, share, onMakeCover }: GalleryProps): ReactNode
       {slides.length > 1 && (
         <Thumbnails slides={slides} index={index} width={width} onIndex={setIndex} />
       )}
-    </Column>
+      {isViewing && (
+        <Presented onDismiss={close}>
+          <MediaViewer
+            slides={slides.map((slide) =>
+              toggledIds.includes(slide.media.id) ? withMarksToggled(slide) : slide,
+            )}
+            index={index}
+            figure={figure && { ...figure, onPrevious: figure.onPrevious && goBack }}
+            onIndex={setIndex}
+            onToggleMarks={({ id }) => setToggledIds(xor(toggledIds, [id]))}
+            onClose={close}
+            actions={coverButton}
+          />
+        </Presented>
+      )}
+    </View>
   );
 }

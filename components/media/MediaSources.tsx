@@ -1,11 +1,12 @@
 // The buttons that add to a media field, in the three places where they stand.
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '@/catalog/fields/rules';
 import { RADIUS, SPACE } from '@/constants/theme';
 
 import { Tool } from '../BottomBar';
-import { Button, Card, Column, Icon, Row, Text } from '../themed';
+import { Button, Column, Icon, Row, Text, usePalette } from '../themed';
 
 export interface SourceButton {
   label: string;
@@ -18,6 +19,24 @@ export interface SourceButton {
 interface SourcesProps {
   buttons: SourceButton[];
 }
+
+const styles = StyleSheet.create({
+  invitation: {
+    flexDirection: 'row',
+    gap: SPACE.gap,
+    padding: SPACE.gap,
+    borderRadius: RADIUS.card,
+  },
+  face: {
+    width: 54,
+    height: 72,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.tile,
+  },
+  words: { flex: 1, gap: SPACE.tight },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.tight },
+});
 
 export function SourceRow({ buttons }: SourcesProps): ReactNode {
   return (
@@ -48,30 +67,20 @@ export function SourceTile({ buttons, height }: SourcesProps & { height: number 
 
 /** Stands where the item's picture will be. */
 export function Invitation({ buttons, noun }: SourcesProps & { noun: string }): ReactNode {
+  const { card, current } = usePalette();
   return (
-    <Card borderWidth={1} borderStyle="dashed" borderColor="neutralPressed" gap={SPACE.inset}>
-      <Row gap={SPACE.inset}>
-        <Column
-          centered
-          width={54}
-          height={72}
-          borderRadius={RADIUS.tile}
-          backgroundColor="current"
-        >
-          <Icon name="happy" size={30} />
-        </Column>
-        <Column flex={1}>
-          <Text bold large>{`Start with a ${noun}`}</Text>
-          <Text small quiet>
-            It is the figure’s face on your shelf.
-          </Text>
-        </Column>
-      </Row>
-      <Row wrap>
-        {buttons.map((button) => (
-          <Button key={button.label} grow minWidth="48%" {...button} />
-        ))}
-      </Row>
-    </Card>
+    <View style={[styles.invitation, { backgroundColor: card }]}>
+      <View style={[styles.face, { backgroundColor: current }]}>
+        <Icon name="happy" size={30} />
+      </View>
+      <View style={styles.words}>
+        <Text bold>{`Start with a ${noun}`}</Text>
+        <View style={styles.buttons}>
+          {buttons.map((button) => (
+            <Button key={button.label} small grow {...button} />
+          ))}
+        </View>
+      </View>
+    </View>
   );
 }

@@ -1,28 +1,24 @@
-// The editor's previews. Hold one to drag it. Nothing is drawn over them but a video's length.
+// The editor's previews. Hold one to drag it.
 import { clamp, sumBy } from 'es-toolkit';
-import { Image } from 'expo-image';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 
 import type { Size } from '@/catalog/media/photoEdit';
-import { RADIUS, SPACE, TOUCH } from '@/constants/theme';
-import type { Attachments } from '@/services/editor/attachments';
+import { SPACE, TOUCH } from '@/constants/theme';
+import type { Arrival } from '@/services/editor/attachments';
 import { moved } from '@/utils/lists';
 
-import { Column, Icon, IconButton, Row, Text, Touchable } from '../themed';
 import { useDragging } from '../useDragging';
-import { SlidePicture } from './SlidePicture';
-import { labelOf, shapeOf, type Slide } from './slides';
-
-type Arrival = ReturnType<Attachments['arrivalsIn']>[number];
+import { shapeOf, type Slide } from './slides';
+import { ArrivingTile, StripTile } from './StripTile';
 
 interface MediaStripProps {
   slides: Slide[];
   arrivals: Arrival[];
   height: number;
-  /** Said under the first tile when it has no caption. */
+  /** Written on the first tile when it has no caption. */
   firstNote?: string;
   /** `reveal` scrolls the strip to a tile. */
   onOpen(index: number, reveal: (index: number) => void): void;
@@ -35,46 +31,11 @@ interface MediaStripProps {
 type Entry = Arrival & { size: Size; slide?: Slide };
 
 /** Width over height. A tile has its picture's shape, short of a sliver or a banner. */
-const SHAPES = { narrowest: 0.6, usual: 0.75, widest: 4 / 3 };
-const MOVES = [
-  { name: 'earlier', label: 'Move earlier' },
-  { name: 'later', label: 'Move later' },
-];
+const SHAPES = { narrowest: 0.7, usual: 0.75, widest: 4 / 3 };
 const styles = StyleSheet.create({ line: { gap: SPACE.tight } });
 
-function ArrivingTile({ previewUri, size }: Entry): ReactNode {
-  return (
-    <Column
-      testID="arriving"
-      {...size}
-      centered
-      overflow="hidden"
-      borderRadius={RADIUS.chip}
-      backgroundColor="input"
-    >
-      <Icon name="hourglass" size={24} color="neutralPressed" />
-      {previewUri && (
-        <Image
-          source={{ uri: previewUri }}
-          accessibilityLabel=""
-          cachePolicy="none"
-          style={StyleSheet.absoluteFill}
-        />
-      )}
-    </Column>
-  );
-}
-
-export function MediaStrip({
-  slides,
-  arrivals,
-  height,
-  firstNote,
-  onOpen,
-  onReorder,
-  onRemove,
-  children,
-}: MediaStripProps): ReactNode {
+export function MediaStrip(props: MediaStripProps): ReactNode {
+  const { slides, arrivals, height, firstNote, onOpen, onReorder, onRemove, children } = props;
   const scroller = useAnimatedRef<Animated.ScrollView>();
   const dragging = useDragging();
   const sized = (shape = SHAPES.usual) => ({
@@ -103,37 +64,23 @@ export function MediaStrip({
     const index = ids.indexOf(awaitedId.current ?? '');
     if (index >= 0) reveal(index);
   }
-  const stopFollowing = () => void (awaitedId.current = undefined);
-
-  function tile({ size }: Entry, slide: Slide, index: number): ReactNode {
-    return (
-      <Column width={size.width}>
-        <Touchable
-          aria-label={labelOf(slide)}
-          fades
-          accessibilityActions={MOVES}
-          onAccessibilityAction={({ nativeEvent: { actionName } }) =>
-            onReorder(moved(ids, index, Math.max(0, index + (actionName === 'later' ? 1 : -1))))
-          }
-          onPress={dragging.unlessDragged(() => onOpen(index, reveal))}
-        >
-          <SlidePicture slide={slide} size={size} radius={RADIUS.chip} fit="cover" />
-        </Touchable>
-        <Row gap={0} height={TOUCH} paddingLeft={SPACE.hair}>
-          <Text small quiet flex={1} numberOfLines={1} maxFontSizeMultiplier={1.5}>
-            {slide.media.caption ?? (index ? '' : firstNote)}
-          </Text>
-          <IconButton
-            label={`Remove ${slide.name}`}
-            icon="trash-outline"
-            size={18}
-            color="quiet"
-            onPress={dragging.unlessDragged(() => onRemove(slide))}
-          />
-        </Row>
-      </Column>
-    );
+  function stopFollowing(): void {
+    awaitedId.current = undefined;
   }
+
+  const tile = ({ item: { slide, size, previewUri }, index }: { item: Entry; index: number }) =>
+    slide ? (
+      <StripTile
+        slide={slide}
+        size={size}
+        note={slide.media.caption ?? (index ? undefined : firstNote)}
+        onOpen={() => dragging.unlessDragged(() => onOpen(index, reveal))()}
+        onMove={(by) => onReorder(moved(ids, index, Math.max(0, index + by)))}
+        onRemove={dragging.unlessDragged(() => onRemove(slide))}
+      />
+    ) : (
+      <ArrivingTile size={size} previewUri={previewUri} />
+    );
 
   return (
     <Animated.ScrollView
@@ -147,28 +94,31 @@ export function MediaStrip({
       onTouchStart={stopFollowing}
       onPointerDown={stopFollowing}
     >
-      <Sortable.Grid
-        data={entries}
-        keyExtractor={({ id }) => id}
-        rows={1}
-        rowHeight={height + TOUCH}
-        columnGap={SPACE.tight}
-        scrollableRef={scroller}
-        autoScrollDirection="horizontal"
-        overDrag="horizontal"
-        activeItemScale={1}
-        itemEntering={null}
-        itemExiting={null}
-        onDragStart={dragging.lift}
-        onOrderChange={dragging.noteMovement}
-        onDragEnd={({ data, fromIndex, toIndex }) => {
-          dragging.drop(fromIndex !== toIndex);
-          onReorder(data.map(({ id }) => id));
-        }}
-        renderItem={({ item, index }) =>
-          item.slide ? tile(item, item.slide, index) : <ArrivingTile {...item} />
-        }
-      />
+      {/* The grid is slow to set up, and one tile has nowhere to go. */}
+      {entries.length === 1 ? (
+        tile({ item: entries[0]!, index: 0 })
+      ) : (
+        <Sortable.Grid
+          data={entries}
+          keyExtractor={({ id }) => id}
+          rows={1}
+          rowHeight={height}
+          columnGap={SPACE.tight}
+          scrollableRef={scroller}
+          autoScrollDirection="horizontal"
+          overDrag="horizontal"
+          activeItemScale={1}
+          itemEntering={null}
+          itemExiting={null}
+          onDragStart={dragging.lift}
+          onOrderChange={dragging.noteMovement}
+          onDragEnd={({ data, fromIndex, toIndex }) => {
+            dragging.drop(fromIndex !== toIndex);
+            onReorder(data.map(({ id }) => id));
+          }}
+          renderItem={tile}
+        />
+      )}
       {children}
     </Animated.ScrollView>
   );

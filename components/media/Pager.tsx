@@ -1,6 +1,6 @@
 // Slides that follow a finger sideways. Its owner holds the index.
 import { clamp } from 'es-toolkit';
-import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSharedValue, withSpring } from 'react-native-reanimated';
 import {
@@ -8,6 +8,7 @@ import {
   type CarouselPanGesture,
   type CarouselRef,
 } from 'react-native-reanimated-carousel';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import type { Size } from '@/catalog/media/photoEdit';
 import { SPRING } from '@/constants/theme';
@@ -22,6 +23,8 @@ interface PagerProps {
   onIndex(index: number): void;
   /** While the slides are between two places. */
   onMove?(): void;
+  /** A swipe before the first slide gives -1, and one past the last gives 1. */
+  onBeyond?(side: number): void;
   isStill?: boolean;
   /** The height at the bottom where a finger belongs to the slide's own controls. */
   controlsHeight?: number;
@@ -29,26 +32,23 @@ interface PagerProps {
 }
 
 const SWIPE_START = 10;
+const SWIPE_BEYOND = 70;
 /** In points a second. */
 const RESTING_SPEED = 200;
 /** How far ahead a flick back counts, in seconds. */
 const GLIDE = 0.1;
 const styles = StyleSheet.create({ slide: { flex: 1, overflow: 'hidden' } });
 
-export function Pager({
-  slides,
-  size,
-  index,
-  onIndex,
-  onMove,
-  isStill,
-  controlsHeight = 0,
-  children,
-}: PagerProps): ReactNode {
+function Slides(props: PagerProps): ReactNode {
+  const { slides, size, index, onIndex, onMove, onBeyond, isStill, children } = props;
+  const { controlsHeight = 0 } = props;
   const carousel = useRef<CarouselRef>(null);
   const [start] = useState(index);
+  // Ids, since a slide that changed during a swipe would send the carousel back.
+  const [ids] = useState(() => slides.map(({ media }) => media.id));
   const [{ width }, last] = [size, slides.length - 1];
   const offset = useSharedValue(-start * width);
+  const swipedFrom = useSharedValue(start);
   const nearest = useRef(index);
   useEffect(() => {
     const distance = Math.abs(index - nearest.current);
@@ -56,22 +56,29 @@ export function Pager({
   }, [index]);
 
   // A vertical swipe belongs to the page, and two fingers to the zoom.
-  const configure = useCallback(
-    (pan: CarouselPanGesture) => {
-      pan.activeOffsetX([-SWIPE_START, SWIPE_START]).maxPointers(1);
-      pan.hitSlop({ bottom: -controlsHeight }).config.touchAction = 'pan-y';
+  function configure(pan: CarouselPanGesture): void {
+    pan.activeOffsetX([-SWIPE_START, SWIPE_START]).maxPointers(1);
+    Object.assign(pan.hitSlop({ bottom: -controlsHeight }).config, { touchAction: 'pan-y' });
+    pan.onStart(() => {
+      'worklet';
+      swipedFrom.set(Math.round(-offset.get() / width));
+    });
+    pan.onEnd(({ translationX, velocityX }) => {
+      'worklet';
+      const side = -Math.sign(translationX);
+      const isAtEnd = side > 0 ? swipedFrom.get() >= last : swipedFrom.get() <= 0;
+      const isFar = -side * (translationX + velocityX * GLIDE) > SWIPE_BEYOND;
+      if (onBeyond && isAtEnd && isFar) scheduleOnRN(onBeyond, side);
       // Left to itself, the carousel turns back from any drag that has come to rest.
-      pan.onEnd(({ translationX, velocityX }) => {
-        'worklet';
-        if (velocityX * Math.sign(translationX) > RESTING_SPEED) return;
-        const page = Math.round(-(offset.get() + velocityX * GLIDE) / width);
-        offset.set(withSpring(-Math.min(Math.max(page, 0), last) * width, SPRING));
-      });
-    },
-    [controlsHeight, offset, width, last],
-  );
+      if (-side * velocityX > RESTING_SPEED) return;
+      const page = Math.round(-(offset.get() + velocityX * GLIDE) / width);
+      offset.set(withSpring(-Math.min(Math.max(page, 0), last) * width, SPRING));
+    });
+  }
 
   function follow(progress: number): void {
+    // The carousel may report once more after it has gone.
+    if (!carousel.current) return;
     if (Math.abs(progress - Math.round(progress)) > 0.02) onMove?.();
     const reached = clamp(Math.round(progress), 0, last);
     if (reached !== nearest.current) onIndex((nearest.current = reached));
@@ -80,13 +87,12 @@ export function Pager({
   return (
     <Carousel
       ref={carousel}
-      // Ids, since a slide that changed during a swipe would send the carousel back.
-      data={slides.map(({ media }) => media.id)}
+      data={ids}
       keyExtractor={(id) => id}
       defaultIndex={start}
       loop={false}
       renderWindowSize={3}
-      scrollEnabled={slides.length > 1 && !isStill}
+      scrollEnabled={(last > 0 || Boolean(onBeyond)) && !isStill}
       scrollOffsetValue={offset}
       style={size}
       onConfigurePanGesture={configure}
@@ -98,4 +104,10 @@ export function Pager({
       )}
     />
   );
+}
+
+/** The carousel loses its place when its width changes, so it then starts afresh at the index. */
+export function Pager(props: PagerProps): ReactNode {
+  const ids = props.slides.map(({ media }) => media.id);
+  return <Slides key={[props.size.width, ...ids].join()} {...props} />;
 }

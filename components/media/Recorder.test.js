@@ -69,6 +69,16 @@ describe('the recorder', () => {
     expect(phone.mediaFiles()).toHaveLength(1);
   });
 
+  test('a name is in the draft as it is typed, and passes to the next take', async () => {
+    await startRecording();
+    await tap('Stop');
+    await type('Voice note name', 'At the fair');
+    await tapAll('Record again', 'Stop');
+    await killAndReopen();
+    await tapAll(/^Shelf, /, 'Add item');
+    expect(screen.getByText('At the fair')).toBeVisible();
+  });
+
   test('a discarded take leaves no file and no field', async () => {
     await startRecording();
     await tapAll('Stop', 'Discard');

@@ -77,7 +77,6 @@ function Recorder({ attachments, field, onClose }: RecorderProps): ReactNode {
   function leave(): void {
     // It may still be starting, and must not record while the sheet slides away.
     void microphone.abandon();
-    takes.nameLatest(name);
     takes.end();
     onClose();
   }
@@ -128,7 +127,10 @@ function Recorder({ attachments, field, onClose }: RecorderProps): ReactNode {
               value={name}
               maxLength={LIMITS.captionLength}
               returnKeyType="done"
-              onChangeText={setName}
+              onChangeText={(text) => {
+                setName(text);
+                takes.rename(text);
+              }}
             />
           </Labelled>
           <Row wrap>

@@ -1,13 +1,20 @@
+import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
-import type { ImageStyle } from 'react-native';
+import { StyleSheet, View, type ImageStyle } from 'react-native';
 
+import { marksUri } from '@/catalog/media/marks';
 import { fitted, turnedSize, type Size } from '@/catalog/media/photoEdit';
 import { PAPER, SPACE } from '@/constants/theme';
 
-import { Column, Icon, Text } from '../themed';
+import { Column, Icon, Text, usePalette } from '../themed';
 import { Picture, type Fit } from './Picture';
 import { shapeOf, type Slide } from './slides';
 import { VideoBadge } from './VideoBadge';
+
+const styles = StyleSheet.create({
+  frame: { overflow: 'hidden', pointerEvents: 'none' },
+  outline: { ...StyleSheet.absoluteFill, borderWidth: 1 },
+});
 
 /** Makes a view of the turned size fill `size` once it has been turned about its middle. */
 export function turnedInto(size: Size, turns = 0): ImageStyle {
@@ -60,8 +67,10 @@ export function SlidePicture({
   const { kind, localUri, thumbUri } = media;
   const file = kind === 'video' ? thumbUri : (!isSharp && thumbUri) || localUri;
   const isSketch = kind === 'sketch';
+  const marks = marksUri(media);
+  const { line } = usePalette();
   return (
-    <Column {...size} pointerEvents="none" overflow="hidden" borderRadius={radius}>
+    <View style={[styles.frame, size, { borderRadius: radius }]}>
       <Picture
         file={file}
         preview={file === thumbUri ? null : thumbUri}
@@ -71,9 +80,19 @@ export function SlidePicture({
       >
         {file ? <MissingFile /> : <Icon name="videocam" size={24} color="quiet" />}
       </Picture>
+      {marks && (
+        <Image
+          testID="marks"
+          source={{ uri: marks }}
+          accessibilityLabel=""
+          cachePolicy="none"
+          contentFit={fit}
+          style={turnedInto(size, turns)}
+        />
+      )}
       {/* Paper and white stock pictures would run into the page. */}
-      <Column covers borderWidth={radius && 1} borderColor="line" borderRadius={radius} />
-      <VideoBadge media={media} />
-    </Column>
+      {radius > 0 && <View style={[styles.outline, { borderColor: line, borderRadius: radius }]} />}
+      {kind === 'video' && <VideoBadge media={media} />}
+    </View>
   );
 }

@@ -7,12 +7,11 @@ import { Icon, Row, Text } from '../themed';
 import { lengthOf } from './slides';
 
 export function VideoBadge({ media }: { media: Media }): ReactNode {
-  if (media.kind !== 'video') return null;
   return (
     <Row
       position="absolute"
       left={SPACE.tight}
-      bottom={SPACE.tight}
+      top={SPACE.tight}
       gap={SPACE.hair}
       paddingHorizontal={SPACE.tight}
       paddingVertical={SPACE.hair}

@@ -14,6 +14,7 @@ import {
   alerts,
   control,
   fire,
+  killAndReopen,
   maybeControl,
   openItem,
   openNewItem,
@@ -24,6 +25,7 @@ import {
   tapAll,
   textsOf,
   type,
+  unfold,
   wait,
 } from '@/testing/ui/app';
 
@@ -72,7 +74,16 @@ test('five turns in the viewer are one encoding', async () => {
   await expectConsistent();
 });
 
-test('a photo has all of its pixels while it is zoomed, and only then', async () => {
+test('a turn made in the open viewer outlives a kill', async () => {
+  const storedMedia = await editRex({ Photos: 1 });
+  await tapAll('Photos 1 of 1', 'Rotate Photos 1');
+  await killAndReopen();
+  await tapAll(/^Shelf, /, /Continue draft/, 'Save');
+  expect((await storedMedia()).map(sizeOf)).toEqual([{ width: 3000, height: 4000 }]);
+  await expectConsistent();
+});
+
+test('a photo has all of its pixels while it is zoomed, which a turn ends', async () => {
   const reactions = jest.spyOn(Reanimated, 'useAnimatedReaction');
   await editRex({ Photos: 2 });
   await tap('Photos 1 of 2');
@@ -88,6 +99,8 @@ test('a photo has all of its pixels while it is zoomed, and only then', async ()
   await act(() => onZoomChange(true, false));
   await settle();
   expect(areWhole()).toEqual([true, false]);
+  await tap('Rotate Photos 1');
+  expect(areWhole()).toEqual([false, false]);
   reactions.mockRestore();
 });
 
@@ -177,6 +190,7 @@ test('a refused video is named, and Save says that it was left out', async () =>
   await openNewItem([], WITH_MEDIA);
   await type('Name', 'Rex');
   phone.willPick(phone.video({ durationMs: 125_000, fileName: 'long.mp4' }));
+  await unfold('Video');
   await tap('Library for Video');
   expect(alerts()).toEqual(['“long.mp4” is 2:05 long. Videos can be up to 2 minutes.']);
   await tap('Save');

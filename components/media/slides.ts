@@ -27,7 +27,8 @@ export function slidesOf(fieldName: string, all: Media[]): Slide[] {
 
 /** For a screen reader: the title, and then whatever else the slide shows in words. */
 export function labelOf({ media, title }: Slide): string {
-  return [title, media.kind === 'video' && lengthOf(media), media.caption]
+  const isMarked = media.marks && !media.marks.isHidden;
+  return [title, media.kind === 'video' && lengthOf(media), isMarked && 'marked', media.caption]
     .filter(Boolean)
     .join(', ');
 }

@@ -9,10 +9,9 @@ import { useDraftIds } from './useDraftIds';
 export function useDraftSlides(attachments: Attachments, field: FieldDef): Slide[] {
   const ids = useDraftIds(attachments, field);
   const byId = useObservable(attachments.media);
-  const edits = useObservable(attachments.edits.all);
-  return slidesOf(field.name, recordsOf(ids, byId)).map((slide) => {
-    const editing = edits[slide.media.id];
-    const turns = editing ? editing.wanted.quarterTurns - editing.applied.quarterTurns : 0;
-    return { ...slide, turns: (turns + 4) % 4 };
-  });
+  const turns = useObservable(attachments.draft, (draft) => draft.unfinished?.[field.id]?.turns);
+  return slidesOf(field.name, recordsOf(ids, byId)).map((slide) => ({
+    ...slide,
+    turns: turns?.[slide.media.id],
+  }));
 }

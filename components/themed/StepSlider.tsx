@@ -1,7 +1,7 @@
 // Every touch is placed by where it is on the track at that moment, so no measure can go stale.
 import { clamp } from 'es-toolkit';
 import { useRef, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import {
   GestureDetector,
   useCompetingGestures,
@@ -9,7 +9,7 @@ import {
   useTapGesture,
 } from 'react-native-gesture-handler';
 
-import { RADIUS, TOUCH } from '@/constants/theme';
+import { RADIUS, SPACE, TOUCH } from '@/constants/theme';
 import { adjustable } from '@/device/input/adjustable';
 
 import { usePalette } from './AppTheme';
@@ -33,8 +33,17 @@ interface StepSliderProps {
 /** A finger that goes this far sideways slides, and one that goes up or down first scrolls. */
 const INTENT = 8;
 
+/** Android's Back swipe takes drags that start within about 40 points of a side. */
+const CLEAR_OF_BACK = Platform.OS === 'android' ? SPACE.section : 0;
+
 const styles = StyleSheet.create({
-  surface: { flex: 1, height: TOUCH, justifyContent: 'center', borderRadius: RADIUS.control },
+  surface: {
+    flex: 1,
+    height: TOUCH,
+    marginHorizontal: CLEAR_OF_BACK,
+    justifyContent: 'center',
+    borderRadius: RADIUS.control,
+  },
   thumb: { position: 'absolute', borderRadius: RADIUS.round },
 });
 

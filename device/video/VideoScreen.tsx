@@ -1,10 +1,24 @@
 import { VideoView, useVideoPlayer } from 'expo-video';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, type ReactNode } from 'react';
 
 import { claimSpeaker } from '../sound/playback';
 
-export function VideoScreen({ uri, onFail }: { uri: string; onFail(): void }): ReactNode {
+/** Where each video was left, by its address. Turning the phone makes a new player. */
+export type VideoPlaces = Map<string, { seconds: number; isPlaying: boolean }>;
+
+interface VideoScreenProps {
+  uri: string;
+  places: VideoPlaces;
+  onFail(): void;
+}
+
+export function VideoScreen({ uri, places, onFail }: VideoScreenProps): ReactNode {
   const player = useVideoPlayer(uri);
+  // A layout effect ends before the player is released, and before the next one starts.
+  useLayoutEffect(
+    () => () => void places.set(uri, { seconds: player.currentTime, isPlaying: player.playing }),
+    [player, places, uri],
+  );
   useEffect(() => {
     const pause = () => player.pause();
     const leaveSpeaker = claimSpeaker(pause);
@@ -12,12 +26,14 @@ export function VideoScreen({ uri, onFail }: { uri: string; onFail(): void }): R
       'playingChange',
       ({ isPlaying }) => isPlaying && claimSpeaker(pause),
     );
-    player.play();
+    const { seconds = 0, isPlaying = true } = places.get(uri) ?? {};
+    if (seconds) player.seekBy(seconds);
+    if (isPlaying || !seconds) player.play();
     return () => {
       subscription.remove();
       leaveSpeaker();
     };
-  }, [player]);
+  }, [player, places, uri]);
   useEffect(() => {
     const subscription = player.addListener(
       'statusChange',

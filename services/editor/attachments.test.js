@@ -23,8 +23,10 @@ import {
 import { expectConsistent } from '@/testing/contents';
 import phone from '@/testing/phone';
 import { BLACKENED, readPicture } from '@/testing/standIns/mediaFormats';
+import { showing } from '@/testing/standIns/scenes';
 import { Skia, loadSkia } from '@/testing/ui/standIns/skia';
 import { describeError } from '@/utils/errors';
+import { until } from '@/utils/until';
 
 import { chooseCover, listCollections } from '../collections';
 import { loadItem } from '../items';
@@ -44,15 +46,14 @@ function pick(field, ...files) {
 
 function turn(times, index = 0) {
   for (let turns = 0; turns < times; turns++)
-    session.attachments.edits.turn(mediaIn(photos)[index]);
+    session.attachments.turn(photos, mediaIn(photos)[index].id);
   return session.attachments.applyEdits(photos);
 }
 
 function cropTo(crop) {
   const { edits } = session.attachments;
   const [photo] = mediaIn(photos);
-  edits.want(photo, { ...edits.of(photo).wanted, crop });
-  return session.attachments.applyEdits(photos);
+  return session.attachments.edit(photos, photo.id, { ...edits.of(photos, photo).shown, crop });
 }
 
 async function editSaved(inputs) {
@@ -139,6 +140,8 @@ describe('photos', () => {
     await pick(photos, phone.photo());
     expect(problemsIn(photos)).toEqual(['A field holds up to 30 files.']);
     expect(phone.state.pickerLaunches).toHaveLength(1);
+    session.attachments.remove(photos, mediaIn(photos)[0].id);
+    expect(problemsIn(photos)).toEqual([]);
   });
 
   test('Save waits for an import, and typing during it is kept', async () => {
@@ -220,6 +223,15 @@ describe('photos', () => {
   });
 });
 
+test('a barcode is picked up from a shot', async () => {
+  const { attachments } = session;
+  const shot = (barcode) => Promise.resolve(phone.photo({ comment: showing(barcode) }).uri);
+  attachments.addShot(photos, shot(null));
+  attachments.addShot(photos, shot('036000291452'));
+  await until(attachments.seenBarcode, Boolean);
+  expect([attachments.seenBarcode.get(), mediaIn(photos).length]).toEqual(['036000291452', 2]);
+});
+
 describe('turning and cropping', () => {
   const LEFT_HALF = { ...WHOLE, right: 0.5 };
 
@@ -254,7 +266,7 @@ describe('turning and cropping', () => {
     await pick(photos, phone.photo());
     await cropTo(LEFT_HALF);
     await session.setAside();
-    await session.attachments.forgetEdits(photos);
+    await session.close();
     expect(phone.mediaFiles()).toEqual(filesOf(mediaIn(photos)).sort());
   });
 
@@ -268,7 +280,7 @@ describe('turning and cropping', () => {
     await turn(1);
     expect(problemsIn(photos)).toEqual([expect.stringMatching(reason)]);
     expect(mediaIn(photos)).toEqual([photo]);
-    expect(session.attachments.edits.isWaiting(photo.id)).toBe(false);
+    expect(hasChanges(session.draft.get())).toBe(false);
   });
 });
 

@@ -1,18 +1,21 @@
 // Adds, changes and removes a draft's media while the collector carries on typing.
-import { isEqual, limitAsync, noop, sum } from 'es-toolkit';
+import { limitAsync, noop, sum } from 'es-toolkit';
 
 import { readBarcode } from '@/catalog/barcodes/readBarcode';
 import type { Draft } from '@/catalog/editor/drafts';
 import { MEDIA_FIELD_IS_FULL } from '@/catalog/fields/media';
 import { rulesOf } from '@/catalog/fields';
 import { filesOf } from '@/catalog/item/items';
-import type { FieldDef, Input, Media, MediaById } from '@/catalog/types';
+import type { PhotoEdit } from '@/catalog/media/photoEdit';
+import type { SketchInProgress } from '@/catalog/media/strokes';
+import type { FieldDef, Media, MediaById } from '@/catalog/types';
 import { LIMITS } from '@/constants/limits';
 import { files } from '@/device/files/files';
 import { newId } from '@/device/privacy/crypto';
 import { PHOTOS_AT_ONCE } from '@/device/pictures/images';
 import { decodeSmall } from '@/device/pictures/pixels';
 import type { Drawing } from '@/device/sketch/sketchTypes';
+import { rasterise } from '@/device/sketch/strokes';
 import type { Take } from '@/device/sound/microphone';
 import { pickMedia, type PickSource, type PickedFile } from '@/device/pictures/picker';
 import { Refusal } from '@/utils/errors';
@@ -27,23 +30,11 @@ import {
   importVideo,
   type NewMedia,
 } from '../media/mediaImport';
+import { DraftMedia, without, type AttachmentHost } from './draftMedia';
 import { FieldWork } from './fieldWork';
 import { PhotoEdits } from './photoEdits';
 
-/** What attaching needs of the draft that holds the files. */
-export interface AttachmentHost {
-  readonly draft: Observable<Draft>;
-  /** The stored item's records and the draft's. */
-  readonly media: Observable<MediaById>;
-  readonly stored: { media: Media[] };
-  readonly fields: FieldDef[];
-  readonly isClosed: boolean;
-  inputOf(field: FieldDef): Input;
-  withInput(draft: Draft, field: FieldDef, input: Input): Draft;
-  change(update: (draft: Draft) => Draft): void;
-  /** Resolves once the draft is stored. */
-  flush(): Promise<void>;
-}
+export type { AttachmentHost };
 
 /** A file on its way in. It has the id that its record will have. */
 export interface Arrival {
@@ -61,15 +52,14 @@ export interface Removal {
 /** As many as are in view at once. Each costs the screen a decoding of the whole photo. */
 const PREVIEWS = 2;
 
-const without = <T extends { id: string }>(list: T[], id: string) =>
-  list.filter((entry) => entry.id !== id);
-
 export class Attachments extends FieldWork {
   /** By field id, in the order they will stand. */
   readonly arrivals = observable<Record<string, Arrival[]>>({});
   /** The digits of a barcode that the camera saw in a shot. */
   readonly seenBarcode = observable<string | null>(null);
-  readonly edits = new PhotoEdits();
+  readonly edits: PhotoEdits;
+  private readonly inDraft: DraftMedia;
+  private readonly beingKept = new Set<SketchInProgress>();
   private readonly refusals = new Map<string, number>();
   private readonly undoable = new Set<Media>();
   private readonly inTurn = limitAsync(
@@ -79,6 +69,8 @@ export class Attachments extends FieldWork {
 
   constructor(private readonly host: AttachmentHost) {
     super();
+    this.inDraft = new DraftMedia(host);
+    this.edits = new PhotoEdits(this.inDraft);
   }
 
   get draft(): Observable<Draft> {
@@ -100,7 +92,7 @@ export class Attachments extends FieldWork {
   }
 
   idsIn(field: FieldDef): string[] {
-    return this.host.inputOf(field) as string[];
+    return this.inDraft.idsIn(field);
   }
 
   arrivalsIn(field: FieldDef): Arrival[] {
@@ -175,10 +167,67 @@ export class Attachments extends FieldWork {
     return this.add(field, () => importSketch(drawing));
   }
 
-  /** Encodes each photo of the field that was turned or cropped since its last encoding. */
+  /** The drawing that is under way. */
+  sketchIn(field: FieldDef): SketchInProgress | undefined {
+    return this.inDraft.unfinishedIn(field).sketch;
+  }
+
+  setSketch(field: FieldDef, sketch: SketchInProgress | undefined): void {
+    this.inDraft.setUnfinished(field, { sketch });
+  }
+
+  /** Makes a picture of the drawing that is under way. If that fails, the drawing stays. */
+  async keepSketch(field: FieldDef): Promise<void> {
+    const sketch = this.sketchIn(field);
+    if (!sketch || this.beingKept.has(sketch)) return;
+    if (this.roomIn(field) <= 0) throw new Refusal(MEDIA_FIELD_IS_FULL);
+    this.beingKept.add(sketch);
+    try {
+      await this.add(field, () => rasterise(sketch).then(importSketch));
+      this.setSketch(field, undefined);
+    } finally {
+      this.beingKept.delete(sketch);
+    }
+  }
+
+  /** A turn is only noted, so that any number of them costs one encoding. */
+  turn(field: FieldDef, id: string): void {
+    this.inDraft.setTurns(field, id, this.inDraft.turnsOf(field, id) + 1);
+  }
+
+  /** Encodes the photos of the field that were turned since their last encoding. */
   async applyEdits(field: FieldDef): Promise<void> {
-    const waiting = this.idsIn(field).filter((id) => this.edits.isWaiting(id));
-    await Promise.all(waiting.map((id) => this.track(field, () => this.applyEdit(field, id))));
+    const ids = Object.keys(this.inDraft.unfinishedIn(field).turns ?? {});
+    await Promise.all(ids.map((id) => this.edit(field, id)));
+  }
+
+  /** False if the photo could not be changed, and the reason is among the field's problems. */
+  edit(field: FieldDef, id: string, edit?: PhotoEdit): Promise<boolean> {
+    return this.track(field, () =>
+      this.edits.apply(field, id, edit).then(
+        () => true,
+        (error: unknown) => (this.report(field, error), false),
+      ),
+    );
+  }
+
+  /** Also finishes any turn or drawing that has no file yet. */
+  override async settled(): Promise<void> {
+    const finishing = this.host.fields.flatMap((field) => [
+      this.applyEdits(field),
+      this.keepSketch(field).catch((error: unknown) => this.report(field, error)),
+    ]);
+    await Promise.all(finishing);
+    await super.settled();
+  }
+
+  setMarks(
+    field: FieldDef,
+    id: string,
+    marked: Partial<Pick<Media, 'marks' | 'width' | 'height'>>,
+  ): void {
+    const photo = this.inDraft.recordIn(field, id);
+    if (photo) this.inDraft.put(field, { ...photo, ...marked });
   }
 
   /** Blank text removes the caption. */
@@ -187,49 +236,38 @@ export class Attachments extends FieldWork {
     if (caption && characterCount(caption) > LIMITS.captionLength) {
       throw new Refusal(`Use at most ${LIMITS.captionLength} characters.`);
     }
-    const media = this.recordIn(field, id);
-    if (media) this.put(field, { ...media, caption });
+    const media = this.inDraft.recordIn(field, id);
+    if (media) this.inDraft.put(field, { ...media, caption });
   }
 
   /** A stored file stays on disk until Save. One that is on its way in never arrives. */
   remove(field: FieldDef, id: string): void {
     this.forgetProblems(field);
     this.setArrivals(field, without(this.arrivalsIn(field), id));
-    const ids = this.idsIn(field).filter((other) => other !== id);
-    this.host.change((draft) =>
-      this.host.withInput({ ...draft, media: without(draft.media, id) }, field, ids),
-    );
+    this.inDraft.drop(field, id);
   }
 
   /** Nothing, if it has already gone. */
   removeUndoably(field: FieldDef, id: string): Removal | undefined {
-    const [media, place] = [this.recordIn(field, id), this.idsIn(field).indexOf(id)];
+    const [media, place] = [this.inDraft.recordIn(field, id), this.idsIn(field).indexOf(id)];
     if (!media) return undefined;
+    const turns = this.inDraft.turnsOf(field, id);
     this.undoable.add(media);
     this.remove(field, id);
     return {
       undo: () => {
-        if (!this.undoable.delete(media) || !this.isOpen(field)) return;
+        if (!this.undoable.delete(media) || !this.inDraft.isOpen(field)) return;
         if (this.roomIn(field) <= 0) throw new Refusal(MEDIA_FIELD_IS_FULL);
         const ids = this.idsIn(field);
-        this.put(field, media, [...ids.slice(0, place), id, ...ids.slice(place)]);
-        void this.applyEdits(field);
+        this.inDraft.put(field, media, [...ids.slice(0, place), id, ...ids.slice(place)]);
+        this.inDraft.setTurns(field, id, turns);
       },
       confirm: () => {
         if (!this.undoable.delete(media)) return;
-        this.edits.forget([id]);
+        this.edits.forget(id);
         void this.host.flush();
       },
     };
-  }
-
-  /** For a field that leaves the screen: its photos' earlier versions can go. */
-  async forgetEdits(field: FieldDef): Promise<void> {
-    const ids = this.idsIn(field).filter((id) => id in this.edits.all.get());
-    if (!ids.length) return;
-    await this.settled();
-    this.edits.forget(ids);
-    await this.host.flush();
   }
 
   /** Files are made side by side, and join the draft in order, unless it went away meanwhile. */
@@ -239,7 +277,7 @@ export class Attachments extends FieldWork {
     arrival: Arrival = { id: newId() },
   ): Promise<Media | undefined> {
     const { id } = arrival;
-    const isWanted = () => this.isOpen(field) && this.arrivalsIn(field).includes(arrival);
+    const isWanted = () => this.inDraft.isOpen(field) && this.arrivalsIn(field).includes(arrival);
     this.setArrivals(field, [...this.arrivalsIn(field), arrival]);
     const producing = this.inTurn(async () => (isWanted() ? produce() : undefined));
     // Its failure is met below, when its turn comes.
@@ -252,7 +290,7 @@ export class Attachments extends FieldWork {
       if (!outcome.value) return undefined;
       const media = { ...outcome.value, id, itemId: this.host.draft.get().itemId };
       if (!isKept) return void (await releaseFiles(filesOf([media])));
-      this.put(field, media, [...this.idsIn(field), id]);
+      this.inDraft.put(field, media, [...this.idsIn(field), id]);
       return media;
     });
   }
@@ -261,38 +299,6 @@ export class Attachments extends FieldWork {
     if (this.seenBarcode.get()) return;
     const barcode = readBarcode(await decodeSmall(await files.uriOf('media', localUri)));
     if (barcode) this.seenBarcode.set(barcode);
-  }
-
-  private async applyEdit(field: FieldDef, id: string): Promise<void> {
-    const photo = this.recordIn(field, id);
-    if (!photo || !this.edits.isWaiting(id)) return;
-    const keep = (version: Media) => {
-      const current = this.recordIn(field, id);
-      if (current) this.put(field, { ...version, caption: current.caption });
-      return Boolean(current);
-    };
-    await this.edits.apply(photo, keep).catch((error: unknown) => this.report(field, error));
-  }
-
-  /** A record that is as it is stored has no place in the draft. */
-  private put(field: FieldDef, media: Media, ids = this.idsIn(field)): void {
-    const changed = this.host.stored.media.some((stored) => isEqual(stored, media)) ? [] : [media];
-    this.host.change((draft) =>
-      this.host.withInput(
-        { ...draft, media: [...without(draft.media, media.id), ...changed] },
-        field,
-        ids,
-      ),
-    );
-  }
-
-  private recordIn(field: FieldDef, id: string): Media | undefined {
-    const isThere = this.isOpen(field) && this.idsIn(field).includes(id);
-    return isThere ? this.host.media.get()[id] : undefined;
-  }
-
-  private isOpen(field: FieldDef): boolean {
-    return !this.host.isClosed && this.host.fields.some(({ id }) => id === field.id);
   }
 
   private setArrivals(field: FieldDef, arrivals: Arrival[]): void {

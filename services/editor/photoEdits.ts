@@ -1,66 +1,61 @@
 // Turns and crops. Each version is made from the photo as the editor first had it, so changes
 // never pile up losses and a crop can be widened again.
-import { omit } from 'es-toolkit';
-
 import { filesOf } from '@/catalog/item/items';
-import { UNEDITED, isSameEdit, turned, type PhotoEdit } from '@/catalog/media/photoEdit';
-import type { Media } from '@/catalog/types';
-import { observable } from '@/utils/observable';
+import { withMarksOf } from '@/catalog/media/marks';
+import { UNEDITED, isSameEdit, turnedTimes, type PhotoEdit } from '@/catalog/media/photoEdit';
+import type { FieldDef, Media } from '@/catalog/types';
 
 import { releaseFiles } from '../media/mediaFiles';
 import { editedPhoto } from '../media/mediaImport';
-
-export interface Editing {
-  original: Media;
-  wanted: PhotoEdit;
-  /** What the photo's present files show. */
-  applied: PhotoEdit;
-}
+import type { DraftMedia } from './draftMedia';
 
 export class PhotoEdits {
-  /** By media id. */
-  readonly all = observable<Record<string, Editing>>({});
+  /** By media id, with what the photo's present files show. */
+  private readonly edited = new Map<string, { original: Media; applied: PhotoEdit }>();
+
+  constructor(private readonly inDraft: DraftMedia) {}
 
   get originals(): Media[] {
-    return Object.values(this.all.get()).map(({ original }) => original);
+    return [...this.edited.values()].map(({ original }) => original);
   }
 
-  of(photo: Media): Editing {
-    return this.all.get()[photo.id] ?? { original: photo, wanted: UNEDITED, applied: UNEDITED };
+  /** `shown` includes the turns that wait to be encoded. */
+  of(field: FieldDef, photo: Media): { original: Media; applied: PhotoEdit; shown: PhotoEdit } {
+    const { original = photo, applied = UNEDITED } = this.edited.get(photo.id) ?? {};
+    const shown = turnedTimes(applied, this.inDraft.turnsOf(field, photo.id));
+    return { original, applied, shown };
   }
 
-  /** Nothing is encoded until the edit is applied. */
-  want(photo: Media, wanted: PhotoEdit): void {
-    this.note(photo, { wanted });
-  }
+  /** Encodes the edit, or else the turns that wait. If that fails, the photo stays as it was. */
+  async apply(field: FieldDef, id: string, edit?: PhotoEdit): Promise<void> {
+    const { inDraft } = this;
+    const before = inDraft.recordIn(field, id);
+    if (!before) return;
+    const { original, applied, shown } = this.of(field, before);
+    const wanted = edit ?? shown;
+    const turns = wanted.quarterTurns - applied.quarterTurns;
+    inDraft.setTurns(field, id, turns);
+    if (isSameEdit(wanted, applied)) return;
 
-  turn(photo: Media): void {
-    this.want(photo, turned(this.of(photo).wanted));
-  }
-
-  isWaiting(id: string): boolean {
-    const editing = this.all.get()[id];
-    return editing !== undefined && !isSameEdit(editing.wanted, editing.applied);
-  }
-
-  /** Offers the wanted version to `keep`. If it cannot be made, the photo stays as it was. */
-  async apply(photo: Media, keep: (version: Media) => boolean): Promise<void> {
-    const { original, wanted, applied } = this.of(photo);
+    let version = original;
     try {
-      const version = isSameEdit(wanted, UNEDITED) ? original : await editedPhoto(original, wanted);
-      if (keep(version)) this.note(photo, { applied: wanted });
-      else if (version !== original) await releaseFiles(filesOf([version]));
+      if (!isSameEdit(wanted, UNEDITED)) version = await editedPhoto(original, wanted);
     } catch (error) {
-      this.want(photo, applied);
+      inDraft.setTurns(field, id, 0);
       throw error;
     }
+    const photo = inDraft.recordIn(field, id);
+    if (!photo) return releaseFiles(version === original ? [] : filesOf([version]));
+    this.edited.set(id, { original, applied: wanted });
+    inDraft.put(field, {
+      ...withMarksOf(photo, applied, version, wanted),
+      caption: photo.caption,
+    });
+    // It may have been turned again meanwhile.
+    inDraft.setTurns(field, id, inDraft.turnsOf(field, id) - turns);
   }
 
-  forget(ids: string[]): void {
-    this.all.set(omit(this.all.get(), ids));
-  }
-
-  private note(photo: Media, change: Partial<Editing>): void {
-    this.all.set({ ...this.all.get(), [photo.id]: { ...this.of(photo), ...change } });
+  forget(id: string): void {
+    this.edited.delete(id);
   }
 }

@@ -26,6 +26,7 @@ export interface TakesState {
 export class Takes {
   readonly state = observable<TakesState>({ takes: [], isStoring: false, failure: null });
   private isOver = false;
+  private name = '';
 
   constructor(
     private readonly attachments: Attachments,
@@ -56,6 +57,7 @@ export class Takes {
         ? this.attachments.removeUndoably(this.field, previous.id)
         : undefined;
       this.update({ takes: [...earlier, { take, stored, replaced }] });
+      this.rename(this.name);
     } catch (failure) {
       // A refused take, such as an empty one, would only be refused again.
       const waiting = failure instanceof Refusal ? [] : [{ take, stored: null }];
@@ -81,9 +83,12 @@ export class Takes {
     if (latest.stored) this.attachments.remove(this.field, latest.stored.id);
     else discardTemporary(latest.take.uri);
     latest.replaced?.undo();
+    this.rename(this.name);
   }
 
-  nameLatest(name: string): void {
+  /** The name is in the draft at once, and goes to whichever take is the latest. */
+  rename(name: string): void {
+    this.name = name;
     const stored = this.latest?.stored;
     if (stored) this.attachments.setCaption(this.field, stored.id, name);
   }

@@ -124,3 +124,24 @@ export async function tapShifted(element, shift) {
   for (const handler of ['onResponderGrant', 'onResponderMove', 'onResponderRelease'])
     await act(() => element.props[handler]({ currentTarget, nativeEvent, persist() {} }));
 }
+
+function isGesture(testId) {
+  try {
+    return Boolean(getByGestureTestId(testId));
+  } catch {
+    return false;
+  }
+}
+
+/**
+ * A drag along a scroller that lies inside a pan. Android lets the pan have it as well, unless
+ * gesture-handler knows the scroller as a gesture of its own.
+ */
+export async function scrollSideways(scrollerId, panId, translationX) {
+  const nativeEvent = { contentOffset: { x: -translationX, y: 0 } };
+  await fireEvent.scroll(screen.getByTestId(scrollerId), { nativeEvent });
+  if (Platform.OS !== 'android' || isGesture(scrollerId)) return;
+  const pan = createGestureController(panId);
+  for (const step of ['begin', 'activate', 'update', 'end'])
+    await act(() => pan[step]({ translationX, velocityX: 0 }));
+}

@@ -10,6 +10,7 @@ class VideoPlayer extends SharedObject {
   status = 'loading';
   duration = 0;
   playing = false;
+  currentTime = 0;
 
   constructor(uri) {
     super();
@@ -33,6 +34,11 @@ class VideoPlayer extends SharedObject {
     this.assertUsable();
     this.playing = isPlaying;
     this.emit('playingChange', { isPlaying });
+  }
+
+  seekBy(seconds) {
+    this.assertUsable();
+    this.currentTime += seconds;
   }
 
   play() {

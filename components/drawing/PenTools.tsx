@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 
-import { PAPER, RADIUS, SPACE, SWATCHES, TOUCH } from '@/constants/theme';
+import type { Stroke } from '@/catalog/media/strokes';
+import { RADIUS, SPACE, SWATCHES, TOUCH } from '@/constants/theme';
 
-import { BottomBar } from '../BottomBar';
 import { Swatches } from '../Swatches';
 import { ChipLine, Column, Icon, Row, Touchable } from '../themed';
-import type { Ink } from './SketchPaper';
+
+type Ink = Omit<Stroke, 'points'>;
 
 export interface Pen extends Ink {
   erases: boolean;
@@ -16,8 +17,8 @@ const ERASER_FACTOR = 3;
 
 export const FIRST_PEN: Pen = { color: SWATCHES.Black, width: WIDTHS.Medium, erases: false };
 
-export function inkOf({ color, width, erases }: Pen): Ink {
-  return erases ? { color: PAPER, width: width * ERASER_FACTOR } : { color, width };
+export function inkOf({ color, width, erases }: Pen, eraserColor: string): Ink {
+  return erases ? { color: eraserColor, width: width * ERASER_FACTOR } : { color, width };
 }
 
 function Segments({ label, children }: { label: string; children: ReactNode }): ReactNode {
@@ -72,10 +73,10 @@ function Eraser(): ReactNode {
   );
 }
 
-export function SketchTools({ pen, onChange }: { pen: Pen; onChange(pen: Pen): void }): ReactNode {
+export function PenTools({ pen, onChange }: { pen: Pen; onChange(pen: Pen): void }): ReactNode {
   const change = (settings: Partial<Pen>) => onChange({ ...pen, ...settings });
   return (
-    <BottomBar>
+    <>
       <Row justifyContent="space-between" padding={SPACE.hair}>
         <Segments label="Tool">
           <Segment label="Pen" selected={!pen.erases} onPress={() => change({ erases: false })}>
@@ -109,6 +110,6 @@ export function SketchTools({ pen, onChange }: { pen: Pen; onChange(pen: Pen): v
           onSelect={(color) => change({ color, erases: false })}
         />
       </ChipLine>
-    </BottomBar>
+    </>
   );
 }

@@ -4,7 +4,17 @@ import { screen } from '@testing-library/react-native';
 
 import { fieldSpec } from '@/catalog/template/templates';
 import phone from '@/testing/phone';
-import { alerts, control, openNewItem, select, tap, tapAll } from '@/testing/ui/app';
+import {
+  alerts,
+  control,
+  killAndReopen,
+  maybeControl,
+  openNewItem,
+  select,
+  settle,
+  tap,
+  tapAll,
+} from '@/testing/ui/app';
 import { fingersOn } from '@/testing/ui/standIns/fingers';
 import { Skia, loadSkia } from '@/testing/ui/standIns/skia';
 
@@ -18,7 +28,7 @@ async function openPad() {
 
 /** Keeps the sketch, and says of each point whether the stored picture has ink there. */
 async function keptInkAt(...points) {
-  await tap('Keep');
+  await tap(maybeControl('Keep') ? 'Keep' : 'Save');
   const name = phone.mediaFiles().find((file) => file.endsWith('.png'));
   const bytes = new Uint8Array(fs.readFileSync(phone.mediaPath(name)));
   const image = Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(bytes));
@@ -101,4 +111,16 @@ test('with storage full the drawing stays, and can be kept later', async () => {
   expect(alerts()).toEqual([expect.stringMatching(/^Not enough storage/)]);
   phone.mend();
   expect(await keptInkAt([50, 50])).toEqual([true]);
+});
+
+test('a drawing that is not yet kept outlives a kill, can be continued, and is saved', async () => {
+  await (await openPad()).stroke([10, 50], [90, 50]);
+  await settle();
+  await killAndReopen();
+  await tapAll(/^Shelf, /, 'Add item', 'Continue drawing');
+  await (await fingersOn('sketch-surface', { width: 100, height: 100 })).stroke([20, 80]);
+  await settle();
+  await killAndReopen();
+  await tapAll(/^Shelf, /, 'Add item');
+  expect(await keptInkAt([50, 50], [20, 80], [50, 120])).toEqual([true, true, false]);
 });

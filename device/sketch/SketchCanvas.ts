@@ -1,1 +1,0 @@
-export { default as SketchCanvas } from './SkiaSketch';

@@ -1,0 +1,1 @@
+export { StrokeCanvas, rasterise } from './skiaStrokes';
