@@ -15,7 +15,6 @@ test('an item with all 20 types is saved, reloaded, and saved again unchanged', 
 }) => {
   await fillAllTypes(app);
   await app.save();
-  await expect(page).not.toHaveURL(/\/edit/);
   await page.reload();
   await app.openItem('Space Ranger');
   await expect(app.text('Helmet')).toBeVisible();
@@ -35,8 +34,6 @@ test('an item with all 20 types is saved, reloaded, and saved again unchanged', 
   await app.tap('Edit');
   await expect(app.box('Purchase price')).toHaveValue('1234.50');
   await app.save();
-  // The address follows a moment after the screen.
-  await expect(page).not.toHaveURL(/\/edit/);
   await page.reload();
   expect(await detailText(app)).toBe(shown);
   expect(await app.storedFiles()).toEqual(files);
@@ -76,6 +73,15 @@ test('Back asks only when something changed', async ({ app, page }) => {
   await app.fill({ Name: '' });
   await app.tap('Cancel');
   await expect(app.text('No items')).toBeVisible();
+});
+
+test('a reload straight after Save does not open the editor again', async ({ app, page }) => {
+  await app.fill({ Name: 'Robot' });
+  // The browser goes back in its own time, which here is never.
+  await page.evaluate(() => void (history.go = () => {}));
+  await app.save();
+  await page.reload();
+  await app.expectTitles(['Robot']);
 });
 
 test('a double tap saves once', async ({ app }) => {

@@ -1,7 +1,5 @@
 // The screen of a run along a shelf: the camera, or one field under the figure that it is for.
 import { useEffect, type ReactNode } from 'react';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { holdsFiles } from '@/catalog/fields/traits';
 import { likenessOf } from '@/catalog/finding/likeness';
@@ -15,11 +13,11 @@ import { useObservable } from '@/hooks/useObservable';
 import type { RunState, ShelfRun } from '@/services/editor/shelfRun';
 import { counted, dotted, thousands } from '@/utils/words';
 
-import { BottomBar, TOOL_BAR_HEIGHT } from '../BottomBar';
 import { PhotoCamera } from '../camera/PhotoCamera';
 import { fieldLabel } from '../fields/fieldLabel';
 import { LoneInput } from '../fields/LoneInput';
 import { ItemSummary } from '../items/ItemSummary';
+import { KeyboardBar, useKeyboardBarHeight } from '../KeyboardBar';
 import { FullScreen, confirmLoss, showNotice } from '../overlay';
 import { Problem } from '../Problem';
 import { ScrollBody } from '../Screen';
@@ -95,13 +93,13 @@ function CameraStep(props: StepProps): ReactNode {
 function FieldStep(props: StepProps): ReactNode {
   const { run, state, count } = props;
   const { edit, index, isRefused, failure } = state;
-  const { bottom } = useSafeAreaInsets();
+  const barHeight = useKeyboardBarHeight();
   const stored = edit?.session.stored;
   const files: MediaFiles = stored?.media.map((one) => [one.id, one.localUri, one.thumbUri]) ?? [];
   return (
     <FullScreen title={placeOf(props)} closeLabel="Done" onClose={() => void run.finish()}>
       <Meter share={(index + 1) / count} height={3} />
-      <ScrollBody barHeight={TOOL_BAR_HEIGHT}>
+      <ScrollBody barHeight={barHeight}>
         {edit && stored && (
           <>
             <Card padding={0} overflow="hidden">
@@ -122,11 +120,9 @@ function FieldStep(props: StepProps): ReactNode {
         )}
         <Problem error={failure} />
       </ScrollBody>
-      <KeyboardStickyView offset={{ opened: bottom }}>
-        <BottomBar>
-          <Steps {...props} />
-        </BottomBar>
-      </KeyboardStickyView>
+      <KeyboardBar>
+        <Steps {...props} />
+      </KeyboardBar>
     </FullScreen>
   );
 }

@@ -17,12 +17,14 @@ const FIGURES = [
   { Name: 'Buzz', Series: 'Toys' },
   { Name: 'Knight' },
   { Name: 'Rex', Series: 'Toys' },
+  ...['X', 'Y', 'Z'].map((Name) => ({ Name })),
 ];
 
 async function openSorted() {
   const { ids } = await openShelf(FIGURES);
   await sortBy('Name', 'Ascending');
-  return async (name) => (await Promise.all(ids.map(valuesOf))).map((values) => values[name]);
+  return async (name) =>
+    (await Promise.all(ids.slice(0, 3).map(valuesOf))).map((values) => values[name]);
 }
 
 test('with one field, the run keeps its figures as they stop matching the search', async () => {
@@ -48,7 +50,7 @@ test('with the camera, a photo takes two taps a figure', async () => {
   const valuesIn = await openSorted();
   await tapAll('Menu', 'Go through', 'Take photos', 'Shutter', 'Next');
   expect(control('Knight', 'heading')).toBeVisible();
-  expect(screen.getByText('2 of 3')).toBeVisible();
+  expect(screen.getByText('2 of 6')).toBeVisible();
   await tapAll('Skip', 'Shutter', 'Shutter', 'Done');
   expect((await valuesIn('Photos')).map((ids) => ids?.length)).toEqual([1, undefined, 2]);
 });

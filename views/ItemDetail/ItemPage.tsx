@@ -1,6 +1,6 @@
 // One item: its pictures, what tells it apart, and then its other fields.
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
 import { displayValue } from '@/catalog/fields';
 import { layoutOf } from '@/catalog/item/itemPage';
@@ -32,6 +32,10 @@ interface ItemPageProps {
 const FACE_HEIGHT = 216;
 
 const styles = StyleSheet.create({
+  stacked: { gap: SPACE.section },
+  sideBySide: { flexDirection: 'row', gap: SPACE.section },
+  pictures: { flex: 2, minWidth: 0 },
+  words: { flex: 3, minWidth: 0 },
   face: { width: '100%', height: FACE_HEIGHT, borderRadius: RADIUS.card },
 });
 
@@ -88,6 +92,8 @@ function Heading({ shown, fields, onEdit }: Pick<ItemPageProps, 'shown' | 'field
 export function ItemPage(props: ItemPageProps): ReactNode {
   const { shown, fields, onEdit, onAddPhoto } = props;
   const { values, createdAt, updatedAt } = shown.item;
+  const { width, height } = useWindowDimensions();
+  const isSideways = width > height;
   const { gallery } = layoutOf(values, fields);
   const slides = gallery.flatMap((field) =>
     slidesOf(field.name, recordsOf(mediaIdsIn(values, [field]), shown.media)),
@@ -97,38 +103,48 @@ export function ItemPage(props: ItemPageProps): ReactNode {
   );
 
   return (
-    <>
-      {slides.length ? (
-        <Gallery
-          key={mediaIdsIn(values, gallery).join()}
-          slides={slides}
-          share={1 / 2}
-          onMakeCover={props.onMakeCover}
-        />
-      ) : (
-        <Column>
-          <ItemFace values={values} fields={fields} size={FACE_HEIGHT * 0.8} style={styles.face} />
-          {onAddPhoto && (
-            <Button
-              small
-              label="Add a photo"
-              icon="camera"
-              tone="card"
-              position="absolute"
-              right={SPACE.tight}
-              bottom={SPACE.tight}
-              onPress={onAddPhoto}
+    // Turning the phone changes only styles, so the gallery keeps its picture.
+    <View style={isSideways ? styles.sideBySide : styles.stacked}>
+      <View style={isSideways && styles.pictures}>
+        {slides.length ? (
+          <Gallery
+            key={mediaIdsIn(values, gallery).join()}
+            slides={slides}
+            share={1 / 2}
+            onMakeCover={props.onMakeCover}
+          />
+        ) : (
+          <Column>
+            <ItemFace
+              values={values}
+              fields={fields}
+              size={FACE_HEIGHT * 0.8}
+              style={styles.face}
             />
-          )}
-        </Column>
-      )}
-      <Heading shown={shown} fields={fields} onEdit={onEdit} />
-      {props.children}
-      <Facts shown={shown} fields={fields} onEdit={onEdit} />
-      <ItemValueLine fields={fields} seq={shown.item.seq} />
-      <Text small quiet>
-        {createdAt === updatedAt ? `Added ${added}` : `Added ${added} · Edited ${edited}`}
-      </Text>
-    </>
+            {onAddPhoto && (
+              <Button
+                small
+                label="Add a photo"
+                icon="camera"
+                tone="card"
+                position="absolute"
+                right={SPACE.tight}
+                bottom={SPACE.tight}
+                onPress={onAddPhoto}
+              />
+            )}
+          </Column>
+        )}
+      </View>
+      <View style={[styles.stacked, isSideways && styles.words]}>
+        <Heading shown={shown} fields={fields} onEdit={onEdit} />
+        {props.children}
+        <Facts shown={shown} fields={fields} onEdit={onEdit} />
+        <ItemValueLine fields={fields} seq={shown.item.seq} />
+        <Text small quiet>
+          {createdAt === updatedAt ? `Added ${added}` : `Added ${added} · Edited ${edited}`}
+        </Text>
+      </View>
+    </View>
   );
 }

@@ -1,25 +1,26 @@
 // The bar that rides on the keyboard: camera, library, microphone, "Add a detail" and the next item.
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useWindowDimensions } from 'react-native';
 
 import { FIELD_RULES } from '@/catalog/fields';
 import { fieldsHolding } from '@/catalog/item/items';
 import { fieldSpec } from '@/catalog/template/templates';
 import type { FieldDef } from '@/catalog/types';
 import { askForDetail } from '@/components/askForDetail';
-import { BottomBar, Tool } from '@/components/BottomBar';
+import { Tool } from '@/components/BottomBar';
 import { photographInto } from '@/components/camera/PhotoCamera';
+import { KeyboardBar } from '@/components/KeyboardBar';
 import { recordInto } from '@/components/media/Recorder';
 import { choose, runOrTell } from '@/components/overlay';
+import { Row } from '@/components/themed';
 import { SPACE } from '@/constants/theme';
 import type { EditorSession } from '@/services/editor/session';
 
 import { BarcodeOffer } from './BarcodeOffer';
 import type { FieldFocus } from './fieldFocus';
 
-const styles = StyleSheet.create({ tools: { flexDirection: 'row', gap: SPACE.hair } });
+/** From this width the last tool has room for its words. */
+const ROOM_FOR_WORDS = 360;
 
 interface ComposerProps {
   session: EditorSession;
@@ -29,7 +30,7 @@ interface ComposerProps {
 }
 
 export function Composer({ session, focus, onAddAnother }: ComposerProps): ReactNode {
-  const { bottom } = useSafeAreaInsets();
+  const { width, fontScale } = useWindowDimensions();
   const { attachments } = session;
 
   /** Uses the one field of this type, asks among several, and adds one that stays only if it is used. */
@@ -60,43 +61,42 @@ export function Composer({ session, focus, onAddAnother }: ComposerProps): React
     });
 
   return (
-    <KeyboardStickyView offset={{ opened: bottom }}>
-      <BottomBar>
-        <BarcodeOffer session={session} />
-        <View style={styles.tools}>
+    <KeyboardBar>
+      <BarcodeOffer session={session} />
+      <Row gap={0}>
+        <Tool
+          label="Photo"
+          aria-label="Take photo"
+          icon="camera"
+          onPress={() => fill('photos', (field) => photographInto(attachments, field))}
+        />
+        <Tool
+          label="Choose"
+          aria-label="Choose photos"
+          icon="images"
+          onPress={() => fill('photos', (field) => attachments.pick(field, 'library'))}
+        />
+        <Tool
+          label="Record"
+          aria-label="Record voice note"
+          icon="mic"
+          onPress={() => fill('audio', (field) => recordInto(attachments, field))}
+        />
+        <Tool label="Detail" aria-label="Add a detail" icon="pricetag" onPress={addDetail} />
+        {onAddAnother && (
           <Tool
-            label="Photo"
-            aria-label="Take photo"
-            icon="camera"
-            onPress={() => fill('photos', (field) => photographInto(attachments, field))}
+            label={width / fontScale < ROOM_FOR_WORDS ? 'Another' : 'Save and add'}
+            aria-label="Save and add another"
+            icon="add-circle"
+            tone="confirm"
+            flex={0}
+            marginLeft={SPACE.hair}
+            flexBasis="auto"
+            paddingHorizontal={SPACE.gap}
+            onPress={onAddAnother}
           />
-          <Tool
-            label="Choose"
-            aria-label="Choose photos"
-            icon="images"
-            onPress={() => fill('photos', (field) => attachments.pick(field, 'library'))}
-          />
-          <Tool
-            label="Record"
-            aria-label="Record voice note"
-            icon="mic"
-            onPress={() => fill('audio', (field) => recordInto(attachments, field))}
-          />
-          <Tool label="Detail" aria-label="Add a detail" icon="pricetag" onPress={addDetail} />
-          {onAddAnother && (
-            <Tool
-              label="Save and add"
-              aria-label="Save and add another"
-              icon="add-circle"
-              tone="confirm"
-              flex={0}
-              flexBasis="auto"
-              paddingHorizontal={SPACE.gap}
-              onPress={onAddAnother}
-            />
-          )}
-        </View>
-      </BottomBar>
-    </KeyboardStickyView>
+        )}
+      </Row>
+    </KeyboardBar>
   );
 }

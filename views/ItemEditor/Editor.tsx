@@ -3,7 +3,7 @@ import { useEffect, useLayoutEffect, useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Values } from '@/catalog/types';
-import { TOOL_BAR_HEIGHT } from '@/components/BottomBar';
+import { useKeyboardBarHeight } from '@/components/KeyboardBar';
 import { Problem } from '@/components/Problem';
 import { Screen, ScrollBody, useAppNavigation } from '@/components/Screen';
 import { Button, Column } from '@/components/themed';
@@ -50,6 +50,7 @@ export function Editor(props: EditorProps): ReactNode {
   const navigation = useAppNavigation();
   const focus = useMemo(() => new FieldFocus(session, fieldId), [session, fieldId]);
   const saving = useSaving(session, focus, props.onAddAnother);
+  const barHeight = useKeyboardBarHeight();
   useSessionKept(session, props.onReopen);
   useLeaveGuard(session);
   useRefusalsShown(session, focus);
@@ -76,7 +77,7 @@ export function Editor(props: EditorProps): ReactNode {
           <Problem error={saving.failure} />
         </Column>
       )}
-      <ScrollBody ref={(scroller) => focus.setScroller(scroller)} barHeight={TOOL_BAR_HEIGHT}>
+      <ScrollBody ref={(scroller) => focus.setScroller(scroller)} barHeight={barHeight}>
         <View
           key={round}
           ref={(content) => focus.setContent(content)}
