@@ -88,6 +88,8 @@ function Detail({ template, shown, isCopy }: DetailProps): ReactNode {
               fields={template.fields}
               onEdit={(field) => swiping.unlessDragged(() => editValue(field))()}
               onAddPhoto={addPhoto && swiping.unlessDragged(addPhoto)}
+              onPrevious={toPrevious}
+              onNext={toNext}
               onMakeCover={makeCover}
             >
               <ItemStanding

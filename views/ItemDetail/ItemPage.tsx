@@ -24,6 +24,8 @@ interface ItemPageProps {
   fields: FieldDef[];
   onEdit: EditField;
   onAddPhoto: (() => void) | undefined;
+  onPrevious: (() => void) | undefined;
+  onNext: (() => void) | undefined;
   onMakeCover(photo: Media): void;
   /** Stands between the heading and the other fields. */
   children?: ReactNode;
@@ -90,7 +92,7 @@ function Heading({ shown, fields, onEdit }: Pick<ItemPageProps, 'shown' | 'field
 }
 
 export function ItemPage(props: ItemPageProps): ReactNode {
-  const { shown, fields, onEdit, onAddPhoto } = props;
+  const { shown, fields, onEdit, onAddPhoto, onPrevious, onNext } = props;
   const { values, createdAt, updatedAt } = shown.item;
   const { width, height } = useWindowDimensions();
   const isSideways = width > height;
@@ -108,7 +110,7 @@ export function ItemPage(props: ItemPageProps): ReactNode {
       <View style={isSideways && styles.pictures}>
         {slides.length ? (
           <Gallery
-            key={mediaIdsIn(values, gallery).join()}
+            figure={{ title: titleOf(values, { fields }), onPrevious, onNext }}
             slides={slides}
             share={1 / 2}
             onMakeCover={props.onMakeCover}
