@@ -30,7 +30,7 @@ interface ScreenProps {
   children?: ReactNode;
 }
 
-export function Screen({ title, left = <BackButton />, right, children }: ScreenProps): ReactNode {
+export function Screen({ title, left, right, children }: ScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
   const sides = { paddingLeft: insets.left, paddingRight: insets.right };
   return (
@@ -39,7 +39,7 @@ export function Screen({ title, left = <BackButton />, right, children }: Screen
         <InBar>
           <Row padding={SPACE.tight}>
             <Row minWidth={TOUCH} minHeight={TOUCH}>
-              {left}
+              {left === undefined ? <BackButton /> : left}
             </Row>
             <Row flex={1} justifyContent="center">
               {typeof title === 'string' ? (

@@ -64,7 +64,8 @@ figure img { max-width: 100%; max-height: 55mm; }
 .tiles { display: flex; padding-top: 2mm; }
 .tiles > div { width: 25%; padding: 0 1.5mm; box-sizing: border-box; font-size: 8.5pt; text-align: center; }
 .tiles .frame { display: block; }
-.tiles img, .face { width: 100%; height: 42mm; margin-bottom: 1mm; }
+.tiles img, .face { width: 100%; height: 42mm; }
+.tiles .frame, .face { margin-bottom: 1mm; }
 .face { border-radius: 2mm; font-size: 20pt; font-weight: bold; line-height: 42mm; }
 .tiles h3 { margin: 0; font-size: 9.5pt; }`;
 

@@ -16,7 +16,7 @@ export interface Picture {
   uri: string;
   caption: string | null;
   /** SVG that lies over the picture. */
-  marks?: string;
+  marks: string | null;
 }
 
 export interface Entry {

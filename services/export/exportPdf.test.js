@@ -3,6 +3,7 @@ import fs from 'node:fs';
 import { IS_USUAL_IN } from '@/catalog/pdf/layouts';
 import { BOX_CODE, FIGURE_DEFAULT, READY_MADE_DETAILS } from '@/catalog/template/templates';
 import { LIMITS } from '@/constants/limits';
+import { readRecords, readSeqs } from '@/db/items';
 import {
   EVERY_INPUT,
   chooseView,
@@ -22,6 +23,7 @@ import phone from '@/testing/phone';
 import { loadTemplate, renameCollection } from '../collections';
 import { exportPdf } from './exportPdf';
 import { loadItem } from '../items';
+import { write } from '../writing';
 
 const LAYOUTS = Object.keys(IS_USUAL_IN);
 const DETAILS = READY_MADE_DETAILS.filter(({ name }) =>
@@ -173,6 +175,19 @@ describe('with every type of field', () => {
     expect(picturesOf(html)).toEqual([thumbnails[0]]);
     expect(html).not.toMatch(/photos/);
     expect(await printed({ layout, names: ['color'] })).not.toMatch(/<img|x&lt;|1,234/);
+  });
+
+  test.each([false, true])('marks lie over their photo unless hidden: %s', async (isHidden) => {
+    const marks = {
+      isHidden,
+      strokes: [{ points: [0.1, 0.1, 0.5, 0.5], width: 0.01, color: '#E5484D' }],
+    };
+    await write(async (sql) => {
+      const [before] = await readRecords(sql, await readSeqs(sql, shelf));
+      const media = before.media.map((one) => ({ ...one, marks }));
+      return { items: [{ before, after: { ...before, media } }] };
+    });
+    expect(/<img[^>]*><svg.*stroke="#E5484D"/.test(await printed())).toBe(!isHidden);
   });
 
   test('a table starts with a thumbnail', async () => {

@@ -3,6 +3,7 @@ import { chunk } from 'es-toolkit';
 
 import { describeConditions } from '@/catalog/template/conditions';
 import { exportFileName } from '@/catalog/export/fileNames';
+import { marksSvg } from '@/catalog/media/marks';
 import {
   LAYOUTS,
   namesOwner,
@@ -81,10 +82,11 @@ async function entryOf(
   const pictures: Picture[] = [];
   for (const id of pictureIdsOf(values, fields)) {
     if (pictures.length === most) break;
-    const { thumbUri, caption = null } = media.find((held) => held.id === id) ?? {};
+    const record = media.find((held) => held.id === id);
+    if (!record?.thumbUri) continue;
     // One lost picture must not cost the whole document.
-    const uri = thumbUri && (await files.printableUriOf(thumbUri).catch(() => null));
-    if (uri) pictures.push({ uri, caption });
+    const uri = await files.printableUriOf(record.thumbUri).catch(() => null);
+    if (uri) pictures.push({ uri, caption: record.caption, marks: marksSvg(record) });
   }
   return { values, pictures };
 }
