@@ -15,6 +15,8 @@ import type { CollectionKind, FieldDef, Role } from '../types';
 interface ChartRoles {
   /** The bars add up the first of these that a listed item has. */
   worth: Role[];
+  /** Likewise for the five highest. */
+  ranking: Role[];
   /** Absent where no money has changed hands. */
   years?: { money: Role; date: Role; title: string };
 }
@@ -22,14 +24,16 @@ interface ChartRoles {
 export const CHART_ROLES: Record<CollectionKind, ChartRoles> = {
   owned: {
     worth: ['value', 'paid'],
+    ranking: ['value', 'paid'],
     years: { money: 'paid', date: 'boughtOn', title: 'Spending by year' },
   },
   sold: {
     worth: ['soldFor', 'paid'],
+    ranking: ['soldFor'],
     years: { money: 'soldFor', date: 'soldOn', title: 'Sales by year' },
   },
-  wishlist: { worth: ['value', 'paid'] },
-  checklist: { worth: [] },
+  wishlist: { worth: ['value', 'paid'], ranking: [] },
+  checklist: { worth: [], ranking: [] },
 };
 
 export interface Bar {

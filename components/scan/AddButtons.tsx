@@ -28,17 +28,20 @@ export function AddButtons({ templates, start, actions, label }: AddButtonsProps
 
   if (label) return <Button small tone="clear" icon="add" label={label} onPress={addingTo(all)} />;
   return (
-    <Row wrap>
+    <Row alignItems="stretch">
       <Button
         grow
+        small
+        flexShrink={1}
         tone="confirm"
-        icon="add"
         label={`Add to ${first?.collection.name ?? 'a new shelf'}`}
         onPress={addingTo(first ? [first] : [])}
       />
       {others.length > 0 && (
         <Button
           grow
+          small
+          flexShrink={1}
           label={others.length > 1 ? 'Add elsewhere' : `Add to ${others[0]!.collection.name}`}
           onPress={addingTo(others)}
         />

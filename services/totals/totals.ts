@@ -68,7 +68,7 @@ async function readTotals(sql: Sql, query: ItemQuery, breakdownId?: string): Pro
   const dividing = fields.find(({ id }) => id === breakdownId) ?? firstBreakdownField(fields);
   const yearly = measureOf(roles.years?.money);
   const years = yearly && (await chartOf(fieldWithRole(roles.years!.date, fields), yearly));
-  const ranked = roles.years && worth?.amounts.money;
+  const ranked = roles.ranking.map(measureOf).find(Boolean)?.amounts.money;
   const rows = ranked && (await readRows(sql, highestRows(ranked.list, listed, MOST_VALUABLE)));
   return {
     ...figures,

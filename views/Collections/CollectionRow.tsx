@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { KIND_LABELS, STANDINGS } from '@/catalog/collection/kinds';
-import { sameName } from '@/catalog/template/naming';
+import { KIND_LABELS, STANDINGS, kindProposedFor } from '@/catalog/collection/kinds';
 import { showWorth } from '@/catalog/totals/totals';
 import { showDayOf } from '@/catalog/values/calendar';
 import { Pill } from '@/components/items/marks';
 import { Picture } from '@/components/media/Picture';
 import { useAppNavigation } from '@/components/Screen';
-import { IconButton, Text, Touchable } from '@/components/themed';
+import { IconButton, Text, Touchable, usePalette } from '@/components/themed';
 import { READABLE } from '@/components/themed/layout';
 import { RADIUS, SPACE, TOUCH } from '@/constants/theme';
 import { tick } from '@/device/input/haptics';
@@ -20,15 +19,9 @@ import { counted, thousands } from '@/utils/words';
 import { Showcase, type ShowcaseSize } from './Showcase';
 
 const styles = StyleSheet.create({
-  card: { ...READABLE, marginBottom: SPACE.gap },
-  head: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.inset,
-    paddingRight: TOUCH - SPACE.inset,
-  },
+  card: { ...READABLE, marginBottom: SPACE.gap, borderRadius: RADIUS.card, overflow: 'hidden' },
   words: { flex: 1, gap: 2 },
-  name: { flexDirection: 'row', alignItems: 'center', gap: SPACE.tight },
+  foot: { flexDirection: 'row', alignItems: 'center', gap: SPACE.tight },
   cover: { width: 60, height: 80, borderRadius: RADIUS.tile },
 });
 
@@ -49,6 +42,7 @@ export function CollectionRow({
 }: CollectionRowProps): ReactNode {
   const { id, name, kind, itemCount, draftCount, coverThumb, updatedAt } = collection;
   const navigation = useAppNavigation();
+  const { card } = usePalette();
   const facts = [
     counted(itemCount, 'item'),
     draftCount > 0 && counted(draftCount, 'draft'),
@@ -56,39 +50,54 @@ export function CollectionRow({
     Boolean(glance?.ownedCount) && `${thousands(glance!.ownedCount)} owned`,
   ].filter((fact) => typeof fact === 'string');
   const updated = `Updated ${showDayOf(updatedAt, deviceLocale())}`;
-  const kindLabel = kind === 'owned' || sameName(name, KIND_LABELS[kind]) ? '' : KIND_LABELS[kind];
+  const kindLabel = kind === 'owned' || kind === kindProposedFor(name) ? '' : KIND_LABELS[kind];
+
+  const presses = {
+    onPress: () => navigation.navigate('Collection', { collectionId: id }),
+    onLongPress() {
+      tick();
+      onMenu(collection);
+    },
+  };
 
   return (
-    <View style={styles.card}>
+    <View style={[styles.card, { backgroundColor: card }]}>
       <Touchable
+        {...presses}
         aria-label={[name, ...facts, kindLabel, updated].filter(Boolean).join(', ')}
-        tone="card"
-        gap={SPACE.gap}
+        row
+        gap={SPACE.inset}
         padding={SPACE.inset}
-        borderRadius={RADIUS.card}
-        onPress={() => navigation.navigate('Collection', { collectionId: id })}
-        onLongPress={() => {
-          tick();
-          onMenu(collection);
-        }}
+        paddingRight={TOUCH}
       >
-        <View style={styles.head}>
-          <View style={styles.words}>
-            <View style={styles.name}>
-              <Text bold large numberOfLines={2} flexShrink={1}>
-                {name}
-              </Text>
-              {kindLabel !== '' && <Pill label={kindLabel} tint={STANDINGS[kind].tint} />}
-            </View>
-            <Text small>{facts.map((fact) => fact.replaceAll(' ', '\u00a0')).join(' · ')}</Text>
-            <Text small quiet>
+        <View style={styles.words}>
+          <Text bold large numberOfLines={2}>
+            {name}
+          </Text>
+          <Text small>{facts.map((fact) => fact.replaceAll(' ', '\u00a0')).join(' · ')}</Text>
+          <View style={styles.foot}>
+            {kindLabel !== '' && <Pill label={kindLabel} tint={STANDINGS[kind].tint} />}
+            <Text small quiet flexShrink={1}>
               {updated}
             </Text>
           </View>
-          {!showcase && <Picture file={coverThumb} style={styles.cover} />}
         </View>
-        {showcase && <Showcase {...showcase} itemCount={itemCount} faces={glance?.faces} />}
+        {!showcase && <Picture file={coverThumb} style={styles.cover} />}
       </Touchable>
+      {showcase && (
+        // It adds nothing to what the row says, so only a finger can reach it.
+        <Touchable
+          {...presses}
+          aria-hidden
+          role={undefined}
+          tabIndex={-1}
+          fades
+          padding={SPACE.inset}
+          paddingTop={0}
+        >
+          <Showcase {...showcase} itemCount={itemCount} faces={glance?.faces} />
+        </Touchable>
+      )}
       <IconButton
         label={`Actions for ${name}`}
         icon="ellipsis-vertical"

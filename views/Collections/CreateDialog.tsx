@@ -4,8 +4,7 @@ import { KINDS, KIND_HELP, KIND_LABELS, kindProposedFor } from '@/catalog/collec
 import { FIGURE_DEFAULT, inCurrency } from '@/catalog/template/templates';
 import type { CollectionKind } from '@/catalog/types';
 import { NameDialog } from '@/components/overlay';
-import { RadioChips } from '@/components/RadioChips';
-import { Column, Labelled, RadioRow, Text } from '@/components/themed';
+import { Chip, Column, Labelled, RadioRow, Row, Text } from '@/components/themed';
 import { deviceCurrency } from '@/device/system/locale';
 import { useCreateCollection } from '@/hooks/useCatalog';
 
@@ -50,14 +49,19 @@ export function NewCollectionDialog({
     >
       {(!isFirst || chosen || proposed !== 'owned') && (
         <Labelled label="Kind">
-          <RadioChips
-            grow
-            label="Kind"
-            options={KINDS}
-            nameOf={(option) => KIND_LABELS[option]}
-            selected={kind}
-            onChange={setChosen}
-          />
+          <Row wrap role="radiogroup" aria-label="Kind">
+            {KINDS.map((option) => (
+              <Chip
+                key={option}
+                role="radio"
+                grow
+                flexBasis="40%"
+                label={KIND_LABELS[option]}
+                selected={option === kind}
+                onPress={() => setChosen(option)}
+              />
+            ))}
+          </Row>
           <Text small quiet>
             {KIND_HELP[kind]}
           </Text>

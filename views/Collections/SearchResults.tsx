@@ -1,6 +1,7 @@
 // The matches in every collection, each under its collection's name.
 import { useIsFocused } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch } from 'react-redux';
 
@@ -14,8 +15,8 @@ import { Pending } from '@/components/Loaded';
 import { LongList } from '@/components/LongList';
 import { runOrTell } from '@/components/overlay';
 import { useAppNavigation } from '@/components/Screen';
-import { Column, Icon, Text, Touchable, usePalette } from '@/components/themed';
-import { SPACE } from '@/constants/theme';
+import { Column, Icon, Row, Text, Touchable } from '@/components/themed';
+import { SPACE, TOUCH } from '@/constants/theme';
 import { DRAG_HIDES_KEYBOARD } from '@/device/input/textInput';
 import { useTemplates } from '@/hooks/useCatalog';
 import { useSearchEverywhere } from '@/hooks/useSearching';
@@ -32,25 +33,24 @@ type Found = Section & { listing: Listing };
 function CollectionHeading({ listing: { query, seqs } }: { listing: Listing }): ReactNode {
   const navigation = useAppNavigation();
   const dispatch = useDispatch();
-  const { canvas } = usePalette();
   const { id: collectionId, name, kind } = query.template.collection;
+  // The button lies under the words, so that they stay a heading and its name stays short.
   return (
-    <Touchable
-      aria-label={`Open ${name}: ${counted(seqs.length, 'match', 'matches')}`}
-      fill={canvas}
-      row
-      readable
-      gap={SPACE.tight}
-      paddingHorizontal={SPACE.inset}
-      onPress={() => {
-        dispatch(searchTyped({ collectionId, search: query.search }));
-        navigation.navigate('Collection', { collectionId });
-      }}
-    >
-      <HeadingWords label={name} count={seqs.length} />
-      {kind !== 'owned' && <Pill {...STANDINGS[kind]} />}
-      <Icon name="chevron-forward" size={16} color="quiet" />
-    </Touchable>
+    <Column readable backgroundColor="canvas">
+      <Touchable
+        aria-label={`Open ${name}: ${counted(seqs.length, 'match', 'matches')}`}
+        style={StyleSheet.absoluteFill}
+        onPress={() => {
+          dispatch(searchTyped({ collectionId, search: query.search }));
+          navigation.navigate('Collection', { collectionId });
+        }}
+      />
+      <Row minHeight={TOUCH} paddingHorizontal={SPACE.inset} pointerEvents="none">
+        <HeadingWords label={name} count={seqs.length} />
+        {kind !== 'owned' && <Pill {...STANDINGS[kind]} />}
+        <Icon name="chevron-forward" size={16} color="quiet" />
+      </Row>
+    </Column>
   );
 }
 

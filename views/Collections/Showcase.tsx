@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { UPRIGHT } from '@/components/items/RowContent';
 import { Face } from '@/components/media/ItemFace';
+import { Column, Icon, Text } from '@/components/themed';
 import { RADIUS, READING_WIDTH, SPACE } from '@/constants/theme';
 import type { FigureFace } from '@/services/totals/collectionGlances';
 
@@ -48,21 +49,41 @@ export function Showcase({
   itemCount,
   faces = [],
 }: ShowcaseProps): ReactNode {
-  const lines = Math.max(1, Math.min(mostLines, Math.ceil(itemCount / across)));
+  if (!itemCount) {
+    return (
+      <Column
+        centered
+        gap={SPACE.tight}
+        padding={SPACE.inset}
+        minHeight={tileWidth / UPRIGHT}
+        borderRadius={RADIUS.tile}
+        backgroundColor="input"
+      >
+        <Icon name="cube" size={30} color="quiet" />
+        <Text small quiet centered>
+          Open it to add the first figure
+        </Text>
+      </Column>
+    );
+  }
+  const tileAt = (at: number) =>
+    at < itemCount ? (
+      <Face
+        key={at}
+        file={faces[at]?.thumb}
+        lettering={faces[at]?.text}
+        tint={faces[at]?.tint ?? null}
+        size={tileWidth}
+        style={styles.tile}
+      />
+    ) : (
+      <View key={at} style={styles.tile} />
+    );
   return (
     <View style={styles.lines}>
-      {range(lines).map((line) => (
+      {range(Math.min(mostLines, Math.ceil(itemCount / across))).map((line) => (
         <View key={line} style={styles.line}>
-          {range(line * across, (line + 1) * across).map((at) => (
-            <Face
-              key={at}
-              file={faces[at]?.thumb}
-              lettering={faces[at]?.text}
-              tint={faces[at]?.tint ?? null}
-              size={tileWidth}
-              style={styles.tile}
-            />
-          ))}
+          {range(line * across, (line + 1) * across).map(tileAt)}
         </View>
       ))}
     </View>

@@ -244,6 +244,14 @@ test('a question about a selection says how much of it is out of sight', async (
   expect(screen.getByText(/^2 of them are hidden by the search or filters\./)).toBeVisible();
 });
 
+test('going through a selection follows the list’s order', async () => {
+  await openShelf(FIGURES);
+  await selectAllFor('Go through');
+  await tap('Series');
+  expect(screen.getByText('1 of 3')).toBeVisible();
+  expect(screen.getByText('Wizard')).toBeVisible();
+});
+
 test('one of two lent copies is sold from its page, and the other is returned', async () => {
   const details = READY_MADE_DETAILS.filter(({ role }) => ['quantity', 'lentTo'].includes(role));
   const owl = { Name: 'Owl', Quantity: '2', 'Lent to': 'Sam', 'Purchase price': '10' };

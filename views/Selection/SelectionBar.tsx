@@ -4,11 +4,12 @@ import type { Template } from '@/catalog/types';
 import { BottomBar, Tool } from '@/components/BottomBar';
 import { goThrough } from '@/components/goThrough/goThrough';
 import { describeHidden, useItemActions } from '@/components/itemActions/useItemActions';
-import { present } from '@/components/overlay';
+import { present, runOrTell } from '@/components/overlay';
 import { useAppNavigation } from '@/components/Screen';
 import { Row } from '@/components/themed';
 import { useUndoOffer } from '@/components/useUndoOffer';
 import { SPACE } from '@/constants/theme';
+import { useListOrder } from '@/hooks/useListOrder';
 import { endSelection, selectedSeqs, useSelectedCount } from '@/hooks/useSelection';
 
 import { SetFieldSheet } from './SetFieldSheet';
@@ -24,6 +25,7 @@ export function SelectionBar({ template, hiddenCount }: SelectionBarProps): Reac
   const navigation = useAppNavigation();
   const actions = useItemActions();
   const offerUndo = useUndoOffer();
+  const inListOrder = useListOrder(template);
   const disabled = useSelectedCount(collectionId) === 0;
   // Five fit across the smallest phone only if each is as wide as its words.
   const shared = { tone: 'action', flex: undefined, flexGrow: 1, flexShrink: 1, disabled } as const;
@@ -33,6 +35,10 @@ export function SelectionBar({ template, hiddenCount }: SelectionBarProps): Reac
     hiddenCount: hiddenCount?.(),
     onDone: endSelection,
   });
+
+  async function goThroughTicked(): Promise<void> {
+    goThrough({ template, seqs: await inListOrder(selectedSeqs(collectionId)) });
+  }
 
   function setField(): void {
     const ticked = target();
@@ -59,7 +65,7 @@ export function SelectionBar({ template, hiddenCount }: SelectionBarProps): Reac
           {...shared}
           label="Go through"
           icon="walk"
-          onPress={() => goThrough({ template, seqs: selectedSeqs(collectionId) })}
+          onPress={() => runOrTell('Could not go through the items', goThroughTicked)}
         />
         <Tool {...shared} label="Move" icon="arrow-redo" onPress={() => actions.move(target())} />
         <Tool

@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 
 import { displayValue } from '@/catalog/fields';
-import { filesWithId, leadingMediaId, subtitleOf, titleOf } from '@/catalog/item/items';
 import type { FieldDef } from '@/catalog/types';
-import { ItemFace } from '@/components/media/ItemFace';
+import { ItemSummary } from '@/components/items/ItemSummary';
 import { useAppNavigation } from '@/components/Screen';
 import { Section } from '@/components/Section';
-import { Column, Text, Touchable } from '@/components/themed';
-import { RADIUS, SPACE } from '@/constants/theme';
+import { Column } from '@/components/themed';
+import { SPACE } from '@/constants/theme';
 import { deviceLocale } from '@/device/system/locale';
 import type { ItemRow } from '@/services/finding/browsing';
 
@@ -19,46 +18,22 @@ interface MostValuableProps {
 }
 
 export function MostValuable({ field, rows, fields }: MostValuableProps): ReactNode {
-  const [navigation, locale] = [useAppNavigation(), deviceLocale()];
+  const navigation = useAppNavigation();
+  const title = field.role === 'soldFor' ? 'Best sales' : 'Most valuable';
   return (
-    <Section
-      flush
-      title={field.role === 'soldFor' ? 'Best sales' : 'Most valuable'}
-      help={`${field.name} of one copy`}
-    >
-      {rows.map(({ id, collectionId, values, files }) => {
-        const title = titleOf(values, { fields });
-        const facts = subtitleOf(values, fields, locale);
-        const amount = displayValue(field, values[field.id], locale);
-        return (
-          <Touchable
+    <Section flush title={title} help={`${field.name}, for one copy`}>
+      <Column marginHorizontal={-SPACE.hair} marginBottom={SPACE.hair}>
+        {rows.map(({ id, collectionId, values, files }) => (
+          <ItemSummary
             key={id}
-            aria-label={[title, facts, amount].filter(Boolean).join(', ')}
+            values={values}
+            fields={fields}
+            files={files}
+            badge={{ label: displayValue(field, values[field.id], deviceLocale()), tint: null }}
             onPress={() => navigation.navigate('ItemDetail', { collectionId, itemId: id })}
-            row
-            gap={SPACE.gap}
-            paddingHorizontal={SPACE.gap}
-            paddingVertical={SPACE.tight}
-            borderRadius={RADIUS.chip}
-          >
-            <ItemFace
-              values={values}
-              fields={fields}
-              file={filesWithId(leadingMediaId(values, fields), files).thumbUri}
-              size={64}
-            />
-            <Column flex={1}>
-              <Text bold numberOfLines={2}>
-                {title}
-              </Text>
-              <Text small quiet numberOfLines={1}>
-                {facts}
-              </Text>
-            </Column>
-            <Text>{amount}</Text>
-          </Touchable>
-        );
-      })}
+          />
+        ))}
+      </Column>
     </Section>
   );
 }

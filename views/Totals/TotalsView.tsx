@@ -96,7 +96,7 @@ function Body({ template }: { template: Template }): ReactNode {
         <Section
           flush
           title={condition.field.name}
-          help={condition.money && `Items, with their ${condition.money.name}`}
+          help={condition.money && `Items, and the sum of ${condition.money.name}`}
         >
           <BarList chart={condition} measure="count" onOpen={open} />
         </Section>
