@@ -1,12 +1,10 @@
 // The items table. Only the write path, db/changes.ts, changes it.
-import { groupBy } from 'es-toolkit';
-
 import type { MediaFiles } from '@/catalog/item/items';
 import type { FieldDef, Item, ItemRecord, Value } from '@/catalog/types';
 import { advance, giveWay, type Job } from '@/utils/job';
 
 import type { Sql } from './connection';
-import { readMediaOfItems } from './media';
+import { MEDIA_OF_ITEM } from './media';
 import { IN_LIST } from './records';
 
 /** `seq` is the item's row number. Queries pass these instead of ids. */
@@ -32,6 +30,7 @@ const selectItems = (extra = '') => `
 const ITEMS = selectItems();
 const ROWS = selectItems(`, 'files', json((
   SELECT json_group_array(json_array(id, localUri, thumbUri)) FROM media WHERE itemId = items.id))`);
+const RECORDS = selectItems(`, 'media', ${MEDIA_OF_ITEM}`);
 
 async function readInOrder<T extends StoredItem>(sql: Sql, select: string, seqs: Seqs) {
   const found = await sql.json<T[]>(`${select} WHERE seq ${IN_LIST}`, [`[${seqs.join()}]`]);
@@ -49,20 +48,12 @@ export async function readItem(sql: Sql, id: string): Promise<StoredItem | null>
 }
 
 export async function readRecord(sql: Sql, id: string): Promise<StoredRecord | null> {
-  const item = await readItem(sql, id);
-  return item && { ...item, media: await readMediaOfItems(sql, [id]) };
+  return (await sql.json<StoredRecord[]>(`${RECORDS} WHERE id = ?`, [id]))[0] ?? null;
 }
 
 /** In the order asked for, without any that were deleted meanwhile. */
 export async function readRecords(sql: Sql, seqs: Seqs): Promise<StoredRecord[]> {
-  const items = (await readInOrder<StoredRecord>(sql, ITEMS, seqs)).filter((item) => item !== null);
-  const media = await readMediaOfItems(
-    sql,
-    items.map(({ id }) => id),
-  );
-  const mediaOf = groupBy(media, ({ itemId }) => itemId);
-  for (const item of items) item.media = mediaOf[item.id] ?? [];
-  return items;
+  return (await readInOrder<StoredRecord>(sql, RECORDS, seqs)).filter((item) => item !== null);
 }
 
 /** Visits the rows a few hundred at a time, with progress, Cancel and turns for the screen. */

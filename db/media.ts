@@ -1,6 +1,4 @@
 // The media table: one record for each file that an item holds.
-import { omit } from 'es-toolkit';
-
 import type { Media } from '@/catalog/types';
 
 import type { Sql } from './connection';
@@ -29,10 +27,10 @@ const media = recordTable<PlacedMedia>(
   ['marks'],
 );
 
-export async function readMediaOfItems(sql: Sql, itemIds: string[]): Promise<Media[]> {
-  const records = await media.select(sql, `WHERE itemId ${IN_LIST}`, [JSON.stringify(itemIds)]);
-  return records.map((record) => omit(record, ['collectionId']));
-}
+/** In a query of the items table: the item's records, as JSON. */
+export const MEDIA_OF_ITEM = `json((
+  SELECT json_group_array(json_object(${media.propertiesWithout('collectionId')}))
+  FROM media WHERE itemId = items.id))`;
 
 export function writeMedia(sql: Sql, records: PlacedMedia[]): Promise<void> {
   return media.put(sql, records);

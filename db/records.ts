@@ -11,9 +11,12 @@ export function recordTable<T extends { id: string }>(
 ) {
   const columns = [...plain, ...json];
   const isJson = (column: keyof T & string) => json.includes(column);
-  const properties = columns
-    .map((column) => `'${column}', ${isJson(column) ? 'json' : ''}(${table}."${column}")`)
-    .join(', ');
+  const propertiesWithout = (left?: keyof T) =>
+    columns
+      .filter((column) => column !== left)
+      .map((column) => `'${column}', ${isJson(column) ? 'json' : ''}(${table}."${column}")`)
+      .join(', ');
+  const properties = propertiesWithout();
   const upsert = `
     INSERT INTO ${table} (${columns.map((column) => `"${column}"`).join(', ')})
     SELECT ${columns.map((column) => `value ${isJson(column) ? '->' : '->>'} '${column}'`).join(', ')}
@@ -26,12 +29,7 @@ export function recordTable<T extends { id: string }>(
   return {
     /** The arguments of a json_object that makes one record. */
     properties,
-    select: (sql: Sql, clauses: string, params: (string | number)[] = []): Promise<T[]> =>
-      sql.json<T[]>(
-        `SELECT json_group_array(json_object(${properties}))
-         FROM (SELECT * FROM ${table} ${clauses}) AS ${table}`,
-        params,
-      ),
+    propertiesWithout,
     async put(sql: Sql, records: T[]): Promise<void> {
       if (records.length) await sql.run(upsert, [JSON.stringify(records)]);
     },

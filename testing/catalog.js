@@ -14,6 +14,7 @@ import { backUp } from '@/services/backup/backUp';
 import { restoreBackup } from '@/services/backup/restore';
 import { browse } from '@/services/finding/browsing';
 import { startCollection, loadTemplate, loadTemplates } from '@/services/collections';
+import { forgetOpenDrafts } from '@/services/editor/draftKeeper';
 import { EditorSession } from '@/services/editor/session';
 import { loadItem } from '@/services/items';
 import { openCatalog } from '@/services/lifecycle';
@@ -58,6 +59,7 @@ export const EVERY_INPUT = {
 export async function launch() {
   phone.relaunch();
   // The app's modules outlive its run here, as they do not on a phone.
+  forgetOpenDrafts();
   forgetHolds();
   const { tidied } = await openCatalog();
   await tidied;

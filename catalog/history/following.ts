@@ -76,14 +76,16 @@ export class FieldCrossing {
     return { ...leftBehind, ...changedValues(carried, after, this.targets) };
   }
 
-  /** An old value may name an option that the other field lacks. */
+  /** An old value may name an option that either field lacks. */
   private wholeValue(id: string, value: Value): Value | undefined {
     const partner = this.partners.get(id);
     if (!partner) return undefined;
-    const { from, to } = partner;
     let fit = partner.fit(value);
-    if (!fit.isWhole && hasOptions(to))
-      fit = fitter(from, withOptionsFor([value], from, { ...to, chooseOne: false }))(value);
+    if (!fit.isWhole) {
+      const widened = (field: FieldDef) =>
+        withOptionsFor([value], partner.from, { ...field, chooseOne: false });
+      fit = fitter(widened(partner.from), widened(partner.to))(value);
+    }
     return fit.isWhole ? fit.value : undefined;
   }
 }
