@@ -40,7 +40,7 @@ article { display: flex; gap: 4mm; padding: 1.5mm 0; border-top: 0.5pt solid #cc
 .group + article { border-top: 0; }
 article > div { flex: 1; min-width: 0; }
 article > .frame { flex: none; align-self: flex-start; }
-article img { max-width: 44mm; max-height: 33mm; }
+article img { max-width: 44mm; max-height: 31mm; }
 h3 { font-size: 11pt; }
 article dl { display: flex; flex-wrap: wrap; font-size: 8.5pt; line-height: 1.25; }
 article dl div { width: 26mm; padding: 0.7mm 2mm 0 0; box-sizing: border-box; }
@@ -57,9 +57,11 @@ figure img { max-width: 100%; max-height: 55mm; }
 .items thead th, .item td { padding: 0.8mm 2mm 0.8mm 0; }
 .item td { border-top: 0.5pt solid #ccc; }
 .items td.long { padding: 0 0 1.5mm 4mm; }
+.items td.rest { padding: 0 0 0.8mm; }
+.items td.rest:empty { padding: 0; }
 .items .long b { display: inline; margin-right: 1.5mm; }
 .items .number { padding-right: 3mm; text-align: right; }
-.items img { max-width: 12mm; max-height: 12mm; }
+.items img { max-width: 10mm; max-height: 11mm; }
 
 .tiles { display: flex; padding-top: 2mm; }
 .tiles > div { width: 25%; padding: 0 1.5mm; box-sizing: border-box; font-size: 8.5pt; text-align: center; }

@@ -150,15 +150,13 @@ function table(fields: FieldDef[], locale: Locale): Layout {
     const cells = facts.map(({ field, text }) =>
       cell('td', field, isLong(text) ? '<span class="quiet">See below</span>' : escape(text)),
     );
-    if (hasPictures) cells.unshift(`<td>${image(pictures[0])}</td>`);
-    const below = [
-      ...facts.filter(({ text }) => isLong(text)),
-      ...factsOf(values, others, locale).filter(({ text }) => text),
-    ];
-    const line = `<tr class="item">${cells.join('')}</tr>`;
-    const under = below.length
-      ? `<tbody>${wide(below.map(inFull).join(' · '), 'long')}</tbody>`
-      : '';
+    if (hasPictures) cells.unshift(`<td rowspan="2">${image(pictures[0])}</td>`);
+    const rest = factsOf(values, others, locale).filter(({ text }) => text);
+    const long = [...facts, ...rest].filter(({ text }) => isLong(text));
+    const short = rest.filter(({ text }) => !isLong(text)).map(inFull);
+    const beside = `<tr><td colspan="${columns.length}" class="long rest">${short.join(' · ')}</td></tr>`;
+    const line = `<tr class="item">${cells.join('')}</tr>${beside}`;
+    const under = long.length ? `<tbody>${wide(long.map(inFull).join(' · '), 'long')}</tbody>` : '';
     return `<tbody class="whole">${heading && wide(heading)}${line}</tbody>${under}`;
   }
   return {
