@@ -4,24 +4,29 @@ import { useEffect, useState } from 'react';
 
 import type { PickedDocument } from '@/device/files/documents';
 import { OpenImport, type Choices, type Preview } from '@/services/importing/openImport';
-import { storeImport, type Imported } from '@/services/importing/storeImport';
+import type { PictureFile } from '@/services/importing/pictureFiles';
+import { kindOfDocument, type DocumentKind } from '@/services/importing/spreadsheetFile';
+import { storeImport } from '@/services/importing/storeImport';
 import type { Job } from '@/utils/job';
 import { observable } from '@/utils/observable';
 
 import { useWrite } from './queryClient';
 import { useObservable } from './useObservable';
 
-export { kindOfDocument } from '@/services/importing/spreadsheetFile';
-
 /** Too large for a route's parameters. */
 const opened = observable<OpenImport | null>(null);
 
-export async function openSpreadsheet(
-  document: PickedDocument,
-  collectionId: string | undefined,
-  job: Job,
-): Promise<void> {
-  opened.set(await OpenImport.open(document, collectionId, job));
+interface Opener {
+  kindOf(document: PickedDocument): Promise<DocumentKind>;
+  open(document: PickedDocument, collectionId: string | undefined, job: Job): Promise<void>;
+}
+
+/** The first screen calls this, so it reaches the import's code only once a file is picked. */
+export function useSpreadsheetOpener(): Opener {
+  return {
+    kindOf: (document) => kindOfDocument(document),
+    open: async (...file) => opened.set(await OpenImport.open(...file)),
+  };
 }
 
 /** The file is let go when the calling screen is left. */
@@ -29,7 +34,7 @@ export function useOpenImport(): OpenImport | null {
   const file = useObservable(opened);
   useEffect(
     () => () => {
-      file?.pictures.close();
+      file?.close();
       if (opened.get() === file) opened.set(null);
     },
     [file],
@@ -45,19 +50,33 @@ export function usePreview(file: OpenImport): {
   choices: Choices;
   choose: Choose;
 } {
-  const [{ choices, revision }, setChosen] = useState({
+  const [{ choices, revision }, setChosen] = useState(() => ({
     choices: file.latest.choices,
     revision: 0,
-  });
+  }));
   const query = useQuery({
     queryKey: ['import', file.id, revision],
     queryFn: ({ signal }) => file.preview(choices, { signal }),
     placeholderData: keepPreviousData,
     structuralSharing: false,
+    // A preview may hold 100,000 rows.
+    gcTime: 0,
   });
   const choose: Choose = (change) =>
     setChosen((last) => ({ choices: { ...last.choices, ...change }, revision: last.revision + 1 }));
   return { query, choices, choose };
+}
+
+/** Nothing while it is being unpacked, or if it cannot be. */
+export function usePictureAddress(picture: PictureFile | undefined): string | undefined {
+  const [found, setFound] = useState<{ picture: PictureFile; address: string }>();
+  useEffect(() => {
+    picture?.address().then(
+      (address) => setFound({ picture, address }),
+      () => undefined,
+    );
+  }, [picture]);
+  return found?.picture === picture ? found?.address : undefined;
 }
 
 export const useStoreImport = (): typeof storeImport => useWrite(storeImport);

@@ -45,7 +45,7 @@ export async function addPictures(file, contents) {
 
 export const store = (file, job) =>
   storeImport(file.latest, file.latest.main.target.template.collection.name, job).finally(() =>
-    file.pictures.close(),
+    file.close(),
   );
 
 export async function importFile(content, { whenOwned = 'skip', ...options } = {}) {

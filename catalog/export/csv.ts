@@ -11,14 +11,20 @@ const BYTE_ORDER_MARK = '\ufeff';
 // merely looks guarded is guarded too, so that taking one apostrophe off is always right.
 const FORMULA = /^(?!-\d+(?:\.\d+)?(?:,-?\d+(?:\.\d+)?)?$)'*[=+\-@\t\r]/;
 
-export function withoutFormulaGuard(cell: string): string {
-  return cell[0] === "'" ? cell.replace(/^'(?='*[=+\-@\t\r])/, '') : cell;
+// Import reads &amp; as &. An invisible word joiner keeps an item's own "&amp;" as it is.
+const ESCAPE_LIKE = /&(?=\u2060*#?\w+;)/g;
+const JOINED_ESCAPE = /&\u2060(?=\u2060*#?\w+;)/g;
+
+export function withoutGuards(cell: string): string {
+  const text = cell.includes('\u2060') ? cell.replace(JOINED_ESCAPE, '&') : cell;
+  return text[0] === "'" ? text.replace(/^'(?='*[=+\-@\t\r])/, '') : text;
 }
 
 function lines(rows: string[][]): string {
   // A lone empty cell needs quotes, or its row reads as a blank line.
   const quotes = rows[0]?.length === 1;
-  return `${Papa.unparse(rows, { escapeFormulae: FORMULA, quotes })}\r\n`;
+  const text = Papa.unparse(rows, { escapeFormulae: FORMULA, quotes });
+  return `${text.replace(ESCAPE_LIKE, '&\u2060')}\r\n`;
 }
 
 export function csvHeader(fields: FieldDef[]): string {

@@ -18,3 +18,31 @@ export function withNoteLines(notes: string | undefined, lines: string[]): strin
   if (!notes) return lines.join('\n');
   return [notes, ...lines.filter((line) => !`\n${notes}\n`.includes(`\n${line}\n`))].join('\n');
 }
+
+/** The text of the line under this name, or ''. */
+export function keptUnder(name: string, notes: string): string {
+  const start = noteLine(name, '');
+  return (
+    notes
+      .split('\n')
+      .find((line) => line.startsWith(start))
+      ?.slice(start.length) ?? ''
+  );
+}
+
+/** Drops the lines under these names, but for the `spared`. */
+export function withoutLinesUnder(
+  names: string[],
+  notes: string | undefined,
+  spared: string[],
+): string | undefined {
+  if (!names.length || !notes) return notes;
+  const sparedLines = spared.flatMap((text) => text.split('\n'));
+  const isStale = (line: string) =>
+    !sparedLines.includes(line) && names.some((name) => line.startsWith(noteLine(name, '')));
+  return notes
+    .split('\n')
+    .filter((line) => !isStale(line))
+    .join('\n')
+    .trim();
+}

@@ -1,10 +1,8 @@
 // Reads each column for where it goes, and makes the fields that this needs.
-import { isEqual } from 'es-toolkit';
-
 import { LIMITS } from '@/constants/limits';
 
 import { rulesOf } from '../fields';
-import { isDateField } from '../fields/traits';
+import { hasOptions, isDateField } from '../fields/traits';
 import { freeName } from '../template/naming';
 import { fieldWithRole, isSingleRole } from '../template/roles';
 import { FIGURE_DEFAULT, type FieldSpec } from '../template/templates';
@@ -13,6 +11,7 @@ import { cellText } from './cells';
 import type { Destination } from './matching';
 import { meaningOf } from './meanings';
 import { newFieldFor } from './newField';
+import { withNewOptions } from './options';
 import { readColumn, styleOf, type ColumnReading, type Context } from './readColumn';
 import type { Question, Style } from './styles';
 import type { Column } from './table';
@@ -59,6 +58,14 @@ export class GrowingTemplate {
     return field;
   }
 
+  /** Options that run from A to Z are an open list, such as shelves, and take the file's new ones. */
+  withOptionsFor(column: Column, field: FieldDef): FieldDef {
+    if (!hasOptions(field) || !field.sortsAlphabetically) return field;
+    const options = withNewOptions(column, field);
+    if (options.length === field.options.length) return field;
+    return (this.fields[this.fields.indexOf(field)] = { ...field, options });
+  }
+
   /** Gives a new collection what the default template has and no file should leave it without. */
   furnish(): void {
     const { fields } = this;
@@ -81,7 +88,7 @@ async function whyText(column: Column, context: Context): Promise<string | undef
   const usual = meaningOf(column.heading)?.usual;
   if (!usual || !(usual.isMoney || isDateField(usual))) return undefined;
   const { style } = await styleOf(column, usual.type, undefined, context);
-  const { readings } = await readColumn(column, usual, style, context.job);
+  const { readings } = await readColumn(column, usual, style, context);
   const odd = column.distinct.find((cell) => readings.get(cell) === null);
   if (odd === undefined) return undefined;
   const { label } = rulesOf(usual);
@@ -97,7 +104,7 @@ export async function planColumn(
   const read = async (field: FieldDef, style: Style) => ({
     ...wanted,
     field,
-    ...(await readColumn(column, field, style, context.job)),
+    ...(await readColumn(column, field, style, context)),
   });
   if (destination.kind === 'new') {
     const { style, question } = await styleOf(column, destination.type, answer, context);
@@ -105,10 +112,11 @@ export async function planColumn(
     const plan = { ...(await read(field, style)), question };
     return field.type === 'text' ? { ...plan, remark: await whyText(column, context) } : plan;
   }
-  const field = template.fields.find(
+  const own = template.fields.find(
     ({ id }) => destination.kind === 'field' && id === destination.fieldId,
   );
-  if (!field) return wanted;
+  if (!own) return column.isCounter ? { ...wanted, remark: 'It only counts the rows.' } : wanted;
+  const field = template.withOptionsFor(column, own);
   const { style, question } = await styleOf(column, field.type, answer, context);
   return { ...(await read(field, style)), question };
 }
@@ -141,13 +149,4 @@ export function withDestination(
       })
     : choices;
   return withChoice(vacated, column, { destination });
-}
-
-/** The columns that read two ways, where the collector has not said which is meant. */
-export function openQuestions(plans: ColumnPlan[]): [ColumnPlan, Question][] {
-  return plans.flatMap((plan) =>
-    plan.question && !plan.question.answers.some(({ style }) => isEqual(style, plan.answer))
-      ? [[plan, plan.question]]
-      : [],
-  );
 }

@@ -2,7 +2,7 @@
 import { maxBy } from 'es-toolkit';
 
 import { readAmount } from './amounts';
-import { isFilled, type Cell } from './cells';
+import { isFilled, type Cell, type Sheet } from './cells';
 import { readDate } from './dates';
 import { meaningOf, headingKey } from './meanings';
 
@@ -29,7 +29,8 @@ export function possibleHeaders(rows: Cell[][]): number[] {
 }
 
 /** Null where the file starts straight in with its items. */
-export function findHeader(rows: Cell[][], fieldNames: string[]): number | null {
+export function findHeader({ rows, isOwn }: Sheet, fieldNames: string[]): number | null {
+  if (isOwn) return 0;
   const fieldKeys = new Set(fieldNames.map(headingKey));
   const isKnown = (cell: Cell) =>
     meaningOf(String(cell)) ?? fieldKeys.has(headingKey(String(cell)));

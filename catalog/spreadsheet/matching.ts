@@ -47,8 +47,8 @@ async function suits(column: Column, field: FieldDef, isByName: boolean, context
   if (field.type === 'photos') return (await proposeType(column, context)) !== 'url';
   if (isByName) return true;
   const { style } = await styleOf(column, field.type, undefined, context);
-  const { misfits } = await readColumn(column, field, style, context.job);
-  return misfits <= column.distinct.length / 2 || field.role === 'boxNumber';
+  const { misfits, foreign } = await readColumn(column, field, style, context);
+  return misfits + foreign <= column.distinct.length / 2 || field.role === 'boxNumber';
 }
 
 /** From the surest. */
@@ -125,17 +125,19 @@ export async function proposeDestinations(
 ): Promise<Destinations> {
   const labels = new Map<Column, Column>();
   for (const [place, label] of labelsAfter(columns)) {
-    if (await fitsEveryCell(place, 'location', context)) labels.set(label, place);
+    const isField = fields.some(({ name }) => sameName(name, label.name));
+    if (!isField && (await fitsEveryCell(place, 'location', context))) labels.set(label, place);
   }
-  const others = columns.filter((column) => !labels.has(column));
+  const others = columns.filter((column) => !labels.has(column) && !column.isCounter);
   const matched = await matchFields(others, fields, context);
   const unmatched = others.filter((column) => !matched.has(column));
   const proposed = await proposeFields(unmatched, fields, context);
   for (const place of labels.values()) {
-    proposed.set(place, { kind: 'new', type: 'location', role: null });
+    if (!matched.has(place)) proposed.set(place, { kind: 'new', type: 'location', role: null });
   }
 
   const destinationOf = (column: Column): Destination => {
+    if (column.isCounter) return { kind: 'skip' };
     const field = matched.get(column);
     if (!field) return proposed.get(column) ?? { kind: 'label' };
     return canBeImported(field.type) ? { kind: 'field', fieldId: field.id } : { kind: 'skip' };

@@ -114,7 +114,3 @@ export const namesPhones = naming(/phone|\b(?:tel|telefon|mobile)\b/);
 export const namesRatings = naming(/\b(?:rating|stars)\b/);
 export const namesStatus = naming(/\b(?:status|ownership|own(?:ed)?|have|want|list)\b/);
 export const namesMoney = naming(/\b(?:price|cost|paid|value|msrp|rrp|shipping|preis)\b/);
-export const namesLooks = naming(/\b(?:size|scale|colou?r)\b/);
-export const namesVariants = naming(
-  /\b(?:variante?|variation|version|edition|chase|exclusive|exclusivity|sticker|finish|flocked|glow|gitd|metallic)\b/,
-);

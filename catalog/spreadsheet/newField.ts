@@ -2,11 +2,11 @@
 import { LIMITS } from '@/constants/limits';
 
 import { rulesOf } from '../fields';
-import { decimalsOf, isCurrencyCode } from '../values/numbers';
+import { decimalsOf } from '../values/numbers';
 import { ROLE_RULES } from '../template/roles';
 import { FIGURE_DEFAULT, fieldSpec, type FieldSpec } from '../template/templates';
 import type { FieldType, Role } from '../types';
-import { readAmount } from './amounts';
+import { currencyMeantBy, isInexact, readAmount } from './amounts';
 import { inTurns } from './inTurns';
 import { meaningOf, headingKey, namesMoney } from './meanings';
 import { optionSettings } from './options';
@@ -16,36 +16,36 @@ import type { Column } from './table';
 
 const MONEY_DECIMALS = 2;
 
-async function decimalsIn(column: Column, { decimalMark }: Style, { job }: Context) {
-  return onceFor(column, ['decimals', decimalMark], async () => {
+async function decimalsIn(
+  column: Column,
+  { decimalMark }: Style,
+  isMoney: boolean,
+  { job }: Context,
+) {
+  return onceFor(column, ['decimals', decimalMark, isMoney], async () => {
     let decimals = 0;
     await inTurns(column.distinct, job, (cell) => {
       const own = decimalsOf(readAmount(cell, decimalMark) ?? 0);
-      decimals = Math.max(decimals, Math.min(own, LIMITS.decimals));
+      if (own <= decimals) return;
+      decimals = Math.max(
+        decimals,
+        Math.min(own, isMoney && isInexact(cell) ? MONEY_DECIMALS : LIMITS.decimals),
+      );
     });
     return decimals;
   });
 }
 
-function currencyFor(sign: string, deviceCurrency: string | null): string | null {
-  if (isCurrencyCode(sign)) return sign;
-  // A dollar sign does not say whose dollar, so only a device that counts in dollars settles it.
-  if (sign === '$') return deviceCurrency?.endsWith('D') ? deviceCurrency : 'USD';
-  return sign ? null : deviceCurrency;
-}
-
 async function numberSettings(column: Column, spec: FieldSpec, style: Style, context: Context) {
-  const decimals = await decimalsIn(column, style, context);
   const isMoney = spec.role
     ? Boolean(ROLE_RULES[spec.role].isMoney)
-    : Boolean(style.currency) || namesMoney(column.heading);
+    : Boolean(style.currency || meaningOf(column.heading)?.usual.isMoney) ||
+      namesMoney(column.heading);
+  const decimals = await decimalsIn(column, style, isMoney, context);
   if (!isMoney) return { decimals };
-  return {
-    isMoney,
-    searchable: false,
-    decimals: Math.max(decimals, MONEY_DECIMALS),
-    currency: currencyFor(style.currency, context.currency),
-  };
+  const currency = currencyMeantBy(style.currency, context);
+  const usualDecimals = currency === 'JPY' || currency === 'KRW' ? 0 : MONEY_DECIMALS;
+  return { isMoney, searchable: false, decimals: Math.max(decimals, usualDecimals), currency };
 }
 
 export async function newFieldFor(

@@ -27,26 +27,38 @@ export const splitLoosely = (text: string): string[] =>
  * The values in each different cell. A comma divides "Glow, Flocked" but not "Salem, Oregon": it
  * takes a part that also stands alone, or that stands first in one cell and later in another.
  */
-export function valuesByCell({ distinct, heading }: Column): string[][] {
+export function valuesByCell({ distinct, heading }: Column, known: string[] = []): string[][] {
   const texts = distinct
     .slice(0, CELLS_READ)
     .filter((cell) => !isPlaceholder(cell))
     .map(cellText);
   const split = texts.map(splitLoosely);
   const leading = new Set(split.map(([first = '']) => fold(first)));
-  const alone = new Set(texts.map(fold));
+  const alone = new Set([...texts, ...known].map(fold));
   const isVariant = meaningOf(heading)?.usual.role === 'variant';
   const isDivided = split.some(
     ([first = '', ...later]) =>
       later.length &&
       (isVariant || alone.has(fold(first)) || later.some((part) => leading.has(fold(part)))),
   );
-  return isDivided ? split : texts.map(splitList);
+  return texts.map((text, at) =>
+    known.includes(text) ? [text] : isDivided ? split[at]! : splitList(text),
+  );
+}
+
+const optionsAmong = (values: string[]) =>
+  uniqBy(values, fold).filter((option) => !optionError(option, []));
+
+export function withNewOptions(column: Column, { options, chooseOne }: FieldSpec): string[] {
+  const held = valuesByCell(column, options).filter(({ length }) => !chooseOne || length < 2);
+  const known = new Set(options.map(fold));
+  const added = optionsAmong(held.flat()).filter((option) => !known.has(fold(option)));
+  return [...options, ...added].slice(0, Math.max(options.length, LIMITS.options));
 }
 
 export function optionSettings(column: Column, { role }: FieldSpec): Partial<FieldSpec> {
   const cells = valuesByCell(column);
-  const found = uniqBy(cells.flat(), fold).filter((option) => !optionError(option, []));
+  const found = optionsAmong(cells.flat());
   const alphabetical = sortBy(
     found.slice(0, LIMITS.options).map((option) => ({ option, key: naturalKey(option) })),
     ['key'],

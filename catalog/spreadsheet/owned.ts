@@ -4,54 +4,79 @@ import { isEqual, sortBy, sumBy } from 'es-toolkit';
 
 import type { Job } from '@/utils/job';
 
-import { rulesOf } from '../fields';
 import { holdsFiles } from '../fields/traits';
-import { noteLine } from '../item/keptInNotes';
-import { isSameFigure, likenessOf, squashed, type Likeness } from '../finding/likeness';
+import {
+  differencesBetween,
+  keysOf,
+  likenessReader,
+  type FigureKeys,
+  type Likeness,
+} from '../finding/likeness';
+import { sameFigureFinder } from '../finding/namesakes';
+import { keptUnder } from '../item/keptInNotes';
 import type { FieldDef, Values } from '../types';
 import type { ColumnPlan } from './columns';
 import { inTurns } from './inTurns';
-import { namesCodes, namesLooks, namesVariants } from './meanings';
 
 /** Among namesakes, how far up and down the list a row looks for its item. */
 const REACH = 20;
-const NO_VARIANT = /^(?:|no|none|na|common|standard|regular|normal|shared)$/;
+
+export interface Pairing {
+  /** The item's index. */
+  at: number;
+  /** It is only a near match. */
+  isNear: boolean;
+}
 
 interface Entry {
   at: number;
   values: Values;
   isPaired?: boolean;
-  likeness?: Likeness;
 }
 
-type Filled = ColumnPlan & { field: FieldDef };
-
-/** What the column gave an item, be it in the field or in the notes. */
-function markOf({ column, field }: Filled, values: Values, notes: FieldDef | undefined): string {
-  const value = values[field.id];
-  if (value !== undefined) return squashed(rulesOf(field).exportText(value, field, String));
-  const start = noteLine(column.name, '');
-  const lines = ((notes && (values[notes.id] as string | undefined)) ?? '').split('\n');
-  return squashed(lines.find((line) => line.startsWith(start))?.slice(start.length) ?? '');
+interface Figure extends Entry {
+  likeness: Likeness;
+  keys: FigureKeys;
 }
 
-/** Tells apart a chase, an exclusive or another barcode under one name and number. */
-function variantTest(plans: Filled[], notes: FieldDef | undefined) {
-  const tests = plans.flatMap((plan) => {
-    const { name, role } = plan.field;
-    const isVariant = namesVariants(name);
-    if (!isVariant && role !== 'boxNumber' && !namesCodes(name) && !namesLooks(name)) return [];
-    return (one: Values, other: Values) => {
-      const marks = [one, other].map((values) => markOf(plan, values, notes));
-      if (marks[0] === marks[1]) return false;
-      return isVariant ? !marks.every((mark) => NO_VARIANT.test(mark)) : marks.every(Boolean);
-    };
-  });
-  return (one: Values, other: Values) => tests.some((differs) => differs(one, other));
+interface Setting {
+  plans: ColumnPlan[];
+  fields: FieldDef[];
+  notes?: FieldDef;
 }
 
-async function groupsOf(entries: Entry[], keyOf: (entry: Entry) => string, job: Job) {
-  const groups = new Map<string, Entry[]>();
+/** A box number or variant that its field could not hold still tells figures apart from the notes. */
+function likenessWithNotes({ plans, fields, notes }: Setting) {
+  const read = likenessReader(fields);
+  const namesOf = (role: string) =>
+    plans.flatMap(({ column, field }) => (field?.role === role ? [column.name] : []));
+  const [numbers, variants] = [namesOf('boxNumber'), namesOf('variant')];
+  return (values: Values): Likeness => {
+    const likeness = read(values);
+    const text = notes && (values[notes.id] as string | undefined);
+    if (!text) return likeness;
+    const kept = (names: string[]) => names.map((name) => keptUnder(name, text));
+    const variant = [likeness.variant, ...kept(variants)].filter(Boolean).join(', ');
+    return { ...likeness, number: likeness.number || kept(numbers).join(''), variant };
+  };
+}
+
+/** Two that are not the same figure may be one all the same, mended on one side since. */
+function areNear(row: Figure, item: Figure): boolean {
+  const [mine, theirs] = [row.keys, item.keys];
+  const agree = (part: keyof FigureKeys) => mine[part] !== '' && mine[part] === theirs[part];
+  const clash = (part: keyof FigureKeys) => mine[part] && theirs[part] && !agree(part);
+  if (clash('variant') || clash('barcode')) return false;
+  if (differencesBetween(row.likeness, item.likeness)) return true;
+  const isPlaced = agree('series') && agree('number');
+  return (
+    mine.variant === theirs.variant &&
+    ((agree('title') && !clash('number')) || agree('barcode') || isPlaced)
+  );
+}
+
+async function groupsOf<E extends Entry>(entries: E[], keyOf: (entry: E) => string, job: Job) {
+  const groups = new Map<string, E[]>();
   await inTurns(entries, job, (entry) => {
     const key = entry.isPaired ? '' : keyOf(entry);
     if (key) void (groups.get(key)?.push(entry) ?? groups.set(key, [entry]));
@@ -59,60 +84,88 @@ async function groupsOf(entries: Entry[], keyOf: (entry: Entry) => string, job: 
   return groups;
 }
 
-/** From the index of each row that is already owned to the index of its item. */
+/** By the index of each row that is, or may be, an item already. */
 export async function pairWithOwned(
   rowValues: Values[],
   itemValues: Values[],
-  { plans, fields, notes }: { plans: ColumnPlan[]; fields: FieldDef[]; notes?: FieldDef },
+  setting: Setting,
   job: Job,
-): Promise<Map<number, number>> {
-  const paired = new Map<number, number>();
+): Promise<Map<number, Pairing>> {
+  const paired = new Map<number, Pairing>();
+  if (!itemValues.length) return paired;
   const [rows = [], items = []] = [rowValues, itemValues].map((list) =>
     list.map((values, at): Entry => ({ at, values })),
   );
-  const pair = (row: Entry, item: Entry | undefined) => {
+  const isOver = () => paired.size === Math.min(rows.length, items.length);
+  const pair = (row: Entry, item: Entry | undefined, isNear = false) => {
     if (!item || row.isPaired || item.isPaired) return;
     row.isPaired = item.isPaired = true;
-    paired.set(row.at, item.at);
+    paired.set(row.at, { at: item.at, isNear });
   };
-  const pairBy = async (
-    keyOf: (entry: Entry) => string,
-    pairGroup: (rows: Entry[], items: Entry[]) => void,
-  ) => {
-    if (paired.size === Math.min(rows.length, items.length)) return;
-    const itemGroups = await groupsOf(items, keyOf, job);
-    await inTurns(await groupsOf(rows, keyOf, job), job, ([key, group]) =>
-      pairGroup(group, itemGroups.get(key) ?? []),
+  async function pairBy<E extends Entry>(
+    [own, held]: E[][],
+    keyOf: (entry: E) => string,
+    pairGroup: (rows: E[], items: E[]) => void,
+  ) {
+    if (isOver()) return;
+    const groups = await groupsOf(held!, keyOf, job);
+    await inTurns(await groupsOf(own!, keyOf, job), job, ([key, group]) =>
+      pairGroup(group, groups.get(key) ?? []),
     );
-  };
+  }
 
-  const filled = plans.filter((plan): plan is Filled => !!plan.field && !holdsFiles(plan.field));
-  const ids = [...filled.map(({ field }) => field.id), ...(notes ? [notes.id] : [])];
+  const ids = setting.plans.flatMap(({ field }) => (field && !holdsFiles(field) ? [field.id] : []));
+  const exactIds = [...ids, setting.notes?.id ?? ''];
   await pairBy(
-    ({ values }) => JSON.stringify(ids.map((id) => values[id])),
+    [rows, items],
+    ({ values }) => JSON.stringify(exactIds.map((id) => values[id])),
     (alike, held) => alike.forEach((row, at) => pair(row, held[at])),
   );
+  if (isOver()) return paired;
 
-  const areVariants = variantTest(filled, notes);
-  const likeness = (entry: Entry) => (entry.likeness ??= likenessOf(entry.values, fields));
-  const pairClosest = (namesakes: Entry[], held: Entry[]) => {
+  const read = likenessWithNotes(setting);
+  const figures: Figure[][] = [];
+  for (const entries of [rows, items]) {
+    const own: Figure[] = [];
+    await inTurns(entries, job, (entry) => {
+      if (entry.isPaired) return;
+      const likeness = read(entry.values);
+      own.push({ ...entry, likeness, keys: keysOf(likeness) });
+    });
+    figures.push(own);
+  }
+  const pairClosest = (namesakes: Figure[], held: Figure[], isNear = false) => {
     const candidates = namesakes.flatMap((row, at) =>
-      held
-        .slice(Math.max(0, at - REACH), at + REACH)
-        .filter((item) => isSameFigure(likeness(row), likeness(item)))
-        .filter((item) => !areVariants(row.values, item.values))
-        .map((item) => {
-          const differences = sumBy(ids, (id) => Number(!isEqual(row.values[id], item.values[id])));
-          return { row, item, differences };
-        }),
+      held.slice(Math.max(0, at - REACH), at + REACH).flatMap((item) => {
+        if (isNear && !areNear(row, item)) return [];
+        const distance = sumBy(exactIds, (id) => Number(!isEqual(row.values[id], item.values[id])));
+        return { row, item, distance };
+      }),
     );
-    for (const { row, item } of sortBy(candidates, ['differences'])) pair(row, item);
+    for (const { row, item } of sortBy(candidates, ['distance'])) pair(row, item, isNear);
   };
-  // The whole title must agree: Batman (Chase) is not Batman, though the editor would point it out.
-  for (const parts of [['title', 'series', 'number'], ['title']] as const) {
-    const keyOf = (entry: Entry) =>
-      likeness(entry).title && parts.map((part) => squashed(likeness(entry)[part])).join('\n');
-    await pairBy(keyOf, pairClosest);
+
+  // Those that say the same go first, so that a row which says less takes no other row's item.
+  const allKeys = ({ keys }: Figure) => (keys.title || keys.barcode) && JSON.stringify(keys);
+  await pairBy(figures, allKeys, pairClosest);
+  const [ownLeft = [], heldLeft = []] = figures.map((list) => list.filter((one) => !one.isPaired));
+  const sameAs = sameFigureFinder(heldLeft);
+  await inTurns((await groupsOf(ownLeft, allKeys, job)).values(), job, (group) =>
+    pairClosest(
+      group,
+      sameAs(group[0]!.keys).filter(({ isPaired }) => !isPaired),
+    ),
+  );
+
+  for (const parts of [
+    ['title', 'number'],
+    ['barcode'],
+    ['series', 'number'],
+    ['title'],
+  ] as const) {
+    const keyOf = ({ keys }: Figure) =>
+      parts.every((part) => keys[part]) ? parts.map((part) => keys[part]).join('\n') : '';
+    await pairBy(figures, keyOf, (namesakes, held) => pairClosest(namesakes, held, true));
   }
   return paired;
 }

@@ -1,5 +1,5 @@
 // Works out all that an import would do. The preview shows it, and the import carries it out.
-import { isEqual } from 'es-toolkit';
+import { sumBy } from 'es-toolkit';
 
 import { LIMITS } from '@/constants/limits';
 import { advance } from '@/utils/job';
@@ -13,24 +13,30 @@ import { GrowingTemplate, planColumn, type ColumnChoices, type ColumnPlan } from
 import { inTurns } from './inTurns';
 import { proposeDestinations, surplusColumns, type Destination } from './matching';
 import { pairWithOwned } from './owned';
-import { pictureFinder } from './pictures';
 import type { Context } from './readColumn';
-import { readRows, valuesAfter, type ImportRow, type MissingPicture } from './rows';
+import { readRows, valuesOf, type ImportRow, type MissingPicture } from './rows';
+import { sumsOf, type Sums } from './sums';
 import type { Table } from './table';
+import { updateOf, type Change, type UpdateChoices } from './updates';
 
 export type WhenOwned = 'skip' | 'update' | 'add';
 
-export interface PlanChoices<F> {
+export interface PlanChoices<F> extends UpdateChoices {
   columns: ColumnChoices;
   whenOwned: WhenOwned;
+  /** By row number: whether a near match is the same figure. Until then its row does nothing. */
+  isSame: Record<number, boolean>;
   pictures: F[];
 }
 
-/** The collection that the rows go into. A new one has no fields yet. */
+/** The collection that the rows go into. */
 export interface Target {
+  /** A new one has no fields yet, unless the file brings them. */
   template: Template;
   items: { seq: number; values: Values }[];
   isNew: boolean;
+  /** The file says what kind it is, so another name does not change that. */
+  isKindKnown?: boolean;
 }
 
 export interface RowWrite<F> extends Pick<ImportRow<F>, 'number' | 'kept' | 'pictures'> {
@@ -44,8 +50,15 @@ export interface ImportPlan<F> {
   columns: ColumnPlan[];
   fields: FieldDef[];
   writes: RowWrite<F>[];
-  /** The rows that are already owned, each with its item's values. */
-  owned: { row: number; values: Values }[];
+  /** Of all the rows, owned or not. */
+  sums: Sums;
+  newCount: number;
+  /** The rows that are already owned, each with its item's values and what an update would change. */
+  owned: { row: number; values: Values; changes: Change[]; newPictures: number }[];
+  /** The fields in which they differ from their items. */
+  differing: FieldDef[];
+  /** The rows that may be owned, each with its own values and its item's. */
+  near: { row: number; values: Values; item: Values }[];
   missingPictures: MissingPicture[];
   missingRequired: { field: FieldDef; rows: number[] }[];
   /** There are more columns than fields to be had. */
@@ -82,7 +95,9 @@ function obstacleTo(fields: FieldDef[], writes: RowWrite<unknown>[]): string | u
   }
   const notesId = notesFieldOf(fields)?.id ?? '';
   const overfull = writes.find(
-    ({ kept, values }) => kept.length && lengthError(String(values[notesId]), LIMITS.notesLength),
+    ({ kept, seq, values }) =>
+      (kept.length || seq) &&
+      lengthError((values[notesId] as string | undefined) ?? '', LIMITS.notesLength),
   );
   return (
     overfull &&
@@ -99,32 +114,43 @@ export async function planImport<F extends { name: string }>(
   const { job } = context;
   const template = new GrowingTemplate(target.template, context.newId);
   const { columns, isCrowded } = await planColumns(table, choices.columns, template, context);
-  const findPicture = pictureFinder(choices.pictures);
-  const { rows, missingPictures } = await readRows(table, columns, findPicture, job);
+  const { rows, missingPictures } = await readRows(table, columns, choices.pictures, job);
 
   const { fields } = template;
-  if (target.isNew) template.furnish();
+  if (target.isNew && !target.template.fields.length) template.furnish();
   const needsNotes = rows.some(({ kept }) => kept.length);
   const notes = notesFieldOf(fields) ?? (needsNotes ? template.add(NOTES_SPEC) : undefined);
+  const setting = { plans: columns, fields, notes };
 
   const fresh: Values[] = [];
-  await inTurns(rows, job, (row) => void fresh.push(valuesAfter(row, notes)));
+  await inTurns(rows, job, (row) => void fresh.push(valuesOf(row, notes)));
   const held = target.items.map(({ values }) => values);
-  const pairs = await pairWithOwned(fresh, held, { plans: columns, fields, notes }, job);
+  const pairs = await pairWithOwned(fresh, held, setting, job);
 
   const writes: RowWrite<F>[] = [];
-  const owned: ImportPlan<F>['owned'] = [];
+  const [owned, near]: [ImportPlan<F>['owned'], ImportPlan<F>['near']] = [[], []];
+  const differing = new Set<FieldDef>();
+  let newCount = 0;
   await inTurns(rows, job, (row, at) => {
-    const item = target.items[pairs.get(at) ?? -1];
-    if (item) owned.push({ row: row.number, values: item.values });
-    if (!item || choices.whenOwned === 'add')
-      return void writes.push({ ...row, values: fresh[at]! });
-    if (choices.whenOwned === 'skip') return;
-    const values = valuesAfter(row, notes, item.values);
-    // Files are renamed as they come in, so there is no telling which ones an item has already.
-    const pictures = row.pictures.filter(({ field }) => !item.values[field.id]);
-    const isChanged = pictures.length > 0 || !isEqual(values, item.values);
-    if (isChanged) writes.push({ ...row, values, pictures, seq: item.seq });
+    const { number, kept, pictures } = row;
+    const add = () => void writes.push({ number, kept, pictures, values: fresh[at]! });
+    const { at: itemAt = -1, isNear } = pairs.get(at) ?? {};
+    const item = target.items[itemAt];
+    if (item && isNear) near.push({ row: number, values: fresh[at]!, item: item.values });
+    const isOwned = isNear ? choices.isSame[number] : Boolean(item);
+    if (isOwned === undefined) return;
+    if (!item || !isOwned) {
+      newCount++;
+      return add();
+    }
+
+    const { changes, differing: own, ...update } = updateOf(row, item.values, setting, choices);
+    const newPictures = sumBy(update.pictures, ({ files }) => files.length);
+    own.forEach((field) => differing.add(field));
+    owned.push({ row: number, values: item.values, changes, newPictures });
+    if (choices.whenOwned === 'add') add();
+    else if (choices.whenOwned === 'update' && (changes.length || newPictures))
+      writes.push({ ...update, number, seq: item.seq });
   });
 
   const missingRequired = fields
@@ -140,7 +166,11 @@ export async function planImport<F extends { name: string }>(
     columns,
     fields,
     writes,
+    sums: await sumsOf(fresh, fields, job),
+    newCount,
     owned,
+    differing: fields.filter((field) => differing.has(field)),
+    near,
     missingPictures,
     missingRequired,
     isCrowded,

@@ -1,7 +1,9 @@
 // Proposes a type for a column. It fits every cell, or else it is Text.
+import { uniq } from 'es-toolkit';
+
 import { fold } from '../finding/folding';
 import type { FieldType } from '../types';
-import { isCode, readAmount } from './amounts';
+import { currencyOf, isCode, readAmount } from './amounts';
 import { cellText, isPlaceholder } from './cells';
 import { readDuration, readTime } from './clock';
 import { isDayNumber, readDate } from './dates';
@@ -20,6 +22,9 @@ const FEW_OPTIONS = 12;
 const REPEATS = 3;
 const SHORT = 60;
 const LONG = 200;
+/** As a number, 1.10 would be 1.1. */
+const POSITION = /^\d+\.\d*[1-9]0+$/;
+const SAMPLES = 20;
 
 interface Candidate {
   type: FieldType;
@@ -30,6 +35,7 @@ interface Candidate {
 
 const always = () => true;
 const isAmount = (text: string) => readAmount(text, '.') !== null;
+const isBareNumber = (text: string) => !isCode(text) && !POSITION.test(text) && !currencyOf(text);
 const isADate = (text: string) => !!(readDate(text, 'dayFirst') ?? readDate(text, 'monthFirst'));
 const isShortList = (text: string) =>
   !text.includes('\n') && splitList(text).every(({ length }) => length <= SHORT);
@@ -87,7 +93,10 @@ function candidatesByName({ heading, distinct }: Column): Candidate[] {
   if (!usual || usual.type === 'photos') return [];
   if (usual.type === 'choices' && distinct.length > FEW_OPTIONS * 2) return [];
   const isCount = usual.type === 'number' && !usual.isMoney;
-  const named = { type: usual.type, suits: isCount ? (text: string) => !isCode(text) : always };
+  const named = {
+    type: usual.type,
+    suits: isCount ? isBareNumber : always,
+  };
   if (usual.role === 'variant') return [TICKS, named];
   // A box number that is not a number is still the box number.
   return isCount ? [named, { type: 'text', suits: always }] : [named];
@@ -100,7 +109,7 @@ export async function fitsEveryCell(
 ): Promise<boolean> {
   const { style } = await styleOf(column, type, undefined, context);
   const spec = await newFieldFor(column, { type, role: null }, style, context);
-  return !(await readColumn(column, spec, style, context.job)).misfits;
+  return !(await readColumn(column, spec, style, context)).misfits;
 }
 
 /** A column that has lost its usual meaning to another goes by its cells alone. */
@@ -128,4 +137,14 @@ export function proposeType(column: Column, context: Context, byName = true): Pr
     );
     return isOneLine ? 'text' : 'notes';
   });
+}
+
+/** For the collector to choose from: the types that some of the column's first cells suggest. */
+export function likelyTypes(column: Column): FieldType[] {
+  const texts = column.distinct.slice(0, SAMPLES).map(cellText);
+  const suggested = CANDIDATES.filter(
+    ({ suits, when = always }) => when(column) && texts.some(suits),
+  );
+  const usual = meaningOf(column.heading)?.usual.type ?? 'text';
+  return uniq<FieldType>([usual, ...suggested.map(({ type }) => type), 'text', 'choices', 'notes']);
 }

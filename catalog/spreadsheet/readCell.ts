@@ -1,27 +1,39 @@
 // Reads a cell into a field. Spellings peculiar to spreadsheets come first, then the type's rules.
 import { memoize } from 'es-toolkit';
 
+import { LIMITS } from '@/constants/limits';
+
 import { rulesOf } from '../fields';
 import { EXPORT_LOCALE, type Parsed } from '../fields/rules';
 import { holdsFiles } from '../fields/traits';
 import { fold } from '../finding/folding';
+import { canMean } from '../values/currencies';
+import { ROLE_RULES } from '../template/roles';
 import { decimalsOf } from '../values/numbers';
 import type { FieldSpec } from '../template/templates';
 import type { FieldDef, FieldType, Value } from '../types';
-import { currencyOf, isForeignTo, readAmount } from './amounts';
+import {
+  currencyMeantBy,
+  currencyNamedBy,
+  currencyOf,
+  isInexact,
+  readAmount,
+  rounded,
+} from './amounts';
 import { cellText, isPlaceholder, type Cell } from './cells';
 import { readDuration, readTime } from './clock';
 import { readDate } from './dates';
 import { splitList } from './lists';
 import { splitLoosely } from './options';
 import { fileNamesIn } from './pictures';
+import type { Context } from './readColumn';
 import type { Style } from './styles';
 
 /** Null where the field cannot hold the cell, and undefined where the cell stands for nothing. */
 export type Reading = Value | null | undefined;
 
 type Read = (cell: Cell) => Reading;
-type Reader = (field: FieldDef, style: Style) => Read;
+type Reader = (field: FieldDef, style: Style, context: Context) => Read;
 
 const TICKED = /^(?:yes|y|true|x|1|[✓✔☑✅]\ufe0f?|ja|wahr|oui|vrai|s[iíì]|sim)$/i;
 const UNTICKED = /^(?:no|n|false|0|[✗✘☐❌]|nein|falsch|non|faux|não|nee)$/i;
@@ -43,15 +55,32 @@ function readExported(text: string, field: FieldDef): Reading {
   return readingOf(rulesOf(field).readExported?.(text, field));
 }
 
-const number: Reader = (field, style) => {
-  // Nothing is converted, so an amount in another currency is not one of these amounts.
-  if (isForeignTo(field, style.currency)) return () => null;
+/** Nothing is converted, so an amount in another currency is not one of the field's amounts. */
+export function foreignTest(
+  field: FieldSpec,
+  style: Style,
+  context: Context,
+): (cell: Cell) => boolean {
+  const own = field.currency ?? (style.currency && currencyMeantBy(style.currency, context));
+  const isOwn = memoize(
+    (mark: string) =>
+      !mark ||
+      mark === currencyNamedBy(field.name) ||
+      (own ? canMean(mark, own, context.locale) : !style.currency || mark === style.currency),
+  );
+  return (cell) => !isOwn(currencyOf(cell) || style.currency) && readAmount(cell, '.') !== null;
+}
+
+const number: Reader = (field, style, context) => {
+  const isForeign = foreignTest(field, style, context);
+  const least = field.role && ROLE_RULES[field.role].isNeverNegative ? 0 : -Infinity;
   return (cell) => {
-    const amount = readAmount(cell, style.decimalMark);
-    if (!rulesOf(field).isValue(amount) || decimalsOf(amount as number) > field.decimals)
+    const read = readAmount(cell, style.decimalMark);
+    if (read === null || !rulesOf(field).isValue(read) || read < least || isForeign(cell))
       return null;
-    const currency = currencyOf(cell);
-    return !currency || currency === style.currency ? amount : null;
+    const isRounded = isInexact(cell) && (field.isMoney || field.decimals === LIMITS.decimals);
+    const amount = isRounded ? rounded(read, field.decimals) : read;
+    return decimalsOf(amount) > field.decimals ? null : amount;
   };
 };
 
@@ -103,10 +132,11 @@ export const canBeImported = (type: FieldType): boolean =>
   type in READERS || Boolean(rulesOf({ type }).readExported);
 
 /** For a photos field, the value is the names of the files. */
-export function cellReader(spec: FieldSpec, style: Style): Read {
+export function cellReader(spec: FieldSpec, style: Style, context: Context): Read {
   const field = { id: '', collectionId: '', order: 0, ...spec };
   const read =
-    READERS[field.type]?.(field, style) ?? ((cell: Cell) => readExported(cellText(cell), field));
+    READERS[field.type]?.(field, style, context) ??
+    ((cell: Cell) => readExported(cellText(cell), field));
   const takesFileNames = holdsFiles(field);
   return (cell) => {
     const reading = read(cell);

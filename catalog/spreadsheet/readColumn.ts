@@ -2,13 +2,15 @@ import type { Job } from '@/utils/job';
 
 import { rulesOf } from '../fields';
 import { isDateField } from '../fields/traits';
+import { ROLE_RULES } from '../template/roles';
 import type { FieldSpec } from '../template/templates';
 import type { FieldType, Locale } from '../types';
-import { currencyNamedBy, isForeignTo } from './amounts';
+import { currencyNamedBy, isInexact, isRuinedBarcode } from './amounts';
+import { namesCodes } from './meanings';
 import type { Cell } from './cells';
 import { hasTimeOfDay, isDayNumber } from './dates';
 import { inTurns } from './inTurns';
-import { cellReader, type Reading } from './readCell';
+import { cellReader, foreignTest, type Reading } from './readCell';
 import { PLAIN_STYLE, findDateOrder, findNumberStyle, type Finding, type Style } from './styles';
 import type { Column } from './table';
 
@@ -21,7 +23,11 @@ export interface Context {
 
 export interface ColumnReading {
   readings: Map<Cell, Reading>;
+  /** How many of the different cells the field cannot hold, apart from amounts in other currencies. */
   misfits: number;
+  foreign: number;
+  /** Barcodes that a spreadsheet has rounded. */
+  ruined: Cell[];
   /** Something that the reading does which the collector might not expect. */
   remark?: string;
 }
@@ -44,14 +50,14 @@ export async function styleOf(
   column: Column,
   type: FieldType,
   answer: Partial<Style> | undefined,
-  { locale, job }: Context,
+  context: Context,
 ): Promise<Finding & { style: Style }> {
   const { filter } = rulesOf({ type });
   if (filter !== 'numberRange' && filter !== 'dateRange') return { style: PLAIN_STYLE };
   const { style, question } = await onceFor(column, filter, () =>
-    STYLE_FINDERS[filter](column.distinct, locale, job),
+    STYLE_FINDERS[filter](column, context),
   );
-  const currency = style.currency || currencyNamedBy(column.heading);
+  const currency = currencyNamedBy(column.heading) || (style.currency ?? '');
   return { style: { ...PLAIN_STYLE, ...style, currency, ...answer }, question };
 }
 
@@ -64,19 +70,33 @@ export function readColumn(
   column: Column,
   spec: FieldSpec,
   style: Style,
-  job: Job,
+  context: Context,
 ): Promise<ColumnReading> {
-  const { type, options, chooseOne, decimals, min, max, step } = spec;
-  const settings = [type, options, chooseOne, decimals, min, max, step];
-  return onceFor(column, [settings, style, isForeignTo(spec, style.currency)], async () => {
-    const read = cellReader(spec, style);
-    const isDate = isDateField(spec);
-    const result: ColumnReading = { readings: new Map(), misfits: 0 };
-    await inTurns(column.distinct, job, (cell) => {
-      const reading = read(cell);
+  const { type, role, options, chooseOne, decimals, min, max, step, currency, isMoney } = spec;
+  const settings = [type, options, chooseOne, decimals, min, max, step, currency, isMoney];
+  const rules = [
+    role === 'barcode',
+    role && ROLE_RULES[role].isNeverNegative,
+    currencyNamedBy(spec.name),
+  ];
+  return onceFor(column, [settings, rules.map((rule) => rule || false), style], async () => {
+    const read = cellReader(spec, style, context);
+    const isForeign = spec.isMoney ? foreignTest(spec, style, context) : undefined;
+    const [isDate, isOfCodes] = [
+      isDateField(spec),
+      role === 'barcode' || namesCodes(column.heading),
+    ];
+    const result: ColumnReading = { readings: new Map(), misfits: 0, foreign: 0, ruined: [] };
+    await inTurns(column.distinct, context.job, (cell) => {
+      const isRuined = isOfCodes && isRuinedBarcode(cell);
+      // It would pass for a code, and in an update replace the true one.
+      const reading = isRuined && role === 'barcode' ? null : read(cell);
       result.readings.set(cell, reading);
-      if (reading === null) result.misfits++;
+      if (isRuined) result.ruined.push(cell);
+      else if (reading === null) result[isForeign?.(cell) ? 'foreign' : 'misfits']++;
       else if (isDate && reading) result.remark ??= remarkOnDate(String(cell));
+      else if (typeof reading === 'number' && isInexact(cell))
+        result.remark ??= `Calculated amounts are rounded: ${String(cell)} is ${reading}.`;
     });
     return result;
   });

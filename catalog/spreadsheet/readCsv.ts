@@ -1,15 +1,23 @@
-import { streamCsvRows } from 'hucre/csv';
+// A CSV or TSV file.
+import { detectDelimiter, streamCsvRows } from 'hucre/csv';
 
 import { Refusal } from '@/utils/errors';
 import type { Job } from '@/utils/job';
-import { cleanText, thousands } from '@/utils/words';
+import { thousands } from '@/utils/words';
 
-import { withoutFormulaGuard } from '../export/csv';
-import { addRow, type Sheet } from './cells';
+import { withoutGuards } from '../export/csv';
+import { SheetRoom, checkPlace, typedCell, type Sheet, type Spreadsheet } from './cells';
 import { inTurns } from './inTurns';
 
+export const SEPARATORS: Record<string, string> = {
+  ',': 'Comma',
+  ';': 'Semicolon',
+  '\t': 'Tab',
+  '|': 'Bar',
+};
+
 const NOT_UTF_8 =
-  'This file is not UTF-8 text. In your spreadsheet app, save it as “CSV UTF-8” or as an Excel file (.xlsx) without a password.';
+  'This file is not UTF-8 text. In your spreadsheet app, save it as “CSV UTF-8” or as an Excel file (.xlsx).';
 
 function decode(bytes: Uint8Array): string {
   try {
@@ -20,27 +28,40 @@ function decode(bytes: Uint8Array): string {
 }
 
 function cellOf(written: unknown): string {
-  const text = cleanText(String(written));
+  const text = typedCell(String(written));
   // Exports write ="007" so that Excel keeps the zeros.
-  if (text[0] === '=') return text.replace(/^="([^"]*)"$/, '$1');
-  return withoutFormulaGuard(text.includes('\r') ? text.replace(/\r\n?/g, '\n') : text);
+  return text[0] === '=' ? text.replace(/^="([^"]*)"$/, '$1') : withoutGuards(text);
 }
 
-/** Reads CSV and TSV. */
-export async function readCsv(bytes: Uint8Array, job: Job = {}): Promise<Sheet> {
-  const text = decode(bytes);
-  const sheet: Sheet = { name: '', rows: [] };
-  const delimiter = /^"?sep=(.)/i.exec(text)?.[1];
+async function readRows(text: string, delimiter: string, job: Job): Promise<Sheet> {
+  const { rows }: Sheet = { rows: [] };
+  const room = new SheetRoom();
   let lastCell = '';
-  await inTurns(streamCsvRows(text, { delimiter }), job, (row) => {
-    lastCell = String(row[row.length - 1]);
-    addRow(sheet, row.map(cellOf));
+  await inTurns(streamCsvRows(text, { delimiter }), job, (written, row) => {
+    lastCell = String(written[written.length - 1]);
+    const cells = written.map(cellOf);
+    while (cells.length && !cells[cells.length - 1]) cells.pop();
+    if (!cells.length) return;
+    checkPlace({ row, col: cells.length - 1 });
+    room.take(cells.length, 0);
+    while (rows.length < row) rows.push([]);
+    rows.push(cells);
   });
   // The rows after an open quotation mark would all end up in its cell.
   if (/[\r\n]./.test(lastCell) && !text.trimEnd().endsWith('"')) {
     throw new Refusal(
-      `A cell in row ${thousands(sheet.rows.length)} opens a quotation mark (") that is never closed. Close or remove it.`,
+      `A cell in row ${thousands(rows.length)} opens a quotation mark (") that is never closed. Close or remove it.`,
     );
   }
-  return sheet;
+  return { rows };
+}
+
+export function openCsv(bytes: Uint8Array): Spreadsheet {
+  const text = decode(bytes);
+  const found = /^"?sep=(.)/i.exec(text)?.[1] ?? detectDelimiter(text);
+  return {
+    sheetNames: [''],
+    separator: found,
+    read: ({ separator = found }, job) => readRows(text, separator, job),
+  };
 }

@@ -3,36 +3,51 @@ import type { Job } from '@/utils/job';
 
 import { holdsFiles } from '../fields/traits';
 import { withNoteLines, noteLine } from '../item/keptInNotes';
-import type { FieldDef, Place, Value, Values } from '../types';
+import type { FieldDef, Place, Values } from '../types';
 import { cellText, isFilled, type Cell } from './cells';
 import type { ColumnPlan } from './columns';
 import { inTurns } from './inTurns';
-import { isStoredName, isWebAddress } from './pictures';
-import { statusOf } from './status';
+import { isStoredName, isWebAddress, matchPictures } from './pictures';
+import { isPlainStatus } from './status';
 import type { Table } from './table';
+
+/** A cell, or a picture's name, that goes to the notes. */
+export interface KeptCell {
+  /** Of its column. */
+  name: string;
+  text: string;
+  field?: FieldDef;
+}
 
 export interface ImportRow<F = unknown> {
   /** As a spreadsheet numbers it. */
   number: number;
   /** What its cells say. An explicit "no" is here as false. */
   values: Values;
-  /** Lines for the notes. */
-  kept: string[];
+  kept: KeptCell[];
   pictures: { field: FieldDef; files: F[] }[];
 }
 
 export interface MissingPicture {
   row: number;
   name: string;
+  /** It fits a picked file, but not clearly. */
+  isInDoubt: boolean;
 }
 
-export async function readRows<F>(
+export async function readRows<F extends { name: string }>(
   table: Table,
   plans: ColumnPlan[],
-  findPicture: (name: string) => F | undefined,
+  picked: F[],
   job: Job,
 ): Promise<{ rows: ImportRow<F>[]; missingPictures: MissingPicture[] }> {
   const missingPictures: MissingPicture[] = [];
+  const named = plans.flatMap(({ field, readings }) =>
+    picked.length && field && readings && holdsFiles(field)
+      ? [...readings.values()].flatMap((names) => (names ?? []) as string[])
+      : [],
+  );
+  const matches = await matchPictures(named, picked, job);
 
   function addPictures(
     row: ImportRow<F>,
@@ -42,10 +57,11 @@ export async function readRows<F>(
   ) {
     const files: F[] = [];
     for (const name of names) {
-      const file = findPicture(name);
+      const file = matches.get(name);
       if (file) files.push(file);
-      else if (!isWebAddress(name)) missingPictures.push({ row: row.number, name });
-      if (!file && !isStoredName(name)) row.kept.push(noteLine(column.name, name));
+      else if (!isWebAddress(name))
+        missingPictures.push({ row: row.number, name, isInDoubt: file === null });
+      if (!file && !isStoredName(name)) row.kept.push({ name: column.name, text: name, field });
     }
     if (files.length) row.pictures.push({ field, files });
   }
@@ -59,14 +75,18 @@ export async function readRows<F>(
   const fillers = plans.flatMap((plan, at) => {
     const { column, destination, field, readings } = plan;
     if (destination.kind === 'skip') return [];
+    const plainStatuses = new Set(
+      destination.kind === 'status' ? column.distinct.filter(isPlainStatus) : [],
+    );
     const isOfPictures = field && holdsFiles(field);
     return (row: ImportRow<F>, { [column.index]: cell }: Cell[]) => {
       if (!isFilled(cell)) return;
       if (destination.kind === 'label' && addLabel(row, plans[at - 1]?.field, cell)) return;
-      if (destination.kind === 'status' && statusOf(cell) && !statusOf(cell)?.saysMore) return;
+      if (plainStatuses.has(cell)) return;
       const reading = readings ? readings.get(cell) : null;
       if (reading === undefined) return;
-      if (reading === null || !field) row.kept.push(noteLine(column.name, cellText(cell)));
+      if (reading === null || !field)
+        row.kept.push({ name: column.name, text: cellText(cell), field });
       else if (isOfPictures) addPictures(row, plan, field, reading as string[]);
       else row.values[field.id] = reading;
     };
@@ -81,22 +101,16 @@ export async function readRows<F>(
   return { rows, missingPictures };
 }
 
-function keepingLabel(value: Value, earlier: Value | undefined): Value {
-  const { lat, lng, label } = value as Place;
-  const before = earlier as Place | undefined;
-  return label === '' && before?.lat === lat && before.lng === lng ? before : value;
-}
+export const keptLines = (kept: KeptCell[]): string[] =>
+  kept.map(({ name, text }) => noteLine(name, text));
 
-/** An item's values once the row has been written over them. An empty cell erases nothing. */
-export function valuesAfter(row: ImportRow, notes: FieldDef | undefined, before?: Values): Values {
-  const after = { ...before };
-  for (const id in row.values) {
-    const value = row.values[id]!;
-    if (value === false) delete after[id];
-    else after[id] = before ? keepingLabel(value, before[id]) : value;
-  }
+/** Those of a new item. The row's own are used where they will do, since there may be 100,000. */
+export function valuesOf(row: ImportRow, notes: FieldDef | undefined): Values {
+  if (!row.kept.length && !Object.values(row.values).includes(false)) return row.values;
+  const values: Values = {};
+  for (const id in row.values) if (row.values[id] !== false) values[id] = row.values[id]!;
   if (notes && row.kept.length) {
-    after[notes.id] = withNoteLines(after[notes.id] as string | undefined, row.kept);
+    values[notes.id] = withNoteLines(values[notes.id] as string | undefined, keptLines(row.kept));
   }
-  return after;
+  return values;
 }

@@ -33,9 +33,15 @@ const STATUSES: [RegExp, Status][] = [
   [/^(?:traded|gifted|given away)$/, { kind: 'sold', saysMore: true }],
 ];
 
-export function statusOf(cell: Cell): Status | undefined {
+function statusOf(cell: Cell): Status | undefined {
   const words = wordsIn(fold(String(cell))).join(' ');
   return STATUSES.find(([pattern]) => pattern.test(words))?.[1];
+}
+
+/** Its collection says it all. Any other is kept in the notes. */
+export function isPlainStatus(cell: Cell): boolean {
+  const status = statusOf(cell);
+  return Boolean(status && !status.saysMore);
 }
 
 /** A column that the collection has a field for stays that field's, and a checklist takes every row. */

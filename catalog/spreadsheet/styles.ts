@@ -1,15 +1,13 @@
 // A column has one number style and one date order, taken from its own cells.
 import { maxBy } from 'es-toolkit';
 
-import type { Job } from '@/utils/job';
-
 import { showDate } from '../values/calendar';
 import { plainNumber } from '../values/numbers';
-import type { Locale } from '../types';
 import { currencyOf, markShownBy, readAmount, type DecimalMark } from './amounts';
-import type { Cell } from './cells';
 import { dependsOnOrder, readDate, type DateOrder } from './dates';
 import { inTurns } from './inTurns';
+import type { Context } from './readColumn';
+import type { Column } from './table';
 
 export interface Style {
   decimalMark: DecimalMark;
@@ -33,20 +31,24 @@ export const PLAIN_STYLE: Style = { decimalMark: '.', dateOrder: 'dayFirst', cur
 
 const THREE_DIGITS_AFTER_MARK = /[.,，．][\d０-９]{3}/;
 
-export async function findNumberStyle(cells: Cell[], locale: Locale, job: Job): Promise<Finding> {
+export async function findNumberStyle(column: Column, context: Context): Promise<Finding> {
+  const { locale, job } = context;
   const marks = new Set<DecimalMark | undefined>();
   const currencies = new Map<string, number>();
   let unsure: string | undefined;
-  await inTurns(cells, job, (cell) => {
-    if (typeof cell === 'number') return;
+  await inTurns(column.distinct, job, (cell, at) => {
     const amount = readAmount(cell, '.');
     if (amount === null) return;
-    if (THREE_DIGITS_AFTER_MARK.test(cell) && amount !== readAmount(cell, ',')) unsure ??= cell;
-    else marks.add(markShownBy(cell));
+    if (typeof cell === 'string') {
+      if (THREE_DIGITS_AFTER_MARK.test(cell) && amount !== readAmount(cell, ',')) unsure ??= cell;
+      else marks.add(markShownBy(cell));
+    }
     const currency = currencyOf(cell);
-    if (currency) currencies.set(currency, (currencies.get(currency) ?? 0) + 1);
+    // Bare amounts are in the device's currency, so one price in yen does not make yen of them.
+    if (currency || (context.currency && amount))
+      currencies.set(currency, (currencies.get(currency) ?? 0) + column.counts[at]!);
   });
-  const [currency = ''] = maxBy([...currencies], ([, count]) => count) ?? [];
+  const [currency = ''] = maxBy([...currencies], ([mark, count]) => count + (mark ? 0.5 : 0)) ?? [];
   const style: Partial<Style> = { currency, decimalMark: marks.has(',') ? ',' : '.' };
   const cell = unsure;
   if (!cell || marks.has(',') !== marks.has('.')) return { style };
@@ -62,11 +64,14 @@ export async function findNumberStyle(cells: Cell[], locale: Locale, job: Job): 
 
 const ORDERS = ['dayFirst', 'monthFirst'] as const;
 
-export async function findDateOrder(cells: Cell[], locale: Locale, job: Job): Promise<Finding> {
+export async function findDateOrder(
+  { distinct }: Column,
+  { locale, job }: Context,
+): Promise<Finding> {
   const votes = { dayFirst: 0, monthFirst: 0 };
   let unsure: string | undefined;
-  await inTurns(cells, job, (cell) => {
-    if (typeof cell === 'number' || !dependsOnOrder(cell)) return;
+  await inTurns(distinct, job, (cell) => {
+    if (typeof cell !== 'string' || !dependsOnOrder(cell)) return;
     const [dayFirst, monthFirst] = [readDate(cell, 'dayFirst'), readDate(cell, 'monthFirst')];
     if (dayFirst === monthFirst) return;
     if (dayFirst && monthFirst) unsure ??= cell;

@@ -1,45 +1,136 @@
-// Tells a closing totals row from a last item.
+// Tells a row of sums or averages from a figure, by its amounts and the rows above it.
 import type { Job } from '@/utils/job';
 
-import { fold } from '../finding/folding';
+import { fold, wordsIn } from '../finding/folding';
 import { readAmount } from './amounts';
 import { isFilled, isPlaceholder, type Cell } from './cells';
 import { inTurns } from './inTurns';
+import { isWords, type Layout } from './layout';
 
-const LABEL =
-  /^(?:(?:grand |sub-?)?total[se]?(?: (?:paid|value|cost|price|spent|items))?|sum|summe|gesamt(?:summe)?|insgesamt|totaal|suma|somme|合計) ?:?$/;
+const SUMMING = String.raw`(?:sub ?)?total[se]?|sum|(?:gesamt|zwischen)?summe|(?:ins)?gesamt|totaal|suma|somme|average|avg|mean|durchschnitt|moyenne|promedio|[合小]計|平均`;
+const SUMMED = String.raw`grand|sous|amount|paid|value|worth|cost|price|spent|items?|figures?|pops?|count|of|all|per|so|far|\d+`;
+const HAS_SUMMING_WORD = new RegExp(SUMMING, 'i');
+/** A label only settles a doubt: Total Eclipse is a figure, and Marvel total is not. */
+const LABEL = new RegExp(
+  `^(?:(?:${SUMMED}) )*(?:${SUMMING})(?: (?:${SUMMED}))*$|sub ?total| total$`,
+);
 const COUNT = /^\d+ \p{L}+$/u;
-const HALF_A_CENT = 0.005;
+const CENT = 0.011;
 
-async function amountsIn(rows: Cell[][], column: number, job: Job) {
-  const amounts = { count: 0, sum: 0, largest: -Infinity };
-  await inTurns(rows, job, (row) => {
-    const amount = readAmount(row[column] ?? '', '.');
-    if (!amount) return;
-    amounts.count++;
-    amounts.sum += amount;
-    amounts.largest = Math.max(amounts.largest, amount);
-  });
-  return amounts;
+function isLabel(cell: Cell): boolean {
+  if (typeof cell !== 'string' || !HAS_SUMMING_WORD.test(cell)) return false;
+  return LABEL.test(wordsIn(fold(cell.replace(/\(.*\)/, ''))).join(' '));
 }
 
-export async function isTotalsRow(row: Cell[], above: Cell[][], job: Job): Promise<boolean> {
-  const isWord = (cell: Cell) =>
-    isFilled(cell) && !isPlaceholder(cell) && readAmount(cell, '.') === null;
-  const [label, ...otherWords] = row.filter(isWord).map(String);
-  if (!otherWords.every((words) => COUNT.test(words))) return false;
-  const isLabelled = label !== undefined && LABEL.test(fold(label));
-  // Without a label it must stand out by having no words at all.
-  if (!isLabelled && (label !== undefined || !above.at(-1)?.some(isWord))) return false;
+class Tally {
+  count = 0;
+  sum = 0;
+  least = Infinity;
+  most = -Infinity;
 
-  for (const [column, cell] of row.entries()) {
-    const total = readAmount(cell, '.');
-    if (total === null) continue;
-    const { count, sum, largest } = await amountsIn(above, column, job);
-    const isSum = count > (isLabelled ? 0 : 1) && Math.abs(total - sum) < HALF_A_CENT;
-    // A total may be out of date, or count the rows.
-    const isLikeSum = total >= largest || total === above.length;
-    if (isSum || (isLabelled && isLikeSum)) return true;
+  add(amount: number): void {
+    this.count++;
+    this.sum += amount;
+    this.least = Math.min(this.least, amount);
+    this.most = Math.max(this.most, amount);
   }
-  return false;
+
+  /** Each amount may have been rounded for show. */
+  addsUpTo(total: number, fewest: number): boolean {
+    return (
+      this.count >= fewest && Math.abs(total - this.sum) < Math.min((this.count * CENT) / 2, 1)
+    );
+  }
+
+  averages(amount: number): boolean {
+    return Math.abs(amount - this.sum / this.count) < CENT;
+  }
+}
+
+/** Is shown the rows in order. */
+export class TotalsFinder {
+  private readonly sectionStarts = new Set<number>();
+  /** Brought up to date only when a row is in doubt, since most rows never are. */
+  private readonly tallies = new Map<number, { next: number; all: Tally; section: Tally }>();
+
+  constructor(
+    private readonly layout: Layout,
+    private readonly job: Job,
+    private readonly figures: Cell[][] = [],
+  ) {}
+
+  addFigure(row: Cell[]): void {
+    this.figures.push(row);
+  }
+
+  endSection(): void {
+    this.sectionStarts.add(this.figures.length);
+  }
+
+  /** It leaves empty a column that most figures fill. */
+  isSparse(row: Cell[]): boolean {
+    return this.layout.usual.some((at) => !isFilled(row[at]));
+  }
+
+  /** Quick, and true of every totals row that does not stand at the edge of a section. */
+  isInDoubt(row: Cell[]): boolean {
+    return this.isSparse(row) || isLabel(row[this.layout.title ?? 0] ?? '');
+  }
+
+  async isTotals(
+    row: Cell[],
+    place: { endsSection: boolean; followsTotals: boolean },
+  ): Promise<boolean> {
+    const { codes, counters } = this.layout;
+    const [words, amounts] = [[] as string[], [] as [at: number, amount: number][]];
+    for (const [at, cell] of row.entries()) {
+      if (!isFilled(cell) || cell === 'No' || isPlaceholder(cell) || COUNT.test(String(cell)))
+        continue;
+      const isWorded = isWords(cell);
+      const amount = isWorded ? 0 : readAmount(cell, '.');
+      if (amount) amounts.push([at, amount]);
+      if (isWorded) words.push(cell);
+      // A date or a tick belongs to a figure.
+      if (amount === null || words.length > 2) return false;
+    }
+    const [isLabelled, isSparse] = [words.some(isLabel), this.isSparse(row)];
+    if (words.length > (isLabelled ? 2 : 1)) return false;
+    if (isLabelled && isSparse) return true;
+    const isNumbered = amounts.some(([at]) => codes.has(at) || counters.has(at));
+    if (!amounts.length || (words.length && isNumbered && !isLabelled)) return false;
+
+    // Two prices add up to a third by chance too often to go by that alone.
+    const fewest = !words.length || (isSparse && place.endsSection) ? 2 : 3;
+    const verdicts: boolean[] = [];
+    for (const [at, amount] of amounts) {
+      const tallies = await this.talliesOf(at);
+      const holds = (test: (tally: Tally) => boolean) =>
+        tallies.some((tally) => tally.count && test(tally));
+      const isCount = amount === this.figures.length;
+      verdicts.push(
+        holds((tally) => tally.addsUpTo(amount, fewest)) ||
+          ((isLabelled || place.followsTotals) && holds((tally) => tally.averages(amount))) ||
+          // A labelled total may be out of date.
+          (isLabelled && (isCount || holds(({ most }) => amount >= most))) ||
+          (place.followsTotals &&
+            isSparse &&
+            (isCount || holds(({ least, most }) => amount === least || amount === most))),
+      );
+    }
+    if (isLabelled || !words.length) return verdicts.includes(true);
+    return !verdicts.includes(false) && (isSparse || place.endsSection || place.followsTotals);
+  }
+
+  private async talliesOf(column: number): Promise<Tally[]> {
+    const own = this.tallies.get(column) ?? { next: 0, all: new Tally(), section: new Tally() };
+    this.tallies.set(column, own);
+    await inTurns(this.figures.slice(own.next), this.job, (row) => {
+      if (this.sectionStarts.has(own.next++)) own.section = new Tally();
+      const amount = readAmount(row[column] ?? '', '.');
+      if (!amount) return;
+      own.all.add(amount);
+      own.section.add(amount);
+    });
+    return [own.all, own.section];
+  }
 }

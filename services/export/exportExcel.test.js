@@ -1,4 +1,4 @@
-import { mapKeys, omitBy } from 'es-toolkit';
+import { mapKeys, omit, omitBy } from 'es-toolkit';
 import fc from 'fast-check';
 import { readXlsx } from 'hucre/xlsx';
 
@@ -18,9 +18,11 @@ import { setTimeZone } from '@/testing/clock';
 import { ENGLISH, EVERY_TYPE, SEED } from '@/testing/fields';
 import { importFile, itemsIn, openFile } from '@/testing/importing';
 import phone from '@/testing/phone';
+import { unzipped, zipped } from '@/testing/zip';
 import { DATE_ADDED } from '@/catalog/order/sorting';
 import { Cancelled } from '@/utils/errors';
 
+import { loadTemplate } from '../collections';
 import { exportExcel } from './exportExcel';
 import { exportCsv } from './exportCsv';
 
@@ -85,6 +87,7 @@ describe('exporting and importing again', () => {
   const awkward = fc.constantFrom(
     ...['=1+1', "'=1", "'", '-', 'n/a', '007', '1,234', '03/04/2024', 'Total', 'a; b', ';', '"'],
     ...['_x0041_', '<b>&amp;', '="7"', '+44', '@a', '\u0007', '\uffff', '🚀', 'a\tb', 'sep=;'],
+    ...['1.10', 'No', 'N/A', '&\u2060lt;'],
   );
   const phrase = fc.array(awkward, { minLength: 1, maxLength: 2 }).map((words) => words.join(' '));
   const degrees = (most) => fc.integer({ min: -most * 1e6, max: most * 1e6 }).map((n) => n / 1e6);
@@ -109,6 +112,8 @@ describe('exporting and importing again', () => {
       const usual = spec.type === 'stopwatch' ? stopped : valueOf(spec);
       return fc
         .oneof(usual, WIDER[spec.type] ?? usual)
+        .map((value) => (spec.isMoney ? Math.abs(value) : value))
+        .map((value) => (spec.chooseOne ? value.slice(-1) : value))
         .map((value) => inputFor(spec, value, ENGLISH));
     };
     const inputs = Object.fromEntries(specs.map((spec) => [spec.name, inputOf(spec)]));
@@ -136,10 +141,48 @@ describe('exporting and importing again', () => {
     return comesBack(SPECS.filter(isWhole), exportCsv);
   });
 
-  test('into a new collection finds the types again', async () => {
+  test('from Excel into a new collection gives every value, type, role and currency', () => {
+    const cast = (name, type, role, more) => fieldSpec(name, type, { role, ...more });
+    const money = (name, role, currency, decimals) =>
+      cast(name, 'number', role, { isMoney: true, currency, decimals });
+    const OTHERS = [
+      money('Price', 'value', 'JPY', 0),
+      money('Cost (€)', 'paid', 'USD', 3),
+      money('Value', null, null, 2),
+      cast('#', 'text', 'boxNumber'),
+      cast('Status', 'choices', 'variant', {
+        options: ['Sold', 'Owned', 'No', 'N/A'],
+        chooseOne: true,
+      }),
+      cast('Name _x0041_ <&>', 'text', 'series'),
+      cast('Snaps', 'photos', null),
+    ];
+    const shelves = fc.shuffledSubarray(OTHERS).chain((others) => {
+      const specs = [...others, ...SPECS];
+      const typed = specs.filter((spec) => !rulesOf(spec).mediaKind);
+      return fc.tuple(fc.constant(specs), fc.constantFrom('Shelf', 'Wishlist'), inputsFor(typed));
+    });
+    const described = async (id) => {
+      const { collection, fields } = await loadTemplate(id);
+      const specs = fields.map((field) => omit(field, ['id', 'collectionId']));
+      return { kind: collection.kind, specs, items: await itemsIn(id) };
+    };
+    return fc.assert(
+      fc.asyncProperty(shelves, async ([specs, name, items]) => {
+        const shelf = await createShelf(specs, name);
+        await saveItems(shelf, items);
+        const { collectionId } = await importFile(await exported(shelf));
+        expect(await described(collectionId)).toEqual(await described(shelf));
+      }),
+      { seed: SEED, numRuns: 25 },
+    );
+  });
+
+  test('from Excel, saved again without its fields, finds the types from the cells', async () => {
     const shelf = await createShelf(EVERY_TYPE);
     await saveItem(shelf, EVERY_INPUT);
-    const { collectionId } = await importFile(await exported(shelf));
+    const parts = omit(await unzipped(await exported(shelf)), ['catalog/template.xml']);
+    const { collectionId } = await importFile(await zipped(parts));
     const [original] = await itemsIn(shelf);
     const [imported] = await itemsIn(collectionId);
     expect(mapKeys(imported, (_, name) => name.toLowerCase())).toEqual(

@@ -1,9 +1,75 @@
 // Whole sheets, laid out as different people keep them.
+import fs from 'node:fs';
+import path from 'node:path';
+
+import { columnQuestions } from '@/catalog/spreadsheet/questions';
 import { listCollections, loadTemplate } from '@/services/collections';
 import { createShelf, launch } from '@/testing/catalog';
-import { csv, importFile, itemsIn, openFile, previewed, send } from '@/testing/importing';
+import {
+  choose,
+  csv,
+  importFile,
+  itemsIn,
+  openFile,
+  previewed,
+  send,
+  store,
+} from '@/testing/importing';
+import RESULTS from '@/testing/spreadsheets/results';
 
 beforeEach(launch);
+
+const FOLDER = path.join(__dirname, '../../testing/spreadsheets');
+
+test.each(fs.readdirSync(FOLDER).filter((name) => !name.endsWith('.js')))(
+  '%s gives its figures and no others',
+  async (name) => {
+    const { items, unread = [] } = RESULTS[path.parse(name).name];
+    const bytes = fs.readFileSync(path.join(FOLDER, name));
+    const file = await openFile(bytes, { name });
+    expect(previewed(file)).toMatchObject(items);
+    expect([
+      file.latest.table.unread,
+      columnQuestions(file.latest.main, file.latest.choices),
+    ]).toEqual([unread, []]);
+    const again = await openFile(bytes, { into: (await store(file)).collectionId });
+    expect(
+      (await choose(again, { whenOwned: 'update' })).parts.flatMap(({ writes, near }) => [
+        ...writes,
+        ...near,
+      ]),
+    ).toEqual([]);
+  },
+);
+
+test.each([
+  [
+    'opens the table and its sections',
+    ['Woods', 'Owl,1,5', 'Fox,2,6', 'Sea', 'Eel,3,7', 'Cod,4,8'],
+    ['Woods', 'Woods', 'Sea', 'Sea'],
+  ],
+  ['stands among full rows', ['Owl,1,5', 'Fox', 'Eel,3,7'], Array(3).fill()],
+  ['is one of many', ['Owl', 'Fox', '', 'Eel', 'Cod,4,8'], Array(4).fill()],
+  ['ends the table', ['Owl,1,5', 'Eel,3,7', '', 'Fox'], Array(3).fill()],
+])(
+  'a lone name is a heading only where the layout says so: one that %s',
+  async (_, lines, series) => {
+    const items = previewed(await openFile(csv('Name,Number,Paid', ...lines)));
+    expect(items.map(({ Series }) => Series)).toEqual(series);
+  },
+);
+
+test('of two columns called Price, the collector says which was paid', async () => {
+  const file = await openFile(csv('Name,Price,Price,List price', 'Owl,17000,29.23,30'));
+  const [{ answers, isSettled }] = columnQuestions(file.latest.main, file.latest.choices);
+  expect([answers.map(({ label }) => label), isSettled]).toEqual([
+    ['Price: 17000', 'Price 2: 29.23'],
+    false,
+  ]);
+  const { main, choices } = await choose(file, answers[1].change(file.latest.choices));
+  expect(main.sums.money).toMatchObject([{ field: { name: 'Price 2' }, sum: 29.23 }]);
+  expect(columnQuestions(main, choices)).toMatchObject([{ isSettled: true }]);
+});
 
 describe('a status column', () => {
   const TEXT = csv('Name,Status', 'Owl,Have', 'Eel,Wishlist', 'Fox,sold', 'Bat,Pre-order', 'Cod,');

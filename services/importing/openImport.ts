@@ -1,7 +1,7 @@
 // A spreadsheet between being picked and being imported.
 import { maxBy } from 'es-toolkit';
 
-import type { Sheet } from '@/catalog/spreadsheet/cells';
+import type { Sheet, SheetChoice, Spreadsheet } from '@/catalog/spreadsheet/cells';
 import { findHeader } from '@/catalog/spreadsheet/header';
 import { meaningOf } from '@/catalog/spreadsheet/meanings';
 import {
@@ -14,18 +14,20 @@ import { findStatusColumn, sharesOf } from '@/catalog/spreadsheet/status';
 import { tableOf, type Column, type Cut, type Table } from '@/catalog/spreadsheet/table';
 import { newId } from '@/device/privacy/crypto';
 import type { PickedDocument } from '@/device/files/documents';
+import { files } from '@/device/files/files';
+import type { FileReader } from '@/device/files/fileTypes';
 import { deviceCurrency, deviceLocale } from '@/device/system/locale';
 import { Refusal } from '@/utils/errors';
 import type { Job } from '@/utils/job';
 
 import { discardTemporary } from '../media/mediaFiles';
 import { PicturePile, type PictureFile } from './pictureFiles';
-import { readSheets } from './spreadsheetFile';
-import { Targets } from './targets';
+import { openSpreadsheet } from './spreadsheetFile';
+import { Targets, withKind } from './targets';
 
 /** What the collector can change in the preview. What is left out is worked out from the file. */
-export interface Choices extends PlanChoices<PictureFile>, Partial<Cut> {
-  sheet: Sheet;
+export interface Choices extends PlanChoices<PictureFile>, SheetChoice, Pick<Cut, 'isFigure'> {
+  headerAt?: Cut['headerAt'];
 }
 
 /** What the import does to one collection. */
@@ -35,6 +37,7 @@ export interface Part extends ImportPlan<PictureFile> {
 
 export interface Preview {
   choices: Choices;
+  sheet: Sheet;
   table: Table;
   /** The column that can divide the rows among collections. */
   status?: Column;
@@ -47,12 +50,26 @@ export interface Preview {
 const NO_ROWS = 'This spreadsheet has no rows to import.';
 
 /** The first with a column that we know, since notes or a chart often come before it. */
-function likeliestSheet(sheets: Sheet[]): Sheet | undefined {
-  const listsFigures = ({ rows }: Sheet) => {
-    const headerAt = findHeader(rows, []) ?? rows.length;
-    return headerAt < rows.length - 1 && rows[headerAt]!.some((cell) => meaningOf(String(cell)));
-  };
-  return sheets.find(listsFigures) ?? maxBy(sheets, ({ rows }) => rows.length);
+async function likeliestSheet(spreadsheet: Spreadsheet, job: Job): Promise<[at: number, Sheet]> {
+  let longest: [number, Sheet] | undefined;
+  let refusal: Refusal | undefined;
+  for (const sheetAt of spreadsheet.sheetNames.keys()) {
+    try {
+      const sheet = await spreadsheet.read({ sheetAt }, job);
+      const headerAt = findHeader(sheet, []) ?? sheet.rows.length;
+      const isKnown = sheet.rows[headerAt]?.some((cell) => meaningOf(String(cell)));
+      if (isKnown && headerAt < sheet.rows.length - 1) return [sheetAt, sheet];
+      longest = maxBy(
+        [...(longest ? [longest] : []), [sheetAt, sheet]],
+        ([, { rows }]) => rows.length,
+      );
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      refusal ??= error;
+    }
+  }
+  if (!longest) throw refusal ?? new Refusal(NO_ROWS);
+  return longest;
 }
 
 export class OpenImport {
@@ -63,56 +80,113 @@ export class OpenImport {
 
   private constructor(
     readonly fileName: string,
-    readonly sheets: Sheet[],
+    readonly spreadsheet: Spreadsheet,
     private readonly targets: Targets,
+    private readonly closeFile: () => void,
   ) {}
 
   static async open(
-    document: PickedDocument,
+    { uri, name }: PickedDocument,
     collectionId: string | undefined,
     job: Job = {},
   ): Promise<OpenImport> {
-    const sheets = await readSheets(document, job).finally(() => discardTemporary(document.uri));
-    const sheet = likeliestSheet(sheets);
-    if (!sheet) throw new Refusal(NO_ROWS);
-    const opened = new OpenImport(document.name, sheets, new Targets(document.name, collectionId));
-    const choices: Choices = { sheet, columns: {}, whenOwned: 'skip', pictures: [] };
-    const { table } = await opened.preview(choices, job);
-    if (!table.rows.length && sheets.length === 1) throw new Refusal(NO_ROWS);
-    return opened;
+    let file: FileReader | undefined;
+    const closeFile = () => {
+      file?.close();
+      file = undefined;
+      discardTemporary(uri);
+    };
+    try {
+      file = await files.openReader(uri);
+      const spreadsheet = await openSpreadsheet(file, name, job);
+      const [sheetAt, sheet] = await likeliestSheet(spreadsheet, job);
+      const targets = new Targets(name, collectionId, spreadsheet.own);
+      const opened = new OpenImport(name, spreadsheet, targets, closeFile);
+      const choices: Choices = {
+        sheetAt,
+        columns: {},
+        isFigure: {},
+        isSame: {},
+        isUpdated: {},
+        whenOwned: 'skip',
+        replacesNotes: false,
+        pictures: [],
+      };
+      await targets.refresh();
+      const { table } = await opened.plan(choices, sheet, job);
+      const isBare = !table.rows.length && table.leftOut.every(({ reason }) => reason === 'empty');
+      if (isBare && spreadsheet.sheetNames.length === 1) throw new Refusal(NO_ROWS);
+      return opened;
+    } catch (error) {
+      closeFile();
+      throw error;
+    }
+  }
+
+  close(): void {
+    this.closeFile();
+    this.pictures.close();
   }
 
   async preview(choices: Choices, job: Job = {}): Promise<Preview> {
-    const earlier: Preview | undefined = this.latest;
-    const isOutdated = await this.targets.refresh();
-    if (earlier?.choices === choices && !isOutdated) return earlier;
-    const target = await this.targets.main(job);
-    const table = await this.tableFor(choices, target, job);
-    const context = { locale: deviceLocale(), currency: deviceCurrency(), job, newId };
-    const status = findStatusColumn(table.columns, target.template);
-    const parts: Part[] = [];
-    for (const share of await sharesOf(table, status, target, choices.columns, job)) {
-      const own = await this.targets.ofKind(share.kind, !parts.length, job);
-      const plan = await planImport(
-        share.table,
-        own,
-        { ...choices, columns: share.columns },
-        context,
-      );
-      parts.push({ ...plan, target: own });
-    }
-    return (this.latest = { choices, table, status, main: parts[0]!, parts });
+    const { latest } = this;
+    await this.targets.refresh();
+    if (latest.choices === choices && this.targets.holdAll(latest.parts)) return latest;
+    const isRead =
+      latest.choices.sheetAt === choices.sheetAt && latest.choices.separator === choices.separator;
+    return this.plan(
+      choices,
+      isRead ? latest.sheet : await this.spreadsheet.read(choices, job),
+      job,
+    );
   }
 
-  private async tableFor(choices: Choices, target: Target, job: Job): Promise<Table> {
-    const earlier: Preview | undefined = this.latest;
-    const { sheet, keepsTotals } = choices;
-    const fieldNames = target.template.fields.map(({ name }) => name);
-    const { headerAt = findHeader(sheet.rows, fieldNames) } = choices;
+  private async plan(choices: Choices, sheet: Sheet, job: Job): Promise<Preview> {
+    const { sheetNames } = this.spreadsheet;
+    const target = await this.targets.main(
+      sheetNames.length > 1 ? sheetNames[choices.sheetAt]! : '',
+      job,
+    );
+    const table = await this.tableFor(choices, sheet, target, job);
+    const context = { locale: deviceLocale(), currency: deviceCurrency(), job, newId };
+    const status = sheet.isOwn ? undefined : findStatusColumn(table.columns, target.template);
+    const parts: Part[] = [];
+    for (const { kind, columns, table: rows } of await sharesOf(
+      table,
+      status,
+      target,
+      choices.columns,
+      job,
+    )) {
+      const own = parts.length
+        ? await this.targets.beside(target, kind!, job)
+        : withKind(target, kind);
+      parts.push({
+        ...(await planImport(rows, own, { ...choices, columns }, context)),
+        target: own,
+      });
+    }
+    return (this.latest = { choices, sheet, table, status, main: parts[0]!, parts });
+  }
+
+  private async tableFor(
+    choices: Choices,
+    sheet: Sheet,
+    { template: { fields } }: Target,
+    job: Job,
+  ): Promise<Table> {
+    const earlier = this.latest as Preview | undefined;
+    const {
+      isFigure,
+      headerAt = findHeader(
+        sheet,
+        fields.map(({ name }) => name),
+      ),
+    } = choices;
     const isCutAlike =
-      earlier?.choices.sheet === sheet &&
-      earlier.choices.keepsTotals === keepsTotals &&
+      earlier?.sheet === sheet &&
+      earlier.choices.isFigure === isFigure &&
       earlier.table.headerAt === headerAt;
-    return isCutAlike ? earlier.table : tableOf(sheet.rows, { headerAt, keepsTotals }, job);
+    return isCutAlike ? earlier.table : tableOf(sheet, { headerAt, isFigure }, fields, job);
   }
 }

@@ -1,5 +1,5 @@
 // The pictures that the collector picks for an import, loose or in a ZIP.
-import type { FileEntry } from '@zip.js/zip.js';
+import { once } from 'es-toolkit';
 
 import { extensionOf } from '@/catalog/export/fileNames';
 import { isPictureName } from '@/catalog/spreadsheet/pictures';
@@ -7,19 +7,21 @@ import { LIMITS } from '@/constants/limits';
 import { newId } from '@/device/privacy/crypto';
 import type { PickedDocument } from '@/device/files/documents';
 import { files } from '@/device/files/files';
-import type { FileReader } from '@/device/files/fileTypes';
+import { withReader } from '@/device/files/readFile';
 import { writeFile } from '@/device/files/writeFile';
-import { Cancelled, Refusal, isStorageFull } from '@/utils/errors';
+import { Refusal } from '@/utils/errors';
 import type { Job } from '@/utils/job';
 
 import { discardTemporary } from '../media/mediaFiles';
 import { importPhoto, type NewMedia } from '../media/mediaImport';
-import { filesIn } from '../zip/entries';
-import { cancellable, zipSink } from '../zip/streams';
+import { DamagedEntry, entriesOf, type ZipEntry } from '../zip/readZip';
 
 export interface PictureFile {
   /** With its folders, where it comes from a ZIP. */
   name: string;
+  size: number;
+  /** For the preview. It lasts until the import is over. */
+  address(): Promise<string>;
   store(job: Job): Promise<NewMedia>;
 }
 
@@ -29,56 +31,79 @@ const MAC_TWIN = /(?:^|\/)\._/;
 const photoFrom = (uri: string, name: string) =>
   importPhoto({ uri, name, mime: null, durationMs: null }, `“${name}”`);
 
-async function storeEntry(entry: FileEntry, job: Job): Promise<NewMedia> {
-  const { filename, uncompressedSize } = entry;
-  if (uncompressedSize > LIMITS.zippedPictureBytes) {
-    throw new Refusal(`“${filename}” is larger than ${LIMITS.zippedPictureBytes / 2 ** 20} MB.`);
+async function unpacked({ path, size, unpack }: ZipEntry, job: Job) {
+  if (size > LIMITS.zippedPictureBytes) {
+    throw new Refusal(`“${path}” is larger than ${LIMITS.zippedPictureBytes / 2 ** 20} MB.`);
   }
-  const unpacked = `${newId()}.${extensionOf(filename, 'jpg')}`;
-  await writeFile('exports', unpacked, (write) =>
-    entry.getData(zipSink(cancellable(write, job)), { checkCrc32: true }),
-  ).catch((error: unknown) => {
-    if (error instanceof Cancelled || isStorageFull(error)) throw error;
-    throw new Refusal(`“${filename}” could not be unpacked.`, { cause: error });
+  const name = `${newId()}.${extensionOf(path, 'jpg')}`;
+  await writeFile('exports', name, (write) => unpack(write, job)).catch((error: unknown) => {
+    throw error instanceof DamagedEntry ? new Refusal(error.message, { cause: error }) : error;
   });
-  const uri = await files.uriOf('exports', unpacked);
-  try {
-    return await photoFrom(uri, filename);
-  } finally {
+  const uri = await files.uriOf('exports', name);
+  async function remove() {
     discardTemporary(uri);
-    await files.remove('exports', unpacked).catch(() => undefined);
+    await files.remove('exports', name).catch(() => undefined);
   }
+  return { uri, remove };
 }
 
 /** Holds the ZIPs open until the import is over. */
 export class PicturePile {
-  private readonly byName = new Map<string, PictureFile>();
-  private readonly readers: FileReader[] = [];
-  private readonly uris: string[] = [];
+  /** Two files of one name stay two, unless they are of one size: then it was picked again. */
+  private readonly picked = new Map<string, PictureFile>();
+  private readonly endings: (() => unknown)[] = [];
 
   /** Resolves with all the pictures picked so far. */
-  async add(documents: PickedDocument[]): Promise<PictureFile[]> {
-    this.uris.push(...documents.map(({ uri }) => uri));
+  async add(documents: PickedDocument[], job: Job = {}): Promise<PictureFile[]> {
+    this.endings.push(
+      ...documents.map(
+        ({ uri }) =>
+          () =>
+            discardTemporary(uri),
+      ),
+    );
     for (const document of documents) {
-      for (const picture of await this.picturesIn(document)) this.byName.set(picture.name, picture);
+      for (const picture of await this.picturesIn(document, job))
+        this.picked.set(`${picture.size} ${picture.name}`, picture);
     }
-    return [...this.byName.values()];
+    return [...this.picked.values()];
   }
 
   close(): void {
-    this.readers.splice(0).forEach((reader) => reader.close());
-    this.uris.splice(0).forEach(discardTemporary);
+    this.endings
+      .splice(0)
+      .reverse()
+      .forEach((end) => void end());
   }
 
-  private async picturesIn({ uri, name }: PickedDocument): Promise<PictureFile[]> {
-    if (isPictureName(name)) return [{ name, store: () => photoFrom(uri, name) }];
+  private async picturesIn({ uri, name }: PickedDocument, job: Job): Promise<PictureFile[]> {
+    if (isPictureName(name)) {
+      const size = await withReader(uri, async (file) => file.size).catch(() => 0);
+      return [{ name, size, address: async () => uri, store: () => photoFrom(uri, name) }];
+    }
     const reader = await files.openReader(uri);
-    this.readers.push(reader);
+    this.endings.push(() => reader.close());
     const pictures: PictureFile[] = [];
-    for await (const entry of filesIn(reader, name)) {
-      if (!isPictureName(entry.filename) || MAC_TWIN.test(entry.filename)) continue;
-      pictures.push({ name: entry.filename, store: (job) => storeEntry(entry, job) });
+    for await (const entry of entriesOf(reader, `“${name}”`, job)) {
+      if (isPictureName(entry.path) && !MAC_TWIN.test(entry.path))
+        pictures.push(this.zipped(entry));
     }
     return pictures;
+  }
+
+  private zipped(entry: ZipEntry): PictureFile {
+    return {
+      name: entry.path,
+      size: entry.size,
+      address: once(async () => {
+        const { uri, remove } = await unpacked(entry, {});
+        this.endings.push(remove);
+        return uri;
+      }),
+      async store(job) {
+        const { uri, remove } = await unpacked(entry, job);
+        return photoFrom(uri, entry.path).finally(remove);
+      },
+    };
   }
 }

@@ -1,7 +1,6 @@
 // Carries out a preview: first the pictures' files, then one write that can be undone.
-import { chunk, isEqual } from 'es-toolkit';
+import { chunk, isEqual, range } from 'es-toolkit';
 
-import { kindProposedFor } from '@/catalog/collection/kinds';
 import { filesOf } from '@/catalog/item/items';
 import type { RowWrite } from '@/catalog/spreadsheet/plan';
 import { withFields } from '@/catalog/template/templates';
@@ -10,11 +9,11 @@ import { BATCH_SIZE, readRecords } from '@/db/items';
 import { findTemplate } from '@/db/templates';
 import { newId } from '@/device/privacy/crypto';
 import { Refusal, isStorageFull } from '@/utils/errors';
-import { advance, type Job } from '@/utils/job';
+import { advance, stopIfCancelled, type Job } from '@/utils/job';
 import { nowIso } from '@/utils/time';
 
 import { newTemplate } from '../collections';
-import { deleteFiles } from '../media/mediaFiles';
+import { holdingFiles, type FileHold } from '../media/mediaFiles';
 import type { NewMedia } from '../media/mediaImport';
 import { writeUndoably, type Plan, type Undo } from '../writing';
 import type { Part, Preview } from './openImport';
@@ -35,8 +34,13 @@ type Photos = Map<Write, [fieldId: string, photo: NewMedia][]>;
 /** For the progress bar: a picture takes about as long as this many rows. */
 const ROWS_PER_PICTURE = 1_000;
 
+/** The browser encodes this many side by side. A phone takes them in turn, while the next unpacks. */
+const PICTURES_AT_ONCE = 3;
+
 const picturesOf = (write: Write) =>
   write.pictures.flatMap(({ field, files }) => files.map((file) => ({ write, field, file })));
+
+type Wanted = ReturnType<typeof picturesOf>[number];
 
 function withRow(item: ItemRecord, write: Write, photos: Photos): ItemRecord {
   const added = photos.get(write);
@@ -66,6 +70,7 @@ function planOf(parts: Part[], photos: Photos, onStored: (rows: number) => void)
     const now = nowIso();
     return {
       templates,
+      cause: 'import',
       async items(apply) {
         for (const { target, writes } of parts) {
           const collectionId = target.template.collection.id;
@@ -89,17 +94,47 @@ function planOf(parts: Part[], photos: Photos, onStored: (rows: number) => void)
   };
 }
 
-/** A kind that came from the file outweighs one that the new name suggests. */
 function renamed(part: Part, name: string): Part {
-  const { template, isNew } = part.target;
+  const { template, isNew, isKindKnown } = part.target;
   if (!isNew) return part;
-  const { id, kind, name: proposed } = template.collection;
-  const named = newTemplate(name, []).collection;
-  const isFromFile =
-    kind !== kindProposedFor(proposed) ||
-    part.columns.some(({ destination }) => destination.kind === 'status');
-  const collection = { ...named, id, kind: isFromFile ? kind : named.kind };
+  const { id, kind } = template.collection;
+  const collection = { ...newTemplate(name, []).collection, id, ...(isKindKnown && { kind }) };
   return { ...part, target: { ...part.target, template: { ...template, collection } } };
+}
+
+/** Resolves once none is under way any more, so that the hold has every file that was made. */
+async function storePictures(wanted: Wanted[], hold: FileHold, job: Job, onStored: () => void) {
+  const stored = new Map<Wanted, NewMedia>();
+  const unreadable = new Set<string>();
+  const waiting = [...wanted].reverse();
+  async function work() {
+    for (let next; (next = waiting.pop());) {
+      try {
+        stopIfCancelled(job);
+        const photo = await next.file.store(job);
+        hold.add(filesOf([photo]));
+        stored.set(next, photo);
+        onStored();
+      } catch (error) {
+        // One bad picture must not cost the whole import.
+        if (error instanceof Refusal && !isStorageFull(error)) unreadable.add(error.message);
+        else {
+          waiting.length = 0;
+          throw error;
+        }
+      }
+    }
+  }
+  const workers = range(PICTURES_AT_ONCE).map(work);
+  await Promise.allSettled(workers);
+  await Promise.all(workers);
+
+  const photos: Photos = new Map();
+  for (const one of wanted) {
+    const photo = stored.get(one);
+    if (photo) photos.set(one.write, [...(photos.get(one.write) ?? []), [one.field.id, photo]]);
+  }
+  return { photos, unreadable: [...unreadable] };
 }
 
 /** `name` is for the main collection, if that is new. */
@@ -118,27 +153,13 @@ export async function storeImport(
   const total = writes.length + wanted.length * ROWS_PER_PICTURE;
   let done = 0;
   const proceed = (rows: number) => advance(job, (done += rows), total);
-  const [photos, unreadable]: [Photos, Set<string>] = [new Map(), new Set()];
-  try {
-    for (const { write, field, file } of wanted) {
-      try {
-        photos.set(write, [...(photos.get(write) ?? []), [field.id, await file.store(job)]]);
-      } catch (error) {
-        // One bad picture must not cost the whole import.
-        if (!(error instanceof Refusal) || isStorageFull(error)) throw error;
-        unreadable.add(error.message);
-      }
-      proceed(ROWS_PER_PICTURE);
-    }
-    const undo = await writeUndoably(planOf(parts, photos, proceed), {
-      signal: job.signal,
-    });
+  return holdingFiles(async (hold) => {
+    const { photos, unreadable } = await storePictures(wanted, hold, job, () =>
+      proceed(ROWS_PER_PICTURE),
+    );
+    const undo = await writeUndoably(planOf(parts, photos, proceed), { signal: job.signal });
     const added = writes.filter(({ seq }) => seq === undefined).length;
-    const updated = writes.length - added;
     const collectionId = main.target.template.collection.id;
-    return { collectionId, added, updated, unreadable: [...unreadable], undo };
-  } catch (error) {
-    await deleteFiles(filesOf([...photos.values()].flat().map(([, photo]) => photo)));
-    throw error;
-  }
+    return { collectionId, added, updated: writes.length - added, unreadable, undo };
+  });
 }

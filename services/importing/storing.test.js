@@ -3,6 +3,7 @@ import { Uint8ArrayReader, Uint8ArrayWriter, ZipWriter } from '@zip.js/zip.js';
 import { range } from 'es-toolkit';
 import fc from 'fast-check';
 
+import { matchPictures } from '@/catalog/spreadsheet/pictures';
 import { listCollections, loadTemplate } from '@/services/collections';
 import { createShelf, launch, listedTitles, saveItem, saveItems } from '@/testing/catalog';
 import { expectConsistent, readContents } from '@/testing/contents';
@@ -67,16 +68,108 @@ describe('rows that are already owned', () => {
   });
 
   test.each([
-    ['a chase in the name', 'Name,Series,Number', 'Batman (Chase),DC,1'],
-    ['a chase in a column', 'Name,Number,Variant', 'Batman,1,Chase'],
-    ['a ticked chase', 'Name,Number,Chase', 'Batman,1,yes'],
-    ['another series', 'Name,Series,Number', 'Batman,Batman 1966,1'],
     ['another number', 'Name,Number', 'Batman,144'],
     ['a number that goes to the notes', 'Name,Number', 'Batman,SE'],
     ['another barcode', 'Name,Barcode', 'Batman,0222'],
   ])('do not include %s', async (_, ...lines) => {
     await own('Name,Series,Number,Barcode', 'Batman,DC,1,0111');
     expect(await added(...lines)).toHaveLength(1);
+  });
+
+  test.each([
+    ['a chase in the name', 'Name,Series,Number', 'Batman (Chase),DC,1'],
+    ['a chase in a column', 'Name,Number,Variant', 'Batman,1,Chase'],
+    ['a ticked chase', 'Name,Number,Chase', 'Batman,1,yes'],
+    ['another series', 'Name,Series,Number', 'Batman,Batman 1966,1'],
+    ['a mended name', 'Name,Series,Number', 'Btaman,DC,1'],
+  ])(
+    'may include %s, which is neither added nor updated until it is settled',
+    async (_, ...lines) => {
+      await own('Name,Series,Number,Barcode', 'Batman,DC,1,0111');
+      const file = await openFile(csv(...lines), { into });
+      expect((await choose(file, { whenOwned: 'update' })).main).toMatchObject({
+        near: [{ row: 2 }],
+        writes: [],
+      });
+      expect((await choose(file, { isSame: { 2: false } })).main).toMatchObject({
+        newCount: 1,
+        owned: [],
+      });
+      expect((await choose(file, { isSame: { 2: true } })).main).toMatchObject({
+        newCount: 0,
+        owned: [{ row: 2 }],
+      });
+    },
+  );
+
+  describe('in an update', () => {
+    async function update(lines, change) {
+      const file = await openFile(csv(...lines), { into });
+      const { main } = await choose(file, { whenOwned: 'update', ...change });
+      await store(file);
+      return main;
+    }
+
+    test('keep what was written in the app, unless asked to replace it', async () => {
+      await saveItem(into, {
+        Name: 'Spider-Man',
+        Series: 'Heroes',
+        Number: '3',
+        Notes: 'Dented\nFrom Sam',
+      });
+      const lines = ['Name,Series,Number,Notes', 'spiderman,Heros,3,"Dented\nSigned"'];
+      await update(lines, { isSame: { 2: true } });
+      expect(await itemsIn(into)).toEqual([
+        { Name: 'Spider-Man', Series: 'Heroes', Number: 3, Notes: 'Dented\nFrom Sam\nSigned' },
+      ]);
+      await update(lines, {
+        isSame: { 2: true },
+        replacesNotes: true,
+        isUpdated: { Series: true },
+      });
+      expect(await itemsIn(into)).toMatchObject([{ Series: 'Heros', Notes: 'Dented\nSigned' }]);
+    });
+
+    test('show each change, and leave a column alone on request', async () => {
+      await own('Name,Number,Paid,Condition', 'Owl,1,5,Mint', 'Eel,2,7,Mint');
+      const lines = ['Name,Number,Paid,Condition', 'Owl,1,6,Loose', 'Eel,2,7,Loose', 'Fox,3,1,'];
+      expect(await update(lines, { isUpdated: { Condition: false } })).toMatchObject({
+        newCount: 1,
+        differing: [{ name: 'Condition' }, { name: 'Purchase price' }],
+        owned: [{ changes: [{ before: 5, after: 6 }] }, { changes: [] }],
+      });
+      expect((await itemsIn(into))[0]).toMatchObject({ Condition: ['Mint'], 'Purchase price': 6 });
+    });
+
+    test('lose a line in the notes once its value has come, and gain no picture names', async () => {
+      await own('Name,Purchase price,Notes', 'Owl,TBD,Mine', 'Eel,TBD,', 'Fox,TBD,');
+      await update([
+        'Name,Purchase price,Photo',
+        'Owl,6,owl.jpg',
+        'Eel,7,eel.jpg',
+        'Fox,a gift,fox.jpg',
+      ]);
+      expect(await itemsIn(into)).toEqual([
+        { Name: 'Owl', 'Purchase price': 6, Notes: 'Mine' },
+        { Name: 'Eel', 'Purchase price': 7 },
+        { Name: 'Fox', Notes: 'Purchase price: a gift' },
+      ]);
+    });
+
+    test('are found again after a row is inserted among numbered rows', async () => {
+      await own('#,Name', '1,Owl', '2,Eel', '3,Fox');
+      const main = await update(['#,Name', '1,Bat', '2,Owl', '3,Eel', '4,Fox']);
+      expect(main.writes).toHaveLength(1);
+    });
+
+    test('keep their barcode over a rounded one, and take a shelf that is new', async () => {
+      const shelves = range(6).map((at) => `Figure ${at},,${at % 2 ? 'Loft' : 'Den'}`);
+      await own('Name,UPC,Shelf', 'Owl,889698123457,Den', ...shelves);
+      const { columns } = await update(['Name,UPC,Shelf', 'Owl,8.89698E+11,Attic']);
+      expect(columns[1].ruined).toEqual(['8.89698E+11']);
+      expect((await itemsIn(into))[0]).toMatchObject({ UPC: '889698123457', Shelf: ['Attic'] });
+      await expectConsistent();
+    });
   });
 
   test('are one for each item, and the closest', async () => {
@@ -121,6 +214,7 @@ describe('rows that are already owned', () => {
         fc.constantFrom('Chase', 'Common', ''),
         fc.constantFrom('5', '7.50', 'a gift'),
       )
+      .filter(([name, , number]) => name || number)
       .map((cells) => cells.join());
     const rows = fc.array(row, { minLength: 1, maxLength: 8 });
     const file = (lines) => csv('Name,Series,Number,Variant,Purchase price', ...lines);
@@ -149,21 +243,25 @@ describe('pictures', () => {
     'Fox,fox.heic',
     'Eel,eel.jpg',
     'Bat,https://example.com/fox.jpg',
-    'Cod,cod.jpg',
+    'Cod,quotation.jpg',
   );
 
   test('are matched by name, loose or zipped, and those not found are listed and kept as text', async () => {
     const file = await openFile(TEXT, { into });
-    await addPictures(file, { 'Fox.jpg': picture(), 'cod.jpg': 'not a picture' });
+    await addPictures(file, { 'Fox.jpg': picture(), 'quotation.jpg': 'not a picture' });
     const zip = await zipOf({
       'pics/owl.jpg': picture(50),
       'back/owl.jpg': picture(60),
       '__MACOSX/._eel.jpg': [0],
     });
     await addPictures(file, { 'all.zip': zip });
-    expect(file.latest.main.missingPictures).toEqual([{ row: 4, name: 'eel.jpg' }]);
+    expect(file.latest.main.missingPictures).toEqual([
+      { row: 4, name: 'eel.jpg', isInDoubt: false },
+    ]);
 
-    expect((await store(file)).unreadable).toEqual(['“cod.jpg” could not be read as a picture.']);
+    expect((await store(file)).unreadable).toEqual([
+      '“quotation.jpg” could not be read as a picture.',
+    ]);
     const items = await itemsIn(into);
     expect(items.map(({ Photos, Notes }) => [Photos?.length, Notes])).toEqual([
       [2, undefined],
@@ -174,6 +272,33 @@ describe('pictures', () => {
     ]);
     expect(phone.cacheFiles()).toEqual([]);
     await expectConsistent();
+  });
+
+  test.each([
+    [
+      'two folders’ files, picked loose',
+      ['austin/front.jpg', 'avatar/front.jpg'],
+      ['front.jpg'],
+      [null, null],
+    ],
+    [
+      'another figure’s folder',
+      ['robin/front.jpg', 'batman/front.jpg'],
+      ['all/batman/front.jpg'],
+      [undefined, 0],
+    ],
+    ['a name without its folder', ['front.jpg'], ['a/front.jpg', 'b/front.jpg'], [null]],
+    ['two loose files of one name', ['front.jpg'], ['front.jpg', 'front.jpg'], [null]],
+    [
+      'an exact name beside a longer',
+      ['owl.jpg', 'back/owl.jpg', 'OWL.JPG'],
+      ['owl.jpg'],
+      [0, null, 0],
+    ],
+  ])('are never matched in doubt: %s', async (_, names, picked, places) => {
+    const files = picked.map((name) => ({ name }));
+    const matches = await matchPictures(names, files, {});
+    expect(names.map((name) => matches.get(name))).toEqual(places.map((at) => files[at] ?? at));
   });
 
   test('go only to items that have none, so a second update adds nothing', async () => {

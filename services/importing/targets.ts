@@ -1,9 +1,10 @@
 // The collections that an import's rows go into, read once and kept until they change.
 import { isEqual } from 'es-toolkit';
 
-import { KIND_LABELS } from '@/catalog/collection/kinds';
+import { KIND_LABELS, kindProposedFor } from '@/catalog/collection/kinds';
 import type { Target } from '@/catalog/spreadsheet/plan';
-import { clippedName, freeName, sameName } from '@/catalog/template/naming';
+import type { OwnTemplate } from '@/catalog/spreadsheet/workbook/ownTemplate';
+import { clippedName, freeName, nameError, sameName } from '@/catalog/template/naming';
 import type { CollectionKind, Template } from '@/catalog/types';
 import { withSql } from '@/db/connection';
 import { readSeqs, visitRecords } from '@/db/items';
@@ -24,42 +25,69 @@ function storedTarget(collectionId: string, { signal }: Job): Promise<Target> {
   });
 }
 
+function usableName(text: string): string {
+  const name = clippedName(cleanText(text.replace(/\s+/g, ' '))).trim();
+  return nameError(name) ? 'Imported' : name;
+}
+
+/** For a new collection whose rows all have one status. */
+export function withKind(target: Target, kind: CollectionKind | undefined): Target {
+  if (!kind || !target.isNew) return target;
+  const { collection, fields } = target.template;
+  return {
+    ...target,
+    template: { collection: { ...collection, kind }, fields },
+    isKindKnown: true,
+  };
+}
+
 export class Targets {
   private templates: Template[] = [];
   private readonly stored = new Map<string, Target>();
-  private readonly stem: string;
+  /** What a new collection starts as. */
+  private readonly start: Target;
 
   /** Without a collection, every target is a new one. */
   constructor(
     fileName: string,
     private readonly collectionId: string | undefined,
+    own: OwnTemplate | undefined,
   ) {
-    const stem = cleanText(fileName.replace(/\.[a-z]{3,4}$/i, '').replace(/\s+/g, ' '));
-    this.stem = clippedName(stem).trim() || 'Imported';
+    const stem = own?.name ?? fileName.replace(/\.[a-z]{3,4}$/i, '');
+    const template = newTemplate(usableName(stem), own?.fields ?? []);
+    this.start = withKind({ template, items: [], isNew: true }, own?.kind);
   }
 
-  /** Resolves with whether anything has changed. Every change to its items dates a collection. */
-  async refresh(): Promise<boolean> {
-    const templates = await loadTemplates();
-    if (isEqual(templates, this.templates)) return false;
-    this.templates = templates;
-    this.stored.clear();
-    return true;
+  /** Forgets the collections that have changed. Every change to its items dates one. */
+  async refresh(): Promise<void> {
+    this.templates = await loadTemplates();
+    for (const [id, { template }] of this.stored) {
+      if (!this.templates.some((now) => isEqual(now, template))) this.stored.delete(id);
+    }
   }
 
-  async main(job: Job): Promise<Target> {
-    return this.collectionId ? this.existing(this.collectionId, job) : this.blank(this.stem);
+  holdAll(parts: { target: Target }[]): boolean {
+    return parts.every(
+      ({ target }) => target.isNew || this.stored.get(target.template.collection.id) === target,
+    );
   }
 
-  /** The other kinds of an import into a collection join the first collection of their kind. */
-  async ofKind(kind: CollectionKind | undefined, isMain: boolean, job: Job): Promise<Target> {
-    if (!kind || (isMain && this.collectionId)) return this.main(job);
-    if (isMain) return this.blank(this.stem, kind);
+  /** A sheet called Wishlist or Sold names the new collection. */
+  async main(sheetName: string, job: Job): Promise<Target> {
+    if (this.collectionId) return this.existing(this.collectionId, job);
+    if (kindProposedFor(sheetName) !== 'owned') return this.blank(sheetName);
+    const { collection, fields } = this.start.template;
+    const name = freeName(collection.name, this.names());
+    return { ...this.start, template: { collection: { ...collection, name }, fields } };
+  }
+
+  /** For the rows of another kind. Beside a stored collection, they join the first of their kind. */
+  async beside(main: Target, kind: CollectionKind, job: Job): Promise<Target> {
     const found = this.templates.find(({ collection }) => collection.kind === kind);
-    if (found && this.collectionId) return this.existing(found.collection.id, job);
-    const label = KIND_LABELS[kind];
-    const isTaken = [this.stem, ...this.names()].some((name) => sameName(name, label));
-    return this.blank(isTaken ? clippedName(`${label} (${this.stem})`) : label, kind);
+    if (found && !main.isNew) return this.existing(found.collection.id, job);
+    const [label, { name }] = [KIND_LABELS[kind], main.template.collection];
+    const isTaken = [name, ...this.names()].some((taken) => sameName(taken, label));
+    return withKind(this.blank(isTaken ? `${label} (${name})` : label), kind);
   }
 
   private names(): string[] {
@@ -72,9 +100,8 @@ export class Targets {
     return target;
   }
 
-  private blank(name: string, kind?: CollectionKind): Target {
-    const { collection } = newTemplate(freeName(name, this.names()), []);
-    const template = { collection: { ...collection, kind: kind ?? collection.kind }, fields: [] };
+  private blank(name: string): Target {
+    const template = newTemplate(freeName(usableName(name), this.names()), []);
     return { template, items: [], isNew: true };
   }
 }

@@ -12,6 +12,7 @@ import { oneLine } from '@/utils/words';
 
 import { DestinationSheet } from './DestinationSheet';
 import type { PartProps } from './parts';
+import { SeparatorButton } from './Source';
 
 const SAMPLES = 3;
 
@@ -24,7 +25,8 @@ function describe({ destination, field, column }: ColumnPlan): string {
   return `New ${rulesOf(field).label} field${name}${role}`;
 }
 
-export function Columns({ preview, choices, choose }: PartProps): ReactNode {
+export function Columns(props: PartProps): ReactNode {
+  const { preview, choices, choose } = props;
   async function redirect(plan: ColumnPlan): Promise<void> {
     const destination = await present<ColumnPlan['destination']>((close) => (
       <DestinationSheet plan={plan} fields={preview.main.target.template.fields} onClose={close} />
@@ -35,7 +37,6 @@ export function Columns({ preview, choices, choose }: PartProps): ReactNode {
     });
   }
 
-  if (!preview.main.columns.length) return null;
   return (
     <Section title="Columns" help="Tap one to change where it goes.">
       <Column marginHorizontal={-SPACE.tight}>
@@ -78,6 +79,7 @@ export function Columns({ preview, choices, choose }: PartProps): ReactNode {
           );
         })}
       </Column>
+      <SeparatorButton {...props} />
     </Section>
   );
 }

@@ -1,3 +1,4 @@
+import { difference } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 
 import { FIELD_RULES, FIELD_TYPES } from '@/catalog/fields';
@@ -5,6 +6,7 @@ import { ROLE_RULES, fieldWithRole, isSingleRole, rolesFor } from '@/catalog/tem
 import type { ColumnPlan } from '@/catalog/spreadsheet/columns';
 import type { Destination } from '@/catalog/spreadsheet/matching';
 import { meaningOf } from '@/catalog/spreadsheet/meanings';
+import { likelyTypes } from '@/catalog/spreadsheet/proposal';
 import { canBeImported } from '@/catalog/spreadsheet/readCell';
 import type { FieldDef, FieldType } from '@/catalog/types';
 import { Sheet, type Close } from '@/components/overlay';
@@ -40,14 +42,15 @@ export function DestinationSheet({
       selected: chosen.kind === 'field' && chosen.fieldId === id,
       destination: { kind: 'field', fieldId: id },
     }));
-  const types = FIELD_TYPES.filter(canBeImported).map((type): Option => {
+  const likely = likelyTypes(plan.column);
+  const asNew = (type: FieldType): Option => {
     const role = freeRoles(type).find((free) => free === wantedRole) ?? null;
     return {
       label: FIELD_RULES[type].label,
       selected: made?.type === type,
       destination: { kind: 'new', type, role },
     };
-  });
+  };
   const roles =
     made && freeRoles(made.type).length
       ? [null, ...freeRoles(made.type)].map((role): Option => ({
@@ -64,7 +67,13 @@ export function DestinationSheet({
     others.unshift({ label: 'Label of the location', selected, destination: plan.proposed });
   }
 
-  const groups = { 'Into a field': existing, 'As a new field': types, 'Use as': roles, Or: others };
+  const groups = {
+    'Into a field': existing,
+    'As a new field': likely.map(asNew),
+    'Use as': roles,
+    Or: others,
+    'Other types': difference(FIELD_TYPES.filter(canBeImported), likely).map(asNew),
+  };
   return (
     <Sheet
       title={plan.column.name}

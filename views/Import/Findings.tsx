@@ -1,37 +1,37 @@
-// What the import leaves out or cannot read, by row.
-import { type ReactNode } from 'react';
+// What the import cannot put where it belongs, or does not read at all.
+import type { ReactNode } from 'react';
 
-import { rowText } from '@/catalog/spreadsheet/cells';
-import { possibleHeaders } from '@/catalog/spreadsheet/header';
-import type { LeftOutRow } from '@/catalog/spreadsheet/table';
-import { choose as chooseFrom, runOrTell } from '@/components/overlay';
+import { cellText } from '@/catalog/spreadsheet/cells';
+import { keptLines } from '@/catalog/spreadsheet/rows';
 import { Section } from '@/components/Section';
-import { Button, Column, SwitchRow, Text } from '@/components/themed';
-import type { Preview } from '@/services/importing/openImport';
-import { counted, oneLine } from '@/utils/words';
+import { Text } from '@/components/themed';
+import { counted } from '@/utils/words';
 
 import type { PartProps } from './parts';
 import { RowList } from './RowList';
 
-const REASONS: Record<LeftOutRow['reason'], string> = {
-  empty: 'Empty',
-  separatorHint: 'Names the separator',
-  aboveHeader: 'Above the header',
-  repeatedHeader: 'The header again',
-  signsOnly: 'Only signs',
-  totals: 'Totals',
-};
-
-export function Unread({ preview: { parts, main } }: { preview: Preview }): ReactNode {
+export function Findings({ preview: { parts, main, table } }: PartProps): ReactNode {
   const kept = parts.flatMap(({ writes }) => writes.filter((write) => write.kept.length));
   return (
     <>
+      {main.columns.map(({ column, ruined: [ruined] = [] }) =>
+        ruined === undefined ? null : (
+          <Section
+            key={column.index}
+            title={`Barcodes in ${column.name} are lost`}
+            help={`A spreadsheet has rounded them to numbers such as ${cellText(ruined)}. Use the original export, or scan those boxes later.`}
+          />
+        ),
+      )}
       {kept.length > 0 && (
         <Section
           title={`Kept in the notes of ${counted(kept.length, 'item')}`}
-          help="These cells do not fit their field, which stays empty."
+          help="These cells do not fit their field, or are in another currency."
         >
-          <RowList entries={kept} lineOf={(write) => [write.number, write.kept.join(' · ')]} />
+          <RowList
+            entries={kept}
+            lineOf={(write) => [write.number, keptLines(write.kept).join(' · ')]}
+          />
         </Section>
       )}
       {main.missingRequired.map(({ field, rows }) => (
@@ -43,51 +43,11 @@ export function Unread({ preview: { parts, main } }: { preview: Preview }): Reac
           <RowList entries={rows} lineOf={(row) => [row, `No ${field.name}`]} />
         </Section>
       ))}
-    </>
-  );
-}
-
-export function LeftOut({ preview: { table }, choices, choose }: PartProps): ReactNode {
-  const { headerAt, leftOut, emptyColumns } = table;
-  const { rows } = choices.sheet;
-  const changeHeader = () =>
-    runOrTell('Could not change the header', async () => {
-      const entries = [...possibleHeaders(rows), null].map((at) => ({
-        label: at === null ? 'No header row' : `Row ${at + 1}`,
-        help: at === null ? undefined : oneLine(rowText(rows[at]!)),
-        selected: at === headerAt,
-        value: at,
-      }));
-      const at = await chooseFrom('Which row names the columns?', entries);
-      if (at !== undefined && at !== headerAt) choose({ headerAt: at, columns: {} });
-    });
-
-  const isWhole = !leftOut.length && !emptyColumns.length;
-  return (
-    <Section title={isWhole ? 'No row is left out' : 'Left out'}>
-      {leftOut.length > 0 && (
-        <RowList
-          entries={leftOut}
-          lineOf={({ row, reason, text }) => [row, REASONS[reason] + (text && `: ${text}`)]}
-        />
+      {table.unread.length > 0 && (
+        <Section title="Not read" help="To bring any of this in, put it in cells of its own.">
+          <Text small>{table.unread.join('\n')}</Text>
+        </Section>
       )}
-      {emptyColumns.length > 0 && <Text small>{`Empty columns: ${emptyColumns.join(', ')}`}</Text>}
-      <Column>
-        {(choices.keepsTotals || leftOut.at(-1)?.reason === 'totals') && (
-          <SwitchRow
-            label="The last row is an item"
-            paddingHorizontal={0}
-            isOn={Boolean(choices.keepsTotals)}
-            onChange={(keepsTotals) => choose({ keepsTotals })}
-          />
-        )}
-        <Button
-          tone="neutral"
-          label={headerAt === null ? 'Header: none' : `Header: row ${headerAt + 1}`}
-          icon="swap-vertical"
-          onPress={changeHeader}
-        />
-      </Column>
-    </Section>
+    </>
   );
 }

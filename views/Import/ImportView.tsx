@@ -5,7 +5,6 @@ import { useState, type ReactNode } from 'react';
 import { nameError } from '@/catalog/template/naming';
 import { EmptyState } from '@/components/EmptyState';
 import { LoadedScreen, Spinner } from '@/components/Loaded';
-import { RadioChips } from '@/components/RadioChips';
 import { Screen, ScrollBody } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { Button, Labelled, Text, TextField } from '@/components/themed';
@@ -15,50 +14,35 @@ import { Refusal } from '@/utils/errors';
 import { counted } from '@/utils/words';
 
 import { Columns } from './Columns';
-import { LeftOut, Unread } from './Findings';
-import { FirstRows } from './FirstRows';
+import { Findings } from './Findings';
 import { BAR_HEIGHT, ImportBar } from './ImportBar';
+import { AlreadyOwned, NearMatches } from './Owned';
 import type { PartProps } from './parts';
 import { Pictures } from './Pictures';
-import { AlreadyOwned, ColumnsToKeep, Readings } from './Questions';
-import { Statuses } from './Statuses';
+import { ColumnQuestions, ColumnsToKeep } from './Questions';
+import { Rows } from './Rows';
+import { SheetChips } from './Source';
+import { Summary } from './Summary';
 import { useFinishImport } from './useFinishImport';
 import { useImportSpreadsheet } from './useImportSpreadsheet';
 
 const TITLE = 'Import spreadsheet';
 
-function Sheets({ file, choices, choose }: PartProps & { file: OpenImport }): ReactNode {
-  if (file.sheets.length < 2) return null;
-  return (
-    <Labelled label="Sheet">
-      <RadioChips
-        label="Sheet"
-        options={file.sheets}
-        nameOf={({ name }) => name}
-        selected={choices.sheet}
-        onChange={(sheet) =>
-          sheet !== choices.sheet &&
-          choose({ sheet, headerAt: undefined, keepsTotals: undefined, columns: {} })
-        }
-      />
-    </Labelled>
-  );
-}
-
-function ImportForm({ file, ...part }: PartProps & { file: OpenImport }): ReactNode {
-  const { preview, choices } = part;
+function ImportForm(part: PartProps): ReactNode {
+  const { file, preview, choices } = part;
   const { main, parts, table } = preview;
-  const { target } = main;
+  const { isNew, template } = main.target;
   const obstacle = parts.find((one) => one.obstacle)?.obstacle;
-  const [name, setName] = useState(target.template.collection.name);
-  const { submit, failure } = useFinishImport(file, part);
+  const [typedName, setName] = useState<string>();
+  const name = typedName ?? template.collection.name;
+  const { submit, failure } = useFinishImport(part);
   const error = nameError(name);
-  const place = target.isNew ? 'a new collection' : `“${target.template.collection.name}”`;
+  const place = isNew ? 'a new collection' : `“${template.collection.name}”`;
   return (
     <Screen title={TITLE} right={preview.choices !== choices && <Spinner label="Reading" />}>
       <ScrollBody barHeight={BAR_HEIGHT}>
         <Section title={file.fileName} help={`${counted(table.rows.length, 'row')}, for ${place}`}>
-          {target.isNew && (
+          {isNew && (
             <Labelled label="Collection name" error={error}>
               <TextField
                 label="Collection name"
@@ -69,18 +53,18 @@ function ImportForm({ file, ...part }: PartProps & { file: OpenImport }): ReactN
               />
             </Labelled>
           )}
-          <Sheets file={file} {...part} />
-          {!table.rows.length && <Text>There is nothing under this header to import.</Text>}
+          <SheetChips {...part} />
+          {!table.rows.length && <Text>There is no figure under this header.</Text>}
         </Section>
-        <Statuses {...part} />
-        <Readings {...part} />
+        <ColumnQuestions {...part} />
         <ColumnsToKeep {...part} />
+        <NearMatches {...part} />
         <AlreadyOwned {...part} />
-        <Pictures file={file} {...part} />
-        <FirstRows preview={preview} />
-        <Unread preview={preview} />
+        <Summary {...part} />
+        <Pictures {...part} />
+        <Findings {...part} />
+        <Rows {...part} />
         <Columns {...part} />
-        <LeftOut {...part} />
       </ScrollBody>
       <ImportBar
         count={sumBy(parts, ({ writes }) => writes.length)}

@@ -5,22 +5,17 @@ import { runOrTell, tell, withProgress } from '@/components/overlay';
 import { Section } from '@/components/Section';
 import { Button, Text } from '@/components/themed';
 import { pickDocuments } from '@/device/files/documents';
-import type { OpenImport } from '@/services/importing/openImport';
 import { counted } from '@/utils/words';
 
 import type { PartProps } from './parts';
 import { RowList } from './RowList';
 
-export function Pictures({
-  file,
-  preview,
-  choices,
-  choose,
-}: PartProps & { file: OpenImport }): ReactNode {
+export function Pictures({ file, preview, choices, choose }: PartProps): ReactNode {
   const { columns } = preview.main;
   const writes = preview.parts.flatMap((part) => part.writes);
   const missingPictures = preview.parts.flatMap((part) => part.missingPictures);
   if (!columns.some(({ field }) => field?.type === 'photos')) return null;
+  if (!missingPictures.length && !choices.pictures.length) return null;
   const found = sumBy(writes, ({ pictures }) => sumBy(pictures, ({ files }) => files.length));
 
   const missing = missingPictures.length;
@@ -30,8 +25,8 @@ export function Pictures({
     runOrTell('Could not open the pictures', async () => {
       const documents = await pickDocuments();
       if (!documents.length) return;
-      const pictures = await withProgress('Looking for pictures', () =>
-        file.pictures.add(documents),
+      const pictures = await withProgress('Looking for pictures', (job) =>
+        file.pictures.add(documents, job),
       );
       if (pictures.length) choose({ pictures });
       else await tell('No pictures there', 'Choose picture files, or a ZIP file that holds them.');
@@ -43,7 +38,18 @@ export function Pictures({
       {choices.pictures.length ? (
         <>
           <Text>{`${counted(found, 'picture')} to add${notFound}.`}</Text>
-          <RowList entries={missingPictures} lineOf={({ row, name }) => [row, name]} />
+          <RowList
+            entries={missingPictures}
+            lineOf={({ row, name, isInDoubt }) => [
+              row,
+              name,
+              ...(isInDoubt
+                ? [
+                    'In doubt: several files or rows have this name. Choose a ZIP with their folders.',
+                  ]
+                : []),
+            ]}
+          />
         </>
       ) : (
         <Text>{`The rows name ${counted(missing, 'picture')}.`}</Text>

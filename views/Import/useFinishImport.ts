@@ -1,16 +1,14 @@
 // The way out: asks what is still open, imports, and ends in the collection with Undo on offer.
-import { openQuestions, withChoice } from '@/catalog/spreadsheet/columns';
+import { columnQuestions, nearQuestion } from '@/catalog/spreadsheet/questions';
 import { choose as chooseFrom, tell, withProgress } from '@/components/overlay';
 import { useAppNavigation } from '@/components/Screen';
 import { useUndoOffer } from '@/components/useUndoOffer';
 import { useStoreImport } from '@/hooks/useImport';
 import { useSubmit, type Submission } from '@/hooks/useSubmit';
-import type { OpenImport } from '@/services/importing/openImport';
 import type { Imported } from '@/services/importing/storeImport';
 import { counted } from '@/utils/words';
 
 import type { PartProps } from './parts';
-import { questionText } from './Questions';
 
 const MOST_PICTURES_NAMED = 10;
 
@@ -19,28 +17,24 @@ function summaryOf({ added, updated }: Imported): string {
   return `Updated ${counted(updated, 'item')}${added ? `, and added ${counted(added, 'item')}` : ''}`;
 }
 
-export function useFinishImport(
-  file: OpenImport,
-  { choices, choose }: PartProps,
-): Submission<[name: string]> {
+export function useFinishImport({ file, choices, choose }: PartProps): Submission<[name: string]> {
   const navigation = useAppNavigation();
   const storeImport = useStoreImport();
   const offerUndo = useUndoOffer();
 
   /** Resolves with nothing if the collector leaves a question unanswered. */
   async function answered() {
-    let { columns } = choices;
-    for (const [plan, question] of openQuestions((await file.preview(choices)).main.columns)) {
-      const answer = await chooseFrom(
-        questionText(plan, question),
-        question.answers.map(({ label, style }) => ({ label, value: style })),
-      );
+    const { main, parts } = await file.preview(choices);
+    let settled = choices;
+    for (const question of [...columnQuestions(main, choices), nearQuestion(parts, choices)]) {
+      if (!question || question.isSettled) continue;
+      const entries = question.answers.map(({ label, change }) => ({ label, value: { change } }));
+      const answer = await chooseFrom(question.title, entries);
       if (!answer) return undefined;
-      columns = withChoice(columns, plan.column, { answer });
+      settled = { ...settled, ...answer.change(settled) };
     }
-    if (columns === choices.columns) return choices;
-    choose({ columns });
-    return { ...choices, columns };
+    if (settled !== choices) choose(settled);
+    return settled;
   }
 
   return useSubmit(async (name: string) => {

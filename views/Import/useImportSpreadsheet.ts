@@ -3,7 +3,7 @@ import { useRestore } from '@/components/backup/useRestore';
 import { runOrTell, withProgress } from '@/components/overlay';
 import { useAppNavigation } from '@/components/Screen';
 import { pickDocument, type PickedDocument } from '@/device/files/documents';
-import { kindOfDocument, openSpreadsheet } from '@/hooks/useImport';
+import { useSpreadsheetOpener } from '@/hooks/useImport';
 
 const FAILED = 'Could not import';
 
@@ -15,9 +15,10 @@ export function useImportSpreadsheet(): {
 } {
   const navigation = useAppNavigation();
   const restore = useRestore();
+  const { kindOf, open } = useSpreadsheetOpener();
 
   async function preview(document: PickedDocument, collectionId?: string): Promise<void> {
-    await withProgress('Reading the file', (job) => openSpreadsheet(document, collectionId, job), {
+    await withProgress('Reading the file', (job) => open(document, collectionId, job), {
       cancellable: true,
     });
     navigation.navigate('Import', collectionId ? { collectionId } : {});
@@ -28,11 +29,11 @@ export function useImportSpreadsheet(): {
       runOrTell(FAILED, async () => {
         const document = await pickDocument();
         if (!document) return;
-        if ((await kindOfDocument(document)) !== 'backup') return preview(document, collectionId);
+        if ((await kindOf(document)) !== 'backup') return preview(document, collectionId);
         runOrTell('Could not restore', () => restore(document));
       }),
     async importIfSpreadsheet(document) {
-      if ((await kindOfDocument(document)) !== 'spreadsheet') return false;
+      if ((await kindOf(document)) !== 'spreadsheet') return false;
       runOrTell(FAILED, () => preview(document));
       return true;
     },

@@ -5,14 +5,14 @@ import { LIMITS } from '@/constants/limits';
 import { Refusal } from '@/utils/errors';
 import { cleanText, thousands } from '@/utils/words';
 
-import { showCoordinates } from '../values/coordinates';
-import { rulesOf } from '../fields';
-import { elapsedAt } from '../fields/stopwatch';
-import { filesWithId, titleOf, type MediaFiles } from '../item/items';
-import type { FieldDef, FieldType, Template, Value, ValueByType, Values } from '../types';
-import { DAY_MS, LONGEST_DURATION_MS, durationText, readDuration } from './clock';
-import { joinList } from './lists';
-import { labelHeading } from './matching';
+import { showCoordinates } from '../../values/coordinates';
+import { rulesOf } from '../../fields';
+import { elapsedAt } from '../../fields/stopwatch';
+import { filesWithId, titleOf, type MediaFiles } from '../../item/items';
+import type { FieldDef, FieldType, Template, Value, ValueByType, Values } from '../../types';
+import { DAY_MS, LONGEST_DURATION_MS, durationText, readDuration } from '../clock';
+import { joinList } from '../lists';
+import { labelHeading } from '../matching';
 
 export interface ExportedItem {
   values: Values;
@@ -35,7 +35,10 @@ const amount = (format: string): ExcelColumn<number>[] => [{ format, cell: (valu
 const several = (): ExcelColumn<string[]>[] => [{ format: TEXT, cell: joinList }];
 
 const COLUMNS: { [T in FieldType]?: (field: FieldDef) => ExcelColumn<ValueByType[T]>[] } = {
-  number: ({ decimals }) => amount(decimals ? `#,##0.${'0'.repeat(decimals)}` : '0'),
+  number({ decimals, isMoney, currency }) {
+    const digits = decimals ? `#,##0.${'0'.repeat(decimals)}` : '0';
+    return amount(isMoney && currency ? `${digits} [$${currency}]` : digits);
+  },
   rating: () => amount('0'),
   slider: () => amount('General'),
   choices: several,
