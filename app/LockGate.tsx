@@ -8,13 +8,13 @@ import { Veil } from '@/device/privacy/Veil';
 import { useAppLock } from '@/hooks/useAppLock';
 import { wipe, type Ready } from '@/hooks/useBoot';
 import { LockView } from '@/views/Lock/LockView';
-import { AfterLoss } from '@/views/Opening/AfterLoss';
+import { AfterDamage } from '@/views/Opening/AfterDamage';
 
 import { Navigator } from './Navigator';
 
 export type LockGateProps = Pick<Ready, 'wasReplaced' | 'followsLoss'>;
 
-export function LockGate({ wasReplaced, followsLoss }: LockGateProps): ReactNode {
+export function LockGate({ wasReplaced }: LockGateProps): ReactNode {
   const { state, unlock } = useAppLock();
   const [startedLocked] = useState(state === 'launch');
   const isCovered = state !== 'open';
@@ -24,7 +24,7 @@ export function LockGate({ wasReplaced, followsLoss }: LockGateProps): ReactNode
         <Veil inert={isCovered} hidden={isCovered}>
           <OverlayHost isLocked={isCovered}>
             <Navigator ignoresLaunchLink={startedLocked || wasReplaced} isLocked={isCovered} />
-            {followsLoss && <AfterLoss />}
+            <AfterDamage />
           </OverlayHost>
         </Veil>
       )}

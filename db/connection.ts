@@ -1,54 +1,60 @@
 // One SQLite connection behind one queue: no query ever runs inside another job's transaction.
-import { deleteSqlite, openSqlite, type Sqlite } from '@/device/database/sqlite';
+import { discardDatabase } from '@/device/database/databaseFile';
+import { openSqlite, type Sqlite } from '@/device/database/sqlite';
 import { Refusal, isDamage } from '@/utils/errors';
 import { oneAtATime } from '@/utils/queue';
 
 export type Sql = Omit<Sqlite, 'close'>;
 type Work<T> = (sql: Sql) => Promise<T>;
-type Mender = Work<void>;
+
+/** It has the queue's turn, in which it may close the connection and open it on another file. */
+export type Repair = (damaged: Sql, file: typeof connectionFile) => Promise<void>;
 
 export const DATABASE_NAME = 'catalog.db';
 const enqueue = oneAtATime();
 let connection: Sqlite | null = null;
-let mender: Mender | null = null;
+let awaitingDamage: Repair | null = null;
 
-/** Keeps a connection that is already open: reopening one has broken Android's handles. */
-export function connect(): Promise<void> {
-  return enqueue(async () => {
-    connection ??= await openSqlite(DATABASE_NAME);
-  });
-}
-
-export function disconnect(): Promise<void> {
-  return enqueue(async () => {
+const connectionFile = {
+  /** Keeps a connection that is already open: reopening one has broken Android's handles. */
+  open: async (): Promise<Sql> => (connection ??= await openSqlite(DATABASE_NAME)),
+  async close(): Promise<void> {
     const closing = connection;
     connection = null;
     await closing?.close();
-  });
-}
+  },
+};
+
+export const connect = (): Promise<unknown> => enqueue(connectionFile.open);
+export const disconnect = (): Promise<void> => enqueue(connectionFile.close);
 
 export async function deleteDatabase(): Promise<void> {
   await disconnect();
-  await deleteSqlite(DATABASE_NAME);
+  await discardDatabase(DATABASE_NAME);
 }
 
-/** Has `mend` run once, straight after the first piece of work that meets damage. */
-export function onFirstDamage(mend: Mender | null): void {
-  mender = mend;
+function openConnection(): Sql {
+  if (!connection) throw new Refusal('The catalogue is not open.');
+  return connection;
 }
 
-function inTurn<T>(work: Work<T>, afterMending: Work<T>): Promise<T> {
+export function repairNow(repair: Repair): Promise<void> {
+  return enqueue(() => repair(openConnection(), connectionFile));
+}
+
+/** Has `repair` run straight after each piece of work that meets damage. */
+export function repairOnDamage(repair: Repair | null): void {
+  awaitingDamage = repair;
+}
+
+function inTurn<T>(work: Work<T>, afterRepair: Work<T>): Promise<T> {
   return enqueue(async () => {
-    const sql = connection;
-    if (!sql) throw new Refusal('The catalogue is not open.');
     try {
-      return await work(sql);
+      return await work(openConnection());
     } catch (error) {
-      const mend = isDamage(error) && mender;
-      if (!mend) throw error;
-      mender = null;
-      await mend(sql);
-      return afterMending(sql);
+      if (!isDamage(error) || !awaitingDamage) throw error;
+      await awaitingDamage(openConnection(), connectionFile);
+      return afterRepair(openConnection());
     }
   });
 }

@@ -13,6 +13,12 @@ export interface LoggedError {
   message: string;
 }
 
+/** What damage took, in the collector's words. */
+export interface Loss {
+  at: string;
+  lost: string[] | 'everything';
+}
+
 interface Settings {
   indexVersion: number | string;
   pin: PinRecord;
@@ -22,12 +28,12 @@ interface Settings {
   lastBackupAt: string;
   /** Items added, changed or deleted since the last backup that is known to be kept. */
   changesSinceBackup: number;
-  /** What lay in the media folder when this database was created: an earlier one owned it. */
+  /** Until it is dismissed. */
+  loss: Loss;
+  /** Damaged databases, and the media whose records were lost. */
   setAsideFiles: string[];
   /** The version of the cleaning that every stored video has had. */
   videoCleaning: number;
-  /** Set until the file has been rewritten without what was deleted. */
-  holdsDeletedText: true;
   [reduxState: `persist:${string}`]: string;
 }
 

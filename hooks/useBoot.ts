@@ -15,8 +15,7 @@ export interface Ready {
   queryClient: QueryClient;
   /** The address that the app was opened at belongs to a catalogue that has gone. */
   wasReplaced: boolean;
-  /** It was created just now, beside the files of one that was lost. */
-  followsLoss: boolean;
+  followsLoss?: never;
 }
 
 export type Boot =
@@ -25,8 +24,8 @@ export type Boot =
   | { phase: 'failed'; error: unknown }
   | Ready;
 
-/** The sweep grows with the catalogue, so the first screen reads ahead of it. */
-const TIDY_AFTER_MS = 250;
+/** Tidying reads the whole catalogue, so the first screen and the first taps go ahead of it. */
+const TIDY_AFTER_MS = 2_000;
 
 const boot = observable<Boot>({ phase: 'opening' });
 
@@ -36,9 +35,9 @@ async function open(wasReplaced: boolean): Promise<void> {
   boot.set({ phase: 'opening' });
   const onProgress = (done: number, total: number) =>
     boot.set({ phase: 'updating', percent: Math.floor((done / total) * 100) });
-  const { followsLoss } = await openCatalog({ onProgress }, TIDY_AFTER_MS);
+  await openCatalog({ onProgress }, TIDY_AFTER_MS);
   const store = await loadStore();
-  boot.set({ phase: 'ready', store, queryClient: createQueryClient(), wasReplaced, followsLoss });
+  boot.set({ phase: 'ready', store, queryClient: createQueryClient(), wasReplaced });
 }
 
 export function retry(): void {

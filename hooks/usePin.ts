@@ -1,19 +1,19 @@
 import { useEffect, useState } from 'react';
 
 import { pinError } from '@/catalog/lock/pinRules';
-import { checkPin, hasPin, pinWaitLeft } from '@/services/pin';
+import { checkPin, hasPin, pinWaitLeft, replacePin } from '@/services/pin';
 import { counted } from '@/utils/words';
 
-import { reportError } from './queryClient';
+import { reportError, useWrite } from './queryClient';
 import { useObservable } from './useObservable';
-
-export { replacePin } from '@/services/pin';
 
 const WAIT_POLL_MS = 500;
 
 export function useHasPin(): boolean {
   return useObservable(hasPin);
 }
+
+export const useReplacePin = (): typeof replacePin => useWrite(replacePin);
 
 export interface PinGate {
   /** Above zero while wrong tries have shut the keypad. */

@@ -1,30 +1,37 @@
 // Opening the catalogue at launch, and wiping it.
-import { INDEX_VERSION } from '@/catalog/index/entries';
-import { connect, deleteDatabase, onFirstDamage, transact, withSql } from '@/db/connection';
-import { rebuildDespiteDamage, replaceDamagedDerivedTables } from '@/db/damage';
+import { connect, deleteDatabase, repairOnDamage, transact, withSql } from '@/db/connection';
 import { readDrafts } from '@/db/drafts';
 import { forgetIndexes } from '@/db/index/cache';
-import { rebuildDerivedTables } from '@/db/index/rebuild';
+import { hasCurrentIndexes, rebuildDerivedTables } from '@/db/index/rebuild';
 import { DATABASE_VERSION, migrate, readVersion } from '@/db/migrations';
-import { readSetting, writeSetting } from '@/db/settings';
+import { writeSetting } from '@/db/settings';
 import { releaseSpace } from '@/db/space';
-import { readAllTemplates } from '@/db/templates';
 import { files } from '@/device/files/files';
+import { gatherOlderMedia } from '@/device/files/olderMedia';
 import { readDeviceLocale } from '@/device/system/locale';
 import { takeInterruptedPick } from '@/device/pictures/picker';
 import { clearImageCaches } from '@/device/privacy/privacy';
 import { keepSecureCopy } from '@/device/privacy/secureCopy';
-import { ifDamaged } from '@/utils/errors';
+import { isDamage, isStorageFull } from '@/utils/errors';
 import type { Job } from '@/utils/job';
 import { stopJobs } from '@/utils/runningJobs';
 import { groupCountsAs } from '@/utils/words';
 
+import { forgetOpenDrafts } from './editor/draftKeeper';
 import { EditorSession } from './editor/session';
 import { noteFailure } from './errorLog';
 import { forgetHolds, sweepStrayFiles } from './media/mediaFiles';
 import { VIDEO_CLEANING, cleanOlderVideos } from './media/olderVideos';
 import { loadPin } from './pin';
-import { adoptLeftFiles, damagedCollections, mendAndReport } from './recovery';
+import {
+  discardSalvaged,
+  finishBrokenOffRepair,
+  newLoss,
+  repairAtFirstDamage,
+  repairAtLaunch,
+  setLeftFilesAside,
+} from './recovery';
+import { tidySpace } from './space';
 import { endUndo } from './writing';
 
 export function rebuildIndexes(job?: Job): Promise<void> {
@@ -45,54 +52,61 @@ async function recoverInterruptedPicks(): Promise<void> {
   }
 }
 
-async function prepareDatabase(job: Job): Promise<{ followsLoss: boolean }> {
+async function prepareDatabase(job: Job): Promise<void> {
   const version = await readVersion();
-  let followsLoss = false;
-  if (version > 0 && version < DATABASE_VERSION) job.onProgress?.(0, 1);
+  if (version < DATABASE_VERSION) {
+    if (version) job.onProgress?.(0, 1);
+    await gatherOlderMedia(job);
+    if (!version) await finishBrokenOffRepair();
+  }
   await migrate(async (sql) => {
     await writeSetting(sql, 'videoCleaning', VIDEO_CLEANING);
-    followsLoss = await adoptLeftFiles(sql);
+    await setLeftFilesAside(sql);
   });
-  if ((await withSql((sql) => readSetting(sql, 'indexVersion'))) !== INDEX_VERSION) {
+  if (!(await withSql(hasCurrentIndexes))) {
     // Without its derived tables, a database of release 1.0.0 is at its smallest.
     await releaseSpace();
     await rebuildIndexes(job);
   }
-  // No screen can do without these, so their damage is met here, where there is a way out.
-  await withSql(readAllTemplates);
-  return { followsLoss };
+  await loadPin();
 }
 
-async function prepareDespiteDamage(job: Job): Promise<{ followsLoss: boolean }> {
-  await withSql(replaceDamagedDerivedTables);
-  await migrate();
-  damagedCollections.set(await withSql((sql) => rebuildDespiteDamage(sql, job)));
-  return { followsLoss: false };
+/** If nothing can be saved, it fails with the damage, for which the collector is offered a way out. */
+async function prepareDespiteDamage(job: Job, damage: unknown): Promise<void> {
+  if (!isDamage(damage)) throw damage;
+  job.onProgress?.(0, 1);
+  await repairAtLaunch(job).catch((error: unknown) => {
+    throw isStorageFull(error) ? error : damage;
+  });
+  await prepareDatabase(job);
 }
 
-export interface Opened {
-  /** It was created just now, beside the files of one that was lost. */
-  followsLoss: boolean;
-  /** Resolves once stray files have been cleared and older videos cleaned. */
-  tidied: Promise<unknown>;
+/** All that the first screen need not wait for. */
+async function tidy(afterMs: number): Promise<void> {
+  // Not sooner than the next launch: the app that received an export may still be reading it.
+  await Promise.all([
+    files.clear('exports').catch(noteFailure),
+    sweepStrayFiles(afterMs).catch(noteFailure),
+  ]);
+  await withSql(discardSalvaged).catch(noteFailure);
+  await tidySpace();
+  await cleanOlderVideos().catch(noteFailure);
 }
 
 /** Resolves when the app is usable. Only an upgrade or a repair reports progress. */
-export async function openCatalog(job: Job = {}, tidyAfterMs = 0): Promise<Opened> {
+export async function openCatalog(
+  job: Job = {},
+  tidyAfterMs = 0,
+): Promise<{ tidied: Promise<void> }> {
   groupCountsAs(readDeviceLocale());
-  onFirstDamage(null);
-  damagedCollections.set([]);
+  repairOnDamage(null);
+  newLoss.set(null);
   await connect();
   forgetIndexes();
-  const { followsLoss } =
-    (await prepareDatabase(job).catch(ifDamaged(null))) ?? (await prepareDespiteDamage(job));
-  await loadPin();
-  onFirstDamage(mendAndReport);
+  await prepareDatabase(job).catch((error: unknown) => prepareDespiteDamage(job, error));
+  repairAtFirstDamage();
   await recoverInterruptedPicks().catch(noteFailure);
-  // Not sooner than the next launch: the app that received an export may still be reading it.
-  await files.clear('exports').catch(noteFailure);
-  const swept = sweepStrayFiles(tidyAfterMs).catch(noteFailure);
-  return { followsLoss, tidied: swept.then(cleanOlderVideos).catch(noteFailure) };
+  return { tidied: tidy(tidyAfterMs) };
 }
 
 /** The database goes last of the data: until then the PIN still guards whatever is left. */
@@ -100,10 +114,12 @@ export async function wipeEverything(): Promise<void> {
   await stopJobs();
   await endUndo();
   forgetHolds();
+  forgetOpenDrafts();
   await files.clear('media');
   await files.clear('reserve');
   await clearImageCaches();
   await files.clearTemporary();
+  await discardSalvaged();
   await deleteDatabase();
   forgetIndexes();
   // The next launch clears it too, and with the database gone there is nothing left to retry.

@@ -21,6 +21,12 @@ export function emptyDatabase() {
   fs.truncateSync(phone.databasePath());
 }
 
+/** Counted from 1. A disk's own block is half of a page. */
+export function zeroPage(number, { size, half }) {
+  phone.relaunch();
+  overwrite((number - 1 + (half ?? 0) / 2) * size, half === undefined ? size : size / 2);
+}
+
 /** Zeroes the last page that holds rows of the table. */
 export function zeroPageOf(table) {
   phone.relaunch();

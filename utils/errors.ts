@@ -46,5 +46,7 @@ export function ifDamaged<T>(instead: T): (error: unknown) => T {
 export function describeError(error: unknown): string {
   if (error instanceof Refusal) return error.message;
   if (isStorageFull(error)) return `${NOT_ENOUGH_STORAGE}. Free some space, then try again.`;
+  if (error instanceof DatabaseDamaged)
+    return 'The catalogue is damaged. Close the app and open it again.';
   return `Something went wrong: ${messageOf(error)}`;
 }

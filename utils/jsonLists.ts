@@ -1,48 +1,97 @@
-// Reads a JSON object of long lists piece by piece, so that neither its text nor one parse is large.
+// Reads a JSON object of long lists of records piece by piece, so that neither its text nor one
+// parse is large. After text that is no JSON, it carries on at the next object that is.
 import { attempt } from 'es-toolkit';
 
-/** Everything up to the next bracket that is not inside a string, or up to an unfinished string. */
-const UP_TO_BRACKET = /(?:[^"{}[\]]+|"[^"\\]*(?:\\[^][^"\\]*)*")*/y;
-const LAST_KEY = /"(\w+)"\s*:\s*$/;
+const STRING_BODY = String.raw`"[^"\\\0-\x1f]*(?:\\[^][^"\\\0-\x1f]*)*`;
+/** Stops at a bracket, and at whatever cannot be JSON, so that damage cannot run on. */
+const UP_TO_BRACKET = new RegExp(
+  String.raw`(?:${STRING_BODY}"|[\s,:\d.+\-eE]+|true|false|null)*`,
+  'y',
+);
+/** A string or a word that the next piece may finish. */
+const UNFINISHED = new RegExp(String.raw`(?:${STRING_BODY}\\?|[a-z]{0,4})$`, 'y');
+const OBJECT_START = /\{\s*(?:["}]|$)/g;
+const LIST_NAME = /"(\w+)"\s*:\s*\[\s*$/;
+const LONGEST_RECORD = 2 ** 26;
+const LONGEST_GAP = 2 ** 20;
 
-const parsed = (json: string): unknown => attempt((): unknown => JSON.parse(json))[1];
+export interface Found {
+  record: Record<string, unknown>;
+  /** Null unless it stands where a record of that list should. */
+  list: string | null;
+  /** The text since the last record that was taken. */
+  gap: string;
+  length: number;
+}
 
 export interface ListReader {
   push(text: string): void;
-  /** The object with its lists emptied. Null unless the text was whole. */
-  end(): unknown;
+  /** The text after the last record that was taken. */
+  end(): string;
 }
 
-/** `visit` gets each record under its list's name, or null for one that is not valid JSON. */
-export function listReader(visit: (list: string, record: unknown) => void): ListReader {
-  let [text, outline, list] = ['', '', ''];
-  let [at, recordStart, depth] = [0, 0, 0];
+function matchEnd(pattern: RegExp, text: string, from: number): number | null {
+  pattern.lastIndex = from;
+  return pattern.test(text) ? pattern.lastIndex : null;
+}
 
-  function passBracket(bracket: string): void {
-    const opens = bracket === '{' || bracket === '[';
-    if (!opens) depth -= 1;
-    if (depth === 1 && opens) list = LAST_KEY.exec(outline.slice(-100))?.[1] ?? '';
-    if (depth < 2) outline += bracket;
-    else if (depth === 2 && opens) recordStart = at;
-    else if (depth === 2) visit(list, parsed(text.slice(recordStart, at + 1)));
-    if (opens) depth += 1;
+/** `take` answers false for an object that is no record. The search then goes on inside it. */
+export function listReader(take: (found: Found) => boolean): ListReader {
+  let [text, gap] = ['', ''];
+  let list: string | null = null;
+  let isBeforeOuter = true;
+  /** Between objects `depth` is 0. Inside one, `start` is where it began. */
+  let [at, start, depth] = [0, 0, 0];
+
+  function skipTo(end: number): void {
+    gap = (gap + text.slice(start, end)).slice(-LONGEST_GAP);
+    [at, start, depth] = [end, end, 0];
+  }
+
+  function offer(): void {
+    const [, record] = attempt(() => JSON.parse(text.slice(start, at)) as Found['record']);
+    const isNext = gap.length < 100 && gap.trim() === ',';
+    const inList = isNext ? list : (LIST_NAME.exec(gap.slice(-100))?.[1] ?? null);
+    if (!record || !take({ record, list: inList, gap, length: at - start }))
+      return skipTo(start + 1);
+    [list, gap, start] = [inList, '', at];
+  }
+
+  /** False when it needs more text. */
+  function step(isLast: boolean): boolean {
+    if (!depth) {
+      OBJECT_START.lastIndex = at;
+      const next = OBJECT_START.exec(text)?.index;
+      skipTo(next ?? text.length);
+      if (next === undefined) return false;
+      if (isBeforeOuter && !gap.trim()) skipTo(next + 1);
+      else [at, depth] = [next + 1, 1];
+      isBeforeOuter = false;
+      return true;
+    }
+    at = matchEnd(UP_TO_BRACKET, text, at)!;
+    const bracket = text[at];
+    if (bracket === '{' || bracket === '[') depth += 1;
+    else if (bracket === '}' || bracket === ']') depth -= 1;
+    else {
+      const mayGoOn = !isLast && text.length - start < LONGEST_RECORD;
+      if (mayGoOn && matchEnd(UNFINISHED, text, at) !== null) return false;
+      skipTo(start + 1);
+      return true;
+    }
     at += 1;
+    if (!depth) offer();
+    return true;
   }
 
   return {
     push(more) {
-      const done = depth > 2 ? recordStart : at;
-      [text, at, recordStart] = [text.slice(done) + more, at - done, 0];
-      for (;;) {
-        UP_TO_BRACKET.lastIndex = at;
-        UP_TO_BRACKET.test(text);
-        if (depth < 2) outline += text.slice(at, UP_TO_BRACKET.lastIndex);
-        at = UP_TO_BRACKET.lastIndex;
-        const next = text[at];
-        if (next === undefined || next === '"') return;
-        passBracket(next);
-      }
+      [text, at, start] = [text.slice(start) + more, at - start, 0];
+      while (step(false));
     },
-    end: () => (at < text.length ? null : parsed(outline)),
+    end() {
+      while (step(true));
+      return gap;
+    },
   };
 }

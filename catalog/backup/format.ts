@@ -8,15 +8,22 @@ export const BACKUP_FORMAT = 3;
 export const CATALOG_ENTRY = 'catalog.json';
 export const MEDIA_FOLDER = 'media/';
 
+/** What a collection held, so that a damaged backup can say what it has lost. */
+export interface Counts {
+  items: number;
+  drafts: number;
+}
+
 export interface BackedUpCollection extends Template {
   view: View;
-  /** In the order in which they were added. */
+  counts: Counts | null;
+  /** In the order in which they were added, with only their naming values, choices and media. */
   items: ItemRecord[];
   drafts: Draft[];
 }
 
 /** The first sort level and the layout are repeated beside the view, where format 1 has them. */
-export function collectionRecord(collection: Collection, view: View): object {
+export function collectionRecord(collection: Collection, view: View, counts: Counts): object {
   const [{ id, direction } = { id: DATE_ADDED, direction: 'desc' }] = view.sort;
   return {
     ...collection,
@@ -25,5 +32,6 @@ export function collectionRecord(collection: Collection, view: View): object {
     viewMode: view.viewMode,
     tableFieldIds: view.tableFieldIds,
     view,
+    counts,
   };
 }

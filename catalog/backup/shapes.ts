@@ -1,6 +1,6 @@
 // The shape of each record in a backup. The editor's rules are left out on purpose: one that is
 // tightened later must not strand an older backup. A schema library takes seconds over 100,000 records.
-import { isPlainObject } from 'es-toolkit';
+import { isNotNil, isPlainObject, mapValues, pickBy } from 'es-toolkit';
 
 import { LIMITS } from '@/constants/limits';
 import { TINT_NAMES } from '@/constants/tints';
@@ -8,6 +8,7 @@ import { cleanText } from '@/utils/words';
 
 import { isInstant } from '../values/calendar';
 import type { Draft } from '../editor/drafts';
+import type { SketchInProgress } from '../media/strokes';
 import { KINDS, kindProposedFor } from '../collection/kinds';
 import { FIELD_TYPES, rulesOf } from '../fields';
 import { isNumber, isString } from '../fields/rules';
@@ -23,7 +24,8 @@ import type {
   Media,
 } from '../types';
 import { upgradeView, type FirstChoices, type FirstField } from './upgrade';
-import type { Filters } from '../finding/filters';
+import type { Counts } from './format';
+import { isFilter, type Filters } from '../finding/filters';
 import type { Arrangement, SavedView, SortChoice, View } from '../order/views';
 
 /** Gives undefined for a value of the wrong shape. */
@@ -119,10 +121,11 @@ const ARRANGEMENT: Shape<Arrangement> = {
 const savedView = recordOf<SavedView>({
   ...ARRANGEMENT,
   name,
-  filters: (raw) => (isPlainObject(raw) ? (raw as Filters) : undefined),
+  filters: (raw) =>
+    isPlainObject(raw) && Object.values(raw).every(isFilter) ? (raw as Filters) : undefined,
 });
 
-const VIEW: Shape<View & { savedViews: SavedView[] }> = {
+const VIEW: Shape<View> = {
   ...ARRANGEMENT,
   recentSorts: listOf(sort),
   savedViews: (raw) =>
@@ -132,7 +135,10 @@ const VIEW: Shape<View & { savedViews: SavedView[] }> = {
 export interface CollectionRecord extends Collection {
   titleFieldId: string | null;
   view: View;
+  counts: Counts | null;
 }
+
+const counts = recordOf<Counts>({ items: number, drafts: number });
 
 export const readCollection: Reader<CollectionRecord> = (raw) => {
   const [own, chosen] = [collection(raw), choices(raw)];
@@ -143,6 +149,7 @@ export const readCollection: Reader<CollectionRecord> = (raw) => {
     kind: own.kind ?? kindProposedFor(own.name),
     titleFieldId: chosen.titleFieldId,
     view,
+    counts: counts((raw as { counts?: unknown }).counts) ?? null,
   };
 };
 
@@ -190,16 +197,11 @@ export const readItem = recordOf<Item>({
   updatedAt: instant,
 });
 
-const marks = recordOf<Marks>({
-  strokes: listOf(
-    recordOf<MarkStroke>({
-      points: listOf(number),
-      width: number,
-      color: when(isColor),
-    }),
-  ),
-  isHidden: minor(yesOrNo, false),
-});
+const strokes = listOf(
+  recordOf<MarkStroke>({ points: listOf(number), width: number, color: when(isColor) }),
+);
+
+const marks = recordOf<Marks>({ strokes, isHidden: minor(yesOrNo, false) });
 
 export const readMedia = recordOf<Media>({
   id: text,
@@ -217,11 +219,21 @@ export const readMedia = recordOf<Media>({
   createdAt: instant,
 });
 
-export type DraftRecord = Omit<Draft, 'addedFields' | 'unfinished'> & {
+export type DraftRecord = Omit<Draft, 'addedFields'> & {
   addedFields: FieldRecord[];
 };
 
-export const readDraft = recordOf<DraftRecord>({
+const sketch = recordOf<SketchInProgress>({ width: number, height: number, strokes });
+
+/** Those of an object's entries that are readable. */
+function entriesOf<T>(read: Reader<T>): Reader<Record<string, T>> {
+  return (raw) =>
+    isPlainObject(raw) ? (pickBy(mapValues(raw, read), isNotNil) as Record<string, T>) : undefined;
+}
+
+const unfinished = entriesOf((raw) => someOf({ sketch, turns: entriesOf(oneOf([1, 2, 3])) }, raw));
+
+const draft = recordOf<Omit<DraftRecord, 'unfinished'>>({
   collectionId: text,
   itemId: text,
   isNew: yesOrNo,
@@ -236,3 +248,8 @@ export const readDraft = recordOf<DraftRecord>({
   pickingFor: () => null,
   updatedAt: instant,
 });
+
+export const readDraft: Reader<DraftRecord> = (raw) => {
+  const own = draft(raw);
+  return own && { ...own, ...someOf({ unfinished }, raw) };
+};

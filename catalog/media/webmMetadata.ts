@@ -68,7 +68,14 @@ async function childOf(read: ReadBytes, parent: Element, id: number): Promise<El
   return child;
 }
 
-function asPadding({ start, end }: Element): Padding {
+async function asPadding(read: ReadBytes, { id, start, body, end }: Element): Promise<Padding> {
+  // An id as short as padding's own is all that need change.
+  if (id <= 0xff)
+    return {
+      start,
+      end,
+      header: Uint8Array.of(ID.padding, ...(await read(start + 1, body - start - 1))),
+    };
   const length = end - start;
   if (length < 9) return { start, end, header: Uint8Array.of(ID.padding, 0x80 | (length - 2)) };
   const size = Array.from(
@@ -103,7 +110,8 @@ export async function findWebmMetadata(read: ReadBytes, size: number): Promise<V
     const { id, body, end, hasSize } = element;
     if (id === ID.track && !PICTURE_AND_SOUND.includes(await numberOf(element, ID.trackType)))
       dataTracks.add(await numberOf(element, ID.trackNumber));
-    if (METADATA.includes(id) || (await isData(element))) found.padding.push(asPadding(element));
+    if (METADATA.includes(id) || (await isData(element)))
+      found.padding.push(await asPadding(read, element));
     const isEntered =
       [ID.segment, ID.info, ID.tracks].includes(id) ||
       (id === ID.cluster && (!hasSize || dataTracks.size > 0));

@@ -1,8 +1,8 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 
 import { SPACE } from '@/constants/theme';
 import { shareWhenUnlocked } from '@/hooks/useAppLock';
-import { backUp, useKeepBackup } from '@/hooks/useBackup';
+import { useBackUp, useKeepBackup } from '@/hooks/useBackup';
 import { useSubmit } from '@/hooks/useSubmit';
 import type { Backup } from '@/services/backup/backUp';
 import { counted } from '@/utils/words';
@@ -11,13 +11,13 @@ import { tell, withProgress } from '../overlay';
 import { Problem } from '../Problem';
 import { Button, Column, Row, Text } from '../themed';
 
-async function tellOfGaps({ missingFiles, damagedCollections }: Backup): Promise<void> {
+async function tellOfGaps({ missingFiles, followsLoss }: Backup): Promise<void> {
   const gaps = [
     missingFiles && `${counted(missingFiles, 'file')} could not be found on this device.`,
-    damagedCollections.length && `Some items of ${damagedCollections.join(', ')} are damaged.`,
+    followsLoss &&
+      'What damage took from the catalogue is not in it, so keep your earlier backups too.',
   ].filter(Boolean);
-  if (gaps.length)
-    await tell('Some things are left out', `${gaps.join(' ')} Everything else is in the backup.`);
+  if (gaps.length) await tell('Some things are left out', gaps.join(' '));
 }
 
 interface BackUpProps {
@@ -29,14 +29,22 @@ interface BackUpProps {
 /** Makes and shares a backup. No share sheet says whether it was used, so the collector is asked. */
 export function BackUp({ children, isQuiet }: BackUpProps): ReactNode {
   const [unconfirmed, setUnconfirmed] = useState<Backup>();
+  const backUp = useBackUp();
   const keepBackup = useKeepBackup();
   const { submit, failure } = useSubmit((action: () => Promise<void>) => action());
 
+  // Once the question is answered or left behind, the file has done its job.
+  useEffect(() => () => void unconfirmed?.discard(), [unconfirmed]);
+
   async function make(): Promise<void> {
     setUnconfirmed(undefined);
+    await unconfirmed?.discard();
     const backup = await withProgress('Backing up', backUp, { cancellable: true });
     await tellOfGaps(backup);
-    await shareWhenUnlocked(backup.share);
+    await shareWhenUnlocked(backup.share).catch(async (error: unknown) => {
+      await backup.discard();
+      throw error;
+    });
     setUnconfirmed(backup);
   }
 

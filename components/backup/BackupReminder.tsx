@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { useBackupState } from '@/hooks/useBackup';
@@ -8,7 +9,7 @@ import { BackUp } from './BackUp';
 
 /** Draws nothing until enough changes have gone without a backup for long enough. */
 export function BackupReminder(): ReactNode {
-  const { data } = useBackupState();
+  const { data } = useBackupState(useIsFocused());
   if (!data?.isDue) return null;
   return (
     <Card testID="backup-reminder">

@@ -1,4 +1,4 @@
-import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteStatement } from 'expo-sqlite';
+import { openDatabaseAsync, type SQLiteStatement } from 'expo-sqlite';
 import { Platform } from 'react-native';
 
 import { DatabaseDamaged, StorageFull, messageOf } from '@/utils/errors';
@@ -24,17 +24,21 @@ const CODES = { error: 1, io: 10, corrupt: 11, full: 13, notADatabase: 26 };
 const GENERAL_DAMAGE = ['malformed JSON', 'no such table', 'unsupported file format'];
 
 /** On every platform the code arrives inside the message, ahead of SQLite's own words. */
-function rethrow(error: unknown): never {
+export function explainedByCode(error: unknown): unknown {
   const [, digits, words = ''] = /Error code (\d+): (.*)/.exec(messageOf(error)) ?? [];
   const code = Number(digits) & 0xff;
   // A browser that has run out of its quota makes SQLite report an I/O error.
   if (code === CODES.full || (code === CODES.io && Platform.OS === 'web'))
-    throw new StorageFull(error);
+    return new StorageFull(error);
   const isDamaged =
     code === CODES.corrupt ||
     code === CODES.notADatabase ||
     (code === CODES.error && GENERAL_DAMAGE.some((start) => words.startsWith(start)));
-  throw isDamaged ? new DatabaseDamaged(words, { cause: error }) : error;
+  return isDamaged ? new DatabaseDamaged(words, { cause: error }) : error;
+}
+
+function rethrow(error: unknown): never {
+  throw explainedByCode(error);
 }
 
 const release = (statement: SQLiteStatement) => statement.finalizeAsync().catch(() => undefined);
@@ -57,7 +61,7 @@ async function firstCell(
 
 export async function openSqlite(name: string): Promise<Sqlite> {
   await claimStorage();
-  const database = await openDatabaseAsync(name);
+  const database = await openDatabaseAsync(name).catch(rethrow);
   /** Least recently used first. Reuse saves the two native calls that prepare and finalise. */
   const idle = new Map<string, SQLiteStatement>();
 
@@ -89,8 +93,4 @@ export async function openSqlite(name: string): Promise<Sqlite> {
       await database.closeAsync();
     },
   };
-}
-
-export function deleteSqlite(name: string): Promise<void> {
-  return deleteDatabaseAsync(name);
 }

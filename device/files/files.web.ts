@@ -1,26 +1,23 @@
-// The browser keeps files in its origin-private file system, and small pictures beside it.
+// The browser keeps files in its origin-private file system.
 import { blobAt } from './blobs.web';
-import type { FileReader, Files, Folder, FileWriter } from './fileTypes';
-import { SMALL_BYTES, mayBeSmallPicture, smallPictures } from './smallPictures.web';
+import type { FileReader, Files, Folder } from './fileTypes';
 
 /** Well above what one screen or one PDF shows at once. */
 const KEPT_URLS = 4_000;
 const objectUrls = new Map<string, string>();
-const directories = new Map<Folder, Promise<FileSystemDirectoryHandle>>();
+const directories = new Map<Folder, FileSystemDirectoryHandle>();
 
-function directory(folder: Folder): Promise<FileSystemDirectoryHandle> {
+/** Only a folder that was opened is remembered: a full disk can refuse to create one. */
+async function directory(folder: Folder): Promise<FileSystemDirectoryHandle> {
   const handle =
     directories.get(folder) ??
-    navigator.storage
-      .getDirectory()
-      .then((root) => root.getDirectoryHandle(folder, { create: true }));
+    (await (await navigator.storage.getDirectory()).getDirectoryHandle(folder, { create: true }));
   directories.set(folder, handle);
   return handle;
 }
 
 async function fileIn(folder: Folder, name: string): Promise<Blob> {
-  const small = folder === 'media' && (await smallPictures.read(name));
-  return small || (await (await directory(folder)).getFileHandle(name)).getFile();
+  return (await (await directory(folder)).getFileHandle(name)).getFile();
 }
 
 async function writableIn(folder: Folder, name: string): Promise<FileSystemWritableFileStream> {
@@ -32,36 +29,7 @@ function nullIfMissing(error: unknown): null {
   throw error;
 }
 
-async function fileWriter(folder: Folder, name: string): Promise<FileWriter> {
-  const writable = await writableIn(folder, name);
-  return {
-    write: (bytes) => writable.write(bytes as Uint8Array<ArrayBuffer>),
-    close: () => writable.close(),
-  };
-}
-
-/** Holds the bytes until there are too many for a small picture. */
-function pictureWriter(name: string): FileWriter {
-  let held = new Uint8Array();
-  let file: FileWriter | undefined;
-  return {
-    async write(bytes) {
-      if (file) return file.write(bytes);
-      const all = new Uint8Array(held.length + bytes.length);
-      all.set(held);
-      all.set(bytes, held.length);
-      held = all;
-      if (held.length <= SMALL_BYTES) return;
-      file = await fileWriter('media', name);
-      await file.write(held);
-    },
-    close: () => file?.close() ?? smallPictures.write(name, held),
-  };
-}
-
 async function writeMedia(name: string, blob: Blob): Promise<void> {
-  if (mayBeSmallPicture(name) && blob.size <= SMALL_BYTES)
-    return smallPictures.write(name, new Uint8Array(await blob.arrayBuffer()));
   try {
     const writable = await writableIn('media', name);
     await writable.write(blob);
@@ -122,21 +90,19 @@ export const files: Files = {
   hasMedia: async (name) => Boolean(await fileIn('media', name).catch(nullIfMissing)),
 
   async remove(folder, name) {
-    if (folder === 'media') await smallPictures.remove(name);
     await (await directory(folder)).removeEntry(name).catch(nullIfMissing);
   },
 
   async list(folder) {
-    const names = folder === 'media' ? await smallPictures.list() : [];
+    const names = [];
     for await (const name of (await directory(folder)).keys()) names.push(name);
     return names;
   },
 
   async clear(folder) {
-    if (folder === 'media') await smallPictures.clear();
-    directories.delete(folder);
     const root = await navigator.storage.getDirectory();
     await root.removeEntry(folder, { recursive: true }).catch(nullIfMissing);
+    directories.delete(folder);
   },
 
   async clearTemporary() {
@@ -145,8 +111,16 @@ export const files: Files = {
     await files.clear('exports');
   },
 
-  openWriter: async (folder, name) =>
-    folder === 'media' && mayBeSmallPicture(name) ? pictureWriter(name) : fileWriter(folder, name),
+  async openWriter(folder, name) {
+    const writable = await writableIn(folder, name).catch(async (error: unknown) => {
+      await files.remove(folder, name);
+      throw error;
+    });
+    return {
+      write: (bytes) => writable.write(bytes as Uint8Array<ArrayBuffer>),
+      close: () => writable.close(),
+    };
+  },
 
   openReader: async (uri) => readerOf(await blobAt(uri)),
 

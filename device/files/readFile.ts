@@ -17,15 +17,7 @@ export function bytesOf(uri: string, most = Infinity): Promise<Uint8Array> {
   return withReader(uri, (file) => file.read(0, Math.min(most, file.size)));
 }
 
-const SLICE_BYTES = 256 * 1024;
-
-/** For a reader that need not hold the whole file. */
-export async function* slicesOf(file: FileReader): AsyncGenerator<Uint8Array> {
-  for (let offset = 0; offset < file.size; offset += SLICE_BYTES) {
-    yield file.read(offset, Math.min(SLICE_BYTES, file.size - offset));
-  }
-}
-
+const BLOCK_BYTES = 256 * 1024;
 const KEPT_BLOCKS = 4;
 
 /** For many small reads near each other: each call to the device costs alike. Stops at the file's end. */
@@ -34,9 +26,9 @@ export function inBlocks(file: FileReader): FileReader['read'] {
   return async (offset, length) => {
     const end = Math.min(offset + length, file.size);
     if (end <= offset) return new Uint8Array();
-    const start = offset - (offset % SLICE_BYTES);
-    if (end > start + SLICE_BYTES) return file.read(offset, end - offset);
-    const block = blocks.get(start) ?? file.read(start, Math.min(SLICE_BYTES, file.size - start));
+    const start = offset - (offset % BLOCK_BYTES);
+    if (end > start + BLOCK_BYTES) return file.read(offset, end - offset);
+    const block = blocks.get(start) ?? file.read(start, Math.min(BLOCK_BYTES, file.size - start));
     blocks.set(start, block);
     if (blocks.size > KEPT_BLOCKS) blocks.delete(blocks.keys().next().value!);
     return (await block).slice(offset - start, end - start);

@@ -1,23 +1,23 @@
 // Packs every collection, with its drafts and media, into one ZIP.
 import dayjs from 'dayjs';
+import { once } from 'es-toolkit';
 
 import { CATALOG_ENTRY, MEDIA_FOLDER } from '@/catalog/backup/format';
 import { exportFileName } from '@/catalog/export/fileNames';
-import { LIMITS } from '@/constants/limits';
 import { transact, withSql } from '@/db/connection';
 import { readSetting, writeSetting } from '@/db/settings';
+import { checkSoundness } from '@/db/soundness';
 import { files } from '@/device/files/files';
 import { saveExportToFolder, shareExport } from '@/device/sharing/sharing';
 import { writeFile } from '@/device/files/writeFile';
-import { Refusal } from '@/utils/errors';
 import type { Job } from '@/utils/job';
 
+import { noteFailure } from '../errorLog';
 import { holdingFiles, type FileHold } from '../media/mediaFiles';
-import { damagedCollections } from '../recovery';
 import { addMedia, writeZip, type AddEntry } from '../zip/writeZip';
 import { writeSnapshot, type Snapshot } from './snapshot';
 
-export interface Backup extends Pick<Snapshot, 'damagedCollections'> {
+export interface Backup extends Pick<Snapshot, 'followsLoss'> {
   /** Files that had gone from the device, and are left out. */
   missingFiles: number;
   /** The share sheet never says whether it was used, so this does not count the backup. */
@@ -26,6 +26,8 @@ export interface Backup extends Pick<Snapshot, 'damagedCollections'> {
   markKept(): Promise<void>;
   /** Saves it and counts it. Null where no folder can be chosen. */
   saveToFolder: (() => Promise<void>) | null;
+  /** Removes it from the cache, where it would outlast whatever is deleted next. Never fails. */
+  discard(): Promise<void>;
 }
 
 export interface BackupState {
@@ -46,14 +48,7 @@ async function addCatalog(add: AddEntry, hold: FileHold, job: Job): Promise<Snap
     return taken;
   });
   try {
-    const file = await files.openReader(await files.uriOf('exports', CATALOG_ENTRY));
-    if (file.size > LIMITS.backupCatalogBytes) {
-      file.close();
-      throw new Refusal(
-        `A backup holds up to ${LIMITS.backupCatalogBytes / 2 ** 20} MB of text, and the catalogue has more.`,
-      );
-    }
-    await add(CATALOG_ENTRY, file);
+    await add(CATALOG_ENTRY, await files.openReader(await files.uriOf('exports', CATALOG_ENTRY)));
     return snapshot;
   } finally {
     await files.remove('exports', CATALOG_ENTRY);
@@ -70,10 +65,7 @@ function markKept({ takenAt, changes }: Pick<Snapshot, 'takenAt' | 'changes'>): 
 }
 
 export async function backUp(job: Job = {}): Promise<Backup> {
-  for (const earlier of await files.list('exports')) {
-    if (earlier.startsWith(TITLE) && earlier.endsWith('.zip'))
-      await files.remove('exports', earlier);
-  }
+  await checkSoundness();
   // With the time, so that a second backup on one day can be saved beside the first.
   const name = exportFileName(TITLE, dayjs().format('YYYY-MM-DD HHmm'), 'zip');
   const { missingFiles, ...covered } = await holdingFiles((hold) =>
@@ -83,14 +75,15 @@ export async function backUp(job: Job = {}): Promise<Backup> {
       return { ...snapshot, missingFiles: snapshot.missingFiles.size + gone };
     }),
   );
-  if (covered.damagedCollections.length) damagedCollections.set(covered.damagedCollections);
   const save = saveExportToFolder;
   return {
     missingFiles,
-    damagedCollections: covered.damagedCollections,
+    followsLoss: covered.followsLoss,
     share: () => shareExport(name, 'zip'),
     markKept: () => markKept(covered),
     saveToFolder: save && (() => save(name).then(() => markKept(covered))),
+    // Once, since the next backup may take the same name.
+    discard: once(() => files.remove('exports', name).catch(noteFailure)),
   };
 }
 

@@ -1,69 +1,67 @@
-// Adds a backup's collections beside the existing ones: files first, then one transaction.
+// Adds what a backup has and the catalogue lacks, and overwrites nothing: files first, then one write.
 import { sumBy, uniq } from 'es-toolkit';
 
+import { allMissing, takesAny, type RestoreChoice } from '@/catalog/backup/choices';
 import type { BackedUpCollection } from '@/catalog/backup/format';
-import { BackupReading } from '@/catalog/backup/reading';
-import { renewed } from '@/catalog/backup/withNewIds';
-import { freeName } from '@/catalog/template/naming';
-import type { Sql } from '@/db/connection';
-import { readAllTemplates } from '@/db/templates';
-import { writeView } from '@/db/viewChoices';
-import { newId } from '@/device/privacy/crypto';
+import { isAllNew, type Comparison } from '@/catalog/backup/matching';
+import { withSql } from '@/db/connection';
 import type { FileReader } from '@/device/files/fileTypes';
 import { withReader } from '@/device/files/readFile';
 import { Cancelled, Refusal } from '@/utils/errors';
 import { advance, stopIfCancelled, type Job } from '@/utils/job';
 
-import { addingFiles, discardTemporary } from '../media/mediaFiles';
-import { write, type Batch } from '../writing';
+import { addingFiles, discardTemporary, holdingFiles, type NameFile } from '../media/mediaFiles';
+import { endUndo, write } from '../writing';
 import { openArchive } from './archive';
-import { unpackMedia } from './unpacking';
+import { compareWithCatalog } from './comparing';
+import { restoringBatch, type Part } from './storing';
+import { mediaUnpacker, type MediaUnpacker } from './unpacking';
+
+export interface RestoreOffer {
+  comparisons: Comparison[];
+  /** The name in the media folder of a missing item's thumbnail, by its name in the backup. */
+  thumbnails: Map<string, string>;
+}
 
 export interface RestoreJob extends Job {
+  /** Asked when some of the backup is here already. Without it, what is here is added as a copy. */
+  choose?(offer: RestoreOffer): Promise<RestoreChoice[] | undefined>;
   /** Asked before anything is added. Without it, a damaged backup is refused. */
   acceptsLosses?(losses: string[]): Promise<boolean>;
 }
 
+/** What one collection got. */
 export interface Restored {
-  collectionNames: string[];
+  name: string;
+  /** Otherwise it was here, and only got items back. */
+  isAdded: boolean;
   items: number;
   drafts: number;
   files: number;
 }
 
-/** Few enough that items of 50 fields leave the screen a turn, without a JIT. */
-const ITEMS_AT_ONCE = 125;
-const CHANGED_TEXT = 'Some of its text, which may be restored with a mistake in it';
+const countMedia = ({ items }: BackedUpCollection) => sumBy(items, ({ media }) => media.length);
 
-/** A name that is taken gets a number. The backup's own collections may share one. */
-async function giveFreeNames(sql: Sql, shelves: BackedUpCollection[]): Promise<void> {
-  const existing = (await readAllTemplates(sql)).map(({ collection }) => collection.name);
-  for (const { collection } of shelves) {
-    if (freeName(collection.name, existing) === collection.name) continue;
-    const restored = shelves.map((shelf) => shelf.collection.name);
-    collection.name = freeName(collection.name, [...existing, ...restored]);
+async function choicesFor(comparisons: Comparison[], unpacker: MediaUnpacker, job: RestoreJob) {
+  const known = comparisons.filter((one) => !isAllNew(one));
+  if (!known.length || !job.choose) {
+    return comparisons.map((one) => (isAllNew(one) ? allMissing(one) : 'copy'));
   }
+  const thumbnails = await unpacker.unpackThumbnails(known, job);
+  const choices = await job.choose({ comparisons, thumbnails });
+  if (!choices) throw new Cancelled();
+  return choices;
 }
 
-function batchOf(sql: Sql, shelves: BackedUpCollection[], onItems: (count: number) => void): Batch {
-  const copies = shelves.map((shelf) => renewed(shelf, newId));
-  return {
-    keepsEditDates: true,
-    skipsBackupReminder: true,
-    templates: copies.map(({ template }) => ({ after: template })),
-    drafts: copies.flatMap(({ drafts }) => drafts.map((after) => ({ after }))),
-    async items(apply) {
-      for (const [at, { template, view, renewItem }] of copies.entries()) {
-        await writeView(sql, template.collection.id, view);
-        // Taken out of the list, so that what has been stored need not stay in memory.
-        for (const { items } = shelves[at]!; items.length;) {
-          const some = items.splice(0, ITEMS_AT_ONCE);
-          await apply(some.map((item) => ({ after: renewItem(item) })));
-          onItems(some.length);
-        }
-      }
-    },
-  };
+function partFor(comparison: Comparison, choice: RestoreChoice = null): Part[] {
+  const { shelf, here, missing } = comparison;
+  if (!takesAny(comparison, choice)) return [];
+  if (choice === 'copy') return [{ shelf, isCopy: true }];
+  const items = missing.filter(({ id }) => choice.has(id));
+  const drafts = here
+    ? []
+    : shelf.drafts.filter(({ isNew, itemId }) => isNew || choice.has(itemId));
+  return [{ shelf: { ...shelf, items, drafts }, isCopy: false, into: here?.collection }];
 }
 
 async function agreeToLosses(losses: string[], canRestoreRest: boolean, job: RestoreJob) {
@@ -75,45 +73,60 @@ async function agreeToLosses(losses: string[], canRestoreRest: boolean, job: Res
   stopIfCancelled(job);
 }
 
-async function restoreFrom(file: FileReader, job: RestoreJob): Promise<Restored> {
+async function restoreFrom(
+  file: FileReader,
+  nameFile: NameFile,
+  job: RestoreJob,
+): Promise<Restored[]> {
   const archive = await openArchive(file, job);
-  const reading = new BackupReading();
-  const isIntact = await archive.readCatalog((list, record) => reading.add(list, record));
-  const shelves = await reading.finish(job);
+  const unpacker = mediaUnpacker(archive, nameFile);
+  const comparisons = await withSql((sql) => compareWithCatalog(sql, archive.shelves, job));
+  const choices = await choicesFor(comparisons, unpacker, job);
+  const parts = comparisons.flatMap((comparison, at) => partFor(comparison, choices[at]));
+  const shelves = parts.map(({ shelf }) => shelf);
   const items = sumBy(shelves, (shelf) => shelf.items.length);
-  const countMedia = () =>
-    sumBy(shelves, (shelf) => sumBy(shelf.items, ({ media }) => media.length));
   // Most records have two files, and a file takes longer than an item.
-  const fileSteps = 4 * countMedia();
+  const fileSteps = 4 * sumBy(shelves, countMedia);
   let itemsDone = 0;
 
-  return addingFiles(async (nameFile) => {
-    const lostFiles = await unpackMedia(archive, shelves, nameFile, {
-      signal: job.signal,
-      onProgress: (done, total) =>
-        job.onProgress?.((done / total) * fileSteps, fileSteps + items || 1),
-    });
-    const losses = uniq([...reading.losses, ...lostFiles, ...(isIntact ? [] : [CHANGED_TEXT])]);
-    await agreeToLosses(losses, shelves.length > 0, job);
-    const mediaCount = countMedia();
-    await write(async (sql) => {
-      await giveFreeNames(sql, shelves);
-      return batchOf(sql, shelves, (count) =>
-        advance(job, fileSteps + (itemsDone += count), fileSteps + items),
-      );
-    }, job);
-    return {
-      collectionNames: shelves.map(({ collection }) => collection.name),
-      items,
-      drafts: sumBy(shelves, ({ drafts }) => drafts.length),
-      files: mediaCount,
-    };
+  const lostFiles = await unpacker.unpackAll(shelves, {
+    signal: job.signal,
+    onProgress: (done, total) =>
+      job.onProgress?.((done / total) * fileSteps, fileSteps + items || 1),
   });
+  await agreeToLosses(uniq([...archive.losses, ...lostFiles]), parts.length > 0, job);
+  // An item that Undo could bring back may be one that is brought back here.
+  await endUndo();
+  const onItems = (count: number) =>
+    advance(job, fileSteps + (itemsDone += count), fileSteps + items);
+  await write((sql) => restoringBatch(sql, archive, parts, onItems), job);
+  return parts.map(({ shelf, into }) => ({
+    name: (into ?? shelf.collection).name,
+    isAdded: !into,
+    items: shelf.items.length,
+    drafts: shelf.drafts.length,
+    files: countMedia(shelf),
+  }));
 }
 
-export async function restoreBackup(uri: string, job: RestoreJob = {}): Promise<Restored> {
+/** The hold lets go of whatever was unpacked and has no record in the end. */
+function withNewFilesHeld<T>(work: (nameFile: NameFile) => Promise<T>): Promise<T> {
+  return addingFiles((nameFile) =>
+    holdingFiles((hold) =>
+      work((extension) => {
+        const name = nameFile(extension);
+        hold.add([name]);
+        return name;
+      }),
+    ),
+  );
+}
+
+export async function restoreBackup(uri: string, job: RestoreJob = {}): Promise<Restored[]> {
   try {
-    return await withReader(uri, (file) => restoreFrom(file, job));
+    return await withReader(uri, (file) =>
+      withNewFilesHeld((nameFile) => restoreFrom(file, nameFile, job)),
+    );
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
     throw new Refusal(`${error.message} Nothing was changed.`, { cause: error });

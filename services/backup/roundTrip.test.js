@@ -93,10 +93,10 @@ function actionsOn({ collection, fields, items }, draw) {
     }
     for (const field of session.fields.filter(({ type }) => type === 'photos')) {
       for (const id of someOf(session.attachments.idsIn(field), 1)) {
-        if (draw(fc.boolean())) session.attachments.edits.turn(session.attachments.media.get()[id]);
+        if (draw(fc.boolean())) session.attachments.turn(field, id);
         else session.attachments.setCaption(field, id, draw(awkwardText));
       }
-      await session.attachments.applyEdits(field);
+      if (draw(fc.boolean())) await session.attachments.applyEdits(field);
     }
     // What Save refuses stays a draft.
     const [refusal] = draw(fc.nat(2)) ? await attemptAsync(() => session.save()) : [true];
@@ -136,10 +136,11 @@ test.each(range(SEED, SEED + 6))('every state survives a backup (seed %d)', asyn
   const draw = seededDraw(seed);
   setClock('2024-01-02T10:00:00Z');
   await createShelf(EVERY_TYPE.map((spec) => ({ ...spec, chooseOne: draw(fc.boolean()) })));
-  await createShelf(
+  const wishlist = await createShelf(
     FIGURE_DEFAULT.map((spec) => inCurrency(spec, 'EUR')),
     'Wishlist',
   );
+  await saveItem(wishlist, { Name: 'Rex', Photos: 2 });
   let items = 0;
   for (let step = 1; step <= 45; step++) {
     // Also backwards, as when the clock is corrected.

@@ -2,19 +2,19 @@
 import { omit } from 'es-toolkit';
 
 import { BACKUP_FORMAT, collectionRecord } from '@/catalog/backup/format';
-import type { Draft } from '@/catalog/editor/drafts';
 import { withMediaIds } from '@/catalog/item/items';
 import type { FieldDef, ItemRecord, Media } from '@/catalog/types';
-import { DEFAULT_VIEW, type View } from '@/catalog/order/views';
+import { DEFAULT_VIEW } from '@/catalog/order/views';
 import type { Sql } from '@/db/connection';
-import { visitReadable } from '@/db/damage';
 import { readDrafts } from '@/db/drafts';
+import { visitHistory } from '@/db/history';
+import { readSeqs, visitRecords } from '@/db/items';
 import { readSetting } from '@/db/settings';
 import { readAllTemplates } from '@/db/templates';
 import { readViews } from '@/db/viewChoices';
 import { files } from '@/device/files/files';
 import type { Write } from '@/device/files/writeFile';
-import { Refusal, ifDamaged } from '@/utils/errors';
+import { Refusal } from '@/utils/errors';
 import type { Job } from '@/utils/job';
 import { nowIso } from '@/utils/time';
 
@@ -25,8 +25,8 @@ export interface Snapshot {
   fileNames: Set<string>;
   /** Files that had gone from the device, and are left out. */
   missingFiles: Set<string>;
-  /** Collections with items or drafts that could not be read, and are left out. */
-  damagedCollections: string[];
+  /** Damage has taken something that an earlier backup may still have. */
+  followsLoss: boolean;
 }
 
 /** Gives the text of one JSON list's records, however many at a time. */
@@ -66,35 +66,40 @@ export async function writeSnapshot(sql: Sql, write: Write, job: Job): Promise<S
     changes: (await readSetting(sql, 'changesSinceBackup')) ?? 0,
     fileNames: new Set(),
     missingFiles: new Set(),
-    damagedCollections: [],
+    followsLoss: (await readSetting(sql, 'loss')) !== null,
   };
   const onDevice = new Set(await files.list('media'));
   const keep = (media: Media[]) => mediaOnDevice(media, onDevice, snapshot);
-  const views = await readViews(sql).catch(ifDamaged<Record<string, View>>({}));
+  const [views, drafts] = [await readViews(sql), await readDrafts(sql)];
+  const shelves = [];
+  for (const template of templates)
+    shelves.push({ ...template, seqs: await readSeqs(sql, template.collection.id) });
   const head = {
     format: BACKUP_FORMAT,
-    collections: templates.map(({ collection }) =>
-      collectionRecord(collection, views[collection.id] ?? DEFAULT_VIEW),
+    collections: shelves.map(({ collection, seqs }) =>
+      collectionRecord(collection, views[collection.id] ?? DEFAULT_VIEW, {
+        items: seqs.length,
+        drafts: drafts.filter(({ collectionId }) => collectionId === collection.id).length,
+      }),
     ),
     fields: templates.flatMap(({ fields }) => fields),
   };
   await write(`${JSON.stringify(head).slice(0, -1)},"items":[`);
 
-  const [itemText, mediaText] = [listText(), listText()];
+  const [itemText, mediaText, historyText] = [listText(), listText(), listText()];
   const mediaTexts: string[] = [];
-  const drafts: Draft[] = [];
-  for (const { collection, fields } of templates) {
-    const stored = await readDrafts(sql, collection.id).catch(ifDamaged(null));
-    const isWhole = await visitReadable(sql, collection.id, job, (records) => {
+  for (const { fields, seqs } of shelves) {
+    await visitRecords(sql, seqs, { signal: job.signal }, (records) => {
       const kept = records.map(({ media }) => keep(media));
       mediaTexts.push(mediaText(kept.flat()));
       return write(itemText(records.map((item, at) => itemRecord(item, kept[at]!, fields))));
     });
-    for (const draft of stored ?? []) drafts.push({ ...draft, media: keep(draft.media) });
-    if (!isWhole || !stored) snapshot.damagedCollections.push(collection.name);
   }
   await write('],"media":[');
   for (const text of mediaTexts) await write(text);
-  await write(`],"drafts":${JSON.stringify(drafts)}}`);
+  const keptDrafts = drafts.map((draft) => ({ ...draft, media: keep(draft.media) }));
+  await write(`],"drafts":${JSON.stringify(keptDrafts)},"history":[`);
+  await visitHistory(sql, job, (records) => write(historyText(records)));
+  await write(']}');
   return snapshot;
 }

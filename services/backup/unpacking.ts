@@ -1,8 +1,9 @@
 // Copies a backup's media into the media folder under new names, and points their records at them.
 import type { BackedUpCollection } from '@/catalog/backup/format';
+import type { Comparison } from '@/catalog/backup/matching';
 import { draftPlace, itemPlace } from '@/catalog/backup/reading';
 import { extensionOf } from '@/catalog/export/fileNames';
-import { filesOf } from '@/catalog/item/items';
+import { filesOf, leadingMediaId } from '@/catalog/item/items';
 import type { Media, MediaKind } from '@/catalog/types';
 import { files } from '@/device/files/files';
 import { writeFile } from '@/device/files/writeFile';
@@ -10,7 +11,7 @@ import { isStorageFull } from '@/utils/errors';
 import { giveWay, type Job } from '@/utils/job';
 import { oneAtATime } from '@/utils/queue';
 
-import { releaseFiles, type NameFile } from '../media/mediaFiles';
+import type { NameFile } from '../media/mediaFiles';
 import { makeThumbnail } from '../media/mediaImport';
 import { removeVideoPosition } from '../media/videoPosition';
 import { ifEntryIsDamaged, type ZipEntry } from '../zip/readZip';
@@ -35,6 +36,7 @@ async function copyOut(archive: Archive, copies: Copies, nameFile: NameFile, job
   const packed = archive.mediaFiles();
   const failures: unknown[] = [];
   const inTurn = oneAtATime();
+  const total = [...copies.values()].filter(({ name }) => name === null).length;
   let done = 0;
 
   async function copyOne(file: ZipEntry): Promise<void> {
@@ -47,12 +49,12 @@ async function copyOut(archive: Archive, copies: Copies, nameFile: NameFile, job
       () => name,
       ifEntryIsDamaged(null),
     );
-    job.onProgress?.((done += 1), copies.size);
+    job.onProgress?.((done += 1), total);
   }
 
   async function work(): Promise<void> {
     for await (const file of packed) {
-      if (failures.length) return;
+      if (failures.length || done === total) return;
       await (file.size > SMALL_BYTES ? inTurn(() => copyOne(file)) : copyOne(file));
     }
   }
@@ -93,34 +95,55 @@ function placer(copies: Copies, nameFile: NameFile) {
   };
 }
 
-/** Changes the records in place, and drops those without a file. Returns what was lost. */
-export async function unpackMedia(
-  archive: Archive,
-  shelves: BackedUpCollection[],
-  nameFile: NameFile,
-  job: Job,
-): Promise<string[]> {
-  const copies: Copies = new Map();
-  for (const { media } of shelves.flatMap(({ items, drafts }) => [...items, ...drafts])) {
-    await giveWay(job);
-    for (const name of filesOf(media)) copies.set(name, { name: null, mediaId: null });
-  }
-  await copyOut(archive, copies, nameFile, job);
+export interface MediaUnpacker {
+  /** Of the missing items' leading pictures. Resolves with their new names, by their packed ones. */
+  unpackThumbnails(comparisons: Comparison[], job: Job): Promise<Map<string, string>>;
+  /** Changes the records in place, and drops those without a file. Resolves with what was lost. */
+  unpackAll(shelves: BackedUpCollection[], job: Job): Promise<string[]>;
+}
 
-  const place = placer(copies, nameFile);
-  const losses: string[] = [];
-  for (const shelf of shelves) {
-    for (const holder of [...shelf.items, ...shelf.drafts]) {
-      await giveWay(job);
-      for (const record of holder.media) {
-        if (await place(record)) continue;
-        const where = 'values' in holder ? itemPlace(holder.values, shelf) : draftPlace(shelf);
-        losses.push(`${where}: ${KIND_WORDS[record.kind]}`);
-        holder.media = holder.media.filter((other) => other !== record);
-      }
-    }
+export function mediaUnpacker(archive: Archive, nameFile: NameFile): MediaUnpacker {
+  const copies: Copies = new Map();
+
+  function want(names: string[]): void {
+    for (const name of names)
+      if (!copies.has(name)) copies.set(name, { name: null, mediaId: null });
   }
-  const unclaimed = [...copies.values()].filter(({ mediaId }) => mediaId === null);
-  await releaseFiles(unclaimed.flatMap(({ name }) => name ?? []));
-  return losses;
+
+  return {
+    async unpackThumbnails(comparisons, job) {
+      for (const { shelf, missing } of comparisons) {
+        for (const { values, media } of missing) {
+          await giveWay(job);
+          const leadingId = leadingMediaId(values, shelf.fields);
+          want(media.flatMap(({ id, thumbUri }) => (id === leadingId && thumbUri) || []));
+        }
+      }
+      await copyOut(archive, copies, nameFile, job);
+      return new Map([...copies].flatMap(([packed, { name }]) => (name ? [[packed, name]] : [])));
+    },
+
+    async unpackAll(shelves, job) {
+      for (const { media } of shelves.flatMap(({ items, drafts }) => [...items, ...drafts])) {
+        await giveWay(job);
+        want(filesOf(media));
+      }
+      await copyOut(archive, copies, nameFile, job);
+
+      const place = placer(copies, nameFile);
+      const losses: string[] = [];
+      for (const shelf of shelves) {
+        for (const holder of [...shelf.items, ...shelf.drafts]) {
+          await giveWay(job);
+          for (const record of holder.media) {
+            if (await place(record)) continue;
+            const where = 'values' in holder ? itemPlace(holder.values, shelf) : draftPlace(shelf);
+            losses.push(`${where}: ${KIND_WORDS[record.kind]}`);
+            holder.media = holder.media.filter((other) => other !== record);
+          }
+        }
+      }
+      return losses;
+    },
+  };
 }

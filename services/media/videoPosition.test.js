@@ -175,8 +175,14 @@ test.each([
   const element = (...parts) => sized(undefined, ...parts);
   const entry = (number, type) => element('ae', element('d7', number), element('83', type));
   const block = (id, number, data) => element(id, number, '\0\0\0', data);
-  const voided = ({ length }) =>
-    Buffer.concat([bytesOf('\xec'), words(0x01000000, length - 9), Buffer.alloc(length - 9)]);
+  const voided = (whole) =>
+    whole[0] & 0x80
+      ? element('ec', Buffer.alloc(whole.length - 5))
+      : Buffer.concat([
+          bytesOf('\xec'),
+          words(0x01000000, whole.length - 9),
+          Buffer.alloc(whole.length - 9),
+        ]);
   const webm = (secret) =>
     Buffer.concat([
       element('1a45dfa3', 'webm'),

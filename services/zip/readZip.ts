@@ -19,7 +19,6 @@ export interface ZipEntry {
   path: string;
   /** As the ZIP states it. */
   size: number;
-  packedSize: number;
   /**
    * Hands over the bytes piece by piece, and lets Cancel act between pieces. What `write` throws
    * comes out as it is. Unless `isChecked` is false, a wrong checksum holds back the last piece.
@@ -37,7 +36,6 @@ function zipEntry(entry: FileEntry): ZipEntry {
   return {
     path,
     size: entry.uncompressedSize,
-    packedSize: entry.compressedSize,
     async unpack(write, job, { isChecked = true } = {}) {
       let latestWrite = Promise.resolve();
       const sink = new WritableStream<Uint8Array>({

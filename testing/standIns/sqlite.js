@@ -4,13 +4,16 @@ const path = require('node:path');
 
 const Database = require('better-sqlite3');
 
-const { countWrite, nextFault, requireAlive } = require('./faults');
+const { nextFault, requireAlive } = require('./faults');
 const { isAndroid } = require('./fileSystem');
 const state = require('./state');
 
 const NEEDS_NO_SPACE = /^\s*(BEGIN|ROLLBACK|PRAGMA (?!user_version))/i;
 
 const CODES = { ERROR: 1, BUSY: 5, IOERR: 10, CORRUPT: 11, FULL: 13, CONSTRAINT: 19, NOTADB: 26 };
+
+/** From SQLite 3.54 a scalar subquery's JSON is plain text to the call around it, unless json() restates it. */
+const BARE_JSON_SUBQUERY = /'\w+',\s*\(\s*SELECT\s+json_(group_)?(array|object)\(/;
 
 const located = (databasePath) => path.join(state.documents, databasePath);
 
@@ -82,6 +85,7 @@ class NativeDatabase {
   }
 
   async prepareAsync(statement, source) {
+    if (BARE_JSON_SUBQUERY.test(source)) throw new Error(`Wrap the subquery in json(): ${source}`);
     statement.prepared = natively(() => this.connection.prepare(source));
   }
 }
@@ -123,13 +127,4 @@ module.exports = {
   NativeStatement,
   defaultDatabaseDirectory: 'SQLite',
   async ensureDatabasePathExistsAsync() {},
-  async deleteDatabaseAsync(databasePath) {
-    const file = located(databasePath);
-    if (state.connections.some(({ open, name }) => open && name === file)) {
-      throw new Error(`Unable to delete database '${databasePath}' that is currently open`);
-    }
-    if (!fs.existsSync(file)) throw new Error(`Database '${databasePath}' not found`);
-    countWrite();
-    for (const suffix of ['', '-wal', '-shm']) fs.rmSync(file + suffix, { force: true });
-  },
 };

@@ -17,10 +17,12 @@ import {
   openApp,
   tap,
   tapAll,
+  titles,
   type,
 } from '@/testing/ui/app';
 
 const RANGER = { Name: 'Ranger', Photos: 1 };
+const AS_COPY = ['Add as a copy', 'Restore 1 item'];
 const filesIn = (folder) => phone.allFiles().filter((name) => name.startsWith(folder + path.sep));
 
 describe('backing up', () => {
@@ -41,7 +43,14 @@ describe('backing up', () => {
   test('counts once the collector says that it is saved', async () => {
     await tapAll('Back up', 'Yes, it is saved');
     expect(screen.getByText(/^Last backup made/)).toBeVisible();
-    expect(maybeControl('Yes, it is saved')).toBeNull();
+    expect([maybeControl('Yes, it is saved'), phone.cacheFiles()]).toEqual([null, []]);
+  });
+
+  test('leaves no file behind when the question is not answered', async () => {
+    await tapAll('Back up', 'Back up');
+    expect(phone.cacheFiles()).toHaveLength(1);
+    await tap('Back');
+    expect(phone.cacheFiles()).toEqual([]);
   });
 
   test('counts once it is in a folder, and not when that picker is cancelled', async () => {
@@ -73,6 +82,8 @@ describe('restoring through the document picker', () => {
 
     phone.willPickDocument(backup);
     await tap('Restore backup');
+    expect(control('Nothing to restore')).toBeDisabled();
+    await tapAll(...AS_COPY);
     expect(
       screen.getByText(/^Added 1 collection with 1 item .* 1 draft came with it/),
     ).toBeVisible();
@@ -87,13 +98,13 @@ describe('restoring through the document picker', () => {
     const content = fs.readFileSync(phone.mediaPath(record));
     backup[backup.indexOf(content, backup.indexOf(`media/${record}`))] ^= 1;
     phone.willPickDocument(backup);
-    await tap('Restore backup');
+    await tapAll('Restore backup', ...AS_COPY);
     expect(screen.getByText(/“Ranger” in Shelf: a photo$/)).toBeVisible();
     await tap('Do not restore');
     expect([alerts(), phone.mediaFiles().length]).toEqual([[], 4]);
 
     phone.willPickDocument(backup);
-    await tapAll('Restore backup', 'Restore the rest');
+    await tapAll('Restore backup', ...AS_COPY, 'Restore the rest');
     expect(screen.getByText(/^Added 1 collection with 1 item and 0 media files/)).toBeVisible();
   });
 });
@@ -125,22 +136,24 @@ test('a damaged database is set aside behind its PIN, and a backup takes its pla
   expect([phone.mediaFiles().length, maybeControl('Delete files')]).toEqual([2, null]);
 });
 
-test('Settings names a collection with unreadable items, and asks before starting again', async () => {
+test('what damage took is told until it is dismissed, and a backup brings it back', async () => {
   await givenShelf(range(8).map((at) => ({ Name: `Wanted ${at}`, Notes: `${at} `.repeat(1_500) })));
+  phone.willPickDocument(await backupBytes());
   zeroPageOf('items');
   await openApp();
-  await tap('Settings');
-  expect(maybeControl('Set aside and start again')).toBeNull();
-  await tapAll('Back up', 'OK');
-  expect(screen.getByText('Some items of Shelf cannot be read.')).toBeVisible();
+  await tap(/^Shelf, /);
+  expect(screen.getByText(/could not be read:\s• 2 items of Shelf/)).toBeVisible();
+  await tap('Later');
+  expect(titles()).toHaveLength(6);
 
-  await tapAll('Set aside and start again', 'Cancel');
-  expect(screen.getByText('Some items of Shelf cannot be read.')).toBeVisible();
-  await tapAll('Set aside and start again', 'Set aside', 'Start empty');
-  expect(screen.getByText('No collections yet')).toBeVisible();
-  await tap('Settings');
-  expect([maybeControl('Set aside and start again'), control('Share as ZIP')]).toEqual([
-    null,
-    expect.anything(),
-  ]);
+  await tapAll(
+    'Back',
+    'Some of the catalogue was lost',
+    'Restore a backup',
+    'Restore 2 items',
+    'OK',
+  );
+  expect(control(/^Shelf, 8 items/)).toBeVisible();
+  await tapAll('Some of the catalogue was lost', 'Dismiss');
+  expect(maybeControl('Some of the catalogue was lost')).toBeNull();
 });

@@ -18,7 +18,7 @@ export function BackupCard(): ReactNode {
   return (
     <SettingsCard
       title="Backup"
-      help="One ZIP file with every collection, draft and media file. Keep it somewhere other than this device. Restoring adds collections and never overwrites."
+      help="One ZIP file with every collection, draft and media file. Keep it somewhere other than this device. Restoring brings back what is missing, and never overwrites."
     >
       <Text>
         {lastAt

@@ -6,7 +6,7 @@ import { Dialog, present } from '@/components/overlay';
 import { PinField } from '@/components/PinField';
 import { Problem } from '@/components/Problem';
 import { Button, Row, Text } from '@/components/themed';
-import { replacePin, useHasPin, usePinGate } from '@/hooks/usePin';
+import { useHasPin, usePinGate, useReplacePin } from '@/hooks/usePin';
 import { useSubmit } from '@/hooks/useSubmit';
 
 import { SettingsCard } from './SettingsCard';
@@ -22,6 +22,7 @@ function PinDialog({
   onClose(): void;
 }): ReactNode {
   const gate = usePinGate();
+  const replacePin = useReplacePin();
   const [typed, setTyped] = useState<Entries>({ current: '', next: '', repeated: '' });
   const [errors, setErrors] = useState<Partial<Entries>>({});
   const nextBox = useRef<TextInputInstance>(null);

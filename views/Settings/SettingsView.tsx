@@ -16,7 +16,7 @@ import { counted } from '@/utils/words';
 
 import { BackupCard } from './BackupCard';
 import { PinCard } from './PinCard';
-import { DamageCard, SetAsideCard } from './RecoveryCards';
+import { SetAsideCard } from './SetAsideCard';
 import { SettingsCard } from './SettingsCard';
 
 const THEMES = ['light', 'dark', 'system', ...ACCENTS] as const;
@@ -76,7 +76,6 @@ export function SettingsView(): ReactNode {
       <ScrollBody>
         <ThemeCard />
         <BackupCard />
-        <DamageCard />
         <SetAsideCard />
         <PinCard />
         <ErrorLogCard />
