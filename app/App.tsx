@@ -40,7 +40,7 @@ function Booted({ boot }: { boot: Exclude<Boot, { phase: 'opening' }> }): ReactN
     return (
       <StoreProvider store={boot.store}>
         <QueryClientProvider client={boot.queryClient}>
-          <Themed wasReplaced={boot.wasReplaced} followsLoss={boot.followsLoss} />
+          <Themed wasReplaced={boot.wasReplaced} />
         </QueryClientProvider>
       </StoreProvider>
     );

@@ -34,5 +34,4 @@ export const LIMITS = {
   zippedPictureBytes: 100 * 1024 * 1024,
   /** Excel's own limit. */
   excelCellLength: 32_767,
-  backupCatalogBytes: 200 * 1024 * 1024,
 } as const;

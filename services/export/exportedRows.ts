@@ -3,6 +3,7 @@ import type { FieldDef } from '@/catalog/types';
 import { withSql } from '@/db/connection';
 import { readRows, type ItemRow } from '@/db/items';
 import { runQuery, type ItemQuery, type QueryResult } from '@/db/query';
+import { checkSoundness } from '@/db/soundness';
 import { Refusal } from '@/utils/errors';
 import { advance, giveWay, type Job } from '@/utils/job';
 
@@ -11,6 +12,8 @@ export type Share = () => Promise<void>;
 
 export async function listToExport(query: ItemQuery, fields: FieldDef[]): Promise<QueryResult> {
   if (!fields.length) throw new Refusal('Choose at least one field to export.');
+  // An export from a damaged file would be silently short.
+  await checkSoundness();
   const listed = await withSql((sql) => runQuery(sql, query));
   if (!listed.seqs.length) throw new Refusal('There are no items to export.');
   return listed;
