@@ -73,7 +73,9 @@ test('a year’s filter is the year, so that a later figure is listed and counte
     { Name: 'June', Price: '2000', Bought: '2026-06-01' },
     { Name: 'Earlier', Price: '7', Bought: '2025-12-31' },
   ]);
-  const { filter } = (await computeTotals(await queryOf(shelf))).years.bars.at(-1);
+  const { filter } = (await computeTotals(await queryOf(shelf))).years.bars.find(
+    ({ label }) => label === '2026',
+  );
   await saveItem(shelf, { Name: 'September', Price: '5000', Bought: '2026-09-01' });
   const totals = await computeTotals(await queryOf(shelf, { filters: { Bought: filter } }));
   expect([totals.count, totals.money[0].sum]).toEqual([3, '8500.00']);
