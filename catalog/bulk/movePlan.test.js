@@ -45,6 +45,21 @@ const money = (name, currency, extra) =>
 const NOTES = fieldSpec('Notes', 'notes');
 const fillers = (count) => range(count).map((at) => text(`Filler ${at}`));
 
+test('variants pair by name, since several fields have that role', () => {
+  const role = 'variant';
+  const { items, fields } = carry(
+    [
+      text('Exclusive', { role }),
+      fieldSpec('Chase', 'checkbox', { role }),
+      text('Finish', { role }),
+    ],
+    [fieldSpec('Glow', 'checkbox', { role }), choices('Finish', ['Flocked'], { role })],
+    [{ Exclusive: 'Toy Barn', Chase: true, Finish: 'Flocked' }],
+  );
+  expect(items).toEqual([{ Exclusive: 'Toy Barn', Chase: true, Finish: ['Flocked'] }]);
+  expect(fields.map((field) => field.role)).toEqual(Array(4).fill(role));
+});
+
 test('fields pair by role before name, and two roles never pair by name', () => {
   const { items, addedFields } = carry(
     [text('Name', { role: 'title' }), text('Shop'), money('Price', null)],

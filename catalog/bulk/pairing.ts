@@ -1,19 +1,21 @@
 // Which field of another collection stands for each of this one's.
 import { holdsFiles } from '../fields/traits';
 import { sameName } from '../template/naming';
+import { isSingleRole } from '../template/roles';
 import { currenciesDiffer } from '../values/numbers';
 import type { FieldDef } from '../types';
 
 type Match = (from: FieldDef, to: FieldDef) => boolean;
 
-const areNamesakes: Match = (from, to) => sameName(from.name, to.name) && !(from.role && to.role);
+const areNamesakes: Match = (from, to) =>
+  sameName(from.name, to.name) && (!from.role || !to.role || from.role === to.role);
 
 /** The name of an amount that has come from a collection with another currency. */
 export const labelledName = ({ name, currency }: FieldDef): string => `${name} (${currency})`;
 
 /** By preference. */
 const MATCHES: Match[] = [
-  (from, to) => from.role !== null && from.role === to.role,
+  (from, to) => isSingleRole(from.role) && from.role === to.role,
   (from, to) => areNamesakes(from, to) && from.type === to.type,
   (from, to) => from.isMoney && to.isMoney && sameName(labelledName(from), to.name),
   (from, to) => areNamesakes(from, to) && !holdsFiles(from) && !holdsFiles(to),

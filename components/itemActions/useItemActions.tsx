@@ -53,9 +53,11 @@ export function describeHidden({ seqs, hiddenCount }: Target): string {
   return `${subject} hidden by the search or filters.`;
 }
 
-function editorAtPrice({ template: { fields }, item }: Moved): Routes['ItemEditor'] {
+/** Among the sold, that is the price it fetched rather than the one that was paid. */
+function editorAtPrice({ template: { collection, fields }, item }: Moved): Routes['ItemEditor'] {
   const wanted = fields.filter((field) => field.isMoney || isDateField(field));
-  const field = wanted.find(({ id }) => item.values[id] === undefined) ?? wanted[0];
+  const soldFor = collection.kind === 'sold' ? fieldWithRole('soldFor', fields) : undefined;
+  const field = soldFor ?? wanted.find(({ id }) => item.values[id] === undefined) ?? wanted[0];
   return { collectionId: item.collectionId, itemId: item.id, fieldId: field?.id };
 }
 

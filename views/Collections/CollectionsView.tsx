@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 
+import { LossNotice } from '@/components/backup/LossNotice';
 import { BottomBar } from '@/components/BottomBar';
 import { EmptyState } from '@/components/EmptyState';
 import { Pending } from '@/components/Loaded';
@@ -124,6 +125,7 @@ export function CollectionsView(): ReactNode {
         />
       }
     >
+      <LossNotice />
       <Body />
     </Screen>
   );

@@ -90,7 +90,7 @@ export function Headline({ totals, kind, conditions, onOpen }: HeadlineProps): R
           <Figure
             label={gainLabel(gain)}
             amount={showGain(gain, locale)}
-            color={gain.units < 0n ? 'error' : 'on'}
+            color={gain.units < 0 ? 'error' : 'on'}
           >
             <Text small quiet padding={SPACE.gap} paddingTop={0}>
               {showGainBasis(gain)}

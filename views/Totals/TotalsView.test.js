@@ -81,7 +81,7 @@ test('totals follow the search, and say so', async () => {
   await tapAll('Menu', 'Totals');
   expect(screen.getByText('1 of 3 items')).toBeVisible();
   expect(screen.getByText('Search: “cowboy”')).toBeVisible();
-  expect(barsIn('By Series')).toEqual(['Toys, 1 item']);
+  expect(barsIn('By Series')).toEqual(['Toys, 5.00, 1 item']);
 });
 
 test('an empty collection says what to do', async () => {

@@ -2,6 +2,8 @@ import { useState, type ReactNode } from 'react';
 
 import { describeConditions } from '@/catalog/template/conditions';
 import { rulesOf } from '@/catalog/fields';
+import { isDateField } from '@/catalog/fields/traits';
+import { ROLE_RULES, fieldWithRole } from '@/catalog/template/roles';
 import { CHART_ROLES, filterForBar, type Chart } from '@/catalog/totals/charts';
 import type { Template } from '@/catalog/types';
 import { EmptyState } from '@/components/EmptyState';
@@ -10,7 +12,8 @@ import { LoadedScreen, Pending } from '@/components/Loaded';
 import { showMenu } from '@/components/overlay';
 import { Screen, ScrollBody, useAppNavigation } from '@/components/Screen';
 import { Section } from '@/components/Section';
-import { Button } from '@/components/themed';
+import { Button, Text } from '@/components/themed';
+import { SPACE } from '@/constants/theme';
 import { deviceLocale } from '@/device/system/locale';
 import { useTemplate } from '@/hooks/useCatalog';
 import { useItemQuery } from '@/hooks/useListing';
@@ -40,6 +43,9 @@ function Body({ template }: { template: Template }): ReactNode {
     const help = total ? 'Nothing matches the search and filters.' : 'Add an item to see totals.';
     return <EmptyState icon="stats-chart" title="Nothing to add up" help={help} />;
   }
+
+  const yearly = CHART_ROLES[collection.kind].years;
+  const lacksDateRole = yearly && !fieldWithRole(yearly.date, fields) && fields.some(isDateField);
 
   const open: OpenBar = (field, bar) => {
     setFilter(field.id, filterForBar(query.filters, field, bar));
@@ -84,13 +90,14 @@ function Body({ template }: { template: Template }): ReactNode {
         </Section>
       )}
       {hasValues(years) && (
-        <Section
-          flush
-          title={CHART_ROLES[collection.kind].years!.title}
-          help={`${years.money!.name}, by ${years.field.name}`}
-        >
+        <Section flush title={yearly!.title} help={`${years.money!.name}, by ${years.field.name}`}>
           <BarList chart={years} measure="amount" onOpen={open} />
         </Section>
+      )}
+      {lacksDateRole && (
+        <Text small quiet paddingHorizontal={SPACE.hair}>
+          {`Use a date field as “${ROLE_RULES[yearly.date].label}” to see amounts by year.`}
+        </Text>
       )}
       {hasValues(condition) && condition.field !== breakdown?.field && (
         <Section
