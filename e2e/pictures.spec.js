@@ -89,7 +89,7 @@ test('the viewer swipes and zooms, and closes on the picture last seen', async (
   await touch.pinch(middle);
   await expect.poll(() => widthOf(second)).toBeGreaterThan(700);
   await touch.swipe({ ...middle, x: 330 }, { dx: -280 });
-  await page.waitForTimeout(600);
+  await (await second.elementHandle()).waitForElementState('stable');
   await expect(app.control('dialog', 'Photos 2 of 3')).toBeVisible();
   await touch.doubleTap(middle);
   await expect.poll(() => widthOf(second)).toBe(390);
@@ -151,4 +151,69 @@ test('without a share sheet, the photo is downloaded and the line copied', async
   await app.tap('Menu');
   expect((await app.download('Share')).suggestedFilename()).toBe('Robot Toys 57 photo.jpeg');
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe('Robot · Toys · #57');
+});
+
+test('turning the phone keeps the picture, and Remove takes the one on show', async ({
+  app,
+  page,
+}) => {
+  const colors = ['red', 'red', 'blue', 'red'];
+  await app.upload(
+    'Choose photos',
+    await Promise.all(colors.map((color) => photo(page, { color }))),
+  );
+  await app.expectFileCount(8);
+  await app.save();
+  await app.openItem('Robot');
+  async function expectToStay(picture) {
+    for (const viewport of [
+      { width: 844, height: 390 },
+      { width: 390, height: 640 },
+    ]) {
+      await expect(picture).toBeInViewport({ ratio: 0.95 });
+      await page.setViewportSize(viewport);
+      await expect
+        .poll(() => widthOf(picture).then((width) => width > 400))
+        .toBe(viewport.width > 400);
+    }
+    await expect(picture).toBeInViewport({ ratio: 0.95 });
+  }
+  await app.tap('Show Photos 3');
+  await expectToStay(app.button('Photos 3 of 4'));
+
+  await app.tap('Edit', 'Photos 1 of 4', 'Next', 'Next');
+  const shown = app.control('img', 'Photos 3 of 4');
+  await expectToStay(shown);
+  await touch.pinch({ x: 195, y: 280 });
+  await expect.poll(() => widthOf(shown)).toBeGreaterThan(700);
+  await app.tap('Rotate Photos 3');
+  await expect.poll(() => widthOf(shown)).toBe(390);
+  await app
+    .control('dialog', 'Photos 3 of 4')
+    .getByRole('button', { name: /^Remove/ })
+    .click();
+  const third = app.button('Photos 3 of 3').locator('img');
+  expect((await inspect(third)).quarters[0]).toBe('red');
+});
+
+test('full screen, a swipe goes on from the last photo to the next figure, and back', async ({
+  app,
+}) => {
+  await addPhotos(app, 1);
+  await app.save();
+  await app.tap('Add item');
+  await app.fill({ Name: 'Knight' });
+  await addPhotos(app, 2);
+  await app.save();
+  await app.openItem('Knight');
+  await app.tap('Photos 1 of 2');
+  for (const [dx, picture, figure] of [
+    [-280, 'Photos 2 of 2', 'Knight'],
+    [-280, 'Photos 1 of 1', 'Robot'],
+    [280, 'Photos 2 of 2', 'Knight'],
+  ]) {
+    await touch.swipe({ x: 195 - dx / 2, y: 280 }, { dx });
+    await expect(app.control('img', picture)).toBeInViewport({ ratio: 0.99 });
+    await expect(app.control('dialog', picture)).toContainText(figure);
+  }
 });

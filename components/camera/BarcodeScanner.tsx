@@ -32,6 +32,22 @@ const STILLS_TO_FORGET = 8;
 const FAILURES_TO_GIVE_UP = 3;
 const SHARE_OF_SCREEN = 0.36;
 
+async function readStills(
+  camera: Camera,
+  onStill: (code: string | null) => void,
+  signal: AbortSignal,
+): Promise<void> {
+  for (let failures = 0; !signal.aborted; await delay(REST_MS)) {
+    try {
+      const still = await camera.takeStill();
+      if (!signal.aborted) onStill(readBarcode(still));
+      failures = 0;
+    } catch (error) {
+      if (!signal.aborted && ++failures >= FAILURES_TO_GIVE_UP) throw error;
+    }
+  }
+}
+
 export function BarcodeScanner(props: BarcodeScannerProps): ReactNode {
   const { onCode, isPaused, onClose, children } = props;
   const state = useCamera();
@@ -50,23 +66,9 @@ export function BarcodeScanner(props: BarcodeScannerProps): ReactNode {
 
   useEffect(() => {
     if (!camera || isPaused) return;
-    let [isWanted, failures] = [true, 0];
-    function readNext(from: Camera): void {
-      if (!isWanted) return;
-      void from
-        .takeStill()
-        .then((still) => {
-          failures = 0;
-          if (isWanted) note(readBarcode(still));
-        })
-        .catch((error: unknown) => {
-          if (isWanted && ++failures >= FAILURES_TO_GIVE_UP) setFailure(error);
-        })
-        .then(() => delay(REST_MS))
-        .then(() => readNext(from));
-    }
-    readNext(camera);
-    return () => void (isWanted = false);
+    const reading = new AbortController();
+    readStills(camera, (code) => note(code), reading.signal).catch(setFailure);
+    return () => reading.abort();
   }, [camera, isPaused, setFailure]);
 
   return (

@@ -1,6 +1,5 @@
 // The app's own camera. It stays open, and each shot joins the draft by itself.
 import { useRef, useState, type ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MEDIA_FIELD_IS_FULL } from '@/catalog/fields/media';
@@ -13,6 +12,7 @@ import type { Attachments } from '@/services/editor/attachments';
 
 import { Tool } from '../BottomBar';
 import { useRoom } from '../media/useRoom';
+import { SIDE_PANEL, useIsSideways } from '../media/WithTools';
 import { FullScreen, present, tell, useBottomBar } from '../overlay';
 import { Problem } from '../Problem';
 import { Button, Column, Row, Text, Touchable } from '../themed';
@@ -33,7 +33,6 @@ interface PhotoCameraProps {
 }
 
 const SHUTTER = 72;
-const SIDE_PANEL = 280;
 /** The shape of a phone's sensor. iOS crops a photo to the shape of its preview. */
 const UPRIGHT = { width: 3, height: 4 };
 const SIDEWAYS = { width: 4, height: 3 };
@@ -62,8 +61,7 @@ export function PhotoCamera(props: PhotoCameraProps): ReactNode {
   const { shots, problem } = useShots(attachments, field);
   const [takenIds, setTakenIds] = useState<string[]>([]);
   const exposure = useRef<Promise<unknown>>(undefined);
-  const window = useWindowDimensions();
-  const isSideways = window.width > window.height;
+  const isSideways = useIsSideways();
   const [room, onLayout] = useRoom(({ width, height }) => ({ width, height: height * 0.6 }));
   const [controlsHeight, setControlsHeight] = useState(0);
   const { bottom } = useSafeAreaInsets();
@@ -118,6 +116,7 @@ export function PhotoCamera(props: PhotoCameraProps): ReactNode {
           gap={SPACE.tight}
           padding={SPACE.tight}
           paddingTop={0}
+          paddingBottom={SPACE.inset}
           onLayout={({ nativeEvent }) => setControlsHeight(nativeEvent.layout.height)}
         >
           <Shots shots={shots} />

@@ -6,12 +6,12 @@ import { WHOLE, turned, turnedSize, type Crop, type PhotoEdit } from '@/catalog/
 import type { Media } from '@/catalog/types';
 import { SPACE } from '@/constants/theme';
 
-import { BottomBar } from '../BottomBar';
 import { FullScreen } from '../overlay';
 import { Button, Chip, IconButton, Row } from '../themed';
 import { CropFrame } from './CropFrame';
 import { CropSurface, MARGIN } from './CropSurface';
 import { WholePhoto, usePhotoSize } from './WholePhoto';
+import { WithTools } from './WithTools';
 
 interface CropScreenProps {
   /** As it was before any edit. */
@@ -27,10 +27,31 @@ export function CropScreen({ photo, initial, onClose }: CropScreenProps): ReactN
   const [isSquare, setIsSquare] = useState(false);
   const setCrop = (crop: Crop) => setEdit({ ...edit, crop });
 
-  function choose(square: boolean, crop = edit.crop): void {
+  function choose(square: boolean, crop: Crop): void {
     setIsSquare(square);
     setCrop(square && pixels ? squared(crop, turnedSize(pixels, edit.quarterTurns)) : crop);
   }
+
+  const tools = (
+    <Row wrap gap={SPACE.hair} paddingVertical={SPACE.hair}>
+      <Row role="radiogroup" aria-label="Shape" flexGrow={1}>
+        <Chip
+          role="radio"
+          label="Free"
+          selected={!isSquare}
+          onPress={() => choose(false, edit.crop)}
+        />
+        <Chip
+          role="radio"
+          label="Square"
+          selected={isSquare}
+          onPress={() => choose(true, edit.crop)}
+        />
+      </Row>
+      <IconButton label="Rotate" icon="refresh" onPress={() => setEdit(turned(edit))} />
+      <Button small label="Reset" tone="clear" onPress={() => choose(false, WHOLE)} />
+    </Row>
+  );
 
   return (
     <FullScreen
@@ -40,26 +61,18 @@ export function CropScreen({ photo, initial, onClose }: CropScreenProps): ReactN
         <Button label="Done" tone="confirm" disabled={!pixels} onPress={() => onClose(edit)} />
       }
     >
-      <WholePhoto
-        measure={measure}
-        quarterTurns={edit.quarterTurns}
-        margin={MARGIN}
-        surface={(size) => (
-          <CropSurface crop={edit.crop} size={size} isSquare={isSquare} onCrop={setCrop} />
-        )}
-      >
-        {(size) => <CropFrame crop={edit.crop} size={size} />}
-      </WholePhoto>
-      <BottomBar>
-        <Row wrap gap={SPACE.hair} paddingVertical={SPACE.hair}>
-          <Row role="radiogroup" aria-label="Shape" flexGrow={1}>
-            <Chip role="radio" label="Free" selected={!isSquare} onPress={() => choose(false)} />
-            <Chip role="radio" label="Square" selected={isSquare} onPress={() => choose(true)} />
-          </Row>
-          <IconButton label="Rotate" icon="refresh" onPress={() => setEdit(turned(edit))} />
-          <Button small label="Reset" tone="clear" onPress={() => choose(false, WHOLE)} />
-        </Row>
-      </BottomBar>
+      <WithTools tools={tools}>
+        <WholePhoto
+          measure={measure}
+          quarterTurns={edit.quarterTurns}
+          margin={MARGIN}
+          surface={(size) => (
+            <CropSurface crop={edit.crop} size={size} isSquare={isSquare} onCrop={setCrop} />
+          )}
+        >
+          {(size) => <CropFrame crop={edit.crop} size={size} />}
+        </WholePhoto>
+      </WithTools>
     </FullScreen>
   );
 }

@@ -102,7 +102,8 @@ export function DraftViewer(props: DraftViewerProps): ReactNode {
         {photoTool('Rotate', 'refresh', () => attachments.turn(field, media.id))}
         {slides.length > 1 && (
           <Tool
-            label="Make first"
+            label="First"
+            aria-label="Make first"
             icon="star"
             disabled={!index}
             onPress={closeAnd(onMakeFirst, media)}

@@ -1,6 +1,6 @@
 // The editor's previews. Hold one to drag it.
 import { clamp, sumBy } from 'es-toolkit';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
@@ -51,7 +51,13 @@ export function MediaStrip(props: MediaStripProps): ReactNode {
   /** Leaves the edge of the tile before in view, to show that there is one. */
   const offsetOf = (index: number) =>
     Math.max(0, sumBy(entries.slice(0, index), ({ size }) => size.width + SPACE.tight) - TOUCH);
-  const reveal = (index: number) => scroller.current?.scrollTo({ x: offsetOf(index) });
+  const scrollTo = (index: number) => scroller.current?.scrollTo({ x: offsetOf(index) });
+  const [asked, setAsked] = useState<{ index: number }>();
+  const reveal = (index: number) => setAsked({ index });
+  const onAsked = useEffectEvent(scrollTo);
+  useEffect(() => {
+    if (asked) onAsked(asked.index);
+  }, [asked]);
 
   // The strip grows in steps as tiles are measured, so a new one is followed until it is touched.
   const knownIds = useRef(ids);
@@ -62,7 +68,7 @@ export function MediaStrip(props: MediaStripProps): ReactNode {
   });
   function revealAwaited(): void {
     const index = ids.indexOf(awaitedId.current ?? '');
-    if (index >= 0) reveal(index);
+    if (index >= 0) scrollTo(index);
   }
   function stopFollowing(): void {
     awaitedId.current = undefined;
@@ -74,7 +80,7 @@ export function MediaStrip(props: MediaStripProps): ReactNode {
         slide={slide}
         size={size}
         note={slide.media.caption ?? (index ? undefined : firstNote)}
-        onOpen={() => dragging.unlessDragged(() => onOpen(index, reveal))()}
+        onOpen={dragging.unlessDragged(() => onOpen(index, reveal))}
         onMove={(by) => onReorder(moved(ids, index, Math.max(0, index + by)))}
         onRemove={dragging.unlessDragged(() => onRemove(slide))}
       />

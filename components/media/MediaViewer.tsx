@@ -5,13 +5,13 @@ import type { Media } from '@/catalog/types';
 import { SPACE, TOUCH } from '@/constants/theme';
 import type { VideoPlaces } from '@/device/video/VideoScreen';
 
-import { BottomBar } from '../BottomBar';
 import { FullScreen } from '../overlay';
 import { Column, IconButton, Row, Text } from '../themed';
 import { Pager } from './Pager';
 import type { Slide } from './slides';
 import { useRoom } from './useRoom';
 import { PicturePage, VideoPage } from './ViewerPages';
+import { SIDE_PANEL, WithTools } from './WithTools';
 
 /** The figure whose pictures these are, and the ways to those beside it. */
 export interface ViewedFigure {
@@ -46,7 +46,10 @@ export function MediaViewer(props: MediaViewerProps): ReactNode {
   /** Counts the zoomed pictures that were left by button, each of which starts afresh. */
   const [resets, setResets] = useState(0);
   const [places] = useState<VideoPlaces>(() => new Map());
-  const [room, onLayout] = useRoom(({ width, height }) => ({ width, height: height * 0.7 }));
+  const [room, onLayout] = useRoom(({ width, height }) => ({
+    width: width > height ? width - SIDE_PANEL : width,
+    height: height * 0.7,
+  }));
   const shown = slides[index];
   const marks = shown?.media.marks;
   const leadsOn = Boolean(figure?.onPrevious ?? figure?.onNext);
@@ -81,6 +84,17 @@ export function MediaViewer(props: MediaViewerProps): ReactNode {
       />
     );
 
+  const tools = shown && (
+    <>
+      <Row gap={SPACE.hair}>
+        {stepButton('Previous', -1)}
+        <Column flex={1}>{(caption ?? plainCaption)(shown)}</Column>
+        {stepButton('Next', 1)}
+      </Row>
+      {actions?.(shown)}
+    </>
+  );
+
   return (
     <FullScreen
       title={shown?.title ?? ''}
@@ -99,33 +113,25 @@ export function MediaViewer(props: MediaViewerProps): ReactNode {
         )
       }
     >
-      <Column flex={1} overflow="hidden" onLayout={onLayout}>
-        <Column covers>
-          {shown && (
-            <Pager
-              slides={slides}
-              size={room}
-              index={index}
-              onIndex={show}
-              onBeyond={leadsOn ? (side) => beyond(side)?.() : undefined}
-              isStill={isZoomed}
-              controlsHeight={shown.media.kind === 'video' ? VIDEO_CONTROLS : 0}
-            >
-              {page}
-            </Pager>
-          )}
+      <WithTools tools={tools}>
+        <Column flex={1} overflow="hidden" onLayout={onLayout}>
+          <Column covers>
+            {shown && (
+              <Pager
+                slides={slides}
+                size={room}
+                index={index}
+                onIndex={show}
+                onBeyond={leadsOn ? (side) => beyond(side)?.() : undefined}
+                isStill={isZoomed}
+                controlsHeight={shown.media.kind === 'video' ? VIDEO_CONTROLS : 0}
+              >
+                {page}
+              </Pager>
+            )}
+          </Column>
         </Column>
-      </Column>
-      {shown && (
-        <BottomBar>
-          <Row gap={SPACE.hair}>
-            {stepButton('Previous', -1)}
-            <Column flex={1}>{(caption ?? plainCaption)(shown)}</Column>
-            {stepButton('Next', 1)}
-          </Row>
-          {actions?.(shown)}
-        </BottomBar>
-      )}
+      </WithTools>
     </FullScreen>
   );
 }

@@ -33,7 +33,7 @@ export const Picture = memo(function Picture({
   fit = 'cover',
   isZoomed,
   style,
-  children = <Icon name="cube" size={24} color="neutralPressed" />,
+  children,
 }: PictureProps): ReactNode {
   const { uri, isMissing } = useMediaFile(file);
   const previewUri = useMediaUri(preview);
@@ -42,7 +42,7 @@ export const Picture = memo(function Picture({
   const hasNothing = !file || isMissing || unreadable === file;
   return (
     <View aria-hidden style={[styles.frame, { backgroundColor: input }, style]}>
-      {hasNothing && children}
+      {hasNothing && (children ?? <Icon name="cube" size={24} color="neutralPressed" />)}
       {uri && !hasNothing && (
         // The file is already on disk, and a second copy in a cache would outlive its item.
         <Image
