@@ -1,7 +1,11 @@
 // Routes only pass their parameters to a view.
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 
 import { CrashGuard } from '@/components/CrashGuard';
@@ -29,11 +33,6 @@ import { linking } from './links';
 const Stack = createStackNavigator<Routes>();
 const HOME = { routes: [{ name: 'Collections' }] };
 
-function onScreenChange(): void {
-  silence();
-  if (!isJobUnderWay()) dismissOverlays();
-}
-
 export function Navigator({
   ignoresLaunchLink,
   isLocked,
@@ -42,13 +41,29 @@ export function Navigator({
   isLocked: boolean;
 }): ReactNode {
   const { canvas } = usePalette();
+  const container = useNavigationContainerRef<Routes>();
+  const shownKey = useRef<string>(undefined);
+
+  function noteShownScreen(): void {
+    shownKey.current = container.getCurrentRoute()?.key;
+  }
+  /** A screen that only changes its parameters, as for the next item, keeps its overlays. */
+  function onStateChange(): void {
+    const before = shownKey.current;
+    noteShownScreen();
+    silence();
+    if (shownKey.current !== before && !isJobUnderWay()) dismissOverlays();
+  }
+
   return (
     <NavigationContainer<Routes>
       linking={linking(() => !isLocked)}
       initialState={ignoresLaunchLink ? HOME : undefined}
       theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: canvas } }}
       documentTitle={{ formatter: () => appName }}
-      onStateChange={onScreenChange}
+      ref={container}
+      onReady={noteShownScreen}
+      onStateChange={onStateChange}
     >
       <Stack.Navigator
         // In a browser, detaching a screen collapses its list and loses the scroll position.
