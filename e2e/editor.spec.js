@@ -35,7 +35,7 @@ test('an item with all 20 types is saved, reloaded, and saved again unchanged', 
   await expect(app.box('Purchase price')).toHaveValue('1234.50');
   await app.save();
   await page.reload();
-  expect(await detailText(app)).toBe(shown);
+  await expect.poll(() => detailText(app)).toBe(shown);
   expect(await app.storedFiles()).toEqual(files);
   await app.tap('Show Video 1', /^Video 1 of 1/);
   await expect

@@ -35,12 +35,14 @@ test('the form is under two screens, and nothing moves under a finger', async ({
   await expect(app.byTestId('already-owned')).toContainText('Already owned');
   expect(await topOf(app.box('Pop #'))).toBe(number);
 
-  await app.button('Lent to').scrollIntoViewIfNeeded();
-  const neighbour = await topOf(app.button('Signed by'));
+  await app.button('Protector').scrollIntoViewIfNeeded();
+  const above = await topOf(app.text('More details'));
+  await touch.tap(app.button('Protector'));
+  await expect(app.control('switch', 'Protector')).toBeAttached();
+  expect(await topOf(app.text('More details'))).toBe(above);
+
   await touch.tap(app.button('Lent to'));
   await expect(app.box('Lent to')).toBeFocused();
-  expect(await topOf(app.button('Signed by'))).toBe(neighbour);
-
   await page.keyboard.type('Sam');
   await page.setViewportSize({ width: 844, height: 390 });
   await expect(app.box('Lent to')).toBeFocused();

@@ -94,10 +94,16 @@ function FieldStep(props: StepProps): ReactNode {
   const { run, state, count } = props;
   const { edit, index, isRefused, failure } = state;
   const barHeight = useKeyboardBarHeight();
+  const finish = () => void run.finish();
   const stored = edit?.session.stored;
   const files: MediaFiles = stored?.media.map((one) => [one.id, one.localUri, one.thumbUri]) ?? [];
   return (
-    <FullScreen title={placeOf(props)} closeLabel="Done" onClose={() => void run.finish()}>
+    <FullScreen
+      title={placeOf(props)}
+      left={null}
+      action={<Button label="Done" tone="confirm" onPress={finish} />}
+      onClose={finish}
+    >
       <Meter share={(index + 1) / count} height={3} />
       <ScrollBody barHeight={barHeight}>
         {edit && stored && (

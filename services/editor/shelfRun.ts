@@ -47,8 +47,10 @@ export class ShelfRun {
     return this.move(1, 'abandon');
   }
 
-  finish(): Promise<void> {
-    return this.move(Infinity, 'save');
+  /** Unlike a second Next, it is not dropped while a step is under way. */
+  async finish(): Promise<void> {
+    await this.step;
+    await this.move(Infinity, 'save');
   }
 
   /** For a run that leaves the screen. Anything not yet saved stays as its item's draft. */

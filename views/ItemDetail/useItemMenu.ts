@@ -36,7 +36,7 @@ export function useItemMenu(
     // The app can lock only after it has been left.
     let hasLeft = false;
     const watch = AppState.addEventListener('change', (state) => {
-      hasLeft ||= state === 'background';
+      if (state === 'background') hasLeft = true;
     });
     await shareItem(shown, template.fields, {
       isWanted: () => !hasLeft,
