@@ -1,66 +1,14 @@
 // Reads indexes through the cache. All that is asked for at once takes one trip to SQLite.
-import { chunk, isEqual, uniqWith } from 'es-toolkit';
+import { chunk, uniqBy } from 'es-toolkit';
 
 import { MEMBER_INDEX, isProse } from '@/catalog/index/entries';
 import type { KeyList } from '@/catalog/index/keyList';
-import { listOfPages, numbersIn } from '@/catalog/index/pages';
 import { Prose } from '@/catalog/index/prose';
 import type { RowRuns } from '@/catalog/index/ranking';
 
 import type { Sql } from '../connection';
 import { recall, remember } from './cache';
-import { PAGE_ORDER } from './tables';
-
-const fromPages = (columns: string) =>
-  `FROM (SELECT ${columns} FROM indexPages WHERE indexId = asked.indexId ORDER BY ${PAGE_ORDER})`;
-const joined = (column: string) => `coalesce(group_concat("${column}", ''), '')`;
-
-function readList(text: string): KeyList {
-  // The keys come last, since they may hold the bar themselves.
-  const [counts = '', rows = '', sizes = ''] = text.split('|', 3);
-  const keys = text.slice(counts.length + rows.length + sizes.length + 3);
-  return listOfPages({ keys, sizes, rows }, JSON.parse(counts) as number[]);
-}
-
-const SELECT_LIST = `SELECT json_group_array(keyCount) || '|' || ${joined('rows')} || '|' ||
-  ${joined('sizes')} || '|' || ${joined('keys')} ${fromPages('keyCount, "rows", sizes, keys')}`;
-
-/** Up to this many pages, one trip for the whole index is quicker than several for its parts. */
-export const MOST_PAGES_READ_WHOLE = 100;
-
-// As a list, but with each page's id and number of rows in the place of its rows.
-const SELECT_WORDS = `SELECT json_group_array(keyCount) || '|' || group_concat(',' || id || ',' || rowCount, '')
-  || '|' || ${joined('sizes')} || '|' || ${joined('keys')} ${fromPages('id, keyCount, rowCount, sizes, keys')}`;
-
-function readProse(text: string): KeyList | Prose {
-  const { rows, ...words } = readList(text.slice(1));
-  if (text.startsWith('L')) return { ...words, rows };
-  const pages = chunk(rows, 2).map(([id, rowCount]) => ({ id: id!, rowCount: rowCount! }));
-  return new Prose(words, pages);
-}
-
-/** What can be read of an index. */
-const PARTS = {
-  list: { select: SELECT_LIST, read: readList },
-  prose: {
-    select: `SELECT iif(count(*) > ${MOST_PAGES_READ_WHOLE}, 'W' || (${SELECT_WORDS}), 'L' || (${SELECT_LIST}))
-      FROM indexPages WHERE indexId = asked.indexId`,
-    read: readProse,
-  },
-  rows: { select: `SELECT ${joined('rows')} ${fromPages('"rows"')}`, read: numbersIn },
-  // A page's rows ascend, so it has no gap if it ends where its length says.
-  runs: {
-    select: `SELECT coalesce(group_concat(iif(substr("rows", -length(ending)) = ending, ',-' || first || ',' || rowCount, "rows"), ''), '')
-      ${fromPages(`"rows", rowCount, start ->> 1 AS first, ',' || ((start ->> 1) + rowCount - 1) AS ending`)}`,
-    read: numbersIn,
-  },
-  extent: {
-    select: `SELECT ',' || coalesce(sum(rowCount), 0) || ',' ||
-        coalesce((SELECT seq FROM sqlite_sequence WHERE name = 'items'), 0)
-      FROM indexPages WHERE indexId = asked.indexId`,
-    read: numbersIn,
-  },
-};
+import { PARTS, READ_PARTS } from './parts';
 
 export interface Wanted {
   index: string;
@@ -76,17 +24,10 @@ export const wordsOf = (index: string): Wanted => ({
 export const MEMBER_RUNS: Wanted = { index: MEMBER_INDEX, part: 'runs' };
 export const EXTENT: Wanted = { index: MEMBER_INDEX, part: 'extent' };
 
-const CASES = Object.entries(PARTS).map(([part, { select }]) => `WHEN '${part}' THEN (${select})`);
-// No key holds a carriage return.
-const READ_PARTS = `
-  WITH asked AS MATERIALIZED (
-    SELECT key, value ->> 'part' AS part,
-      (SELECT id FROM indexes WHERE collectionId = ? AND name = value ->> 'index') AS indexId
-    FROM json_each(?))
-  SELECT group_concat(key || char(13) || CASE part ${CASES.join(' ')} END, char(13)) FROM asked`;
-
 /** A stored row is about six characters, and in memory a number, a rank and an amount. */
 const BYTES_PER_CHARACTER = 3;
+
+const nameOf = ({ index, part }: Wanted) => `${part} ${index}`;
 
 function recallPart(collectionId: string, { index, part }: Wanted): unknown {
   const list = part === 'rows' ? recall<KeyList>({ collectionId, index, part: 'list' }) : undefined;
@@ -100,20 +41,21 @@ export async function readParts(
   wanted: Wanted[],
 ): Promise<unknown[]> {
   const answers = wanted.map((one) => recallPart(collectionId, one));
-  const missing = uniqWith(
+  if (answers.every(Boolean)) return answers;
+  const missing = uniqBy(
     wanted.filter((_, at) => !answers[at]),
-    isEqual,
+    nameOf,
   );
-  if (!missing.length) return answers;
   const cell = await sql.text(READ_PARTS, [collectionId, JSON.stringify(missing)]);
+  const fresh = new Map<string, unknown>();
   for (const [key, text = ''] of chunk(cell.split('\r'), 2)) {
     const one = missing[Number(key)]!;
     const answer = PARTS[one.part].read(text);
     const unread = answer instanceof Prose ? answer.list.rows.length * 4 : 0;
     remember({ collectionId, ...one }, answer, text.length * BYTES_PER_CHARACTER + unread);
-    wanted.forEach((other, at) => isEqual(one, other) && (answers[at] = answer));
+    fresh.set(nameOf(one), answer);
   }
-  return answers;
+  return wanted.map((one, at) => answers[at] ?? fresh.get(nameOf(one)));
 }
 
 async function readPart<T>(sql: Sql, collectionId: string, wanted: Wanted): Promise<T> {

@@ -12,7 +12,7 @@ import { createShelf, launch, named } from '@/testing/catalog';
 import { withSql } from '../connection';
 import { runQuery } from '../query';
 import { forgetIndexes } from './cache';
-import { MOST_PAGES_READ_WHOLE } from './read';
+import { MOST_PAGES_READ_WHOLE } from './parts';
 
 const NOW = '2024-01-02T10:00:00.000Z';
 const WORDS_PER_NOTE = 300;
