@@ -60,7 +60,7 @@ beforeEach(async () => {
 
 test('a photo sheet shows a box code in the place of the number', async () => {
   shelf = await createShelf([...FIGURE_DEFAULT, BOX_CODE]);
-  await saveItem(shelf, { Name: 'Rex', 'Box code': 'SE' });
+  await saveItem(shelf, { Name: 'Rex', [BOX_CODE.name]: 'SE' });
   expect(linesOf(await printed({ layout: 'sheet' })).slice(-2)).toEqual(['Rex', '#SE']);
 });
 
