@@ -64,7 +64,6 @@ interface LongListProps<T> extends Contents<T>, Scrolling {
   /** Asked once, when the list appears. */
   getStartIndex?(): number;
   onTopChange?(entry: T): void;
-  keyExtractor?(entry: T): string;
   ref?: Ref<LongListRef>;
 }
 

@@ -1,8 +1,9 @@
 import { useCallback } from 'react';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useStore } from 'react-redux';
 
 import { DEFAULT_VIEW, type View } from '@/catalog/order/views';
 import { loadViews } from '@/services/finding/viewChoices';
+import type { AppState } from '@/store';
 import { viewChosen, viewsLoaded } from '@/store/views';
 
 import { useStoreValue } from './useStore';
@@ -14,6 +15,12 @@ export function useView(collectionId: string): View {
 /** For what need not render when another choice changes. */
 export function useViewChoice<K extends keyof View>(collectionId: string, name: K): View[K] {
   return useStoreValue((state) => (state.views[collectionId] ?? DEFAULT_VIEW)[name]);
+}
+
+/** For a tap, so that its button need not render at every change. */
+export function useCurrentView(collectionId: string): () => View {
+  const store = useStore<AppState>();
+  return () => store.getState().views[collectionId] ?? DEFAULT_VIEW;
 }
 
 export function useChooseView(collectionId: string): (choice: Partial<View>) => void {

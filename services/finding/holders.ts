@@ -3,7 +3,8 @@ import { withSql } from '@/db/connection';
 import { readHolders } from '@/db/matches';
 
 /** Whether any item has a value in any of these fields. */
-export function isAnyHeld(fields: FieldDef[]): Promise<boolean> {
+export async function isAnyHeld(fields: FieldDef[]): Promise<boolean> {
+  if (!fields.length) return false;
   return withSql(async (sql) => {
     for (const field of fields) if ((await readHolders(sql, field)).length) return true;
     return false;

@@ -2,11 +2,10 @@ import type { ReactNode } from 'react';
 
 import type { Template } from '@/catalog/types';
 import { goThrough } from '@/components/goThrough/goThrough';
-import { showMenu, type MenuEntry } from '@/components/overlay';
+import { runOrTell, showMenu, type MenuEntry } from '@/components/overlay';
 import { useAppNavigation } from '@/components/Screen';
 import { IconButton } from '@/components/themed';
 import { useIsAnyHeld } from '@/hooks/useIsAnyHeld';
-import { useObservable } from '@/hooks/useObservable';
 import { selectRows } from '@/hooks/useSelection';
 import { useImportSpreadsheet } from '@/views/Import/useImportSpreadsheet';
 
@@ -22,13 +21,12 @@ export function CollectionMenu({ template }: { template: Template }): ReactNode 
   const navigation = useAppNavigation();
   const { pickAndImport } = useImportSpreadsheet();
   const latest = useLatestListing();
-  const hasItems = useObservable(latest, (listing) => Boolean(listing?.total));
-  const hasPlaces = useIsAnyHeld(
-    template.fields.filter(({ type }) => hasItems && type === 'location'),
-  );
+  const isAnyHeld = useIsAnyHeld();
 
-  function openMenu(): void {
+  async function openMenu(): Promise<void> {
+    const hasPlaces = await isAnyHeld(template.fields.filter(({ type }) => type === 'location'));
     const listing = latest.get();
+    const hasItems = Boolean(listing?.total);
     const opening = (screen: 'Template' | 'Totals' | 'Map' | 'Export') => () =>
       navigation.navigate(screen, { collectionId });
     const entries: (MenuAction | false)[] = [
@@ -66,5 +64,11 @@ export function CollectionMenu({ template }: { template: Template }): ReactNode 
     );
   }
 
-  return <IconButton label="Menu" icon="ellipsis-horizontal" onPress={openMenu} />;
+  return (
+    <IconButton
+      label="Menu"
+      icon="ellipsis-horizontal"
+      onPress={() => runOrTell('Could not open the menu', openMenu)}
+    />
+  );
 }

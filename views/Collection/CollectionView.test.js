@@ -462,9 +462,11 @@ describe('selecting', () => {
   test('showing only the unticked makes it a shelf check', async () => {
     await openShelf(FIGURES);
     await tapAll('Menu', 'Select', /^Rex/);
+    await tap(/^Show ticked/);
     await select('Unticked');
     await openItem('Cowboy');
     expect(titles()).toEqual(['Skywalker', 'The Knight']);
+    await tap(/^Show ticked/);
     await select('Ticked');
     expect([titles(), selected()]).toEqual([['Rex', 'Cowboy'], '2 selected']);
     await tap('Deselect all 2');

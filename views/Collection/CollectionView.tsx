@@ -17,7 +17,7 @@ import { ItemList } from './ItemList';
 import { IsSelecting } from './ItemTouchable';
 import { Listed, useListed, useUnanswered } from './Listed';
 import { NothingListed } from './NothingListed';
-import { SelectAll, SelectedCount, SelectionActions, ShowingChoice } from './selecting';
+import { SelectAll, SelectedCount, SelectionActions } from './selecting';
 import { Toolbar } from './Toolbar';
 
 /** The list stays under "No matches", since the next keystroke may need it again. */
@@ -69,9 +69,7 @@ function Shelf({ template }: { template: Template }): ReactNode {
   return (
     <Listed template={template}>
       <Screen {...header}>
-        <Toolbar template={template}>
-          {isSelecting && <ShowingChoice collectionId={collectionId} />}
-        </Toolbar>
+        <Toolbar template={template} />
         <Drafts collectionId={collectionId} />
         <Column flex={1}>
           <IsSelecting value={isSelecting}>

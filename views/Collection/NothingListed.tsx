@@ -70,7 +70,11 @@ export function NothingListed({ listing, onAdd }: NothingListedProps): ReactNode
   const isFiltered = activeFilters(filters, template.fields).length > 0;
   if ((among ?? except) && !isFiltered && search.trim() === '') {
     return among ? (
-      <EmptyState icon="ellipse-outline" title="Nothing is ticked" help="Tick items under All." />
+      <EmptyState
+        icon="ellipse-outline"
+        title="Nothing is ticked"
+        help="Show all items to tick some."
+      />
     ) : (
       <EmptyState icon="checkmark-circle" title="Everything is ticked" help="No item is left." />
     );

@@ -13,24 +13,22 @@ import type { Template } from '@/catalog/types';
 import { NameDialog, confirmLoss, present, showMenu, type MenuEntry } from '@/components/overlay';
 import { Chip, ChipLine, Text } from '@/components/themed';
 import { useCriteriaActions, useFilters } from '@/hooks/useStore';
-import { useChooseView, useView, useViewChoice } from '@/hooks/useView';
+import { useChooseView, useCurrentView, useView, useViewChoice } from '@/hooks/useView';
 
 interface SavedViewActions {
-  isShown(saved: SavedView): boolean;
   apply(saved: SavedView): void;
   edit(saved: SavedView): void;
   /** For the menu of views. */
-  entries: MenuEntry<() => unknown>[];
+  menuEntries(): MenuEntry<() => unknown>[];
 }
 
 export function useSavedViews({ collection, fields }: Template): SavedViewActions {
-  const view = useView(collection.id);
-  const filters = useFilters(collection.id);
+  const savedViews = useViewChoice(collection.id, 'savedViews');
+  const currentView = useCurrentView(collection.id);
   const chooseView = useChooseView(collection.id);
-  const { setFilters } = useCriteriaActions(collection.id);
-  const { savedViews } = view;
+  const { currentFilters, setFilters } = useCriteriaActions(collection.id);
   const keep = (next: SavedView[]) => chooseView({ savedViews: next });
-  const shown = () => shownBy(view, filters, fields);
+  const shown = () => shownBy(currentView(), currentFilters(), fields);
 
   const save = () =>
     present((close) => (
@@ -84,28 +82,30 @@ export function useSavedViews({ collection, fields }: Template): SavedViewAction
       })),
     );
 
-  const entries: SavedViewActions['entries'] = [
-    { label: 'Save this view', icon: 'bookmark', value: save },
-    { label: 'Edit saved views', icon: 'bookmarks', value: pickToEdit },
-  ];
   return {
-    isShown: (saved) => showsTheSame(saved, { ...view, filters }, fields),
     apply(saved) {
       chooseView(arrangementOf(saved));
       setFilters(saved.filters);
     },
     edit,
-    entries: savedViews.length ? entries : entries.slice(0, 1),
+    menuEntries: () => [
+      { label: 'Save this view', icon: 'bookmark', value: save },
+      ...(savedViews.length
+        ? [{ label: 'Edit saved views', icon: 'bookmarks' as const, value: pickToEdit }]
+        : []),
+    ],
   };
 }
 
 function Chips({ template, views }: { template: Template; views: SavedView[] }): ReactNode {
-  const { isShown, apply, edit } = useSavedViews(template);
+  const { apply, edit } = useSavedViews(template);
+  const view = useView(template.collection.id);
+  const filters = useFilters(template.collection.id);
   const { clearFilters } = useCriteriaActions(template.collection.id);
   return (
     <ChipLine>
       {views.map((saved) => {
-        const selected = isShown(saved);
+        const selected = showsTheSame(saved, { ...view, filters }, template.fields);
         return (
           <Chip
             key={saved.name}

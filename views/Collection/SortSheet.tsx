@@ -208,7 +208,7 @@ function SortChoices({ template, openLevel, onClose }: SortSheetProps & OpenLeve
         <DirectionChoice
           level={level}
           onChange={(direction) => {
-            early.current &&= { direction };
+            if (early.current) early.current = { direction };
             apply(withDirection(levels, level!.id, direction));
           }}
         />

@@ -8,16 +8,23 @@ import { Chip, ChipLine, Column, ListRow, Row, Text } from '@/components/themed'
 import { SPACE } from '@/constants/theme';
 import { deviceLocale } from '@/device/system/locale';
 import { warmUpSearch } from '@/hooks/useSearching';
+import { useIsSelecting } from '@/hooks/useSelection';
 import { useCriteriaActions, useFilters, useSearch } from '@/hooks/useStore';
 import { counted } from '@/utils/words';
 
 import { countOf, setAsideNote, useListed } from './Listed';
 import { SavedViewChips } from './SavedViews';
 import { SearchBox } from './SearchBox';
+import { ShowingButton } from './selecting';
 import { FilterButton, SortButton, ViewButton } from './ViewControls';
 
 /** With room for two of these, as on a phone on its side, the search and the buttons share a line. */
 const HALF_LINE = { flexGrow: 1, flexShrink: 1, flexBasis: 280 } as const;
+
+function BesideSearch({ collectionId }: { collectionId: string }): ReactNode {
+  const Control = useIsSelecting(collectionId) ? ShowingButton : ScanButton;
+  return <Control collectionId={collectionId} />;
+}
 
 function Search({ template }: { template: Template }): ReactNode {
   const { setSearch } = useCriteriaActions(template.collection.id);
@@ -29,7 +36,7 @@ function Search({ template }: { template: Template }): ReactNode {
       search={search}
       onChange={setSearch}
       onFocus={warmUp}
-      beside={<ScanButton collectionId={template.collection.id} />}
+      beside={<BesideSearch collectionId={template.collection.id} />}
     />
   );
 }
@@ -92,14 +99,7 @@ function SetAside(): ReactNode {
   );
 }
 
-/** The children stand under the buttons, in place of the saved views. */
-export function Toolbar({
-  template,
-  children,
-}: {
-  template: Template;
-  children?: ReactNode;
-}): ReactNode {
+export function Toolbar({ template }: { template: Template }): ReactNode {
   return (
     <Column paddingHorizontal={SPACE.inset} paddingTop={SPACE.gap} gap={SPACE.hair} readable>
       <Row wrap columnGap={SPACE.inset} rowGap={SPACE.hair}>
@@ -113,7 +113,7 @@ export function Toolbar({
           <ViewButton template={template} />
         </Row>
       </Row>
-      {children || <SavedViewChips template={template} />}
+      <SavedViewChips template={template} />
       <FilterChips template={template} />
       <SetAside />
       <HiddenMatches collectionId={template.collection.id} />

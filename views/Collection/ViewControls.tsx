@@ -76,7 +76,7 @@ export function ViewButton({ template }: { template: Template }): ReactNode {
   const viewMode = useViewChoice(collectionId, 'viewMode');
   const gridSize = useViewChoice(collectionId, 'gridSize');
   const chooseView = useChooseView(collectionId);
-  const { entries } = useSavedViews(template);
+  const { menuEntries } = useSavedViews(template);
   const shown = VIEWS.find(
     ({ choice }) => choice.viewMode === viewMode && (choice.gridSize ?? gridSize) === gridSize,
   )!;
@@ -94,7 +94,7 @@ export function ViewButton({ template }: { template: Template }): ReactNode {
         value: () =>
           present((close) => <ColumnsSheet collectionId={collectionId} onClose={() => close()} />),
       },
-      ...entries,
+      ...menuEntries(),
     ]);
 
   return <IconButton label={`View: ${shown.label}`} icon={shown.icon} onPress={switchView} />;

@@ -1,10 +1,9 @@
 // The controls around the list while items are being selected.
-import { capitalize } from 'es-toolkit';
 import type { ReactNode } from 'react';
 
 import type { Template } from '@/catalog/types';
-import { RadioChips } from '@/components/RadioChips';
-import { Button, Text } from '@/components/themed';
+import { showMenu } from '@/components/overlay';
+import { Button, InBar, Text } from '@/components/themed';
 import {
   countSelectedBeyond,
   selectRows,
@@ -12,6 +11,7 @@ import {
   useAreSelected,
   useSelectedCount,
   useShowing,
+  type Showing,
 } from '@/hooks/useSelection';
 import { thousands } from '@/utils/words';
 import { SelectionBar } from '@/views/Selection/SelectionBar';
@@ -42,19 +42,36 @@ export function SelectAll({ collectionId }: { collectionId: string }): ReactNode
   );
 }
 
-const SHOWINGS = ['all', 'ticked', 'unticked'] as const;
+const SHOWINGS: { showing: Showing; label: string; help?: string }[] = [
+  { showing: 'all', label: 'All' },
+  { showing: 'ticked', label: 'Ticked' },
+  { showing: 'unticked', label: 'Unticked', help: 'Tick off a shelf, and see what is missing' },
+];
 
-/** With only the unticked shown, ticking off what is on a shelf leaves what is missing from it. */
-export function ShowingChoice({ collectionId }: { collectionId: string }): ReactNode {
+/** It stands in the scan button's place: a line of its own would move the list under a held finger. */
+export function ShowingButton({ collectionId }: { collectionId: string }): ReactNode {
+  const current = useShowing(collectionId);
+  const { label } = SHOWINGS.find(({ showing }) => showing === current)!;
+  const pick = () =>
+    showMenu(
+      'Show',
+      SHOWINGS.map(({ showing, ...entry }) => ({
+        ...entry,
+        selected: showing === current,
+        value: () => showOnly(showing),
+      })),
+    );
   return (
-    <RadioChips
-      label="Show"
-      options={SHOWINGS}
-      nameOf={capitalize}
-      grow
-      selected={useShowing(collectionId)}
-      onChange={showOnly}
-    />
+    <InBar>
+      <Button
+        small
+        label={label}
+        aria-label={`Show ticked or unticked: ${label}`}
+        icon="eye"
+        tone={current === 'all' ? 'action' : 'confirm'}
+        onPress={pick}
+      />
+    </InBar>
   );
 }
 
