@@ -28,11 +28,10 @@ export function AddButtons({ templates, start, actions, label }: AddButtonsProps
 
   if (label) return <Button small tone="clear" icon="add" label={label} onPress={addingTo(all)} />;
   return (
-    <Row alignItems="stretch">
+    <Row wrap>
       <Button
         grow
         small
-        flexShrink={1}
         tone="confirm"
         label={`Add to ${first?.collection.name ?? 'a new shelf'}`}
         onPress={addingTo(first ? [first] : [])}
@@ -41,7 +40,6 @@ export function AddButtons({ templates, start, actions, label }: AddButtonsProps
         <Button
           grow
           small
-          flexShrink={1}
           label={others.length > 1 ? 'Add elsewhere' : `Add to ${others[0]!.collection.name}`}
           onPress={addingTo(others)}
         />

@@ -20,7 +20,7 @@ interface NameSearchProps {
 /** It stands over the camera, so that the next box is one tap away. */
 export function NameSearchSheet({ title, onClose }: NameSearchProps): ReactNode {
   const [search, setSearch] = useState('');
-  const { data, error } = useNameFindings(search);
+  const { data, error, isPlaceholderData } = useNameFindings(search);
   const unshown = data ? data.count - data.figures.length : 0;
   return (
     <Sheet
@@ -58,7 +58,7 @@ export function NameSearchSheet({ title, onClose }: NameSearchProps): ReactNode 
           />
         ))}
       </Column>
-      {search.trim() !== '' && data?.count === 0 && (
+      {search.trim() !== '' && data?.count === 0 && !isPlaceholderData && (
         <Text quiet>Nothing like it in any collection.</Text>
       )}
       {unshown > 0 && (

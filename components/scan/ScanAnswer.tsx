@@ -25,9 +25,9 @@ export function ScanAnswer({ code, actions }: { code: string; actions: ScanActio
   const cards = figureCards(figures);
   const mayBeUncoded = ownedWithoutCode > 0 && !cards.some(({ kind }) => kind === 'owned');
   const byName = (
-    <Row alignItems="stretch">
-      <Button grow small flexShrink={1} label="Search by name" onPress={searchByName} />
-      <Button grow small flexShrink={1} label="Give the code to a figure" onPress={giveCode} />
+    <Row wrap>
+      <Button grow small label="Search by name" onPress={searchByName} />
+      <Button grow small label="Give the code to a figure" onPress={giveCode} />
     </Row>
   );
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { BackupReminder } from '@/components/backup/BackupReminder';
-import { Column } from '@/components/themed';
+import { READABLE } from '@/components/themed/layout';
 import { SPACE } from '@/constants/theme';
 import { DRAG_HIDES_KEYBOARD } from '@/device/input/textInput';
 import { useCollectionGlances } from '@/hooks/useCollectionGlances';
@@ -12,13 +12,9 @@ import { CollectionRow } from './CollectionRow';
 import { showcaseFor } from './Showcase';
 import { useCollectionMenu } from './useCollectionMenu';
 
-const styles = StyleSheet.create({ content: { padding: SPACE.inset, paddingTop: SPACE.tight } });
-
-const FOOTER = (
-  <Column readable>
-    <BackupReminder />
-  </Column>
-);
+const styles = StyleSheet.create({
+  content: { ...READABLE, padding: SPACE.inset, paddingTop: SPACE.tight },
+});
 
 /** FlatList draws its first rows at once, where FlashList measures before it shows any. */
 export function CollectionList({ collections }: { collections: CollectionOverview[] }): ReactNode {
@@ -36,7 +32,7 @@ export function CollectionList({ collections }: { collections: CollectionOvervie
           onMenu={openMenu}
         />
       )}
-      ListFooterComponent={FOOTER}
+      ListFooterComponent={BackupReminder}
       keyboardShouldPersistTaps="handled"
       {...DRAG_HIDES_KEYBOARD}
       contentContainerStyle={styles.content}

@@ -8,7 +8,6 @@ import { Pill } from '@/components/items/marks';
 import { Picture } from '@/components/media/Picture';
 import { useAppNavigation } from '@/components/Screen';
 import { IconButton, Text, Touchable, usePalette } from '@/components/themed';
-import { READABLE } from '@/components/themed/layout';
 import { RADIUS, SPACE, TOUCH } from '@/constants/theme';
 import { tick } from '@/device/input/haptics';
 import { deviceLocale } from '@/device/system/locale';
@@ -19,7 +18,7 @@ import { counted, thousands } from '@/utils/words';
 import { Showcase, type ShowcaseSize } from './Showcase';
 
 const styles = StyleSheet.create({
-  card: { ...READABLE, marginBottom: SPACE.gap, borderRadius: RADIUS.card, overflow: 'hidden' },
+  card: { marginBottom: SPACE.gap, borderRadius: RADIUS.card, overflow: 'hidden' },
   words: { flex: 1, gap: 2 },
   foot: { flexDirection: 'row', alignItems: 'center', gap: SPACE.tight },
   cover: { width: 60, height: 80, borderRadius: RADIUS.tile },
