@@ -1,6 +1,6 @@
 // Slides that follow a finger sideways. Its owner holds the index.
 import { clamp } from 'es-toolkit';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSharedValue, withSpring } from 'react-native-reanimated';
 import {
@@ -55,26 +55,37 @@ function Slides(props: PagerProps): ReactNode {
     if (distance) carousel.current?.scrollTo({ index, animated: distance === 1 });
   }, [index]);
 
+  // Through state, so that the gesture need not be made anew, in mid-swipe, for each `onBeyond`.
+  const [overrun, setOverrun] = useState<{ side: number }>();
+  const goBeyond = useEffectEvent((side: number) => onBeyond?.(side));
+  useEffect(() => {
+    if (overrun) goBeyond(overrun.side);
+  }, [overrun]);
+  const leadsOn = Boolean(onBeyond);
+
   // A vertical swipe belongs to the page, and two fingers to the zoom.
-  function configure(pan: CarouselPanGesture): void {
-    pan.activeOffsetX([-SWIPE_START, SWIPE_START]).maxPointers(1);
-    Object.assign(pan.hitSlop({ bottom: -controlsHeight }).config, { touchAction: 'pan-y' });
-    pan.onStart(() => {
-      'worklet';
-      swipedFrom.set(Math.round(-offset.get() / width));
-    });
-    pan.onEnd(({ translationX, velocityX }) => {
-      'worklet';
-      const side = -Math.sign(translationX);
-      const isAtEnd = side > 0 ? swipedFrom.get() >= last : swipedFrom.get() <= 0;
-      const isFar = -side * (translationX + velocityX * GLIDE) > SWIPE_BEYOND;
-      if (onBeyond && isAtEnd && isFar) scheduleOnRN(onBeyond, side);
-      // Left to itself, the carousel turns back from any drag that has come to rest.
-      if (-side * velocityX > RESTING_SPEED) return;
-      const page = Math.round(-(offset.get() + velocityX * GLIDE) / width);
-      offset.set(withSpring(-Math.min(Math.max(page, 0), last) * width, SPRING));
-    });
-  }
+  const configure = useCallback(
+    (pan: CarouselPanGesture) => {
+      pan.activeOffsetX([-SWIPE_START, SWIPE_START]).maxPointers(1);
+      Object.assign(pan.hitSlop({ bottom: -controlsHeight }).config, { touchAction: 'pan-y' });
+      pan.onStart(() => {
+        'worklet';
+        swipedFrom.set(Math.round(-offset.get() / width));
+      });
+      pan.onEnd(({ translationX, velocityX }) => {
+        'worklet';
+        const side = -Math.sign(translationX);
+        const isAtEnd = side > 0 ? swipedFrom.get() >= last : swipedFrom.get() <= 0;
+        const isFar = -side * (translationX + velocityX * GLIDE) > SWIPE_BEYOND;
+        if (leadsOn && isAtEnd && isFar) scheduleOnRN(setOverrun, { side });
+        // Left to itself, the carousel turns back from any drag that has come to rest.
+        if (-side * velocityX > RESTING_SPEED) return;
+        const page = Math.round(-(offset.get() + velocityX * GLIDE) / width);
+        offset.set(withSpring(-Math.min(Math.max(page, 0), last) * width, SPRING));
+      });
+    },
+    [controlsHeight, last, leadsOn, offset, swipedFrom, width],
+  );
 
   function follow(progress: number): void {
     // The carousel may report once more after it has gone.
@@ -92,7 +103,7 @@ function Slides(props: PagerProps): ReactNode {
       defaultIndex={start}
       loop={false}
       renderWindowSize={3}
-      scrollEnabled={(last > 0 || Boolean(onBeyond)) && !isStill}
+      scrollEnabled={(last > 0 || leadsOn) && !isStill}
       scrollOffsetValue={offset}
       style={size}
       onConfigurePanGesture={configure}
