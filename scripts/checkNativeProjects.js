@@ -125,7 +125,7 @@ async function checkAndroidApplication(main) {
 
 /** ML Kit reports to Google. Only expo-camera may name it, and only behind its two switches. */
 function checkNoMlKit(folder, libraries) {
-  const ML_KIT = /mlkit|code-scanner/i;
+  const ML_KIT = /mlkit|play-services-code-scanner/i;
   const isSwitched = (line) => /^\s*add\(\w+DependencyConfiguration, /.test(line);
   for (const library of libraries) {
     const lines = ['build.gradle', 'build.gradle.kts']

@@ -8,6 +8,7 @@ import { PAPER, RADIUS, SPACE } from '@/constants/theme';
 import type { Camera } from '@/device/camera/cameraTypes';
 import { tick } from '@/device/input/haptics';
 
+import { useIsSideways } from '../media/WithTools';
 import { FullScreen } from '../overlay';
 import { ScrollBody } from '../Screen';
 import { Button, Column } from '../themed';
@@ -52,8 +53,8 @@ export function BarcodeScanner(props: BarcodeScannerProps): ReactNode {
   const { onCode, isPaused, onClose, children } = props;
   const state = useCamera();
   const { camera, setFailure } = state;
-  const { width, height } = useWindowDimensions();
-  const isSideways = width > height;
+  const { height } = useWindowDimensions();
+  const isSideways = useIsSideways();
   const inView = useRef({ code: '', misses: 0 });
 
   const note = useEffectEvent((code: string | null) => {
@@ -82,7 +83,7 @@ export function BarcodeScanner(props: BarcodeScannerProps): ReactNode {
         <Column
           padding={SPACE.inset}
           {...(isSideways
-            ? { flex: 1, paddingRight: 0 }
+            ? { width: '45%', paddingRight: 0 }
             : { minHeight: state.failure ? 0 : height * SHARE_OF_SCREEN, paddingBottom: 0 })}
         >
           <Viewfinder state={state} purpose="scanning">
