@@ -1,4 +1,5 @@
 // Runs seeded random operations on the app and on a plain model of it, and compares the two.
+import { isEqual, mapValues, omitBy } from 'es-toolkit';
 import fc from 'fast-check';
 
 import { rulesOf } from '@/catalog/fields';
@@ -17,11 +18,18 @@ import {
   startDraft,
 } from '@/testing/catalog';
 import { moveClock, setClock } from '@/testing/clock';
-import { expectConsistent, readContents, readExactly } from '@/testing/contents';
+import {
+  expectConsistent,
+  expectFilesOwned,
+  readExactly,
+  readWithHistories,
+} from '@/testing/contents';
 import { EVERY_TYPE } from '@/testing/fields';
+import { revertChange, revertNthAction } from '@/testing/history';
 import { inReferenceOrder } from '@/testing/referenceOrder';
 
 import { chooseCover, eraseCollection, listCollections, loadTemplate } from './collections';
+import { clearHistory } from './history/reverting';
 import { duplicateItem, loadItem } from './items';
 import { addField, deleteField, reorderFields } from './templateChanges';
 
@@ -30,8 +38,12 @@ const [MOST_ITEMS, FULL_CHECK_EVERY] = [30, 20];
 const NEW_ITEM = 'new';
 
 const draw = seededDraw();
-/** Values are by field name, with a count for each media field. Drafts are by item id. */
-const model = { shelf: null, fields: [], items: [], drafts: new Map() };
+/**
+ * Values are by field name, with a count for each media field. A draft holds what was entered, and
+ * it and its open editor go by item id. Actions are oldest first, each with its items' changes.
+ */
+const model = { shelf: null, fields: [], items: [], drafts: new Map(), actions: [] };
+const editors = new Map();
 let uniqueNames = 0;
 
 const someFields = () =>
@@ -40,35 +52,102 @@ const fieldOfType = (type) => model.fields.find((field) => field.type === type);
 const held = (values) =>
   Object.fromEntries(Object.entries(values).filter(([, value]) => value !== undefined));
 
+const holdsFiles = (name) => Boolean(rulesOf({ type: name }).mediaKind);
+
 function changeValues(name, change) {
-  for (const values of [...model.items.map((item) => item.values), ...model.drafts.values()]) {
-    if (values[name] !== undefined) values[name] = change(values[name]);
+  const follow = (value) => (value === undefined ? undefined : change(value));
+  for (const { values } of model.items) values[name] = follow(values[name]);
+  for (const entered of model.drafts.values())
+    if (name in entered) entered[name] = follow(entered[name]);
+  for (const { pairs } of model.actions.flatMap(({ changes }) => changes)) {
+    if (pairs[name]) pairs[name] = pairs[name].map(follow);
+    if (pairs[name] && isEqual(...pairs[name])) delete pairs[name];
   }
 }
 
-async function edit(item, ending) {
+/** Runs `change` on the model's items, and notes what it did as one action. */
+function recording(cause, change) {
+  const earlier = new Map(model.items.map((item) => [item, { ...item.values }]));
+  change();
+  const changes = [...earlier].map(([item, old]) => {
+    const differs = ({ name }) => !holdsFiles(name) && !isEqual(old[name], item.values[name]);
+    const pairOf = ({ name }) => [name, [old[name], item.values[name]]];
+    return { item, pairs: Object.fromEntries(model.fields.filter(differs).map(pairOf)) };
+  });
+  model.actions.push({ cause, changes });
+}
+
+/** Newest first, without what has gone or has nothing left to say. */
+function recordedActions() {
+  const isKept = ({ item, pairs, isMove }) =>
+    model.items.includes(item) && (isMove || Object.keys(pairs).length);
+  return model.actions
+    .map((action) => ({ ...action, changes: action.changes.filter(isKept) }))
+    .filter(({ changes }) => changes.length)
+    .reverse();
+}
+
+const changesOf = (item) =>
+  recordedActions().flatMap(({ cause, changes }) =>
+    changes.filter((one) => one.item === item).map((change) => ({ cause, ...change })),
+  );
+
+async function endEditor(key, ending) {
+  const session = editors.get(key);
+  editors.delete(key);
+  await session[ending]();
+  if (ending === 'close') return;
+  const entered = model.drafts.get(key);
+  model.drafts.delete(key);
+  if (ending === 'discard') return;
+  const item = model.items.find(({ id }) => id === key);
+  if (item) recording('editor', () => Object.assign(item.values, entered));
+  else model.items.push({ id: session.itemId, values: { ...entered } });
+}
+
+async function closeEditors() {
+  for (const key of [...editors.keys()]) await endEditor(key, 'close');
+}
+
+/** An editor that has the same draft open is pushed out. This one may stay open. */
+async function edit(item) {
   const key = item?.id ?? NEW_ITEM;
   const drawn = someFields().map((field) => [field, draw(valueOrEmpty(field))]);
   const inputs = drawn.map(([field, value]) => [field.name, inputOf(field, value)]);
-  const session = await startDraft(model.shelf, Object.fromEntries(inputs), item?.id);
-  const values = { ...(model.drafts.get(key) ?? item?.values) };
-  for (const [field, value] of drawn) values[field.name] = value;
+  const earlier = editors.get(key);
+  editors.set(key, await startDraft(model.shelf, Object.fromEntries(inputs), item?.id));
+  if (earlier) await expect(earlier.save()).rejects.toThrow('another editor');
 
-  await session[ending]();
-  if (ending === 'setAside') return void model.drafts.set(key, values);
-  model.drafts.delete(key);
-  if (ending === 'discard') return;
-  if (item) item.values = values;
-  else model.items.push({ id: session.draft.get().itemId, values });
+  const entered = { ...model.drafts.get(key) };
+  for (const [{ name }, value] of drawn) entered[name] = value;
+  model.drafts.set(
+    key,
+    omitBy(entered, (value, name) => isEqual(value, item?.values[name])),
+  );
+  if (draw(fc.nat(2))) await endEditor(key, anEnding());
 }
 
-const anEnding = () => draw.oneOf(['save', 'save', 'save', 'setAside', 'discard']);
+function forget(items) {
+  model.items = model.items.filter((item) => !items.includes(item));
+  for (const { id } of items) model.drafts.delete(id);
+}
+
+/** Their editors have heard that they left. */
+async function expectEditorsEnded(ids) {
+  for (const id of ids.filter((one) => editors.has(one))) {
+    await expect(editors.get(id).save()).rejects.toThrow('no longer');
+    await endEditor(id, 'close');
+  }
+}
+
+const anEnding = () => draw.oneOf(['save', 'save', 'save', 'close', 'discard']);
 const withItem = (act) => () => model.items.length && act(draw.oneOf(model.items));
 const whileRoom = (act) => () => model.items.length < MOST_ITEMS && act();
 
 const ITEM_OPERATIONS = {
-  add: whileRoom(() => edit(undefined, anEnding())),
-  edit: withItem((item) => edit(item, anEnding())),
+  add: whileRoom(() => edit()),
+  edit: withItem(edit),
+  endEditor: () => editors.size && endEditor(draw.oneOf([...editors.keys()]), anEnding()),
   duplicate: whileRoom(
     withItem(async ({ id, values }) => {
       model.items.push({ id: await duplicateItem(id), values: { ...values } });
@@ -76,9 +155,43 @@ const ITEM_OPERATIONS = {
   ),
   delete: withItem(async (item) => {
     await deleteItem(item.id);
-    model.items = model.items.filter((other) => other !== item);
-    model.drafts.delete(item.id);
+    forget([item]);
+    await expectEditorsEnded([item.id]);
   }),
+  revertChange: withItem(async (item) => {
+    const changes = changesOf(item);
+    const choices = changes.flatMap(({ pairs }, nth) =>
+      Object.entries(pairs).map(([name, [old]]) => ({ nth, name, old })),
+    );
+    if (!choices.length) return;
+    const { nth, name, old } = draw.oneOf(choices);
+    if (editors.has(item.id)) await endEditor(item.id, 'close');
+    const reverting = revertChange(item.id, name, nth);
+    if (isEqual(old, item.values[name])) return expect(reverting).rejects.toThrow('already');
+    await (await reverting).end();
+    recording('revert', () => (item.values[name] = old));
+  }),
+  async revertAction() {
+    const actions = recordedActions();
+    const action = actions.length && draw.oneOf(actions.slice(0, 8));
+    if (!action || action.cause === 'move') return;
+    await closeEditors();
+    const reverting = revertNthAction(model.shelf, actions.indexOf(action));
+    const [reverted, leftAlone] = [new Set(), new Set()];
+    recording('revert', () => {
+      for (const { item, pairs } of action.changes) {
+        for (const [name, [old, fresh]] of Object.entries(pairs)) {
+          const isAsLeft = isEqual(item.values[name], fresh);
+          if (isAsLeft) item.values[name] = old;
+          (isAsLeft ? reverted : leftAlone).add(item);
+        }
+      }
+    });
+    if (!reverted.size) return expect(reverting).rejects.toThrow('nothing was reverted');
+    const { undo, ...counts } = await reverting;
+    expect(counts).toEqual({ reverted: reverted.size, leftAlone: leftAlone.size });
+    await undo.end();
+  },
 };
 
 /** Each runs `act`, and then either undoes it exactly or has the model `follow`. */
@@ -87,12 +200,13 @@ const inBatch = (plan) => async () => {
   const items = draw(
     fc.subarray(model.items, { minLength: 1, maxLength: Math.min(5, model.items.length) }),
   );
-  const { act, follow } = plan(
-    items,
-    items.map(({ id }) => id),
-  );
+  const ids = items.map(({ id }) => id);
+  const { act, follow, departs } = plan(items, ids);
+  // An editor does not follow values that change behind it.
+  if (!departs) await closeEditors();
   const before = await readExactly();
   const undo = await act();
+  await expectEditorsEnded(ids);
   moveClock(500);
   const isUndone = draw(fc.boolean());
   if (isUndone) await undo.run();
@@ -116,6 +230,7 @@ const thereAndBack = (send, arrive) => async () => {
   await inBatch((items, ids) => {
     let there;
     return {
+      departs: send === moveAll,
       async act() {
         const moved = await send(ids, draw(fc.boolean()) ? other : { newName: 'Box' });
         there = moved.template.collection.id;
@@ -138,7 +253,8 @@ const BATCH_OPERATIONS = {
     const value = draw(valueOrEmpty(field));
     return {
       act: () => setAll(ids, field.name, { kind: 'set', value }),
-      follow: () => items.forEach((item) => (item.values[field.name] = value)),
+      follow: () =>
+        recording('setField', () => items.forEach((item) => (item.values[field.name] = value))),
     };
   }),
   addOrRemoveOption: inBatch((items, ids) => {
@@ -146,35 +262,49 @@ const BATCH_OPERATIONS = {
     const [option, kind] = [draw.oneOf(options), draw.oneOf(['add', 'remove'])];
     return {
       act: () => setAll(ids, name, { kind, options: [option] }),
-      follow() {
-        for (const { values } of items) {
-          const chosen = new Set(values[name]);
-          chosen[kind === 'add' ? 'add' : 'delete'](option);
-          values[name] = chosen.size ? options.filter((one) => chosen.has(one)) : undefined;
-        }
-      },
+      follow: () =>
+        recording('setField', () => {
+          for (const { values } of items) {
+            const chosen = new Set(values[name]);
+            chosen[kind === 'add' ? 'add' : 'delete'](option);
+            values[name] = chosen.size ? options.filter((one) => chosen.has(one)) : undefined;
+          }
+        }),
     };
   }),
   delete: inBatch((items, ids) => ({
     act: () => deleteAll(ids),
-    follow() {
-      model.items = model.items.filter((item) => !items.includes(item));
-      for (const id of ids) model.drafts.delete(id);
-    },
+    follow: () => forget(items),
+    departs: true,
   })),
-  move: thereAndBack(moveAll, (_, arrived, ids) => expect(arrived).toEqual(ids)),
+  move: thereAndBack(moveAll, (items, arrived, ids) => {
+    expect(arrived).toEqual(ids);
+    const changes = items.map((item) => ({ item, pairs: {}, isMove: true }));
+    model.actions.push({ cause: 'move', changes }, { cause: 'move', changes });
+  }),
   copy: whileRoom(
-    thereAndBack(copyAll, (items, arrived) =>
+    thereAndBack(copyAll, (items, arrived) => {
+      const back = { cause: 'move', changes: [] };
+      model.actions.push(back);
       items.forEach(({ id, values }, at) => {
-        model.items.push({ id: arrived[at], values: { ...values } });
+        const item = { id: arrived[at], values: { ...values } };
+        model.items.push(item);
+        back.changes.push({ item, pairs: {}, isMove: true });
         if (model.drafts.has(id)) model.drafts.set(arrived[at], { ...model.drafts.get(id) });
-      }),
-    ),
+      });
+    }),
   ),
 };
 
 const RARER_OPERATIONS = {
   relaunch: launch,
+
+  async clearHistory() {
+    const item = draw(fc.nat(3)) ? draw.oneOf([...model.items, undefined]) : undefined;
+    await clearHistory(model.shelf, item?.id);
+    for (const action of model.actions)
+      action.changes = action.changes.filter((change) => item && change.item !== item);
+  },
 
   chooseCover: withItem(async ({ id }) => {
     const photo = Object.values((await loadItem(id)).media).find(({ kind }) => kind === 'photo');
@@ -218,7 +348,7 @@ const RARER_OPERATIONS = {
     const ids = await idsIn(model.shelf);
     const copyId = (id) => ids[model.items.findIndex((item) => item.id === id)] ?? id;
     model.drafts = new Map([...model.drafts].map(([key, values]) => [copyId(key), values]));
-    model.items = model.items.map((item, index) => ({ ...item, id: ids[index] }));
+    model.items.forEach((item, index) => (item.id = ids[index]));
   },
 };
 
@@ -246,14 +376,21 @@ async function expectSameListing() {
 }
 
 async function expectSameContents() {
-  const counted = ([name, value]) => [
-    name,
-    rulesOf({ type: name }).mediaKind ? value.length : value,
-  ];
-  const [{ items }] = await readContents();
+  const counted = ([name, value]) => [name, holdsFiles(name) ? value.length : value];
+  const [{ items, histories }] = await readWithHistories();
   expect(
     items.map(({ values }) => Object.fromEntries(Object.entries(values).map(counted))),
   ).toEqual(model.items.map(({ values }) => held(values)));
+  expect(histories.map((history) => history.map(({ cause, values }) => [cause, values]))).toEqual(
+    model.items.map((item) =>
+      changesOf(item)
+        .reverse()
+        .map(({ cause, pairs }) => [
+          cause,
+          mapValues(pairs, (pair) => pair.map((side) => side ?? null)),
+        ]),
+    ),
+  );
   await expectConsistent();
 }
 
@@ -268,7 +405,9 @@ test(
     for (let step = 1; step <= OPERATION_COUNT; step++) {
       moveClock(500);
       const operations = [RARER_OPERATIONS, BATCH_OPERATIONS][draw(fc.nat(5))] ?? ITEM_OPERATIONS;
+      if (operations === RARER_OPERATIONS) await closeEditors();
       await draw.oneOf(Object.values(operations))();
+      await expectFilesOwned();
       await expectSameListing();
       if (step % FULL_CHECK_EVERY === 0) await expectSameContents();
     }

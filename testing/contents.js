@@ -82,8 +82,8 @@ export async function readContents() {
   return (await readShelves()).map(withNamesForIds);
 }
 
-/** Each item's changes, oldest first, with names in place of ids and without their times. */
-export async function readHistories() {
+/** The same, with each item's changes, oldest first and without their times. */
+export async function readWithHistories() {
   const shelves = await readShelves();
   const records = shelves.flatMap(({ collection, fields }) => [collection, ...fields]);
   const nameOf = (id) => records.find((record) => record.id === id)?.name ?? id;
@@ -92,9 +92,12 @@ export async function readHistories() {
     values: mapKeys(values, (_, id) => nameOf(id)),
     movedFrom: nameOf(movedFrom),
   });
-  return shelves.map(({ items, history }) =>
-    items.map(({ id }) => history.filter(({ itemId }) => itemId === id).map(described)),
-  );
+  return shelves.map((shelf) => ({
+    ...withNamesForIds(shelf),
+    histories: shelf.items.map(({ id }) =>
+      shelf.history.filter(({ itemId }) => itemId === id).map(described),
+    ),
+  }));
 }
 
 /** With every id, row number, date, cover and file name, for what must come back exactly. */
@@ -110,6 +113,13 @@ export async function readExactly() {
   return { shelves, files, overviews: await withSql(readOverviews) };
 }
 
+/** Each record, of an item or a draft, has its files, and each file has a record. */
+export async function expectFilesOwned() {
+  const drafted = (await withSql((sql) => readDrafts(sql))).flatMap(({ media }) => filesOf(media));
+  const recorded = await withSql((sql) => readFileNames(sql));
+  expect(phone.mediaFiles()).toEqual(uniq([...recorded, ...drafted]).sort());
+}
+
 /** Every listed file has its record, records and files match, and the indexes match a rebuild. */
 export async function expectConsistent() {
   const shelves = await readShelves();
@@ -117,9 +127,7 @@ export async function expectConsistent() {
     const listed = items.flatMap(({ values }) => mediaIdsIn(values, fields));
     expect(listed.sort()).toEqual(media.map(({ id }) => id).sort());
   }
-  const drafted = shelves.flatMap(({ drafts }) => drafts.flatMap(({ media }) => filesOf(media)));
-  const recorded = await withSql((sql) => readFileNames(sql));
-  expect(phone.mediaFiles()).toEqual(uniq([...recorded, ...drafted]).sort());
+  await expectFilesOwned();
   expect(await withSql((sql) => sql.json('SELECT count(*) FROM pragma_foreign_key_check'))).toBe(0);
 
   const derived = await readDerivedTables();

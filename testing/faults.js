@@ -4,21 +4,17 @@ import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 
-import Database from 'better-sqlite3';
-
 import { describeError } from '@/utils/errors';
 
 import phone from './phone';
 import crypto from './standIns/crypto';
 
-export const FAULTS = ['fail', 'full', 'kill'];
-
 const { randomUUID } = crypto;
 afterEach(() => void (crypto.randomUUID = randomUUID));
 
 /** So that two runs of an operation leave the same rows and files. */
-function restartIds() {
-  let count = 0;
+function countIdsFrom(first) {
+  let count = first;
   crypto.randomUUID = () => `00000000-0000-4000-8000-${String(count++).padStart(12, '0')}`;
 }
 
@@ -46,48 +42,64 @@ export function rememberDocuments() {
   };
 }
 
-/** Ends the app, and sums up every row and file that the next launch will find. */
+/** Sums up the database and the files that the next launch would find. */
 function fingerprint() {
-  phone.relaunch();
-  const hash = createHash('sha1').update(phone.allFiles().join());
-  for (const name of phone.mediaFiles()) hash.update(fs.readFileSync(phone.mediaPath(name)));
-  if (!fs.existsSync(phone.databasePath())) return hash.digest('hex');
-  const database = new Database(phone.databasePath());
-  const rowsOf = (source) => database.prepare(source).raw().all();
-  const tables = rowsOf("SELECT name, sql FROM sqlite_schema WHERE type = 'table'");
-  const rows = tables.map(([name]) => rowsOf(`SELECT * FROM "${name}"`));
-  hash.update(JSON.stringify([rowsOf('PRAGMA user_version'), tables, rows]));
-  database.close();
+  const hash = createHash('sha1');
+  const names = phone
+    .allFiles()
+    .filter((name) => /^(documents\/(?!SQLite)|cache\/exports)/.test(name));
+  hash.update(names.join());
+  for (const name of names.filter((one) => one.startsWith('documents/media')))
+    hash.update(fs.readFileSync(`${phone.state.root}/${name}`));
+  const connection = phone.state.connections.find(({ open }) => open);
+  if (phone.state.isKilled && connection?.inTransaction) connection.exec('ROLLBACK');
+  if (connection) hash.update(connection.serialize());
+  else if (fs.existsSync(phone.databasePath())) hash.update(fs.readFileSync(phone.databasePath()));
   return hash.digest('hex');
 }
 
 /**
- * Runs `operation` with the fault at each of its writes. While the app lives, `whileAlive` is given
- * the error or null. `afterRestart` runs once for each distinct state that the phone is left in.
+ * Runs `operation` with each fault at each of its writes, on the phone that `start` sets up.
+ * While the app lives, `whileAlive` is given the error or null.
+ * `afterRestart` runs once for each distinct state that the phone is left in.
  */
-export async function atEveryWrite(faults, { prepare, operation, whileAlive, afterRestart }) {
+export async function atEveryWrite({ start, operation, whileAlive, afterRestart }) {
   const checked = new Set();
-  for (const fault of faults) {
-    let [nth, faultStruck] = [0, true];
-    while (faultStruck) {
-      restartIds();
-      await prepare();
-      phone.breakWrite(fault, ++nth);
-      const error = await operation().then(
-        () => null,
-        (thrown) => thrown,
-      );
-      ({ faultStruck } = phone.state);
-      try {
-        if (error && fault === 'full') expect(describeError(error)).toMatch(/^Not enough storage/);
-        if (fault !== 'kill') await whileAlive?.(error);
-        const state = `${fingerprint()} ${fault === 'kill'}`;
-        if (!checked.has(state)) await afterRestart(fault === 'kill');
-        checked.add(state);
-      } catch (failure) {
-        failure.message = `With “${fault}” at write ${nth}: ${failure.message}`;
-        throw failure;
-      }
+  /** Set while all is as `start` left it. The next attempt then follows on, in the same run of the app. */
+  let startState = null;
+
+  async function attempt(fault, nth) {
+    if (!startState) {
+      countIdsFrom(0);
+      await start();
+      startState = fingerprint();
+    }
+    countIdsFrom(1_000_000);
+    phone.breakWrite(fault, nth);
+    const error = await operation().then(
+      () => null,
+      (thrown) => thrown,
+    );
+    const { faultStruck } = phone.state;
+    if (error && fault === 'full') expect(describeError(error)).toMatch(/^Not enough storage/);
+    if (fault !== 'kill') await whileAlive?.(error);
+    const state = fingerprint();
+    const name = state === startState ? 'as started' : state;
+    const isNew = !checked.has(name);
+    if (isNew) await afterRestart();
+    checked.add(name);
+    phone.mend();
+    if (isNew || state !== startState) startState = null;
+    return faultStruck;
+  }
+
+  for (const fault of ['fail', 'full', 'kill']) {
+    let nth = 1;
+    try {
+      while (await attempt(fault, nth)) nth++;
+    } catch (failure) {
+      failure.message = `With “${fault}” at write ${nth}: ${failure.message}`;
+      throw failure;
     }
     expect(nth).toBeGreaterThan(1);
   }

@@ -5,7 +5,7 @@ import { checkPin } from '@/services/pin';
 import { openCatalog } from '@/services/lifecycle';
 import { launch } from '@/testing/catalog';
 import { expectConsistent, readExactly } from '@/testing/contents';
-import { FAULTS, atEveryWrite } from '@/testing/faults';
+import { atEveryWrite } from '@/testing/faults';
 import phone from '@/testing/phone';
 
 import { withSql } from '../connection';
@@ -25,8 +25,8 @@ test.each(['1.0.0', '1.1.0'])(
     await launch();
     const whole = [await readExactly(), await readSettings()];
 
-    await atEveryWrite(FAULTS, {
-      prepare: install,
+    await atEveryWrite({
+      start: install,
       operation: async () => (await openCatalog()).tidied,
       async afterRestart() {
         await launch();

@@ -111,6 +111,3 @@ export async function sweepStrayFiles(afterMs: number): Promise<void> {
 export function discardTemporary(uri: string): void {
   attempt(() => files.discardTemporary(uri));
 }
-
-/** @deprecated Use releaseFiles. */
-export const deleteFiles = releaseFiles;
