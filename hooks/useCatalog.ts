@@ -11,14 +11,21 @@ export function useOverviews(enabled = true): UseQueryResult<collections.Collect
   return useQuery({ queryKey: ['collections'], queryFn: collections.listCollections, enabled });
 }
 
+const ALL_TEMPLATES = { queryKey: ['template', 'all'], queryFn: collections.loadTemplates };
+
 export function useTemplate(collectionId: string): UseQueryResult<Template> {
+  const client = useQueryClient();
   return useQuery({
     queryKey: ['template', collectionId],
     queryFn: () => collections.loadTemplate(collectionId),
+    // The first screen has read it, so a collection opens without a trip to the database.
+    initialData() {
+      const all = client.getQueryState<Template[]>(ALL_TEMPLATES.queryKey);
+      if (all?.isInvalidated) return undefined;
+      return all?.data?.find(({ collection }) => collection.id === collectionId);
+    },
   });
 }
-
-const ALL_TEMPLATES = { queryKey: ['template', 'all'], queryFn: collections.loadTemplates };
 
 export function useTemplates(enabled = true): UseQueryResult<Template[]> {
   return useQuery({ ...ALL_TEMPLATES, enabled });

@@ -11,8 +11,7 @@ import { Screen, useAppNavigation } from '@/components/Screen';
 import { Button, Column, IconButton, InBar, Row } from '@/components/themed';
 import { SPACE } from '@/constants/theme';
 import { Veil } from '@/device/privacy/Veil';
-import { reportError } from '@/hooks/queryClient';
-import { useLoadTemplates, useOverviews } from '@/hooks/useCatalog';
+import { useOverviews, useTemplates } from '@/hooks/useCatalog';
 import { warmUpSearch } from '@/hooks/useSearching';
 import type { CollectionOverview } from '@/services/collections';
 import { SearchBox } from '@/views/Collection/SearchBox';
@@ -67,7 +66,7 @@ function FirstSteps(): ReactNode {
 
 function Shelves({ collections }: { collections: CollectionOverview[] }): ReactNode {
   const [search, setSearch] = useState('');
-  const loadTemplates = useLoadTemplates();
+  const templates = useTemplates(useIsFocused());
   const isSearching = Boolean(search.trim());
   return (
     <>
@@ -82,7 +81,7 @@ function Shelves({ collections }: { collections: CollectionOverview[] }): ReactN
           search={search}
           beside={SCAN_BUTTON}
           onChange={setSearch}
-          onFocus={() => void loadTemplates().then(warmUpSearch, reportError)}
+          onFocus={() => warmUpSearch(templates.data ?? [])}
         />
       </Column>
       <Column flex={1}>
