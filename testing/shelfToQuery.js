@@ -1,6 +1,10 @@
-import { withSql } from '@/db/connection';
+import { isNotNil, mapKeys, pickBy } from 'es-toolkit';
 
-import { createShelf, launch, saveItems } from './catalog';
+import { withSql } from '@/db/connection';
+import { loadTemplate } from '@/services/collections';
+import { write } from '@/services/writing';
+
+import { createShelf, launch, named, saveItems } from './catalog';
 import { setClock } from './clock';
 
 /** No result may depend on the order in which SQLite happens to scan, so it scans backwards. */
@@ -16,3 +20,19 @@ export const saveNamed = (shelf, names) =>
     shelf,
     names.map((Name) => ({ Name })),
   );
+
+/** In one write, without the editor. Takes stored values by field name, and returns the ids. */
+export async function storeItems(shelf, valuesOfEach) {
+  const { fields } = await loadTemplate(shelf);
+  const now = new Date().toISOString();
+  const items = valuesOfEach.map((values, at) => ({
+    id: `${shelf} ${at}`,
+    collectionId: shelf,
+    values: mapKeys(pickBy(values, isNotNil), (_, name) => named(fields, name).id),
+    media: [],
+    createdAt: now,
+    updatedAt: now,
+  }));
+  await write(() => ({ items: items.map((after) => ({ after })) }));
+  return items.map(({ id }) => id);
+}

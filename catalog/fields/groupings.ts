@@ -12,7 +12,7 @@ const MOST_MONTHS = 36;
 /** How many bands most of a field's numbers should fall into. */
 const BANDS = 12;
 
-export const byText = (): Grouping => ({
+const byText = (): Grouping => ({
   filter: (_key, label) => ({ kind: 'values', values: [label] }),
 });
 

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { SEED } from '@/testing/fields';
 
-import { fold, naturalKey } from './folding';
+import { fold, withDigitsByValue } from './folding';
 
 test.each([
   ['Pokémon', 'pokemon'],
@@ -11,6 +11,8 @@ test.each([
   ['Søren Æon Łódź Đorđe', 'soren aeon lodz dorde'],
   ['İstanbul', 'istanbul'],
   ['ＰＯＰ　５７', 'pop 57'],
+  ['Batman™ ©DC', 'batman dc'],
+  ['٥٧ ۵۷ ५७ ৫৭ ๕๗', '57 57 57 57 57'],
   ['O’Hara', "o'hara"],
   ['a–b—c‑d', 'a-b-c-d'],
   ['ΟΔΥΣΣΕΎΣ', 'οδυσσευσ'],
@@ -41,7 +43,7 @@ test('runs of digits compare by value, whatever their length and prefix', () => 
   const count = fc.bigInt({ min: 0n, max: 10n ** 30n });
   fc.assert(
     fc.property(count, count, fc.nat(500), (one, other, prefixLength) => {
-      const keyOf = (digits) => naturalKey(`${'x'.repeat(prefixLength)} ${digits}`);
+      const keyOf = (digits) => withDigitsByValue(`${'x'.repeat(prefixLength)} ${digits}`);
       expect(keyOf(`00${one}`) < keyOf(other)).toBe(one < other);
     }),
     { seed: SEED },

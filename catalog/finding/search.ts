@@ -81,5 +81,6 @@ export function phraseTerm(typed: string): TextTerm {
 
 /** For a search that shows what comes closest. */
 export function describeSetAside(words: string[]): string {
-  return `Nothing has every word. Showing matches without ${words.map((word) => `“${word}”`).join(' and ')}.`;
+  const quoted = words.map((word) => `“${word}”`).join(', ');
+  return `Nothing has every word. These match without ${quoted}.`;
 }

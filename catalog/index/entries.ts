@@ -12,7 +12,7 @@ import { textKey } from '../order/textKeys';
 import type { FieldDef, ItemRecord, Locale } from '../types';
 
 /** Raise this with any change to folding, sort keys, words or the derived tables. */
-export const INDEX_VERSION = 5;
+const INDEX_VERSION = 5;
 
 /** Indexes that were made under another of these must be made again. */
 export function indexVersionFor(locale: Locale): string {

@@ -14,7 +14,7 @@ export interface GroupFacts {
   sum?: string;
 }
 
-export function ownedAmong(seqs: Int32Array, owned: Uint8Array): number {
+export function ownedAmong(seqs: ArrayLike<number>, owned: Uint8Array): number {
   let count = 0;
   for (let at = 0; at < seqs.length; at++) count += owned[seqs[at]!]!;
   return count;

@@ -5,16 +5,15 @@ import { ROWS_PER_PAGE } from '@/catalog/index/pages';
 import { DEFAULT_VIEW } from '@/catalog/order/views';
 import { FIGURE_DEFAULT } from '@/catalog/template/templates';
 import { loadTemplate } from '@/services/collections';
-import { write } from '@/services/writing';
 import { seededDraw } from '@/testing/arbitraries';
 import { createShelf, launch, named } from '@/testing/catalog';
+import { storeItems } from '@/testing/shelfToQuery';
 
 import { withSql } from '../connection';
 import { runQuery } from '../query';
 import { forgetIndexes } from './cache';
 import { MOST_PAGES_READ_WHOLE } from './parts';
 
-const NOW = '2024-01-02T10:00:00.000Z';
 const WORDS_PER_NOTE = 300;
 
 const wordAt = (rank) => rank.toString(7).replace(/\d/g, (digit) => 'aeiknst'[digit]);
@@ -36,17 +35,10 @@ beforeEach(launch);
 async function fillShelf(count) {
   template = await loadTemplate(await createShelf(FIGURE_DEFAULT));
   notes = range(count).map(noteFor);
-  const items = notes.map((note, at) => ({
-    after: {
-      id: `item ${at}`,
-      collectionId: template.collection.id,
-      values: { [named(template.fields, 'Notes').id]: note },
-      media: [],
-      createdAt: NOW,
-      updatedAt: NOW,
-    },
-  }));
-  await write(() => ({ items }));
+  await storeItems(
+    template.collection.id,
+    notes.map((Notes) => ({ Notes })),
+  );
 }
 
 /** The rows that it finds, and how long each of SQLite's answers was. */

@@ -25,7 +25,7 @@ import { EVERY_TYPE, SEED } from '@/testing/fields';
 import phone from '@/testing/phone';
 import { expectTrueGroups } from '@/testing/referenceGroups';
 import { inReferenceOrder } from '@/testing/referenceOrder';
-import { launchWithShelf, saveNamed } from '@/testing/shelfToQuery';
+import { launchWithShelf, saveNamed, storeItems } from '@/testing/shelfToQuery';
 
 import { browse } from './browsing';
 import { duplicateItem } from '../items';
@@ -308,10 +308,7 @@ const realData = process.env.REAL_DATA_DIR;
     fieldSpec('name', 'text', { role: 'title' }),
     fieldSpec('date', 'date'),
   ]);
-  const ids = await saveItems(
-    shelf,
-    figures.map(({ name, date }) => ({ name, date: date ?? '' })),
-  );
+  const ids = await storeItems(shelf, figures);
   const items = figures.map((values, index) => ({ id: ids[index], values }));
   const level = (name, type, direction) => ({ field: { name, type }, direction });
   const expectOrder = async (levels) =>
