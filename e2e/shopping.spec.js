@@ -48,3 +48,22 @@ test('one tap answers a box, the next box needs none, and a listed figure is add
   await app.tap('Back');
   await expect(app.button(/^Checklist, 2 items, 2 owned/)).toBeVisible();
 });
+
+test('double taps buy a scanned wish once, and Undo puts it back under the open camera', async ({
+  app,
+  page,
+}) => {
+  const touch = new Touch(page);
+  await importRows(app, 'Wishlist', [`Fox,Woods,2,${FOX}`]);
+  await showToCamera(page, { barcode: FOX });
+  await touch.doubleTap(app.button('Scan barcode'));
+  await touch.doubleTap(app.button('Got it'));
+  await app.fill({ 'Purchase price': '9' });
+  await touch.doubleTap(app.button('Move to Shelf'));
+  await expect(app.byTestId('scan-card')).toHaveText(/^OwnedIn Shelf/);
+  await touch.tap(app.button('Undo'));
+  await expect(app.byTestId('scan-card')).toHaveText(/^On your wishlist/);
+  await touch.tap(app.button('Done'));
+  await expect(app.button(/^Wishlist, 1 item,/)).toBeVisible();
+  await expect(app.button(/^Shelf,/)).toBeHidden();
+});

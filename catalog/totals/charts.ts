@@ -7,6 +7,7 @@ import { sumFrom, sumOf, type Amounts, type Sum } from './amounts';
 import { rulesOf } from '../fields';
 import { colorOfOption } from '../fields/choices';
 import { fieldFilters, narrowedTo, type Filter, type Filters } from '../finding/filters';
+import { ownedAmong } from '../order/groupFacts';
 import type { Group } from '../order/groups';
 import type { KeyList } from '../index/keyList';
 import { fieldWithRole } from '../template/roles';
@@ -79,13 +80,6 @@ export function listedOf({
   return { seqs, total, owned, marks };
 }
 
-export function ownedAmong(rows: ArrayLike<number>, { owned }: Listed): number | null {
-  if (!owned) return null;
-  let count = 0;
-  for (let at = 0; at < rows.length; at++) count += owned[rows[at]!]!;
-  return count;
-}
-
 function addedUp(bars: Bar[]): Pick<Sum, 'units' | 'holders'> & Pick<Bar, 'count' | 'ownedCount'> {
   return {
     count: sumBy(bars, ({ count }) => count),
@@ -107,6 +101,7 @@ function listedAmong(rows: number[], from: number, below: number, { marks }: Lis
 
 /** A bar for each of the list's groups that has listed rows. The groups ascend, as the index does. */
 export function barsOf(groups: Group[], list: KeyList, listed: Listed, measure: Measure): Bar[] {
+  const { owned } = listed;
   let next = 0;
   const bars = groups.map(({ label, filter, isEmpties, hasValues, count }): Bar => {
     const rows = hasValues ? listedAmong(list.rows, next, (next += count), listed) : [];
@@ -116,7 +111,7 @@ export function barsOf(groups: Group[], list: KeyList, listed: Listed, measure: 
       filter,
       isEmpties,
       count: rows.length,
-      ownedCount: ownedAmong(rows, listed),
+      ownedCount: owned && ownedAmong(rows, owned),
       amount,
     };
   });
@@ -125,7 +120,7 @@ export function barsOf(groups: Group[], list: KeyList, listed: Listed, measure: 
   if (rest) {
     const { count, ownedCount, units, holders } = addedUp(bars);
     rest.count = listed.seqs.length - count;
-    if (ownedCount !== null) rest.ownedCount = ownedAmong(listed.seqs, listed)! - ownedCount;
+    rest.ownedCount = owned && ownedAmong(listed.seqs, owned) - (ownedCount ?? 0);
     rest.amount =
       measure &&
       sumFrom(measure.amounts, measure.whole.units - units, measure.whole.holders - holders);

@@ -3,13 +3,18 @@ import type { ReactNode } from 'react';
 
 import { STANDINGS } from '@/catalog/collection/kinds';
 import { mustHoldValue } from '@/catalog/fields/traits';
+import { titleOf } from '@/catalog/item/items';
 import { fieldWithRole } from '@/catalog/template/roles';
-import type { Item, Template } from '@/catalog/types';
+import type { FieldDef, Item, Template } from '@/catalog/types';
 import { RADIUS, SPACE } from '@/constants/theme';
 import type { TintName } from '@/constants/tints';
+import { useBulkWrites } from '@/hooks/useBulkWrites';
+import { useSubmit } from '@/hooks/useSubmit';
 
 import { runOrTell } from '../overlay';
+import { Problem } from '../Problem';
 import { Button, Row, Text, useTint } from '../themed';
+import { useUndoOffer } from '../useUndoOffer';
 import { useAddFigure } from './useAddFigure';
 import { useItemActions } from './useItemActions';
 
@@ -58,15 +63,27 @@ function Unowned({ template, item, onLeft }: StandingProps): ReactNode {
   );
 }
 
-function Returned({ template, item }: StandingProps): ReactNode {
-  const actions = useItemActions();
+function Lent({ template, item, field }: StandingProps & { field: FieldDef }): ReactNode {
+  const writes = useBulkWrites();
+  const offerUndo = useUndoOffer();
+  const { submit, failure } = useSubmit(async () => {
+    const undo = await writes.setField({
+      collectionId: item.collectionId,
+      seqs: [item.seq],
+      field,
+      setting: { kind: 'set', value: undefined },
+    });
+    offerUndo(`“${titleOf(item.values, template)}” is back`, undo);
+  });
   return (
-    <Button
-      label="Returned"
-      icon="arrow-undo"
-      tone="card"
-      onPress={() => actions.markReturned({ template, item })}
-    />
+    <>
+      <Strip label={`Lent to ${item.values[field.id] as string}`} tint="purple">
+        {!mustHoldValue(field) && (
+          <Button label="Returned" icon="arrow-undo" tone="card" onPress={() => submit()} />
+        )}
+      </Strip>
+      <Problem error={failure} />
+    </>
   );
 }
 
@@ -75,11 +92,5 @@ export function ItemStanding(props: StandingProps): ReactNode {
   const { collection, fields } = props.template;
   if (collection.kind !== 'owned') return <Unowned {...props} />;
   const lentTo = fieldWithRole('lentTo', fields);
-  const borrower = lentTo && (props.item.values[lentTo.id] as string | undefined);
-  if (!borrower) return null;
-  return (
-    <Strip label={`Lent to ${borrower}`} tint="purple">
-      {!mustHoldValue(lentTo) && <Returned {...props} />}
-    </Strip>
-  );
+  return lentTo && props.item.values[lentTo.id] ? <Lent {...props} field={lentTo} /> : null;
 }

@@ -28,7 +28,7 @@ export function useAddFigure(): AddFigure {
   async function toOneOf(templates: Template[], start: Start): Promise<void> {
     const entries = templates.map(({ collection: { id, name } }) => ({ label: name, value: id }));
     const collectionId = entries.length > 1 ? await choose('Add to', entries) : entries[0]?.value;
-    if (collectionId) navigation.push('ItemEditor', { collectionId, ...start });
+    if (collectionId) navigation.navigate('ItemEditor', { collectionId, ...start });
   }
 
   async function toShelf(start: Start): Promise<void> {

@@ -1,6 +1,5 @@
 // What can be done to a selection, or to one item, each with its question, progress and Undo.
 import { isDateField } from '@/catalog/fields/traits';
-import { titleOf } from '@/catalog/item/items';
 import type { DealKind } from '@/catalog/shopping/deals';
 import { fieldWithRole } from '@/catalog/template/roles';
 import type { Template, Values } from '@/catalog/types';
@@ -37,7 +36,6 @@ export interface ItemActions {
   /** Moves a wish to an owned collection. */
   buy(target: FigureTarget): void;
   sell(target: FigureTarget): void;
-  markReturned(target: FigureTarget): void;
 }
 
 const chosenIn = ({ template, seqs }: Target) => ({ collectionId: template.collection.id, seqs });
@@ -112,20 +110,10 @@ export function useItemActions(): ItemActions {
     offerUndo(`Deleted ${what}`, undo);
   }
 
-  async function markReturned({ template, item }: FigureTarget): Promise<void> {
-    const undo = await writes.setField({
-      ...chosenIn({ template, seqs: [item.seq] }),
-      field: fieldWithRole('lentTo', template.fields)!,
-      setting: { kind: 'set', value: undefined },
-    });
-    offerUndo(`“${titleOf(item.values, template)}” is back`, undo);
-  }
-
   return {
     move,
     remove: (target) => runOrTell('Could not delete', () => remove(target)),
     buy: (target) => askForDeal('purchase', target),
     sell: (target) => askForDeal('sale', target),
-    markReturned: (target) => runOrTell('Could not save', () => markReturned(target)),
   };
 }

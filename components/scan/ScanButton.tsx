@@ -15,7 +15,7 @@ export function ScanButton({ collectionId }: { collectionId?: string }): ReactNo
   const actions: ScanActions = {
     homeId: collectionId,
     open: (item) =>
-      navigation.push('ItemDetail', { collectionId: item.collectionId, itemId: item.id }),
+      navigation.navigate('ItemDetail', { collectionId: item.collectionId, itemId: item.id }),
     buy: useItemActions().buy,
     add: useAddFigure(),
     offerUndo: useUndoOffer(),

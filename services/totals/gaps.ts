@@ -2,8 +2,8 @@ import { sortBy } from 'es-toolkit';
 
 import { templatesOfKind } from '@/catalog/collection/kinds';
 import { displayValue } from '@/catalog/fields';
-import { naturalKey } from '@/catalog/finding/folding';
 import type { KeyList } from '@/catalog/index/keyList';
+import { orderKey } from '@/catalog/order/textKeys';
 import { fieldWithRole } from '@/catalog/template/roles';
 import { listedOf } from '@/catalog/totals/charts';
 import { gapsOf } from '@/catalog/totals/gaps';
@@ -44,6 +44,6 @@ export async function findGaps(query: ItemQuery): Promise<SeriesGaps[]> {
       series: displayValue(field, value, deviceLocale()),
       missing: gaps[at]!.missing,
     }));
-    return sortBy(named, [({ series }) => naturalKey(series)]);
+    return sortBy(named, [({ series }) => orderKey(series, deviceLocale())]);
   });
 }

@@ -330,14 +330,20 @@ describe('against a plain model', () => {
       );
     }
 
-    // A year that was opened before a write lists, after it, what its bar then counts.
-    const year = totals.years?.bars.find(({ count, isEmpties }) => count && !isEmpties);
-    if (!year) return;
-    const opened = { ...filters, Bought: filterForBar(query.filters, totals.years.field, year) };
+    // A bar that was opened before a write lists, after it, what the bar of that name then counts.
     await addTo(shelf, later, items.length);
-    const bar = (await computeTotals(query)).years.bars.find(({ label }) => label === year.label);
-    const narrowed = await computeTotals(await queryOf(shelf, { search, filters: opened }));
-    expect([narrowed.count, narrowed.money[0].sum]).toEqual([bar.count, bar.amount.sum]);
+    const now = await computeTotals(query, totals.breakdown.field.id);
+    for (const part of ['breakdown', 'years'].filter((name) => totals[name])) {
+      const { field, bars } = totals[part];
+      for (const bar of bars.filter(({ count }) => count).slice(0, 4)) {
+        const counted = now[part].bars.find(({ label }) => label === bar.label);
+        const opened = { ...filters, [field.name]: filterForBar(query.filters, field, bar) };
+        const { length } = await listedRows(shelf, { search, filters: opened });
+        // Later values may divide the field into other bands. The filter then loses no item.
+        if (counted) expect(length).toBe(counted.count);
+        else expect(length).toBeGreaterThanOrEqual(bar.count);
+      }
+    }
   }
 
   test('figures and bars agree under any search and filters, and each bar opens its items', () =>

@@ -1,5 +1,6 @@
 // Counts, sums and charts for the items that a query matches.
 import { hasOptions } from '@/catalog/fields/traits';
+import { ownedAmong } from '@/catalog/order/groupFacts';
 import { fieldWithRole } from '@/catalog/template/roles';
 import {
   CHART_ROLES,
@@ -8,7 +9,6 @@ import {
   highestRows,
   inReadingOrder,
   listedOf,
-  ownedAmong,
   withEmptyYears,
   type Chart,
   type Measure,
@@ -74,7 +74,7 @@ async function readTotals(sql: Sql, query: ItemQuery, breakdownId?: string): Pro
     ...figures,
     total: result.total,
     setAside: result.setAside,
-    ownedCount: ownedAmong(result.seqs, listed),
+    ownedCount: result.owned && ownedAmong(result.seqs, result.owned),
     breakdown: await chartOf(dividing, worth),
     years: years && { ...years, bars: withEmptyYears(years.bars) },
     condition: await chartOf(fieldWithRole('condition', fields), worth),

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import { describeConditions } from '@/catalog/template/conditions';
+import { describeConditions } from '@/catalog/finding/describeQuery';
 import { rulesOf } from '@/catalog/fields';
 import { isDateField } from '@/catalog/fields/traits';
 import { ROLE_RULES, fieldWithRole } from '@/catalog/template/roles';
