@@ -1,7 +1,7 @@
 // A full disk and a damaged database, in the browser's own storage.
 const fs = require('node:fs/promises');
 
-const { backupOf } = require('./support/backup');
+const { backupOf, openShelfOf } = require('./support/backup');
 const { photo } = require('./support/media');
 const { expect, test } = require('./support/test');
 
@@ -12,6 +12,32 @@ async function leaveRoom(page, bytes) {
   const { usage } = await tools.send('Storage.getUsageAndQuota', { origin });
   await tools.send('Storage.overrideQuotaForOrigin', { origin, quotaSize: bytes && usage + bytes });
 }
+
+/** `from` is a place in the database's file, or a text whose first page is meant. Ends with a launch. */
+async function zeroDatabase(page, span) {
+  // Another page of the same origin, where the database is not open.
+  await page.goto('/metadata.json');
+  await expect(() =>
+    page.evaluate(async ({ from, length }) => {
+      const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
+      for await (const handle of pool.values()) {
+        const content = new TextDecoder('latin1').decode(
+          await (await handle.getFile()).arrayBuffer(),
+        );
+        if (!content.startsWith('/catalog.db\0')) continue;
+        const HEADER = 4096;
+        const start = typeof from === 'string' ? content.indexOf(from) - HEADER : from;
+        const writable = await handle.createWritable({ keepExistingData: true });
+        const position = HEADER + start - (start % length);
+        await writable.write({ type: 'write', position, data: new Uint8Array(length) });
+        await writable.close();
+      }
+    }, span),
+  ).toPass();
+  await page.goto('/');
+}
+
+const asFile = (buffer) => ({ name: 'backup.zip', mimeType: 'application/zip', buffer });
 
 test('a full disk during Restore or Save says so, and both work once there is room', async ({
   app,
@@ -67,9 +93,55 @@ test('a restore whose pictures do not fit says so, and leaves none behind', asyn
   const buffer = await fs.readFile(await (await app.download('Back up')).path());
   await page.reload();
   await leaveRoom(page, 1);
-  await app.upload('Restore backup', { name: 'backup.zip', mimeType: 'application/zip', buffer });
+  await app.upload('Restore backup', asFile(buffer));
+  await app.control('radio', 'Add as a copy').click();
+  await app.tap('Restore 1 item');
   await expect(page.getByRole('alert')).toContainText('Not enough storage');
   await app.expectFileCount(2);
+});
+
+test('a backup that met a full disk works once there is room, without a reload', async ({
+  app,
+  page,
+}) => {
+  await app.addCollection();
+  await expect(app.button(/^Shelf, /)).toBeVisible();
+  await leaveRoom(page, 1);
+  await page.reload();
+  await app.tap('Settings', 'Back up');
+  await expect(page.getByRole('alert')).toContainText('Not enough storage');
+  await leaveRoom(page);
+  expect((await app.download('Back up')).suggestedFilename()).toMatch(/\.zip$/);
+});
+
+test('a zeroed page costs its items, is told until dismissed, and a backup brings them back', async ({
+  app,
+  page,
+}) => {
+  const rows = Array.from({ length: 12 }, (_, at) => ({
+    Name: `Rex ${at}`,
+    Notes: `${at % 10} `.repeat(1_200),
+  }));
+  await openShelfOf(
+    app,
+    [
+      { name: 'Name', type: 'text' },
+      { name: 'Notes', type: 'notes' },
+    ],
+    rows,
+  );
+  await app.tap('Back', 'Settings');
+  const buffer = await fs.readFile(await (await app.download('Back up')).path());
+  await zeroDatabase(page, { from: '"Rex 7"', length: 8192 });
+  await expect(app.text('3 items of Shelf')).toBeVisible();
+  await app.tap('Later');
+  await page.reload();
+  await expect(app.button(/^Shelf, 9 items/)).toBeVisible();
+  await app.tap(/^Some of the catalogue was lost/);
+  await app.upload('Restore a backup', asFile(buffer));
+  await app.tap('Restore 3 items', 'OK', /^Some of the catalogue was lost/, 'Dismiss');
+  await expect(app.button(/^Shelf, 12 items/)).toBeVisible();
+  await expect(app.text('Some of the catalogue was lost')).toHaveCount(0);
 });
 
 test('a database with its header zeroed is set aside behind its PIN', async ({ app, page }) => {
@@ -82,23 +154,10 @@ test('a database with its header zeroed is set aside behind its PIN', async ({ a
   await app.setPin('1234');
   const buffer = await fs.readFile(await (await app.download('Back up')).path());
 
-  // Another page of the same origin, where the database is not open.
-  await page.goto('/metadata.json');
-  await expect(() =>
-    page.evaluate(async () => {
-      const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
-      for await (const handle of pool.values()) {
-        if (!(await (await handle.getFile()).text()).startsWith('/catalog.db\0')) continue;
-        const writable = await handle.createWritable({ keepExistingData: true });
-        await writable.write({ type: 'write', position: 4096, data: new Uint8Array(100) });
-        await writable.close();
-      }
-    }),
-  ).toPass();
-  await page.goto('/');
+  await zeroDatabase(page, { from: 0, length: 100 });
   await app.tap('Set aside and start again');
   await app.enterPin('1234');
-  await app.upload('Restore a backup', { name: 'backup.zip', mimeType: 'application/zip', buffer });
+  await app.upload('Restore a backup', asFile(buffer));
   await app.tap('OK');
   await page.reload();
   await app.enterPin('1234');

@@ -2,7 +2,7 @@
 const fs = require('node:fs/promises');
 
 const { fillAllTypes } = require('./support/fullItem');
-const { GPS_MARK } = require('./support/media');
+const { GPS_MARK, photo } = require('./support/media');
 const { expect, test } = require('./support/test');
 
 async function leaveFor(page, ms) {
@@ -51,6 +51,39 @@ test('back up, wipe and restore gives the same values and bytes for all 20 types
   await app.openCollection();
   expect(await exportedCsv()).toBe(csv);
   expect(Object.values(await app.storedFiles()).sort()).toEqual(contents);
+});
+
+test('a deleted figure comes back with its photo in five taps, and Back does not leave the job', async ({
+  app,
+  page,
+}) => {
+  await app.startShelf();
+  await app.addItem({ Name: 'Rex' });
+  await app.tap('Add item');
+  await app.fill({ Name: 'Ranger' });
+  await app.upload('Choose photos', [await photo(page)]);
+  await app.save();
+  await app.tap('Back', 'Settings');
+  const file = await (await app.download('Back up')).path();
+  await app.tap('Yes, it is saved', 'Back');
+  await app.openCollection();
+  await app.openItem('Ranger');
+  await app.tap('Menu', 'Delete', 'Delete item');
+  await app.expectTitles(['Rex']);
+  await page.goto('/');
+
+  await app.tap('Settings');
+  await app.upload('Restore backup', file);
+  const missing = app.byTestId('missing-item');
+  await expect(missing).toContainText(['Ranger']);
+  await expect(missing.locator('img')).toBeVisible();
+  await page.goBack();
+  await expect(page).toHaveURL(/settings$/);
+  await app.tap('Restore 1 item');
+  await expect(app.text('Brought 1 item back to Shelf.')).toBeVisible();
+  await app.tap('OK', 'Back');
+  await expect(app.button(/^Shelf, 2 items/)).toBeVisible();
+  await app.expectFileCount(2);
 });
 
 test('after a minute away the lock hides an open sheet, and the draft is still there', async ({

@@ -15,7 +15,6 @@ export interface Ready {
   queryClient: QueryClient;
   /** The address that the app was opened at belongs to a catalogue that has gone. */
   wasReplaced: boolean;
-  followsLoss?: never;
 }
 
 export type Boot =
