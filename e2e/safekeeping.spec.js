@@ -53,7 +53,7 @@ test('back up, wipe and restore gives the same values and bytes for all 20 types
   expect(Object.values(await app.storedFiles()).sort()).toEqual(contents);
 });
 
-test('a deleted figure comes back with its photo in five taps, and Back does not leave the job', async ({
+test('a deleted figure comes back with its photo in four taps, and Back does not leave the job', async ({
   app,
   page,
 }) => {
@@ -81,7 +81,7 @@ test('a deleted figure comes back with its photo in five taps, and Back does not
   await expect(page).toHaveURL(/settings$/);
   await app.tap('Restore 1 item');
   await expect(app.text('Brought 1 item back to Shelf.')).toBeVisible();
-  await app.tap('OK', 'Back');
+  await app.tap('Back');
   await expect(app.button(/^Shelf, 2 items/)).toBeVisible();
   await app.expectFileCount(2);
 });

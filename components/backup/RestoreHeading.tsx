@@ -20,8 +20,8 @@ function standing({ shelf, here, missing }: Comparison): string {
   const all = counted(shelf.items.length, 'item');
   if (!here)
     return `It is not on this device, but ${thousands(shelf.items.length - missing.length)} of its ${all} moved to other collections.`;
-  if (!missing.length) return `Nothing is missing. The backup has ${all}.`;
-  return `${thousands(missing.length)} of the backup’s ${all} ${missing.length === 1 ? 'is' : 'are'} missing.`;
+  if (!missing.length) return 'Nothing is missing.';
+  return `${thousands(missing.length)} of ${all} ${missing.length === 1 ? 'is' : 'are'} missing.`;
 }
 
 function fieldsGone({ shelf, here }: Comparison): string {
@@ -51,16 +51,18 @@ export function RestoreHeading({ comparison, choice, onChange }: RestoreHeadingP
   const ticked = choice === 'copy' ? null : choice;
   const note = ticked?.size ? fieldsGone(comparison) : '';
   return (
-    <Column paddingTop={SPACE.section} paddingHorizontal={SPACE.inset} gap={SPACE.hair}>
-      <Text bold large role="heading" aria-level={2}>
-        {name}
-      </Text>
+    <Column padding={SPACE.inset} paddingBottom={SPACE.tight} gap={SPACE.tight}>
       <Row>
-        <Text quiet flex={1}>
-          {choice === 'copy'
-            ? `All of its ${counted(shelf.items.length, 'item')}, as a separate collection.`
-            : standing(comparison)}
-        </Text>
+        <Column flex={1}>
+          <Text bold large role="heading" aria-level={2}>
+            {name}
+          </Text>
+          <Text small quiet>
+            {choice === 'copy'
+              ? `${counted(shelf.items.length, 'item')}, as a separate collection.`
+              : standing(comparison)}
+          </Text>
+        </Column>
         {ticked && missing.length > 1 && (
           <Button
             small
@@ -71,9 +73,10 @@ export function RestoreHeading({ comparison, choice, onChange }: RestoreHeadingP
         )}
       </Row>
       <RadioChips
+        grow
         label={`How to restore ${name}`}
         options={['missing', 'copy']}
-        nameOf={(way) => (way === 'copy' ? 'Add as a copy' : 'Only what is missing')}
+        nameOf={(way) => (way === 'copy' ? 'Add as a copy' : 'Missing only')}
         selected={choice === 'copy' ? 'copy' : 'missing'}
         onChange={(way) => onChange(way === 'copy' ? 'copy' : (ticked ?? allMissing(comparison)))}
       />

@@ -13,5 +13,5 @@ export function bulleted(losses: string[]): string {
 export function lossText({ lost }: Loss): string {
   if (lost === 'everything')
     return 'The earlier catalogue could not be read. Its files were set aside, and Settings can share or delete them.';
-  return `It has been repaired, but this could not be read:\n${bulleted(lost)}\nRestoring a backup brings back the items that are missing, and changes nothing else.`;
+  return `It has been repaired, but this could not be read:\n\n${bulleted(lost)}\n\nA backup can bring back missing items, or a whole collection as a copy.`;
 }

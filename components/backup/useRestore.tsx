@@ -7,7 +7,7 @@ import type { RestoreJob, Restored } from '@/services/backup/restore';
 import type { Job } from '@/utils/job';
 import { counted } from '@/utils/words';
 
-import { ask, present, tell, withProgress } from '../overlay';
+import { ask, present, showNotice, tell, withProgress } from '../overlay';
 import { bulleted } from './lossText';
 import { RestoreChooser } from './RestoreChooser';
 
@@ -66,6 +66,8 @@ export function useRestore(): (document: PickedDocument) => Promise<void> {
     const restored = await withProgress('Restoring', (job) => restore(uri, withQuestions(job)), {
       cancellable: true,
     });
-    await tell('Backup restored', summary(restored));
+    if (restored.length && !restored.some(({ isAdded }) => isAdded))
+      showNotice({ message: summary(restored) });
+    else await tell('Backup restored', summary(restored));
   };
 }

@@ -8,6 +8,8 @@ import { giveWay, type Job } from '@/utils/job';
 import { zipLibrary } from './zipLibrary';
 
 const ZIP_SIGNATURE = 'PK\x03\x04';
+const HEADER_BYTES = 30;
+const PIECE_BYTES = 64 * 1024;
 
 export type WriteBytes = (bytes: Uint8Array) => Promise<void>;
 
@@ -31,19 +33,28 @@ export async function isZip(file: FileReader): Promise<boolean> {
   return String.fromCharCode(...(await file.read(0, ZIP_SIGNATURE.length))) === ZIP_SIGNATURE;
 }
 
-function zipEntry(entry: FileEntry): ZipEntry {
+/** For a stored entry whose own header is damaged. The ZIP's list says where its bytes are. */
+async function copyStored(file: FileReader, entry: FileEntry, write: WriteBytes): Promise<void> {
+  const start = entry.offset + HEADER_BYTES + entry.rawFilename.length + entry.rawExtraField.length;
+  const end = Math.min(start + entry.compressedSize, file.size);
+  for (let at = start; at < end; at += PIECE_BYTES)
+    await write(await file.read(at, Math.min(PIECE_BYTES, end - at)));
+}
+
+function zipEntry(file: FileReader, entry: FileEntry): ZipEntry {
   const path = entry.filename.replaceAll('\\', '/');
   return {
     path,
     size: entry.uncompressedSize,
     async unpack(write, job, { isChecked = true } = {}) {
-      let latestWrite = Promise.resolve();
-      const sink = new WritableStream<Uint8Array>({
-        write: (bytes) => (latestWrite = giveWay(job).then(() => write(bytes))),
-      });
+      let latestWrite: Promise<void> | undefined;
+      const inTurn: WriteBytes = (bytes) => (latestWrite = giveWay(job).then(() => write(bytes)));
+      const sink = new WritableStream({ write: inTurn });
       await entry.getData(sink, { checkCrc32: isChecked }).catch(async (cause: unknown) => {
         // A write that failed or was cancelled throws here, and is no fault of the ZIP.
         await latestWrite;
+        if (!latestWrite && !isChecked && !entry.compressionMethod)
+          return copyStored(file, entry, inTurn);
         throw new DamagedEntry(`“${path}” could not be unpacked.`, { cause });
       });
     },
@@ -71,7 +82,7 @@ export async function* entriesOf(
     await giveWay(job);
     const { done, value: entry } = await entries.next().catch(endOrRefuse);
     if (done) return;
-    if (!entry.directory) yield zipEntry(entry);
+    if (!entry.directory) yield zipEntry(file, entry);
   }
 }
 

@@ -146,13 +146,7 @@ test('what damage took is told until it is dismissed, and a backup brings it bac
   await tap('Later');
   expect(titles()).toHaveLength(6);
 
-  await tapAll(
-    'Back',
-    'Some of the catalogue was lost',
-    'Restore a backup',
-    'Restore 2 items',
-    'OK',
-  );
+  await tapAll('Back', 'Some of the catalogue was lost', 'Restore a backup', 'Restore 2 items');
   expect(control(/^Shelf, 8 items/)).toBeVisible();
   await tapAll('Some of the catalogue was lost', 'Dismiss');
   expect(maybeControl('Some of the catalogue was lost')).toBeNull();
