@@ -3,6 +3,7 @@ import { attempt, chunk, delay } from 'es-toolkit';
 
 import { withSql } from '@/db/connection';
 import { findUnclaimedFiles } from '@/db/ownedFiles';
+import { checkSoundness } from '@/db/soundness';
 import { files } from '@/device/files/files';
 import { newId } from '@/device/privacy/crypto';
 import { giveWay, type Job } from '@/utils/job';
@@ -101,6 +102,8 @@ export async function sweepStrayFiles(afterMs: number): Promise<void> {
   const named = (namedDuringSweep = new Set<string>());
   try {
     if (afterMs) await delay(afterMs);
+    // A damaged index would deny that a file has a record.
+    await checkSoundness();
     await releaseFiles((await files.list('media')).filter((name) => !named.has(name)));
   } finally {
     namedDuringSweep = null;
