@@ -14,8 +14,8 @@ const EXPONENT = /^-?\d(?:[.,]\d+)?e[+-]\d\d?$/i;
 const LARGEST_IN_EXPONENT_FORM = 1e11;
 const RUINED_BARCODE = /^\d(?:[.,]\d+)?e\+1\d$|^\d{6,7}0{6}$/i;
 const MARK_IN_NAME = new RegExp(`(?:^|[\\s([])(${CURRENCY_MARK})[)\\]]?$`, 'u');
-/** More decimals than anyone types. */
-const CALCULATED = /[.,]\d{7}/;
+/** More decimals than a price has. */
+const CALCULATED = /[.,，．][\d０-９]{4}/;
 
 export function readAmount(cell: Cell, decimalMark: DecimalMark): number | null {
   if (typeof cell !== 'string') return typeof cell === 'number' ? cell : cell.value;

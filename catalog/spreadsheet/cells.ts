@@ -75,7 +75,7 @@ export function cellText(cell: Cell): string {
   return typeof cell === 'number' && text.includes('e') ? plainNumber(cell) : text;
 }
 
-export const rowText = (row: Cell[]): string => row.filter(isFilled).map(cellText).join(', ');
+export const rowText = (row: Cell[]): string => row.filter(isFilled).map(cellText).join(' · ');
 
 const PLACEHOLDER =
   /^(?:#?n\/a|n\.a\.?|na|nan|null|#(?:div\/0|value|ref|num)!|#name\?|[$€£]? *[-–—]+ *€?|0000-00-00(?: 00:00:00)?)$/i;

@@ -1,5 +1,5 @@
 // What a sheet's columns are for, as far as it takes to tell figures from other rows.
-import { maxBy, minBy, range } from 'es-toolkit';
+import { maxBy, median, minBy, range } from 'es-toolkit';
 
 import { sameName } from '../template/naming';
 import type { FieldDef, Role } from '../types';
@@ -78,9 +78,12 @@ export function layoutOf(sheet: Sheet, headerAt: number | null, fields: FieldDef
     ({ at, role, heading }) =>
       sheet.calculatedColumns?.has(at) || (!codes.has(at) && (role || namesStatus(heading))),
   );
+  // The fuller half, since subtotals and prepared rows can outnumber the figures.
   const named = body.filter((row) => filledIn(row) > 1 && (!title || isFilled(row[title.at])));
+  const typical = median(named.map(filledIn));
+  const full = named.filter((row) => filledIn(row) >= typical);
   const usual = where(
-    ({ at }) => named.filter((row) => isFilled(row[at])).length > named.length * USUAL_SHARE,
+    ({ at }) => full.filter((row) => isFilled(row[at])).length > full.length * USUAL_SHARE,
   );
   return {
     title: title?.at,

@@ -4,7 +4,9 @@ import { sortBy, uniqBy } from 'es-toolkit';
 import { LIMITS } from '@/constants/limits';
 import { cleanText } from '@/utils/words';
 
-import { fold, naturalKey } from '../finding/folding';
+import { EXPORT_LOCALE } from '../fields/rules';
+import { fold } from '../finding/folding';
+import { orderKey } from '../order/textKeys';
 import { optionError } from '../template/naming';
 import type { FieldSpec } from '../template/templates';
 import { cellText, isPlaceholder } from './cells';
@@ -60,7 +62,9 @@ export function optionSettings(column: Column, { role }: FieldSpec): Partial<Fie
   const cells = valuesByCell(column);
   const found = optionsAmong(cells.flat());
   const alphabetical = sortBy(
-    found.slice(0, LIMITS.options).map((option) => ({ option, key: naturalKey(option) })),
+    found
+      .slice(0, LIMITS.options)
+      .map((option) => ({ option, key: orderKey(option, EXPORT_LOCALE) })),
     ['key'],
   ).map(({ option }) => option);
   const isGraded = role === 'condition' || /\bcondition\b/i.test(column.heading);

@@ -64,7 +64,7 @@ function aboutRole(role: 'paid' | 'value', plans: ColumnPlan[], { columns }: Set
   if (!holder || rivals.length < 2) return [];
   const isSettled = rivals.some(({ column }) => columns[column.index]?.destination);
   const answers = rivals.map(({ column }): Answer => ({
-    label: `${column.name}: ${column.distinct.slice(0, SAMPLES).map(cellText).join(', ')}`,
+    label: `${column.name}: ${column.distinct.slice(0, SAMPLES).map(cellText).join(' · ')}`,
     isChosen: isEqual(columns[column.index]?.destination, holder.proposed),
     change: (choices) => ({
       columns: withDestination(choices.columns, plans, column, holder.proposed),

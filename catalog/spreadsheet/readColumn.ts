@@ -5,7 +5,7 @@ import { isDateField } from '../fields/traits';
 import { ROLE_RULES } from '../template/roles';
 import type { FieldSpec } from '../template/templates';
 import type { FieldType, Locale } from '../types';
-import { currencyNamedBy, isInexact, isRuinedBarcode } from './amounts';
+import { currencyNamedBy, isInexact, isRuinedBarcode, readAmount } from './amounts';
 import { namesCodes } from './meanings';
 import type { Cell } from './cells';
 import { hasTimeOfDay, isDayNumber } from './dates';
@@ -95,7 +95,11 @@ export function readColumn(
       if (isRuined) result.ruined.push(cell);
       else if (reading === null) result[isForeign?.(cell) ? 'foreign' : 'misfits']++;
       else if (isDate && reading) result.remark ??= remarkOnDate(String(cell));
-      else if (typeof reading === 'number' && isInexact(cell))
+      else if (
+        typeof reading === 'number' &&
+        isInexact(cell) &&
+        reading !== readAmount(cell, style.decimalMark)
+      )
         result.remark ??= `Calculated amounts are rounded: ${String(cell)} is ${reading}.`;
     });
     return result;

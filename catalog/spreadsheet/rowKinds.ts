@@ -4,6 +4,7 @@ import { giveWay, type Job } from '@/utils/job';
 import { isFilled, isPlaceholder, rowText, type Cell, type Sheet } from './cells';
 import { inTurns } from './inTurns';
 import { filledIn, isWords, type Layout } from './layout';
+import { readTick } from './readCell';
 import { TotalsFinder } from './totals';
 
 export type RowKind =
@@ -22,7 +23,7 @@ export type RowKind =
 
 /** Units under the header, or a rule drawn with dashes. */
 const SIGNS = /^[-–—=`$€£¥%]*$/;
-const REMARK = /^(?:[*†]|(?:notes?|nb|source|(?:last )?updated)\b.*[: ])/i;
+const REMARK = /^(?:[*†]+[^*]+$|(?:notes?|nb|source|(?:last )?updated)\b.*[: ])/i;
 const SENTENCE = /^\S+ \S+ \S/;
 const MOST_FOOTNOTES = 3;
 const FILLED_DOWN = 3;
@@ -51,6 +52,17 @@ function namesAFigure(row: Cell[], { title, codes, generic, counters }: Layout, 
   );
 }
 
+/** The column of a row's only text. Formulas and empty tick boxes may be filled down past it. */
+export function loneColumnOf(row: Cell[], { calculatedColumns }: Sheet): number | undefined {
+  let found: number | undefined;
+  for (let at = 0; at < row.length; at++) {
+    if (row[at] === '' || calculatedColumns?.has(at) || readTick(row[at]!) === false) continue;
+    if (found !== undefined) return undefined;
+    found = at;
+  }
+  return isWords(row[found ?? -1]) ? found : undefined;
+}
+
 /**
  * A row of one text is a heading, a footnote, or a figure with nothing but a name. It stays a
  * figure unless its column, its style or the rows around it say otherwise.
@@ -64,7 +76,7 @@ function settleLoneRows(lone: number[], kinds: RowKind[], sheet: Sheet, layout: 
   const isPlain = (at: number) => !standingOut?.has(at);
   const styleTells =
     (full.length ? full : lone).filter(isPlain).length > (full.length || lone.length) / 2;
-  const columnOf = (at: number) => rows[at]!.length - 1;
+  const columnOf = (at: number) => loneColumnOf(rows[at]!, sheet)!;
   const isBreak = (at: number) => /^(?:empty|totals|signsOnly)$/.test(kinds[at] ?? '');
   const neighbour = (at: number, step: number) => {
     let next = at + step;
@@ -173,7 +185,6 @@ export async function rowKindsOf(
     const [row, next = []] = [rows[at]!, rows[at + 1]];
     let kind: RowKind | undefined = plainKindOf(row, at, headerAt, header);
     if (!kind && sheet.summaries?.has(at)) kind = 'totals';
-    const filled = filledIn(row);
     if (!kind) {
       const endsSection = filledIn(next) < 2 || totals.isInDoubt(next);
       const isInDoubt = endsSection || followsTotals || totals.isInDoubt(row);
@@ -181,7 +192,8 @@ export async function rowKindsOf(
         kind = 'totals';
     }
     kind ??= namesAFigure(row, layout, sheet) ? 'figure' : 'nameless';
-    const isLone = filled === 1 && /^(?:figure|nameless)$/.test(kind) && isWords(row.at(-1));
+    const isLone =
+      (kind === 'figure' || kind === 'nameless') && loneColumnOf(row, sheet) !== undefined;
     if (isLone) lone.push(at);
     if (kind === 'figure' && !isLone) totals.addFigure(row);
     else totals.endSection();

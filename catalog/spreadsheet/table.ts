@@ -10,7 +10,7 @@ import { inTurns } from './inTurns';
 import { layoutOf } from './layout';
 import { meaningOf } from './meanings';
 import { isWebAddress } from './pictures';
-import { rowKindsOf, type RowKind } from './rowKinds';
+import { loneColumnOf, rowKindsOf, type RowKind } from './rowKinds';
 
 export interface Column {
   /** Its place in each row, from 0. */
@@ -126,7 +126,8 @@ export async function tableOf(
     if (found === 'header' || at > last) return;
     const chosen = isFigure[at + 1];
     const kind = chosen ? 'figure' : chosen === false && found === 'figure' ? 'takenOut' : found;
-    if (kind === 'heading') section = cellText(row.at(-1)!).replace(/^[-=–— ]+|[-=–—: ]+$/g, '');
+    if (kind === 'heading')
+      section = cellText(row[loneColumnOf(row, sheet)!]!).replace(/^[-=–—* ]+|[-=–—*: ]+$/g, '');
     if (kind !== 'figure') return void leftOut.push({ row: at + 1, reason: kind });
     body.push(at);
     sections.push(section);

@@ -6,6 +6,7 @@ import { readAmount } from './amounts';
 import { isFilled, isPlaceholder, type Cell } from './cells';
 import { inTurns } from './inTurns';
 import { isWords, type Layout } from './layout';
+import { readTick } from './readCell';
 
 const SUMMING = String.raw`(?:sub ?)?total[se]?|sum|(?:gesamt|zwischen)?summe|(?:ins)?gesamt|totaal|suma|somme|average|avg|mean|durchschnitt|moyenne|promedio|[合小]計|平均`;
 const SUMMED = String.raw`grand|sous|amount|paid|value|worth|cost|price|spent|items?|figures?|pops?|count|of|all|per|so|far|\d+`;
@@ -84,7 +85,12 @@ export class TotalsFinder {
     const { codes, counters } = this.layout;
     const [words, amounts] = [[] as string[], [] as [at: number, amount: number][]];
     for (const [at, cell] of row.entries()) {
-      if (!isFilled(cell) || cell === 'No' || isPlaceholder(cell) || COUNT.test(String(cell)))
+      if (
+        !isFilled(cell) ||
+        readTick(cell) === false ||
+        isPlaceholder(cell) ||
+        COUNT.test(String(cell))
+      )
         continue;
       const isWorded = isWords(cell);
       const amount = isWorded ? 0 : readAmount(cell, '.');

@@ -59,6 +59,24 @@ test.each([
   },
 );
 
+test('headings and sums are found under any label, with tick boxes filled down past them', async () => {
+  const section = (name, sum, ...figures) => [`**${name}**,,`, ...figures, `Razem,,${sum}`];
+  const lines = [
+    ...section('Woods', 11, 'Owl,1,5', 'Fox,2,6'),
+    ...section('Sea', 15, 'Eel,3,7', 'Cod,4,8'),
+    'Wszystko,,26',
+  ];
+  const file = await openFile(
+    csv('Name,Number,Paid,Boxed', ...lines.map((line) => `${line},FALSE`)),
+  );
+  expect(previewed(file).map(({ Name, Series }) => `${Series} ${Name}`)).toEqual([
+    'Woods Owl',
+    'Woods Fox',
+    'Sea Eel',
+    'Sea Cod',
+  ]);
+});
+
 test('of two columns called Price, the collector says which was paid', async () => {
   const file = await openFile(csv('Name,Price,Price,List price', 'Owl,17000,29.23,30'));
   const [{ answers, isSettled }] = columnQuestions(file.latest.main, file.latest.choices);

@@ -54,7 +54,7 @@ module.exports = {
   },
   lots: {
     layout: 'a price divided in three, units in the format, and a rounded barcode',
-    sums: '3 items · Paid $24.99',
+    sums: '3 items · Paid 24.99',
     items: [
       { Paid: 8.33, Height: '3.75 in', UPC: '889698123457', Released: '2025-12' },
       { Notes: 'UPC: 889698000000' },

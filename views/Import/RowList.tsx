@@ -22,12 +22,12 @@ export function RowList<T>({ entries, lineOf, beside, below }: RowListProps<T>):
   const more = Math.min(entries.length - shown, MORE_LINES);
   if (!entries.length) return null;
   return (
-    <Column gap={SPACE.hair}>
+    <Column gap={beside || below ? SPACE.gap : SPACE.tight}>
       {entries.slice(0, shown).map((entry, at) => {
         const [row, text, ...details] = lineOf(entry);
         return (
           <Row key={`${row} ${at}`}>
-            <Column flex={1}>
+            <Column flex={1} gap={below ? SPACE.hair : 0}>
               <Text small numberOfLines={3}>
                 <Text small quiet>{`Row ${thousands(row)}  `}</Text>
                 {oneLine(text)}

@@ -47,13 +47,13 @@ export function Summary({ preview, choices, choose }: PartProps): ReactNode {
     .slice(0, SHOWN);
   return (
     <Section title="In the file">
-      {parts.map(({ target: { template, isNew }, sums }, at) => (
+      {parts.map(({ target: { template, isNew }, sums }) => (
         <Column key={template.collection.kind} testID="import-sums">
           {parts.length > 1 && (
             <Text small quiet>
-              {at || !isNew
-                ? `${template.collection.name}${isNew ? ' (new)' : ''}`
-                : KIND_LABELS[template.collection.kind]}
+              {main.target.isNew
+                ? KIND_LABELS[template.collection.kind]
+                : `${template.collection.name}${isNew ? ' (new)' : ''}`}
             </Text>
           )}
           <Text>{describe(sums)}</Text>
