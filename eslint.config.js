@@ -91,7 +91,7 @@ module.exports = defineConfig([
       'no-restricted-properties': [
         'error',
         ...MISSING_ON_HERMES,
-        { property: 'localeCompare', message: 'Very slow on Hermes. Use naturalKey.' },
+        { property: 'localeCompare', message: 'Very slow on Hermes. Use orderKey.' },
       ],
     },
   },

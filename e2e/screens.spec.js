@@ -25,13 +25,22 @@ const realPhotos =
     path.join(process.env.REAL_DATA_DIR, `orientation/Landscape_${number}.jpg`),
   );
 
+/** Resolves once sheets have finished rising, or soon after where a timer keeps running. */
+async function cameToRest() {
+  let stillFrames = 0;
+  const observer = new MutationObserver(() => (stillFrames = 0));
+  observer.observe(document.body, { subtree: true, childList: true, attributes: true });
+  for (let frame = 0; frame < 60 && stillFrames++ < 5; frame++)
+    await new Promise(requestAnimationFrame);
+  observer.disconnect();
+}
+
 for (const { name, viewport, theme } of LOOKS) {
   test(`every screen is accessible and fits: ${name}`, async ({ app, page }) => {
     test.setTimeout(420_000);
     let count = 0;
     async function check(screen) {
-      // Lets sheets finish rising.
-      await page.waitForTimeout(600);
+      await page.evaluate(cameToRest);
       await page.screenshot({
         path: `test-results/screens/${name}-${String(++count).padStart(2, '0')}-${screen}.png`,
       });
@@ -92,6 +101,7 @@ for (const { name, viewport, theme } of LOOKS) {
     await app.tap('Draw for Sketch');
     await app.draw();
     await visit('sketch-pad', [], ['Cancel', 'Discard']);
+    await visit('camera', ['Take photo'], ['Done']);
     await visit('recording', ['Record voice note'], ['Stop']);
     await visit('recorded', [], ['Discard']);
     await app.save();
@@ -105,7 +115,13 @@ for (const { name, viewport, theme } of LOOKS) {
     }
     await app.openItem('Intergalactic');
     await scrollThrough('detail', ['Galaxy Patrol', 'Notes', 'Sketch']);
-    await visit('viewer', [/^Photos 1 of/], ['Close', 'Back']);
+    await visit('viewer', [/^Photos 1 of/], ['Close']);
+    await visit('sold', ['Menu', 'Sold'], ['Cancel']);
+    await visit('history', ['Menu', 'History'], ['Back', 'Back']);
+    await app.tap('Scan barcode');
+    await app.fill({ 'Barcode digits': '040000000006' });
+    await visit('scan', ['Look up'], ['Done']);
+    await visit('recent-changes', ['Menu', 'Recent changes'], ['Back']);
     await app.fill({ Search: 'drogon' });
     await check('no-matches');
     await app.tap('Clear filters');

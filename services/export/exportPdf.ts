@@ -1,7 +1,7 @@
 // The PDF export. It tells nothing of an unticked field: no total, no heading, and no filter's value.
 import { chunk } from 'es-toolkit';
 
-import { describeConditions } from '@/catalog/template/conditions';
+import { describeConditions } from '@/catalog/finding/describeQuery';
 import { exportFileName } from '@/catalog/export/fileNames';
 import { marksSvg } from '@/catalog/media/marks';
 import {

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useDispatch } from 'react-redux';
 
-import { describeConditions } from '@/catalog/template/conditions';
+import { describeConditions } from '@/catalog/finding/describeQuery';
 import { namesOwner, pictureFields } from '@/catalog/pdf/layouts';
 import type { Template } from '@/catalog/types';
 import { BottomBar } from '@/components/BottomBar';
