@@ -51,8 +51,8 @@ const tooLong = () =>
   );
 
 const BOX_NUMBER = /#\s*(\d[a-z\d]*)/;
-/** As it is printed under the bars, in groups. */
-const SPACED_BARCODE = /^\d(?:[\s-]*\d){10,13}$/;
+/** As it is printed under the bars: one digit and then groups, or two halves. */
+const SPACED_BARCODE = /^(?=\d[\s-]|\d{6})\d(?:[\s-]*\d){10,13}$/;
 
 const withoutZeros = (word: string) => word.replace(/^0+(?=\d)/, '');
 

@@ -32,5 +32,7 @@ export function groupFacts(
   const total = worth && totalOf(worth, seqs);
   if (!total?.holders) return { count: counted };
   const show = total.field.id === GAIN ? showGain : showTotal;
-  return { count: counted, sum: `${moneyLabel(total.field)} ${show(total, locale)}` };
+  // Nothing has been paid for a wish, and it is worth nothing yet.
+  const name = owned ? total.field.name : moneyLabel(total.field);
+  return { count: counted, sum: `${name} ${show(total, locale)}` };
 }

@@ -97,6 +97,8 @@ test('across collections, a word is set aside only when none of them has it', as
 test('a barcode finds its figures in any of its forms', async () => {
   for (const search of ['040000000006', '0040000000006', '40000000006', '0 40000 00000 6'])
     expect(await listedTitles(shelf, { search })).toEqual(['E.T.', 'Elliott']);
+  await saveNamed(shelf, ['2025, 2023 and 2024']);
+  expect(await listedTitles(shelf, { search: '2023 2024 2025' })).toHaveLength(1);
   expect(await listedTitles(shelf, { search: '0889698123456' })).toEqual(['Betty']);
   expect(await listedTitles(shelf, { search: 'elliott 040000000006' })).toEqual(['Elliott']);
 });

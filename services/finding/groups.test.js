@@ -122,6 +122,8 @@ describe('with amounts', () => {
       'Qty 2 · 1 · Value 51.00',
     ]);
     expect(headingsOf(await listed('Number'))[1]).toBe('#2 · 2 · Value 190.37');
+    await changeKind(shelf, 'wishlist');
+    expect(headingsOf(await listed('Price'))[0]).toBe('0 – 0.99 · 0 of 1 owned · Price 0.30');
   });
 
   test('Gain sorts by one copy, without either amount last, and follows the roles', async () => {
