@@ -16,6 +16,7 @@ interface CheckChipsProps {
   selected: string[];
   /** In the order of `options`, so that ticking and unticking again is no change. */
   onChange(selected: string[]): void;
+  /** Follows the last option, and never has a line to itself. */
   children?: ReactNode;
 }
 
@@ -38,19 +39,26 @@ export function CheckChips({
   onChange,
   children,
 }: CheckChipsProps): ReactNode {
+  const chips = options.map((option) => (
+    <Chip
+      key={option}
+      role="checkbox"
+      label={nameOf(option)}
+      tint={colorOf?.(option) ?? undefined}
+      selected={selected.includes(option)}
+      flexShrink={1}
+      onPress={() => onChange(withToggled(selected, option, { options, chooseOne }))}
+    />
+  ));
   return (
     <Row wrap role="group" aria-label={label}>
-      {options.map((option) => (
-        <Chip
-          key={option}
-          role="checkbox"
-          label={nameOf(option)}
-          tint={colorOf?.(option) ?? undefined}
-          selected={selected.includes(option)}
-          onPress={() => onChange(withToggled(selected, option, { options, chooseOne }))}
-        />
-      ))}
-      {children}
+      {children ? chips.slice(0, -1) : chips}
+      {children && (
+        <Row maxWidth="100%">
+          {chips.at(-1)}
+          {children}
+        </Row>
+      )}
     </Row>
   );
 }

@@ -7,6 +7,7 @@ import {
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
+import { chooseCover } from '@/services/collections';
 import type { ItemRow, Listing } from '@/services/finding/browsing';
 import { duplicateItem, loadItem, type ItemWithMedia } from '@/services/items';
 import { listMarkers, type ItemMarker } from '@/services/finding/places';
@@ -49,6 +50,10 @@ export function useMarkers(collectionId: string): UseQueryResult<ItemMarker[]> {
     queryFn: () => listMarkers(collectionId),
     structuralSharing: false,
   });
+}
+
+export function useChooseCover(): typeof chooseCover {
+  return useWrite(chooseCover);
 }
 
 export function useDuplicate(): typeof duplicateItem {

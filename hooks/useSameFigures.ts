@@ -5,6 +5,7 @@ import { useEffect, useState } from 'react';
 
 import { LIKENESS_ROLES, likenessOf, type Likeness } from '@/catalog/finding/likeness';
 import type { Template } from '@/catalog/types';
+import { loadTemplates } from '@/services/collections';
 import type { EditorSession } from '@/services/editor/session';
 import {
   findFiguresLike,
@@ -12,8 +13,6 @@ import {
   type Figure,
   type LikeFigure,
 } from '@/services/shopping/figures';
-
-import { useTemplates } from './useCatalog';
 
 /** Half a name is often another figure's whole name, so the search waits for a pause. */
 const PAUSE_MS = 200;
@@ -41,32 +40,44 @@ function useLikeness(session: EditorSession): Likeness {
   return likeness;
 }
 
+/** Nothing is read before the figure has a name, nor again for an editor that has just saved. */
+function useAsking(session: EditorSession) {
+  const likeness = useLikeness(session);
+  const isNamed = Boolean(likeness.title || likeness.barcode);
+  const isAsked = () => isNamed && !session.isClosed;
+  const { data: templates = [], dataUpdatedAt } = useQuery({
+    queryKey: ['template', 'to compare'],
+    queryFn: loadTemplates,
+    enabled: isAsked,
+  });
+  const enabled = () => isAsked() && templates.length > 0;
+  return { likeness, isNamed, templates, enabled, key: [session.itemId, likeness, dataUpdatedAt] };
+}
+
 /** The same figure and near ones. A checklist has every figure, so it counts only for itself. */
 export function useSameFigures(session: EditorSession): LikeFigure[] {
-  const likeness = useLikeness(session);
-  const { data: templates = [], dataUpdatedAt } = useTemplates();
+  const { likeness, isNamed, templates, enabled, key } = useAsking(session);
   const { itemId, collectionId } = session;
   const searched = templates.filter(
     (one) => !isChecklist(one) || one.collection.id === collectionId,
   );
-  const isNamed = Boolean(likeness.title || likeness.barcode);
-  const { data = [] } = useQuery({
-    queryKey: ['items', 'alike', itemId, likeness, dataUpdatedAt],
+  const { data } = useQuery({
+    queryKey: ['items', 'alike', ...key],
     queryFn: () => findFiguresLike(searched, likeness, itemId),
-    enabled: isNamed && searched.length > 0,
+    enabled,
     placeholderData: keepPreviousData,
   });
-  return isNamed ? data : [];
+  return (isNamed && data) || [];
 }
 
 export function useChecklistEntries(session: EditorSession): Figure[] {
-  const likeness = useLikeness(session);
-  const { data: templates = [], dataUpdatedAt } = useTemplates();
+  const { likeness, isNamed, templates, enabled, key } = useAsking(session);
   const others = templates.filter(({ collection }) => collection.id !== session.collectionId);
-  const { data = [] } = useQuery({
-    queryKey: ['hints', 'checklists', likeness, dataUpdatedAt],
+  const { data } = useQuery({
+    queryKey: ['hints', 'checklists', ...key],
     queryFn: () => suggestFromChecklists(others, likeness),
+    enabled,
     placeholderData: keepPreviousData,
   });
-  return data;
+  return (isNamed && data) || [];
 }

@@ -2,7 +2,7 @@
 import { characterCount } from '@/utils/words';
 
 /** So few are all shown, even where they wrap once more. */
-const FEW_OPTIONS = 5;
+const FEW_OPTIONS = 4;
 // In points, at the phone's standard text size. A chip that turns out wider is shortened.
 const LETTER_WIDTH = 6.9;
 const CHIP_FRAME = 49;

@@ -48,7 +48,14 @@ function EveryOption({ field, value, isCompact, onChange, onAddOption }: Choices
       onChange={onChange}
     >
       {onAddOption && isCompact && (
-        <IconButton label={name} icon="add" size={18} tone="action" borderRadius={RADIUS.chip} onPress={() => void addOption()} />
+        <IconButton
+          label={name}
+          icon="add"
+          size={18}
+          tone="action"
+          borderRadius={RADIUS.chip}
+          onPress={() => void addOption()}
+        />
       )}
       {onAddOption && !isCompact && (
         <Chip
@@ -112,10 +119,11 @@ function ChoicesInput(props: ChoicesProps): ReactNode {
   const { width, fontScale } = useWindowDimensions();
   const { left, right } = useSafeAreaInsets();
   const roomWidth = Math.min(width - left - right, READING_WIDTH) - 2 * SPACE.inset;
-  const keepsToOne = isCompact && field.role !== 'condition' && roomWidth / fontScale >= WIDE_LINE;
+  const isNarrow = roomWidth / fontScale < WIDE_LINE;
+  const keepsToOne = isCompact && field.role !== 'condition' && !isNarrow;
   const room = { width: roomWidth, fontScale, lines: keepsToOne ? 1 : 2 };
-  return showsEveryOption(field.options, room) ? (
-    <EveryOption {...props} />
+  return showsEveryOption(field.options, { ...room, lines: 2 }) ? (
+    <EveryOption {...props} isCompact={isCompact || isNarrow} />
   ) : (
     <LikelyOptions {...props} room={room} />
   );

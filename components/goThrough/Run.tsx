@@ -100,7 +100,7 @@ function FieldStep(props: StepProps): ReactNode {
   return (
     <FullScreen
       title={placeOf(props)}
-      left={null}
+      left={false}
       action={<Button label="Done" tone="confirm" onPress={finish} />}
       onClose={finish}
     >

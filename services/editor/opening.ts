@@ -1,11 +1,10 @@
 // What an editor reads before it opens.
 import { draftKey, emptyDraft, reconciled, type Draft } from '@/catalog/editor/drafts';
 import { givenBarcode, givenTitle, type GivenFigure } from '@/catalog/editor/givenFigure';
-import { isLongTemplate } from '@/catalog/editor/layout';
 import type { Media, Template, Values } from '@/catalog/types';
 import { withSql, type Sql } from '@/db/connection';
 import { readStoredDraft } from '@/db/drafts';
-import { hasOtherChecklist, readCommonFields } from '@/db/editorHints';
+import { readEditorHints, type EditorHints } from '@/db/editorHints';
 import { readItem, readRecord } from '@/db/items';
 import { readTemplate } from '@/db/templates';
 import { newId } from '@/device/privacy/crypto';
@@ -29,15 +28,12 @@ export interface Given {
   entryId?: string;
 }
 
-export interface Opening {
+export interface Opening extends EditorHints {
   stored: Stored;
   draft: Draft;
   isDraftStored: boolean;
   /** Later ones win. */
   figures: GivenFigure[];
-  /** The ids of the fields that most items use. Left empty for a short template. */
-  commonIds: Set<string>;
-  hasChecklists: boolean;
 }
 
 export async function readStored(sql: Sql, collectionId: string, itemId?: string): Promise<Stored> {
@@ -74,10 +70,7 @@ export async function readOpening(
       draft: reconciled(draft, template.fields),
       isDraftStored: kept !== null,
       figures: await readFigures(sql, given),
-      hasChecklists: !itemId && (await hasOtherChecklist(sql, collectionId)),
-      commonIds: isLongTemplate(template.fields)
-        ? await readCommonFields(sql, template)
-        : new Set(),
+      ...(await readEditorHints(sql, template)),
     };
   });
 }

@@ -100,7 +100,7 @@ export class EditorSession implements AttachmentHost {
     this.reshape();
     this.isLong = isLongTemplate(fields);
     this.isFromEntry = Boolean(entryId);
-    this.hasChecklists = opening.hasChecklists;
+    this.hasChecklists = this.isNew && opening.hasChecklists;
     this.foldedIds = foldedIds(
       fields,
       ({ id }) =>

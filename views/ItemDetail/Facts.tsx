@@ -3,10 +3,11 @@ import { memo, useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { displayValue } from '@/catalog/fields';
+import { holdsFiles } from '@/catalog/fields/traits';
 import { layoutOf } from '@/catalog/item/itemPage';
 import type { FieldDef, MediaById, Value } from '@/catalog/types';
 import { viewsOf } from '@/components/fields';
-import { Card, Text, Touchable, type TouchableProps } from '@/components/themed';
+import { Row, Text, Touchable, type TouchableProps } from '@/components/themed';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { deviceLocale } from '@/device/system/locale';
 import type { ItemWithMedia } from '@/services/items';
@@ -28,8 +29,9 @@ interface FactsProps {
 /** What fits half the width of a small phone in two lines. */
 const SHORT_VALUE = /^.{0,22}$/;
 const SPOKEN_LENGTH = 2_000;
-/** They reach the foot of the screen. The others are drawn once these are up. */
-const FIRST_FACTS = 10;
+/** About what shows under a picture. The others are drawn once these are up. */
+const FIRST_FACTS = 6;
+const NO_MEDIA = {};
 
 const styles = StyleSheet.create({
   controls: { width: '100%', padding: SPACE.tight, gap: SPACE.hair },
@@ -53,7 +55,10 @@ export function Editable({
   );
 }
 
-function Fact({ media, ...editable }: ValueProps & { media: MediaById }): ReactNode {
+const Fact = memo(function Fact({
+  media,
+  ...editable
+}: ValueProps & { media: MediaById }): ReactNode {
   const { field, value } = editable;
   const { Display, hasControls } = viewsOf(field);
   const content = (
@@ -71,7 +76,7 @@ function Fact({ media, ...editable }: ValueProps & { media: MediaById }): ReactN
       {content}
     </Editable>
   );
-}
+});
 
 const SomeFacts = memo(function SomeFacts({
   shown: { item, media },
@@ -88,7 +93,7 @@ const SomeFacts = memo(function SomeFacts({
         key={viewsOf(field).hasControls ? item.id + field.id : field.id}
         field={field}
         value={item.values[field.id]!}
-        media={media}
+        media={holdsFiles(field) ? media : NO_MEDIA}
         onEdit={onEdit}
       />
     ));
@@ -99,9 +104,16 @@ export function Facts(props: FactsProps): ReactNode {
   const count = layoutOf(props.shown.item.values, props.fields).facts.length;
   if (!count) return null;
   return (
-    <Card flexDirection="row" flexWrap="wrap" gap={0} padding={SPACE.tight}>
+    <Row
+      wrap
+      alignItems="stretch"
+      backgroundColor="card"
+      borderRadius={RADIUS.card}
+      gap={0}
+      padding={SPACE.tight}
+    >
       <SomeFacts {...props} from={0} to={FIRST_FACTS} />
       {later && count > FIRST_FACTS && <SomeFacts {...later} from={FIRST_FACTS} />}
-    </Card>
+    </Row>
   );
 }

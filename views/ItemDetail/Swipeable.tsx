@@ -1,5 +1,5 @@
 // The page follows a finger sideways, and the item beside it slides in.
-import { useLayoutEffect, useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, {
@@ -12,14 +12,11 @@ import Animated, {
 
 import { SPACE, SPRING } from '@/constants/theme';
 
-interface SwipeableProps {
-  /** Changes with the item. */
-  pageKey: string;
+export interface Swipes {
   onPrevious?(): void;
   onNext?(): void;
   /** While a finger moves the page. */
   onMove(): void;
-  children: ReactNode;
 }
 
 /** Further than the gallery and a slider need, so that they take their own swipes first. */
@@ -32,14 +29,12 @@ const ARRIVAL = 60;
 const styles = StyleSheet.create({ page: { flex: 1 } });
 
 export function Swipeable({
-  pageKey,
   onPrevious,
   onNext,
   onMove,
   children,
-}: SwipeableProps): ReactNode {
+}: Swipes & { children: ReactNode }): ReactNode {
   const offset = useSharedValue(0);
-  const arrivesFrom = useRef(0);
   const stepTowards = (dragged: number) => (dragged < 0 ? onNext : onPrevious);
 
   const pan = usePanGesture({
@@ -60,18 +55,11 @@ export function Swipeable({
       const side = Math.sign(translationX);
       const step = stepTowards(side);
       if (canceled || !step || side * (translationX + velocityX * FLICK) < SWIPE_DONE) return;
-      arrivesFrom.current = -side * ARRIVAL;
+      // The item beside this one has been read ahead, so it is there at once.
       step();
+      offset.set(withSequence(withTiming(-side * ARRIVAL, { duration: 0 }), withSpring(0, SPRING)));
     },
   });
-
-  useLayoutEffect(() => {
-    if (!arrivesFrom.current) return;
-    offset.set(
-      withSequence(withTiming(arrivesFrom.current, { duration: 0 }), withSpring(0, SPRING)),
-    );
-    arrivesFrom.current = 0;
-  }, [pageKey, offset]);
 
   const shifted = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
   return (

@@ -24,7 +24,7 @@ function Verdict({ session, matches }: { session: EditorSession; matches: LikeFi
   const { fill } = useTint(best.differences.length ? 'blue' : 'yellow');
   const { values, files } = best.item;
   const { fields } = best.template;
-  const words = verdictOn(best) + (matches.length > 1 ? ` +${matches.length - 1}` : '');
+  const words = verdictOn(best);
 
   async function move({ item, template }: LikeFigure): Promise<void> {
     await moveHere(session, item);
@@ -52,7 +52,7 @@ function Verdict({ session, matches }: { session: EditorSession; matches: LikeFi
       aria-label={words}
       accessibilityHint="Shows the figures like this one"
       height={TOUCH}
-      maxWidth="62%"
+      maxWidth="66%"
       justifyContent="flex-end"
       fades
       onPress={() => void open()}

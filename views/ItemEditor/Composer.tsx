@@ -1,5 +1,5 @@
 // The bar that rides on the keyboard: camera, library, microphone, "Add a detail" and the next item.
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { FIELD_RULES } from '@/catalog/fields';
@@ -14,6 +14,7 @@ import { recordInto } from '@/components/media/Recorder';
 import { choose, runOrTell } from '@/components/overlay';
 import { Row } from '@/components/themed';
 import { SPACE } from '@/constants/theme';
+import { useStableCallback } from '@/hooks/useStableCallback';
 import type { EditorSession } from '@/services/editor/session';
 
 import { BarcodeOffer } from './BarcodeOffer';
@@ -29,8 +30,43 @@ interface ComposerProps {
   onAddAnother?(): void;
 }
 
-export function Composer({ session, focus, onAddAnother }: ComposerProps): ReactNode {
+type ToolsProps = Record<
+  'onTakePhoto' | 'onChoosePhotos' | 'onRecord' | 'onAddDetail',
+  () => void
+> &
+  Pick<ComposerProps, 'onAddAnother'>;
+
+const Tools = memo(function Tools(props: ToolsProps): ReactNode {
   const { width, fontScale } = useWindowDimensions();
+  return (
+    <Row gap={0}>
+      <Tool label="Photo" aria-label="Take photo" icon="camera" onPress={props.onTakePhoto} />
+      <Tool
+        label="Choose"
+        aria-label="Choose photos"
+        icon="images"
+        onPress={props.onChoosePhotos}
+      />
+      <Tool label="Record" aria-label="Record voice note" icon="mic" onPress={props.onRecord} />
+      <Tool label="Detail" aria-label="Add a detail" icon="pricetag" onPress={props.onAddDetail} />
+      {props.onAddAnother && (
+        <Tool
+          label={width / fontScale < ROOM_FOR_WORDS ? 'Another' : 'Save and add'}
+          aria-label="Save and add another"
+          icon="add-circle"
+          tone="confirm"
+          flex={0}
+          flexBasis="auto"
+          marginLeft={SPACE.hair}
+          paddingHorizontal={SPACE.gap}
+          onPress={props.onAddAnother}
+        />
+      )}
+    </Row>
+  );
+});
+
+export function Composer({ session, focus, onAddAnother }: ComposerProps): ReactNode {
   const { attachments } = session;
 
   /** Uses the one field of this type, asks among several, and adds one that stays only if it is used. */
@@ -60,43 +96,20 @@ export function Composer({ session, focus, onAddAnother }: ComposerProps): React
       if (spec) focus.reveal(session.addField(spec));
     });
 
+  const handlers = {
+    onTakePhoto: useStableCallback(() =>
+      fill('photos', (field) => photographInto(attachments, field)),
+    ),
+    onChoosePhotos: useStableCallback(() =>
+      fill('photos', (field) => attachments.pick(field, 'library')),
+    ),
+    onRecord: useStableCallback(() => fill('audio', (field) => recordInto(attachments, field))),
+    onAddDetail: useStableCallback(addDetail),
+  };
   return (
     <KeyboardBar>
       <BarcodeOffer session={session} />
-      <Row gap={0}>
-        <Tool
-          label="Photo"
-          aria-label="Take photo"
-          icon="camera"
-          onPress={() => fill('photos', (field) => photographInto(attachments, field))}
-        />
-        <Tool
-          label="Choose"
-          aria-label="Choose photos"
-          icon="images"
-          onPress={() => fill('photos', (field) => attachments.pick(field, 'library'))}
-        />
-        <Tool
-          label="Record"
-          aria-label="Record voice note"
-          icon="mic"
-          onPress={() => fill('audio', (field) => recordInto(attachments, field))}
-        />
-        <Tool label="Detail" aria-label="Add a detail" icon="pricetag" onPress={addDetail} />
-        {onAddAnother && (
-          <Tool
-            label={width / fontScale < ROOM_FOR_WORDS ? 'Another' : 'Save and add'}
-            aria-label="Save and add another"
-            icon="add-circle"
-            tone="confirm"
-            flex={0}
-            marginLeft={SPACE.hair}
-            flexBasis="auto"
-            paddingHorizontal={SPACE.gap}
-            onPress={onAddAnother}
-          />
-        )}
-      </Row>
+      <Tools {...handlers} onAddAnother={onAddAnother} />
     </KeyboardBar>
   );
 }

@@ -9,6 +9,7 @@ import { Screen, ScrollBody, useAppNavigation } from '@/components/Screen';
 import { Button, Column } from '@/components/themed';
 import { SPACE } from '@/constants/theme';
 import { useSessionKept } from '@/hooks/useEditor';
+import { useStableCallback } from '@/hooks/useStableCallback';
 import type { EditorSession } from '@/services/editor/session';
 
 import { CarriedIn } from './CarriedIn';
@@ -50,6 +51,8 @@ export function Editor(props: EditorProps): ReactNode {
   const navigation = useAppNavigation();
   const focus = useMemo(() => new FieldFocus(session, fieldId), [session, fieldId]);
   const saving = useSaving(session, focus, props.onAddAnother);
+  const save = useStableCallback(() => saving.submit(false));
+  const addAnother = useStableCallback(() => saving.submit(true));
   const barHeight = useKeyboardBarHeight();
   useSessionKept(session, props.onReopen);
   useLeaveGuard(session);
@@ -68,7 +71,7 @@ export function Editor(props: EditorProps): ReactNode {
           aria-label="Save"
           aria-busy={saving.isSlow}
           tone="confirm"
-          onPress={() => saving.submit(false)}
+          onPress={save}
         />
       }
     >
@@ -93,7 +96,7 @@ export function Editor(props: EditorProps): ReactNode {
       <Composer
         session={session}
         focus={focus}
-        onAddAnother={session.isNew ? () => saving.submit(true) : undefined}
+        onAddAnother={session.isNew ? addAnother : undefined}
       />
     </Screen>
   );

@@ -4,8 +4,8 @@ import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
 import { leadingField, pairedFields } from '@/catalog/editor/layout';
 import type { FieldDef } from '@/catalog/types';
-import { Chip, Text } from '@/components/themed';
-import { SPACE } from '@/constants/theme';
+import { Text, Touchable } from '@/components/themed';
+import { RADIUS, SPACE } from '@/constants/theme';
 import { useObservable } from '@/hooks/useObservable';
 
 import { FieldRow, type FormProps } from './FieldRow';
@@ -18,6 +18,12 @@ const LARGE_TEXT = 1.15;
 
 const styles = StyleSheet.create({
   rows: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.inset },
+  control: {
+    justifyContent: 'center',
+    maxWidth: '100%',
+    paddingHorizontal: SPACE.inset,
+    borderRadius: RADIUS.chip,
+  },
   folded: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.tight },
 });
 
@@ -26,15 +32,17 @@ const FoldedField = memo(function FoldedField(props: FormProps & { field: FieldD
   const isFolded = useObservable(focus.foldedIds, (ids) => ids.has(field.id));
   if (!isFolded) return <FieldRow {...props} />;
   return (
-    <Chip
+    // One text and no icon: there may be forty of them.
+    <Touchable
       testID="folded-field"
-      label={field.name}
-      icon="add"
-      tone="card"
+      aria-label={field.name}
       aria-expanded={false}
-      paddingHorizontal={SPACE.gap}
+      tone="card"
+      style={styles.control}
       onPress={() => focus.reveal(field, 'start', true)}
-    />
+    >
+      <Text small numberOfLines={1}>{`+ ${field.name}`}</Text>
+    </Touchable>
   );
 });
 

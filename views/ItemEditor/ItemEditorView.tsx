@@ -1,7 +1,8 @@
-import { useState, type ReactNode } from 'react';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useEffect, useState, type ReactNode } from 'react';
 
 import { EmptyState } from '@/components/EmptyState';
-import { LoadedScreen } from '@/components/Loaded';
+import { LoadedScreen, Pending } from '@/components/Loaded';
 import { Screen, useAppNavigation } from '@/components/Screen';
 import { Button } from '@/components/themed';
 import type { Routes } from '@/constants/routes';
@@ -16,6 +17,24 @@ import { savedMessage } from './savedNotice';
 interface Round {
   number: number;
   haul?: Haul;
+}
+
+const SLOW_MS = 300;
+
+/** A session is mostly open before a spinner could be seen, and drawing one would hold it up. */
+function Opening({ query }: { query: UseQueryResult<unknown> }): ReactNode {
+  const [isSlow, setIsSlow] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsSlow(true), SLOW_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return (
+    isSlow && (
+      <Screen>
+        <Pending query={query} />
+      </Screen>
+    )
+  );
 }
 
 function Closed({ reason }: { reason: string }): ReactNode {
@@ -37,6 +56,7 @@ function Rounds(params: Routes['ItemEditor']): ReactNode {
     wanted.haul ? { last: wanted.haul.last } : { title, barcode, entryId },
     wanted,
   );
+  if (query.isPending) return <Opening query={query} />;
   if (query.error instanceof Refusal) return <Closed reason={query.error.message} />;
   return (
     <LoadedScreen query={query}>

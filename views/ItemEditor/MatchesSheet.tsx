@@ -13,10 +13,10 @@ import { dotted, thousands } from '@/utils/words';
 const MOST_SHOWN = 12;
 
 const VERDICTS: Record<CollectionKind, [same: string, near: string]> = {
-  owned: ['Already owned', 'Similar one owned'],
-  wishlist: ['On your wishlist', 'Similar one wanted'],
-  sold: ['Sold before', 'Similar one sold'],
-  checklist: ['Already listed', 'Similar one listed'],
+  owned: ['Already owned', 'Similar owned'],
+  wishlist: ['On your wishlist', 'Similar wanted'],
+  sold: ['Sold before', 'Similar sold'],
+  checklist: ['Already listed', 'Similar listed'],
 };
 
 export function verdictOn({ template, differences }: LikeFigure): string {

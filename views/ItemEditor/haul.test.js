@@ -102,7 +102,7 @@ describe('a figure that is stored already', () => {
       [...FIGURE_DEFAULT, fieldSpec('Exclusive', 'text', { role: 'variant' })],
     );
     await enter({ Name: 'Batman' });
-    await tap('Similar one owned');
+    await tap('Similar owned');
     expect(screen.getByText('In Shelf · Other variant: Fair')).toBeVisible();
     await tap('Close');
     await enter({ Series: 'Batman 1966', Number: '1' });
