@@ -1,5 +1,5 @@
 // Changing one field without the editor: of one item, or of many in turn.
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import type { FieldSpec } from '@/catalog/template/templates';
 import type { Item } from '@/catalog/types';
@@ -15,8 +15,14 @@ export function useFieldVisit(): (
   visit: (edit: FieldEdit) => Promise<unknown>,
 ) => Promise<void> {
   const refresh = useRefresh();
+  const isOpening = useRef(false);
   return async ({ collectionId, id }, spec, visit) => {
-    const edit = await FieldEdit.open(collectionId, id, spec);
+    // The second half of a double tap comes before anything covers the control.
+    if (isOpening.current) return;
+    isOpening.current = true;
+    const edit = await FieldEdit.open(collectionId, id, spec).finally(
+      () => (isOpening.current = false),
+    );
     await visit(edit).finally(() => edit.session.close().then(refresh));
   };
 }

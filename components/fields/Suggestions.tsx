@@ -1,10 +1,50 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import type { FieldDef } from '@/catalog/types';
+import { TOUCH } from '@/constants/theme';
 import { useSuggestions } from '@/hooks/useEditor';
 
-import { Chip, ChipLine } from '../themed';
+import { Chip, ChipLine, Column, Text } from '../themed';
 
+export interface Suggestion {
+  label: string;
+  pick(): void;
+}
+
+/** It is as high without any as with some, so what stands below it stays put. */
+export function SuggestionLine({
+  suggestions,
+  otherwise,
+}: {
+  suggestions: Suggestion[];
+  otherwise: string;
+}): ReactNode {
+  return (
+    <Column minHeight={TOUCH} justifyContent="center">
+      {suggestions.length ? (
+        <ChipLine>
+          {suggestions.map(({ label, pick }, at) => (
+            <Chip
+              key={at}
+              label={label}
+              aria-label={`Use ${label}`}
+              tone="action"
+              tabIndex={-1}
+              maxWidth={280}
+              onPress={pick}
+            />
+          ))}
+        </ChipLine>
+      ) : (
+        <Text small quiet>
+          {otherwise}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+/** The field's earlier values. Once there, the line stays for as long as the field is active. */
 export function Suggestions({
   field,
   typed,
@@ -15,21 +55,14 @@ export function Suggestions({
   onPick(value: string): void;
 }): ReactNode {
   const values = useSuggestions(field, typed);
+  const [isShown, setIsShown] = useState(false);
+  if (values.length && !isShown) setIsShown(true);
   return (
-    values.length > 0 && (
-      <ChipLine>
-        {values.map((value) => (
-          <Chip
-            key={value}
-            label={value}
-            aria-label={`Use ${value}`}
-            tone="action"
-            tabIndex={-1}
-            maxWidth={260}
-            onPress={() => onPick(value)}
-          />
-        ))}
-      </ChipLine>
+    isShown && (
+      <SuggestionLine
+        suggestions={values.map((label) => ({ label, pick: () => onPick(label) }))}
+        otherwise="No other suggestions"
+      />
     )
   );
 }

@@ -81,7 +81,7 @@ function LikelyOptions({ room, ...props }: ChoicesProps & { room: ChipRoom }): R
   const lines = optionLines(ranked, room);
   const unseen = difference(value, lines.flat());
   // Something was ticked in the sheet.
-  if (unseen.length && front !== value) setFront(value);
+  if (difference(unseen, front).length) setFront(value);
 
   const openSheet = () => present((close) => <OptionsSheet {...props} onClose={close} />);
   return (

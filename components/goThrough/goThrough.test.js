@@ -54,3 +54,13 @@ test('with the camera, a photo takes two taps a figure', async () => {
   await tapAll('Skip', 'Shutter', 'Shutter', 'Done');
   expect((await valuesIn('Photos')).map((ids) => ids?.length)).toEqual([1, undefined, 2]);
 });
+
+test('a new detail joins the template with its first value, after an item without one', async () => {
+  const valuesIn = await openSorted();
+  await tapAll('Menu', 'Go through', 'Add a detail', 'Stored in', 'Next');
+  await type('Stored in', 'Attic');
+  await tapAll('Next', 'Previous');
+  expect(textBox('Stored in')).toHaveDisplayValue('Attic');
+  await tap('Done');
+  expect(await valuesIn('Stored in')).toEqual([undefined, 'Attic', undefined]);
+});

@@ -14,7 +14,7 @@ import { EditorSession } from './session';
 
 export class FieldEdit {
   readonly fieldId: string;
-  private readonly opening: { draft: Draft; input: Input };
+  private readonly opening: { draft: Draft; field: FieldDef; input: Input };
 
   private constructor(
     readonly session: EditorSession,
@@ -25,7 +25,7 @@ export class FieldEdit {
       session.fields.find(({ name, type }) => type === spec.type && sameName(name, spec.name)) ??
       session.addField(spec);
     this.fieldId = field.id;
-    this.opening = { draft, input: session.inputOf(field) };
+    this.opening = { draft, field, input: session.inputOf(field) };
   }
 
   /** A field that the collection lacks is added with the first value saved in it. */
@@ -39,8 +39,9 @@ export class FieldEdit {
     return row?.collectionId === collectionId ? FieldEdit.open(collectionId, row.id, spec) : null;
   }
 
+  /** With any option added since. A field that was added and then abandoned is as it was opened. */
   get field(): FieldDef {
-    return this.session.fields.find(({ id }) => id === this.fieldId)!;
+    return this.session.fields.find(({ id }) => id === this.fieldId) ?? this.opening.field;
   }
 
   get isTouched(): boolean {

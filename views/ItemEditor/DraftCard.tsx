@@ -22,7 +22,7 @@ export function DraftCard({ session, movedFrom, onDiscarded }: DraftCardProps): 
     await session.discard();
     onDiscarded();
   }
-  if (movedFrom) {
+  if (movedFrom && session.restoredFrom) {
     return (
       <TopNote role="status" icon="checkmark-circle" backgroundColor="confirm">
         <Text small flex={1}>{`Moved here from ${movedFrom}. Save to add what you entered.`}</Text>

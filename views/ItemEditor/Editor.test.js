@@ -15,12 +15,14 @@ import {
   control,
   fire,
   killAndReopen,
+  leaveApp,
   maybeControl,
   openItem,
   openNewItem,
   openShelf,
   picturesIn,
   pressAndroidBack,
+  returnAfter,
   select,
   settle,
   tap,
@@ -195,7 +197,8 @@ describe('saving and leaving', () => {
     expect(alerts()).toEqual([expect.stringContaining('Not enough storage')]);
     expect(textBox('Series')).toHaveDisplayValue('Toys');
     phone.mend();
-    await type('Notes', 'There is room now');
+    await leaveApp();
+    await returnAfter(5_000);
     expect(alerts()).toEqual([]);
     await tap('Save');
     expect(control(/Rex.*Toys/)).toBeVisible();

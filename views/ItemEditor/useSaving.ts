@@ -1,4 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
+import { AppState } from 'react-native';
 
 import type { Values } from '@/catalog/types';
 import { reportError } from '@/hooks/queryClient';
@@ -31,11 +32,20 @@ export function useSaving(
   const [isSlow, setIsSlow] = useState(false);
   const isBusy = useRef(false);
 
-  // Any change may have put its cause right. A full disk is reported again by the draft itself.
-  useEffect(
-    () => (failure ? session.draft.subscribe(() => setFailure(null)) : undefined),
-    [session, failure],
-  );
+  // Any change, or a visit to another app, may have put the cause right. A disk that is still
+  // full is reported again by the draft itself.
+  const hasFailed = Boolean(failure ?? storageFailure);
+  useEffect(() => {
+    if (!hasFailed) return;
+    const stop = session.draft.subscribe(() => setFailure(null));
+    const returns = AppState.addEventListener('change', (state) => {
+      if (state === 'active') session.change((draft) => draft);
+    });
+    return () => {
+      stop();
+      returns.remove();
+    };
+  }, [session, hasFailed]);
 
   async function attempt(addsAnother: boolean): Promise<void> {
     const { attachments, form } = session;
