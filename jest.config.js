@@ -30,7 +30,7 @@ const PLATFORM_MATTERS = [
   '<rootDir>/testing/fixtures/*.test.js',
 ];
 
-const SCREENS = String.raw`^(?!.*/node_modules/).*\.tsx?$`;
+const SOURCE = String.raw`^(?!.*/node_modules/).*\.tsx?$`;
 const ALIAS = { '^@/(.*)$': '<rootDir>/$1' };
 const modulePathIgnorePatterns = ['<rootDir>/(dist|dist-native|ios|android)/'];
 
@@ -57,7 +57,7 @@ function phone(platform, testMatch) {
     moduleNameMapper: { ...preset.moduleNameMapper, ...ALIAS },
     // Tamagui ships .mjs files.
     transform: {
-      [SCREENS]: compiled,
+      [SOURCE]: compiled,
       ...preset.transform,
       '\\.mjs$': [babel, { ...options, caller }],
     },
