@@ -26,7 +26,9 @@ export const LIMITS = {
   sheetRows: 200_000,
   sheetColumns: 250,
   /** Of one sheet, with the empty cells between filled ones. */
-  sheetCells: 2_000_000,
+  sheetCells: 1_200_000,
+  /** Different values, counted column by column: they take the most memory. */
+  sheetValues: 500_000,
   /** Of one sheet once unpacked. */
   workbookPartBytes: 200 * 1024 * 1024,
   /** Of a CSV file, and of the text in one sheet of a workbook. */
