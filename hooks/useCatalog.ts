@@ -51,7 +51,6 @@ export function useCollectionWrites() {
     duplicateTemplate: useWrite(collections.duplicateTemplate),
     rename: useWrite(collections.renameCollection),
     changeKind: useWrite(collections.changeKind),
-    chooseCover: useWrite(collections.chooseCover),
     remove: useWrite(collections.eraseCollection),
     discardDraft: useWrite(discardDraft),
   };

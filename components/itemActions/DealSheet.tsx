@@ -24,6 +24,7 @@ import { today } from '@/utils/time';
 import { thousands } from '@/utils/words';
 
 import { viewsOf } from '../fields';
+import { fieldLabel } from '../fields/fieldLabel';
 import { Pending } from '../Loaded';
 import { Sheet } from '../overlay';
 import { withProgressIfLong } from '../overlay/withProgressIfLong';
@@ -129,8 +130,7 @@ function DealForm({
     onDone(`Moved ${part}“${titleOf(item.values, source)}” to ${name}`, undo);
   });
 
-  const { currency } = fields.price;
-  const priceLabel = `${fields.price.name}${held > 1 ? ', each' : ''}${currency ? ` (${currency})` : ''}`;
+  const priceLabel = fieldLabel({ ...fields.price, required: false }) + (held > 1 ? ', each' : '');
   return (
     <>
       {copies && (

@@ -144,7 +144,9 @@ describe('searching all collections', () => {
     const backup = await backupBytes();
     await openApp();
     phone.willPickDocument(backup);
-    await tapAll('Settings', 'Restore backup', 'Add as a copy', 'Restore 3 items', 'OK', 'Back');
+    await tapAll('Settings', 'Restore backup');
+    await select('Add as a copy');
+    await tapAll('Restore 3 items', 'OK', 'Back');
     await type('Search all collections', 'batman');
     expect(textsOf('group-header').sort()).toEqual(['Shelf 2\u00a0· 1', 'Shelf\u00a0· 1']);
   });
