@@ -9,7 +9,6 @@ import {
   openItem,
   openNewItem,
   tap,
-  tapAll,
   textBox,
   textsOf,
   tick,
