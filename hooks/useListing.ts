@@ -1,15 +1,22 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { range } from 'es-toolkit';
 import { useEffect, useRef } from 'react';
+import { useStore } from 'react-redux';
 
 import { sortLevels } from '@/catalog/order/sorting';
+import { DEFAULT_VIEW } from '@/catalog/order/views';
 import type { FieldDef, Template } from '@/catalog/types';
 import { browse, type ItemQuery, type ItemRow, type Listing } from '@/services/finding/browsing';
+import type { AppState } from '@/store';
+import { NO_CRITERIA } from '@/store/criteria';
 
 import { reportError } from './queryClient';
 import { useObservable } from './useObservable';
 import { useCriteria } from './useStore';
 import { useView } from './useView';
+
+/** Time for the screen that reads ahead to finish drawing itself. */
+const READ_AHEAD_AFTER_MS = 150;
 
 /** Equal for two queries that list the same kind of thing, whichever rows are ticked. */
 export function subjectOf({ template, order, search, filters, among, except }: ItemQuery): string {
@@ -72,4 +79,17 @@ export function useRow({ rows }: Listing, index: number): ItemRow | undefined {
     return release;
   }, [rows, index]);
   return row;
+}
+
+/** Reads a collection's indexes while nothing else happens, so that opening it waits only for rows. */
+export function useReadAhead(template: Template | undefined): void {
+  const store = useStore<AppState>();
+  useEffect(() => {
+    if (!template) return;
+    const timer = setTimeout(() => {
+      const order = store.getState().views[template.collection.id] ?? DEFAULT_VIEW;
+      browse({ template, order, ...NO_CRITERIA }).catch(reportError);
+    }, READ_AHEAD_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [store, template]);
 }

@@ -9,8 +9,7 @@ import { deviceLocale } from '@/device/system/locale';
 
 import { Touchable } from '../themed';
 import type { Badge } from './marks';
-import { ROW_STYLES, RowContent } from './RowContent';
-import { Tick } from './Tick';
+import { ROW_STYLE, RowContent, ShownItemContext } from './RowContent';
 
 interface ItemSummaryProps {
   values: Values;
@@ -39,17 +38,16 @@ export function ItemSummary({
   testID,
   onPress,
 }: ItemSummaryProps): ReactNode {
+  const text = rowWording(fields, deviceLocale())({ values });
+  const file = filesWithId(leadingMediaId(values, fields), files).thumbUri;
   const content = (
-    <RowContent
-      text={rowWording(fields, deviceLocale())({ values })}
-      file={filesWithId(leadingMediaId(values, fields), files).thumbUri}
-      uri={uri}
-      badge={badge}
-    />
+    <ShownItemContext value={{ text, file, uri, badge }}>
+      <RowContent isTicked={isTicked} />
+    </ShownItemContext>
   );
   if (!onPress) {
     return (
-      <View testID={testID} style={ROW_STYLES.row}>
+      <View testID={testID} style={ROW_STYLE}>
         {content}
       </View>
     );
@@ -59,11 +57,10 @@ export function ItemSummary({
       testID={testID}
       role={isTicked === undefined ? 'button' : 'checkbox'}
       aria-checked={isTicked}
-      style={ROW_STYLES.row}
+      style={ROW_STYLE}
       onPress={onPress}
     >
       {content}
-      <Tick isOn={isTicked} style={ROW_STYLES.tick} />
     </Touchable>
   );
 }

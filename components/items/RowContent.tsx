@@ -1,14 +1,17 @@
-// What is inside an item's row, wherever the row stands.
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+// What is inside an item's row, wherever the row stands. The item comes through a context, so that
+// when a row is given another one only its texts render, and none of the views around them.
+import { memoize } from 'es-toolkit';
+import { createContext, useContext, type ReactNode } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
 
 import type { RowText } from '@/catalog/item/rowText';
-import { SPACE } from '@/constants/theme';
+import { FONT, FONT_SIZE, LINE_HEIGHT, SPACE, type Palette } from '@/constants/theme';
 import { dotted } from '@/utils/words';
 
 import { Face, type FacePicture } from '../media/ItemFace';
-import { Text } from '../themed';
+import { usePalette } from '../themed';
 import { AttachmentSigns, LENT, Pill, type Badge } from './marks';
+import { Tick } from './Tick';
 
 /** About that of a figure's box. */
 export const UPRIGHT = 3 / 4;
@@ -19,8 +22,11 @@ const styles = StyleSheet.create({
     // Room for all that a row can say, so that the list need not lay its rows out twice.
     minHeight: FACE_WIDTH / UPRIGHT + 2 * SPACE.hair,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACE.tight,
+    alignContent: 'center',
+    columnGap: SPACE.tight,
+    rowGap: 1,
     paddingLeft: FACE_WIDTH + 2 * SPACE.inset,
     paddingRight: SPACE.inset,
     paddingVertical: 2,
@@ -33,74 +39,116 @@ const styles = StyleSheet.create({
     width: FACE_WIDTH,
     height: FACE_WIDTH / UPRIGHT,
   },
-  words: { flex: 1, gap: 1 },
-  line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.tight },
-  shrinking: { flexShrink: 1 },
-  option: { maxWidth: '50%' },
-  aside: { maxWidth: '40%', alignItems: 'flex-end', gap: 1 },
-  sorted: { textAlign: 'right' },
+  lastLine: { width: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACE.tight },
+  option: { maxWidth: '60%' },
 });
 
-/** For the view around the content, and for a tick that lies on its picture. */
-export const ROW_STYLES = { row: styles.row, tick: styles.tick };
+/** One finished style for each text: the themed Text puts its own together at every render. */
+const textStylesOf = memoize(({ text, quiet }: Palette) => {
+  const sized = (fontSize: number) => ({ fontSize, lineHeight: fontSize * LINE_HEIGHT });
+  const small = { ...sized(FONT_SIZE.small), fontFamily: FONT.regular, color: text, minWidth: 0 };
+  const bold = { ...small, ...sized(FONT_SIZE.body), fontFamily: FONT.bold };
+  return StyleSheet.create({
+    title: { ...bold, flexGrow: 1, flexBasis: '25%' },
+    figures: { ...small, maxWidth: '42%', textAlign: 'right' },
+    variant: { ...small, width: '100%' },
+    facts: { ...small, color: quiet, flexShrink: 1 },
+  });
+});
 
-interface RowContentProps extends FacePicture {
-  text: RowText;
+/** For the view around the content. */
+export const ROW_STYLE = styles.row;
+
+export interface ShownItem extends FacePicture {
+  /** Absent while the item loads. */
+  text?: RowText;
   badge?: Badge;
 }
 
-/** The face comes last, so that a screen reader starts with the title. */
-export function RowContent({ text, badge, file, uri }: RowContentProps): ReactNode {
-  const { title, variant, boxNumber, option, sorted, copies, hasNote, hasRecording } = text;
-  const isNumberOnFace = !file && !uri && boxNumber !== '' && boxNumber === text.lettering;
-  const facts = isNumberOnFace ? text.details : dotted(boxNumber, text.details);
-  const flag = badge ?? (text.isLent ? LENT : undefined);
+export const ShownItemContext = createContext<ShownItem>({});
+
+/** An item without a picture has its box number on its face, and nowhere else. */
+export function isNumberOnFace({ text, file, uri }: ShownItem): boolean {
+  return !file && !uri && Boolean(text?.boxNumber) && text!.boxNumber === text!.lettering;
+}
+
+export function flagOf({ text, badge }: ShownItem): Badge | undefined {
+  return badge ?? (text?.isLent ? LENT : undefined);
+}
+
+function FirstLines(): ReactNode {
+  const shown = useContext(ShownItemContext);
+  const own = textStylesOf(usePalette());
+  if (!shown.text) return null;
+  const { title, variant, copies, sorted } = shown.text;
   const figures = dotted(copies, sorted);
-  const hasSigns = hasNote || hasRecording;
+  const flag = flagOf(shown);
   return (
     <>
-      <View style={styles.words}>
-        <Text bold testID="item-title" numberOfLines={2}>
-          {title}
+      <Text testID="item-title" numberOfLines={2} style={own.title}>
+        {title}
+      </Text>
+      {figures !== '' && (
+        <Text numberOfLines={2} style={own.figures}>
+          {figures}
         </Text>
-        {variant !== '' && (
-          <Text small numberOfLines={1}>
-            {variant}
-          </Text>
-        )}
-        <View style={styles.line}>
-          {facts !== '' && (
-            <Text small quiet numberOfLines={1} style={styles.shrinking}>
-              {facts}
-            </Text>
-          )}
-          {option !== '' && <Pill label={option} tint={text.optionTint} style={styles.option} />}
-          {hasSigns && <AttachmentSigns hasNote={hasNote} hasRecording={hasRecording} />}
-        </View>
-      </View>
-      {(flag !== undefined || figures !== '') && (
-        <View style={styles.aside}>
-          {flag && <Pill label={flag.label} tint={flag.tint} />}
-          {figures !== '' && (
-            <Text small numberOfLines={2} style={styles.sorted}>
-              {figures}
-            </Text>
-          )}
-        </View>
       )}
-      <Face
-        file={file}
-        uri={uri}
-        lettering={text.lettering}
-        tint={text.faceTint}
-        size={FACE_WIDTH}
-        isSpoken={isNumberOnFace}
-        style={styles.face}
-      />
+      {flag && <Pill label={flag.label} tint={flag.tint} />}
+      {variant !== '' && (
+        <Text numberOfLines={1} style={own.variant}>
+          {variant}
+        </Text>
+      )}
     </>
   );
 }
 
-export function BlankRowContent(): ReactNode {
-  return <Face lettering={undefined} tint={null} size={FACE_WIDTH} style={styles.face} />;
+function LastLine(): ReactNode {
+  const shown = useContext(ShownItemContext);
+  const own = textStylesOf(usePalette());
+  if (!shown.text) return null;
+  const { boxNumber, details, option, optionTint, hasNote, hasRecording } = shown.text;
+  const facts = isNumberOnFace(shown) ? details : dotted(boxNumber, details);
+  return (
+    <>
+      {facts !== '' && (
+        <Text numberOfLines={1} style={own.facts}>
+          {facts}
+        </Text>
+      )}
+      {option !== '' && <Pill label={option} tint={optionTint} style={styles.option} />}
+      {(hasNote || hasRecording) && (
+        <AttachmentSigns hasNote={hasNote} hasRecording={hasRecording} />
+      )}
+    </>
+  );
+}
+
+function RowFace(): ReactNode {
+  const shown = useContext(ShownItemContext);
+  return (
+    <Face
+      file={shown.file}
+      uri={shown.uri}
+      lettering={shown.text?.lettering}
+      tint={shown.text?.faceTint ?? null}
+      size={FACE_WIDTH}
+      isSpoken={isNumberOnFace(shown)}
+      style={styles.face}
+    />
+  );
+}
+
+/** The face comes last, so that a screen reader starts with the title. */
+export function RowContent({ isTicked }: { isTicked?: boolean }): ReactNode {
+  return (
+    <>
+      <FirstLines />
+      <View style={styles.lastLine}>
+        <LastLine />
+      </View>
+      <RowFace />
+      {isTicked !== undefined && <Tick isOn={isTicked} style={styles.tick} />}
+    </>
+  );
 }

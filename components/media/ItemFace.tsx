@@ -1,4 +1,3 @@
-import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, Text, View, type StyleProp, type ViewStyle } from 'react-native';
 
@@ -6,6 +5,7 @@ import { faceOf } from '@/catalog/item/face';
 import type { FieldDef, Values } from '@/catalog/types';
 import { FONT, RADIUS } from '@/constants/theme';
 import type { TintName } from '@/constants/tints';
+import { Thumbnail } from '@/device/pictures/Thumbnail';
 import { deviceLocale } from '@/device/system/locale';
 import { useMediaFile } from '@/hooks/useMediaUri';
 
@@ -70,19 +70,7 @@ export function Face({ file, uri, lettering, tint, size, isSpoken, style }: Face
         </Text>
       );
     }
-    return (
-      address && (
-        // The file is already on disk, and a second copy in a cache would outlive its item.
-        <Image
-          testID="picture"
-          source={{ uri: address }}
-          recyclingKey={source}
-          cachePolicy="memory"
-          style={StyleSheet.absoluteFill}
-          onError={() => setUnreadable(source!)}
-        />
-      )
-    );
+    return address && <Thumbnail uri={address} onError={() => setUnreadable(source!)} />;
   }
 
   return (

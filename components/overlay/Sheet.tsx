@@ -79,8 +79,9 @@ export function Sheet({
   const sheet = useRef<BottomSheet>(null);
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  const { card } = usePalette();
   const topInset = insets.top + TOUCH;
-  const lowHeight = Math.max(height * LOW_SHARE, LOWEST);
+  const lowHeight = Math.max(Math.round(height * LOW_SHARE), LOWEST);
   const scroller = useRef<BottomSheetScrollViewMethods>(null);
   const body = useRef<ViewInstance>(null);
   const focus = useFocusInView(scroller, body);
@@ -126,6 +127,8 @@ export function Sheet({
           >
             <Column
               backgroundColor="card"
+              // Between two pixels, a sliver of what scrolls under the title would show above it.
+              style={{ boxShadow: `0 -2px 0 ${card}` }}
               paddingHorizontal={SPACE.inset}
               paddingBottom={SPACE.gap}
               gap={SPACE.gap}

@@ -2,7 +2,7 @@ import { type ReactNode } from 'react';
 
 import { KIND_LABELS } from '@/catalog/collection/kinds';
 import type { Collection } from '@/catalog/types';
-import { showMenu } from '@/components/overlay';
+import { runOrTell, showMenu } from '@/components/overlay';
 import { Icon, Text, Touchable } from '@/components/themed';
 import { SPACE } from '@/constants/theme';
 import { useOverviews } from '@/hooks/useCatalog';
@@ -12,11 +12,12 @@ import { useSwitchCollection } from './useSwitchCollection';
 
 export function CollectionPill({ collection }: { collection: Collection }): ReactNode {
   const switchTo = useSwitchCollection(collection.id);
-  const { data: all = [] } = useOverviews();
-  const switchCollection = () =>
+  // Read at the tap, or every save would wait for it.
+  const { refetch } = useOverviews(false);
+  const switchCollection = async () =>
     showMenu(
       'Switch collection',
-      all.map(({ id, name, kind, itemCount }) => ({
+      (await refetch({ throwOnError: true })).data!.map(({ id, name, kind, itemCount }) => ({
         label: name,
         help: dotted(counted(itemCount, 'item'), kind !== 'owned' && KIND_LABELS[kind]),
         selected: id === collection.id,
@@ -32,7 +33,7 @@ export function CollectionPill({ collection }: { collection: Collection }): Reac
       flexShrink={1}
       gap={SPACE.hair}
       paddingHorizontal={SPACE.inset}
-      onPress={switchCollection}
+      onPress={() => runOrTell('Could not list the collections', switchCollection)}
     >
       <Text bold numberOfLines={1} flexShrink={1}>
         {collection.name}

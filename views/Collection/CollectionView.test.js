@@ -92,7 +92,7 @@ describe('sorting', () => {
     expect(rows()).toContain('Cowboy#2 · ToysMint');
     expect(headings()).toEqual(['No series · 1']);
     await sortOn('Purchase price');
-    expect(rows()).toContain('Cowboy#2 · ToysMint5.00');
+    expect(rows()).toContain('Cowboy5.00#2 · ToysMint');
   });
 
   test('takes three levels, drops one, and remembers them', async () => {
@@ -390,6 +390,8 @@ describe('finding', () => {
     await type('Search', 'giant yeti');
     expect(titles()).toEqual(['Yeti']);
     expect(screen.getByText(/without “giant”/)).toBeVisible();
+    await tap('Add “giant yeti”');
+    expect(textBox('Name')).toHaveDisplayValue('giant yeti');
   });
 
   test('a saved view is one tap, follows its field, and is never applied at launch', async () => {

@@ -4,7 +4,7 @@ import { useEffect, type ReactNode } from 'react';
 import type { Template } from '@/catalog/types';
 import { FloatingButton } from '@/components/FloatingButton';
 import { LoadedScreen, Pending } from '@/components/Loaded';
-import { Screen, useAppNavigation } from '@/components/Screen';
+import { Screen } from '@/components/Screen';
 import { Column, IconButton } from '@/components/themed';
 import { useTemplate } from '@/hooks/useCatalog';
 import { endSelection, useIsSelecting } from '@/hooks/useSelection';
@@ -19,9 +19,10 @@ import { Listed, useListed, useUnanswered } from './Listed';
 import { NothingListed } from './NothingListed';
 import { SelectAll, SelectedCount, SelectionActions } from './selecting';
 import { Toolbar } from './Toolbar';
+import { useAddItem } from './useAddItem';
 
 /** The list stays under "No matches", since the next keystroke may need it again. */
-function Items({ onAdd }: { onAdd(title?: string): void }): ReactNode {
+function Items(): ReactNode {
   const listing = useListed();
   const unanswered = useUnanswered();
   if (!listing || unanswered) return <Pending query={unanswered!} />;
@@ -30,7 +31,7 @@ function Items({ onAdd }: { onAdd(title?: string): void }): ReactNode {
       {listing.total > 0 && <ItemList listing={listing} />}
       {listing.seqs.length === 0 && (
         <Column covers>
-          <NothingListed listing={listing} onAdd={onAdd} />
+          <NothingListed listing={listing} />
         </Column>
       )}
     </>
@@ -40,7 +41,7 @@ function Items({ onAdd }: { onAdd(title?: string): void }): ReactNode {
 function Shelf({ template }: { template: Template }): ReactNode {
   const { collection } = template;
   const collectionId = collection.id;
-  const navigation = useAppNavigation();
+  const addItem = useAddItem(collectionId);
   const { setSearch } = useCriteriaActions(collectionId);
   const isSelecting = useIsSelecting(collectionId);
 
@@ -52,9 +53,6 @@ function Shelf({ template }: { template: Template }): ReactNode {
     },
     [setSearch],
   );
-
-  const addItem = (title?: string) =>
-    navigation.navigate('ItemEditor', { collectionId, ...(title && { title }) });
 
   const header = isSelecting
     ? {
@@ -73,7 +71,7 @@ function Shelf({ template }: { template: Template }): ReactNode {
         <Drafts collectionId={collectionId} />
         <Column flex={1}>
           <IsSelecting value={isSelecting}>
-            <Items onAdd={addItem} />
+            <Items />
           </IsSelecting>
         </Column>
         {isSelecting ? (

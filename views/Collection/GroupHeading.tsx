@@ -21,16 +21,14 @@ import { ANYWHERE_ACROSS } from './tableLayout';
 const styles = StyleSheet.create({
   bar: { minHeight: TOUCH, flexDirection: 'row', paddingHorizontal: SPACE.inset },
   readable: READABLE,
-  // What finds no room beside a long name goes under it, which is still within the bar's height.
-  words: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    alignContent: 'center',
-  },
+  words: { flex: 1, flexDirection: 'row', alignItems: 'center', alignContent: 'center' },
+  // A sum that finds no room beside a long name goes under it, still within the bar's height.
+  wrapping: { flexWrap: 'wrap' },
+  stacked: { flexDirection: 'column', alignItems: 'flex-start', justifyContent: 'center' },
   besideTick: { marginLeft: TICK_SIZE + SPACE.tight },
-  label: { maxWidth: '100%' },
+  label: { flexShrink: 1, maxWidth: '100%' },
+  labelBeforeSum: { maxWidth: '80%' },
+  whole: { flexShrink: 0, maxWidth: '100%' },
   rule: { flex: 1, height: 1, marginHorizontal: SPACE.tight },
   tick: { ...StyleSheet.absoluteFill, justifyContent: 'center' },
   tiles: { flexDirection: 'row', paddingHorizontal: SPACE.inset - TILE_GUTTER },
@@ -42,10 +40,18 @@ interface HeadingWordsProps {
   /** A number, or words such as "12 of 20 owned". */
   count: number | string;
   sum?: string;
+  /** The count stands under the name, for a heading as narrow as a tile. */
+  isStacked?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function HeadingWords({ label, count, sum, style }: HeadingWordsProps): ReactNode {
+export function HeadingWords({
+  label,
+  count,
+  sum,
+  isStacked,
+  style,
+}: HeadingWordsProps): ReactNode {
   const { line } = usePalette();
   const tally = typeof count === 'number' ? thousands(count) : count;
   return (
@@ -54,13 +60,15 @@ export function HeadingWords({ label, count, sum, style }: HeadingWordsProps): R
       role="heading"
       aria-level={2}
       testID="group-header"
-      style={[styles.words, style]}
+      style={[styles.words, Boolean(sum) && styles.wrapping, isStacked && styles.stacked, style]}
     >
-      <Text bold numberOfLines={1} style={styles.label}>
+      <Text bold numberOfLines={1} style={sum ? styles.labelBeforeSum : styles.label}>
         {oneLine(label)}
       </Text>
-      <Text quiet numberOfLines={1}>{`\u00a0· ${tally}`}</Text>
-      <View style={[styles.rule, sheetStyle('backgroundColor', line)]} />
+      <Text quiet small={isStacked} numberOfLines={1} style={styles.whole}>
+        {isStacked ? tally : `\u00a0· ${tally}`}
+      </Text>
+      {!isStacked && <View style={[styles.rule, sheetStyle('backgroundColor', line)]} />}
       {sum ? (
         <Text small quiet numberOfLines={1}>
           {` ${sum}`}
@@ -117,6 +125,7 @@ function Heading({
         label={group.label}
         count={count}
         sum={sum}
+        isStacked={!hasSum && listing.owned !== null}
         style={isSelecting && styles.besideTick}
       />
       {isSelecting && <GroupTick listing={listing} group={group} inset={inset} />}

@@ -75,6 +75,13 @@ export function ItemList({ listing }: { listing: Listing }): ReactNode {
     return viewMode === 'table' ? <Fixed width={room}>{heading}</Fixed> : heading;
   }
 
+  /** None for a tile left of where its heading starts, which then says its group itself. */
+  function headingOver(start: number, place: number): Stretch | undefined {
+    const section = lines.sections[lines.sectionAt(start + place)]!;
+    const column = (((section.start - start) % abreast) + abreast) % abreast;
+    return place < column ? undefined : section;
+  }
+
   function renderLine({ item, isStuck }: { item: Line<Stretch>; isStuck: boolean }): ReactNode {
     const { section, start, count } = item;
     if (!count) return renderHeading(item, isStuck);
@@ -87,7 +94,7 @@ export function ItemList({ listing }: { listing: Listing }): ReactNode {
             key={place}
             listing={listing}
             index={start + place}
-            group={lines.sections[lines.sectionAt(start + place)]}
+            group={headingOver(start, place)}
             width={tileWidth}
             isLarge={gridSize === 'large'}
           />

@@ -1,4 +1,4 @@
-import { createContext, useContext, type ReactNode } from 'react';
+import { createContext, useContext, useLayoutEffect, useRef, type ReactNode } from 'react';
 import { Platform, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useAppNavigation } from '@/components/Screen';
@@ -36,13 +36,23 @@ export function ItemTouchable({
 }: ItemTouchableProps): ReactNode {
   const navigation = useAppNavigation();
   const isSelecting = useContext(IsSelecting);
-  const toggle = () => item && toggleRow(item.collectionId, item.seq);
-  const open = () =>
-    item && navigation.navigate('ItemDetail', { collectionId: item.collectionId, itemId: item.id });
-  const hold = () => {
+  // Looked up at the tap, so that the button need not render when it is given another item.
+  const shown = useRef(item);
+  useLayoutEffect(() => void (shown.current = item), [item]);
+
+  function toggle(): void {
+    if (shown.current) toggleRow(shown.current.collectionId, shown.current.seq);
+  }
+  function open(): void {
+    if (!shown.current) return;
+    const { collectionId, id: itemId } = shown.current;
+    navigation.navigate('ItemDetail', { collectionId, itemId });
+  }
+  function hold(): void {
     tick();
     toggle();
-  };
+  }
+
   // It stays a button: a browser would replace the element, and lose the finger that holds it.
   const state = { [TICKED_STATE]: isTicked };
   return (
@@ -53,7 +63,7 @@ export function ItemTouchable({
       tone={isTicked ? 'confirm' : 'clear'}
       fades={fades}
       // A ticked row may leave the list, and the next one take its place under the finger.
-      repeatsAs={item?.id}
+      repeatsAs={isSelecting ? item?.id : undefined}
       style={style as ViewStyle}
       onPress={isSelecting ? toggle : open}
       onLongPress={isSelecting === null ? undefined : hold}

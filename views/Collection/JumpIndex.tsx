@@ -1,5 +1,5 @@
 // A handle on the list's edge. Dragging it runs through the groups, and a tap lists them.
-import { useRef, useState, type ReactNode } from 'react';
+import { useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import {
   Keyboard,
   StyleSheet,
@@ -41,7 +41,8 @@ const styles = StyleSheet.create({
   handle: { position: 'absolute', right: 0, touchAction: 'none', userSelect: 'none' } as ViewStyle,
   tab: {
     ...RAISED,
-    width: 20,
+    // No wider than the rows' margin, so that it covers none of their text.
+    width: SPACE.inset,
     height: TOUCH,
     alignItems: 'center',
     justifyContent: 'center',
@@ -69,6 +70,24 @@ interface JumpIndexProps {
   /** A jump is about to be chosen. */
   onPrepare(): void;
   onJump(position: number): void;
+}
+
+function Handle({ onPress }: { onPress(): void }): ReactNode {
+  const { floating } = usePalette();
+  return (
+    <Touchable
+      aria-label="Jump to a group"
+      fades
+      height={HANDLE_HEIGHT}
+      alignItems="flex-end"
+      justifyContent="center"
+      onPress={onPress}
+    >
+      <View style={[styles.tab, { backgroundColor: floating }]}>
+        <Icon name="chevron-expand" size={SPACE.inset} />
+      </View>
+    </Touchable>
+  );
 }
 
 export function JumpIndex({ lines, top, onPrepare, onJump }: JumpIndexProps): ReactNode {
@@ -107,6 +126,15 @@ export function JumpIndex({ lines, top, onPrepare, onJump }: JumpIndexProps): Re
       />
     ));
 
+  // Through a ref, so that the handle need not render for each new listing.
+  const latestList = useRef(list);
+  useLayoutEffect(() => void (latestList.current = list));
+  function press(): void {
+    // A browser also sends a click at the end of a drag with the mouse.
+    if (!touch.current?.hasMoved) latestList.current();
+    touch.current = null;
+  }
+
   return (
     <View
       testID="jump-track"
@@ -144,22 +172,7 @@ export function JumpIndex({ lines, top, onPrepare, onJump }: JumpIndexProps): Re
         onResponderRelease={() => setDragged(undefined)}
         onResponderTerminate={() => setDragged(undefined)}
       >
-        <Touchable
-          aria-label="Jump to a group"
-          fades
-          height={HANDLE_HEIGHT}
-          alignItems="flex-end"
-          justifyContent="center"
-          onPress={() => {
-            // A browser also sends a click at the end of a drag with the mouse.
-            if (!touch.current?.hasMoved) list();
-            touch.current = null;
-          }}
-        >
-          <View style={[styles.tab, { backgroundColor: floating }]}>
-            <Icon name="chevron-expand" size={16} />
-          </View>
-        </Touchable>
+        <Handle onPress={press} />
       </View>
     </View>
   );

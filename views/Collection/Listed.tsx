@@ -56,8 +56,3 @@ export function countOf({ seqs, total }: Listing): string {
     ? counted(total, 'item')
     : `${thousands(seqs.length)} of ${thousands(total)}`;
 }
-
-export function setAsideNote(words: string[]): string {
-  const quoted = words.map((word) => `“${word}”`).join(', ');
-  return `Nothing has every word. These match without ${quoted}.`;
-}

@@ -18,31 +18,59 @@ const styles = StyleSheet.create({
   },
 });
 
-interface NoMatchesProps {
+interface SearchOffersProps {
   /** Empty where it is not the search that finds nothing. */
   search: string;
   searched: Template[];
-  help: string;
   /** Where else the search has matches. */
   elsewhere?: ReactNode;
+  small?: boolean;
   onRespell(search: string): void;
   /** Left out where no collection has a title to fill in. */
   onAdd?(title: string): void;
-  children?: ReactNode;
+}
+
+/** What to do about a search that did not find what was typed. */
+export function SearchOffers({
+  search,
+  searched,
+  elsewhere,
+  small,
+  onRespell,
+  onAdd,
+}: SearchOffersProps): ReactNode {
+  const title = search.trim();
+  const respelled = useNearSpelling(searched, title);
+  return (
+    <>
+      {respelled && (
+        <Button
+          small={small}
+          label={`Did you mean “${respelled}”?`}
+          icon="search"
+          onPress={() => onRespell(respelled)}
+        />
+      )}
+      {elsewhere}
+      {onAdd && title !== '' && (
+        <Button
+          small={small}
+          label={`Add “${title}”`}
+          icon="add"
+          tone="confirm"
+          onPress={() => onAdd(title)}
+        />
+      )}
+    </>
+  );
 }
 
 /** Stands at the top, where the keyboard leaves it in view. */
 export function NoMatches({
-  search,
-  searched,
   help,
-  elsewhere,
-  onRespell,
-  onAdd,
   children,
-}: NoMatchesProps): ReactNode {
-  const title = search.trim();
-  const respelled = useNearSpelling(searched, title);
+  ...offers
+}: SearchOffersProps & { help: string; children?: ReactNode }): ReactNode {
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
       <Text large bold centered>
@@ -51,17 +79,7 @@ export function NoMatches({
       <Text quiet centered marginBottom={SPACE.tight}>
         {help}
       </Text>
-      {respelled && (
-        <Button
-          label={`Did you mean “${respelled}”?`}
-          icon="search"
-          onPress={() => onRespell(respelled)}
-        />
-      )}
-      {elsewhere}
-      {onAdd && title !== '' && (
-        <Button label={`Add “${title}”`} icon="add" tone="confirm" onPress={() => onAdd(title)} />
-      )}
+      <SearchOffers {...offers} />
       {children}
     </ScrollView>
   );

@@ -13,19 +13,17 @@ import { thousands } from '@/utils/words';
 import { useImportSpreadsheet } from '@/views/Import/useImportSpreadsheet';
 
 import { NoMatches } from './NoMatches';
+import { useAddItem } from './useAddItem';
 import { useSwitchCollection } from './useSwitchCollection';
 
-interface NothingListedProps {
-  listing: Listing;
-  onAdd(title?: string): void;
-}
-
-function MatchesElsewhere({
+export function MatchesElsewhere({
   collectionId,
   search,
+  small,
 }: {
   collectionId: string;
   search: string;
+  small?: boolean;
 }): ReactNode {
   const { data: templates = [] } = useTemplates();
   const switchTo = useSwitchCollection(collectionId);
@@ -33,6 +31,7 @@ function MatchesElsewhere({
   return useMatchCounts(others, search).map(({ template: { collection }, count }) => (
     <Button
       key={collection.id}
+      small={small}
       label={`${thousands(count)} in ${collection.name}`}
       icon="albums"
       onPress={() => switchTo(collection.id)}
@@ -40,10 +39,11 @@ function MatchesElsewhere({
   ));
 }
 
-export function NothingListed({ listing, onAdd }: NothingListedProps): ReactNode {
+export function NothingListed({ listing }: { listing: Listing }): ReactNode {
   const { template, search, filters, among, except } = listing.query;
   const collectionId = template.collection.id;
   const { setSearch, clearFilters } = useCriteriaActions(collectionId);
+  const onAdd = useAddItem(collectionId);
   const { pickAndImport } = useImportSpreadsheet();
   const elsewhere = <MatchesElsewhere collectionId={collectionId} search={search} />;
 
@@ -81,17 +81,17 @@ export function NothingListed({ listing, onAdd }: NothingListedProps): ReactNode
   }
 
   const isSearched = search.trim() !== '' && !isOnlyHidden && !among && !except;
+  function help(): string {
+    if (among ?? except) return `Only the ${among ? 'ticked' : 'unticked'} items are shown.`;
+    return isFiltered && !isSearched
+      ? 'Try fewer filters.'
+      : 'Check the spelling, or try fewer words.';
+  }
   return (
     <NoMatches
       search={isSearched ? search : ''}
       searched={[template]}
-      help={
-        among || except
-          ? `Only the ${among ? 'ticked' : 'unticked'} items are shown.`
-          : isFiltered && !isSearched
-            ? 'Try fewer filters.'
-            : 'Check the spelling, or try fewer words.'
-      }
+      help={help()}
       elsewhere={elsewhere}
       onRespell={setSearch}
       onAdd={fieldWithRole('title', template.fields) && onAdd}

@@ -1,5 +1,14 @@
 // Low, so that the list shows each choice as it is made.
-import { useCallback, useLayoutEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import {
+  memo,
+  useCallback,
+  useDeferredValue,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 
 import { hasOptions } from '@/catalog/fields/traits';
 import {
@@ -31,7 +40,7 @@ import { observable, type Observable } from '@/utils/observable';
 import { DirectionChoice, LevelTabs } from './SortLevels';
 
 /** A choice redraws two of these, however many fields there are. */
-function FieldChoice({
+const FieldChoice = memo(function FieldChoice({
   sortable,
   selected,
   onPick,
@@ -49,7 +58,7 @@ function FieldChoice({
       onPress={() => !selected && onPick(sortable)}
     />
   );
-}
+});
 
 function RecentSorts({
   sorts,
@@ -120,7 +129,7 @@ function useFields(template: Template): FieldDef[] {
 
 /** Beside the title, where it can come and go without moving the fields under a finger. */
 function OptionOrder({ template, openLevel }: OpenLevelProps): ReactNode {
-  const sort = useViewChoice(template.collection.id, 'sort');
+  const sort = useDeferredValue(useViewChoice(template.collection.id, 'sort'));
   const field = chosenLevels(useFields(template), sort)[useObservable(openLevel)]?.field;
   return field && hasOptions(field) && <OptionOrderChoice field={field} />;
 }
@@ -150,14 +159,15 @@ function OptionOrderChoice({ field }: { field: FieldDef }): ReactNode {
 function SortChoices({ template, openLevel, onClose }: SortSheetProps & OpenLevelProps): ReactNode {
   const { collection } = template;
   const fields = useFields(template);
-  const view = useView(collection.id);
+  // Deferred, so that the list's query starts first and the sheet is drawn while that is answered.
+  const view = useDeferredValue(useView(collection.id));
   const chooseView = useChooseView(collection.id);
   // What was only tried in the sheet does not count as a recent sort.
   const [opened] = useState(view);
   const recentSorts = useMemo(() => recentSortsOf(opened, fields), [opened, fields]);
   const sortables = useMemo(() => sortablesOf(fields), [fields]);
   const levels = chosenLevels(fields, view.sort);
-  const openAt = useObservable(openLevel);
+  const openAt = useDeferredValue(useObservable(openLevel));
   const level = levels[openAt];
   /** A direction that is chosen before the level's field holds for that field. */
   const early = useRef<{ direction?: Direction } | null>({});

@@ -12,10 +12,11 @@ import { useIsSelecting } from '@/hooks/useSelection';
 import { useCriteriaActions, useFilters, useSearch } from '@/hooks/useStore';
 import { counted } from '@/utils/words';
 
-import { countOf, setAsideNote, useListed } from './Listed';
+import { countOf, useListed } from './Listed';
 import { SavedViewChips } from './SavedViews';
 import { SearchBox } from './SearchBox';
 import { ShowingButton } from './selecting';
+import { SetAside } from './SetAside';
 import { FilterButton, SortButton, ViewButton } from './ViewControls';
 
 /** With room for two of these, as on a phone on its side, the search and the buttons share a line. */
@@ -86,16 +87,6 @@ function HiddenMatches({ collectionId }: { collectionId: string }): ReactNode {
       help="Tap to show"
       onPress={clearFilters}
     />
-  );
-}
-
-function SetAside(): ReactNode {
-  const words = useListed()?.setAside;
-  if (!words?.length) return null;
-  return (
-    <Text small quiet testID="set-aside" aria-live="polite" numberOfLines={2}>
-      {setAsideNote(words)}
-    </Text>
   );
 }
 

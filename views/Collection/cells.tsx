@@ -3,8 +3,15 @@ import type { ReactNode } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 
 import type { RowText } from '@/catalog/item/rowText';
-import { LENT, Pill } from '@/components/items/marks';
-import { BlankRowContent, ROW_STYLES, RowContent, UPRIGHT } from '@/components/items/RowContent';
+import { Pill } from '@/components/items/marks';
+import {
+  ROW_STYLE,
+  RowContent,
+  ShownItemContext,
+  UPRIGHT,
+  flagOf,
+  isNumberOnFace,
+} from '@/components/items/RowContent';
 import { Tick } from '@/components/items/Tick';
 import { Face } from '@/components/media/ItemFace';
 import { Text } from '@/components/themed';
@@ -28,15 +35,17 @@ const styles = StyleSheet.create({
   tick: { position: 'absolute', top: CORNER, left: CORNER },
   marks: { position: 'absolute', top: CORNER, right: CORNER, alignItems: 'flex-end', gap: 2 },
 });
-const ROW = [ROW_STYLES.row, styles.readable];
+const ROW = [ROW_STYLE, styles.readable];
 
 export function ListCell(cell: CellProps): ReactNode {
-  const { item, text, file, badge, isTicked } = useCell(cell);
+  const shown = useCell(cell);
+  const { item, isTicked } = shown;
   return (
-    <ItemTouchable item={item} isTicked={isTicked} style={ROW}>
-      {text ? <RowContent text={text} file={file} badge={badge} /> : <BlankRowContent />}
-      <Tick isOn={isTicked} style={ROW_STYLES.tick} />
-    </ItemTouchable>
+    <ShownItemContext value={shown}>
+      <ItemTouchable item={item} isTicked={isTicked} style={ROW}>
+        <RowContent isTicked={isTicked} />
+      </ItemTouchable>
+    </ShownItemContext>
   );
 }
 
@@ -60,10 +69,11 @@ export function GridCell({
   isLarge,
   ...cell
 }: CellProps & { width: number; isLarge: boolean }): ReactNode {
-  const { item, text, file, badge, isTicked } = useCell(cell);
-  const isNumberOnFace = !file && Boolean(text?.boxNumber) && text?.boxNumber === text?.lettering;
-  const [first, last] = text ? captionOf(text, isNumberOnFace ? '' : text.boxNumber, isLarge) : [];
-  const flag = badge ?? (text?.isLent ? LENT : undefined);
+  const shown = useCell(cell);
+  const { item, text, file, isTicked } = shown;
+  const isNumbered = isNumberOnFace(shown);
+  const [first, last] = text ? captionOf(text, isNumbered ? '' : text.boxNumber, isLarge) : [];
+  const flag = flagOf(shown);
   return (
     <ItemTouchable item={item} isTicked={isTicked} fades style={[styles.tile, { width }]}>
       <View style={{ flexGrow: 1, minHeight: captionHeight(isLarge) }}>
@@ -88,7 +98,7 @@ export function GridCell({
         lettering={text?.lettering}
         tint={text?.faceTint ?? null}
         size={width}
-        isSpoken={isNumberOnFace}
+        isSpoken={isNumbered}
         style={styles.face}
       />
       {flag || text?.copies ? (

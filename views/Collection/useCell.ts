@@ -2,9 +2,10 @@
 import { memoize } from 'es-toolkit';
 
 import { filesWithId, leadingMediaId } from '@/catalog/item/items';
-import { rowWording, type RowText } from '@/catalog/item/rowText';
+import { rowWording } from '@/catalog/item/rowText';
 import type { Group } from '@/catalog/order/groups';
-import { OWNED, type Badge } from '@/components/items/marks';
+import { OWNED } from '@/components/items/marks';
+import type { ShownItem } from '@/components/items/RowContent';
 import { deviceLocale } from '@/device/system/locale';
 import { useRow } from '@/hooks/useListing';
 import type { ItemRow, Listing } from '@/services/finding/browsing';
@@ -18,11 +19,8 @@ export interface CellProps {
   group?: Pick<Group, 'isOneValue'>;
 }
 
-interface Cell {
+interface Cell extends ShownItem {
   item?: ItemRow;
-  text?: RowText;
-  file?: string | null;
-  badge?: Badge;
   isTicked: boolean | undefined;
 }
 
