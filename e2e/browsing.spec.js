@@ -34,7 +34,9 @@ test('"Then by" breaks ties, and a table heading sorts', async ({ app, page }) =
   await app.control('checkbox', 'Price').click();
   await app.tap('Done');
   await expect(app.button('Price column')).toBeVisible();
-  await page.waitForTimeout(500);
+  // The count is read behind the view, which has then been stored.
+  await app.fill({ Search: 'spider' });
+  await expect(app.byTestId('item-count')).toHaveText('2 of 4');
   await page.reload();
   await app.expectTitles(['Pokémon', 'Spider-Woman', 'O’Hara', 'Spider-Man']);
   await expect(app.button('Price column')).toBeVisible();
@@ -54,6 +56,7 @@ test('search and filters combine', async ({ app }) => {
   await app.fill({ Search: 'spider' });
   await app.tap('Filter');
   await app.control('checkbox', 'Mint').click();
+  await app.tap('Price');
   await app.fill({ 'Price to': '0,15' });
   await app.tap('Done');
   await app.expectTitles(['Spider-Man']);
@@ -75,7 +78,8 @@ test('coming back from an edit keeps the scroll position, and a new sort starts 
   await page.mouse.wheel(0, 80 * 300);
   const row = app.byTestId('item-row').filter({ hasText: 'Figure 296' });
   await expect(row).toBeInViewport();
-  await page.waitForTimeout(500);
+  // A hover waits until the row has stopped moving.
+  await row.hover();
   const { y } = await row.boundingBox();
   await row.click();
   await app.tap('Edit');
@@ -105,7 +109,9 @@ test('renaming an option carries items and filters, and removing one warns first
   await expect(app.button('Remove filter Condition: Sealed')).toBeVisible();
   await app.fill({ Search: 'sealed' });
   await app.expectTitles(['Pokémon', 'Spider-Man']);
-  await expect(app.text('#57 · wave 2')).toBeVisible();
+  await expect(app.byTestId('item-row').filter({ hasText: 'Pokémon' })).toContainText(
+    /wave 2.*#57/,
+  );
 });
 
 test('collections are renamed, copied, switched and deleted', async ({ app }) => {
@@ -160,13 +166,13 @@ test('a sheet stays on the bottom edge when a control is scrolled to', async ({ 
   await openShelfOf(app, FIELDS, FIGURES);
   await app.tap(/^Sort/);
   const last = app.control('switch', 'Ignore The, A and An');
+  await app.button('Done').hover();
   await last.evaluate((node) => node.scrollIntoView());
   const roomBelow = async () => {
     const { y, height } = await last.boundingBox();
     return page.viewportSize().height - y - height;
   };
-  await page.waitForTimeout(600);
-  expect(await roomBelow()).toBeCloseTo(18, -1);
+  await expect.poll(roomBelow).toBeCloseTo(18, -1);
 });
 
 test('a name of one long word stays in its column of the table, beside a tick', async ({ app }) => {

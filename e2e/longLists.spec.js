@@ -42,7 +42,7 @@ for (const view of ['List', 'Grid', 'Table']) {
     await openShelfOf(app, FIELDS, FIGURES);
     await app.sortBy('Name', 'Ascending');
     await app.chooseView(view);
-    await page.waitForTimeout(1000);
+    await expect(app.control('dialog', 'View')).toHaveCount(0);
 
     await dragScrollbar(page, [0.5]);
     await expect.poll(() => numberInView(page)).toBeGreaterThan(COUNT * 0.35);
@@ -142,6 +142,23 @@ test.describe('with a finger', () => {
     await expect.poll(() => atTop(page)).toEqual(place);
   });
 
+  test('turning the phone keeps the place and a whole tile in view', async ({ app, page }) => {
+    await openWaves(app);
+    for (const view of ['List', 'Large grid', 'Table']) {
+      await app.chooseView(view);
+      await app.tap('Jump to a group', 'No series · 100');
+      await expect.poll(() => atTop(page)).toEqual(['No series · 100', 'Figure 2900']);
+      for (const [width, height] of [
+        [844, 390],
+        [390, 844],
+      ]) {
+        await page.setViewportSize({ width, height });
+        await expect(app.text(/^Figure 2900$/)).toBeInViewport({ ratio: 1 });
+        await expect.poll(async () => (await atTop(page))[1]).toBe('Figure 2900');
+      }
+    }
+  });
+
   test('the table’s title column stays as the rest slides, and its last row clears the + button', async ({
     app,
     page,
@@ -173,7 +190,12 @@ test.describe('with a finger', () => {
   }) => {
     const touch = new Touch(page);
     await openWaves(app);
-    await touch.hold(app.text(/^Figure 1$/));
+    const held = app.text(/^Figure 1$/);
+    await held.hover();
+    const place = await held.boundingBox();
+    await touch.hold(held);
+    await expect(app.text('1 selected')).toBeVisible();
+    expect(await held.boundingBox()).toEqual(place);
     await touch.tap(app.text(/^Figure 3$/));
     await expect(app.text('2 selected')).toBeVisible();
     await touch.drag(app.text(/^Figure 5$/), { x: 100, y: 300 }, 0);
