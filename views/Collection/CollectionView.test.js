@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 import { PixelRatio } from 'react-native';
 
@@ -163,7 +163,9 @@ describe('rows', () => {
       await showAs(view);
       for (const said of [/×2/, /Lent/]) expect(control(/^Batman.*Fair/)).toHaveTextContent(said);
       expect(control(/^Batman.*Toy Barn/)).not.toHaveTextContent(/×|Lent/);
-      expect(screen.getAllByText(/#1/, { includeHiddenElements: true })).toHaveLength(2);
+      expect(within(itemList()).getAllByText(/#1/, { includeHiddenElements: true })).toHaveLength(
+        2,
+      );
       expect(screen.getAllByText(/#1/)).toHaveLength(2);
       expect(screen.queryAllByLabelText('Has a note')).toHaveLength(view === 'List' ? 1 : 0);
     },

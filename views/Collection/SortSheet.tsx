@@ -219,7 +219,7 @@ function SortChoices({ template, openLevel, onClose }: SortSheetProps & OpenLeve
           level={level}
           onChange={(direction) => {
             if (early.current) early.current = { direction };
-            apply(withDirection(levels, level!.id, direction));
+            if (level) apply(withDirection(levels, level.id, direction));
           }}
         />
         <Row wrap role="radiogroup" aria-label="Field">
