@@ -176,7 +176,7 @@ describe('deleting a field', () => {
     const field = await fieldOf(shelf, 'photos');
     await startDraft(shelf, { photos: 2 });
     const { attachments } = await startDraft(shelf, {}, ids[0]);
-    attachments.edits.turn(attachments.media.get()[attachments.idsIn(field)[0]]);
+    attachments.turn(field, attachments.idsIn(field)[0]);
     await attachments.applyEdits(field);
     await deleteField(field);
     expect(phone.mediaFiles()).toEqual([]);

@@ -1,5 +1,5 @@
 // How History names what happened.
-import { counted } from '@/utils/words';
+import { cleanText, counted } from '@/utils/words';
 
 import { displayValue, rulesOf } from '../fields';
 import type { FieldDef, Locale, Template, Value } from '../types';
@@ -48,6 +48,23 @@ export function showSide(value: Value | null, field: FieldDef, locale: Locale): 
   return rulesOf(field).isYesOrNo ? 'No' : 'Empty';
 }
 
+export type Sides = [before: string, after: string];
+
+const EXCERPT = { length: 160, lead: 30 };
+
+/** Long texts are cut to where they start to differ, which in a note is often its end. */
+export function excerptsOf(...sides: Sides): Sides {
+  if (sides.every(({ length }) => length <= EXCERPT.length)) return sides;
+  const [before, after] = sides;
+  let same = 0;
+  while (same < before.length && before[same] === after[same]) same++;
+  const start = Math.max(0, same - EXCERPT.lead);
+  const end = start + EXCERPT.length;
+  const excerpt = (text: string) =>
+    `${start ? '…' : ''}${cleanText(text.slice(start, end))}${text.length > end ? '…' : ''}`;
+  return [excerpt(before), excerpt(after)];
+}
+
 export const originOf = ({ movedFrom }: NamedEntry): string =>
   movedFrom?.name ?? 'a deleted collection';
 
@@ -79,6 +96,6 @@ export interface RevertOutcome {
 export function describeRevert({ reverted, leftAlone }: RevertOutcome): string {
   const done = `Reverted ${counted(reverted, 'item')}`;
   return leftAlone
-    ? `${done}. Left alone what has changed since on ${counted(leftAlone, 'item')}.`
+    ? `${done}. Later changes to ${counted(leftAlone, 'item')} were left alone.`
     : done;
 }

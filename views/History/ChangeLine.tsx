@@ -1,14 +1,12 @@
 import { useState, type ReactNode } from 'react';
 
-import { showSide, type FieldChange } from '@/catalog/history/wording';
+import { excerptsOf, showSide, type FieldChange, type Sides } from '@/catalog/history/wording';
 import { Column, Row, Text, Touchable } from '@/components/themed';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { deviceLocale } from '@/device/system/locale';
 
 /** Two values this short share a line. */
 const SHORT = 60;
-/** A longer value is cut until it is tapped. */
-const LONG = 160;
 
 /** One field's old and new value. Children stand at its right. */
 export function ChangeLine({
@@ -20,23 +18,21 @@ export function ChangeLine({
 }): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   const { field, pair } = change;
-  const [old, fresh] = pair.map((side) => showSide(side, field, deviceLocale())) as [
-    string,
-    string,
-  ];
-  const cut = (text: string) => (isOpen || text.length <= LONG ? text : `${text.slice(0, LONG)}…`);
+  const [before, after] = pair.map((side) => showSide(side, field, deviceLocale())) as Sides;
+  const excerpts = excerptsOf(before, after);
+  const [old, fresh] = isOpen ? [before, after] : excerpts;
   const parting = old.length + fresh.length > SHORT || /\n/.test(old + fresh) ? '\n' : ' ';
   return (
-    <Row>
+    <Row alignItems="flex-start">
       <Column flex={1}>
         <Text small quiet>
           {field.name}
         </Text>
-        <Text accessibilityLabel={`From ${cut(old)} to ${cut(fresh)}`}>
-          <Text quiet>{`${cut(old)}${parting}→ `}</Text>
-          {cut(fresh)}
+        <Text accessibilityLabel={`From ${old} to ${fresh}`}>
+          <Text quiet>{`${old}${parting}→ `}</Text>
+          {fresh}
         </Text>
-        {Math.max(old.length, fresh.length) > LONG && (
+        {(excerpts[0] !== before || excerpts[1] !== after) && (
           <Touchable
             aria-label={`${isOpen ? 'Show less' : 'Show all'} of ${field.name}`}
             alignSelf="flex-start"

@@ -9,10 +9,10 @@ import { LIMITS } from '@/constants/limits';
 import { SPACE } from '@/constants/theme';
 import { deviceLocale } from '@/device/system/locale';
 import { useHistoryWrites } from '@/hooks/useHistory';
+import { useSubmit } from '@/hooks/useSubmit';
 import { DATE_FORMAT, TIME_FORMAT } from '@/utils/time';
 
 export const PAGE_SIZE = 20;
-const NOT_REVERTED = 'It was not reverted';
 
 export function showMoment(instant: number | string): string {
   const [moment, locale] = [dayjs(instant), deviceLocale()];
@@ -26,14 +26,12 @@ export function RevertButton({
   what: string;
   onPress(): Promise<void>;
 }): ReactNode {
-  return (
-    <Button
-      small
-      label="Revert"
-      aria-label={`Revert ${what}`}
-      onPress={() => runOrTell(NOT_REVERTED, onPress)}
-    />
-  );
+  const { submit } = useSubmit(() => {
+    const reverting = onPress();
+    runOrTell('It was not reverted', () => reverting);
+    return reverting;
+  });
+  return <Button small label="Revert" aria-label={`Revert ${what}`} onPress={() => submit()} />;
 }
 
 interface FooterProps {
