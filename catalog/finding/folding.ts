@@ -90,8 +90,3 @@ export function withDigitsByValue(words: string): string {
     return `${length.length}${length}${digits}`;
   });
 }
-
-/** The same in every language for texts that differ only in case, accents and punctuation. */
-export function naturalKey(text: string): string {
-  return withDigitsByValue(wordsIn(fold(text)).join(' '));
-}

@@ -1,1 +1,0 @@
-export { describeConditions } from '../finding/describeQuery';
