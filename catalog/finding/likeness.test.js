@@ -4,7 +4,8 @@ import { SEED } from '@/testing/fields';
 
 import { listOfChanges } from '../index/keyList';
 import { fieldSpec } from '../template/templates';
-import { doubledRows, figureSources, rowsAlsoIn } from './figureIndex';
+import { figureSources } from './figureIndex';
+import { doubledRows, rowsAlsoIn } from './figureMatching';
 import {
   barcodeKey,
   describeDifferences,

@@ -1,14 +1,13 @@
 // Reads the indexes behind "the same figure".
 import {
   LEADS,
-  doubledRows,
   figureIndex,
   figuresLedBy,
   leadStart,
-  rowsAlsoIn,
   rowsOf,
   type Lead,
 } from '@/catalog/finding/figureIndex';
+import { doubledRows, rowsAlsoIn } from '@/catalog/finding/figureMatching';
 import type { FigureKeys } from '@/catalog/finding/likeness';
 import { MEMBER_INDEX } from '@/catalog/index/entries';
 import type { KeyList } from '@/catalog/index/keyList';

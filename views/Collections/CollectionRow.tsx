@@ -46,7 +46,7 @@ export function CollectionRow({
     counted(itemCount, 'item'),
     draftCount > 0 && counted(draftCount, 'draft'),
     glance?.amount && showWorth(glance.amount, itemCount, deviceLocale()),
-    Boolean(glance?.ownedCount) && `${thousands(glance!.ownedCount)} owned`,
+    glance?.ownedCount && `${thousands(glance.ownedCount)} owned`,
   ].filter((fact) => typeof fact === 'string');
   const updated = `Updated ${showDayOf(updatedAt, deviceLocale())}`;
   const kindLabel = kind === 'owned' || kind === kindProposedFor(name) ? '' : KIND_LABELS[kind];

@@ -12,6 +12,7 @@ import { Button, Column, IconButton, InBar, Row } from '@/components/themed';
 import { SPACE } from '@/constants/theme';
 import { Veil } from '@/device/privacy/Veil';
 import { useOverviews, useTemplates } from '@/hooks/useCatalog';
+import { useReadAhead } from '@/hooks/useListing';
 import { warmUpSearch } from '@/hooks/useSearching';
 import type { CollectionOverview } from '@/services/collections';
 import { SearchBox } from '@/views/Collection/SearchBox';
@@ -66,7 +67,9 @@ function FirstSteps(): ReactNode {
 
 function Shelves({ collections }: { collections: CollectionOverview[] }): ReactNode {
   const [search, setSearch] = useState('');
-  const templates = useTemplates(useIsFocused());
+  const isFocused = useIsFocused();
+  const templates = useTemplates(isFocused);
+  useReadAhead(isFocused ? templates.data?.[0] : undefined);
   const isSearching = Boolean(search.trim());
   return (
     <>

@@ -89,8 +89,8 @@ function Body({ template }: { template: Template }): ReactNode {
           <BarList key={breakdown.field.id} chart={breakdown} measure="amount" onOpen={open} />
         </Section>
       )}
-      {hasValues(years) && (
-        <Section flush title={yearly!.title} help={`${years.money!.name}, by ${years.field.name}`}>
+      {yearly && hasValues(years) && (
+        <Section flush title={yearly.title} help={`${years.money?.name}, by ${years.field.name}`}>
           <BarList chart={years} measure="amount" onOpen={open} />
         </Section>
       )}
