@@ -212,8 +212,7 @@ test('a figure with photos, condition, notes and a voice note survives a relaunc
   await tick('Mint');
   await type('Purchase price', '12');
   await type('Notes', 'From the fair.\nBox is sealed.');
-  phone.willPick(phone.photo());
-  await tap('Take photo');
+  await tapAll('Take photo', 'Shutter', 'Done');
   phone.willPick(phone.photo());
   await tapAll('Choose photos', 'Record voice note');
   await wait(5_000);

@@ -2,17 +2,21 @@
 import { DatabaseDamaged } from '@/utils/errors';
 
 import { withSql } from './connection';
-import { DERIVED_TABLES } from './index/tables';
 
-/** Reads through the records, and has any damage repaired. Each table takes its own turn in the queue. */
-export async function checkSoundness(): Promise<void> {
-  const tables = await withSql((sql) =>
-    sql.json<string[]>("SELECT json_group_array(name) FROM sqlite_schema WHERE type = 'table'"),
+/** About 25 ms of checking. */
+const QUICK_BYTES = 16 * 2 ** 20;
+
+/** Reads through the whole file, which holds up every other query, and has any damage repaired. */
+export function checkSoundness(): Promise<void> {
+  return withSql(async (sql) => {
+    const finding = await sql.text('PRAGMA quick_check(1)');
+    if (finding !== 'ok') throw new DatabaseDamaged(finding);
+  });
+}
+
+export async function checkSoundnessIfQuick(): Promise<void> {
+  const bytes = await withSql((sql) =>
+    sql.json<number>('SELECT page_count * page_size FROM pragma_page_count, pragma_page_size'),
   );
-  for (const table of tables.filter((name) => !DERIVED_TABLES.includes(name))) {
-    await withSql(async (sql) => {
-      const finding = await sql.text(`PRAGMA quick_check(${table})`);
-      if (finding !== 'ok') throw new DatabaseDamaged(finding);
-    });
-  }
+  if (bytes <= QUICK_BYTES) await checkSoundness();
 }

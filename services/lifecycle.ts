@@ -5,6 +5,7 @@ import { forgetIndexes } from '@/db/index/cache';
 import { hasCurrentIndexes, rebuildDerivedTables } from '@/db/index/rebuild';
 import { DATABASE_VERSION, migrate, readVersion } from '@/db/migrations';
 import { writeSetting } from '@/db/settings';
+import { checkSoundnessIfQuick } from '@/db/soundness';
 import { releaseSpace } from '@/db/space';
 import { files } from '@/device/files/files';
 import { gatherOlderMedia } from '@/device/files/olderMedia';
@@ -89,6 +90,7 @@ async function tidy(afterMs: number): Promise<void> {
     sweepStrayFiles(afterMs).catch(noteFailure),
   ]);
   await withSql(discardSalvaged).catch(noteFailure);
+  await checkSoundnessIfQuick().catch(noteFailure);
   await tidySpace();
   await cleanOlderVideos().catch(noteFailure);
 }

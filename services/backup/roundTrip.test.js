@@ -140,7 +140,7 @@ test.each(range(SEED, SEED + 6))('every state survives a backup (seed %d)', asyn
     FIGURE_DEFAULT.map((spec) => inCurrency(spec, 'EUR')),
     'Wishlist',
   );
-  await saveItem(wishlist, { Name: 'Rex', Photos: 2 });
+  for (const Name of ['Rex', 'Yeti', 'Moth']) await saveItem(wishlist, { Name, Photos: 1 });
   let items = 0;
   for (let step = 1; step <= 45; step++) {
     // Also backwards, as when the clock is corrected.

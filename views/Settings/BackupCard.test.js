@@ -15,6 +15,7 @@ import {
   givenShelf,
   maybeControl,
   openApp,
+  select,
   tap,
   tapAll,
   titles,
@@ -22,7 +23,7 @@ import {
 } from '@/testing/ui/app';
 
 const RANGER = { Name: 'Ranger', Photos: 1 };
-const AS_COPY = ['Add as a copy', 'Restore 1 item'];
+const restoreAsCopy = () => select('Add as a copy').then(() => tap('Restore 1 item'));
 const filesIn = (folder) => phone.allFiles().filter((name) => name.startsWith(folder + path.sep));
 
 describe('backing up', () => {
@@ -83,7 +84,7 @@ describe('restoring through the document picker', () => {
     phone.willPickDocument(backup);
     await tap('Restore backup');
     expect(control('Nothing to restore')).toBeDisabled();
-    await tapAll(...AS_COPY);
+    await restoreAsCopy();
     expect(
       screen.getByText(/^Added 1 collection with 1 item .* 1 draft came with it/),
     ).toBeVisible();
@@ -98,13 +99,16 @@ describe('restoring through the document picker', () => {
     const content = fs.readFileSync(phone.mediaPath(record));
     backup[backup.indexOf(content, backup.indexOf(`media/${record}`))] ^= 1;
     phone.willPickDocument(backup);
-    await tapAll('Restore backup', ...AS_COPY);
+    await tap('Restore backup');
+    await restoreAsCopy();
     expect(screen.getByText(/“Ranger” in Shelf: a photo$/)).toBeVisible();
     await tap('Do not restore');
     expect([alerts(), phone.mediaFiles().length]).toEqual([[], 4]);
 
     phone.willPickDocument(backup);
-    await tapAll('Restore backup', ...AS_COPY, 'Restore the rest');
+    await tap('Restore backup');
+    await restoreAsCopy();
+    await tap('Restore the rest');
     expect(screen.getByText(/^Added 1 collection with 1 item and 0 media files/)).toBeVisible();
   });
 });
@@ -141,9 +145,8 @@ test('what damage took is told until it is dismissed, and a backup brings it bac
   phone.willPickDocument(await backupBytes());
   zeroPageOf('items');
   await openApp();
-  await tap(/^Shelf, /);
   expect(screen.getByText(/could not be read:\s• 2 items of Shelf/)).toBeVisible();
-  await tap('Later');
+  await tapAll('Later', /^Shelf, 6 items/);
   expect(titles()).toHaveLength(6);
 
   await tapAll('Back', 'Some of the catalogue was lost', 'Restore a backup', 'Restore 2 items');
