@@ -1,5 +1,5 @@
 import { xor } from 'es-toolkit';
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
 import type { Media } from '@/catalog/types';
@@ -53,6 +53,9 @@ export function Gallery({ slides, share, figure, onMakeCover }: GalleryProps): R
   const index = place.ids === ids ? place.index : arrival;
   const setIndex = (next: number) => setPlace({ ids, index: next, isGoingBack: false });
 
+  // The pager is slow to set up, so the picture is painted first without it.
+  const hasPager = useDeferredValue(ids, '') === ids && slides.length > 1;
+
   function close(): void {
     setIsViewing(false);
     setToggledIds([]);
@@ -92,7 +95,7 @@ export function Gallery({ slides, share, figure, onMakeCover }: GalleryProps): R
 
   return (
     <View style={styles.gallery} onLayout={onLayout}>
-      {slides.length > 1 ? (
+      {hasPager ? (
         <Pager
           slides={slides}
           size={{ width, height }}
@@ -103,7 +106,7 @@ export function Gallery({ slides, share, figure, onMakeCover }: GalleryProps): R
           {picture}
         </Pager>
       ) : (
-        slides[0] && picture(slides[0], 0)
+        slides[index] && picture(slides[index], index)
       )}
       {slides.some(({ media }) => media.caption) && (
         // Always a line high, so that the page does not jump from slide to slide.

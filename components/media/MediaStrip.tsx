@@ -1,6 +1,14 @@
 // The editor's previews. Hold one to drag it.
 import { clamp, sumBy } from 'es-toolkit';
-import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import {
+  Fragment,
+  useDeferredValue,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
@@ -47,6 +55,8 @@ export function MediaStrip(props: MediaStripProps): ReactNode {
     ...arrivals.map((arrival) => ({ ...arrival, size: sized() })),
   ];
   const ids = entries.map(({ id }) => id);
+  // The grid is slow to set up, so the tiles are painted first without it.
+  const canDrag = useDeferredValue(entries.length > 1, false);
 
   /** Leaves the edge of the tile before in view, to show that there is one. */
   const offsetOf = (index: number) =>
@@ -100,9 +110,8 @@ export function MediaStrip(props: MediaStripProps): ReactNode {
       onTouchStart={stopFollowing}
       onPointerDown={stopFollowing}
     >
-      {/* The grid is slow to set up, and one tile has nowhere to go. */}
-      {entries.length === 1 ? (
-        tile({ item: entries[0]!, index: 0 })
+      {!canDrag ? (
+        entries.map((item, index) => <Fragment key={item.id}>{tile({ item, index })}</Fragment>)
       ) : (
         <Sortable.Grid
           data={entries}

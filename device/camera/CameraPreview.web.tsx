@@ -10,7 +10,7 @@ import { CAMERA_IS_UNAVAILABLE, type Camera, type CameraPreviewProps } from './c
 
 const WANTED = { facingMode: 'environment', width: { ideal: 2560 }, height: { ideal: 1920 } };
 const SHOT = { longestSide: Infinity, quality: 0.97 };
-const FILL = { position: 'absolute', width: '100%', height: '100%', objectFit: 'contain' } as const;
+const FILL = { position: 'absolute', width: '100%', height: '100%' } as const;
 
 /** The browser asks by itself when the preview starts. */
 export const mayUseCamera = async (): Promise<boolean> => true;
@@ -26,7 +26,8 @@ const explained = (error: unknown) =>
     ? new PermissionDenied('camera')
     : new Refusal(CAMERA_IS_UNAVAILABLE, { cause: error });
 
-export function CameraPreview({ isTorchOn, onCamera, onFailure }: CameraPreviewProps): ReactNode {
+export function CameraPreview(props: CameraPreviewProps): ReactNode {
+  const { purpose, isTorchOn, onCamera, onFailure } = props;
   const video = useRef<HTMLVideoElement>(null);
   const [track, setTrack] = useState<MediaStreamTrack>();
 
@@ -67,7 +68,7 @@ export function CameraPreview({ isTorchOn, onCamera, onFailure }: CameraPreviewP
       autoPlay
       muted
       playsInline
-      style={FILL}
+      style={{ ...FILL, objectFit: purpose === 'photos' ? 'contain' : 'cover' }}
       onLoadedData={({ currentTarget }) => track && onCamera(cameraOf(currentTarget, track))}
     />
   );

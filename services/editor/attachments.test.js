@@ -140,6 +140,9 @@ describe('photos', () => {
     await pick(photos, phone.photo());
     expect(problemsIn(photos)).toEqual(['A field holds up to 30 files.']);
     expect(phone.state.pickerLaunches).toHaveLength(1);
+    session.attachments.addShot(photos, Promise.resolve(phone.photo().uri));
+    await session.attachments.settled();
+    expect([mediaIn(photos).length, problemsIn(photos).length]).toEqual([30, 1]);
     session.attachments.remove(photos, mediaIn(photos)[0].id);
     expect(problemsIn(photos)).toEqual([]);
   });

@@ -150,7 +150,11 @@ export class Attachments extends FieldWork {
     const id = newId();
     this.forgetProblems(field);
     taking.catch(noop);
-    const produce = async () => importPhoto({ uri: await taking }, 'The photo');
+    const hasRoom = this.roomIn(field) > 0;
+    async function produce(): Promise<NewMedia> {
+      if (!hasRoom) throw new Refusal(MEDIA_FIELD_IS_FULL);
+      return importPhoto({ uri: await taking }, 'The photo');
+    }
     void this.add(field, () => produce().catch((error) => void this.report(field, error)), { id })
       .then((photo) => photo && this.lookForBarcode(photo))
       // The photo itself is in, and a barcode can still be typed.
@@ -181,6 +185,7 @@ export class Attachments extends FieldWork {
     const sketch = this.sketchIn(field);
     if (!sketch || this.beingKept.has(sketch)) return;
     if (this.roomIn(field) <= 0) throw new Refusal(MEDIA_FIELD_IS_FULL);
+    this.forgetProblems(field);
     this.beingKept.add(sketch);
     try {
       await this.add(field, () => rasterise(sketch).then(importSketch));
@@ -203,6 +208,7 @@ export class Attachments extends FieldWork {
 
   /** False if the photo could not be changed, and the reason is among the field's problems. */
   edit(field: FieldDef, id: string, edit?: PhotoEdit): Promise<boolean> {
+    this.forgetProblems(field);
     return this.track(field, () =>
       this.edits.apply(field, id, edit).then(
         () => true,
