@@ -1,10 +1,17 @@
 // The app's own camera, on a feed that the test draws.
+const { default: AxeBuilder } = require('@axe-core/playwright');
+
 const { isCameraRunning, showToCamera } = require('./support/camera');
 const { inspect, photo } = require('./support/media');
 const { expect, test } = require('./support/test');
 const { Touch } = require('./support/touch');
 
 test.use({ hasTouch: true });
+
+async function expectAccessible(page) {
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  expect(violations.filter(({ impact }) => ['serious', 'critical'].includes(impact))).toEqual([]);
+}
 
 test.beforeEach(async ({ app }) => {
   await app.startShelf();
@@ -23,6 +30,7 @@ test('four photos take six taps, offline, and are in the draft before Done', asy
   await touch.doubleTap(app.button('Shutter'));
   await touch.doubleTap(app.button('Shutter'));
   await app.expectFileCount(8);
+  await expectAccessible(page);
   await touch.tap(app.button('Done'));
   await expect.poll(() => isCameraRunning(page)).toBe(false);
 
@@ -54,6 +62,7 @@ test('a mark stays on its spot through a turn and a crop', async ({ app, page })
   // Through the middle of the top left quarter, which is red.
   const paper = await app.byTestId('sketch-surface').boundingBox();
   await touch.swipe({ x: paper.x + paper.width / 8, y: paper.y + paper.height / 4 }, { dx: 90 });
+  await expectAccessible(page);
   await app.tap('Done', 'Rotate Photos 1', 'Crop Photos 1');
   const { x, y, width, height } = await app.byTestId('crop-frame').boundingBox();
   await touch.swipe({ x, y: y + height }, { dx: width / 3, dy: -height / 3 });

@@ -100,8 +100,7 @@ test('a missing file says so, and the item can still be duplicated', async ({ ap
   await app.upload('Choose photos', await photo(page));
   await app.save();
   await withStoredMedia(page, async () => {
-    const { folder, clearRecords } = await window.storedMedia();
-    await clearRecords();
+    const { folder } = await window.storedMedia();
     for (const name of await Array.fromAsync(folder.keys())) await folder.removeEntry(name);
   });
   await page.reload();
@@ -111,25 +110,30 @@ test('a missing file says so, and the item can still be duplicated', async ({ ap
   await expect(app.button('Add a photo')).toBeVisible();
 });
 
-test('small pictures that 1.0.0 kept as files open, and go with their item', async ({
+test('small pictures that 1.1.0 kept in IndexedDB open, and go with their item', async ({
   app,
   page,
 }) => {
   await app.upload('Choose photos', await photo(page, { color: 'blue' }));
   await app.save();
   const moved = await withStoredMedia(page, async () => {
-    const { blobs, folder, clearRecords } = await window.storedMedia();
-    const before = await Array.fromAsync(folder.keys());
+    const { blobs, folder } = await window.storedMedia();
+    const opening = indexedDB.open('media');
+    opening.onupgradeneeded = () => opening.result.createObjectStore('smallPictures');
+    await new Promise((resolve) => (opening.onsuccess = resolve));
     for (const [name, blob] of blobs) {
-      const file = await folder.getFileHandle(name, { create: true });
-      await blob.stream().pipeTo(await file.createWritable());
+      const bytes = new Uint8Array(await blob.arrayBuffer());
+      const writing = opening.result.transaction('smallPictures', 'readwrite');
+      writing.objectStore('smallPictures').put(bytes, name);
+      await new Promise((resolve) => (writing.oncomplete = resolve));
+      await folder.removeEntry(name);
     }
-    await clearRecords();
-    return blobs.size - before.length;
+    return blobs.size;
   });
   expect(moved).toBeGreaterThan(0);
   await page.reload();
   await expectUpright(app.byTestId('item-row').locator('img'), 'blue');
+  expect(await page.evaluate(() => indexedDB.databases())).toEqual([]);
   await app.tap('Back', 'Actions for Shelf', 'Delete', 'Delete collection');
   await app.expectFileCount(0);
 });

@@ -107,7 +107,6 @@ test.describe('a double tap', () => {
     const { x, y, height } = await app.button('Save').boundingBox();
     // Edit stands under the left end of Save.
     await touch.doubleTap({ x: x + 6, y: y + height / 2 }, 350);
-    await page.waitForTimeout(500);
     await expect(app.control('heading', 'Tin robot')).toBeVisible();
     await expect(app.button('Add a detail')).toBeHidden();
   });
@@ -117,8 +116,9 @@ test.describe('a double tap', () => {
     await app.draw();
     await new Touch(page).doubleTap(app.button('Keep'), 300);
     await app.expectFileCount(2);
-    await page.waitForTimeout(500);
     await expect(app.box('Name')).toHaveValue('Robot');
+    await app.tap('Cancel', 'Discard');
+    await app.expectTitles([]);
   });
 
   test('on Forgot PIN stops at the first warning, as a double click does', async ({
@@ -142,8 +142,8 @@ test.describe('a double tap', () => {
     await app.startShelf();
     const { x, y } = await app.button('Menu').boundingBox();
     await touch.doubleTap(app.button('Menu'));
-    await page.waitForTimeout(500);
-    await expect(app.button('Close')).toBeVisible();
+    // A sheet that was closing would never come to rest.
+    await app.button('Close').tap({ trial: true });
     await touch.tap({ x: x + 22, y: y + 22 });
     await expect(app.button('Close')).toBeHidden();
   });

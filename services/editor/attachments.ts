@@ -59,7 +59,7 @@ export class Attachments extends FieldWork {
   readonly seenBarcode = observable<string | null>(null);
   readonly edits: PhotoEdits;
   private readonly inDraft: DraftMedia;
-  private readonly beingKept = new Set<SketchInProgress>();
+  private readonly beingKept = new Map<SketchInProgress, Promise<void>>();
   private readonly refusals = new Map<string, number>();
   private readonly undoable = new Set<Media>();
   private readonly inTurn = limitAsync(
@@ -183,16 +183,12 @@ export class Attachments extends FieldWork {
   /** Makes a picture of the drawing that is under way. If that fails, the drawing stays. */
   async keepSketch(field: FieldDef): Promise<void> {
     const sketch = this.sketchIn(field);
-    if (!sketch || this.beingKept.has(sketch)) return;
-    if (this.roomIn(field) <= 0) throw new Refusal(MEDIA_FIELD_IS_FULL);
-    this.forgetProblems(field);
-    this.beingKept.add(sketch);
-    try {
-      await this.add(field, () => rasterise(sketch).then(importSketch));
-      this.setSketch(field, undefined);
-    } finally {
-      this.beingKept.delete(sketch);
+    if (!sketch) return;
+    if (!this.beingKept.has(sketch)) {
+      const keeping = this.drawAndAdd(field, sketch).finally(() => this.beingKept.delete(sketch));
+      this.beingKept.set(sketch, keeping);
     }
+    await this.beingKept.get(sketch);
   }
 
   /** A turn is only noted, so that any number of them costs one encoding. */
@@ -299,6 +295,13 @@ export class Attachments extends FieldWork {
       this.inDraft.put(field, media, [...this.idsIn(field), id]);
       return media;
     });
+  }
+
+  private async drawAndAdd(field: FieldDef, sketch: SketchInProgress): Promise<void> {
+    if (this.roomIn(field) <= 0) throw new Refusal(MEDIA_FIELD_IS_FULL);
+    this.forgetProblems(field);
+    await this.addSketch(field, await rasterise(sketch));
+    this.setSketch(field, undefined);
   }
 
   private async lookForBarcode({ localUri }: Media): Promise<void> {

@@ -30,7 +30,7 @@ export class PhotoEdits {
   async apply(field: FieldDef, id: string, edit?: PhotoEdit): Promise<void> {
     const { inDraft } = this;
     const before = inDraft.recordIn(field, id);
-    if (!before) return;
+    if (!before) return inDraft.setTurns(field, id, 0);
     const { original, applied, shown } = this.of(field, before);
     const wanted = edit ?? shown;
     const turns = wanted.quarterTurns - applied.quarterTurns;
