@@ -180,7 +180,8 @@ describe('Settings', () => {
     expect(alerts()).toEqual([expect.stringMatching(/not a backup/)]);
     phone.willPickDocument(phone.state.shared[0].bytes);
     await tap('Restore backup');
-    await tapAll('Add as a copy', 'Restore 3 items');
+    await select('Add as a copy');
+    await tap('Restore 3 items');
     expect(screen.getByText(/^Added 1 collection with 3 items/)).toBeVisible();
     await tapAll('OK', 'Back');
     expect(screen.getAllByRole('button', { name: /, 3 items/ })).toHaveLength(2);
