@@ -122,6 +122,7 @@ test('a swipe turns the gallery on a picture, the item beside it, and scrolls fr
   await touch.swipe({ x: 330, y: 150 }, { dx: -200 });
   await expect(place).toHaveText('2 of 2');
 
+  await app.byTestId('pager').waitFor();
   await touch.swipe({ x: 330, y: 150 }, { dx: -270 });
   const clip = app.button(/^Video 1 of 1/);
   await expect(clip).toBeInViewport({ ratio: 0.99 });

@@ -17,7 +17,7 @@ interface MarkScreenProps {
   /** As it was when the screen opened. */
   photo: Media;
   /** Marks need the photo's size, which a restored record may lack. */
-  onChange(change: Pick<Media, 'marks' | 'width' | 'height'>): void;
+  onChange(change: Partial<Pick<Media, 'marks' | 'width' | 'height'>>): void;
   onClose(): void;
 }
 
@@ -28,7 +28,7 @@ export function MarkScreen({ photo, onChange, onClose }: MarkScreenProps): React
   const measure = usePhotoSize(photo);
   const [pen, setPen] = useState({ ...FIRST_PEN, color: SWATCHES.Red });
   const history = useStrokeHistory(photo.marks?.strokes ?? [], (strokes) =>
-    onChange({ ...measure.size!, marks: strokes.length ? { strokes, isHidden: false } : null }),
+    onChange({ ...measure.size, marks: strokes.length ? { strokes, isHidden: false } : null }),
   );
   const { strokes } = history;
 

@@ -98,6 +98,7 @@ function Slides(props: PagerProps): ReactNode {
   return (
     <Carousel
       ref={carousel}
+      testID="pager"
       data={ids}
       keyExtractor={(id) => id}
       defaultIndex={start}

@@ -7,7 +7,10 @@ async function pointOf(place) {
   if (!place.boundingBox) return place;
   // A trial waits until the control is in view, at rest and not covered.
   await place.tap({ trial: true });
-  const { x, y, width, height } = await place.boundingBox();
+  const box = await place.boundingBox();
+  // It was drawn anew just then.
+  if (!box) return pointOf(place);
+  const { x, y, width, height } = box;
   return { x: x + width / 2, y: y + height / 2 };
 }
 

@@ -166,10 +166,11 @@ describe('photos', () => {
   });
 
   test('a stored one that is removed stays on disk until Save', async () => {
-    await editSaved({ Photos: 2 });
+    const id = await editSaved({ Photos: 2 });
     await fillIn(session, { Photos: 1 });
     await launch();
     expect(phone.mediaFiles()).toHaveLength(4);
+    session = await EditorSession.open(shelf, id);
     await session.save();
     expect(phone.mediaFiles()).toHaveLength(2);
     await expectConsistent();
