@@ -81,7 +81,8 @@ function DealForm({
   const rules = DEAL_RULES[kind];
   const writes = useBulkWrites();
   const targets = templatesOfKind(rules.kind, templates);
-  const [target, setTarget] = useState(targets[0]);
+  const [chosenId, setChosenId] = useState<string>();
+  const target = targets.find(({ collection }) => collection.id === chosenId) ?? targets[0];
   const [typed, setTyped] = useState<{ price?: string; date: string; copies: string }>({
     date: today(),
     copies: '1',
@@ -145,7 +146,7 @@ function DealForm({
             options={targets}
             nameOf={({ collection }) => collection.name}
             selected={target}
-            onChange={setTarget}
+            onChange={({ collection }) => setChosenId(collection.id)}
           />
         </Labelled>
       )}
