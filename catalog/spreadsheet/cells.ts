@@ -94,10 +94,19 @@ export function checkPlace({ row, col }: { row: number; col: number }): void {
   );
 }
 
+const MAKE_IT_SMALLER = 'Delete the columns you do not need, or split it into smaller files.';
+
 export const tooMuchText = (): Refusal =>
   new Refusal(
     `A spreadsheet can hold up to ${LIMITS.sheetBytes / 2 ** 20} MB of text. Split this one into smaller files.`,
   );
+
+export function checkValueCount(count: number): void {
+  if (count <= LIMITS.sheetValues) return;
+  throw new Refusal(
+    `A spreadsheet can have up to ${thousands(LIMITS.sheetValues)} different values, and this one has more. ${MAKE_IT_SMALLER}`,
+  );
+}
 
 /** Refuses a sheet as soon as it outgrows what a phone can hold. */
 export class SheetRoom {
@@ -108,7 +117,7 @@ export class SheetRoom {
     if ((this.characters += characters) > LIMITS.sheetBytes) throw tooMuchText();
     if ((this.cells += cells) <= LIMITS.sheetCells) return;
     throw new Refusal(
-      `A spreadsheet can have up to ${thousands(LIMITS.sheetCells)} cells, and this one has more. Delete the columns you do not need, or split it into smaller files.`,
+      `A spreadsheet can have up to ${thousands(LIMITS.sheetCells)} cells, and this one has more. ${MAKE_IT_SMALLER}`,
     );
   }
 }

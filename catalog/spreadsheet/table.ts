@@ -5,7 +5,7 @@ import type { Job } from '@/utils/job';
 
 import { clippedName, freeName } from '../template/naming';
 import type { FieldDef } from '../types';
-import { cellText, isFilled, type Cell, type Sheet } from './cells';
+import { cellText, checkValueCount, isFilled, type Cell, type Sheet } from './cells';
 import { inTurns } from './inTurns';
 import { layoutOf } from './layout';
 import { meaningOf } from './meanings';
@@ -88,6 +88,7 @@ function withLinks(own: Source, { rows, links }: Sheet, body: number[], spare: n
 
 async function columnsOf(rows: Cell[][], sources: Source[], counters: Set<number>, job: Job) {
   const [columns, emptyColumns] = [[] as Column[], [] as string[]];
+  let values = 0;
   for (const { index, heading } of sources) {
     const counts = new Map<Cell, number>();
     let filled = 0;
@@ -96,6 +97,7 @@ async function columnsOf(rows: Cell[][], sources: Source[], counters: Set<number
       counts.set(cell, (counts.get(cell) ?? 0) + 1);
       filled++;
     });
+    checkValueCount((values += counts.size));
     const wanted = clippedName(heading).trim() || `Column ${letterOf(index)}`;
     if (filled) {
       const name = freeName(
