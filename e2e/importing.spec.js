@@ -49,6 +49,23 @@ test('a list with pictures comes in, goes out to Excel, and is then already owne
   await expect(app.button('Choose a file')).toBeVisible();
 });
 
+test('the browser’s Back during an import loses none of its pictures', async ({ app, page }) => {
+  const names = Array.from({ length: 40 }, (_, at) => `figure${at}.png`);
+  const list = ['Name,Photo', ...names.map((name, at) => `Figure ${at},${name}`)].join('\n');
+  await app.upload('Import spreadsheet', fileOf('Attic.csv', Buffer.from(list)));
+  const picture = fs.readFileSync(path.join(__dirname, '../assets/icon.png'));
+  await app.upload(
+    'Choose pictures',
+    names.map((name) => fileOf(name, picture)),
+  );
+  await expect(app.text('40 pictures to add.')).toBeVisible();
+  await app.tap('Import 40 items');
+  await expect(app.control('dialog', 'Importing')).toBeVisible();
+  await page.evaluate(() => history.back());
+  await expect(app.byTestId('item-count')).toContainText('40', { timeout: 60_000 });
+  expect(Object.keys(await app.storedFiles())).toHaveLength(80);
+});
+
 test('sheets that are kept by hand show their sums, and come in whole', async ({ app }) => {
   test.slow();
   for (const [name, result] of Object.entries(RESULTS)) {

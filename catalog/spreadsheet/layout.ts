@@ -1,5 +1,5 @@
 // What a sheet's columns are for, as far as it takes to tell figures from other rows.
-import { maxBy, median, minBy, range } from 'es-toolkit';
+import { maxBy, minBy, range } from 'es-toolkit';
 
 import { sameName } from '../template/naming';
 import type { FieldDef, Role } from '../types';
@@ -78,9 +78,10 @@ export function layoutOf(sheet: Sheet, headerAt: number | null, fields: FieldDef
     ({ at, role, heading }) =>
       sheet.calculatedColumns?.has(at) || (!codes.has(at) && (role || namesStatus(heading))),
   );
-  // The fuller half, since subtotals and prepared rows can outnumber the figures.
+  // The fullest third, since subtotals and prepared rows can outnumber the figures.
   const named = body.filter((row) => filledIn(row) > 1 && (!title || isFilled(row[title.at])));
-  const typical = median(named.map(filledIn));
+  const typical =
+    named.map(filledIn).sort((one, other) => other - one)[Math.floor(named.length / 3)] ?? 0;
   const full = named.filter((row) => filledIn(row) >= typical);
   const usual = where(
     ({ at }) => full.filter((row) => isFilled(row[at])).length > full.length * USUAL_SHARE,

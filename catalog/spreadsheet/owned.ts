@@ -1,6 +1,6 @@
 // Pairs rows with the items that they stand for. An item answers for one row only, so a second
 // copy in the file is a second item, and a file that was imported before pairs off whole.
-import { isEqual, sortBy, sumBy } from 'es-toolkit';
+import { isEqual, sortBy, sumBy, uniq } from 'es-toolkit';
 
 import type { Job } from '@/utils/job';
 
@@ -14,6 +14,7 @@ import {
 } from '../finding/likeness';
 import { sameFigureFinder } from '../finding/namesakes';
 import { keptUnder } from '../item/keptInNotes';
+import { fieldsWithRole } from '../template/roles';
 import type { FieldDef, Values } from '../types';
 import type { ColumnPlan } from './columns';
 import { inTurns } from './inTurns';
@@ -115,7 +116,9 @@ export async function pairWithOwned(
   }
 
   const ids = setting.plans.flatMap(({ field }) => (field && !holdsFiles(field) ? [field.id] : []));
-  const exactIds = [...ids, setting.notes?.id ?? ''];
+  // A variant tells figures apart even where the file has no column for it.
+  const variants = fieldsWithRole('variant', setting.fields).map(({ id }) => id);
+  const exactIds = uniq([...ids, ...variants, setting.notes?.id ?? '']);
   await pairBy(
     [rows, items],
     ({ values }) => JSON.stringify(exactIds.map((id) => values[id])),

@@ -8,9 +8,10 @@ import type { FieldDef } from '../types';
 import { cellText, checkValueCount, isFilled, type Cell, type Sheet } from './cells';
 import { inTurns } from './inTurns';
 import { layoutOf } from './layout';
+import { loneColumnOf } from './loneRows';
 import { meaningOf } from './meanings';
 import { isWebAddress } from './pictures';
-import { loneColumnOf, rowKindsOf, type RowKind } from './rowKinds';
+import { rowKindsOf, type RowKind } from './rowKinds';
 
 export interface Column {
   /** Its place in each row, from 0. */

@@ -82,16 +82,15 @@ export class TotalsFinder {
     row: Cell[],
     place: { endsSection: boolean; followsTotals: boolean },
   ): Promise<boolean> {
-    const { codes, counters } = this.layout;
+    const { title, codes, counters } = this.layout;
     const [words, amounts] = [[] as string[], [] as [at: number, amount: number][]];
     for (const [at, cell] of row.entries()) {
-      if (
-        !isFilled(cell) ||
-        readTick(cell) === false ||
-        isPlaceholder(cell) ||
-        COUNT.test(String(cell))
-      )
+      if (!isFilled(cell) || isPlaceholder(cell)) continue;
+      if (at === title) {
+        words.push(String(cell));
         continue;
+      }
+      if (readTick(cell) === false || COUNT.test(String(cell))) continue;
       const isWorded = isWords(cell);
       const amount = isWorded ? 0 : readAmount(cell, '.');
       if (amount) amounts.push([at, amount]);
@@ -102,8 +101,11 @@ export class TotalsFinder {
     const [isLabelled, isSparse] = [words.some(isLabel), this.isSparse(row)];
     if (words.length > (isLabelled ? 2 : 1)) return false;
     if (isLabelled && isSparse) return true;
-    const isNumbered = amounts.some(([at]) => codes.has(at) || counters.has(at));
-    if (!amounts.length || (words.length && isNumbered && !isLabelled)) return false;
+    const isNumbered = amounts.some(
+      ([at, amount]) =>
+        (codes.has(at) || counters.has(at)) && (words.length || amount !== this.figures.length),
+    );
+    if (!amounts.length || (isNumbered && !isLabelled)) return false;
 
     // Two prices add up to a third by chance too often to go by that alone.
     const fewest = !words.length || (isSparse && place.endsSection) ? 2 : 3;

@@ -48,6 +48,7 @@ test.each([
     ['Woods', 'Owl,1,5', 'Fox,2,6', 'Sea', 'Eel,3,7', 'Cod,4,8'],
     ['Woods', 'Woods', 'Sea', 'Sea'],
   ],
+  ['follows a gap, with none before it', ['Owl,1,5', '', 'Fox', 'Eel,3,7'], Array(3).fill()],
   ['stands among full rows', ['Owl,1,5', 'Fox', 'Eel,3,7'], Array(3).fill()],
   ['is one of many', ['Owl', 'Fox', '', 'Eel', 'Cod,4,8'], Array(4).fill()],
   ['ends the table', ['Owl,1,5', 'Eel,3,7', '', 'Fox'], Array(3).fill()],
@@ -75,6 +76,18 @@ test('headings and sums are found under any label, with tick boxes filled down p
     'Sea Eel',
     'Sea Cod',
   ]);
+});
+
+test('a heading above each repeated header names its section, the first one too', async () => {
+  const file = await openFile(csv('Woods', 'Name,Paid', 'Owl,5', 'Sea', 'Name,Paid', 'Eel,7'));
+  expect(previewed(file).map(({ Series }) => Series)).toEqual(['Woods', 'Sea']);
+});
+
+test('a figure is not taken for a sum because of its number, or a name that is one', async () => {
+  const file = await openFile(
+    csv('Name,Number,Paid', 'Owl,2,5', 'Eel,3,5', 'Fox,4,5', ',9,', '9,,9'),
+  );
+  expect(previewed(file)).toHaveLength(5);
 });
 
 test('of two columns called Price, the collector says which was paid', async () => {

@@ -12,6 +12,7 @@ import {
 } from '@/catalog/spreadsheet/plan';
 import { findStatusColumn, sharesOf } from '@/catalog/spreadsheet/status';
 import { tableOf, type Column, type Cut, type Table } from '@/catalog/spreadsheet/table';
+import type { CollectionKind } from '@/catalog/types';
 import { newId } from '@/device/privacy/crypto';
 import type { PickedDocument } from '@/device/files/documents';
 import { files } from '@/device/files/files';
@@ -28,6 +29,8 @@ import { Targets, withKind } from './targets';
 /** What the collector can change in the preview. What is left out is worked out from the file. */
 export interface Choices extends PlanChoices<PictureFile>, SheetChoice, Pick<Cut, 'isFigure'> {
   headerAt?: Cut['headerAt'];
+  /** Of a new collection. */
+  kind?: CollectionKind;
 }
 
 /** What the import does to one collection. */
@@ -143,10 +146,8 @@ export class OpenImport {
 
   private async plan(choices: Choices, sheet: Sheet, job: Job): Promise<Preview> {
     const { sheetNames } = this.spreadsheet;
-    const target = await this.targets.main(
-      sheetNames.length > 1 ? sheetNames[choices.sheetAt]! : '',
-      job,
-    );
+    const sheetName = sheetNames.length > 1 ? sheetNames[choices.sheetAt]! : '';
+    const target = withKind(await this.targets.main(sheetName, job), choices.kind);
     const table = await this.tableFor(choices, sheet, target, job);
     const context = { locale: deviceLocale(), currency: deviceCurrency(), job, newId };
     const status = sheet.isOwn ? undefined : findStatusColumn(table.columns, target.template);

@@ -523,7 +523,14 @@ describe('a refusal names its cause', () => {
       () => `${','.repeat(249)}a\n`.repeat(LIMITS.sheetCells / 250 + 1),
       /up to 1,200,000 cells/,
     ],
-    ['too many values', () => range(LIMITS.sheetValues / 100 + 2).map((row) => Array(100).fill(row).join()).join('\n'), /up to 500,000 different values/],
+    [
+      'too many values',
+      () =>
+        range(LIMITS.sheetValues / 100 + 2)
+          .map((row) => Array(100).fill(row).join())
+          .join('\n'),
+      /up to 500,000 different values/,
+    ],
     [
       'a sheet that unpacks too large',
       () => statingSize(LIMITS.workbookPartBytes + 1),

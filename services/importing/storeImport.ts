@@ -3,6 +3,7 @@ import { chunk, isEqual, range } from 'es-toolkit';
 
 import { filesOf } from '@/catalog/item/items';
 import type { RowWrite } from '@/catalog/spreadsheet/plan';
+import { checkedName } from '@/catalog/template/naming';
 import { withFields } from '@/catalog/template/templates';
 import type { ItemRecord, Media } from '@/catalog/types';
 import { BATCH_SIZE, readRecords } from '@/db/items';
@@ -12,7 +13,7 @@ import { Refusal, isStorageFull } from '@/utils/errors';
 import { advance, stopIfCancelled, type Job } from '@/utils/job';
 import { nowIso } from '@/utils/time';
 
-import { newTemplate } from '../collections';
+import { loadTemplates, newTemplate } from '../collections';
 import { holdingFiles, type FileHold } from '../media/mediaFiles';
 import type { NewMedia } from '../media/mediaImport';
 import { writeUndoably, type Plan, type Undo } from '../writing';
@@ -94,9 +95,13 @@ function planOf(parts: Part[], photos: Photos, onStored: (rows: number) => void)
   };
 }
 
-function renamed(part: Part, name: string): Part {
+async function renamed(part: Part, name: string): Promise<Part> {
   const { template, isNew, isKindKnown } = part.target;
   if (!isNew) return part;
+  checkedName(
+    name,
+    (await loadTemplates()).map(({ collection }) => collection.name),
+  );
   const { id, kind } = template.collection;
   const collection = { ...newTemplate(name, []).collection, id, ...(isKindKnown && { kind }) };
   return { ...part, target: { ...part.target, template: { ...template, collection } } };
@@ -145,7 +150,7 @@ export async function storeImport(
 ): Promise<Imported> {
   const obstacle = preview.parts.find((part) => part.obstacle)?.obstacle;
   if (obstacle) throw new Refusal(obstacle);
-  const main = renamed(preview.main, name);
+  const main = await renamed(preview.main, name);
   const parts = [main, ...preview.parts.slice(1).filter(({ writes }) => writes.length)];
   const writes = parts.flatMap((part) => part.writes);
 

@@ -102,6 +102,11 @@ describe('rows that are already owned', () => {
     },
   );
 
+  test('are in doubt where only the item has a variant', async () => {
+    await own('Name,Variant', 'Batman,Chase');
+    expect((await openFile(csv('Name', 'Batman'), { into })).latest.main.near).toHaveLength(1);
+  });
+
   describe('in an update', () => {
     async function update(lines, change) {
       const file = await openFile(csv(...lines), { into });

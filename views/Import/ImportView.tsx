@@ -2,12 +2,15 @@
 import { sumBy } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 
-import { nameError } from '@/catalog/template/naming';
+import { KINDS, KIND_LABELS, kindProposedFor } from '@/catalog/collection/kinds';
+import { collectionNameError } from '@/catalog/template/naming';
 import { EmptyState } from '@/components/EmptyState';
 import { LoadedScreen, Spinner } from '@/components/Loaded';
+import { RadioChips } from '@/components/RadioChips';
 import { Screen, ScrollBody } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { Button, Labelled, Text, TextField } from '@/components/themed';
+import { useTemplates } from '@/hooks/useCatalog';
 import { useOpenImport, usePreview } from '@/hooks/useImport';
 import type { OpenImport } from '@/services/importing/openImport';
 import { Refusal } from '@/utils/errors';
@@ -31,12 +34,14 @@ const TITLE = 'Import spreadsheet';
 function ImportForm(part: PartProps): ReactNode {
   const { file, preview, choices } = part;
   const { main, parts, table } = preview;
-  const { isNew, template } = main.target;
+  const { isNew, isKindKnown, template } = main.target;
   const obstacle = parts.find((one) => one.obstacle)?.obstacle;
   const [typedName, setName] = useState<string>();
   const name = typedName ?? template.collection.name;
   const { submit, failure } = useFinishImport(part);
-  const error = nameError(name);
+  const taken = useTemplates(isNew).data?.map(({ collection }) => collection.name) ?? [];
+  const error = collectionNameError(name, taken);
+  const isDivided = main.columns.some(({ destination }) => destination.kind === 'status');
   const place = isNew ? 'a new collection' : `“${template.collection.name}”`;
   return (
     <Screen title={TITLE} right={preview.choices !== choices && <Spinner label="Reading" />}>
@@ -52,6 +57,17 @@ function ImportForm(part: PartProps): ReactNode {
                 onChangeText={setName}
               />
             </Labelled>
+          )}
+          {isNew && !isDivided && taken.length > 0 && (
+            <RadioChips
+              label="Kind of collection"
+              options={KINDS}
+              nameOf={(kind) => KIND_LABELS[kind]}
+              selected={
+                choices.kind ?? (isKindKnown ? template.collection.kind : kindProposedFor(name))
+              }
+              onChange={(kind) => part.choose({ kind })}
+            />
           )}
           <SheetChips {...part} />
           {!table.rows.length && <Text>There is no figure under this header.</Text>}
