@@ -26,6 +26,7 @@ import {
 import { loadItem } from './items';
 import { listMarkers } from './finding/places';
 import { reorderFields } from './templateChanges';
+import { listCollectionGlances } from './totals/collectionGlances';
 
 let shelf;
 
@@ -90,6 +91,8 @@ test('the cover is the chosen photo, and the newest once that is deleted', async
   }
   await chooseCover(shelf, photos[0].id);
   expect(await listCollections()).toMatchObject([{ coverThumb: photos[0].thumbUri }]);
+  const { faces } = (await listCollectionGlances(9))[shelf];
+  expect(faces.map(({ thumb }) => thumb)).toEqual([0, 2, 1].map((at) => photos[at].thumbUri));
   await deleteItem(photos[0].itemId);
   expect(await listCollections()).toMatchObject([{ coverThumb: photos[2].thumbUri, itemCount: 2 }]);
 });
