@@ -3,6 +3,8 @@ import { mapValues } from 'es-toolkit';
 
 import { fieldSpec } from '@/catalog/template/templates';
 import { withSql } from '@/db/connection';
+import { addToCounter } from '@/db/counters';
+import { eraseDeletedTextInPlace } from '@/db/deletedText';
 import { writeSetting } from '@/db/settings';
 import { choose, copyAll, deleteAll, moveAll, setAll } from '@/testing/bulk';
 import {
@@ -185,6 +187,26 @@ test('rebuilding the indexes is finished by the next launch', () =>
       await expectConsistent();
     },
   }));
+
+test('erasing deleted text in place loses nothing', async () => {
+  await start();
+  const whole = await readExactly();
+  await atEveryWrite({
+    async start() {
+      await start();
+      await withSql((sql) => addToCounter(sql, 'deletionsToErase', 1));
+    },
+    operation: eraseDeletedTextInPlace,
+    async whileAlive() {
+      expect(await withSql((sql) => sql.json('PRAGMA foreign_keys'))).toBe(1);
+    },
+    async afterRestart() {
+      await launch();
+      expect(await readExactly()).toEqual(whole);
+      await expectConsistent();
+    },
+  });
+});
 
 test('importing a photo leaves a draft that can be saved', () =>
   atEveryWrite({

@@ -3,10 +3,11 @@ import fs from 'node:fs';
 import { range } from 'es-toolkit';
 
 import { withSql } from '@/db/connection';
+import { eraseDeletedTextInPlace } from '@/db/deletedText';
 import { seededDraw } from '@/testing/arbitraries';
 import { deleteAll, moveAll, setAll } from '@/testing/bulk';
 import { createShelf, fieldOf, launch, listedRows, saveItem, startDraft } from '@/testing/catalog';
-import { expectConsistent } from '@/testing/contents';
+import { expectConsistent, readExactly } from '@/testing/contents';
 import { csv, importFile } from '@/testing/importing';
 import phone from '@/testing/phone';
 import { NativeDatabase } from '@/testing/standIns/sqlite';
@@ -71,6 +72,7 @@ describe('deleted text is nowhere in the database or its log', () => {
   test.each([
     ['the offer to undo has ended', (undo) => undo.end()],
     ['the app has been killed and opened', launch],
+    ['a catalogue too large to vacuum has been put aside', () => eraseDeletedTextInPlace()],
   ])('after deleting items that had moved between pages, once %s', async (_, ending) => {
     const draw = seededDraw();
     // Rows that grow and shrink are shuffled between pages, and leave copies in the gaps.
@@ -78,9 +80,13 @@ describe('deleted text is nowhere in the database or its log', () => {
       const some = ids.filter(() => draw.oneOf([true, false]));
       await setAll(some, 'Series', { kind: 'set', value: 'a'.repeat(draw.oneOf([1, 300, 900])) });
     }
-    await ending(await deleteAll(ids.filter((_, at) => at % 3 < 2)));
+    const undo = await deleteAll(ids.filter((_, at) => at % 3 < 2));
+    const contents = await readExactly();
+    await ending(undo);
     const kept = range(2, 120, 3).map(secretOf);
     expect(wordsLeft(SECRETS).sort()).toEqual(kept.sort());
+    expect(await readExactly()).toEqual(contents);
+    await expectConsistent();
   });
 
   test('after deleting a field', async () => {

@@ -1,6 +1,7 @@
 // Deleting is how space is won back, so it must work on a full disk. SQLite needs room even for that.
 import { withSql, type Sql } from '@/db/connection';
-import { eraseDeletedText, releaseSpace } from '@/db/space';
+import { eraseDeletedText, eraseDeletedTextInPlace } from '@/db/deletedText';
+import { releaseSpace } from '@/db/space';
 import { files } from '@/device/files/files';
 import { writeFile } from '@/device/files/writeFile';
 import { isStorageFull } from '@/utils/errors';
@@ -64,4 +65,10 @@ export async function despiteFullDisk<T>(deleteAll: () => Promise<T>, steps?: St
   if (second) return second.result;
   if (steps) await takeSteps(steps);
   return deleteAll();
+}
+
+/** For when the app is out of sight. Never fails. */
+export async function tidySpaceUnseen(): Promise<void> {
+  await eraseDeletedText();
+  await eraseDeletedTextInPlace();
 }

@@ -174,10 +174,12 @@ describe('deleting a field', () => {
 
   test('of photos leaves no file, and no draft that held nothing else', async () => {
     const field = await fieldOf(shelf, 'photos');
-    await startDraft(shelf, { photos: 2 });
-    const { attachments } = await startDraft(shelf, {}, ids[0]);
+    await (await startDraft(shelf, { photos: 2 })).close();
+    const session = await startDraft(shelf, {}, ids[0]);
+    const { attachments } = session;
     attachments.turn(field, attachments.idsIn(field)[0]);
     await attachments.applyEdits(field);
+    await session.close();
     await deleteField(field);
     expect(phone.mediaFiles()).toEqual([]);
     expect(await listCollections()).toMatchObject([{ draftCount: 0, coverThumb: null }]);

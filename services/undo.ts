@@ -3,7 +3,7 @@ import { isEqual } from 'es-toolkit';
 
 import { keyOfDraft, type Draft } from '@/catalog/editor/drafts';
 import type { Applied, Batch } from '@/db/batch';
-import { eraseDeletedText } from '@/db/space';
+import { eraseDeletedText } from '@/db/deletedText';
 import { Refusal } from '@/utils/errors';
 import type { Job } from '@/utils/job';
 import { observable, type Observable } from '@/utils/observable';

@@ -4,7 +4,7 @@ import type { Applied, Batch } from '@/db/batch';
 import { applyBatch } from '@/db/changes';
 import { transact, type Sql } from '@/db/connection';
 import { storeDraft } from '@/db/drafts';
-import { eraseDeletedText } from '@/db/space';
+import { eraseDeletedText } from '@/db/deletedText';
 import type { Job } from '@/utils/job';
 
 import { announceDepartures } from './departures';

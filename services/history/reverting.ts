@@ -16,7 +16,7 @@ import {
   type NumberedEntry,
 } from '@/db/historyQueries';
 import { BATCH_SIZE, readRecords, type StoredRecord } from '@/db/items';
-import { eraseDeletedText } from '@/db/space';
+import { eraseDeletedText } from '@/db/deletedText';
 import { findTemplate, readTemplate } from '@/db/templates';
 import { Refusal } from '@/utils/errors';
 import { giveWay, type Job } from '@/utils/job';
