@@ -13,6 +13,12 @@ const entriesOf = (rows: string) =>
 
 export type NumberedEntry = HistoryEntry & { seq: number };
 
+export async function hasHistory(sql: Sql, collectionId: string): Promise<boolean> {
+  return Boolean(
+    await sql.json('SELECT 1 FROM history WHERE collectionId = ? LIMIT 1', [collectionId]),
+  );
+}
+
 /** Newest first. */
 export function readItemEntries(sql: Sql, seq: number): Promise<NumberedEntry[]> {
   return sql.json(entriesOf('SELECT * FROM history WHERE seq = ? ORDER BY at DESC'), [seq]);

@@ -1,6 +1,4 @@
 // An item's History, a collection's Recent changes, and value over time.
-import { chunk } from 'es-toolkit';
-
 import type { HistoryEntry } from '@/catalog/history/entries';
 import {
   ValueSums,
@@ -15,6 +13,7 @@ import { fieldWithRole } from '@/catalog/template/roles';
 import type { FieldDef, Template } from '@/catalog/types';
 import { withSql, type Sql } from '@/db/connection';
 import {
+  hasHistory,
   readActionEntries,
   readActions,
   readItemEntries,
@@ -22,7 +21,7 @@ import {
   readValueChanges,
   type NumberedEntry,
 } from '@/db/historyQueries';
-import { BATCH_SIZE, readItem, readValues, type StoredItem } from '@/db/items';
+import { BATCH_SIZE, readItem, readValues, type Seqs, type StoredItem } from '@/db/items';
 import { runQuery, type ItemQuery } from '@/db/query';
 import { readAllTemplates, readTemplate } from '@/db/templates';
 import { Refusal } from '@/utils/errors';
@@ -118,29 +117,35 @@ export async function loadItemValues(value: FieldDef, seq: number): Promise<Valu
   return changed ? pointsOf(valueSteps(changed[0], changed[2], localDays())) : [];
 }
 
+/** Other queries and the screen get a turn between the parts. */
+async function inTurns(seqs: Seqs, visit: (sql: Sql, some: Seqs) => Promise<void>): Promise<void> {
+  for (let start = 0; start < seqs.length; start += BATCH_SIZE) {
+    if (start) await giveWay();
+    await withSql((sql) => visit(sql, seqs.slice(start, start + BATCH_SIZE)));
+  }
+}
+
 /** What the query's items were worth together, each from the day it was added. None until one has two points. */
 export async function loadTotalValues(query: ItemQuery): Promise<ValuePoint[]> {
-  const { fields } = query.template;
+  const { collection, fields } = query.template;
   const [value, quantity] = [fieldWithRole('value', fields), fieldWithRole('quantity', fields)];
   if (!value) return [];
-  const [changed, steady] = await withSql(async (sql) => {
-    const { seqs } = await runQuery(sql, query);
-    const changed = await readValueChanges(sql, value, quantity, seqs);
-    return [
-      changed,
-      changed.length ? await readSteadyValues(sql, value, quantity, seqs) : [],
-    ] as const;
-  });
+  const seqs = await withSql(async (sql) =>
+    (await hasHistory(sql, collection.id)) ? (await runQuery(sql, query)).seqs : [],
+  );
   const [sums, dayOf] = [new ValueSums(value.decimals), localDays()];
   let hasMoved = false;
-  for (const some of chunk(changed, BATCH_SIZE)) {
-    for (const [addedAt, copies, changes] of some) {
+  await inTurns(seqs, async (sql, some) => {
+    for (const [addedAt, copies, changes] of await readValueChanges(sql, value, quantity, some)) {
       const steps = valueSteps(addedAt, changes, dayOf);
       hasMoved ||= steps.length > 1;
       sums.add(steps, copies);
     }
-    if (changed.length > BATCH_SIZE) await giveWay();
-  }
-  for (const [addedAt, worth] of steady) sums.add([{ day: dayOf(addedAt), value: worth }], 1);
-  return hasMoved ? sums.points : [];
+  });
+  if (!hasMoved) return [];
+  await inTurns(seqs, async (sql, some) => {
+    for (const [addedAt, worth] of await readSteadyValues(sql, value, quantity, some))
+      sums.add([{ day: dayOf(addedAt), value: worth }], 1);
+  });
+  return sums.points;
 }

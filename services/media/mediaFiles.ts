@@ -102,9 +102,12 @@ export async function sweepStrayFiles(afterMs: number): Promise<void> {
   const named = (namedDuringSweep = new Set<string>());
   try {
     if (afterMs) await delay(afterMs);
+    const older = (await files.list('media')).filter((name) => !named.has(name));
+    const strays = await withSql((sql) => findUnclaimedFiles(sql, older));
+    if (!strays.length) return;
     // A damaged index would deny that a file has a record.
     await checkSoundness();
-    await releaseFiles((await files.list('media')).filter((name) => !named.has(name)));
+    await releaseFiles(strays);
   } finally {
     namedDuringSweep = null;
   }
