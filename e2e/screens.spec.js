@@ -127,10 +127,12 @@ for (const { name, viewport, theme } of LOOKS) {
     await app.tap('Clear filters');
     await visit('menu', ['Menu'], []);
     await visit('selecting', ['Select', /^Select all/], []);
+    await visit('go-through', ['Go through', 'Series'], ['Done']);
     await visit('set-field', ['Set field'], ['Cancel']);
     await visit('move', ['Move'], ['Cancel', 'Cancel']);
     await visit('totals', ['Menu', 'Totals'], ['Back', 'Menu']);
     await app.upload('Import spreadsheet', SPREADSHEET);
+    await expect(app.button(/^Import 2 items/)).toBeVisible();
     await visit('import', [], ['Back']);
     await visit('template', ['Menu', 'Edit template'], []);
     await visit('edit-field', [/^Condition/], ['Cancel', 'Back']);
