@@ -15,6 +15,7 @@ import { CrashGuard } from '@/components/CrashGuard';
 import { Column } from '@/components/themed';
 import { AppTheme } from '@/components/themed/AppTheme';
 import { FONT } from '@/constants/theme';
+import { useBackgroundTidying } from '@/hooks/useBackgroundTidying';
 import { useBoot, type Boot } from '@/hooks/useBoot';
 import { useStoreValue } from '@/hooks/useStore';
 import { OpenFailure, Updating } from '@/views/Opening/OpeningView';
@@ -25,7 +26,8 @@ void SplashScreen.preventAutoHideAsync();
 
 const FONTS = { [FONT.regular]: Inter_500Medium, [FONT.bold]: Inter_700Bold, ...Ionicons.font };
 
-function Themed(props: LockGateProps): ReactNode {
+function OpenCatalog(props: LockGateProps): ReactNode {
+  useBackgroundTidying();
   return (
     <AppTheme choice={useStoreValue((state) => state.preferences.theme)}>
       <CrashGuard>
@@ -40,7 +42,7 @@ function Booted({ boot }: { boot: Exclude<Boot, { phase: 'opening' }> }): ReactN
     return (
       <StoreProvider store={boot.store}>
         <QueryClientProvider client={boot.queryClient}>
-          <Themed wasReplaced={boot.wasReplaced} />
+          <OpenCatalog wasReplaced={boot.wasReplaced} />
         </QueryClientProvider>
       </StoreProvider>
     );
