@@ -75,7 +75,7 @@ test('coming back from an edit keeps the scroll position, and a new sort starts 
     Array.from({ length: 600 }, (_, index) => ({ Name: `Figure ${index}` })),
   );
   await app.byTestId('item-row').first().hover();
-  await page.mouse.wheel(0, 80 * 300);
+  await page.mouse.wheel(0, 88 * 300);
   const row = app.byTestId('item-row').filter({ hasText: 'Figure 296' });
   await expect(row).toBeInViewport();
   // A hover waits until the row has stopped moving.

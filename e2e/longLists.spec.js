@@ -123,9 +123,9 @@ test.describe('with a finger', () => {
 
       await touch.down(handle);
       await touch.move({ dy: -200 });
+      await touch.move({ dx: -120 });
       const bubble = app.byTestId('jump-bubble');
       const wave = Number(/Wave (\d+)10 items/.exec(await bubble.textContent())[1]);
-      await touch.move({ dx: -120 });
       await touch.move({ dy: -36 });
       await expect(bubble).toContainText(`Wave ${wave - 2}`);
       await touch.up();

@@ -1,6 +1,13 @@
-import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { range } from 'es-toolkit';
-import { useEffect, useRef } from 'react';
+import {
+  QueryObserver,
+  keepPreviousData,
+  queryOptions,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { noop, range } from 'es-toolkit';
+import { useEffect, useState } from 'react';
 import { useStore } from 'react-redux';
 
 import { sortLevels } from '@/catalog/order/sorting';
@@ -9,6 +16,7 @@ import type { FieldDef, Template } from '@/catalog/types';
 import { browse, type ItemQuery, type ItemRow, type Listing } from '@/services/finding/browsing';
 import type { AppState } from '@/store';
 import { NO_CRITERIA } from '@/store/criteria';
+import { observable } from '@/utils/observable';
 
 import { reportError } from './queryClient';
 import { useObservable } from './useObservable';
@@ -47,9 +55,9 @@ export function useItemQuery(template: Template): ItemQuery {
   return { template, order, search, filters };
 }
 
-export function useListing(query: ItemQuery): UseQueryResult<Listing> {
-  const latest = useRef<Listing>(undefined);
-  return useQuery({
+/** `shownBefore` gives the listing that is on screen, whose mounted rows are read with the answer. */
+function listingOptions(query: ItemQuery, shownBefore?: () => Listing | undefined) {
+  return queryOptions({
     // What is owned depends on the kinds of the other collections too.
     queryKey: [
       ['items', 'collections'],
@@ -57,17 +65,24 @@ export function useListing(query: ItemQuery): UseQueryResult<Listing> {
       questionOf(query),
       keyOfFields(query.template.fields),
     ],
-    async queryFn({ signal }) {
-      const previous = latest.current;
+    queryFn({ signal }) {
+      const previous = shownBefore?.();
       const mounted = previous?.rows.heldRows ?? [];
       // A new subject starts at the top, with as many rows as the screen holds now.
       const isSame = previous && subjectOf(previous.query) === subjectOf(query);
-      latest.current = await browse(query, isSame ? mounted : range(mounted.length), signal);
-      return latest.current;
+      return browse(query, isSame ? mounted : range(mounted.length), signal);
     },
     placeholderData: keepPreviousData,
     structuralSharing: false,
   });
+}
+
+export function useListing(query: ItemQuery): UseQueryResult<Listing> {
+  const [shown] = useState(() => observable<Listing | undefined>(undefined));
+  const result = useQuery(listingOptions(query, shown.get));
+  const { data } = result;
+  useEffect(() => shown.set(data), [shown, data]);
+  return result;
 }
 
 /** Undefined until the row's page has loaded. */
@@ -81,15 +96,26 @@ export function useRow({ rows }: Listing, index: number): ItemRow | undefined {
   return row;
 }
 
-/** Reads a collection's indexes while nothing else happens, so that opening it waits only for rows. */
+/** Keeps the listing of the collection that is likeliest to be opened next, so that it opens at once. */
 export function useReadAhead(template: Template | undefined): void {
   const store = useStore<AppState>();
+  const client = useQueryClient();
   useEffect(() => {
     if (!template) return;
+    let release: (() => void) | undefined;
     const timer = setTimeout(() => {
-      const order = store.getState().views[template.collection.id] ?? DEFAULT_VIEW;
-      browse({ template, order, ...NO_CRITERIA }).catch(reportError);
+      const { views, criteria } = store.getState();
+      const { id } = template.collection;
+      const query = {
+        template,
+        order: views[id] ?? DEFAULT_VIEW,
+        ...(criteria[id] ?? NO_CRITERIA),
+      };
+      release = new QueryObserver(client, listingOptions(query)).subscribe(noop);
     }, READ_AHEAD_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, [store, template]);
+    return () => {
+      clearTimeout(timer);
+      release?.();
+    };
+  }, [store, client, template]);
 }

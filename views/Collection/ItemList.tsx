@@ -104,19 +104,20 @@ export function ItemList({ listing }: { listing: Listing }): ReactNode {
   }
 
   /** The rows are read first, so that they are drawn once. A later jump overtakes this one. */
-  function jumpTo(position: number): void {
+  function jumpTo(position: number): Promise<unknown> {
     jumps.current += 1;
     const turn = jumps.current;
-    listing.rows
-      .reach(position)
+    const { rows } = listing;
+    return rows
+      .preload(range(Math.max(0, position - abreast), position + rows.heldRows.length))
       .then(() => turn === jumps.current && list.current?.jumpTo(lines.lineAt(position)))
       .catch(reportError);
   }
 
   const items = (
     <LongList
-      // Heights that were measured at another size would be wrong.
-      key={`${viewMode} ${screen.fontScale} ${viewMode === 'grid' && tileWidth}`}
+      // At another size, as when the phone is turned, it starts afresh from the first item in view.
+      key={`${viewMode} ${abreast} ${room} ${screen.fontScale}`}
       ref={list}
       testID="item-list"
       data={lines}

@@ -69,7 +69,7 @@ interface JumpIndexProps {
   top: Observable<number>;
   /** A jump is about to be chosen. */
   onPrepare(): void;
-  onJump(position: number): void;
+  onJump(position: number): Promise<unknown>;
 }
 
 function Handle({ onPress }: { onPress(): void }): ReactNode {
@@ -112,7 +112,7 @@ export function JumpIndex({ lines, top, onPrepare, onJump }: JumpIndexProps): Re
     touch.current = { ...from, ...to, hasMoved: true };
     setDragged(to.place);
     const stop = stopOf(to, stops);
-    if (stop !== stopOf(from, stops)) onJump(sections[stop]!.start);
+    if (stop !== stopOf(from, stops)) void onJump(sections[stop]!.start);
   }
 
   const list = () =>

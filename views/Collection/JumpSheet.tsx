@@ -28,7 +28,7 @@ interface JumpSheetProps {
   sections: Section[];
   current: Section;
   onPrepare(): void;
-  onJump(position: number): void;
+  onJump(position: number): Promise<unknown>;
   onClose(): void;
 }
 
@@ -56,10 +56,7 @@ export function JumpSheet({
       testID="jump-stop"
       label={countedLabel(labelOf(section), section.count)}
       tone={section === current ? 'confirm' : 'neutral'}
-      onPress={() => {
-        onJump(section.start);
-        setTimeout(onClose, DRAWING_MS);
-      }}
+      onPress={() => void onJump(section.start).then(() => setTimeout(onClose, DRAWING_MS))}
     />
   );
   // In a long list the empties would be below the fold.
