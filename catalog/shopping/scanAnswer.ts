@@ -2,7 +2,7 @@
 import { counted, dotted, thousands } from '@/utils/words';
 
 import { KINDS, STANDINGS } from '../collection/kinds';
-import { haveSameKeys, keysOf, likenessOf } from '../finding/likeness';
+import { haveSameKeys, keysOf, likenessOf, type FigureKeys } from '../finding/likeness';
 import type { CollectionKind, Template, Values } from '../types';
 import { copiesOf } from './deals';
 
@@ -39,10 +39,18 @@ export function figureCards<E extends Entry>(entries: E[]): FigureCard<E>[] {
     entry,
     keys: keysOf(likenessOf(entry.item.values, entry.template.fields)),
   }));
+  // Where one collection has the code under two names, as with mystery boxes, names count too.
+  const namesCount = keyed.some((one) =>
+    keyed.some(
+      ({ entry, keys }) => entry.template === one.entry.template && keys.title !== one.keys.title,
+    ),
+  );
+  const areOne = (one: FigureKeys, other: FigureKeys) =>
+    haveSameKeys(one, other) && (!namesCount || one.title === other.title);
   const groups: (typeof keyed)[] = [];
   for (const one of keyed) {
     // With all of the group, since an entry that says little matches figures that differ.
-    const group = groups.find((all) => all.every(({ keys }) => haveSameKeys(keys, one.keys)));
+    const group = groups.find((all) => all.every(({ keys }) => areOne(keys, one.keys)));
     if (group) group.push(one);
     else groups.push([one]);
   }

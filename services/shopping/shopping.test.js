@@ -88,6 +88,16 @@ describe('a scanned code', () => {
     ]);
   });
 
+  test('of a mystery box has a card for each name', async () => {
+    const boxes = ['Fox', 'Owl'].map((Name) => ({ Name, Barcode: CODE }));
+    await collectionOf('Shelf', [boxes[1]]);
+    await collectionOf('Checklist', boxes);
+    expect(await cardsFor(CODE)).toEqual([
+      ['Owl', 'Owned'],
+      ['Fox', 'On your checklist'],
+    ]);
+  });
+
   test('finds an owned figure without a barcode through a checklist', async () => {
     const fox = { Name: 'Fox', Series: 'Woods', Number: '2' };
     await collectionOf('Shelf', [fox, { ...fox, Number: '3' }], FIGURE_DEFAULT);
