@@ -24,6 +24,7 @@ function Verdict({ session, matches }: { session: EditorSession; matches: LikeFi
   const { fill } = useTint(best.differences.length ? 'blue' : 'yellow');
   const { values, files } = best.item;
   const { fields } = best.template;
+  const thumb = filesWithId(leadingMediaId(values, fields), files).thumbUri;
   const words = verdictOn(best);
 
   async function move({ item, template }: LikeFigure): Promise<void> {
@@ -60,15 +61,12 @@ function Verdict({ session, matches }: { session: EditorSession; matches: LikeFi
       <Row
         backgroundColor={fill}
         borderRadius={RADIUS.control}
+        minHeight={FACE_SIZE + 6}
         padding={3}
+        paddingLeft={thumb ? 3 : SPACE.gap}
         marginBottom={SPACE.hair}
       >
-        <ItemFace
-          values={values}
-          fields={fields}
-          file={filesWithId(leadingMediaId(values, fields), files).thumbUri}
-          size={FACE_SIZE}
-        />
+        {thumb && <ItemFace values={undefined} fields={fields} file={thumb} size={FACE_SIZE} />}
         <InBar>
           <Text small bold flexShrink={1} numberOfLines={1} role="status" aria-live="polite">
             {words}
