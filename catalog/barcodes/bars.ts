@@ -4,29 +4,27 @@
 export const RUNS = 59;
 /** The width of a code in units of its thinnest bar. */
 export const UNITS = 95;
-/** Each part of a code as the number of its runs and its width in units. It reads the same backwards. */
-const HALF = Array.from({ length: 6 }, () => [4, 7] as const);
-const PARTS = [[3, 3] as const, ...HALF, [5, 5] as const, ...HALF, [3, 3] as const];
+/** Each part of a code as the number of its runs. It reads the same backwards. */
+const PARTS = [3, 4, 4, 4, 4, 4, 4, 5, 4, 4, 4, 4, 4, 4, 3];
+/** A guard's runs are one unit each. */
+const DIGIT = { runs: 4, units: 7 };
 /** Of its neighbours' width, by which a part may differ on a box that is tilted or curved. */
 const WIDTH_TOLERANCE = 0.3;
 /** In units. The standard asks for seven, which real labels often lack. */
 const CLEAR_MARGIN = 2.5;
 
 /** The runs from this edge in units, each part scaled to its true width, if they have a code's shape. */
-function runsFrom(edges: number[], first: number): number[] | null {
-  let unit = (edges[first + RUNS]! - edges[first]!) / UNITS;
-  const before = edges[first]! - (edges[first - 1] ?? -Infinity);
-  const after = (edges[first + RUNS + 1] ?? Infinity) - edges[first + RUNS]!;
-  if (Math.min(before, after) < CLEAR_MARGIN * unit) return null;
+function runsFrom(edges: number[], first: number, meanUnit: number): number[] | null {
   const runs: number[] = [];
-  for (const [count, units] of PARTS) {
+  let unit = meanUnit;
+  for (let part = 0; part < PARTS.length; part++) {
     const start = first + runs.length;
-    const ownUnit = (edges[start + count]! - edges[start]!) / units;
-    const isDigit = count === 4;
+    const end = start + PARTS[part]!;
+    const isDigit = end - start === DIGIT.runs;
+    const ownUnit = (edges[end]! - edges[start]!) / (isDigit ? DIGIT.units : end - start);
     if (Math.abs(ownUnit / unit - 1) > WIDTH_TOLERANCE * (isDigit ? 1 : 2)) return null;
     if (isDigit) unit = (unit + ownUnit) / 2;
-    for (let at = start; at < start + count; at++)
-      runs.push((edges[at + 1]! - edges[at]!) / ownUnit);
+    for (let at = start; at < end; at++) runs.push((edges[at + 1]! - edges[at]!) / ownUnit);
   }
   return runs;
 }
@@ -41,8 +39,11 @@ function withoutSpread(runs: number[]): number[] {
 /** Every stretch that is shaped like a code, as the widths of its bars and spaces in units. */
 export function codeShapesAmong(edges: number[]): number[][] {
   const shapes: number[][] = [];
-  for (let first = 0; first + RUNS < edges.length; first += 2) {
-    const runs = runsFrom(edges, first);
+  for (let first = 0, last = RUNS; last < edges.length; first += 2, last += 2) {
+    const unit = (edges[last]! - edges[first]!) / UNITS;
+    if (first > 0 && edges[first]! - edges[first - 1]! < CLEAR_MARGIN * unit) continue;
+    if (last + 1 < edges.length && edges[last + 1]! - edges[last]! < CLEAR_MARGIN * unit) continue;
+    const runs = runsFrom(edges, first, unit);
     if (runs) shapes.push(withoutSpread(runs));
   }
   return shapes;
