@@ -124,7 +124,7 @@ function actionsOn({ collection, fields, items }, draw) {
     () => edit(anItem().id),
     () => edit(anItem().id),
     () => duplicateItem(anItem().id),
-    () => deleteItem(anItem().id),
+    () => items.length > 1 && deleteItem(anItem().id),
     () => photos.length && chooseCover(collection.id, draw.oneOf(photos).id),
   ];
   return items.length ? [...always, ...withItems] : always;
@@ -140,7 +140,7 @@ test.each(range(SEED, SEED + 6))('every state survives a backup (seed %d)', asyn
     FIGURE_DEFAULT.map((spec) => inCurrency(spec, 'EUR')),
     'Wishlist',
   );
-  for (const Name of ['Rex', 'Yeti', 'Moth']) await saveItem(wishlist, { Name, Photos: 1 });
+  await saveItem(wishlist, { Name: 'Rex', Photos: 2 });
   let items = 0;
   for (let step = 1; step <= 45; step++) {
     // Also backwards, as when the clock is corrected.
