@@ -54,7 +54,7 @@ export function LevelTabs({ levels, openAt, onOpen, onRemove }: LevelTabsProps):
     <Row gap={0} borderBottomWidth={1} borderColor="line">
       {levels.map((level, at) => (
         <Tab
-          key={level.id}
+          key={at}
           aria-label={`Level ${at + 1}: ${level.name}, ${directionWords(level)}`}
           isOpen={at === openAt}
           flexShrink={at === openAt ? 0 : 1}
