@@ -2,7 +2,6 @@
 import {
   memo,
   useCallback,
-  useDeferredValue,
   useLayoutEffect,
   useMemo,
   useRef,
@@ -129,7 +128,7 @@ function useFields(template: Template): FieldDef[] {
 
 /** Beside the title, where it can come and go without moving the fields under a finger. */
 function OptionOrder({ template, openLevel }: OpenLevelProps): ReactNode {
-  const sort = useDeferredValue(useViewChoice(template.collection.id, 'sort'));
+  const sort = useViewChoice(template.collection.id, 'sort');
   const field = chosenLevels(useFields(template), sort)[useObservable(openLevel)]?.field;
   return field && hasOptions(field) && <OptionOrderChoice field={field} />;
 }
@@ -159,15 +158,14 @@ function OptionOrderChoice({ field }: { field: FieldDef }): ReactNode {
 function SortChoices({ template, openLevel, onClose }: SortSheetProps & OpenLevelProps): ReactNode {
   const { collection } = template;
   const fields = useFields(template);
-  // Deferred, so that the list's query starts first and the sheet is drawn while that is answered.
-  const view = useDeferredValue(useView(collection.id));
+  const view = useView(collection.id);
   const chooseView = useChooseView(collection.id);
   // What was only tried in the sheet does not count as a recent sort.
   const [opened] = useState(view);
   const recentSorts = useMemo(() => recentSortsOf(opened, fields), [opened, fields]);
   const sortables = useMemo(() => sortablesOf(fields), [fields]);
   const levels = chosenLevels(fields, view.sort);
-  const openAt = useDeferredValue(useObservable(openLevel));
+  const openAt = useObservable(openLevel);
   const level = levels[openAt];
   /** A direction that is chosen before the level's field holds for that field. */
   const early = useRef<{ direction?: Direction } | null>({});

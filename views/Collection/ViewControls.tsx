@@ -1,5 +1,5 @@
 // The three buttons that say how the list is sorted, filtered and laid out.
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import type { IconName } from '@/catalog/fields/rules';
 import { chosenLevels, sortName } from '@/catalog/order/sortChoices';
@@ -27,7 +27,7 @@ const VIEWS: { label: string; icon: IconName; choice: Partial<View> }[] = [
 ];
 
 export function SortButton({ template }: { template: Template }): ReactNode {
-  const sort = useDeferredValue(useViewChoice(template.collection.id, 'sort'));
+  const sort = useViewChoice(template.collection.id, 'sort');
   const levels = chosenLevels(template.fields, sort);
   return (
     <Touchable
