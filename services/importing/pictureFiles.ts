@@ -7,7 +7,6 @@ import { LIMITS } from '@/constants/limits';
 import { newId } from '@/device/privacy/crypto';
 import type { PickedDocument } from '@/device/files/documents';
 import { files } from '@/device/files/files';
-import { withReader } from '@/device/files/readFile';
 import { writeFile } from '@/device/files/writeFile';
 import { Refusal } from '@/utils/errors';
 import type { Job } from '@/utils/job';
@@ -19,7 +18,6 @@ import { DamagedEntry, entriesOf, type ZipEntry } from '../zip/readZip';
 export interface PictureFile {
   /** With its folders, where it comes from a ZIP. */
   name: string;
-  size: number;
   /** For the preview. It lasts until the import is over. */
   address(): Promise<string>;
   store(job: Job): Promise<NewMedia>;
@@ -49,8 +47,7 @@ async function unpacked({ path, size, unpack }: ZipEntry, job: Job) {
 
 /** Holds the ZIPs open until the import is over. */
 export class PicturePile {
-  /** Two files of one name stay two, unless they are of one size: then it was picked again. */
-  private readonly picked = new Map<string, PictureFile>();
+  private picked: PictureFile[] = [];
   private readonly endings: (() => unknown)[] = [];
 
   /** Resolves with all the pictures picked so far. */
@@ -62,11 +59,12 @@ export class PicturePile {
             discardTemporary(uri),
       ),
     );
-    for (const document of documents) {
-      for (const picture of await this.picturesIn(document, job))
-        this.picked.set(`${picture.size} ${picture.name}`, picture);
-    }
-    return [...this.picked.values()];
+    const added: PictureFile[][] = [];
+    for (const document of documents) added.push(await this.picturesIn(document, job));
+    // A name that is picked again replaces the earlier file. Two of one name in one go stay two.
+    const names = new Set(added.flat().map(({ name }) => name));
+    this.picked = this.picked.filter(({ name }) => !names.has(name)).concat(added.flat());
+    return this.picked;
   }
 
   close(): void {
@@ -77,10 +75,8 @@ export class PicturePile {
   }
 
   private async picturesIn({ uri, name }: PickedDocument, job: Job): Promise<PictureFile[]> {
-    if (isPictureName(name)) {
-      const size = await withReader(uri, async (file) => file.size).catch(() => 0);
-      return [{ name, size, address: async () => uri, store: () => photoFrom(uri, name) }];
-    }
+    if (isPictureName(name))
+      return [{ name, address: async () => uri, store: () => photoFrom(uri, name) }];
     const reader = await files.openReader(uri);
     this.endings.push(() => reader.close());
     const pictures: PictureFile[] = [];
@@ -94,7 +90,6 @@ export class PicturePile {
   private zipped(entry: ZipEntry): PictureFile {
     return {
       name: entry.path,
-      size: entry.size,
       address: once(async () => {
         const { uri, remove } = await unpacked(entry, {});
         this.endings.push(remove);
