@@ -4,5 +4,9 @@ import '@/device/files/installStreams';
 import { registerRootComponent } from 'expo';
 
 import { App } from '@/app/App';
+import { connect } from '@/db/connection';
+
+// A head start. If it fails, the app tries again and says why.
+connect().catch(() => undefined);
 
 registerRootComponent(App);

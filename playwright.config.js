@@ -1,6 +1,6 @@
 const { defineConfig } = require('@playwright/test');
 
-const { findChromium } = require('./scripts/chromium');
+const { LEAN_BROWSER, findChromium } = require('./scripts/chromium');
 
 const baseURL = `http://127.0.0.1:${process.env.PORT ?? 4173}`;
 
@@ -21,7 +21,7 @@ module.exports = defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: findChromium(),
-      args: ['--use-fake-device-for-media-stream', '--enable-unsafe-swiftshader'],
+      args: [LEAN_BROWSER, '--use-fake-device-for-media-stream', '--enable-unsafe-swiftshader'],
     },
   },
   webServer: { command: 'node scripts/serve.js', url: baseURL },

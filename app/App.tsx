@@ -18,9 +18,12 @@ import { FONT } from '@/constants/theme';
 import { useBackgroundTidying } from '@/hooks/useBackgroundTidying';
 import { useBoot, type Boot } from '@/hooks/useBoot';
 import { useStoreValue } from '@/hooks/useStore';
+import { loadStore } from '@/store';
+import { CollectionsView } from '@/views/Collections/CollectionsView';
 import { OpenFailure, Updating } from '@/views/Opening/OpeningView';
 
 import { LockGate, type LockGateProps } from './LockGate';
+import { Navigator } from './Navigator';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -37,7 +40,7 @@ function OpenCatalog(props: LockGateProps): ReactNode {
   );
 }
 
-function Booted({ boot }: { boot: Exclude<Boot, { phase: 'opening' }> }): ReactNode {
+function Booted({ boot }: { boot: Boot }): ReactNode {
   if (boot.phase === 'ready') {
     return (
       <StoreProvider store={boot.store}>
@@ -50,26 +53,32 @@ function Booted({ boot }: { boot: Exclude<Boot, { phase: 'opening' }> }): ReactN
   return (
     <AppTheme choice="system">
       <Column flex={1} backgroundColor="canvas">
-        {boot.phase === 'failed' ? (
-          <OpenFailure error={boot.error} />
-        ) : (
-          <Updating percent={boot.percent} />
-        )}
+        {boot.phase === 'failed' && <OpenFailure error={boot.error} />}
+        {boot.phase === 'updating' && <Updating percent={boot.percent} />}
       </Column>
     </AppTheme>
   );
 }
 
+/** Modules run on first use. These can do so while the database opens on its own thread. */
+function loadFirstScreen(): unknown[] {
+  return [StoreProvider, QueryClientProvider, loadStore, LockGate, Navigator, CollectionsView];
+}
+
 export function App(): ReactNode {
   const [fontsLoaded, fontFailure] = useFonts(FONTS);
   const boot = useBoot();
-  const isSettled = (fontsLoaded || fontFailure !== null) && boot.phase !== 'opening';
+  const hasFonts = fontsLoaded || fontFailure !== null;
+  const isSettled = hasFonts && boot.phase !== 'opening';
 
+  useEffect(() => {
+    if (hasFonts) loadFirstScreen();
+  }, [hasFonts]);
   useEffect(() => {
     if (isSettled) void SplashScreen.hideAsync();
   }, [isSettled]);
 
-  if (!isSettled) return null;
+  if (!hasFonts) return null;
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>

@@ -12,4 +12,13 @@ function findChromium() {
   return found;
 }
 
-module.exports = { findChromium };
+// The address bar's popup is a page of its own, which costs every window a second. This list
+// replaces Playwright's, so it repeats the features that delay painting or call out.
+const UNWANTED_FEATURES = [
+  ...['WebUIOmniboxPopup', 'WebUIOmniboxAimPopup', 'InitialWebUI', 'PreloadTopChromeWebUI'],
+  ...['PaintHolding', 'HttpsUpgrades', 'MediaRouter', 'OptimizationHints', 'AimEnabled'],
+  ...['NetworkTimeServiceQuerying', 'PreconnectToSearch', 'LensOverlay'],
+];
+const LEAN_BROWSER = `--disable-features=${UNWANTED_FEATURES.join()}`;
+
+module.exports = { LEAN_BROWSER, findChromium };
