@@ -1,50 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useId } from 'react';
-import { useDispatch, useStore } from 'react-redux';
+import { useDispatch } from 'react-redux';
 
 import type { FieldDef, Values } from '@/catalog/types';
-import type { Routes } from '@/constants/routes';
 import { canBecomeText, moveToBoxCode, turnIntoText } from '@/services/editor/boxCodes';
 import { rankOptions, suggestValues } from '@/services/editor/hints';
 import { moveHere } from '@/services/editor/moveHere';
-import { EditorSession, type HeadStart } from '@/services/editor/session';
-import type { AppState } from '@/store';
+import type { EditorSession } from '@/services/editor/session';
 import { filterSet } from '@/store/criteria';
-import { carriedChanged } from '@/store/carriedInputs';
 
 import { useRefresh, useWrite } from './queryClient';
-
-/**
- * Opens once for each round of a mounted editor, and is never read again behind its back. The
- * round before stays on screen until the next is ready.
- */
-export function useEditorSession<Round extends { number: number }>(
-  { collectionId, itemId }: Routes['ItemEditor'],
-  headStart: Omit<HeadStart, 'carried'>,
-  round: Round,
-): UseQueryResult<{ session: EditorSession; round: Round }> {
-  const refresh = useRefresh();
-  const store = useStore<AppState>();
-  useEffect(() => () => void refresh(), [refresh]);
-  return useQuery({
-    queryKey: ['editor', useId(), round.number],
-    async queryFn({ signal }) {
-      const carried = store.getState().carriedInputs.byCollection[collectionId];
-      const session = await EditorSession.open(collectionId, itemId, { ...headStart, carried });
-      if (!itemId) {
-        session.carried.subscribe(() =>
-          store.dispatch(carriedChanged({ collectionId, carried: session.carried.get() })),
-        );
-      }
-      // The editor was left before it had opened.
-      if (signal.aborted) void session.close();
-      return { session, round };
-    },
-    placeholderData: keepPreviousData,
-    structuralSharing: false,
-  });
-}
 
 /**
  * Closes the session with its screen, and follows what a page opened over it has changed. If that

@@ -3,7 +3,7 @@ import type { FieldDef, Item, Template } from '@/catalog/types';
 import { photographInto } from '@/components/camera/PhotoCamera';
 import { viewsOf } from '@/components/fields';
 import { present, runOrTell } from '@/components/overlay';
-import { useAppNavigation } from '@/components/Screen';
+import { useOpenEditor } from '@/hooks/useEditorSession';
 import { useFieldVisit } from '@/hooks/useFieldEdit';
 import type { FieldEdit } from '@/services/editor/fieldEdit';
 
@@ -27,12 +27,12 @@ async function photograph(edit: FieldEdit): Promise<void> {
 
 /** With a draft waiting, a value may no longer be what the page shows, so the editor opens instead. */
 export function usePageEdits({ fields }: Template, item: Item, hasDraft: boolean): PageEdits {
-  const navigation = useAppNavigation();
+  const open = useOpenEditor();
   const visit = useFieldVisit();
   const [photos] = fieldsHolding('photo', fields);
 
   const openEditor = (field?: FieldDef) =>
-    navigation.navigate('ItemEditor', {
+    open({
       collectionId: item.collectionId,
       itemId: item.id,
       ...(field && { fieldId: field.id }),

@@ -82,15 +82,14 @@ export function Editor(props: EditorProps): ReactNode {
       )}
       <ScrollBody ref={(scroller) => focus.setScroller(scroller)} barHeight={barHeight}>
         <View
-          key={round}
           ref={(content) => focus.setContent(content)}
           collapsable={false}
           onLayout={() => focus.follow()}
         >
           <DraftCard session={session} movedFrom={props.movedFrom} onDiscarded={props.onReopen} />
           {haul && <HaulSoFar haul={haul} />}
-          <CarriedIn session={session} />
-          <FieldRows session={session} focus={focus} isInRun={Boolean(haul)} />
+          <CarriedIn key={round} session={session} />
+          <FieldRows round={round} session={session} focus={focus} isInRun={Boolean(haul)} />
         </View>
       </ScrollBody>
       <Composer

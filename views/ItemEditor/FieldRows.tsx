@@ -1,5 +1,5 @@
 // The form: the open fields, the folded ones, and the details that the draft adds.
-import { Fragment, memo, useDeferredValue, type ReactNode } from 'react';
+import { Fragment, memo, useDeferredValue, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
 import { leadingField, pairedFields } from '@/catalog/editor/layout';
@@ -11,8 +11,15 @@ import { useObservable } from '@/hooks/useObservable';
 import { FieldRow, type FormProps } from './FieldRow';
 import { PairSuggestions } from './PairSuggestions';
 
-/** A screenful. The other rows are drawn once these are up. */
-const FIRST_ROWS = 6;
+interface RowsProps {
+  form: FormProps;
+  some: FieldDef[];
+  pair?: FieldDef[];
+  isCompact?: boolean;
+}
+
+/** Down to the box number, which is what shows above the keyboard. */
+const FIRST_ROWS = 4;
 /** Beyond this scale two fields do not fit side by side. */
 const LARGE_TEXT = 1.15;
 
@@ -46,18 +53,11 @@ const FoldedField = memo(function FoldedField(props: FormProps & { field: FieldD
   );
 });
 
-export const FieldRows = memo(function FieldRows(form: FormProps): ReactNode {
+function Rows({ form, some, pair = [], isCompact }: RowsProps): ReactNode {
   const { session, focus } = form;
-  const { fields } = useObservable(session.template);
-  const isWhole = useDeferredValue(true, false);
-  const hasRoomForTwo = useWindowDimensions().fontScale <= LARGE_TEXT;
-  if (!fields.length) {
-    return <Text quiet>This collection has no fields yet. Add the first detail below.</Text>;
-  }
-  const { open, folded, added } = focus.layoutOf(fields);
-  const leading = leadingField(fields);
-  const pair = hasRoomForTwo ? pairedFields(open) : [];
-  const rowsOf = (some: FieldDef[]) => (
+  const leading = useObservable(session.template, ({ fields }) => leadingField(fields));
+  const [series, number] = pair;
+  return (
     <View style={styles.rows}>
       {some.map((field) => (
         <Fragment key={field.id}>
@@ -66,19 +66,40 @@ export const FieldRows = memo(function FieldRows(form: FormProps): ReactNode {
             field={field}
             isLeading={field === leading}
             isPaired={pair.includes(field)}
-            isCompact={session.isLong && hasRoomForTwo && some !== added}
+            isCompact={isCompact}
           />
-          {field === pair[1] && (
-            <PairSuggestions series={pair[0]!} session={session} focus={focus} />
+          {series && field === number && (
+            <PairSuggestions series={series} session={session} focus={focus} />
           )}
         </Fragment>
       ))}
     </View>
   );
+}
+
+function useLayout({ session, focus }: FormProps) {
+  const { fields } = useObservable(session.template);
+  const hasRoomForTwo = useWindowDimensions().fontScale <= LARGE_TEXT;
+  const { open, folded, added } = focus.layoutOf(fields);
+  const pair = hasRoomForTwo ? pairedFields(open) : [];
+  const [first, later] = [open.slice(0, FIRST_ROWS), open.slice(FIRST_ROWS)];
+  return { fields, first, later, folded, added, pair, isCompact: session.isLong && hasRoomForTwo };
+}
+
+function FirstRows({ form }: { form: FormProps }): ReactNode {
+  const { fields, first, pair, isCompact } = useLayout(form);
+  if (!fields.length) {
+    return <Text quiet>This collection has no fields yet. Add the first detail below.</Text>;
+  }
+  return <Rows form={form} some={first} pair={pair} isCompact={isCompact} />;
+}
+
+const LaterRows = memo(function LaterRows({ form }: { form: FormProps }): ReactNode {
+  const { later, folded, added, isCompact } = useLayout(form);
   return (
     <>
-      {rowsOf(isWhole ? open : open.slice(0, FIRST_ROWS))}
-      {isWhole && folded.length > 0 && (
+      <Rows form={form} some={later} isCompact={isCompact} />
+      {folded.length > 0 && (
         <>
           <Text small quiet paddingTop={SPACE.inset} paddingBottom={SPACE.tight}>
             More details
@@ -90,7 +111,27 @@ export const FieldRows = memo(function FieldRows(form: FormProps): ReactNode {
           </View>
         </>
       )}
-      {isWhole && rowsOf(added)}
+      <Rows form={form} some={added} />
     </>
   );
 });
+
+/** Each round has rows of its own. The later ones are replaced only once the first are up. */
+export function FieldRows({
+  round,
+  session,
+  focus,
+  isInRun,
+}: FormProps & { round: number }): ReactNode {
+  const now = useMemo(
+    () => ({ round, form: { session, focus, isInRun } }),
+    [round, session, focus, isInRun],
+  );
+  const later = useDeferredValue<typeof now | null>(now, null);
+  return (
+    <>
+      <FirstRows key={`first ${round}`} form={now.form} />
+      {later && <LaterRows key={later.round} form={later.form} />}
+    </>
+  );
+}

@@ -6,7 +6,7 @@ import { LoadedScreen, Pending } from '@/components/Loaded';
 import { Screen, useAppNavigation } from '@/components/Screen';
 import { Button } from '@/components/themed';
 import type { Routes } from '@/constants/routes';
-import { useEditorSession } from '@/hooks/useEditor';
+import { useEditorSession } from '@/hooks/useEditorSession';
 import { Refusal } from '@/utils/errors';
 
 import { Editor } from './Editor';
@@ -49,13 +49,9 @@ function Closed({ reason }: { reason: string }): ReactNode {
 }
 
 function Rounds(params: Routes['ItemEditor']): ReactNode {
-  const { title, barcode, entryId, fieldId, movedFrom } = params;
+  const { fieldId, movedFrom } = params;
   const [wanted, setWanted] = useState<Round>({ number: 0 });
-  const query = useEditorSession(
-    params,
-    wanted.haul ? { last: wanted.haul.last } : { title, barcode, entryId },
-    wanted,
-  );
+  const query = useEditorSession(params, wanted, wanted.haul?.last);
   if (query.isPending) return <Opening query={query} />;
   if (query.error instanceof Refusal) return <Closed reason={query.error.message} />;
   return (
