@@ -4,7 +4,7 @@ import { isEqual, mapKeys } from 'es-toolkit';
 import { rulesOf } from '../fields';
 import { periodSpanning } from '../fields/groupings';
 import { isNumber, isString, isStrings, type Renames } from '../fields/rules';
-import { gainField } from '../order/gain';
+import { marginFields } from '../order/gain';
 import type { Collection, FieldDef, Locale } from '../types';
 import { isDate, showDate } from '../values/calendar';
 import { editableNumber, plainNumber, showAmount } from '../values/numbers';
@@ -25,7 +25,7 @@ export type Filter =
   /** About the figure as a whole. Its id says what it asks. */
   | { kind: 'flag' };
 
-/** By the id of a field, of Gain or of a flag. */
+/** By the id of a field, of Gain, of Profit or of a flag. */
 export type Filters = Record<string, Filter>;
 
 export interface FieldFilter {
@@ -69,7 +69,7 @@ function suits(filter: Filter, field: FieldDef): boolean {
 
 /** The filters that still have a field of their kind and say something. */
 export function fieldFilters(filters: Filters, fields: FieldDef[]): FieldFilter[] {
-  return fields.concat(gainField(fields) ?? []).flatMap((field) => {
+  return fields.concat(marginFields(fields)).flatMap((field) => {
     const filter = filters[field.id];
     return filter && suits(filter, field) && narrows(filter) ? [{ field, filter }] : [];
   });

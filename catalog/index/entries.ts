@@ -6,13 +6,13 @@ import type { SortKey } from '../fields/rules';
 import { LEADS, changesFigureKeys, figureIndex, figureSources } from '../finding/figureIndex';
 import { indexedText, type IndexedText } from '../finding/search';
 import { alphabetOf } from '../order/alphabets';
-import { GAIN, gainReader } from '../order/gain';
+import { MARGINS, marginReader } from '../order/gain';
 import { DATE_ADDED, LAST_EDITED } from '../order/sorting';
 import { textKey } from '../order/textKeys';
 import type { FieldDef, ItemRecord, Locale } from '../types';
 
 /** Raise this with any change to folding, sort keys, words or the derived tables. */
-const INDEX_VERSION = 5;
+const INDEX_VERSION = 6;
 
 /** Indexes that were made under another of these must be made again. */
 export function indexVersionFor(locale: Locale): string {
@@ -102,25 +102,28 @@ export function indexesAlike(before: FieldDef, after: FieldDef): boolean {
 
 /** The indexes that draw on several fields, by their roles. */
 function sourcesOfRoles(fields: FieldDef[]): IndexSource[] {
-  const gainIn = gainReader(fields);
-  return [
-    ...figureSources(fields),
-    { name: orderIndex(GAIN), valueIn: ({ values }) => gainIn(values), entriesOf: oneKey },
-  ];
+  const margins = MARGINS.map((margin): IndexSource => {
+    const read = marginReader(margin, fields);
+    return {
+      name: orderIndex(margin.id),
+      valueIn: ({ values }) => read(values),
+      entriesOf: oneKey,
+    };
+  });
+  return [...figureSources(fields), ...margins];
 }
-
-const partInGain = ({ role }: FieldDef) => (role === 'paid' || role === 'value' ? role : null);
 
 /** The indexes that a change of roles alters for items that it leaves as they are. */
 export function outdatedByRoles(before: FieldDef[], after: FieldDef[]): string[] {
-  const changesGain =
-    before !== after &&
-    after.some((field) =>
-      before.some((old) => old.id === field.id && partInGain(old) !== partInGain(field)),
-    );
+  if (before === after) return [];
+  const moved = after.flatMap(({ id, role }) => {
+    const old = before.find((field) => field.id === id);
+    return old && old.role !== role ? [old.role, role] : [];
+  });
+  const margins = MARGINS.filter(({ role }) => moved.includes(role) || moved.includes('paid'));
   return [
     ...(changesFigureKeys(before, after) ? LEADS.map(figureIndex) : []),
-    ...(changesGain ? [orderIndex(GAIN)] : []),
+    ...margins.map(({ id }) => orderIndex(id)),
   ];
 }
 

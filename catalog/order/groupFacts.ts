@@ -4,7 +4,7 @@ import { thousands } from '@/utils/words';
 import type { Amounts } from '../totals/amounts';
 import { moneyLabel, showGain, showTotal, totalOf } from '../totals/totals';
 import type { Locale } from '../types';
-import { GAIN } from './gain';
+import { marginWithId } from './gain';
 import type { Group } from './groups';
 
 export interface GroupFacts {
@@ -31,7 +31,7 @@ export function groupFacts(
   const counted = owned ? `${thousands(ownedAmong(seqs, owned))} of ${all} owned` : all;
   const total = worth && totalOf(worth, seqs);
   if (!total?.holders) return { count: counted };
-  const show = total.field.id === GAIN ? showGain : showTotal;
+  const show = marginWithId(total.field.id) ? showGain : showTotal;
   // Nothing has been paid for a wish, and it is worth nothing yet.
   const name = owned ? total.field.name : moneyLabel(total.field);
   return { count: counted, sum: `${name} ${show(total, locale)}` };

@@ -7,6 +7,7 @@ import type { Grouping, SortKey, Spread } from '../fields/rules';
 import type { Filter } from '../finding/filters';
 import { startsOf, type KeyList, type KeySpan } from '../index/keyList';
 import type { FieldDef, Locale } from '../types';
+import { marginWithId } from './gain';
 import type { Sortable } from './sorting';
 
 export interface Group {
@@ -120,9 +121,9 @@ const IS_NO_NOUN =
   /^(?:where|when|who|how) | (?:in|to|from|by|for|at|on)$|(?:ed|bought|paid|sold|^#)$/i;
 
 /** "No purchase price", but "No EU release". */
-export function emptiesLabel({ name, field, standIn }: Sortable): string {
-  // “No gain” would be a claim about them.
-  if (standIn) return 'No price or value';
+export function emptiesLabel({ id, name, field }: Sortable): string {
+  const margin = marginWithId(id);
+  if (margin) return margin.lacking;
   if (field && rulesOf(field).isYesOrNo) return `${name}: no`;
   if (IS_NO_NOUN.test(name)) return `${name}: empty`;
   const noun = name.replace(/^my /i, '');

@@ -8,11 +8,10 @@ import { displayValue, rulesOf } from '../fields';
 import type { IconName } from '../fields/rules';
 import { briefValue } from '../item/items';
 import { fieldWithRole } from '../template/roles';
-import type { Direction, FieldDef, Item, Locale } from '../types';
-import { GAIN, gainField, gainReader } from './gain';
+import type { CollectionKind, Direction, FieldDef, Item, Locale } from '../types';
+import { marginFields, marginReader, marginWithId } from './gain';
 import type { SortChoice } from './views';
 
-export { GAIN };
 export const DATE_ADDED = 'createdAt';
 export const LAST_EDITED = 'updatedAt';
 
@@ -22,7 +21,7 @@ export interface Sortable {
   icon: IconName;
   directions: [string, string];
   field?: FieldDef;
-  /** For Gain: a field that no item holds, and the fields that it is worked out from. */
+  /** For Gain and Profit: a field that no item holds, and the fields that it is worked out from. */
   standIn?: { field: FieldDef; from: FieldDef[] };
 }
 
@@ -57,16 +56,18 @@ function sortableOf(field: FieldDef): Sortable {
   };
 }
 
-function sortablesBeyond(fields: FieldDef[]): Sortable[] {
-  const field = gainField(fields);
-  if (!field) return DATES;
-  const from = fields.filter(({ role }) => role === 'paid' || role === 'value');
-  const { id, name, directions } = sortableOf(field);
-  return [{ id, name, icon: 'trending-up', directions, standIn: { field, from } }, ...DATES];
+function sortablesBeyond(fields: FieldDef[], kind?: CollectionKind): Sortable[] {
+  const from = fields.filter(({ role }) => role);
+  const margins = marginFields(fields, kind).map((field): Sortable => {
+    const { id, name, directions } = sortableOf(field);
+    return { id, name, icon: 'trending-up', directions, standIn: { field, from } };
+  });
+  return [...margins, ...DATES];
 }
 
-export function sortablesOf(fields: FieldDef[]): Sortable[] {
-  return [...fields.map(sortableOf), ...sortablesBeyond(fields)];
+/** With a kind, those that such a collection offers. */
+export function sortablesOf(fields: FieldDef[], kind?: CollectionKind): Sortable[] {
+  return [...fields.map(sortableOf), ...sortablesBeyond(fields, kind)];
 }
 
 /** The field whose rules order and group it. The two dates have none. */
@@ -95,7 +96,7 @@ export function directionWords({ directions, direction }: SortLevel): string {
 export function sortedValue(level: Sortable, item: Item, locale: Locale): string {
   if (level.field) return briefValue(level.field, item.values, locale);
   if (level.standIn) {
-    const gain = gainReader(level.standIn.from)(item.values);
+    const gain = marginReader(marginWithId(level.id)!, level.standIn.from)(item.values);
     return `${gain! > 0 ? '+' : ''}${displayValue(level.standIn.field, gain, locale)}`;
   }
   return showDayOf(level.id === DATE_ADDED ? item.createdAt : item.updatedAt, locale);

@@ -1,3 +1,4 @@
+import { mapValues } from 'es-toolkit';
 import fc from 'fast-check';
 
 import {
@@ -7,8 +8,9 @@ import {
   isFilter,
   narrowedTo,
 } from '@/catalog/finding/filters';
+import { GAIN, PROFIT } from '@/catalog/order/gain';
 import { groupFacts } from '@/catalog/order/groupFacts';
-import { GAIN, sortLevels, sortedValue } from '@/catalog/order/sorting';
+import { sortLevels, sortablesOf, sortedValue } from '@/catalog/order/sorting';
 import { DEFAULT_VIEW } from '@/catalog/order/views';
 import { fieldSpec } from '@/catalog/template/templates';
 import { withSql } from '@/db/connection';
@@ -27,6 +29,8 @@ import {
 import { expectConsistent } from '@/testing/contents';
 import { ENGLISH, EVERY_TYPE } from '@/testing/fields';
 import { belongsUnder } from '@/testing/referenceGroups';
+import { inReferenceOrder } from '@/testing/referenceOrder';
+import { storeItems } from '@/testing/shelfToQuery';
 
 import { changeKind } from '../collections';
 import { computeTotals } from '../totals/totals';
@@ -51,9 +55,9 @@ beforeEach(async () => {
   shelf = await createShelf(SPECS);
 });
 
-/** Sorted by the field of that name, or by Gain. */
+/** Sorted by the field of that name, or by Gain or Profit. */
 async function listed(by, { direction = 'asc', ignoresArticles = false, ...rest } = {}) {
-  const id = by === GAIN ? GAIN : (await fieldOf(shelf, by)).id;
+  const id = [GAIN, PROFIT].includes(by) ? by : (await fieldOf(shelf, by)).id;
   const order = { ...DEFAULT_VIEW, sort: [{ id, direction }], ignoresArticles };
   const filters = rest.filter ? { [id]: rest.filter } : {};
   return browse({ ...(await queryOf(shelf)), order, filters, ...rest });
@@ -153,6 +157,39 @@ describe('with amounts', () => {
     ]);
     await expectConsistent();
   });
+});
+
+test.each([
+  ['owned', GAIN, 'Worth'],
+  ['sold', PROFIT, 'Fetched'],
+])('a collection that is %s sorts by %s as a plain comparator does', async (kind, id, returned) => {
+  shelf = await createShelf([...SPECS, money('Fetched', 'soldFor')], 'Mixed');
+  const draw = seededDraw();
+  const cents = () => draw(fc.constantFrom(undefined, 0, 10, 20, 30, 1999, 2009));
+  const drawn = Array.from({ length: 60 }, () => ({
+    Price: cents(),
+    Worth: cents(),
+    Fetched: cents(),
+  }));
+  const ids = await storeItems(
+    shelf,
+    drawn.map((all) => mapValues(all, (one) => one && one / 100)),
+  );
+  const items = drawn.map((all, at) => {
+    const margin = all[returned] - all.Price;
+    return { id: ids[at], values: isNaN(margin) ? {} : { margin } };
+  });
+  for (const direction of ['asc', 'desc']) {
+    const listing = await listed(id, { direction });
+    const level = { field: { name: 'margin', type: 'number' }, direction };
+    expect((await rowsOf(listing)).map((row) => row.id)).toEqual(
+      inReferenceOrder(items, [level]).map((item) => item.id),
+    );
+    const offered = sortablesOf(listing.query.template.fields, kind).filter(
+      ({ standIn }) => standIn,
+    );
+    expect(offered.map((sortable) => sortable.id)).toEqual([id]);
+  }
 });
 
 test('doubles, what is not owned, and ticked rows each narrow a list', async () => {
