@@ -1,9 +1,11 @@
 import fs from 'node:fs';
 
+import { renderHook, waitFor } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 
 import { withSql } from '@/db/connection';
-import { eraseDeletedTextInPlace } from '@/db/deletedText';
+import { readCounter } from '@/db/counters';
+import { useBackgroundTidying } from '@/hooks/useBackgroundTidying';
 import { seededDraw } from '@/testing/arbitraries';
 import { deleteAll, moveAll, setAll } from '@/testing/bulk';
 import { createShelf, fieldOf, launch, listedRows, saveItem, startDraft } from '@/testing/catalog';
@@ -11,6 +13,7 @@ import { expectConsistent, readExactly } from '@/testing/contents';
 import { csv, importFile } from '@/testing/importing';
 import phone from '@/testing/phone';
 import { NativeDatabase } from '@/testing/standIns/sqlite';
+import { changeAppState } from '@/testing/ui/standIns/system';
 
 import { eraseCollection, listCollections } from './collections';
 import { clearHistory } from './history/reverting';
@@ -56,6 +59,18 @@ function limitCommitsTo(rows) {
   return () => refusals;
 }
 
+async function eraseFromLargeFile(undo) {
+  const pending = () => withSql((sql) => readCounter(sql, 'deletionsToErase'));
+  await withSql((sql) => sql.exec('CREATE TABLE ballast AS SELECT zeroblob(34000000) AS zeros'));
+  await renderHook(useBackgroundTidying);
+  await undo.end();
+  changeAppState('inactive');
+  expect(await pending()).toBe(1);
+  changeAppState('background');
+  await waitFor(async () => expect(await pending()).toBe(0), { timeout: 30_000 });
+  changeAppState('active');
+}
+
 beforeEach(launch);
 afterEach(() => jest.restoreAllMocks());
 
@@ -72,7 +87,7 @@ describe('deleted text is nowhere in the database or its log', () => {
   test.each([
     ['the offer to undo has ended', (undo) => undo.end()],
     ['the app has been killed and opened', launch],
-    ['a catalogue too large to vacuum has been put aside', () => eraseDeletedTextInPlace()],
+    ['a catalogue too large to vacuum has been in the background', eraseFromLargeFile],
   ])('after deleting items that had moved between pages, once %s', async (_, ending) => {
     const draw = seededDraw();
     // Rows that grow and shrink are shuffled between pages, and leave copies in the gaps.

@@ -6,7 +6,18 @@ import { hasOptions, mustHoldValue } from '../fields/traits';
 import { withValue } from '../item/items';
 import { nameKey } from '../template/naming';
 import type { FieldDef, Template, Value, Values } from '../types';
-import { isSameValue, type ValuePairs } from './entries';
+import { isSameValue, type HistoryEntry, type ValuePairs } from './entries';
+
+/** Null where the entry can be reverted. */
+export function whyNotRevertible({
+  cause,
+  movedFrom,
+}: Pick<HistoryEntry, 'cause'> & { movedFrom?: unknown }): string | null {
+  // The copies that were sold are an item of their own, and would be counted twice.
+  return cause === 'sale' && movedFrom === undefined
+    ? 'The sold copies are now an item of their own. To take the sale back, delete that item and change the quantity here.'
+    : null;
+}
 
 export class Reverter {
   private readonly fields: Map<string, FieldDef>;

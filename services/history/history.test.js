@@ -2,7 +2,7 @@ import { range } from 'es-toolkit';
 
 import { FIGURE_DEFAULT, fieldSpec } from '@/catalog/template/templates';
 import { LIMITS } from '@/constants/limits';
-import { copyAll, deleteAll, moveAll, setAll } from '@/testing/bulk';
+import { choose, copyAll, deleteAll, moveAll, setAll } from '@/testing/bulk';
 import {
   changeField,
   createShelf,
@@ -22,6 +22,7 @@ import { csv, importFile } from '@/testing/importing';
 
 import { eraseCollection } from '../collections';
 import { duplicateItem, loadItem } from '../items';
+import { storeDeal } from '../shopping/deals';
 import { deleteField } from '../templateChanges';
 import { loadItemHistory, loadItemValues, loadTotalValues } from './reading';
 import { clearHistory, revertMove } from './reverting';
@@ -89,6 +90,14 @@ test('reverting an action leaves alone what has changed since, and counts it', a
     'Mended',
   ]);
   await expect(revertNthAction(shelf, 2)).rejects.toThrow('nothing was reverted');
+});
+
+test('a sale of some copies is not reverted, which would count them twice', async () => {
+  const sale = { kind: 'sale', to: { newName: 'Sold' }, price: 5, copies: 1 };
+  await storeDeal({ ...(await choose([robot])), ...sale });
+  await expect(revertChange(robot, 'Quantity')).rejects.toThrow('an item of their own');
+  await expect(revertNthAction(shelf)).rejects.toThrow('an item of their own');
+  expect((await valuesOf(robot)).Quantity).toBe(2);
 });
 
 test('history follows renamed, removed and rounded values, and goes with its field', async () => {

@@ -3,7 +3,7 @@ import { chunk, pick } from 'es-toolkit';
 
 import { fitter } from '@/catalog/bulk/fitting';
 import { isSameValue } from '@/catalog/history/entries';
-import { Reverter } from '@/catalog/history/reverting';
+import { Reverter, whyNotRevertible } from '@/catalog/history/reverting';
 import type { RevertOutcome } from '@/catalog/history/wording';
 import type { Template } from '@/catalog/types';
 import { transact, type Sql } from '@/db/connection';
@@ -29,10 +29,18 @@ import { endUndo, writeUndoably, type Batch, type ItemChange, type Undo } from '
 const CHANGE_IS_GONE = 'This change is no longer in the history.';
 const ALL_CHANGED_SINCE = 'All of it has been changed since, so nothing was reverted.';
 
+function requireRevertible(entry: NumberedEntry | undefined): NumberedEntry {
+  if (!entry) throw new Refusal(CHANGE_IS_GONE);
+  const obstacle = whyNotRevertible(entry);
+  if (obstacle) throw new Refusal(obstacle);
+  return entry;
+}
+
 async function locate(sql: Sql, itemId: string, at: number) {
   const before = await requireRecord(sql, itemId);
-  const entry = (await readItemEntries(sql, before.seq)).find((one) => one.at === at);
-  if (!entry) throw new Refusal(CHANGE_IS_GONE);
+  const entry = requireRevertible(
+    (await readItemEntries(sql, before.seq)).find((one) => one.at === at),
+  );
   return { before, entry, template: await readTemplate(sql, before.collectionId) };
 }
 
@@ -146,8 +154,7 @@ export async function revertAction(
   const undo = await writeUndoably(async (sql) => {
     const template = await readTemplate(sql, collectionId);
     const all = await readActionEntries(sql, collectionId, at);
-    if (!all.length) throw new Refusal(CHANGE_IS_GONE);
-    const { movedFrom } = all[0]!;
+    const { movedFrom } = requireRevertible(all[0]);
     const isMove = movedFrom !== undefined;
     const movedSince = new Set(isMove ? await readMovedSince(sql, collectionId, at) : []);
     const entries = all.filter((one) => one.movedFrom === movedFrom && !movedSince.has(one.seq));

@@ -2,6 +2,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { isSameValue } from '@/catalog/history/entries';
+import { whyNotRevertible } from '@/catalog/history/reverting';
 import {
   CAUSE_NAMES,
   originOf,
@@ -30,8 +31,9 @@ interface EntryCardProps {
 
 function EntryCard({ entry, item, onRevertValue, onRevertMove }: EntryCardProps): ReactNode {
   const { at, cause, changes, movedFrom } = entry;
+  const obstacle = whyNotRevertible(entry);
   const canRevert = ({ field, pair, isLeftBehind }: FieldChange) =>
-    !isLeftBehind && !isSameValue(item.values[field.id], pair[0]);
+    !obstacle && !isLeftBehind && !isSameValue(item.values[field.id], pair[0]);
   return (
     <Card testID="history-entry">
       <Text small bold role="heading" aria-level={3}>
@@ -52,6 +54,11 @@ function EntryCard({ entry, item, onRevertValue, onRevertMove }: EntryCardProps)
           )}
         </ChangeLine>
       ))}
+      {obstacle && (
+        <Text small quiet>
+          {obstacle}
+        </Text>
+      )}
     </Card>
   );
 }
