@@ -10,11 +10,13 @@ import {
   barcodeKey,
   describeDifferences,
   differencesBetween,
-  isSameFigure,
+  haveSameKeys,
   keysOf,
   likenessOf,
 } from './likeness';
 import { sameFigureFinder } from './namesakes';
+
+const isSameFigure = (one, other) => haveSameKeys(keysOf(one), keysOf(other));
 
 const entry = ([title = '', series = '', number = '', variant = '', barcode = '']) => ({
   title,

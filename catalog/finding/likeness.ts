@@ -126,10 +126,6 @@ export function haveSameKeys(one: FigureKeys, other: FigureKeys): boolean {
   );
 }
 
-export function isSameFigure(one: Likeness, other: Likeness): boolean {
-  return haveSameKeys(keysOf(one), keysOf(other));
-}
-
 function hasWordsOf(title: string, other: string): boolean {
   const [words, wanted] = [searchWords(title), searchWords(other)];
   return wanted.length > 0 && wanted.every((word) => words.includes(word));

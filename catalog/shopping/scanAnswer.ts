@@ -29,8 +29,10 @@ export function standingOf(entries: Entry[]): string {
   const copies = entries
     .filter((entry) => kindOf(entry) === 'owned')
     .reduce((sum, { item, template }) => sum + copiesOf(item.values, template.fields), 0);
-  const times = copies === 1 ? '' : ` ×${thousands(copies)}`;
-  return dotted(...told.map((kind) => STANDINGS[kind].label + (kind === 'owned' ? times : '')));
+  const owned = STANDINGS.owned.label + (copies === 1 ? '' : ` ×${thousands(copies)}`);
+  const wordsFor = (kind: CollectionKind) =>
+    kind !== 'owned' ? STANDINGS[kind].label : copies ? owned : 'None left';
+  return dotted(...told.map(wordsFor));
 }
 
 /** Takes the entries in the order of their kinds. A chase and the common one get a card each. */

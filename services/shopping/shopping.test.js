@@ -88,6 +88,11 @@ describe('a scanned code', () => {
     ]);
   });
 
+  test('does not call a figure with no copies owned', async () => {
+    await collectionOf('Shelf', [{ Name: 'Owl', Barcode: CODE, Quantity: '0' }]);
+    expect(await cardsFor(CODE)).toEqual([['Owl', 'None left']]);
+  });
+
   test('of a mystery box has a card for each name', async () => {
     const boxes = ['Fox', 'Owl'].map((Name) => ({ Name, Barcode: CODE }));
     await collectionOf('Shelf', [boxes[1]]);

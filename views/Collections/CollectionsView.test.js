@@ -31,7 +31,7 @@ test('refuses an empty name, and starts a Blank collection with no fields', asyn
   await openApp();
   await tapAll('Create', 'Create collection');
   expect(alerts()).toHaveLength(1);
-  expect(maybeControl('Owned', 'radio')).toBeNull();
+  expect(control('Owned', 'radio')).toBeChecked();
   await type('Collection name', 'Wishlist');
   expect(alerts()).toEqual([]);
   expect(control('Wishlist', 'radio')).toBeChecked();

@@ -25,9 +25,8 @@ import { SearchResults } from './SearchResults';
 
 const SCAN_BUTTON = <ScanButton />;
 
-function CreateButton({ isFirst = false }: { isFirst?: boolean }): ReactNode {
-  const create = () =>
-    void present((close) => <CreateDialog isFirst={isFirst} onClose={() => close()} />);
+function CreateButton(): ReactNode {
+  const create = () => void present((close) => <CreateDialog onClose={() => close()} />);
   return <Button label="Create" icon="add" tone="confirm" grow onPress={create} />;
 }
 
@@ -53,7 +52,7 @@ function FirstSteps(): ReactNode {
       help="Start one for your shelf or your wishlist. Everything stays on this device."
     >
       <Column gap={SPACE.tight} marginTop={SPACE.tight} minWidth={240}>
-        <CreateButton isFirst />
+        <CreateButton />
         <Button
           label="Restore backup"
           icon="download"

@@ -5,6 +5,7 @@ import { FIGURE_DEFAULT, inCurrency } from '@/catalog/template/templates';
 import type { CollectionKind } from '@/catalog/types';
 import { NameDialog } from '@/components/overlay';
 import { Chip, Column, Labelled, RadioRow, Row, Text } from '@/components/themed';
+import { SPACE } from '@/constants/theme';
 import { deviceCurrency } from '@/device/system/locale';
 import { useCreateCollection } from '@/hooks/useCatalog';
 
@@ -20,8 +21,6 @@ const STARTS = [
 interface NewCollectionProps {
   title: string;
   initial?: string;
-  /** The first collection is a shelf, unless its name says otherwise. */
-  isFirst?: boolean;
   onSubmit(name: string, kind: CollectionKind): unknown;
   onClose(): void;
   children?: ReactNode;
@@ -30,7 +29,6 @@ interface NewCollectionProps {
 /** Asks for a name and a kind. The kind follows the name until one is chosen. */
 export function NewCollectionDialog({
   initial = '',
-  isFirst,
   onSubmit,
   children,
   ...rest
@@ -47,32 +45,33 @@ export function NewCollectionDialog({
       onChange={(name) => setProposed(kindProposedFor(name))}
       onSubmit={(name) => onSubmit(name, kind)}
     >
-      {(!isFirst || chosen || proposed !== 'owned') && (
-        <Labelled label="Kind">
-          <Row wrap role="radiogroup" aria-label="Kind">
-            {KINDS.map((option) => (
-              <Chip
-                key={option}
-                role="radio"
-                grow
-                flexBasis="40%"
-                label={KIND_LABELS[option]}
-                selected={option === kind}
-                onPress={() => setChosen(option)}
-              />
-            ))}
-          </Row>
+      {children}
+      <Column gap={SPACE.hair}>
+        <Row wrap role="radiogroup" aria-label="Kind" gap={SPACE.hair}>
+          {KINDS.map((option) => (
+            <Chip
+              key={option}
+              role="radio"
+              grow
+              gap={2}
+              paddingHorizontal={2}
+              label={KIND_LABELS[option]}
+              selected={option === kind}
+              onPress={() => setChosen(option)}
+            />
+          ))}
+        </Row>
+        {kind !== 'owned' && (
           <Text small quiet>
             {KIND_HELP[kind]}
           </Text>
-        </Labelled>
-      )}
-      {children}
+        )}
+      </Column>
     </NameDialog>
   );
 }
 
-export function CreateDialog(props: { isFirst: boolean; onClose(): void }): ReactNode {
+export function CreateDialog(props: { onClose(): void }): ReactNode {
   const create = useCreateCollection();
   const [chosen, setChosen] = useState(FIGURE_DEFAULT);
   return (
