@@ -10,7 +10,7 @@ import { withReader } from '@/device/files/readFile';
 import { Cancelled, Refusal } from '@/utils/errors';
 import { advance, stopIfCancelled, type Job } from '@/utils/job';
 
-import { addingFiles, discardTemporary, holdingFiles, type NameFile } from '../media/mediaFiles';
+import { addingFiles, discardTemporary, releaseFiles, type NameFile } from '../media/mediaFiles';
 import { endUndo, write } from '../writing';
 import { openArchive } from './archive';
 import { compareWithCatalog } from './comparing';
@@ -79,7 +79,12 @@ async function restoreFrom(
   job: RestoreJob,
 ): Promise<Restored[]> {
   const archive = await openArchive(file, job);
-  const unpacker = mediaUnpacker(archive, nameFile);
+  const unpacked: string[] = [];
+  const unpacker = mediaUnpacker(archive, (extension) => {
+    const name = nameFile(extension);
+    unpacked.push(name);
+    return name;
+  });
   const comparisons = await withSql((sql) => compareWithCatalog(sql, archive.shelves, job));
   const choices = await choicesFor(comparisons, unpacker, job);
   const parts = comparisons.flatMap((comparison, at) => partFor(comparison, choices[at]));
@@ -100,6 +105,8 @@ async function restoreFrom(
   const onItems = (count: number) =>
     advance(job, fileSteps + (itemsDone += count), fileSteps + items);
   await write((sql) => restoringBatch(sql, archive, parts, onItems), job);
+  // Such as the thumbnails of items that were not ticked.
+  await releaseFiles(unpacked);
   return parts.map(({ shelf, into }) => ({
     name: (into ?? shelf.collection).name,
     isAdded: !into,
@@ -109,23 +116,10 @@ async function restoreFrom(
   }));
 }
 
-/** The hold lets go of whatever was unpacked and has no record in the end. */
-function withNewFilesHeld<T>(work: (nameFile: NameFile) => Promise<T>): Promise<T> {
-  return addingFiles((nameFile) =>
-    holdingFiles((hold) =>
-      work((extension) => {
-        const name = nameFile(extension);
-        hold.add([name]);
-        return name;
-      }),
-    ),
-  );
-}
-
 export async function restoreBackup(uri: string, job: RestoreJob = {}): Promise<Restored[]> {
   try {
     return await withReader(uri, (file) =>
-      withNewFilesHeld((nameFile) => restoreFrom(file, nameFile, job)),
+      addingFiles((nameFile) => restoreFrom(file, nameFile, job)),
     );
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
