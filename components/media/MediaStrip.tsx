@@ -15,7 +15,7 @@ import Sortable from 'react-native-sortables';
 
 import type { Size } from '@/catalog/media/photoEdit';
 import { SPACE, TOUCH } from '@/constants/theme';
-import type { Arrival } from '@/services/editor/attachments';
+import type { Arrival } from '@/services/editor/mediaIntake';
 import { moved } from '@/utils/lists';
 
 import { useDragging } from '../useDragging';

@@ -28,6 +28,7 @@ import {
   unfold,
   wait,
 } from '@/testing/ui/app';
+import { BACK_ZONE, distanceFromLeft } from '@/testing/ui/standIns/fingers';
 
 const Reanimated = require('react-native-reanimated');
 
@@ -102,6 +103,12 @@ test('a photo has all of its pixels while it is zoomed, which a turn ends', asyn
   await tap('Rotate Photos 1');
   expect(areWhole()).toEqual([false, false]);
   reactions.mockRestore();
+});
+
+test('the crop frame’s corners are clear of the system’s Back swipe', async () => {
+  await editRex({ Photos: 1 });
+  await tapAll('Photos 1 of 1', 'Crop Photos 1');
+  expect(distanceFromLeft(screen.getByTestId('crop-frame'))).toBeGreaterThanOrEqual(BACK_ZONE);
 });
 
 test('a square crop follows a finger, and Cancel changes nothing', async () => {

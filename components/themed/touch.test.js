@@ -12,7 +12,14 @@ import {
   type,
   wait,
 } from '@/testing/ui/app';
-import { layOutSlider, pressAt, slide, swipeAsReader } from '@/testing/ui/standIns/fingers';
+import {
+  BACK_ZONE,
+  distanceFromLeft,
+  layOutSlider,
+  pressAt,
+  slide,
+  swipeAsReader,
+} from '@/testing/ui/standIns/fingers';
 
 describe('a slider', () => {
   // Its track runs from 12 to 212, so a step is 20 wide.
@@ -30,6 +37,12 @@ describe('a slider', () => {
     expect(shine()).toBe('7');
     await slideShine([152, 20], [170, 20], [400, 20]);
     expect(shine()).toBe('10');
+  });
+
+  test('starts clear of the system’s Back swipe', () => {
+    const slider = screen.getByLabelText('Shine slider');
+    const [track] = slider.children;
+    expect(distanceFromLeft(track)).toBeGreaterThanOrEqual(BACK_ZONE);
   });
 
   test('is set by a tap, even at its start', async () => {

@@ -1,6 +1,6 @@
 // Touches as the phones report them, to React Native's responders and to gesture-handler.
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Platform, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import {
   createGestureController,
   getByGestureTestId,
@@ -9,6 +9,24 @@ import {
 /** Where the view under test stands on the page. Points are given from its corner. */
 const CORNER = { x: 25, y: 140 };
 const SLIDE_IN = Platform.OS === 'ios' ? 390 : 96;
+
+/** The system, or on iOS the navigator, takes a drag that starts this near the left side. */
+export const BACK_ZONE = Platform.OS === 'android' ? 40 : 20;
+
+/** The least that a view stands in from the side: the margins and padding around it, added up. */
+export function distanceFromLeft(view) {
+  const leftOf = (style, kind) => {
+    const all = StyleSheet.flatten(style) ?? {};
+    return Number(all[`${kind}Left`] ?? all[`${kind}Horizontal`] ?? all[kind]) || 0;
+  };
+  let distance = leftOf(view.props.style, 'margin');
+  for (let around = view.parent; around; around = around.parent) {
+    const { style, contentContainerStyle } = around.props;
+    distance +=
+      leftOf(style, 'margin') + leftOf(style, 'padding') + leftOf(contentContainerStyle, 'padding');
+  }
+  return distance;
+}
 
 const layOut = (element, size) =>
   fireEvent(element, 'layout', { nativeEvent: { layout: { x: 0, y: 0, ...size } } });
