@@ -5,6 +5,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import {
   createContext,
   useContext,
+  useDeferredValue,
   useImperativeHandle,
   useLayoutEffect,
   useMemo,
@@ -61,6 +62,8 @@ interface LongListProps<T> extends Contents<T>, Scrolling {
   stickyHeaderIndices?: number[];
   /** When it changes, the list goes back to its top. */
   subject?: string;
+  /** A sheet covers the entries from this one on, so they are drawn after what can be seen. */
+  coveredFrom?: number;
   /** Asked once, when the list appears. */
   getStartIndex?(): number;
   onTopChange?(entry: T): void;
@@ -71,6 +74,9 @@ interface LongListProps<T> extends Contents<T>, Scrolling {
 type Slot = number;
 
 const ContentsContext = createContext<Contents<unknown> | null>(null);
+/** The same, a moment later. */
+const LateContentsContext = createContext<Contents<unknown> | null>(null);
+const CoveredFrom = createContext(Infinity);
 const IsScrolled = createContext(observable(false));
 
 function slotsOf(count: number, headings: number[]): Slot[] {
@@ -82,8 +88,28 @@ function slotsOf(count: number, headings: number[]): Slot[] {
 
 const typeOfSlot = (slot: Slot) => (slot % 2 ? 'heading' : 'entry');
 
+function ContentsProvider({
+  contents,
+  coveredFrom,
+  children,
+}: {
+  contents: Contents<unknown>;
+  coveredFrom: number;
+  children: ReactNode;
+}): ReactNode {
+  const late = useDeferredValue(contents);
+  return (
+    <CoveredFrom value={coveredFrom}>
+      <ContentsContext value={contents}>
+        <LateContentsContext value={late}>{children}</LateContentsContext>
+      </ContentsContext>
+    </CoveredFrom>
+  );
+}
+
 function Entry({ index, isStuck }: { index: number; isStuck: boolean }): ReactNode {
-  const { data, renderItem } = useContext(ContentsContext)!;
+  const isCovered = index >= useContext(CoveredFrom);
+  const { data, renderItem } = useContext(isCovered ? LateContentsContext : ContentsContext)!;
   const item = data.at(index);
   return item !== undefined && renderItem({ item, isStuck });
 }
@@ -124,6 +150,7 @@ export function LongList<T>({
   renderItem,
   stickyHeaderIndices = NO_HEADINGS,
   subject,
+  coveredFrom = Infinity,
   getStartIndex,
   onTopChange,
   testID,
@@ -256,7 +283,7 @@ export function LongList<T>({
   const contents = useMemo(() => ({ data, renderItem }), [data, renderItem]);
 
   return (
-    <ContentsContext value={contents as Contents<unknown>}>
+    <ContentsProvider contents={contents as Contents<unknown>} coveredFrom={coveredFrom}>
       <IsScrolled value={isScrolled}>
         <FlashList
           ref={list}
@@ -279,6 +306,6 @@ export function LongList<T>({
           {...events}
         />
       </IsScrolled>
-    </ContentsContext>
+    </ContentsProvider>
   );
 }

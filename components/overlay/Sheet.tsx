@@ -38,7 +38,7 @@ interface SheetProps extends ModalProps {
 }
 
 const EXIT_MS = 220;
-const LOW_SHARE = 0.56;
+export const LOW_SHARE = 0.56;
 /** A phone on its side has no room for both the sheet and what is behind it. */
 const LOWEST = 330;
 const FULL_HEIGHT = ['100%'];

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Group } from '@/catalog/order/groups';
 import { FLOATING_CLEARANCE } from '@/components/FloatingButton';
 import { LongList, type LongListRef } from '@/components/LongList';
-import { SPACE } from '@/constants/theme';
+import { SPACE, TOUCH } from '@/constants/theme';
 import { DRAG_HIDES_KEYBOARD } from '@/device/input/textInput';
 import { reportError } from '@/hooks/queryClient';
 import { subjectOf } from '@/hooks/useListing';
@@ -16,6 +16,7 @@ import type { Listing } from '@/services/finding/browsing';
 import { observable } from '@/utils/observable';
 
 import { GridCell, ListCell, TILE_GUTTER } from './cells';
+import { useCoveredShare } from './coveringSheet';
 import { tilesAcross } from './gridLayout';
 import { GridHeadings, GroupHeading, type Headed } from './GroupHeading';
 import { JumpIndex } from './JumpIndex';
@@ -27,6 +28,8 @@ type Stretch = Section & Pick<Group, 'isOneValue'>;
 const GRID_MARGIN = SPACE.inset - TILE_GUTTER;
 /** A list with fewer lines is crossed in a swipe or two. */
 const LINES_WORTH_AN_INDEX = 20;
+/** The header, the search and the buttons under it, on a phone. */
+const BARS_HEIGHT = 170;
 
 const styles = StyleSheet.create({
   body: { flex: 1 },
@@ -57,6 +60,10 @@ export function ItemList({ listing }: { listing: Listing }): ReactNode {
   const abreast = viewMode === 'grid' ? tilesAcross(room, gridSize, screen) : 1;
   const tileWidth = (room - 2 * GRID_MARGIN) / abreast;
   const lines = useMemo(() => new Lines(stretchesOf(listing), abreast), [listing, abreast]);
+  const coveredShare = useCoveredShare();
+  const clearHeight = screen.height * (1 - coveredShare) - BARS_HEIGHT;
+  const lineHeight = viewMode === 'table' ? TOUCH : 2 * TOUCH;
+  const coveredFrom = coveredShare ? Math.ceil((clearHeight - TOUCH) / lineHeight) + 1 : Infinity;
   const clearance = useMemo(() => ({ paddingBottom: FLOATING_CLEARANCE + bottom }), [bottom]);
 
   /** The position of the first item in view, which outlasts a change of view. */
@@ -122,6 +129,7 @@ export function ItemList({ listing }: { listing: Listing }): ReactNode {
       testID="item-list"
       data={lines}
       subject={subject}
+      coveredFrom={coveredFrom}
       getStartIndex={() => lines.lineAt(Math.min(top.get(), listing.seqs.length - 1))}
       stickyHeaderIndices={lines.headings}
       renderItem={renderLine}

@@ -7,12 +7,14 @@ import { directionWords } from '@/catalog/order/sorting';
 import type { View } from '@/catalog/order/views';
 import type { Template } from '@/catalog/types';
 import { present, showMenu } from '@/components/overlay';
+import { LOW_SHARE } from '@/components/overlay/Sheet';
 import { Icon, IconButton, Text, Touchable } from '@/components/themed';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { useCriteriaActions, useIsFiltered } from '@/hooks/useStore';
 import { useChooseView, useViewChoice } from '@/hooks/useView';
 
 import { ColumnsSheet } from './ColumnsSheet';
+import { presentOverList } from './coveringSheet';
 import { FilterSheet } from './FilterSheet';
 import { useLatestListing } from './Listed';
 import { useSavedViews } from './SavedViews';
@@ -38,7 +40,7 @@ export function SortButton({ template }: { template: Template }): ReactNode {
       paddingHorizontal={SPACE.gap}
       borderRadius={RADIUS.control}
       onPress={() =>
-        void present((close) => <SortSheet template={template} onClose={() => close()} />)
+        presentOverList(LOW_SHARE, (close) => <SortSheet template={template} onClose={close} />)
       }
     >
       <Icon name={ARROWS[levels[0].direction]} size={16} />
@@ -59,12 +61,12 @@ export function FilterButton({ template }: { template: Template }): ReactNode {
       icon="filter"
       tone={isFiltered ? 'confirm' : 'clear'}
       onPress={() =>
-        void present((close) => (
+        presentOverList(1, (close) => (
           <FilterSheet
             template={template}
             filters={currentFilters()}
             listed={listed}
-            onClose={() => close()}
+            onClose={close}
           />
         ))
       }
