@@ -17,23 +17,25 @@ import {
 import {
   Platform,
   View,
+  useWindowDimensions,
   type NativeScrollEvent,
   type NativeSyntheticEvent,
   type ViewStyle,
 } from 'react-native';
 
+import { TOUCH } from '@/constants/theme';
 import { useObservable } from '@/hooks/useObservable';
 import { firstPast } from '@/utils/lists';
 import { observable, type Observable } from '@/utils/observable';
 
 /** More than the tallest screen shows of the lowest rows. */
-const FIRST_REACH = 50;
+const SCREENFUL = 50;
 const LOOK_AHEAD = 150;
 /** Rows are drawn ahead only once the list is scrolled, since each delays a sort or a keystroke. */
 const DRAW_DISTANCE = { atRest: 10, scrolled: 250 };
 const SPARE_CELLS = 4;
 /** The first screenful is drawn at once, not two rows at a time. */
-const FIRST_DRAWING = { initialDrawBatchSize: FIRST_REACH };
+const FIRST_DRAWING = { initialDrawBatchSize: SCREENFUL };
 const NOT_FOLLOWING_ROWS = { disabled: true };
 /** A browser would keep the blank in view as entries take its place, and so run to the end. */
 const NO_ANCHOR = Platform.select({ web: { overflowAnchor: 'none' } as ViewStyle });
@@ -166,11 +168,13 @@ export function LongList<T>({
   const jump = useRef<{ index: number; offset?: number }>(null);
   const offsetJumpedTo = useRef(0);
 
-  const [reached, setReached] = useState({ subject, count: FIRST_REACH, isBrowsed: false });
-  const hasReached = reached.count > FIRST_REACH || reached.isBrowsed;
+  const [reached, setReached] = useState({ subject, count: 0, isBrowsed: false });
+  const hasReached = reached.count > 0 || reached.isBrowsed;
   if (hasReached && reached.subject !== subject)
-    setReached({ subject, count: FIRST_REACH, isBrowsed: false });
-  const given = Math.min(reached.count, data.length);
+    setReached({ subject, count: 0, isBrowsed: false });
+  // No more than the screen can hold, so that a change of headings further down changes no slot.
+  const firstReach = Math.ceil(useWindowDimensions().height / TOUCH);
+  const given = Math.min(Math.max(reached.count, firstReach), data.length);
   const headingCount = firstPast(
     0,
     stickyHeaderIndices.length,
@@ -183,7 +187,7 @@ export function LongList<T>({
 
   /** False where the entries after `index` have yet to be given. */
   function reach(index: number): boolean {
-    if (Math.min(index + FIRST_REACH, data.length) <= given) return true;
+    if (Math.min(index + SCREENFUL, data.length) <= given) return true;
     setReached({ ...reached, subject, count: Math.ceil(index) + LOOK_AHEAD });
     return false;
   }

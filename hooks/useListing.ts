@@ -23,6 +23,7 @@ import { useObservable } from './useObservable';
 import { useCriteria } from './useStore';
 import { useView } from './useView';
 
+const ASKING_EVERY = 5;
 /** Time for the screen that reads ahead to finish drawing itself. */
 const READ_AHEAD_AFTER_MS = 150;
 
@@ -90,7 +91,8 @@ export function useRow({ rows }: Listing, index: number): ItemRow | undefined {
   const row = useObservable(rows.pages, () => rows.rowAt(index));
   useEffect(() => {
     const release = rows.hold(index);
-    rows.reach(index).catch(reportError);
+    // Every few rows is often enough to ask for the pages ahead.
+    if (index % ASKING_EVERY === 0 || !rows.rowAt(index)) rows.reach(index).catch(reportError);
     return release;
   }, [rows, index]);
   return row;

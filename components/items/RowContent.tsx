@@ -1,16 +1,15 @@
 // What is inside an item's row, wherever the row stands. The item comes through a context, so that
 // when a row is given another one only its texts render, and none of the views around them.
-import { memoize } from 'es-toolkit';
 import { createContext, useContext, type ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
 import type { RowText } from '@/catalog/item/rowText';
-import { FONT, FONT_SIZE, LINE_HEIGHT, SPACE, type Palette } from '@/constants/theme';
+import { SPACE } from '@/constants/theme';
 import { dotted } from '@/utils/words';
 
 import { Face, type FacePicture } from '../media/ItemFace';
-import { usePalette } from '../themed';
 import { AttachmentSigns, LENT, Pill, type Badge } from './marks';
+import { useRowTextStyles } from './textStyles';
 import { Tick } from './Tick';
 
 /** About that of a figure's box. */
@@ -43,19 +42,6 @@ const styles = StyleSheet.create({
   option: { maxWidth: '60%' },
 });
 
-/** One finished style for each text: the themed Text puts its own together at every render. */
-const textStylesOf = memoize(({ text, quiet }: Palette) => {
-  const sized = (fontSize: number) => ({ fontSize, lineHeight: fontSize * LINE_HEIGHT });
-  const small = { ...sized(FONT_SIZE.small), fontFamily: FONT.regular, color: text, minWidth: 0 };
-  const bold = { ...small, ...sized(FONT_SIZE.body), fontFamily: FONT.bold };
-  return StyleSheet.create({
-    title: { ...bold, flexGrow: 1, flexBasis: '25%' },
-    figures: { ...small, maxWidth: '42%', textAlign: 'right' },
-    variant: { ...small, width: '100%' },
-    facts: { ...small, color: quiet, flexShrink: 1 },
-  });
-});
-
 /** For the view around the content. */
 export const ROW_STYLE = styles.row;
 
@@ -78,7 +64,7 @@ export function flagOf({ text, badge }: ShownItem): Badge | undefined {
 
 function FirstLines(): ReactNode {
   const shown = useContext(ShownItemContext);
-  const own = textStylesOf(usePalette());
+  const own = useRowTextStyles();
   if (!shown.text) return null;
   const { title, variant, copies, sorted } = shown.text;
   const figures = dotted(copies, sorted);
@@ -105,7 +91,7 @@ function FirstLines(): ReactNode {
 
 function LastLine(): ReactNode {
   const shown = useContext(ShownItemContext);
-  const own = textStylesOf(usePalette());
+  const own = useRowTextStyles();
   if (!shown.text) return null;
   const { boxNumber, details, option, optionTint, hasNote, hasRecording } = shown.text;
   const facts = isNumberOnFace(shown) ? details : dotted(boxNumber, details);
@@ -133,6 +119,7 @@ function RowFace(): ReactNode {
       lettering={shown.text?.lettering}
       tint={shown.text?.faceTint ?? null}
       size={FACE_WIDTH}
+      height={FACE_WIDTH / UPRIGHT}
       isSpoken={isNumberOnFace(shown)}
       style={styles.face}
     />

@@ -1,26 +1,15 @@
 // The small signs on a row or a tile.
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { type ReactNode } from 'react';
-import { StyleSheet, type TextStyle } from 'react-native';
+import { Text, type TextStyle } from 'react-native';
 
 import type { IconName } from '@/catalog/fields/rules';
 import type { RowText } from '@/catalog/item/rowText';
-import { RADIUS, SPACE } from '@/constants/theme';
 import type { TintName } from '@/constants/tints';
 
-import { Text, usePalette, useTint } from '../themed';
+import { useTint } from '../themed';
 import { sheetStyle } from '../themed/layout';
-
-const styles = StyleSheet.create({
-  pill: {
-    flexShrink: 0,
-    overflow: 'hidden',
-    borderRadius: RADIUS.tile,
-    paddingHorizontal: SPACE.tight,
-    paddingVertical: 1,
-  },
-  signs: { fontFamily: Ionicons.getFontFamily(), letterSpacing: 3 },
-});
+import { useRowTextStyles } from './textStyles';
 
 export interface Badge {
   label: string;
@@ -32,13 +21,9 @@ export const LENT: Badge = { label: 'Lent', tint: 'purple' };
 
 export function Pill({ label, tint, style }: Badge & { style?: TextStyle }): ReactNode {
   const { fill } = useTint(tint ?? 'green');
-  const { neutral } = usePalette();
+  const { pill } = useRowTextStyles();
   return (
-    <Text
-      small
-      numberOfLines={1}
-      style={[styles.pill, sheetStyle('backgroundColor', tint ? fill : neutral), style]}
-    >
+    <Text numberOfLines={1} style={[pill, tint && sheetStyle('backgroundColor', fill), style]}>
       {label}
     </Text>
   );
@@ -51,9 +36,10 @@ export function AttachmentSigns({
   hasNote,
   hasRecording,
 }: Pick<RowText, 'hasNote' | 'hasRecording'>): ReactNode {
+  const { signs } = useRowTextStyles();
   const held = [hasNote && 'a note', hasRecording && 'a recording'].filter(Boolean);
   return (
-    <Text role="img" aria-label={`Has ${held.join(' and ')}`} small quiet style={styles.signs}>
+    <Text role="img" aria-label={`Has ${held.join(' and ')}`} style={signs}>
       {(hasNote ? glyph('document-text') : '') + (hasRecording ? glyph('mic') : '')}
     </Text>
   );

@@ -1,5 +1,12 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, Text, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  Text,
+  View,
+  type StyleProp,
+  type TextStyle,
+  type ViewStyle,
+} from 'react-native';
 
 import { faceOf } from '@/catalog/item/face';
 import type { FieldDef, Values } from '@/catalog/types';
@@ -25,13 +32,15 @@ interface FaceProps extends FacePicture {
   tint: TintName | null;
   /** Roughly the shorter side. */
   size: number;
+  /** Where it is known, lettering needs no view around it. */
+  height?: number;
   /** The lettering says what nothing beside it does, so a screen reader reads it. */
   isSpoken?: boolean;
   style: StyleProp<ViewStyle>;
 }
 
 const styles = StyleSheet.create({
-  letters: { fontFamily: FONT.bold, opacity: 0.8 },
+  letters: { fontFamily: FONT.bold, textAlign: 'center' },
   frame: {
     overflow: 'hidden',
     alignItems: 'center',
@@ -41,7 +50,16 @@ const styles = StyleSheet.create({
 });
 
 /** A picture, or else lettering on a tint. */
-export function Face({ file, uri, lettering, tint, size, isSpoken, style }: FaceProps): ReactNode {
+export function Face({
+  file,
+  uri,
+  lettering,
+  tint,
+  size,
+  height,
+  isSpoken,
+  style,
+}: FaceProps): ReactNode {
   const palette = usePalette();
   const { fill } = useTint(tint ?? 'blue');
   const stored = useMediaFile(file);
@@ -52,33 +70,34 @@ export function Face({ file, uri, lettering, tint, size, isSpoken, style }: Face
     lettering !== undefined && (!source || stored.isMissing || unreadable === source);
   const ground = !isLettered ? palette.input : tint ? fill : palette.neutral;
 
-  function content(): ReactNode {
-    if (isLettered && !lettering) return <Icon name="cube" size={size * 0.4} color="quiet" />;
-    if (isLettered) {
-      const fontSize = Math.round(size * Math.min(0.3, 1.15 / lettering.length));
-      return (
-        <Text
-          allowFontScaling={false}
-          numberOfLines={1}
-          style={[
-            styles.letters,
-            sheetStyle('fontSize', fontSize),
-            sheetStyle('color', palette.text),
-          ]}
-        >
-          {lettering}
-        </Text>
-      );
-    }
-    return address && <Thumbnail uri={address} onError={() => setUnreadable(source!)} />;
+  const frame = [styles.frame, sheetStyle('backgroundColor', ground), style];
+
+  function letters(text: string, own?: StyleProp<TextStyle>): ReactNode {
+    const fontSize = Math.round(size * Math.min(0.3, 1.15 / text.length));
+    return (
+      <Text
+        aria-hidden={!isSpoken}
+        allowFontScaling={false}
+        numberOfLines={1}
+        style={[
+          styles.letters,
+          sheetStyle('fontSize', fontSize),
+          sheetStyle('color', palette.text),
+          own,
+        ]}
+      >
+        {text}
+      </Text>
+    );
   }
 
+  if (isLettered && lettering && height)
+    return letters(lettering, [frame, sheetStyle('lineHeight', height)]);
   return (
-    <View
-      aria-hidden={!isSpoken}
-      style={[styles.frame, sheetStyle('backgroundColor', ground), style]}
-    >
-      {content()}
+    <View aria-hidden={!isSpoken} style={frame}>
+      {isLettered &&
+        (lettering ? letters(lettering) : <Icon name="cube" size={size * 0.4} color="quiet" />)}
+      {!isLettered && address && <Thumbnail uri={address} onError={() => setUnreadable(source!)} />}
     </View>
   );
 }

@@ -29,6 +29,8 @@ export function SearchBox({ label, search, onChange, onFocus, beside }: SearchBo
     setGiven(({ turn }) => ({ text: search, turn: turn + 1 }));
   }, [search]);
 
+  const hasText = search !== '';
+
   function report(text: string): void {
     typed.current = text;
     onChange(text);
@@ -54,7 +56,7 @@ export function SearchBox({ label, search, onChange, onFocus, beside }: SearchBo
         <Column position="absolute" left={SPACE.gap} pointerEvents="none">
           <Icon name="search" size={18} color="quiet" />
         </Column>
-        {search !== '' && (
+        {hasText && (
           <IconButton
             label="Clear search"
             icon="close-circle"
