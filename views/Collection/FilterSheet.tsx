@@ -9,7 +9,7 @@ import {
   type Filters,
   type Flag,
 } from '@/catalog/finding/filters';
-import { gainField } from '@/catalog/order/gain';
+import { marginFields } from '@/catalog/order/gain';
 import type { FieldDef, Role, Template } from '@/catalog/types';
 import { Sheet } from '@/components/overlay';
 import { Button, Column, Row, SwitchRow, Text } from '@/components/themed';
@@ -91,7 +91,7 @@ export function FilterSheet({ template, filters, listed, onClose }: FilterSheetP
 
   const activeIds = activeFilters(filters, fields).map(({ field }) => field.id);
   const isActive = ({ id }: Flag) => activeIds.includes(id);
-  const filterable = fields.concat(gainField(fields) ?? []);
+  const filterable = fields.concat(marginFields(fields, collection.kind));
   const lines = sortBy(filterable, [(field) => Number(!isActive(field)), rankOf]).map((field) => (
     <FilterLine
       key={`${field.id}:${clearings}`}

@@ -163,7 +163,7 @@ function SortChoices({ template, openLevel, onClose }: SortSheetProps & OpenLeve
   // What was only tried in the sheet does not count as a recent sort.
   const [opened] = useState(view);
   const recentSorts = useMemo(() => recentSortsOf(opened, fields), [opened, fields]);
-  const sortables = useMemo(() => sortablesOf(fields), [fields]);
+  const sortables = useMemo(() => sortablesOf(fields, collection.kind), [fields, collection.kind]);
   const levels = chosenLevels(fields, view.sort);
   const openAt = useObservable(openLevel);
   const level = levels[openAt];

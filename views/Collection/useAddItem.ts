@@ -1,7 +1,7 @@
-import { useAppNavigation } from '@/components/Screen';
+import { useOpenEditor } from '@/hooks/useEditorSession';
 
 /** Opens the editor on a new item, which may start with a title. */
 export function useAddItem(collectionId: string): (title?: string) => void {
-  const navigation = useAppNavigation();
-  return (title) => navigation.navigate('ItemEditor', { collectionId, ...(title && { title }) });
+  const openEditor = useOpenEditor();
+  return (title) => openEditor({ collectionId, ...(title && { title }) });
 }
