@@ -26,6 +26,8 @@ export interface PlanChoices<F> extends UpdateChoices {
   whenOwned: WhenOwned;
   /** By row number: whether a near match is the same figure. Until then its row does nothing. */
   isSame: Record<number, boolean>;
+  /** Whether items follow their rows into another collection. Until it is said, they do not. */
+  moves?: boolean;
   pictures: F[];
 }
 

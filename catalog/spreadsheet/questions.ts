@@ -1,15 +1,16 @@
 // What only the collector can settle. Nothing is imported while one of these is open.
-import { isEqual } from 'es-toolkit';
+import { isEqual, sumBy } from 'es-toolkit';
 
 import { ROLE_RULES } from '../template/roles';
 import { counted } from '@/utils/words';
 
+import type { Arrivals } from './arrivals';
 import { cellText } from './cells';
 import { withChoice, withDestination, type ColumnPlan } from './columns';
 import { meaningOf } from './meanings';
 import type { ImportPlan, PlanChoices } from './plan';
 
-type Settled = Pick<PlanChoices<unknown>, 'columns' | 'isSame'>;
+type Settled = Pick<PlanChoices<unknown>, 'columns' | 'isSame' | 'moves'>;
 
 export interface Answer {
   label: string;
@@ -110,4 +111,23 @@ export function nearQuestion(
   }));
   const title = `${counted(rows.length, 'row looks like an item', 'rows look like items')} you have`;
   return { title, help: 'Say for all of them, or for each.', answers, isSettled: !open.length };
+}
+
+export function moveQuestion(
+  parts: { arrivals?: Arrivals }[],
+  { moves }: Settled,
+): OpenQuestion | undefined {
+  const count = sumBy(parts, ({ arrivals }) => arrivals?.items.length ?? 0);
+  if (!count) return undefined;
+  const answers = [true, false].map((answer): Answer => ({
+    label: answer ? 'Move and update' : 'Keep both',
+    isChosen: moves === answer,
+    change: () => ({ moves: answer }),
+  }));
+  const title = `${counted(count, 'figure has', 'figures have')} a new status`;
+  return asking(
+    title,
+    'A moved item keeps its photos and notes, and takes its row’s values.',
+    answers,
+  );
 }

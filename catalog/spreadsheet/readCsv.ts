@@ -28,6 +28,7 @@ function decode(bytes: Uint8Array): string {
 }
 
 function cellOf(written: unknown): string {
+  if (written === '') return '';
   const text = typedCell(String(written));
   // Exports write ="007" so that Excel keeps the zeros.
   return text[0] === '=' ? text.replace(/^="([^"]*)"$/, '$1') : withoutGuards(text);

@@ -106,7 +106,7 @@ export async function rowKindsOf(
     const [row, next = []] = [rows[at]!, rows[at + 1]];
     let kind: RowKind | undefined = plainKindOf(row, at, headerAt, header);
     if (!kind && sheet.summaries?.has(at)) kind = 'totals';
-    if (!kind) {
+    if (!kind && !totals.isSurelyFigure(row)) {
       const endsSection = filledIn(next) < 2 || totals.isInDoubt(next);
       const isInDoubt = endsSection || followsTotals || totals.isInDoubt(row);
       if (isInDoubt && (await totals.isTotals(row, { endsSection, followsTotals })))

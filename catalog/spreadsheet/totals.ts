@@ -16,10 +16,12 @@ const LABEL = new RegExp(
   `^(?:(?:${SUMMED}) )*(?:${SUMMING})(?: (?:${SUMMED}))*$|sub ?total| total$`,
 );
 const COUNT = /^\d+ \p{L}+$/u;
+/** Longer than any tick or sign for nothing. */
+const LONG_WORD = /^[a-z ]{7}/i;
 const CENT = 0.011;
 
 function isLabel(cell: Cell): boolean {
-  if (typeof cell !== 'string' || !HAS_SUMMING_WORD.test(cell)) return false;
+  if (!cell || typeof cell !== 'string' || !HAS_SUMMING_WORD.test(cell)) return false;
   return LABEL.test(wordsIn(fold(cell.replace(/\(.*\)/, ''))).join(' '));
 }
 
@@ -76,6 +78,17 @@ export class TotalsFinder {
   /** Quick, and true of every totals row that does not stand at the edge of a section. */
   isInDoubt(row: Cell[]): boolean {
     return this.isSparse(row) || isLabel(row[this.layout.title ?? 0] ?? '');
+  }
+
+  /** Quick, and true of most figures: they have a box number or several texts, and no label. */
+  isSurelyFigure(row: Cell[]): boolean {
+    const { title = -1, codes } = this.layout;
+    let signs = isFilled(row[title]) ? 1 : 0;
+    for (let at = 0; signs && at < row.length; at++) {
+      const cell = row[at]!;
+      if (cell !== '' && at !== title && (codes.has(at) || LONG_WORD.test(String(cell)))) signs++;
+    }
+    return signs > 1 && !row.some(isLabel);
   }
 
   async isTotals(

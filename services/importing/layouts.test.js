@@ -4,7 +4,8 @@ import path from 'node:path';
 
 import { columnQuestions } from '@/catalog/spreadsheet/questions';
 import { listCollections, loadTemplate } from '@/services/collections';
-import { createShelf, launch } from '@/testing/catalog';
+import { createShelf, launch, saveItem } from '@/testing/catalog';
+import { expectConsistent } from '@/testing/contents';
 import {
   choose,
   csv,
@@ -128,6 +129,46 @@ describe('a status column', () => {
     expect((await contents()).Shelf[1]).toEqual([{ Name: 'Owl' }, { Name: 'Cod' }]);
     await undo.run();
     expect(await contents()).toEqual({ Shelf: ['owned', []] });
+  });
+
+  test('moves a figure whose status has changed, with what the app holds of it', async () => {
+    const into = await createShelf();
+    await saveItem(into, { Name: 'Owl', Notes: 'From Sam', Photos: 1 });
+    await importFile(csv('Name,Status,Paid,Qty', 'Eel,Want,,', 'Fox,Have,5,2', 'Bat,Have,5,'), {
+      into,
+    });
+    const before = await contents();
+    const text = csv(
+      'Name,Status,Paid,Qty',
+      'Owl,Sold,9,',
+      'Eel,Have,7,',
+      'Fox,Sold,5,1',
+      'Bat,Have,5,',
+      'Bat,Sold,5,',
+    );
+    const file = await openFile(text, { into });
+    await choose(file, { moves: true });
+    const { added, updated, undo } = await store(file);
+    expect([added, updated]).toEqual([2, 2]);
+    expect(await contents()).toMatchObject({
+      Shelf: [
+        'owned',
+        [{ Name: 'Fox', Qty: 2 }, { Name: 'Bat' }, { Name: 'Eel', 'Purchase price': 7 }],
+      ],
+      Wishlist: ['wishlist', []],
+      Sold: [
+        'sold',
+        [
+          { Name: 'Owl', Paid: 9, Notes: 'From Sam', Photos: { length: 1 } },
+          { Name: 'Fox' },
+          { Name: 'Bat' },
+        ],
+      ],
+    });
+    await expectConsistent();
+    await undo.run();
+    expect(await contents()).toEqual(before);
+    await expectConsistent();
   });
 
   test('can be a field instead', async () => {

@@ -1,6 +1,7 @@
 // A spreadsheet between being picked and being imported.
 import { maxBy } from 'es-toolkit';
 
+import { KIND_BEFORE, arrivalsIn, type Arrivals } from '@/catalog/spreadsheet/arrivals';
 import type { Sheet, SheetChoice, Spreadsheet } from '@/catalog/spreadsheet/cells';
 import { findHeader } from '@/catalog/spreadsheet/header';
 import { meaningOf } from '@/catalog/spreadsheet/meanings';
@@ -36,6 +37,7 @@ export interface Choices extends PlanChoices<PictureFile>, SheetChoice, Pick<Cut
 /** What the import does to one collection. */
 export interface Part extends ImportPlan<PictureFile> {
   target: Target;
+  arrivals?: Arrivals;
 }
 
 export interface Preview {
@@ -166,6 +168,14 @@ export class OpenImport {
         ...(await planImport(rows, own, { ...choices, columns }, context)),
         target: own,
       });
+    }
+    const isDivided = parts[0]!.columns.some(({ destination }) => destination.kind === 'status');
+    for (const part of isDivided && !target.isNew ? parts : []) {
+      const kind = KIND_BEFORE[part.target.template.collection.kind];
+      if (!kind) continue;
+      const sourcePart = parts.find((one) => one.target.template.collection.kind === kind);
+      const source = sourcePart?.target ?? (await this.targets.beside(target, kind, job));
+      part.arrivals = await arrivalsIn(part, source, sourcePart, job);
     }
     return (this.latest = { choices, sheet, table, status, main: parts[0]!, parts });
   }

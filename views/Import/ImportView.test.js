@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { writeXlsx } from 'hucre/xlsx';
 
+import { files } from '@/device/files/files';
 import { listCollections } from '@/services/collections';
 import { backupBytes } from '@/testing/catalog';
 import { csv, itemsIn } from '@/testing/importing';
@@ -22,6 +23,16 @@ import {
   titles,
   type,
 } from '@/testing/ui/app';
+import { zipped } from '@/testing/zip';
+
+let mockNavigation;
+jest.mock('@react-navigation/native', () => {
+  const actual = jest.requireActual('@react-navigation/native');
+  return {
+    ...actual,
+    useNavigationContainerRef: () => (mockNavigation = actual.useNavigationContainerRef()),
+  };
+});
 
 const FIGURES = csv('Name,Series,Paid', 'Owl,Woods,5', 'Eel,Sea,7.50');
 
@@ -166,6 +177,43 @@ test('pictures are picked in the preview, which lists the names not found', asyn
   expect(screen.getByText('1 picture to add, 1 name not found.')).toBeTruthy();
   await tap('Import 2 items');
   expect((await stored())[0].Photo).toHaveLength(1);
+});
+
+test('Back during an import keeps its progress in sight, and loses no picture', async () => {
+  const names = Array.from({ length: 8 }, (_, at) => `figure${at}.jpg`);
+  await preview(csv('Name,Photo', ...names.map((name, at) => `Figure ${at},${name}`)));
+  const picture = jpegBytes({ width: 40, height: 30, comment: '' });
+  await pick(
+    await zipped(Object.fromEntries(names.map((name) => [name, picture]))),
+    'All.zip',
+    'Choose pictures',
+  );
+
+  // The first pictures wait, so that the others are still to be read from the ZIP.
+  let proceed;
+  const held = new Promise((resolve) => (proceed = resolve));
+  const { adopt } = files;
+  const spy = jest
+    .spyOn(files, 'adopt')
+    .mockImplementation((...file) => held.then(() => adopt(...file)));
+  await tap('Import 8 items');
+  // As the browser's Back does, from outside any screen.
+  await act(async () => mockNavigation.goBack());
+  await settle();
+  expect(screen.getByText('Importing')).toBeTruthy();
+  proceed();
+  await settle();
+  spy.mockRestore();
+  expect((await stored()).map(({ Photo }) => Photo?.length)).toEqual(Array(8).fill(1));
+});
+
+test('a figure whose status has changed is named, and asked about', async () => {
+  const { shelf } = await openShelf([{ Name: 'Owl' }]);
+  await tap('Menu');
+  await pick(csv('Name,Status', 'Owl,Sold', 'Eel,Owned'));
+  expect(screen.getByText('Shelf → Sold')).toBeTruthy();
+  await tapAll('Import 2 items', 'Move and update');
+  expect(await itemsIn(shelf)).toEqual([{ Name: 'Eel' }]);
 });
 
 test('of more than 50 columns, those to keep are ticked', async () => {

@@ -19,7 +19,7 @@ import { counted } from '@/utils/words';
 import { Columns } from './Columns';
 import { Findings } from './Findings';
 import { BAR_HEIGHT, ImportBar } from './ImportBar';
-import { AlreadyOwned, NearMatches } from './Owned';
+import { AlreadyOwned, NearMatches, NewStatuses } from './Owned';
 import type { PartProps } from './parts';
 import { Pictures } from './Pictures';
 import { ColumnQuestions, ColumnsToKeep } from './Questions';
@@ -75,6 +75,7 @@ function ImportForm(part: PartProps): ReactNode {
         <ColumnQuestions {...part} />
         <ColumnsToKeep {...part} />
         <NearMatches {...part} />
+        <NewStatuses {...part} />
         <AlreadyOwned {...part} />
         <Summary {...part} />
         <Pictures {...part} />

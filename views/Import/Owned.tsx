@@ -6,7 +6,7 @@ import { displayValue } from '@/catalog/fields';
 import { likenessOf } from '@/catalog/finding/likeness';
 import { titleOf } from '@/catalog/item/items';
 import type { WhenOwned } from '@/catalog/spreadsheet/plan';
-import { nearQuestion } from '@/catalog/spreadsheet/questions';
+import { moveQuestion, nearQuestion } from '@/catalog/spreadsheet/questions';
 import { isUpdated, type Change } from '@/catalog/spreadsheet/updates';
 import type { FieldDef, Value, Values } from '@/catalog/types';
 import { CheckChips } from '@/components/CheckChips';
@@ -69,6 +69,29 @@ export function NearMatches(props: PartProps): ReactNode {
             />
           )
         }
+      />
+    </Question>
+  );
+}
+
+export function NewStatuses(props: PartProps): ReactNode {
+  const { parts } = props.preview;
+  const question = moveQuestion(parts, props.choices);
+  if (!question) return null;
+  const lines = parts.flatMap(({ arrivals, target }) =>
+    arrivals
+      ? arrivals.items.map((item) => ({ ...item, from: arrivals.from, to: target.template }))
+      : [],
+  );
+  return (
+    <Question question={question} {...props}>
+      <RowList
+        entries={lines}
+        lineOf={({ row, values, from, to }) => [
+          row,
+          describeFigure(values, from.fields),
+          `${from.collection.name} → ${to.collection.name}`,
+        ]}
       />
     </Question>
   );
