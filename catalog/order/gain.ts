@@ -53,6 +53,3 @@ export function marginFields(fields: FieldDef[], kind?: CollectionKind): FieldDe
     return { ...returned, id, name, role: null, decimals, currency };
   });
 }
-
-export const gainField = (fields: FieldDef[]): FieldDef | undefined =>
-  marginFields(fields, 'owned')[0];
