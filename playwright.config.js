@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const { defineConfig } = require('@playwright/test');
 
 const { LEAN_BROWSER, findChromium } = require('./scripts/chromium');
@@ -9,7 +11,7 @@ module.exports = defineConfig({
   timeout: 120_000,
   expect: { timeout: 15_000 },
   fullyParallel: true,
-  workers: 2,
+  workers: Math.max(2, availableParallelism() - 1),
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   use: {
