@@ -32,7 +32,7 @@ import { observable, type Observable } from '@/utils/observable';
 const SCREENFUL = 50;
 const LOOK_AHEAD = 150;
 /** Rows are drawn ahead only once the list is scrolled, since each delays a sort or a keystroke. */
-const DRAW_DISTANCE = { atRest: 10, scrolled: 250 };
+const DRAW_DISTANCE = { atRest: 0, scrolled: 250 };
 const SPARE_CELLS = 4;
 /** The first screenful is drawn at once, not two rows at a time. */
 const FIRST_DRAWING = { initialDrawBatchSize: SCREENFUL };

@@ -116,7 +116,7 @@ export function ItemList({ listing }: { listing: Listing }): ReactNode {
     const turn = jumps.current;
     const { rows } = listing;
     return rows
-      .preload(range(Math.max(0, position - abreast), position + rows.heldRows.length))
+      .preload(range(Math.max(0, position - abreast + 1), position + rows.heldRows.length))
       .then(() => turn === jumps.current && list.current?.jumpTo(lines.lineAt(position)))
       .catch(reportError);
   }

@@ -195,10 +195,21 @@ function SortChoices({ template, openLevel, onClose }: SortSheetProps & OpenLeve
     [apply, fields, openLevel],
   );
 
-  function open(at: number): void {
-    early.current = {};
-    openLevel.set(at);
-  }
+  const turn = useCallback(
+    (direction: Direction) => {
+      const turned = latest.current.levels[latest.current.openAt];
+      if (early.current) early.current = { direction };
+      if (turned) apply(withDirection(latest.current.levels, turned.id, direction));
+    },
+    [apply],
+  );
+  const open = useCallback(
+    (at: number) => {
+      early.current = {};
+      openLevel.set(at);
+    },
+    [openLevel],
+  );
 
   return (
     <>
@@ -213,13 +224,7 @@ function SortChoices({ template, openLevel, onClose }: SortSheetProps & OpenLeve
             open(at - 1);
           }}
         />
-        <DirectionChoice
-          level={level}
-          onChange={(direction) => {
-            if (early.current) early.current = { direction };
-            if (level) apply(withDirection(levels, level.id, direction));
-          }}
-        />
+        <DirectionChoice level={level} onChange={turn} />
         <Row wrap role="radiogroup" aria-label="Field">
           {sortables
             .filter(({ id }) => openAt === 0 || id !== levels[0].id)
