@@ -11,8 +11,8 @@ import { SearchBox } from './SearchBox';
 
 /** More than there are letters. */
 const WORTH_A_SEARCH = 30;
-/** The rows are drawn before the sheet uncovers them, or its leaving would hold them up. */
-const DRAWING_MS = 50;
+/** After the frame that draws the rows, or the sheet's leaving would hold them up. */
+const afterDrawing = (then: () => void) => requestAnimationFrame(() => setTimeout(then, 16));
 /** The list gets ready once the sheet has slid in, while its groups are being read. */
 const OPENING_MS = 300;
 
@@ -56,7 +56,7 @@ export function JumpSheet({
       testID="jump-stop"
       label={countedLabel(labelOf(section), section.count)}
       tone={section === current ? 'confirm' : 'neutral'}
-      onPress={() => void onJump(section.start).then(() => setTimeout(onClose, DRAWING_MS))}
+      onPress={() => void onJump(section.start).then(() => afterDrawing(onClose))}
     />
   );
   // In a long list the empties would be below the fold.
