@@ -73,4 +73,6 @@ function phone(platform, testMatch) {
 module.exports = {
   projects: [rules, phone('ios', ['**/*.test.js']), phone('android', PLATFORM_MATTERS)],
   testTimeout: 60_000,
+  // A worker that has run the screens takes longer than the usual half second to free its memory.
+  workerGracefulExitTimeout: 10_000,
 };
