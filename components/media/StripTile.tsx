@@ -28,7 +28,15 @@ const CENTERED = { alignItems: 'center', justifyContent: 'center' } as const;
 const styles = StyleSheet.create({
   arriving: { ...CENTERED, overflow: 'hidden', borderRadius: RADIUS.chip },
   cross: { ...CENTERED, width: 26, height: 26, borderRadius: RADIUS.round },
-  foot: { position: 'absolute', left: 0, right: 0, bottom: 0, padding: SPACE.tight },
+  // It lies over the button, not in it, since it is no part of the button's name.
+  foot: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    padding: SPACE.tight,
+    pointerEvents: 'none',
+  },
   note: { alignSelf: 'flex-start', paddingHorizontal: SPACE.tight, borderRadius: RADIUS.tile },
 });
 
@@ -47,16 +55,16 @@ export function StripTile(props: StripTileProps): ReactNode {
         onPress={onOpen}
       >
         <SlidePicture slide={slide} size={size} radius={RADIUS.chip} fit="cover" />
-        {note ? (
-          <View style={styles.foot}>
-            <View style={[styles.note, plate]}>
-              <Text small numberOfLines={1} maxFontSizeMultiplier={1.2}>
-                {note}
-              </Text>
-            </View>
-          </View>
-        ) : null}
       </Touchable>
+      {note ? (
+        <View style={styles.foot}>
+          <View style={[styles.note, plate]}>
+            <Text small numberOfLines={1} maxFontSizeMultiplier={1.2}>
+              {note}
+            </Text>
+          </View>
+        </View>
+      ) : null}
       <Touchable
         aria-label={`Remove ${slide.name}`}
         position="absolute"
