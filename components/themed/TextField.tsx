@@ -9,7 +9,7 @@ import {
 } from 'react-native';
 
 import { FONT, FONT_SIZE, RADIUS, SPACE, TOUCH, type Palette } from '@/constants/theme';
-import { GROWS_WITH_TEXT, SheetTextInput } from '@/device/input/textInput';
+import { GROWS_WITH_TEXT, SheetTextInput, selectAllAtOnce } from '@/device/input/textInput';
 
 import { usePalette } from './AppTheme';
 import { takeStyles, type LayoutProps } from './layout';
@@ -63,6 +63,7 @@ export function TextField({
   invalid,
   grow,
   style,
+  selectTextOnFocus,
   onFocus,
   onBlur,
   ...props
@@ -74,7 +75,9 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   return (
     <Input
+      selectTextOnFocus={selectTextOnFocus && !selectAllAtOnce}
       onFocus={(event) => {
+        if (selectTextOnFocus) selectAllAtOnce?.(event.target);
         setIsFocused(true);
         onFocus?.(event);
       }}

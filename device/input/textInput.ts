@@ -20,3 +20,6 @@ export const SIGNED_KEYPAD: KeyboardTypeOptions =
 export const DRAG_HIDES_KEYBOARD: Pick<ScrollViewProps, 'keyboardDismissMode'> = {
   keyboardDismissMode: 'on-drag',
 };
+
+/** A phone's input honours selectTextOnFocus at once. */
+export const selectAllAtOnce: ((input: unknown) => void) | undefined = undefined;

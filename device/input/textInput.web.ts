@@ -16,3 +16,6 @@ export const SIGNED_KEYPAD: KeyboardTypeOptions = 'default';
 export const DRAG_HIDES_KEYBOARD: Pick<ScrollViewProps, 'onTouchMove'> = {
   onTouchMove: () => Keyboard.dismiss(),
 };
+
+/** Here selectTextOnFocus waits for a timer, and would select the first keys typed as well. */
+export const selectAllAtOnce = (input: unknown): void => (input as HTMLInputElement).select();
