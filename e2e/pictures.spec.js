@@ -106,6 +106,17 @@ test('the viewer swipes and zooms, and closes on the picture last seen', async (
   await expect(app.button('Photos 2 of 3')).toBeInViewport({ ratio: 0.99 });
 });
 
+test('a picture opens while it is still sliding in from its thumbnail', async ({ app, page }) => {
+  await addPhotos(app, 2);
+  await app.save();
+  await app.openItem('Robot');
+  const { x, y, height } = await app.byTestId('pager').boundingBox();
+  await app.tap('Show Photos 2');
+  await expect(app.button('Photos 2 of 2')).toBeInViewport({ ratio: 0.5 });
+  await page.touchscreen.tap(x + 280, y + height / 2);
+  await expect(app.control('dialog', 'Photos 2 of 2')).toBeVisible();
+});
+
 test('a swipe turns the gallery on a picture, the item beside it, and scrolls from either', async ({
   app,
   page,

@@ -101,7 +101,7 @@ export function Gallery({ slides, share, figure, onMakeCover }: GalleryProps): R
           size={{ width, height }}
           index={index}
           onIndex={setIndex}
-          onMove={swiping.noteMovement}
+          onSwiped={swiping.noteMovement}
         >
           {picture}
         </Pager>

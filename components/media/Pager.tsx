@@ -21,8 +21,8 @@ interface PagerProps {
   size: Size;
   index: number;
   onIndex(index: number): void;
-  /** While the slides are between two places. */
-  onMove?(): void;
+  /** When the finger of a swipe lifts. It must not change from render to render. */
+  onSwiped?(): void;
   /** A swipe before the first slide gives -1, and one past the last gives 1. */
   onBeyond?(side: number): void;
   isStill?: boolean;
@@ -40,7 +40,7 @@ const GLIDE = 0.1;
 const styles = StyleSheet.create({ slide: { flex: 1, overflow: 'hidden' } });
 
 function Slides(props: PagerProps): ReactNode {
-  const { slides, size, index, onIndex, onMove, onBeyond, isStill, children } = props;
+  const { slides, size, index, onIndex, onSwiped, onBeyond, isStill, children } = props;
   const { controlsHeight = 0 } = props;
   const carousel = useRef<CarouselRef>(null);
   const [start] = useState(index);
@@ -74,6 +74,7 @@ function Slides(props: PagerProps): ReactNode {
       });
       pan.onEnd(({ translationX, velocityX }) => {
         'worklet';
+        if (onSwiped) scheduleOnRN(onSwiped);
         const side = -Math.sign(translationX);
         const isAtEnd = side > 0 ? swipedFrom.get() >= last : swipedFrom.get() <= 0;
         const isFar = -side * (translationX + velocityX * GLIDE) > SWIPE_BEYOND;
@@ -84,13 +85,12 @@ function Slides(props: PagerProps): ReactNode {
         offset.set(withSpring(-Math.min(Math.max(page, 0), last) * width, SPRING));
       });
     },
-    [controlsHeight, last, leadsOn, offset, swipedFrom, width],
+    [controlsHeight, last, leadsOn, offset, onSwiped, swipedFrom, width],
   );
 
   function follow(progress: number): void {
     // The carousel may report once more after it has gone.
     if (!carousel.current) return;
-    if (Math.abs(progress - Math.round(progress)) > 0.02) onMove?.();
     const reached = clamp(Math.round(progress), 0, last);
     if (reached !== nearest.current) onIndex((nearest.current = reached));
   }
