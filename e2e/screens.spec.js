@@ -88,7 +88,8 @@ for (const { name, viewport, theme } of LOOKS) {
       { Name: 'Dragon', Series: 'Myths', Number: '3', 'Purchase price': '12' },
       'Box damage',
     );
-    await app.addItem({ Name: 'Robot', Series: 'Galaxy Patrol' }, 'Loose');
+    for (const Name of ['Robot', 'Pilot', 'Cadet', 'Scout'])
+      await app.addItem({ Name, Series: 'Galaxy Patrol' }, 'Loose');
     await app.tap('Add item', 'Save');
     await check('editor-error');
     await visit('add-detail', ['Add a detail'], []);
@@ -117,6 +118,9 @@ for (const { name, viewport, theme } of LOOKS) {
     await scrollThrough('detail', ['Galaxy Patrol', 'Notes', 'Sketch']);
     await visit('viewer', [/^Photos 1 of/], ['Close']);
     await visit('sold', ['Menu', 'Sold'], ['Cancel']);
+    await app.tap(/^Number: /);
+    await app.fill({ Number: '58' });
+    await visit('value', [], ['Save']);
     await visit('history', ['Menu', 'History'], ['Back', 'Back']);
     await app.tap('Scan barcode');
     await app.fill({ 'Barcode digits': '040000000006' });

@@ -1,8 +1,9 @@
 // Shares a long list of options out over a line or two of chips, without measuring any.
 import { characterCount } from '@/utils/words';
 
-/** So few are all shown, even where they wrap once more. */
+/** So few are all shown if they fit a usual phone, even where a narrow one or large text wraps them more. */
 const FEW_OPTIONS = 4;
+const USUAL_PHONE = { width: 364, fontScale: 1 };
 // In points, at the phone's standard text size. A chip that turns out wider is shortened.
 const LETTER_WIDTH = 6.9;
 const CHIP_FRAME = 49;
@@ -35,7 +36,6 @@ export function optionLines(options: string[], { width, fontScale, lines }: Chip
 }
 
 export function showsEveryOption(options: string[], room: ChipRoom): boolean {
-  return (
-    options.length <= FEW_OPTIONS || optionLines(options, room).flat().length === options.length
-  );
+  const fit = (within: ChipRoom) => optionLines(options, within).flat().length === options.length;
+  return fit(room) || (options.length <= FEW_OPTIONS && fit({ ...room, ...USUAL_PHONE }));
 }

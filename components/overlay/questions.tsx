@@ -1,4 +1,6 @@
 // Questions and messages, each answered through a promise.
+import { compact } from 'es-toolkit';
+
 import type { IconName } from '@/catalog/fields/rules';
 import { reportError } from '@/hooks/queryClient';
 import { Cancelled, describeError } from '@/utils/errors';
@@ -84,7 +86,10 @@ export function choose<T>(title: string, entries: MenuEntry<T>[]): Promise<T | u
   ));
 }
 
-/** A menu whose entries are actions. */
-export function showMenu(title: string, entries: MenuEntry<() => unknown>[]): void {
-  runOrTell('That did not work', async () => (await choose(title, entries))?.());
+/** A menu whose entries are actions. An entry that is false is left out. */
+export function showMenu(
+  title: string,
+  entries: (MenuEntry<() => unknown> | false | undefined)[],
+): void {
+  runOrTell('That did not work', async () => (await choose(title, compact(entries)))?.());
 }

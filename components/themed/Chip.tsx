@@ -10,6 +10,8 @@ import { Dot } from './Stacks';
 
 /** Makes a dot as wide as the tick, so that ticking a chip does not move its neighbours. */
 const DOT_MARGIN = 3;
+/** A chip with neither a dot nor an icon finds the room for its tick in its own padding. */
+const BARE = { unticked: { paddingHorizontal: 17 }, ticked: { paddingHorizontal: 8, gap: 2 } };
 
 export interface ChipProps extends ButtonProps {
   selected?: boolean;
@@ -20,6 +22,7 @@ export interface ChipProps extends ButtonProps {
 /** With the role checkbox or radio, a selected chip is ticked, and green unless it has a tint. */
 export function Chip({ selected, tint, icon, ...rest }: ChipProps): ReactNode {
   const { fill, strong } = useTint(tint ?? 'green');
+  const isBare = selected !== undefined && !tint && !icon;
   return (
     <Button
       small
@@ -28,6 +31,7 @@ export function Chip({ selected, tint, icon, ...rest }: ChipProps): ReactNode {
       icon={selected ? 'checkmark' : icon}
       aria-checked={selected}
       borderRadius={RADIUS.chip}
+      {...(isBare && BARE[selected ? 'ticked' : 'unticked'])}
       {...rest}
     >
       {tint && selected === false && <Dot backgroundColor={strong} marginHorizontal={DOT_MARGIN} />}

@@ -1,6 +1,8 @@
 // Saved views: a line of chips that apply them, and the menus that keep them.
 import type { ReactNode } from 'react';
 
+import { isHandful } from '@/catalog/collection/handful';
+import { activeFilters } from '@/catalog/finding/filters';
 import {
   arrangementOf,
   shownBy,
@@ -15,11 +17,13 @@ import { Chip, ChipLine, Text } from '@/components/themed';
 import { useCriteriaActions, useFilters } from '@/hooks/useStore';
 import { useChooseView, useCurrentView, useView, useViewChoice } from '@/hooks/useView';
 
+import { useLatestListing } from './Listed';
+
 interface SavedViewActions {
   apply(saved: SavedView): void;
   edit(saved: SavedView): void;
-  /** For the menu of views. */
-  menuEntries(): MenuEntry<() => unknown>[];
+  /** For the menu of views. A handful of items has no view worth saving until it is filtered. */
+  menuEntries(): (MenuEntry<() => unknown> | false)[];
 }
 
 export function useSavedViews({ collection, fields }: Template): SavedViewActions {
@@ -27,6 +31,7 @@ export function useSavedViews({ collection, fields }: Template): SavedViewAction
   const currentView = useCurrentView(collection.id);
   const chooseView = useChooseView(collection.id);
   const { currentFilters, setFilters } = useCriteriaActions(collection.id);
+  const listed = useLatestListing();
   const keep = (next: SavedView[]) => chooseView({ savedViews: next });
   const shown = () => shownBy(currentView(), currentFilters(), fields);
 
@@ -89,10 +94,13 @@ export function useSavedViews({ collection, fields }: Template): SavedViewAction
     },
     edit,
     menuEntries: () => [
-      { label: 'Save this view', icon: 'bookmark', value: save },
-      ...(savedViews.length
-        ? [{ label: 'Edit saved views', icon: 'bookmarks' as const, value: pickToEdit }]
-        : []),
+      (!isHandful(listed.get()?.total ?? 0) ||
+        activeFilters(currentFilters(), fields).length > 0) && {
+        label: 'Save this view',
+        icon: 'bookmark',
+        value: save,
+      },
+      savedViews.length > 0 && { label: 'Edit saved views', icon: 'bookmarks', value: pickToEdit },
     ],
   };
 }

@@ -7,7 +7,7 @@ import { NameDialog } from '@/components/overlay';
 import { Chip, Column, Labelled, RadioRow, Row, Text } from '@/components/themed';
 import { SPACE } from '@/constants/theme';
 import { deviceCurrency } from '@/device/system/locale';
-import { useCreateCollection } from '@/hooks/useCatalog';
+import { useCreateCollection, useOverviews } from '@/hooks/useCatalog';
 
 const STARTS = [
   {
@@ -36,6 +36,8 @@ export function NewCollectionDialog({
   const [proposed, setProposed] = useState(() => kindProposedFor(initial));
   const [chosen, setChosen] = useState<CollectionKind>();
   const kind = chosen ?? proposed;
+  // Someone's first collection is nearly always their shelf.
+  const isFirst = useOverviews().data?.length === 0;
   return (
     <NameDialog
       {...rest}
@@ -46,27 +48,28 @@ export function NewCollectionDialog({
       onSubmit={(name) => onSubmit(name, kind)}
     >
       {children}
-      <Column gap={SPACE.hair}>
-        <Row wrap role="radiogroup" aria-label="Kind" gap={SPACE.hair}>
-          {KINDS.map((option) => (
-            <Chip
-              key={option}
-              role="radio"
-              grow
-              gap={2}
-              paddingHorizontal={2}
-              label={KIND_LABELS[option]}
-              selected={option === kind}
-              onPress={() => setChosen(option)}
-            />
-          ))}
-        </Row>
-        {kind !== 'owned' && (
-          <Text small quiet>
-            {KIND_HELP[kind]}
-          </Text>
-        )}
-      </Column>
+      {(!isFirst || proposed !== 'owned' || chosen) && (
+        <Labelled label="Kind">
+          <Row wrap role="radiogroup" aria-label="Kind" gap={SPACE.hair}>
+            {KINDS.map((option) => (
+              <Chip
+                key={option}
+                role="radio"
+                grow
+                paddingHorizontal={2}
+                label={KIND_LABELS[option]}
+                selected={option === kind}
+                onPress={() => setChosen(option)}
+              />
+            ))}
+          </Row>
+          {kind !== 'owned' && (
+            <Text small quiet>
+              {KIND_HELP[kind]}
+            </Text>
+          )}
+        </Labelled>
+      )}
     </NameDialog>
   );
 }

@@ -1,3 +1,4 @@
+import { isFirstShelf } from '@/catalog/collection/handful';
 import { KINDS, KIND_HELP, KIND_LABELS } from '@/catalog/collection/kinds';
 import { freeName } from '@/catalog/template/naming';
 import {
@@ -74,7 +75,7 @@ export function useCollectionMenu(all: CollectionOverview[]): (one: CollectionOv
   return (one) =>
     showMenu(one.name, [
       { label: 'Rename', icon: 'pencil', value: () => rename(one) },
-      {
+      !isFirstShelf(all) && {
         label: 'Change kind',
         help: `${KIND_LABELS[one.kind]} now`,
         icon: 'swap-horizontal',

@@ -1,10 +1,12 @@
 import { AppState } from 'react-native';
 
 import { titleOf } from '@/catalog/item/items';
+import { copiesOf } from '@/catalog/shopping/deals';
 import type { Template } from '@/catalog/types';
 import { useItemActions, type Target } from '@/components/itemActions/useItemActions';
 import { runOrTell, showMenu, showNotice, withProgress } from '@/components/overlay';
 import { useAppNavigation } from '@/components/Screen';
+import { hasOnlyFirstShelf, itemHasHistory } from '@/hooks/inUse';
 import { useDuplicate, useShareItem } from '@/hooks/useItems';
 import type { ItemWithMedia } from '@/services/items';
 
@@ -45,26 +47,34 @@ export function useItemMenu(
   }
 
   const sell = () => actions.sell({ template, item: shown.item, onDone: target.onDone });
-  const telling = (failure: string, action: () => Promise<void>) => () =>
-    runOrTell(failure, action);
-  return () =>
+
+  async function open(): Promise<void> {
+    const [isFirstShelf, hasHistory] = await Promise.all([
+      hasOnlyFirstShelf(),
+      itemHasHistory(seq),
+    ]);
+    // Move serves a first shelf, but cannot take one copy of several.
+    const offersSale =
+      template.collection.kind === 'owned' &&
+      (!isFirstShelf || copiesOf(values, template.fields) > 1);
     showMenu(title, [
-      ...(addPhoto ? [{ label: 'Add a photo', icon: 'camera' as const, value: addPhoto }] : []),
+      addPhoto && { label: 'Add a photo', icon: 'camera', value: addPhoto },
       {
         label: 'Duplicate',
         icon: 'copy',
-        value: telling('Could not duplicate the item', duplicate),
+        value: () => runOrTell('Could not duplicate the item', duplicate),
       },
       { label: 'Move', icon: 'arrow-forward', value: () => actions.move(target) },
-      ...(template.collection.kind === 'owned'
-        ? [{ label: 'Sold', icon: 'cash' as const, value: sell }]
-        : []),
-      { label: 'Share', icon: 'share', value: telling('Could not share the item', share) },
-      {
+      offersSale && { label: 'Sold', icon: 'cash', value: sell },
+      { label: 'Share', icon: 'share', value: () => runOrTell('Could not share the item', share) },
+      hasHistory && {
         label: 'History',
         icon: 'time',
         value: () => navigation.push('History', { collectionId, itemId }),
       },
       { label: 'Delete', icon: 'trash', destructive: true, value: () => actions.remove(target) },
     ]);
+  }
+
+  return () => runOrTell('Could not open the menu', open);
 }
