@@ -35,6 +35,12 @@ test('options keep their order and their lines, at any width and text size', () 
       expect(lines.map((line) => line.length > 0)).toEqual([true, true]);
       expect(lines.flat()).toEqual(options.slice(0, lines.flat().length));
       expect(showsEveryOption(options, room)).toBe(false);
+      expect(
+        showsEveryOption(
+          range(4).map((at) => `Summer convention exclusive ${at}`),
+          room,
+        ),
+      ).toBe(room.width > 500 && room.fontScale === 1);
       expect(showsEveryOption(FIGURE_DEFAULT[3].options, room)).toBe(true);
     }
   }

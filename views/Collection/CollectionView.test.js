@@ -464,19 +464,29 @@ describe('selecting', () => {
   );
 
   test('showing only the unticked makes it a shelf check', async () => {
-    await openShelf(FIGURES);
+    await openShelf([{ Name: 'Yeti' }, { Name: 'Zorro' }, ...FIGURES]);
     await tapAll('Menu', 'Select', /^Rex/);
     await tap(/^Show ticked/);
     await select('Unticked');
     await openItem('Cowboy');
-    expect(titles()).toEqual(['Skywalker', 'The Knight']);
+    expect(titles()).toEqual(['Skywalker', 'The Knight', 'Zorro', 'Yeti']);
     await tap(/^Show ticked/);
     await select('Ticked');
     expect([titles(), selected()]).toEqual([['Rex', 'Cowboy'], '2 selected']);
     await tap('Deselect all 2');
     expect(screen.getByText('Nothing is ticked')).toBeVisible();
     await tap('Cancel');
-    expect(titles()).toHaveLength(4);
+    expect(titles()).toHaveLength(6);
+  });
+
+  test('a handful is offered no Doubles, saved view or shelf check', async () => {
+    await openShelf(FIGURES);
+    await tap('Filter');
+    expect(maybeControl('Doubles', 'switch')).toBeNull();
+    await tapAll('Done', /^View: /);
+    expect(maybeControl('Save this view')).toBeNull();
+    await tapAll('Close', 'Menu', 'Select');
+    expect(maybeControl(/^Show ticked/)).toBeNull();
   });
 
   test('takes all that match, and keeps them through the next search', async () => {

@@ -14,6 +14,7 @@ import type { FieldDef, Role, Template } from '@/catalog/types';
 import { Sheet } from '@/components/overlay';
 import { Button, Column, Row, SwitchRow, Text } from '@/components/themed';
 import { SPACE } from '@/constants/theme';
+import { useItemQuery, useListing } from '@/hooks/useListing';
 import { useObservable } from '@/hooks/useObservable';
 import { useCriteriaActions, useFilter, useIsFiltered } from '@/hooks/useStore';
 import type { Listing } from '@/services/finding/browsing';
@@ -21,6 +22,7 @@ import type { Observable } from '@/utils/observable';
 
 import { FilterLine } from './FilterLine';
 import { countOf } from './Listed';
+import { useIsHandful } from './useIsHandful';
 
 /** The usual filters lead. The fields with any other role follow them, and then the rest. */
 const LEADING_ROLES: (Role | null)[] = ['condition', 'series', 'variant'];
@@ -46,6 +48,19 @@ function FlagSwitch({ collectionId, flag }: { collectionId: string; flag: Flag }
       onChange={(isOn) => setFilter(flag.id, isOn ? { kind: 'flag' } : null)}
     />
   );
+}
+
+/** A handful of items gets the switch only once two of them are the same figure. */
+function IfAnyDoubles({
+  template,
+  children,
+}: {
+  template: Template;
+  children: ReactNode;
+}): ReactNode {
+  const filters: Filters = { [DOUBLES]: { kind: 'flag' } };
+  const { data } = useListing({ ...useItemQuery(template), search: '', filters });
+  return Boolean(data?.seqs.length) && children;
 }
 
 interface FilterSheetProps {
@@ -89,6 +104,7 @@ export function FilterSheet({ template, filters, listed, onClose }: FilterSheetP
     setClearings(clearings + 1);
   };
 
+  const isHandful = useIsHandful(listed);
   const activeIds = activeFilters(filters, fields).map(({ field }) => field.id);
   const isActive = ({ id }: Flag) => activeIds.includes(id);
   const filterable = fields.concat(marginFields(fields, collection.kind));
@@ -115,10 +131,12 @@ export function FilterSheet({ template, filters, listed, onClose }: FilterSheetP
       <Column>
         {switches(true)}
         {lines}
-        {fields.length ? (
-          switches(false)
-        ) : (
+        {!fields.length ? (
           <Text quiet>This template has no fields to filter by.</Text>
+        ) : isHandful ? (
+          <IfAnyDoubles template={template}>{switches(false)}</IfAnyDoubles>
+        ) : (
+          switches(false)
         )}
       </Column>
     </Sheet>

@@ -17,6 +17,7 @@ import { thousands } from '@/utils/words';
 import { SelectionBar } from '@/views/Selection/SelectionBar';
 
 import { useLatestListing, useListed } from './Listed';
+import { useIsHandful } from './useIsHandful';
 
 export function SelectedCount({ collectionId }: { collectionId: string }): ReactNode {
   return (
@@ -51,6 +52,7 @@ const SHOWINGS: { showing: Showing; label: string; help?: string }[] = [
 /** It stands in the scan button's place: a line of its own would move the list under a held finger. */
 export function ShowingButton({ collectionId }: { collectionId: string }): ReactNode {
   const current = useShowing(collectionId);
+  if (useIsHandful(useLatestListing()) && current === 'all') return null;
   const { label } = SHOWINGS.find(({ showing }) => showing === current)!;
   const pick = () =>
     showMenu(
