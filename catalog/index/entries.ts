@@ -1,6 +1,8 @@
 // What the indexes hold for an item. They can always be rebuilt from these functions.
 import { isEqual } from 'es-toolkit';
 
+import { remembering } from '@/utils/remembering';
+
 import { rulesOf } from '../fields';
 import type { SortKey } from '../fields/rules';
 import { LEADS, changesFigureKeys, figureIndex, figureSources } from '../finding/figureIndex';
@@ -12,7 +14,7 @@ import { textKey } from '../order/textKeys';
 import type { FieldDef, ItemRecord, Locale } from '../types';
 
 /** Raise this with any change to folding, sort keys, words or the derived tables. */
-const INDEX_VERSION = 6;
+const INDEX_VERSION = 7;
 
 /** Indexes that were made under another of these must be made again. */
 export function indexVersionFor(locale: Locale): string {
@@ -42,6 +44,10 @@ export interface IndexSource {
   entriesOf(value: never): Pick<IndexedText, 'phrase'> & { keys: SortKey[] };
 }
 
+const indexedLine = remembering(indexedText);
+// Prose may be searched through its phrases alone, so even one word gets one.
+const indexedProse = remembering((text) => indexedText(text, 1));
+
 const oneKey = (key: SortKey) => ({ keys: [key], phrase: null });
 
 export function isSearched(field: FieldDef): boolean {
@@ -61,8 +67,8 @@ function sourcesOfField(field: FieldDef, locale: Locale): IndexSource[] {
   const words: IndexSource = {
     name: wordIndex(field),
     valueIn,
-    // Prose may be searched through its phrases alone, so even one word gets one.
-    entriesOf: (value) => indexedText(rules.searchText!(value, field), rules.isLong ? 1 : 2),
+    entriesOf: (value) =>
+      (rules.isLong ? indexedProse : indexedLine)(rules.searchText!(value, field)),
   };
   const bareOrder: IndexSource = {
     name: bareOrderIndex(field.id),
@@ -86,7 +92,7 @@ const ITEM_SOURCES: IndexSource[] = [
         .flatMap(({ caption }) => caption ?? [])
         .sort()
         .join(' ') || undefined,
-    entriesOf: indexedText,
+    entriesOf: indexedLine,
   },
 ];
 

@@ -4,7 +4,7 @@ import { firstPast } from '@/utils/lists';
 import type { SortKey } from '../fields/rules';
 import { startsOf, type KeyList, type KeySpan } from './keyList';
 
-export const ROWS_PER_PAGE = 1024;
+export const ROWS_PER_PAGE = 256;
 
 /** The key and row that a page begins with. */
 export type PageStart = [key: SortKey, row: number];

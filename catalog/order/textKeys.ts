@@ -1,5 +1,9 @@
 // The keys that text sorts by, which compare as plain strings in JavaScript and in SQLite.
 // A change here needs INDEX_VERSION raised, so that stored keys are rebuilt.
+import { memoize } from 'es-toolkit';
+
+import { remembering } from '@/utils/remembering';
+
 import { fold, withDigitsByValue, withoutArticle, withoutWords, wordsIn } from '../finding/folding';
 import type { Locale } from '../types';
 import { AFTER, alphabetOf } from './alphabets';
@@ -65,13 +69,22 @@ function distinctionsIn(text: string): string {
   return symbols === '.' ? '' : symbols;
 }
 
-/** Sorts as `orderKey` does, and is equal only for values that a collector would call the same. */
-export function textKey(text: string, locale: Locale, ignoresArticles = false): string {
+function keyOfText(text: string, locale: Locale, ignoresArticles: boolean): string {
   const bare = withoutArticle(text);
   const key = orderKey(ignoresArticles ? bare : text, locale);
   const article = bare === text ? '' : ` ${/[a-z]+/i.exec(text)![0].toLowerCase()}`;
   const distinctions = distinctionsIn(bare) + article;
   return distinctions ? key + TIE + distinctions : key;
+}
+
+const keysIn = memoize((locale: Locale) => remembering((text) => keyOfText(text, locale, false)), {
+  cache: new WeakMap() as never,
+});
+
+/** Sorts as `orderKey` does, and is equal only for values that a collector would call the same. */
+export function textKey(text: string, locale: Locale, ignoresArticles = false): string {
+  const dropsArticle = ignoresArticles && withoutArticle(text) !== text;
+  return dropsArticle ? keyOfText(text, locale, true) : keysIn(locale)(text);
 }
 
 /** The heading that a key stands under: a letter of the alphabet, or # for anything before A. */

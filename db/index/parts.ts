@@ -23,7 +23,7 @@ const SELECT_LIST = `SELECT json_group_array(keyCount) || '|' || ${joined('rows'
   ${joined('sizes')} || '|' || ${joined('keys')} ${fromPages('keyCount, "rows", sizes, keys')}`;
 
 /** Up to this many pages, one trip for the whole index is quicker than several for its parts. */
-export const MOST_PAGES_READ_WHOLE = 100;
+export const MOST_PAGES_READ_WHOLE = 400;
 
 /** Nor is anything gained where notes are this short on average. */
 const SHORT_NOTE_WORDS = 25;

@@ -23,13 +23,11 @@ import { giveWay, type Job } from '@/utils/job';
 import type { Sql } from '../connection';
 import { IN_LIST } from '../records';
 
-const PAGES_AT_ONCE = 100;
+const PAGES_AT_ONCE = 400;
+/** A few changed keys are each looked up, and many in this number of stretches. */
+const MOST_LOOKUPS = 32;
 
-interface PageEntry {
-  indexId: number;
-  pageId: number;
-  start: PageStart;
-}
+type PageEntry = [indexId: number, pageId: number, start: PageStart];
 
 interface Share {
   indexId: number;
@@ -89,27 +87,47 @@ async function rewrite(sql: Sql, shares: Share[], job: Job): Promise<void> {
     await sql.run(`DELETE FROM indexPages WHERE id ${IN_LIST}`, [JSON.stringify(emptied)]);
 }
 
+/** Every page that a change can fall in, and few others. The first takes what precedes it. */
+function readPagesNear(sql: Sql, changed: [number, KeyList][]): Promise<PageEntry[]> {
+  const stretches = changed.flatMap(([indexId, { keys }]) =>
+    chunk(keys, Math.ceil(keys.length / MOST_LOOKUPS)).map((some) => [
+      indexId,
+      some[0],
+      some.at(-1),
+    ]),
+  );
+  return sql.json(
+    `WITH stretches (wanted, low, high) AS MATERIALIZED (
+       SELECT value ->> 0, value ->> 1, value ->> 2 FROM json_each(?))
+     SELECT json_group_array(json_array(indexId, id, json(start))) FROM (
+       SELECT DISTINCT indexId, id, start FROM stretches CROSS JOIN indexPages ON indexId = wanted
+       WHERE start ->> 0 >= coalesce(
+           (SELECT max(start ->> 0) FROM indexPages WHERE indexId = wanted AND start ->> 0 < low), low)
+         AND start ->> 0 <= max(high, (SELECT min(start ->> 0) FROM indexPages WHERE indexId = wanted)))`,
+    [JSON.stringify(stretches)],
+  );
+}
+
 /** Takes the changes by index id. */
 export async function writePages(
   sql: Sql,
   changed: Map<number, KeyChanges>,
   job: Job,
 ): Promise<void> {
-  const entries = await sql.json<PageEntry[]>(
-    `SELECT json_group_array(json_object('indexId', indexId, 'pageId', id, 'start', json(start)))
-     FROM indexPages WHERE indexId ${IN_LIST}`,
-    [JSON.stringify([...changed.keys()])],
-  );
-  const entriesOf = groupBy(entries, ({ indexId }) => indexId);
-  const shares: Share[] = [];
+  const lists: [number, KeyList][] = [];
   for (const [indexId, changes] of changed) {
+    lists.push([indexId, listOfChanges(changes)]);
+    await giveWay(job);
+  }
+  const entriesOf = groupBy(await readPagesNear(sql, lists), ([indexId]) => indexId);
+  const shares: Share[] = [];
+  for (const [indexId, changes] of lists) {
     const pages = (entriesOf[indexId] ?? []).sort((one, other) =>
-      comparePageStarts(one.start, other.start),
+      comparePageStarts(one[2], other[2]),
     );
-    const starts = pages.map(({ start }) => start);
-    for (const [page, share] of shareOut(listOfChanges(changes), starts)) {
-      shares.push({ indexId, pageId: pages[page]?.pageId ?? null, changes: share });
-    }
+    const starts = pages.map(([, , start]) => start);
+    for (const [page, share] of shareOut(changes, starts))
+      shares.push({ indexId, pageId: pages[page]?.[1] ?? null, changes: share });
     await giveWay(job);
   }
   for (const some of chunk(shares, PAGES_AT_ONCE)) await rewrite(sql, some, job);

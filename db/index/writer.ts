@@ -21,13 +21,27 @@ const MOST_WAITING = 1_500_000;
 interface Target {
   name: string;
   before?: IndexSource;
-  after?: IndexSource;
+  after: IndexSource;
   changes: KeyChanges;
   /** Null removes the row's phrase. */
   phrases: [seq: number, text: string | null][];
 }
 
 const NOTHING = { keys: [] as SortKey[], phrase: null };
+
+/** Looking through so few keys is quicker than making a set of them. */
+const FEW_KEYS = 16;
+
+function noteKeys(changes: KeyChanges, keys: SortKey[], except: SortKey[], change: number): void {
+  const many = except.length > FEW_KEYS && new Set(except);
+  for (let at = 0; at < keys.length; at++) {
+    const key = keys[at]!;
+    if (except.length && (many ? many.has(key) : except.includes(key))) continue;
+    const rows = changes.get(key);
+    if (rows) rows.push(change);
+    else changes.set(key, [change]);
+  }
+}
 
 export class IndexWriter {
   private targets: Target[];
@@ -60,28 +74,19 @@ export class IndexWriter {
 
   /** Either side is absent where the item is not in this collection. */
   note(seq: number, before: ItemRecord | undefined, after: ItemRecord | undefined): void {
-    for (const target of this.targets) {
+    const { targets } = this;
+    for (let at = 0; at < targets.length; at++) {
+      const target = targets[at]!;
       const old = before && target.before?.valueIn(before);
-      const fresh = after && target.after?.valueIn(after);
+      const fresh = after && target.after.valueIn(after);
       if (old === fresh && (old === undefined || target.before === target.after)) continue;
       const lost = old === undefined ? NOTHING : target.before!.entriesOf(old as never);
-      const gained = fresh === undefined ? NOTHING : target.after!.entriesOf(fresh as never);
-      this.noteKeys(target.changes, lost.keys, gained.keys, -seq);
-      this.noteKeys(target.changes, gained.keys, lost.keys, seq);
+      const gained = fresh === undefined ? NOTHING : target.after.entriesOf(fresh as never);
+      if (lost !== NOTHING) noteKeys(target.changes, lost.keys, gained.keys, -seq);
+      if (gained !== NOTHING) noteKeys(target.changes, gained.keys, lost.keys, seq);
       if (lost.phrase !== gained.phrase) target.phrases.push([seq, gained.phrase]);
+      this.waiting += lost.keys.length + gained.keys.length;
     }
-  }
-
-  private noteKeys(changes: KeyChanges, keys: SortKey[], except: SortKey[], change: number): void {
-    const unchanged = keys.length && except.length ? new Set(except) : null;
-    for (let at = 0; at < keys.length; at++) {
-      const key = keys[at]!;
-      if (unchanged?.has(key)) continue;
-      const rows = changes.get(key);
-      if (rows) rows.push(change);
-      else changes.set(key, [change]);
-    }
-    this.waiting += keys.length;
   }
 
   private async indexIds(): Promise<Record<string, number>> {
