@@ -1,8 +1,9 @@
 import type { RulesOf } from './rules';
 import { typedText } from './typedText';
 
-const ADDRESS =
-  /^[^\s@,;<>:.]+(?:\.[^\s@,;<>:.]+)*@(?:[\p{L}\p{M}\p{N}-]+\.)+[\p{L}\p{M}\p{N}-]{2,}$/u;
+const WORD = String.raw`[^\s@,;<>:."()]+`;
+const LABEL = String.raw`[\p{L}\p{M}\p{N}-]+`;
+const ADDRESS = new RegExp(String.raw`^${WORD}(?:\.${WORD})*@(?:${LABEL}\.)+\p{L}${LABEL}$`, 'u');
 
 /** Mail apps copy an address with its owner's name, and web pages as a link. */
 function addressIn(text: string): string {

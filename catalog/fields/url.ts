@@ -11,16 +11,21 @@ const WEB_LINK = new RegExp(String.raw`^https?://(?:${HOST})(?::\d+)?(?:[/?#]\S*
 
 const LINK_START = /(^|[\s(<"“：])((?:https?:\/\/|www\.)[^<>"“”\n]+)/i;
 const PUNCTUATED = /[.,;:!?)]$/;
-/** A word that goes on a path: it has a slash, a query or a file's ending. */
-const PATH_WORD = /\S\/|\?\S|\w\.[a-z]\w{1,3}[.,;:!?)]*$/i;
+const FILE_NAME = /\w\.(?:jpe?g|png|gif|webp|heic|pdf|html?|php|mp4|mov)[.,;:!?)]*$/i;
+const SLASH_OR_QUERY = /\S\/|\?\S/;
 
-/** A path may have spaces in it. The words after its last part are a sentence's. */
-function splitAfterLink(text: string): [link: string, hasDoubtfulRest: boolean] {
+/** A path may have spaces in it. In a sentence, which may say "w/" or "and/or", only a file's name shows that. */
+function splitAfterLink(
+  text: string,
+  isInSentence: boolean,
+): [link: string, hasDoubtfulRest: boolean] {
+  const endsPath = (word: string) =>
+    FILE_NAME.test(word) || (!isInSentence && SLASH_OR_QUERY.test(word));
   const words = text.trim().split(' ');
   const stop = words.findIndex((word) => PUNCTUATED.test(word));
   const hasPath = /[^:/]\//.test(words[0]!);
   const possible = words.slice(0, hasPath ? stop + 1 || undefined : 1);
-  const end = possible.findLastIndex((word, at) => !at || PATH_WORD.test(word)) + 1;
+  const end = possible.findLastIndex((word, at) => !at || endsPath(word)) + 1;
   return [possible.slice(0, end).join('%20'), end < possible.length];
 }
 
@@ -31,7 +36,7 @@ function linkIn(text: string): Parsed<string> {
     return { error: 'Enter one link.' };
   const found = LINK_START.exec(text);
   const [, before = '', start = text] = found ?? [];
-  const [link, hasDoubtfulRest] = splitAfterLink(start);
+  const [link, hasDoubtfulRest] = splitAfterLink(start, found !== null && found.index > 0);
   if (hasDoubtfulRest && !before) {
     return { error: 'Enter the link without the words after it. Write a space in it as %20.' };
   }

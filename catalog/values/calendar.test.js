@@ -1,7 +1,5 @@
 import fc from 'fast-check';
 
-import { isDate, isInstant } from './calendar';
-
 const NodeDate = Date;
 
 /** Hermes carries a month, day or hour that is too large over into the next. */
@@ -22,7 +20,14 @@ describe.each([
   ['Node', NodeDate],
   ['Hermes', HermesDate],
 ])('on %s', (_name, EngineDate) => {
-  beforeEach(() => void (global.Date = EngineDate));
+  let isDate, isInstant;
+
+  beforeEach(() => {
+    // Afresh, since it remembers its answers.
+    jest.resetModules();
+    ({ isDate, isInstant } = require('./calendar'));
+    global.Date = EngineDate;
+  });
   afterEach(() => void (global.Date = NodeDate));
 
   test('only days of the calendar are dates', () => {

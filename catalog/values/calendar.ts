@@ -2,6 +2,7 @@
 import dayjs from 'dayjs';
 import { memoize } from 'es-toolkit';
 
+import { remembering } from '@/utils/remembering';
 import { DATE_FORMAT } from '@/utils/time';
 
 import type { Locale } from '../types';
@@ -22,13 +23,14 @@ const timeFormat = memoize(
 
 const noonOn = (date: string) => new Date(`${date}T12:00:00Z`);
 
+// Engines differ in what they refuse: Hermes reads month 13 as the next January.
+const isOnCalendar = remembering(
+  (text) =>
+    /^[1-9]\d{3}-\d\d-\d\d$/.test(text) && noonOn(text).toJSON() === `${text}T12:00:00.000Z`,
+);
+
 export function isDate(value: unknown): value is string {
-  return (
-    typeof value === 'string' &&
-    /^[1-9]\d{3}-\d\d-\d\d$/.test(value) &&
-    // Engines differ in what they refuse: Hermes reads month 13 as the next January.
-    noonOn(value).toJSON() === `${value}T12:00:00.000Z`
-  );
+  return typeof value === 'string' && isOnCalendar(value);
 }
 
 export function isTime(value: unknown): value is string {

@@ -33,7 +33,8 @@ const IN_LINKS = [
 /** Each gives a latitude and a longitude, with their compass letters if it has any. */
 const PAIRS = [
   ...IN_LINKS,
-  /^geo:(-?[\d.]+),(-?[\d.]+)(?:[,;?]|$)/i,
+  // A search for an address has 0,0 in the place of a position.
+  /^geo:(?!0,0\?)(-?[\d.]+),(-?[\d.]+)(?:[,;?]|$)/i,
   /^([^NSEW]+[NS])[,; ]*([^NSEW]+[EW])$/i,
   /^([NS][^NSEW]+?)[,; ]*([EW][^NSEW]+)$/i,
   new RegExp(`^(${DECIMAL} ?[NS]?)(?: ?[,;] ?| )(${DECIMAL} ?[EW]?)$`, 'i'),

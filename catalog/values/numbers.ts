@@ -14,6 +14,9 @@ export interface TypedNumber {
   marks: string[];
 }
 
+const LONGEST_TYPED = 100;
+// Normalising would make 1299 of a price tag's 12⁹⁹.
+const RAISED_DIGIT = /[²³¹⁰-⁹]/;
 const MARK = `(?:#|(${CURRENCY_MARK}))`;
 const AMOUNT = new RegExp(
   String.raw`^([+-]?)\s*${MARK}?\s*([+-]?)([\d.,][\d.,' ]*?)\s*${MARK}?$`,
@@ -44,9 +47,9 @@ function splitAtDecimalMark(body: string, locale: Locale): [string, string] {
 }
 
 export function readNumber(typed: string, locale: Locale): TypedNumber | null {
-  const [, outerSign, before, innerSign, body, after] =
-    AMOUNT.exec(toAscii(typed.slice(0, 100))) ?? [];
-  if (!body || !/\d/.test(body) || (outerSign && innerSign) || typed.length > 100) return null;
+  if (typed.length > LONGEST_TYPED || RAISED_DIGIT.test(typed)) return null;
+  const [, outerSign, before, innerSign, body, after] = AMOUNT.exec(toAscii(typed)) ?? [];
+  if (!body || !/\d/.test(body) || (outerSign && innerSign)) return null;
 
   const [whole, fraction] = splitAtDecimalMark(body, locale);
   const groupMark = GROUPED.exec(whole)?.[1];

@@ -46,8 +46,8 @@ describe('a number', () => {
       expect(read('number', text, { isMoney: true, currency })).toEqual({ value: 20 });
   });
 
-  test('cents are not taken for whole units', () => {
-    expect(read('number', '99¢', dollars).error).toBeDefined();
+  test.each(['99¢', '$12⁹⁹'])('the cents of %s are not taken for whole units', (typed) => {
+    expect(read('number', typed, dollars).error).toBeDefined();
   });
 
   test.each(['FR12', 'RM12', '12 ft', '$12'])('the box number %s is no amount', (typed) => {
@@ -90,18 +90,28 @@ describe('a phone number', () => {
   });
 });
 
+test.each(['(sam@example.com', '"sam@example.com', 'sam@example.12'])(
+  'the address %s is refused',
+  (typed) => expect(read('email', typed).error).toBeDefined(),
+);
+
 describe('a link', () => {
   test.each([
     ['https://example.com/my photos/owl.jpg', 'https://example.com/my%20photos/owl.jpg'],
     ['example.com/snowy owl.jpg', 'https://example.com/snowy%20owl.jpg'],
     ['See https://example.com/my photos/owl.jpg today', 'https://example.com/my%20photos/owl.jpg'],
+    ['Deal: https://example.com/owl w/ free post', 'https://example.com/owl'],
+    ['Deal: https://example.com/owl via shop.com', 'https://example.com/owl'],
     ['https://example.com is the shop', 'https://example.com'],
     ['https://example.com/owl, on sale', 'https://example.com/owl'],
   ])('%s is %s', (typed, value) => expect(read('url', typed)).toEqual({ value }));
 
-  test.each(['https://example.com/my photos', 'https://a.example https://b.example'])(
-    '%s may be more than its start, and is refused',
-    (typed) => expect(read('url', typed).error).toMatch(/^Enter (one|the) link/),
+  test.each([
+    'https://example.com/my photos',
+    'https://example.com/owl via shop.com',
+    'https://a.example https://b.example',
+  ])('%s may be more than its start, and is refused', (typed) =>
+    expect(read('url', typed).error).toMatch(/^Enter (one|the) link/),
   );
 
   test('one that stands alone is never cut', () => {
@@ -131,6 +141,11 @@ describe('a map link', () => {
     '/?sll=47.9001,-122.3301&q=47.979%2C-122.2077',
   ])('%s gives the place, not the centre of the view', (path) => {
     expect(place(path).value).toEqual({ lat: 47.979, lng: -122.2077, label: '' });
+  });
+
+  test('a search for an address, which names 0,0 in place of a position, is refused', () => {
+    const coordinates = 'geo:0,0?q=12+High+Street';
+    expect(read('location', { coordinates, label: '' }).error).toBeDefined();
   });
 
   test('a route, whose centre is neither of its ends, is refused', () => {
