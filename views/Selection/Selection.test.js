@@ -245,10 +245,10 @@ test('a question about a selection says how much of it is out of sight', async (
 });
 
 test('going through a selection follows the list’s order', async () => {
-  await openShelf(FIGURES);
+  await openShelf([{ Name: 'Owl' }, { Name: 'Fox' }, { Name: 'Elk' }, ...FIGURES]);
   await selectAllFor('Go through');
   await tap('Series');
-  expect(screen.getByText('1 of 3')).toBeVisible();
+  expect(screen.getByText('1 of 6')).toBeVisible();
   expect(screen.getByText('Wizard')).toBeVisible();
 });
 

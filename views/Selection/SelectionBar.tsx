@@ -11,6 +11,8 @@ import { useUndoOffer } from '@/components/useUndoOffer';
 import { SPACE } from '@/constants/theme';
 import { useListOrder } from '@/hooks/useListOrder';
 import { endSelection, selectedSeqs, useSelectedCount } from '@/hooks/useSelection';
+import { useLatestListing } from '@/views/Collection/Listed';
+import { useIsHandful } from '@/views/Collection/useIsHandful';
 
 import { SetFieldSheet } from './SetFieldSheet';
 
@@ -26,6 +28,7 @@ export function SelectionBar({ template, hiddenCount }: SelectionBarProps): Reac
   const actions = useItemActions();
   const offerUndo = useUndoOffer();
   const inListOrder = useListOrder(template);
+  const isHandful = useIsHandful(useLatestListing());
   const disabled = useSelectedCount(collectionId) === 0;
   // Five fit across the smallest phone only if each is as wide as its words.
   const shared = { tone: 'action', flex: undefined, flexGrow: 1, flexShrink: 1, disabled } as const;
@@ -61,12 +64,14 @@ export function SelectionBar({ template, hiddenCount }: SelectionBarProps): Reac
     <BottomBar>
       <Row alignItems="stretch" gap={SPACE.hair} paddingVertical={SPACE.hair}>
         <Tool {...shared} label="Set field" icon="create" onPress={setField} />
-        <Tool
-          {...shared}
-          label="Go through"
-          icon="walk"
-          onPress={() => runOrTell('Could not go through the items', goThroughTicked)}
-        />
+        {!isHandful && (
+          <Tool
+            {...shared}
+            label="Go through"
+            icon="walk"
+            onPress={() => runOrTell('Could not go through the items', goThroughTicked)}
+          />
+        )}
         <Tool {...shared} label="Move" icon="arrow-redo" onPress={() => actions.move(target())} />
         <Tool
           {...shared}
