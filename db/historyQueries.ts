@@ -69,11 +69,12 @@ export function readValueChanges(
   seqs: Seqs,
 ) {
   return sql.json<ChangedValue[]>(
-    `SELECT json_group_array(json_array(${ADDED_AT}, coalesce("values" ->> ?2, 1), json(changes)))
-     FROM (SELECT seq, json_group_array(json_array(
-             at, body ->> (?1 || '[0]'), body ->> (?1 || '[1]'), body ->> 'reverts')) AS changes
-           FROM history WHERE seq IN (SELECT value FROM json_each(?3)) AND body -> ?1 NOT NULL
-           GROUP BY seq)
+    // Joined as text, which is much quicker. A change without the field is null, and so left out.
+    `SELECT '[' || coalesce(group_concat(
+       '[' || (${ADDED_AT}) || ',' || coalesce("values" -> ?2, 1) || ',[' || changes || ']]'), '') || ']'
+     FROM (SELECT seq, group_concat('[' || at || ',' || trim(body -> ?1, '[]') || ','
+             || coalesce(body -> '$.reverts', 'null') || ']') AS changes
+           FROM history WHERE seq IN (SELECT value FROM json_each(?3)) GROUP BY seq)
      CROSS JOIN items USING (seq)`,
     [`$.values."${value.id}"`, pathOf(quantity), `[${seqs.join()}]`],
   );

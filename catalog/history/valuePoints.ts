@@ -1,6 +1,5 @@
 // Value over time, from the recorded changes of the Value field.
 import dayjs from 'dayjs';
-import { memoize } from 'es-toolkit';
 
 import { DATE_FORMAT } from '@/utils/time';
 
@@ -29,23 +28,38 @@ export type DayOf = (instant: number) => string;
 
 /** It remembers, since many changes share a moment and working out a day is slow. */
 export function localDays(): DayOf {
-  const dayOf = memoize((quarter: number) => dayjs(quarter * QUARTER_HOUR_MS).format(DATE_FORMAT));
-  return (instant) => dayOf(Math.floor(instant / QUARTER_HOUR_MS));
+  const days = new Map<number, string>();
+  return (instant) => {
+    const quarter = Math.floor(instant / QUARTER_HOUR_MS);
+    let day = days.get(quarter);
+    if (!day) days.set(quarter, (day = dayjs(instant).format(DATE_FORMAT)));
+    return day;
+  };
 }
 
-/** Takes one item's changes, oldest first. A value that was reverted, or lasted less than its day, is left out. */
+/**
+ * Takes one item's changes, oldest first. A value that was reverted, or lasted less than its day, is
+ * left out. It runs over a whole history without a JIT, so it indexes its arrays.
+ */
 export function valueSteps(addedAt: number, changes: ValueChange[], dayOf: DayOf): ValueStep[] {
-  let held: [at: number, value: number | null][] = [[addedAt, changes[0]![1]]];
-  for (const [at, , after, reverts] of changes) {
-    if (reverts !== null) held = held.filter(([since], place) => !place || since !== reverts);
-    if (held[held.length - 1]![1] !== after) held.push([at, after]);
+  const times = [addedAt];
+  const values = [changes[0]![1]];
+  for (let at = 0; at < changes.length; at++) {
+    const change = changes[at]!;
+    const reverted = change[3] === null ? -1 : times.indexOf(change[3], 1);
+    if (reverted > 0) for (const held of [times, values]) held.splice(reverted, 1);
+    if (values[values.length - 1] === change[2]) continue;
+    times.push(change[0]);
+    values.push(change[2]);
   }
   const steps: ValueStep[] = [];
-  for (const [at, value] of held) {
-    let day = dayOf(at);
+  for (let at = 0; at < times.length; at++) {
+    let day = dayOf(times[at]!);
+    const value = values[at] as number | null;
     // The clock may have been behind.
     if (steps.length && day <= steps[steps.length - 1]!.day) day = steps.pop()!.day;
-    if ((steps[steps.length - 1]?.value ?? null) !== value) steps.push({ day, value });
+    if ((steps.length ? steps[steps.length - 1]!.value : null) !== value)
+      steps.push({ day, value });
   }
   return steps;
 }
