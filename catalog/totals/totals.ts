@@ -45,12 +45,14 @@ export function showTotal({ sum, field }: MoneyTotal, locale: Locale): string {
   return showAmount(sum, field, locale);
 }
 
-/** "paid $80.00", "sold for $20.00", "worth $95.00", or "3 valued at $60.00" where other items have no value. */
+/** "paid $80.00", "worth $95.00" or "sold for $20.00". Where some items have no amount, "3 valued at $60.00". */
 export function showWorth(total: MoneyTotal, itemCount: number, locale: Locale): string {
   const { field, holders } = total;
-  const valued = holders < itemCount ? `${thousands(holders)} valued at` : 'worth';
-  const verb = { paid: 'paid', soldFor: 'sold for' }[field.role as string] ?? valued;
-  return `${verb} ${showTotal(total, locale)}`;
+  const amount = showTotal(total, locale);
+  if (field.role === 'paid') return `paid ${amount}`;
+  const [ofAll, ofSome] =
+    field.role === 'soldFor' ? ['sold for', 'sold for'] : ['worth', 'valued at'];
+  return holders < itemCount ? `${thousands(holders)} ${ofSome} ${amount}` : `${ofAll} ${amount}`;
 }
 
 /** "12 of 20 owned". */

@@ -22,14 +22,14 @@ import type { Totals } from '@/services/totals/totals';
 import type { OpenBar } from './barWords';
 import { OpeningRow } from './OpeningRow';
 
-interface FigureProps {
+interface AmountCardProps {
   label: string;
   amount: string;
   color?: ColorName;
   children?: ReactNode;
 }
 
-function Figure({ label, amount, color = 'text', children }: FigureProps): ReactNode {
+function AmountCard({ label, amount, color = 'text', children }: AmountCardProps): ReactNode {
   return (
     <Card flexGrow={1} minWidth={140} maxWidth="100%" padding={SPACE.hair} gap={0}>
       <Column padding={SPACE.gap} paddingBottom={children ? 0 : SPACE.gap}>
@@ -69,13 +69,13 @@ export function Headline({ totals, kind, conditions, onOpen }: HeadlineProps): R
         {totals.setAside.length > 0 && <Text quiet>{describeSetAside(totals.setAside)}</Text>}
       </Column>
       <Row wrap alignItems="stretch" gap={SPACE.gap}>
-        {isWanted && <Figure label={KIND_LABELS[kind]} amount={showOwned(ownedCount, count)} />}
+        {isWanted && <AmountCard label={KIND_LABELS[kind]} amount={showOwned(ownedCount, count)} />}
         {money.map((sum) => {
           const { field, holders } = sum;
           const label = showLacking(sum, count);
           const filter = { kind: 'presence', hasValue: false } as const;
           return (
-            <Figure
+            <AmountCard
               key={field.id}
               label={isWanted ? field.name : moneyLabel(field)}
               amount={holders ? showTotal(sum, locale) : 'None yet'}
@@ -83,11 +83,11 @@ export function Headline({ totals, kind, conditions, onOpen }: HeadlineProps): R
               {holders < count && (
                 <OpeningRow label={label} onPress={() => onOpen(field, { filter })} />
               )}
-            </Figure>
+            </AmountCard>
           );
         })}
         {gain && gain.holders > 0 && (
-          <Figure
+          <AmountCard
             label={gainLabel(gain)}
             amount={showGain(gain, locale)}
             color={gain.units < 0 ? 'error' : 'on'}
@@ -95,7 +95,7 @@ export function Headline({ totals, kind, conditions, onOpen }: HeadlineProps): R
             <Text small quiet padding={SPACE.gap} paddingTop={0}>
               {showGainBasis(gain)}
             </Text>
-          </Figure>
+          </AmountCard>
         )}
       </Row>
       {note && (
