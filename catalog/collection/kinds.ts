@@ -17,7 +17,7 @@ export const KINDS = Object.keys(KIND_LABELS) as CollectionKind[];
 
 const USUAL_WORDS: [CollectionKind, RegExp][] = [
   ['wishlist', /\b(wish ?lists?|wishes|wants?|wanted|want ?lists?|to buy)\b/],
-  ['owned', /\b(be|not|never) sold\b/],
+  ['owned', /\b((be|not|never) sold|sold out)\b/],
   ['sold', /\bsold\b/],
   ['checklist', /\bcheck ?lists?\b/],
 ];
