@@ -1,6 +1,6 @@
 // What a write asks for, and what it leaves behind.
 import type { Draft } from '@/catalog/editor/drafts';
-import type { Cause, HistoryRecord } from '@/catalog/history/entries';
+import type { Cause, HistoryEntry, HistoryRecord } from '@/catalog/history/entries';
 import type { Conforming } from '@/catalog/history/following';
 import type { ItemRecord, Template } from '@/catalog/types';
 import type { Job } from '@/utils/job';
@@ -39,6 +39,8 @@ export interface Batch {
   cause?: Cause;
   /** For a revert: the time of the action that it reverts. */
   reverts?: number;
+  /** For sold copies: how History says that the added item came. Otherwise it starts without any. */
+  entryOfAdded?: Pick<HistoryEntry, 'movedFrom' | 'values'>;
   /** For a change of a field's settings that alters its values: History's follow. */
   conforming?: Conforming;
   /** For a move: by the id of each field left behind, the id of the one that takes its values. */

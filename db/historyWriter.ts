@@ -54,8 +54,8 @@ export class HistoryWriter {
     const leaving: number[] = [];
     const moves = new Map<string, FieldCrossing>();
     for (const { before, after } of changes) {
-      if (!before) continue;
-      if (after?.collectionId === before.collectionId) this.noteEdit(before, after, entries);
+      if (!before) this.noteAdded(after!, entries);
+      else if (after?.collectionId === before.collectionId) this.noteEdit(before, after, entries);
       else if (after || this.keepsUndo) {
         leaving.push(before.seq);
         if (after) moves.set(after.id, this.noteMove(before, after, entries));
@@ -92,6 +92,11 @@ export class HistoryWriter {
       ...record,
       values: conformedPairs(record.values, conforming),
     }));
+  }
+
+  private noteAdded({ seq, collectionId }: StoredRecord, entries: NewEntry[]): void {
+    const { cause, entryOfAdded } = this.batch;
+    if (cause && entryOfAdded) entries.push([seq, collectionId, { cause, ...entryOfAdded }]);
   }
 
   private noteEdit(before: StoredRecord, after: StoredRecord, entries: NewEntry[]): void {

@@ -9,9 +9,9 @@ import { hasOptions, holdsFiles, mustHoldValue } from '../fields/traits';
 import { lengthError } from '../fields/typedText';
 import { titleOf } from '../item/items';
 import { NOTES_SPEC, noteLine, notesFieldOf, withNoteLines } from '../item/keptInNotes';
-import { freeName, nameError, sameName } from '../template/naming';
+import { nameError, sameName } from '../template/naming';
 import { currenciesDiffer } from '../values/numbers';
-import { withFields, type FieldSpec } from '../template/templates';
+import { appendedField, withFields, type FieldSpec } from '../template/templates';
 import type { FieldDef, Locale, Template, Value, Values } from '../types';
 import { fitter, wholeText, withOptionsFor, type Fit } from './fitting';
 import { labelledName, pairFields } from './pairing';
@@ -91,18 +91,7 @@ export class MovePlan {
         `“${name}” has no room for ${purpose}: a collection holds up to ${LIMITS.fields} fields. Remove one there first.`,
       );
     }
-    const field = {
-      ...spec,
-      id: this.choices.newId(),
-      collectionId,
-      order: this.fields.length,
-      name: freeName(
-        spec.name,
-        this.fields.map((other) => other.name),
-      ),
-      // The items that are there already have nothing in it.
-      required: false,
-    };
+    const field = appendedField(spec, this.fields, { id: this.choices.newId(), collectionId });
     this.fields.push(field);
     return field;
   }

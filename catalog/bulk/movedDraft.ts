@@ -5,7 +5,7 @@ import { fieldsWithDraft, reconciled, type Draft } from '../editor/drafts';
 import { inputFor, rulesOf } from '../fields';
 import { hasOptions } from '../fields/traits';
 import { notesFieldOf, withNoteLines } from '../item/keptInNotes';
-import { freeName } from '../template/naming';
+import { appendedField } from '../template/templates';
 import type { FieldDef, Input, Template } from '../types';
 import { fitter } from './fitting';
 import type { MovePlan, MoveChoices } from './movePlan';
@@ -51,10 +51,9 @@ export function movedDraft(
       if (missing.length) moved.addedOptions[to.id] = missing;
       continue;
     }
-    const taken = [...fields, ...moved.addedFields].map(({ name }) => name);
     const id = choices.newId();
-    const name = freeName(from.name, taken);
-    moved.addedFields.push({ ...from, id, name, collectionId: collection.id, required: false });
+    const others = [...fields, ...moved.addedFields];
+    moved.addedFields.push(appendedField(from, others, { id, collectionId: collection.id }));
     if (input !== undefined) moved.inputs[id] = input;
   }
   // Saving the draft's notes replaces the item's.

@@ -1,11 +1,10 @@
 // One change to one field of many items.
-import { isEqual } from 'es-toolkit';
-
 import { mustHoldValue } from '../fields/traits';
+import { isSameValue } from '../history/entries';
 import type { FieldDef, Value } from '../types';
 
+/** To set no value clears the field. */
 export type Setting =
-  /** Without a value it clears the field. */
   { kind: 'set'; value: Value | undefined } | { kind: 'add' | 'remove'; options: string[] };
 
 export interface Outcome {
@@ -15,9 +14,6 @@ export interface Outcome {
   /** Left alone because the field is required and would be empty. */
   spared: number;
 }
-
-const isSame = (one: Value | undefined, other: Value | undefined) =>
-  one === other || (typeof one === 'object' && isEqual(one, other));
 
 function wanted(held: Value | undefined, field: FieldDef, setting: Setting): Value | undefined {
   if (setting.kind === 'set') return setting.value;
@@ -35,7 +31,7 @@ export function valueAfter(
   setting: Setting,
 ): Value | undefined {
   const value = wanted(held, field, setting);
-  return isSame(held, value) || (value === undefined && mustHoldValue(field)) ? held : value;
+  return isSameValue(held, value) || (value === undefined && mustHoldValue(field)) ? held : value;
 }
 
 /** Each distinct value, with how many items hold it. */

@@ -6,17 +6,11 @@ import { hasOptions, mustHoldValue } from '../fields/traits';
 import { withValue } from '../item/items';
 import { nameKey } from '../template/naming';
 import type { FieldDef, Template, Value, Values } from '../types';
-import { isSameValue, type HistoryEntry, type ValuePairs } from './entries';
+import { isSameValue, type Cause, type ValuePairs } from './entries';
 
-/** Null where the entry can be reverted. */
-export function whyNotRevertible({
-  cause,
-  movedFrom,
-}: Pick<HistoryEntry, 'cause'> & { movedFrom?: unknown }): string | null {
-  // The copies that were sold are an item of their own, and would be counted twice.
-  return cause === 'sale' && movedFrom === undefined
-    ? 'The sold copies are now an item of their own. To take the sale back, delete that item and change the quantity here.'
-    : null;
+/** Such an entry is the kept copies'. The sold ones are another item, with a move of the same time. */
+export function isSaleOfSomeCopies(entry: { cause: Cause; movedFrom?: unknown }): boolean {
+  return entry.cause === 'sale' && entry.movedFrom === undefined;
 }
 
 export class Reverter {

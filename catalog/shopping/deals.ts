@@ -1,18 +1,20 @@
 // A purchase or a sale: the figure moves to a collection of another kind, with a price and a date.
+import { isEqual, omit } from 'es-toolkit';
+
 import { Refusal } from '@/utils/errors';
 import { thousands } from '@/utils/words';
 
-import { withValue } from '../item/items';
-import { freeName } from '../template/naming';
+import { withMediaIds, withValue } from '../item/items';
 import { fieldWithRole, withUsualRoles } from '../template/roles';
 import {
   FIGURE_DEFAULT,
   SOLD_FOR,
   SOLD_ON,
+  appendedField,
   inCurrency,
   type FieldSpec,
 } from '../template/templates';
-import type { CollectionKind, FieldDef, Role, Value, Values } from '../types';
+import type { CollectionKind, FieldDef, ItemRecord, Role, Template, Value, Values } from '../types';
 import { currenciesDiffer } from '../values/numbers';
 
 export type DealKind = 'purchase' | 'sale';
@@ -61,15 +63,10 @@ export function fieldsForDeal(
     const spec =
       fieldWithRole(usual.role!, source) ??
       inCurrency(usual, paid ? paid.currency : place.currency);
-    const taken = fields.map(({ name }) => name);
-    const field = {
-      ...spec,
+    const field = appendedField(spec, fields, {
       id: place.newId(),
       collectionId: place.collectionId,
-      order: fields.length,
-      name: freeName(spec.name, taken),
-      required: false,
-    };
+    });
     fields.push(field);
     return field;
   }
@@ -80,6 +77,11 @@ export function fieldsForDeal(
 export function copiesOf(values: Values, fields: FieldDef[]): number {
   const quantity = fieldWithRole('quantity', fields);
   return (quantity && (values[quantity.id] as number | undefined)) ?? 1;
+}
+
+/** The record of a figure that is gone may stay on its shelf, with a Quantity of 0. */
+export function isNoneLeft({ collection, fields }: Template, values: Values): boolean {
+  return collection.kind === 'owned' && copiesOf(values, fields) === 0;
 }
 
 export function copiesError(copies: number | undefined, held: number): string | undefined {
@@ -102,10 +104,24 @@ const withRoleValue = (values: Values, role: Role, fields: FieldDef[], value?: V
   return field ? withValue(values, field, value) : values;
 };
 
-/** Without `copies`, all of them. A figure that has been sold is no longer lent. */
-export function valuesSold(values: Values, fields: FieldDef[], copies?: number): Values {
-  const unlent = withRoleValue(values, 'lentTo', fields, undefined);
-  return copies === undefined ? unlent : withRoleValue(unlent, 'quantity', fields, copies);
+function withCopies(values: Values, fields: FieldDef[], copies: number): Values {
+  const decimals = fieldWithRole('quantity', fields)?.decimals;
+  return withRoleValue(values, 'quantity', fields, Number(copies.toFixed(decimals)));
+}
+
+/**
+ * What changes hands: without `copies` all of them, and one where the Quantity is 0. A figure that
+ * has been sold is no longer lent.
+ */
+export function valuesDealt(
+  deal: DealKind,
+  values: Values,
+  fields: FieldDef[],
+  copies?: number,
+): Values {
+  const dealt = deal === 'sale' ? withRoleValue(values, 'lentTo', fields, undefined) : values;
+  if (copies !== undefined) return withCopies(dealt, fields, copies);
+  return copiesOf(values, fields) ? dealt : withCopies(dealt, fields, 1);
 }
 
 /** Null where no copy is left. */
@@ -114,6 +130,27 @@ export function valuesKept(values: Values, fields: FieldDef[], copies?: number):
   if (copies === undefined || copies === held) return null;
   const error = copiesError(copies, held);
   if (error) throw new Refusal(error);
-  const { decimals } = fieldWithRole('quantity', fields)!;
-  return withRoleValue(values, 'quantity', fields, Number((held - copies).toFixed(decimals)));
+  return withCopies(values, fields, held - copies);
+}
+
+/** The values with each file described, since a copy's files have other ids and names. */
+function comparable({ values, media }: ItemRecord, fields: FieldDef[]): Values {
+  return withMediaIds(values, fields, (id) => {
+    const file = media.find((one) => one.id === id);
+    return file ? JSON.stringify(omit(file, ['id', 'itemId', 'localUri', 'thumbUri'])) : id;
+  });
+}
+
+/** The kept item's values with the sold copies back. Null where the two have come to differ. */
+export function valuesRejoined(
+  kept: ItemRecord,
+  returned: ItemRecord,
+  fields: FieldDef[],
+): Values | null {
+  if (!fieldWithRole('quantity', fields)) return null;
+  const copies = copiesOf(returned.values, fields);
+  const soldAgain = valuesDealt('sale', comparable(kept, fields), fields, copies);
+  return isEqual(soldAgain, comparable(returned, fields))
+    ? withCopies(kept.values, fields, copiesOf(kept.values, fields) + copies)
+    : null;
 }

@@ -7,7 +7,7 @@ import { Refusal } from '@/utils/errors';
 
 import { kindProposedFor } from '../collection/kinds';
 import { rulesOf } from '../fields';
-import { nameKey, sameName } from './naming';
+import { freeName, nameKey, sameName } from './naming';
 import { isSingleRole, withRolesSettled } from './roles';
 import type { Collection, FieldDef, FieldType, Template } from '../types';
 
@@ -170,6 +170,22 @@ export function blankCollection(id: string, name: string, now: string): Collecti
     coverMediaId: null,
     createdAt: now,
     updatedAt: now,
+  };
+}
+
+/** A field to go after these. Its name is free, and it is not required: the items there lack it. */
+export function appendedField(
+  spec: FieldSpec,
+  fields: FieldDef[],
+  ids: Pick<FieldDef, 'id' | 'collectionId'>,
+): FieldDef {
+  const taken = fields.map(({ name }) => name);
+  return {
+    ...spec,
+    ...ids,
+    order: fields.length,
+    name: freeName(spec.name, taken),
+    required: false,
   };
 }
 

@@ -1,5 +1,6 @@
 // Opens a new item's editor, in a collection that is asked for only where there is a choice.
 import { templatesOfKind } from '@/catalog/collection/kinds';
+import { DEAL_RULES } from '@/catalog/shopping/deals';
 import { freeName } from '@/catalog/template/naming';
 import { FIGURE_DEFAULT, inCurrency } from '@/catalog/template/templates';
 import type { Template } from '@/catalog/types';
@@ -37,7 +38,10 @@ export function useAddFigure(): AddFigure {
     if (shelves.length) return toOneOf(shelves, start);
     const taken = templates.map(({ collection }) => collection.name);
     const specs = FIGURE_DEFAULT.map((spec) => inCurrency(spec, deviceCurrency()));
-    return toOneOf([await create(freeName('Shelf', taken), specs, 'owned')], start);
+    return toOneOf(
+      [await create(freeName(DEAL_RULES.purchase.usualName, taken), specs, 'owned')],
+      start,
+    );
   }
 
   return { toOneOf, toShelf };

@@ -16,7 +16,7 @@ import {
   valuesOf,
 } from '@/testing/catalog';
 import { moveClock, setClock, setTimeZone } from '@/testing/clock';
-import { expectConsistent } from '@/testing/contents';
+import { expectConsistent, readContents, readExactly } from '@/testing/contents';
 import { actionsOf, historyOf, revertChange, revertNthAction } from '@/testing/history';
 import { csv, importFile } from '@/testing/importing';
 
@@ -92,12 +92,58 @@ test('reverting an action leaves alone what has changed since, and counts it', a
   await expect(revertNthAction(shelf, 2)).rejects.toThrow('nothing was reverted');
 });
 
-test('a sale of some copies is not reverted, which would count them twice', async () => {
-  const sale = { kind: 'sale', to: { newName: 'Sold' }, price: 5, copies: 1 };
-  await storeDeal({ ...(await choose([robot])), ...sale });
-  await expect(revertChange(robot, 'Quantity')).rejects.toThrow('an item of their own');
-  await expect(revertNthAction(shelf)).rejects.toThrow('an item of their own');
-  expect((await valuesOf(robot)).Quantity).toBe(2);
+describe('a sale of some copies', () => {
+  let sold, gone;
+  const stock = async () =>
+    (await readContents()).map(({ items }) => items.map(({ values }) => values.Quantity));
+
+  beforeEach(async () => {
+    await saveItem(shelf, { Photos: 1 }, robot);
+    const sale = { kind: 'sale', to: { newName: 'Sold' }, price: 5, copies: 1 };
+    const { item, undo } = await storeDeal({ ...(await choose([robot])), ...sale });
+    await undo.end();
+    [sold, gone] = [item.id, item.collectionId];
+  });
+
+  test.each([
+    ['the shelf', () => revertNthAction(shelf)],
+    ['Sold', () => revertNthAction(gone)],
+    ['the copies that were kept', () => revertChange(robot, 'Quantity')],
+  ])('is reverted from %s, and the copies are one item again', async (_, revert) => {
+    expect(await historyOf(sold)).toEqual([
+      { cause: 'sale', from: 'Shelf', 'Sold for': [null, 5] },
+    ]);
+    const before = await readExactly();
+    const reverted = await revert();
+    expect(await stock()).toEqual([[undefined, 3], []]);
+    expect((await historyOf(robot))[0]).toEqual({ cause: 'revert', Quantity: [2, 3] });
+    await (reverted.undo ?? reverted).run();
+    expect(await readExactly()).toEqual(before);
+    await expectConsistent();
+  });
+
+  test.each([
+    ['a note', () => saveItem(gone, { Notes: 'Returned dented' }, sold)],
+    ['a photo', () => saveItem(shelf, { Photos: 0 }, robot)],
+  ])('comes back as an item of its own once %s tells it apart', async (_, change) => {
+    await change();
+    await revertChange(robot, 'Quantity');
+    expect(await stock()).toEqual([[undefined, 2, 1], []]);
+    expect(await valuesOf(sold)).not.toHaveProperty('Sold for');
+    await expect(
+      revertNthAction(
+        shelf,
+        (await actionsOf(shelf)).findIndex((one) => /^Sold/.test(one)),
+      ),
+    ).rejects.toThrow(/back already|changed since/);
+    await expectConsistent();
+  });
+
+  test('gives the quantity back once the sold copies have been deleted', async () => {
+    await deleteAll([sold]);
+    await revertNthAction(shelf);
+    expect(await stock()).toEqual([[undefined, 3], []]);
+  });
 });
 
 test('history follows renamed, removed and rounded values, and goes with its field', async () => {

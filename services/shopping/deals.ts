@@ -1,10 +1,11 @@
 // Stores a purchase or a sale in one write, which one Undo takes back.
+import { FieldCrossing } from '@/catalog/history/following';
 import { withValue } from '@/catalog/item/items';
 import {
   DEAL_RULES,
   fieldsForDeal,
+  valuesDealt,
   valuesKept,
-  valuesSold,
   type DealKind,
 } from '@/catalog/shopping/deals';
 import { fieldWithRole } from '@/catalog/template/roles';
@@ -39,8 +40,7 @@ function moveFor({ kind, collectionId, seqs, to, copies }: Deal): Move {
       const place = { collectionId: collection.id, currency: deviceCurrency(), newId };
       return withFields(collection, fieldsForDeal(kind, source.fields, fields, place).fields);
     },
-    valuesOf: ({ values }, { fields }) =>
-      kind === 'sale' ? valuesSold(values, fields, copies) : values,
+    valuesOf: ({ values }, { fields }) => valuesDealt(kind, values, fields, copies),
   };
 }
 
@@ -48,7 +48,7 @@ export function storeDeal(deal: Deal, job: Job = {}): Promise<Moved> {
   const rules = DEAL_RULES[deal.kind];
   const cause = deal.kind === 'sale' ? 'sale' : 'move';
   return addingFiles((nameFile) =>
-    carryOutMove(moveFor(deal), job, async ({ source, template, items, drafts }) => {
+    carryOutMove(moveFor(deal), job, async ({ source, template, items, drafts, fieldPairs }) => {
       const { fields } = template.after;
       const { before, after: moved } = items[0]!;
       const priced = withValue(moved.values, fieldWithRole(rules.price.role!, fields)!, deal.price);
@@ -58,7 +58,16 @@ export function storeDeal(deal: Deal, job: Job = {}): Promise<Moved> {
       const kept = valuesKept(before.values, source.fields, deal.copies);
       if (!kept) return { cause, drafts, items: [{ before, after }] };
       const { item: sold } = await copyOf(after, fields, nameFile);
-      return { cause, items: [{ after: sold }, { before, after: { ...before, values: kept } }] };
+      const dealt = valuesDealt(deal.kind, before.values, source.fields, deal.copies);
+      const crossing = new FieldCrossing(source.fields, fields, fieldPairs);
+      return {
+        cause,
+        items: [{ after: sold }, { before, after: { ...before, values: kept } }],
+        entryOfAdded: {
+          movedFrom: deal.collectionId,
+          values: crossing.changesOfMove(dealt, values),
+        },
+      };
     }),
   );
 }

@@ -2,7 +2,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { isSameValue } from '@/catalog/history/entries';
-import { whyNotRevertible } from '@/catalog/history/reverting';
+import { isSaleOfSomeCopies } from '@/catalog/history/reverting';
 import {
   CAUSE_NAMES,
   originOf,
@@ -31,9 +31,8 @@ interface EntryCardProps {
 
 function EntryCard({ entry, item, onRevertValue, onRevertMove }: EntryCardProps): ReactNode {
   const { at, cause, changes, movedFrom } = entry;
-  const obstacle = whyNotRevertible(entry);
   const canRevert = ({ field, pair, isLeftBehind }: FieldChange) =>
-    !obstacle && !isLeftBehind && !isSameValue(item.values[field.id], pair[0]);
+    !isLeftBehind && !isSameValue(item.values[field.id], pair[0]);
   return (
     <Card testID="history-entry">
       <Text small bold role="heading" aria-level={3}>
@@ -54,11 +53,6 @@ function EntryCard({ entry, item, onRevertValue, onRevertMove }: EntryCardProps)
           )}
         </ChangeLine>
       ))}
-      {obstacle && (
-        <Text small quiet>
-          {obstacle}
-        </Text>
-      )}
     </Card>
   );
 }
@@ -70,8 +64,11 @@ function Entries({ item, title, entries }: ItemHistory): ReactNode {
   const [most, setMost] = useState(PAGE_SIZE);
   const { id: itemId, collectionId } = item;
 
-  async function revert({ at }: NamedEntry, { field }: FieldChange): Promise<void> {
-    offerUndo(`Reverted ${field.name}`, await revertValue(itemId, at, field.id));
+  async function revert(entry: NamedEntry, { field }: FieldChange): Promise<void> {
+    const message = isSaleOfSomeCopies(entry)
+      ? 'The sold copies are back'
+      : `Reverted ${field.name}`;
+    offerUndo(message, await revertValue(itemId, entry.at, field.id));
   }
   async function moveBack(entry: NamedEntry): Promise<void> {
     // The item's page, which lies below, is about to lose its item.

@@ -1,7 +1,6 @@
 // A collection's changes by action, newest first.
 import { useState, type ReactNode } from 'react';
 
-import { whyNotRevertible } from '@/catalog/history/reverting';
 import { describeRevert } from '@/catalog/history/wording';
 import { EmptyState } from '@/components/EmptyState';
 import { Pending } from '@/components/Loaded';
@@ -45,7 +44,6 @@ function ActionCard({
 }: ActionProps & { onRevert(): Promise<void> }): ReactNode {
   const [shown, setShown] = useState(0);
   const { summary, itemCount, entry } = action;
-  const obstacle = whyNotRevertible(entry);
   return (
     <Card testID="history-action">
       <Row>
@@ -57,7 +55,7 @@ function ActionCard({
             {showMoment(entry.at)}
           </Text>
         </Column>
-        {!obstacle && <RevertButton what={`“${summary}”`} onPress={onRevert} />}
+        <RevertButton what={`“${summary}”`} onPress={onRevert} />
       </Row>
       {itemCount === 1 && linesOf(entry)}
       {itemCount > 1 && shown > 0 && (
@@ -71,11 +69,6 @@ function ActionCard({
           label={shown ? `Show more of the ${thousands(itemCount)}` : 'Show the items'}
           onPress={() => setShown(shown + PAGE_SIZE)}
         />
-      )}
-      {obstacle && (
-        <Text small quiet>
-          {obstacle}
-        </Text>
       )}
     </Card>
   );
