@@ -2,6 +2,7 @@
 // A change here needs INDEX_VERSION raised, since the keys are stored.
 import { uniq } from 'es-toolkit';
 
+import { remembering } from '@/utils/remembering';
 import { dotted } from '@/utils/words';
 
 import { fieldWithRole, fieldsWithRole } from '../template/roles';
@@ -72,7 +73,7 @@ export function likenessOf(values: Values, fields: FieldDef[]): Required<Likenes
 const PLAIN = /^[a-z\d ]*$/;
 
 /** Drops what people space, join or leave out as they like. Numbers stay apart: 1.10 is not 110. */
-export function squashed(text: string): string {
+export const squashed = remembering((text) => {
   if (!text) return '';
   const bare = withoutArticle(text.replace(/™/g, '')).toLowerCase();
   const words = PLAIN.test(bare) ? bare : searchWords(bare.replace(/\+$/, ' plus')).join(' ');
@@ -82,7 +83,7 @@ export function squashed(text: string): string {
     .replace(/(^|\D)0+(?=\d)/g, '$1')
     .replace(/ /g, '');
   return joined || fold(text).replace(/\s/g, '');
-}
+});
 
 /** UPC-A, EAN-13 and a code without its leading zeros give the same. 8.9E+11 is no code at all. */
 export function barcodeKey(text: string): string {
@@ -92,12 +93,12 @@ export function barcodeKey(text: string): string {
 }
 
 /** In any order and over any fields. "Target Exclusive" is "Target". */
-function variantKey(text: string): string {
+const variantKey = remembering((text) => {
   if (!text) return '';
   const words = uniq(searchWords(text)).sort();
   const telling = words.filter((word) => word !== 'exclusive' && word !== 'and');
   return (telling.length ? telling : words).join(' ');
-}
+});
 
 export function keysOf(likeness: Likeness): FigureKeys {
   return {

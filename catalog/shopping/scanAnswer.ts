@@ -1,8 +1,11 @@
 // What a scanned code is answered with: one card for each figure, or why none was found.
+import { groupBy } from 'es-toolkit';
+
 import { counted, dotted, thousands } from '@/utils/words';
 
 import { KINDS, STANDINGS } from '../collection/kinds';
 import { haveSameKeys, keysOf, likenessOf, type FigureKeys } from '../finding/likeness';
+import { isSharedCode } from '../finding/sharedCodes';
 import type { CollectionKind, Template, Values } from '../types';
 import { copiesOf } from './deals';
 
@@ -20,6 +23,8 @@ export interface FigureCard<E extends Entry> {
   entries: E[];
 }
 
+export const NONE_LEFT = 'None left';
+
 const kindOf = ({ template }: Entry) => template.collection.kind;
 
 export function standingOf(entries: Entry[]): string {
@@ -31,22 +36,23 @@ export function standingOf(entries: Entry[]): string {
     .reduce((sum, { item, template }) => sum + copiesOf(item.values, template.fields), 0);
   const owned = STANDINGS.owned.label + (copies === 1 ? '' : ` ×${thousands(copies)}`);
   const wordsFor = (kind: CollectionKind) =>
-    kind !== 'owned' ? STANDINGS[kind].label : copies ? owned : 'None left';
+    kind !== 'owned' ? STANDINGS[kind].label : copies ? owned : NONE_LEFT;
   return dotted(...told.map(wordsFor));
+}
+
+const keysOfEntry = ({ item, template }: Entry) => keysOf(likenessOf(item.values, template.fields));
+
+/** Whether one collection has several names among these, which all have one code. */
+export function areMysteryBoxes(coded: Entry[]): boolean {
+  return Object.values(groupBy(coded, ({ template }) => template.collection.id)).some((own) =>
+    isSharedCode(own.map((entry) => keysOfEntry(entry).title)),
+  );
 }
 
 /** Takes the entries in the order of their kinds. A chase and the common one get a card each. */
 export function figureCards<E extends Entry>(entries: E[]): FigureCard<E>[] {
-  const keyed = entries.map((entry) => ({
-    entry,
-    keys: keysOf(likenessOf(entry.item.values, entry.template.fields)),
-  }));
-  // Where one collection has the code under two names, as with mystery boxes, names count too.
-  const namesCount = keyed.some((one) =>
-    keyed.some(
-      ({ entry, keys }) => entry.template === one.entry.template && keys.title !== one.keys.title,
-    ),
-  );
+  const keyed = entries.map((entry) => ({ entry, keys: keysOfEntry(entry) }));
+  const namesCount = areMysteryBoxes(entries);
   const areOne = (one: FigureKeys, other: FigureKeys) =>
     haveSameKeys(one, other) && (!namesCount || one.title === other.title);
   const groups: (typeof keyed)[] = [];

@@ -1,6 +1,7 @@
 // Reads the indexes behind "the same figure".
+import { difference } from 'es-toolkit';
+
 import {
-  LEADS,
   figureIndex,
   figuresLedBy,
   leadStart,
@@ -9,13 +10,17 @@ import {
 } from '@/catalog/finding/figureIndex';
 import { doubledRows, rowsAlsoIn } from '@/catalog/finding/figureMatching';
 import type { FigureKeys } from '@/catalog/finding/likeness';
-import { MEMBER_INDEX } from '@/catalog/index/entries';
+import { withoutSharedCodes, type FigureLists } from '@/catalog/finding/sharedCodes';
+import { MEMBER_INDEX, orderIndex } from '@/catalog/index/entries';
 import type { KeyList } from '@/catalog/index/keyList';
 import { listOfPages, type PageText } from '@/catalog/index/pages';
+import { inStock } from '@/catalog/shopping/inStock';
+import { fieldWithRole } from '@/catalog/template/roles';
 import type { Template } from '@/catalog/types';
 
 import type { Sql } from '../connection';
-import { readIndex } from './read';
+import { readAllTemplates } from '../templates';
+import { readExtent, readIndex } from './read';
 
 export function readFigureList(sql: Sql, collectionId: string, lead: Lead): Promise<KeyList> {
   return readIndex(sql, collectionId, figureIndex(lead));
@@ -59,27 +64,48 @@ export function countOwnedWithoutCode(sql: Sql): Promise<number> {
   );
 }
 
+/** Of an owned collection, without the figures whose Quantity is 0. */
+export async function readFiguresInStock(sql: Sql, shelf: Template, lead: Lead): Promise<KeyList> {
+  const list = await readFigureList(sql, shelf.collection.id, lead);
+  const quantity = fieldWithRole('quantity', shelf.fields);
+  if (!quantity || !list.keys.length) return list;
+  return inStock(list, await readIndex(sql, shelf.collection.id, orderIndex(quantity.id)));
+}
+
+async function readFigureLists(sql: Sql, { collection: { id } }: Template): Promise<FigureLists> {
+  return {
+    title: await readFigureList(sql, id, 'title'),
+    barcode: await readFigureList(sql, id, 'barcode'),
+    lastSeq: (await readExtent(sql, id))[1],
+  };
+}
+
 /** The rows that are the same figure as another of their collection. A row may come twice. */
-export async function readDoubles(sql: Sql, { collection }: Template): Promise<number[]> {
-  let rows: number[] = [];
-  for (const lead of LEADS)
-    rows = rows.concat(doubledRows(await readFigureList(sql, collection.id, lead)));
-  return rows;
+export async function readDoubles(sql: Sql, template: Template): Promise<number[]> {
+  const titles = await readFigureList(sql, template.collection.id, 'title');
+  const [total] = await readExtent(sql, template.collection.id);
+  // Two with one code have one title, or the code is shared. So codes matter only for the untitled.
+  if (titles.rows.length === total) return doubledRows(titles);
+  const lists = await readFigureLists(sql, template);
+  return doubledRows(titles).concat(withoutSharedCodes(doubledRows(lists.barcode), lists));
 }
 
 /** The rows that are the same figure as one in another, owned collection. A row may come twice. */
-export async function readOwnedElsewhere(sql: Sql, { collection }: Template): Promise<number[]> {
-  const shelves = await sql.json<string[]>(
-    "SELECT json_group_array(id) FROM collections WHERE kind = 'owned' AND id != ?",
-    [collection.id],
-  );
+export async function readOwnedElsewhere(sql: Sql, template: Template): Promise<number[]> {
+  const { id } = template.collection;
+  async function readAlsoIn(shelf: Template, lead: Lead): Promise<number[]> {
+    const owned = await readFiguresInStock(sql, shelf, lead);
+    return owned.keys.length ? rowsAlsoIn(await readFigureList(sql, id, lead), owned) : [];
+  }
   let rows: number[] = [];
-  for (const lead of LEADS) {
-    for (const shelf of shelves) {
-      const owned = await readFigureList(sql, shelf, lead);
-      if (owned.keys.length)
-        rows = rows.concat(rowsAlsoIn(await readFigureList(sql, collection.id, lead), owned));
-    }
+  for (const shelf of await readAllTemplates(sql)) {
+    if (shelf.collection.kind !== 'owned' || shelf.collection.id === id) continue;
+    const byTitle = await readAlsoIn(shelf, 'title');
+    const byCodeAlone = difference(await readAlsoIn(shelf, 'barcode'), byTitle);
+    rows = rows.concat(byTitle);
+    if (!byCodeAlone.length) continue;
+    const both = [await readFigureLists(sql, template), await readFigureLists(sql, shelf)];
+    rows = rows.concat(withoutSharedCodes(byCodeAlone, ...both));
   }
   return rows;
 }

@@ -2,7 +2,7 @@
 import { groupBy, sortBy, sumBy, uniq } from 'es-toolkit';
 
 import { KINDS, ownedFirst } from '@/catalog/collection/kinds';
-import { LEADS, figureAt, rowsOf } from '@/catalog/finding/figureIndex';
+import { figureAt, rowsOf } from '@/catalog/finding/figureIndex';
 import {
   barcodeKey,
   describeDifferences,
@@ -16,6 +16,8 @@ import {
 } from '@/catalog/finding/likeness';
 import { spanStarting } from '@/catalog/index/keyList';
 import { Sieve } from '@/catalog/index/sieve';
+import { isNoneLeft } from '@/catalog/shopping/deals';
+import { areMysteryBoxes } from '@/catalog/shopping/scanAnswer';
 import { fieldWithRole } from '@/catalog/template/roles';
 import type { Template } from '@/catalog/types';
 import { withSql, type Sql } from '@/db/connection';
@@ -71,23 +73,29 @@ export function findFiguresLike(
 ): Promise<LikeFigure[]> {
   const asked = keysOf(likeness);
   return withSql(async (sql) => {
-    const seqs: number[] = [];
-    for (const lead of LEADS) {
-      const led = await readFiguresLedBy(sql, lead, asked[lead]);
+    const [titled, coded] = [
+      await readFiguresLedBy(sql, 'title', asked.title),
+      await readFiguresLedBy(sql, 'barcode', asked.barcode),
+    ];
+    const isCodeShared = areMysteryBoxes(await readFigures(sql, templates, firstRowsOf(coded)));
+    const compared = isCodeShared && asked.title ? { ...likeness, barcode: '' } : likeness;
+    const seqs = [titled, coded].flatMap((led) => {
       const placed = led.filter(({ keys }) => shareAPlace(keys, asked));
-      seqs.push(
-        ...firstRowsOf(sortBy(placed, [({ keys }) => Number(keys.variant !== asked.variant)])),
-      );
-    }
+      return firstRowsOf(sortBy(placed, [({ keys }) => Number(keys.variant !== asked.variant)]));
+    });
     for (const { fields } of asked.title && asked.series && asked.number ? templates : [])
       seqs.push(...(await readNumbered(sql, fields, likeness.number)).slice(0, MOST_COMPARED));
     const alike = (await readFigures(sql, templates, seqs)).flatMap(({ template, item }) => {
       const stored = likenessOf(item.values, template.fields);
-      const differences = item.id !== itemId && differencesBetween(likeness, stored);
+      const differences = item.id !== itemId && differencesBetween(compared, stored);
       if (!differences) return [];
       return { template, item, differences, whatDiffers: describeDifferences(differences, stored) };
     });
-    return sortBy(alike, [({ differences }) => Math.sign(differences.length), byKind]);
+    return sortBy(alike, [
+      ({ differences }) => Math.sign(differences.length),
+      ({ template, item }) => Number(isNoneLeft(template, item.values)),
+      byKind,
+    ]);
   });
 }
 

@@ -1,5 +1,7 @@
 import { range } from 'es-toolkit';
 
+import { DOUBLES, NOT_OWNED } from '@/catalog/finding/filters';
+import { titleOf } from '@/catalog/item/items';
 import { figureCards, unknownCodeWords } from '@/catalog/shopping/scanAnswer';
 import {
   BARCODE,
@@ -8,11 +10,22 @@ import {
   fieldSpec,
   inCurrency,
 } from '@/catalog/template/templates';
+import { withSql } from '@/db/connection';
+import { readRows } from '@/db/items';
 import { choose } from '@/testing/bulk';
-import { changeField, createShelf, launch, saveItem, saveItems, valuesOf } from '@/testing/catalog';
+import {
+  changeField,
+  createShelf,
+  launch,
+  queryOf,
+  saveItem,
+  saveItems,
+  valuesOf,
+} from '@/testing/catalog';
 import { expectConsistent, readContents, readExactly } from '@/testing/contents';
 
 import { loadTemplate, loadTemplates } from '../collections';
+import { browse } from '../finding/browsing';
 import { write } from '../writing';
 import { storeDeal } from './deals';
 import { findByBarcode, findFiguresLike, suggestFromChecklists } from './figures';
@@ -29,7 +42,46 @@ async function collectionOf(name, items, fields = FIELDS) {
 const nameOf = ({ template, item }) => item.values[template.fields[0].id];
 const likeness = (title, more) => ({ title, series: '', number: '', ...more });
 
+async function flagged(id, flag) {
+  const query = { ...(await queryOf(id)), filters: { [flag]: { kind: 'flag' } } };
+  const { seqs } = await browse(query);
+  const rows = await withSql((sql) => readRows(sql, seqs));
+  return rows.map(({ values }) => titleOf(values, query.template)).sort();
+}
+
 beforeEach(launch);
+
+test('a figure with no copies left does not make a wish owned', async () => {
+  const owl = { Name: 'Owl', Barcode: CODE };
+  const wishes = await collectionOf('Wishlist', [owl, { Name: 'Fox' }]);
+  const shelf = await collectionOf('Shelf', [{ ...owl, Quantity: '0' }, { Name: 'Fox' }]);
+  expect(await flagged(wishes.id, NOT_OWNED)).toEqual(['Owl']);
+  const like = await findFiguresLike(await loadTemplates(), likeness('Owl'));
+  expect(like.map(({ template }) => template.collection.kind)).toEqual(['wishlist', 'owned']);
+  await saveItem(shelf.id, { Quantity: '1' }, shelf.itemIds[0]);
+  expect(await flagged(wishes.id, NOT_OWNED)).toEqual([]);
+});
+
+test('a code that a collection has under several names tells no figure from another', async () => {
+  const boxes = (...names) => names.map((Name) => ({ Name, Barcode: CODE }));
+  const [bat, batman] = ['Bat', 'Batman'].map((Name) => ({ Name, Barcode: '040000000013' }));
+  const optional = FIELDS.map((spec) => ({ ...spec, required: false }));
+  const checklist = await collectionOf('Checklist', [...boxes('Fox', 'Owl', 'Yeti'), batman]);
+  const wishes = await collectionOf('Wishlist', boxes('Yeti'));
+  const shelf = await collectionOf('Shelf', [...boxes('Owl', 'owl'), bat], optional);
+  expect(await flagged(checklist.id, NOT_OWNED)).toEqual(['Fox', 'Yeti']);
+
+  await saveItems(shelf.id, [...boxes('Fox'), { Barcode: bat.Barcode }]);
+  expect(await flagged(shelf.id, DOUBLES)).toEqual(['Bat', 'Owl', 'Untitled', 'owl']);
+  expect(await flagged(wishes.id, NOT_OWNED)).toEqual(['Yeti']);
+  const like = async (title) =>
+    (await findFiguresLike([await loadTemplate(shelf.id)], likeness(title, { barcode: CODE })))
+      .map(nameOf)
+      .sort();
+  expect(await like('Yeti')).toEqual([]);
+  expect(await like('Fox')).toEqual(['Fox']);
+  expect(await like('')).toEqual(['Fox', 'Owl', 'owl']);
+});
 
 describe('the figures like an entry', () => {
   const like = async (...asked) =>
@@ -204,6 +256,12 @@ describe('a deal', () => {
     await undo.run();
     await undo.end();
     expect(await readExactly()).toEqual(before);
+  });
+
+  test('is for one copy where the quantity is 0', async () => {
+    const { itemIds } = await collectionOf('Wishlist', [{ Name: 'Yeti', Quantity: '0' }]);
+    await deal(itemIds[0], { kind: 'purchase', to: { newName: 'Shelf' }, price: 12 });
+    expect((await valuesOf(itemIds[0])).Quantity).toBe(1);
   });
 
   test('that sells every copy moves the item itself, into a field of the usual name', async () => {

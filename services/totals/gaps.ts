@@ -7,9 +7,8 @@ import { orderKey } from '@/catalog/order/textKeys';
 import { fieldWithRole } from '@/catalog/template/roles';
 import { listedOf } from '@/catalog/totals/charts';
 import { gapsOf } from '@/catalog/totals/gaps';
-import type { CollectionKind } from '@/catalog/types';
 import { withSql } from '@/db/connection';
-import { readFigureList } from '@/db/index/figures';
+import { readFigureList, readFiguresInStock } from '@/db/index/figures';
 import { readValues } from '@/db/items';
 import { runQuery, type ItemQuery } from '@/db/query';
 import { readAllTemplates } from '@/db/templates';
@@ -27,16 +26,15 @@ export async function findGaps(query: ItemQuery): Promise<SeriesGaps[]> {
   if (collection.kind !== 'owned' || !field || !fieldWithRole('boxNumber', fields)) return [];
   return withSql(async (sql) => {
     const templates = await readAllTemplates(sql);
-    async function listsOf(kind: CollectionKind): Promise<KeyList[]> {
-      const lists = [];
-      for (const template of templatesOfKind(kind, templates))
-        lists.push(await readFigureList(sql, template.collection.id, 'title'));
-      return lists;
-    }
+    const [owned, checklists]: [KeyList[], KeyList[]] = [[], []];
+    for (const shelf of templatesOfKind('owned', templates))
+      owned.push(await readFiguresInStock(sql, shelf, 'title'));
+    for (const checklist of templatesOfKind('checklist', templates))
+      checklists.push(await readFigureList(sql, checklist.collection.id, 'title'));
     const { marks } = listedOf(await runQuery(sql, query));
     const gaps = gapsOf(
       await readFigureList(sql, collection.id, 'title'),
-      { owned: await listsOf('owned'), checklists: await listsOf('checklist') },
+      { owned, checklists },
       (row) => !marks || marks[row] === 1,
     );
     const rows = gaps.map(({ row }) => row);

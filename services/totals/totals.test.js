@@ -194,6 +194,9 @@ test('a short gap is one that no shelf fills, whatever the search, in a series w
   const shelf = await filled('Shelf', items, FIGURE_DEFAULT);
   await filled('Office', figures('woods', 4), FIGURE_DEFAULT);
   await filled('Wishlist', figures('Woods', 3), FIGURE_DEFAULT);
+  const quantity = fieldSpec('Quantity', 'number', { role: 'quantity' });
+  const noneLeft = { ...figures('Woods', 5)[0], Quantity: '0' };
+  await filled('Attic', [noneLeft], [...FIGURE_DEFAULT, quantity]);
   const gaps = async (search = '') => findGaps(await queryOf(shelf, { search }));
   const woods = { series: 'Woods', missing: [3, 5, 7] };
   expect(await gaps()).toEqual([{ series: 'Sea', missing: [5] }, woods]);
