@@ -38,23 +38,34 @@ export const Picture = memo(function Picture({
   const { uri, isMissing } = useMediaFile(file);
   const previewUri = useMediaUri(preview);
   const [unreadable, setUnreadable] = useState<string>();
+  const [loaded, setLoaded] = useState<string>();
   const { input } = usePalette();
   const hasNothing = !file || isMissing || unreadable === file;
   return (
     <View aria-hidden style={[styles.frame, { backgroundColor: input }, style]}>
       {hasNothing && (children ?? <Icon name="cube" size={24} color="neutralPressed" />)}
+      {previewUri && !hasNothing && loaded !== file && (
+        // Not as the picture's placeholder, which phones copy to the disk cache whatever the policy.
+        <Image
+          source={{ uri: previewUri }}
+          accessibilityLabel=""
+          recyclingKey={preview}
+          cachePolicy="memory"
+          contentFit={fit}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
       {uri && !hasNothing && (
         // The file is already on disk, and a second copy in a cache would outlive its item.
         <Image
           testID="picture"
           source={{ uri }}
-          placeholder={previewUri && { uri: previewUri }}
-          placeholderContentFit={fit}
           recyclingKey={file}
           cachePolicy="memory"
           contentFit={fit}
           allowDownscaling={!isZoomed}
           style={StyleSheet.absoluteFill}
+          onLoad={preview ? () => setLoaded(file) : undefined}
           onError={() => setUnreadable(file)}
         />
       )}

@@ -105,6 +105,16 @@ test('a photo has all of its pixels while it is zoomed, which a turn ends', asyn
   reactions.mockRestore();
 });
 
+test('no picture is copied to the disk cache, where it would outlive its item', async () => {
+  await openShelf([{ Name: 'Rex', Photos: 1 }]);
+  await openItem('Rex');
+  const pictures = screen.container.queryAll(({ type }) => type === 'Picture');
+  // Phones cache a placeholder on the disk whatever the policy.
+  const isCached = ({ props }) => props.placeholder || !/^(memory|none)$/.test(props.cachePolicy);
+  expect(pictures.length).toBeGreaterThan(0);
+  expect(pictures.filter(isCached).map(({ props }) => props)).toEqual([]);
+});
+
 test('the crop frame’s corners are clear of the system’s Back swipe', async () => {
   await editRex({ Photos: 1 });
   await tapAll('Photos 1 of 1', 'Crop Photos 1');
