@@ -51,7 +51,7 @@ async function keepAttempts(next: Attempts): Promise<void> {
 
 const checkClock = () => keepAttempts(withClockChecked(attempts, thisMoment()));
 
-async function announce(next: PinRecord | null): Promise<void> {
+async function applyPin(next: PinRecord | null): Promise<void> {
   record = next;
   hasPin.set(record !== null);
   // The database is the authority, so a keychain that fails must not keep anyone out.
@@ -65,7 +65,7 @@ async function announce(next: PinRecord | null): Promise<void> {
 export async function loadPin(): Promise<void> {
   const stored = await withSql((sql) => readSetting(sql, 'pin'));
   attempts = (stored && (await withSql((sql) => readSetting(sql, 'pinAttempts')))) ?? NO_ATTEMPTS;
-  await announce(stored);
+  await applyPin(stored);
 }
 
 export function pinWaitLeft(): Promise<number> {
@@ -93,5 +93,5 @@ export async function replacePin(current: string, next: string | null): Promise<
   const pinSalt = await newSalt();
   const replaced = next === null ? null : { pinSalt, pinHash: await hashOf(next, pinSalt) };
   await transact((sql) => writeSetting(sql, 'pin', replaced));
-  await announce(replaced);
+  await applyPin(replaced);
 }

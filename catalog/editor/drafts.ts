@@ -20,6 +20,15 @@ import type { SketchInProgress } from '../media/strokes';
 import { OPTIONS_ARE_FULL, freeName, sameName } from '../template/naming';
 import type { FieldDef, Input, Locale, Media, Value, Values } from '../types';
 
+/** Work on a field's pictures that has no file in the media folder yet. */
+interface Unfinished {
+  sketch?: SketchInProgress;
+  /** Quarter turns, by media id. */
+  turns?: Record<string, number>;
+  /** The camera's own temporary files, by the id that each photo will have. */
+  shots?: Record<string, string>;
+}
+
 export interface Draft {
   collectionId: string;
   /** Fixed when the draft starts, so that saving twice cannot make two items. */
@@ -31,8 +40,8 @@ export interface Draft {
   addedOptions: Record<string, string[]>;
   /** Records whose files belong to the draft: new media, and rotated versions of stored ones. */
   media: Media[];
-  /** By field id: work on pictures that has no file yet. Attachments finishes it before Save. */
-  unfinished?: Record<string, { sketch?: SketchInProgress; turns?: Record<string, number> }>;
+  /** By field id. Attachments finishes it before Save. */
+  unfinished?: Record<string, Unfinished>;
   /** The field that an open camera or picker is for, in case Android kills the app behind it. */
   pickingFor: string | null;
   updatedAt: string;

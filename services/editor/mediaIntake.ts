@@ -1,5 +1,5 @@
 // Brings files into a draft, in order, while the collector carries on typing.
-import { limitAsync, noop, sum } from 'es-toolkit';
+import { limitAsync, noop, omit, sum } from 'es-toolkit';
 
 import { readBarcode } from '@/catalog/barcodes/readBarcode';
 import { rulesOf } from '@/catalog/fields';
@@ -9,7 +9,12 @@ import type { FieldDef, Media } from '@/catalog/types';
 import { LIMITS } from '@/constants/limits';
 import { files } from '@/device/files/files';
 import { PHOTOS_AT_ONCE } from '@/device/pictures/images';
-import { pickMedia, type PickSource, type PickedFile } from '@/device/pictures/picker';
+import {
+  pickMedia,
+  takeInterruptedPick,
+  type PickSource,
+  type PickedFile,
+} from '@/device/pictures/picker';
 import { decodeSmall } from '@/device/pictures/pixels';
 import { newId } from '@/device/privacy/crypto';
 import type { Drawing } from '@/device/sketch/sketchTypes';
@@ -119,7 +124,11 @@ export class MediaIntake extends FieldWork {
   addShot(field: FieldDef, taking: Promise<string>): string {
     const id = newId();
     this.forgetProblems(field);
-    taking.catch(noop);
+    // A shot exists nowhere else, so the draft names its file until it is in.
+    taking.then((uri) => {
+      const isArriving = this.arrivalsIn(field).some((arrival) => arrival.id === id);
+      if (isArriving) this.setShots(field, { ...this.shotsIn(field), [id]: uri });
+    }, noop);
     const hasRoom = this.roomIn(field) > 0;
     async function produce(): Promise<NewMedia> {
       if (!hasRoom) throw new Refusal(MEDIA_FIELD_IS_FULL);
@@ -129,8 +138,24 @@ export class MediaIntake extends FieldWork {
       .then((photo) => photo && this.lookForBarcode(photo))
       // The photo itself is in, and a barcode can still be typed.
       .catch(noop)
+      .then(() => this.host.flush())
       .finally(() => taking.then(discardTemporary, noop));
     return id;
+  }
+
+  /** Brings in what a kill cut off: shots not yet encoded, and what Android's camera returned. */
+  async recover(): Promise<void> {
+    const { pickingFor } = this.host.draft.get();
+    for (const field of this.host.fields) {
+      const shots = Object.values(this.shotsIn(field));
+      if (!shots.length && field.id !== pickingFor) continue;
+      const picked = field.id === pickingFor ? await takeInterruptedPick() : [];
+      // Each has one more try: a shot too large for the phone's memory must not end every launch.
+      this.setShots(field, {});
+      await this.host.flush();
+      const taken = shots.map((uri) => ({ uri, name: null, mime: null, durationMs: null }));
+      await this.addPicked(field, [...taken, ...picked]);
+    }
   }
 
   addTake(field: FieldDef, take: Take): Promise<Media | undefined> {
@@ -144,6 +169,7 @@ export class MediaIntake extends FieldWork {
   /** A file that is still on its way in then never arrives. */
   protected dropArrival(field: FieldDef, id: string): void {
     this.setArrivals(field, without(this.arrivalsIn(field), id));
+    this.setShots(field, omit(this.shotsIn(field), [id]));
   }
 
   /** Files are made side by side, and join the draft in order, unless it went away meanwhile. */
@@ -175,6 +201,14 @@ export class MediaIntake extends FieldWork {
     if (this.seenBarcode.get()) return;
     const barcode = readBarcode(await decodeSmall(await files.uriOf('media', localUri)));
     if (barcode) this.seenBarcode.set(barcode);
+  }
+
+  private shotsIn(field: FieldDef): Record<string, string> {
+    return this.inDraft.unfinishedIn(field).shots ?? {};
+  }
+
+  private setShots(field: FieldDef, shots: Record<string, string>): void {
+    this.inDraft.setUnfinished(field, { shots: Object.keys(shots).length ? shots : undefined });
   }
 
   private setArrivals(field: FieldDef, arrivals: Arrival[]): void {
