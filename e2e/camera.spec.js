@@ -30,6 +30,8 @@ test('four photos take six taps, offline, and are in the draft before Done', asy
   await touch.doubleTap(app.button('Shutter'));
   await touch.doubleTap(app.button('Shutter'));
   await app.expectFileCount(8);
+  await touch.pinch(app.byTestId('viewfinder'));
+  expect(await page.evaluate(() => window.visualViewport.scale)).toBe(1);
   await expectAccessible(page);
   await touch.tap(app.button('Done'));
   await expect.poll(() => isCameraRunning(page)).toBe(false);

@@ -8,6 +8,7 @@ import type { FieldDef } from '@/catalog/types';
 import { LIMITS } from '@/constants/limits';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { tick } from '@/device/input/haptics';
+import { useSubmit } from '@/hooks/useSubmit';
 import type { Attachments } from '@/services/editor/attachments';
 
 import { Tool } from '../BottomBar';
@@ -56,8 +57,8 @@ function Shutter({ disabled, onPress }: { disabled: boolean; onPress(): void }):
 
 export function PhotoCamera(props: PhotoCameraProps): ReactNode {
   const { attachments, field, title = 'Camera', subtitle, onClose, children } = props;
-  const [isLent, setIsLent] = useState(false);
-  const state = useCamera(!isLent);
+  const [isInSystemCamera, setIsInSystemCamera] = useState(false);
+  const state = useCamera(!isInSystemCamera);
   const { shots, problem } = useShots(attachments, field);
   const [takenIds, setTakenIds] = useState<string[]>([]);
   const exposure = useRef<Promise<unknown>>(undefined);
@@ -85,12 +86,13 @@ export function PhotoCamera(props: PhotoCameraProps): ReactNode {
     onClose();
   }
 
-  async function openSystemCamera(): Promise<void> {
+  const systemCamera = useSubmit(async () => {
     await exposure.current;
-    setIsLent(true);
+    setIsInSystemCamera(true);
     await attachments?.pick(field, 'camera');
-    setIsLent(false);
-  }
+    setIsInSystemCamera(false);
+  });
+  const canAdd = attachments && !isFull && !systemCamera.isBusy;
 
   return (
     <FullScreen
@@ -129,11 +131,13 @@ export function PhotoCamera(props: PhotoCameraProps): ReactNode {
             <Tool
               label="System camera"
               icon="aperture"
-              disabled={!attachments || isFull || isLent}
-              onPress={() => void openSystemCamera()}
+              disabled={!canAdd}
+              onPress={() => systemCamera.submit()}
             />
-            <Shutter disabled={!attachments || !state.camera || isFull} onPress={shoot} />
+            <Shutter disabled={!canAdd || !state.camera} onPress={shoot} />
             <Tool
+              // Another control for each shot, so that a double tap removes only one.
+              repeatsAs={`remove ${last?.id}`}
               label="Remove last"
               aria-label="Remove last shot"
               icon="backspace"

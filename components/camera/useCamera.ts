@@ -26,13 +26,13 @@ function onAppStateChange(listener: () => void): () => void {
   return () => subscription.remove();
 }
 
+/** iOS stops the camera while the app is merely inactive, as under Control Centre. */
+const isAppAway = () => ['inactive', 'background'].includes(AppState.currentState ?? '');
+
 /** For a component in an overlay. */
 export function useCamera(isWanted = true): CameraState {
   const isOnTop = useContext(Layer)?.isOnTop ?? false;
-  const isAway = useSyncExternalStore(
-    onAppStateChange,
-    () => AppState.currentState === 'background',
-  );
+  const isAway = useSyncExternalStore(onAppStateChange, isAppAway);
   const [camera, setCamera] = useState<Camera | null>(null);
   const [isPermitted, setIsPermitted] = useState(false);
   const [failure, setFailure] = useState<unknown>(null);

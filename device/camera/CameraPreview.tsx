@@ -1,6 +1,6 @@
 // expo-camera's view. Its own scanners are left out of the build, since Android's report to Google.
 import { Camera as Permissions, CameraView } from 'expo-camera';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Refusal } from '@/utils/errors';
@@ -71,6 +71,7 @@ export function CameraPreview(props: CameraPreviewProps): ReactNode {
   const { purpose, isTorchOn, onCamera, onFailure } = props;
   const view = useRef<CameraView>(null);
   const camera = useRef<ReturnType<typeof cameraOf>>(undefined);
+  const [isRunning, setIsRunning] = useState(false);
 
   useEffect(
     () => () => {
@@ -81,15 +82,25 @@ export function CameraPreview(props: CameraPreviewProps): ReactNode {
     [onCamera],
   );
 
+  // Android says so again each time it reopens the camera.
+  function onReady(): void {
+    if (!view.current) return;
+    camera.current ??= cameraOf(view.current);
+    setIsRunning(true);
+    onCamera(camera.current);
+  }
+
   return (
     <CameraView
       ref={view}
       style={StyleSheet.absoluteFill}
-      enableTorch={isTorchOn}
+      // iOS would set it before the camera runs, and the light would stay off.
+      enableTorch={isTorchOn && isRunning}
+      // Upright as the phone is held, even with the screen's rotation locked. Android's always is.
+      responsiveOrientationWhenOrientationLocked={purpose === 'photos'}
       animateShutter={purpose === 'photos'}
       pictureSize={purpose === 'scanning' ? STILL_SIZE : undefined}
-      // Android says so again each time it reopens the camera.
-      onCameraReady={() => view.current && onCamera((camera.current ??= cameraOf(view.current)))}
+      onCameraReady={onReady}
       onMountError={({ message }) =>
         onFailure(new Refusal(CAMERA_IS_UNAVAILABLE, { cause: message }))
       }

@@ -10,7 +10,8 @@ import { CAMERA_IS_UNAVAILABLE, type Camera, type CameraPreviewProps } from './c
 
 const WANTED = { facingMode: 'environment', width: { ideal: 2560 }, height: { ideal: 1920 } };
 const SHOT = { longestSide: Infinity, quality: 0.97 };
-const FILL = { position: 'absolute', width: '100%', height: '100%' } as const;
+// A pinch on the preview would zoom the page, and take the controls out of view.
+const FILL = { position: 'absolute', width: '100%', height: '100%', touchAction: 'none' } as const;
 
 /** The browser asks by itself when the preview starts. */
 export const mayUseCamera = async (): Promise<boolean> => true;

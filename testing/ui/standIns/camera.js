@@ -9,7 +9,7 @@ import { requestPermission } from '../../standIns/permissions';
 import { showing } from '../../standIns/scenes';
 import state from '../../standIns/state';
 import { SharedObject } from './SharedObject';
-import { changeAppState } from './system';
+import { AppState, changeAppState } from './system';
 
 const isIos = Platform.OS === 'ios';
 const IOS_SIZES = [undefined, '3840x2160', '1920x1080', '1280x720', '640x480', '352x288', 'Photo'];
@@ -26,8 +26,9 @@ function scene() {
 export const camera = {
   /** Holds a barcode before the lens, or with null takes it away. */
   sees: (barcode) => void (scene().barcode = barcode),
-  /** As when another app has it. */
-  isBusy: (isBusy = true) => void (scene().isBusy = isBusy),
+  failsToStart: (fails = true) => void (scene().failsToStart = fails),
+  /** With the screen's rotation locked, so that the app stays upright. */
+  isHeldSideways: () => void (scene().isSideways = true),
   /** Keeps every picture waiting, as low light does, until the result is called. */
   holdShutter() {
     let release;
@@ -36,6 +37,7 @@ export const camera = {
   },
   /** The props of the preview that is running, if one is. */
   running: () => [...scene().views][0]?.props,
+  isLit: () => [...scene().views].some((view) => view.isLit),
   stills: () => scene().stills,
 };
 
@@ -44,10 +46,10 @@ export const Camera = {
     granted: state.permissions.camera && state.permissionsAsked.includes('camera'),
   }),
   async requestCameraPermissionsAsync() {
-    // Android's prompt pauses the app, even when it is refused unseen.
-    if (!isIos) changeAppState('background');
+    // The prompt pauses the app. On Android it does so even when it is refused unseen.
+    changeAppState(isIos ? 'inactive' : 'background');
     const answer = await requestPermission('camera');
-    if (!isIos) setTimeout(() => changeAppState('active'));
+    setTimeout(() => changeAppState('active'));
     return answer;
   },
 };
@@ -61,11 +63,16 @@ export class CameraView extends Component {
     this.scene = scene();
     this.scene.views.add(this);
     this.starting = setTimeout(() => {
-      if (this.scene.isBusy || !state.permissions.camera)
-        return this.props.onMountError?.({ message: 'Camera could not be started' });
-      this.isReady = true;
-      this.props.onCameraReady?.();
+      this.isReady = !this.scene.failsToStart && state.permissions.camera;
+      if (!this.isReady) this.props.onMountError?.({ message: 'Camera could not be started' });
+      // iOS sets the torch before its session runs, and says that it is ready even after an error.
+      this.isLit = !isIos && this.isReady && this.props.enableTorch;
+      if (this.isReady || isIos) this.props.onCameraReady?.();
     });
+  }
+
+  componentDidUpdate({ enableTorch }) {
+    if (this.isReady && enableTorch !== this.props.enableTorch) this.isLit = !enableTorch;
   }
 
   componentWillUnmount() {
@@ -77,13 +84,17 @@ export class CameraView extends Component {
   async takePictureAsync({ pictureRef, shutterSound = true } = {}) {
     if (!this.isReady && !isIos) return NEVER;
     if (!this.isReady || (isIos && this.isExposing)) throw new Error('Camera is not ready yet');
+    // iOS stops the session as soon as the app is no longer active.
+    if (isIos && AppState.currentState !== 'active') throw new Error('Image could not be captured');
     this.isExposing = true;
     await this.scene.hold;
     this.isExposing = false;
     if (!this.isReady) return isIos ? Promise.reject(new Error('Camera unmounted')) : NEVER;
 
     const comment = `shot ${++this.scene.count} ${showing(this.scene.barcode)}`;
-    const picture = { width: 3000, height: 4000, comment };
+    const followsHand = !isIos || this.props.responsiveOrientationWhenOrientationLocked;
+    const [width, height] = this.scene.isSideways && followsHand ? [4000, 3000] : [3000, 4000];
+    const picture = { width, height, comment };
     if (pictureRef) {
       const still = Object.assign(new SharedObject(), picture, { shutterSound });
       this.scene.stills.push(still);
