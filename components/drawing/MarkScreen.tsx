@@ -11,7 +11,7 @@ import { Button } from '../themed';
 import { DrawingLayout } from './DrawingLayout';
 import { DrawingSurface } from './DrawingSurface';
 import { FIRST_PEN, inkOf } from './PenTools';
-import { useStrokeHistory } from './StrokeHistory';
+import { useStrokeHistory } from './useStrokeHistory';
 
 interface MarkScreenProps {
   /** As it was when the screen opened. */
@@ -49,7 +49,7 @@ export function MarkScreen({ photo, onChange, onClose }: MarkScreenProps): React
   return (
     <FullScreen
       title="Mark"
-      subtitle="Circle a dent or a flaw"
+      subtitle="Circle any flaw"
       onClose={() => void cancel()}
       action={<Button label="Done" tone="confirm" onPress={onClose} />}
     >

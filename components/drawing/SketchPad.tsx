@@ -13,7 +13,7 @@ import { Button, Column } from '../themed';
 import { DrawingLayout } from './DrawingLayout';
 import { DrawingSurface } from './DrawingSurface';
 import { FIRST_PEN, inkOf } from './PenTools';
-import { useStrokeHistory } from './StrokeHistory';
+import { useStrokeHistory } from './useStrokeHistory';
 
 interface SketchPadProps {
   attachments: Attachments;

@@ -27,6 +27,9 @@ interface DraftViewerProps {
   onClose(): void;
 }
 
+/** Five tools of equal width would leave no room for Remove in large text on a small phone. */
+const BY_LABEL = { flex: undefined, flexGrow: 1 };
+
 export function DraftViewer(props: DraftViewerProps): ReactNode {
   const { attachments, field, start, onIndex, onMakeFirst, onRemove, onClose } = props;
   const slides = useDraftSlides(attachments, field);
@@ -88,6 +91,7 @@ export function DraftViewer(props: DraftViewerProps): ReactNode {
     const photoTool = (label: string, icon: IconName, onPress: () => unknown) =>
       media.kind === 'photo' && (
         <Tool
+          {...BY_LABEL}
           label={label}
           aria-label={`${label} ${name}`}
           icon={icon}
@@ -102,6 +106,7 @@ export function DraftViewer(props: DraftViewerProps): ReactNode {
         {photoTool('Rotate', 'refresh', () => attachments.turn(field, media.id))}
         {slides.length > 1 && (
           <Tool
+            {...BY_LABEL}
             label="First"
             aria-label="Make first"
             icon="star"
@@ -110,6 +115,7 @@ export function DraftViewer(props: DraftViewerProps): ReactNode {
           />
         )}
         <Tool
+          {...BY_LABEL}
           label="Remove"
           aria-label={`Remove ${name}`}
           icon="trash"

@@ -52,7 +52,7 @@ export function MediaViewer(props: MediaViewerProps): ReactNode {
   }));
   const shown = slides[index];
   const marks = shown?.media.marks;
-  const leadsOn = Boolean(figure?.onPrevious ?? figure?.onNext);
+  const canGoBeyond = Boolean(figure?.onPrevious ?? figure?.onNext);
 
   function show(next: number): void {
     if (isZoomed) setResets(resets + 1);
@@ -64,7 +64,7 @@ export function MediaViewer(props: MediaViewerProps): ReactNode {
     const step = slides[index + side] ? () => show(index + side) : beyond(side);
     const icon = side < 0 ? 'chevron-back' : 'chevron-forward';
     return (
-      (slides.length > 1 || leadsOn) && (
+      (slides.length > 1 || canGoBeyond) && (
         <IconButton label={label} icon={icon} disabled={!step} onPress={step} />
       )
     );
@@ -122,7 +122,7 @@ export function MediaViewer(props: MediaViewerProps): ReactNode {
                 size={room}
                 index={index}
                 onIndex={show}
-                onBeyond={leadsOn ? (side) => beyond(side)?.() : undefined}
+                onBeyond={canGoBeyond ? (side) => beyond(side)?.() : undefined}
                 isStill={isZoomed}
                 controlsHeight={shown.media.kind === 'video' ? VIDEO_CONTROLS : 0}
               >

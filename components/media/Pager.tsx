@@ -61,7 +61,7 @@ function Slides(props: PagerProps): ReactNode {
   useEffect(() => {
     if (overrun) goBeyond(overrun.side);
   }, [overrun]);
-  const leadsOn = Boolean(onBeyond);
+  const canGoBeyond = Boolean(onBeyond);
 
   // A vertical swipe belongs to the page, and two fingers to the zoom.
   const configure = useCallback(
@@ -78,14 +78,14 @@ function Slides(props: PagerProps): ReactNode {
         const side = -Math.sign(translationX);
         const isAtEnd = side > 0 ? swipedFrom.get() >= last : swipedFrom.get() <= 0;
         const isFar = -side * (translationX + velocityX * GLIDE) > SWIPE_BEYOND;
-        if (leadsOn && isAtEnd && isFar) scheduleOnRN(setOverrun, { side });
+        if (canGoBeyond && isAtEnd && isFar) scheduleOnRN(setOverrun, { side });
         // Left to itself, the carousel turns back from any drag that has come to rest.
         if (-side * velocityX > RESTING_SPEED) return;
         const page = Math.round(-(offset.get() + velocityX * GLIDE) / width);
         offset.set(withSpring(-Math.min(Math.max(page, 0), last) * width, SPRING));
       });
     },
-    [controlsHeight, last, leadsOn, offset, onSwiped, swipedFrom, width],
+    [controlsHeight, last, canGoBeyond, offset, onSwiped, swipedFrom, width],
   );
 
   function follow(progress: number): void {
@@ -104,7 +104,7 @@ function Slides(props: PagerProps): ReactNode {
       defaultIndex={start}
       loop={false}
       renderWindowSize={3}
-      scrollEnabled={(last > 0 || leadsOn) && !isStill}
+      scrollEnabled={(last > 0 || canGoBeyond) && !isStill}
       scrollOffsetValue={offset}
       style={size}
       onConfigurePanGesture={configure}

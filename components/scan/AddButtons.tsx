@@ -18,10 +18,10 @@ interface AddButtonsProps {
 
 /** The likeliest collection is one tap away: the one that the scan began in, or the latest shelf. */
 export function AddButtons({ templates, start, actions, label }: AddButtonsProps): ReactNode {
-  const { add, homeId } = actions;
+  const { add, collectionId } = actions;
   const shelves = templatesOfKind('owned', templates);
   const all = [...shelves, ...templatesOfKind('wishlist', templates)];
-  const first = all.find(({ collection }) => collection.id === homeId) ?? shelves[0];
+  const first = all.find(({ collection }) => collection.id === collectionId) ?? shelves[0];
   const others = all.filter((template) => template !== first);
   const addingTo = (some: Template[]) => () =>
     runOrTell('Could not add', () => (some.length ? add.toOneOf(some, start) : add.toShelf(start)));

@@ -13,7 +13,7 @@ import { Scanning } from './Scanning';
 export function ScanButton({ collectionId }: { collectionId?: string }): ReactNode {
   const navigation = useAppNavigation();
   const actions: ScanActions = {
-    homeId: collectionId,
+    collectionId,
     open: (item) =>
       navigation.navigate('ItemDetail', { collectionId: item.collectionId, itemId: item.id }),
     buy: useItemActions().buy,

@@ -7,7 +7,7 @@ import type { ItemActions } from '../itemActions/useItemActions';
 /** Overlays stand outside the navigator, so the screen hands over whatever needs it. */
 export interface ScanActions {
   /** The collection that the scan began in. */
-  homeId: string | undefined;
+  collectionId: string | undefined;
   open(item: Item): void;
   buy: ItemActions['buy'];
   add: AddFigure;
