@@ -1,8 +1,11 @@
 // Mystery boxes hold different figures under one barcode. So a code that one collection has under
 // several names tells no figure from another.
+import { groupBy } from 'es-toolkit';
+
 import { rowsIn, spanStarting, type KeyList } from '../index/keyList';
 import { ranksOf } from '../index/ranking';
 import { GAP, type Lead } from './figureIndex';
+import type { Keyed } from './namesakes';
 
 /** Takes the title keys of those in one collection that have the code. */
 export const isSharedCode = (titles: string[]): boolean => new Set(titles.filter(Boolean)).size > 1;
@@ -32,4 +35,17 @@ export function withoutSharedCodes(rows: number[], ...all: FigureLists[]): numbe
       );
     return !verdicts.get(code);
   });
+}
+
+/** For entries that are not indexed, a list for each collection or file. It takes such codes out of their keys. */
+export function dropSharedCodes(...lists: Keyed[][]): void {
+  const shared = new Set<string>();
+  for (const entries of lists) {
+    const coded = entries.filter(({ keys }) => keys.barcode);
+    for (const [code, holders] of Object.entries(groupBy(coded, ({ keys }) => keys.barcode)))
+      if (holders.length > 1 && isSharedCode(holders.map(({ keys }) => keys.title)))
+        shared.add(code);
+  }
+  for (const { keys } of shared.size ? lists.flat() : [])
+    if (shared.has(keys.barcode)) keys.barcode = '';
 }
