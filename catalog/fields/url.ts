@@ -14,7 +14,7 @@ const PUNCTUATED = /[.,;:!?)]$/;
 const FILE_NAME = /\w\.(?:jpe?g|png|gif|webp|heic|pdf|html?|php|mp4|mov)[.,;:!?)]*$/i;
 const SLASH_OR_QUERY = /\S\/|\?\S/;
 
-/** A path may have spaces in it. In a sentence, which may say "w/" or "and/or", only a file's name shows that. */
+/** A path may have spaces. Within a sentence, which may say "and/or", only a file's name proves it. */
 function splitAfterLink(
   text: string,
   isInSentence: boolean,
