@@ -184,6 +184,20 @@ test('recording again keeps one take, seeks, and only one note plays at a time',
   expect(await position.getAttribute('aria-valuetext')).toMatch(/^0:0[045]/);
 });
 
+test('the recorder’s buttons are in view on a small phone, turned either way', async ({
+  app,
+  page,
+}) => {
+  await app.tap('Record voice note');
+  for (const [width, height] of [
+    [320, 568],
+    [568, 320],
+  ]) {
+    await page.setViewportSize({ width, height });
+    await expect(app.button('Stop')).toBeInViewport({ ratio: 1 });
+  }
+});
+
 test('a sketch is undone, cleared and saved as a PNG', async ({ app }) => {
   await app.tap('Add a detail', 'Sketch', 'Draw for Sketch');
   await app.draw();

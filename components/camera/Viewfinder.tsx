@@ -35,7 +35,7 @@ export function Viewfinder({ state, purpose, children }: ViewfinderProps): React
       flex={1}
       overflow="hidden"
       borderRadius={RADIUS.card}
-      backgroundColor="#000000"
+      backgroundColor="neutral"
     >
       {isOn && (
         <CameraPreview

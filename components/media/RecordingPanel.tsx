@@ -13,6 +13,8 @@ import { Waveform } from './Waveform';
 
 const BARS = 44;
 const WARNING_MS = 60_000;
+/** The two stand side by side where there is room, so that Stop is in view on a sideways phone. */
+const HALF = { flexGrow: 1, flexShrink: 1, flexBasis: 250, maxWidth: 340 };
 
 interface RoundButtonProps {
   label: string;
@@ -67,24 +69,24 @@ export function RecordingPanel({
     leftMs > WARNING_MS ? `up to ${clockTime(LIMITS.audioMs)}` : `${clockTime(leftMs)} left`;
   const recent = [...Array<number>(BARS).fill(0), ...levels.slice(-BARS)].slice(-BARS);
   return (
-    <Column gap={SPACE.inset}>
-      <Column alignItems="center">
-        <Text bold fontSize={48} role="timer" fontVariant={['tabular-nums']}>
-          {clockTime(durationMs)}
-        </Text>
-        <Row>
-          <Dot backgroundColor={isRecording ? 'progress' : 'neutralPressed'} />
-          <Text small quiet>{`${STATUS[phase]} · ${limit}`}</Text>
-        </Row>
-      </Column>
-      <Column width="100%" maxWidth={340} alignSelf="center">
+    <Row wrap justifyContent="center" gap={SPACE.inset}>
+      <Column {...HALF} gap={SPACE.inset}>
+        <Column alignItems="center">
+          <Text bold fontSize={48} role="timer" fontVariant={['tabular-nums']}>
+            {clockTime(durationMs)}
+          </Text>
+          <Row>
+            <Dot backgroundColor={isRecording ? 'progress' : 'neutralPressed'} />
+            <Text small quiet>{`${STATUS[phase]} · ${limit}`}</Text>
+          </Row>
+        </Column>
         <Waveform
           levels={recent}
           height={72}
           isLit={(bar) => isRecording && bar >= BARS - levels.length}
         />
       </Column>
-      <Row width="100%" maxWidth={340} alignSelf="center">
+      <Row {...HALF}>
         <RoundButton
           label="Cancel"
           icon="trash"
@@ -114,6 +116,6 @@ export function RecordingPanel({
           onPress={() => (isPaused ? microphone.resume() : microphone.pause())}
         />
       </Row>
-    </Column>
+    </Row>
   );
 }

@@ -5,7 +5,7 @@ import { ScrollView } from 'react-native-gesture-handler';
 
 import { RADIUS, SPACE, TOUCH } from '@/constants/theme';
 
-import { Icon, Touchable, usePalette } from '../themed';
+import { Column, Icon, Touchable, usePalette } from '../themed';
 import { Picture } from './Picture';
 import type { Slide } from './slides';
 
@@ -43,6 +43,13 @@ export function Thumbnails({ slides, index, width, onIndex }: ThumbnailsProps): 
       <Picture file={media.thumbUri} style={styles.picture}>
         <Icon name={media.kind === 'video' ? 'videocam' : 'image'} size={16} color="quiet" />
       </Picture>
+      {media.kind === 'video' && media.thumbUri && (
+        <Column covers centered>
+          <Column padding={SPACE.hair} borderRadius={RADIUS.round} backgroundColor="header">
+            <Icon name="play" size={12} />
+          </Column>
+        </Column>
+      )}
     </Touchable>
   ));
 

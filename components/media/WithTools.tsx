@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { SPACE } from '@/constants/theme';
 
 import { BottomBar } from '../BottomBar';
-import { Column } from '../themed';
+import { Column, InBar } from '../themed';
 
 export const SIDE_PANEL = 310;
 
@@ -31,7 +31,9 @@ export function WithTools({
       <Column flex={1}>{children}</Column>
       {isSideways ? (
         <Column width={SIDE_PANEL} backgroundColor="header">
-          <ScrollView contentContainerStyle={styles.tools}>{tools}</ScrollView>
+          <ScrollView contentContainerStyle={styles.tools}>
+            <InBar>{tools}</InBar>
+          </ScrollView>
         </Column>
       ) : (
         <BottomBar>{tools}</BottomBar>

@@ -39,7 +39,7 @@ export function ScanAnswer({ code, actions }: { code: string; actions: ScanActio
           <Text bold large>
             {verdict}
           </Text>
-          <Text small quiet>{`${code}. ${reason}`}</Text>
+          <Text small quiet>{`${code}\n${reason}`}</Text>
         </Column>
         <Column gap={SPACE.tight}>
           {byName}
