@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { IconName } from '@/catalog/fields/rules';
@@ -24,7 +25,7 @@ export function BottomBar({ children }: { children: ReactNode }): ReactNode {
         gap={SPACE.hair}
         onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
       >
-        {children}
+        <InBar>{children}</InBar>
       </Column>
     </Column>
   );
@@ -36,9 +37,13 @@ interface ToolProps extends TouchableProps {
   destructive?: boolean;
 }
 
-/** An icon over its label, so that four fit across the smallest phone. */
+/** On a narrower phone, five labels fill the bar at the standard text size. */
+const ROOM_TO_GROW = 360;
+
+/** An icon over its label, so that five fit across the smallest phone. */
 export function Tool({ label, icon, destructive, ...rest }: ToolProps): ReactNode {
   const color = destructive ? 'error' : 'text';
+  const isNarrow = useWindowDimensions().width < ROOM_TO_GROW;
   return (
     <Touchable
       aria-label={label}
@@ -51,7 +56,7 @@ export function Tool({ label, icon, destructive, ...rest }: ToolProps): ReactNod
     >
       <Icon name={icon} size={22} color={color} />
       <InBar>
-        <Text small centered color={color}>
+        <Text small centered color={color} maxFontSizeMultiplier={isNarrow ? 1 : undefined}>
           {label}
         </Text>
       </InBar>

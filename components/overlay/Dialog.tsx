@@ -41,6 +41,9 @@ export function Dialog({ title, actions, onClose, children }: DialogProps): Reac
           <Card
             width="100%"
             maxWidth={400}
+            // In the dark, dimming alone does not part it from what is behind.
+            borderWidth={1}
+            borderColor="neutral"
             flexShrink={1}
             minHeight={0}
             paddingVertical={SPACE.section}

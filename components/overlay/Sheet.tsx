@@ -14,7 +14,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SPACE, SPRING, TOUCH } from '@/constants/theme';
 
-import { Button, Column, Row, Text, usePalette } from '../themed';
+import { Button, Column, InBar, Row, Text, usePalette } from '../themed';
 import { READABLE } from '../themed/layout';
 import { InSheet } from '../themed/TextField';
 import { Backdrop } from './Backdrop';
@@ -133,14 +133,16 @@ export function Sheet({
               paddingBottom={SPACE.gap}
               gap={SPACE.gap}
             >
-              <Row>
-                <Text bold large flex={1} role="heading" aria-level={2} numberOfLines={2}>
-                  {title}
-                </Text>
-                {besideTitle}
-                <Button label={closeLabel} tone="neutral" onPress={onClose} />
-              </Row>
-              {header}
+              <InBar>
+                <Row>
+                  <Text bold large flex={1} role="heading" aria-level={2} numberOfLines={2}>
+                    {title}
+                  </Text>
+                  {besideTitle}
+                  <Button label={closeLabel} tone="neutral" onPress={onClose} />
+                </Row>
+                {header}
+              </InBar>
             </Column>
             <View
               ref={body}

@@ -86,10 +86,9 @@ export function choose<T>(title: string, entries: MenuEntry<T>[]): Promise<T | u
   ));
 }
 
-/** A menu whose entries are actions. An entry that is false is left out. */
-export function showMenu(
-  title: string,
-  entries: (MenuEntry<() => unknown> | false | undefined)[],
-): void {
+/** An entry that is false or undefined is left out. */
+export type MenuActions = (MenuEntry<() => unknown> | false | undefined)[];
+
+export function showMenu(title: string, entries: MenuActions): void {
   runOrTell('That did not work', async () => (await choose(title, compact(entries)))?.());
 }

@@ -11,7 +11,7 @@ import { Dot } from './Stacks';
 /** Makes a dot as wide as the tick, so that ticking a chip does not move its neighbours. */
 const DOT_MARGIN = 3;
 /** A chip with neither a dot nor an icon finds the room for its tick in its own padding. */
-const BARE = { unticked: { paddingHorizontal: 17 }, ticked: { paddingHorizontal: 8, gap: 2 } };
+const BARE = { unticked: { paddingHorizontal: 18 }, ticked: { paddingHorizontal: 8, gap: 4 } };
 
 export interface ChipProps extends ButtonProps {
   selected?: boolean;

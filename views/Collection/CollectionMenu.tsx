@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { isHandful } from '@/catalog/collection/handful';
 import type { Template } from '@/catalog/types';
 import { goThrough } from '@/components/goThrough/goThrough';
-import { runOrTell, showMenu } from '@/components/overlay';
+import { useLoadedMenu, type MenuActions } from '@/components/overlay';
 import { useAppNavigation } from '@/components/Screen';
 import { IconButton } from '@/components/themed';
 import { collectionHasHistory, isAnyHeld } from '@/hooks/inUse';
@@ -18,14 +18,14 @@ export function CollectionMenu({ template }: { template: Template }): ReactNode 
   const { pickAndImport } = useImportSpreadsheet();
   const latest = useLatestListing();
 
-  async function openMenu(): Promise<void> {
+  async function loadEntries(): Promise<MenuActions> {
     const hasPlaces = await isAnyHeld(template.fields.filter(({ type }) => type === 'location'));
     const hasHistory = await collectionHasHistory(collectionId);
     const listing = latest.get();
     const hasItems = Boolean(listing?.total);
     const opening = (screen: 'Template' | 'Totals' | 'Map' | 'Export') => () =>
       navigation.navigate(screen, { collectionId });
-    showMenu(name, [
+    return [
       hasItems && {
         label: 'Select',
         icon: 'checkmark-circle',
@@ -53,14 +53,9 @@ export function CollectionMenu({ template }: { template: Template }): ReactNode 
         value: () => pickAndImport(collectionId),
       },
       { label: 'Export', icon: 'share', value: opening('Export') },
-    ]);
+    ];
   }
+  const openMenu = useLoadedMenu(name, loadEntries);
 
-  return (
-    <IconButton
-      label="Menu"
-      icon="ellipsis-horizontal"
-      onPress={() => runOrTell('Could not open the menu', openMenu)}
-    />
-  );
+  return <IconButton label="Menu" icon="ellipsis-horizontal" onPress={openMenu} />;
 }

@@ -12,7 +12,7 @@ import {
 } from '@/catalog/order/savedViews';
 import type { SavedView } from '@/catalog/order/views';
 import type { Template } from '@/catalog/types';
-import { NameDialog, confirmLoss, present, showMenu, type MenuEntry } from '@/components/overlay';
+import { NameDialog, confirmLoss, present, showMenu, type MenuActions } from '@/components/overlay';
 import { Chip, ChipLine, Text } from '@/components/themed';
 import { useCriteriaActions, useFilters } from '@/hooks/useStore';
 import { useChooseView, useCurrentView, useView, useViewChoice } from '@/hooks/useView';
@@ -23,7 +23,7 @@ interface SavedViewActions {
   apply(saved: SavedView): void;
   edit(saved: SavedView): void;
   /** For the menu of views. A handful of items has no view worth saving until it is filtered. */
-  menuEntries(): (MenuEntry<() => unknown> | false)[];
+  menuEntries(): MenuActions;
 }
 
 export function useSavedViews({ collection, fields }: Template): SavedViewActions {

@@ -20,6 +20,8 @@ import { Showcase, type ShowcaseSize } from './Showcase';
 const styles = StyleSheet.create({
   card: { marginBottom: SPACE.gap, borderRadius: RADIUS.card, overflow: 'hidden' },
   words: { flex: 1, gap: 2 },
+  // A line breaks between two facts before it breaks inside one.
+  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.hair },
   foot: { flexDirection: 'row', alignItems: 'center', gap: SPACE.tight },
   cover: { width: 60, height: 80, borderRadius: RADIUS.tile },
 });
@@ -73,7 +75,13 @@ export function CollectionRow({
           <Text bold large numberOfLines={2}>
             {name}
           </Text>
-          <Text small>{facts.map((fact) => fact.replaceAll(' ', '\u00a0')).join(' · ')}</Text>
+          <View style={styles.facts}>
+            {facts.map((fact, at) => (
+              <Text key={at} small>
+                {at < facts.length - 1 ? `${fact} ·` : fact}
+              </Text>
+            ))}
+          </View>
           <View style={styles.foot}>
             {kindLabel !== '' && <Pill label={kindLabel} tint={STANDINGS[kind].tint} />}
             <Text small quiet flexShrink={1}>

@@ -37,7 +37,7 @@ export function NewCollectionDialog({
   const [chosen, setChosen] = useState<CollectionKind>();
   const kind = chosen ?? proposed;
   // Someone's first collection is nearly always their shelf.
-  const isFirst = useOverviews().data?.length === 0;
+  const [isFirst] = useState(useOverviews().data?.length === 0);
   return (
     <NameDialog
       {...rest}
@@ -56,6 +56,7 @@ export function NewCollectionDialog({
                 key={option}
                 role="radio"
                 grow
+                gap={2}
                 paddingHorizontal={2}
                 label={KIND_LABELS[option]}
                 selected={option === kind}

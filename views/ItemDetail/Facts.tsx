@@ -1,6 +1,6 @@
 // The fields under an item's heading, each of which a tap edits.
 import { memo, useDeferredValue, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
 import { displayValue } from '@/catalog/fields';
 import { holdsFiles } from '@/catalog/fields/traits';
@@ -28,6 +28,8 @@ interface FactsProps {
 
 /** What fits half the width of a small phone in two lines. */
 const SHORT_VALUE = /^.{0,22}$/;
+/** In points at the standard text size. Two columns on a narrower screen would break words and numbers. */
+const ROOM_FOR_TWO = 290;
 const SPOKEN_LENGTH = 2_000;
 /** About what shows under a picture. The others are drawn once these are up. */
 const FIRST_FACTS = 6;
@@ -57,8 +59,9 @@ export function Editable({
 
 const Fact = memo(function Fact({
   media,
+  hasTwoColumns,
   ...editable
-}: ValueProps & { media: MediaById }): ReactNode {
+}: ValueProps & { media: MediaById; hasTwoColumns: boolean }): ReactNode {
   const { field, value } = editable;
   const { Display, hasControls } = viewsOf(field);
   const content = (
@@ -70,7 +73,7 @@ const Fact = memo(function Fact({
     </>
   );
   if (hasControls) return <View style={styles.controls}>{content}</View>;
-  const isShort = SHORT_VALUE.test(displayValue(field, value, deviceLocale()));
+  const isShort = hasTwoColumns && SHORT_VALUE.test(displayValue(field, value, deviceLocale()));
   return (
     <Editable {...editable} width={isShort ? '50%' : '100%'} padding={SPACE.tight} gap={SPACE.hair}>
       {content}
@@ -85,6 +88,8 @@ const SomeFacts = memo(function SomeFacts({
   from,
   to,
 }: FactsProps & { from: number; to?: number }): ReactNode {
+  const { width, height, fontScale } = useWindowDimensions();
+  const hasTwoColumns = Math.min(width, height) / fontScale >= ROOM_FOR_TWO;
   return layoutOf(item.values, fields)
     .facts.slice(from, to)
     .map((field) => (
@@ -94,6 +99,7 @@ const SomeFacts = memo(function SomeFacts({
         field={field}
         value={item.values[field.id]!}
         media={holdsFiles(field) ? media : NO_MEDIA}
+        hasTwoColumns={hasTwoColumns}
         onEdit={onEdit}
       />
     ));

@@ -6,7 +6,7 @@ import { Dimensions, Platform, Share } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { FIGURE_DEFAULT, fieldSpec } from '@/catalog/template/templates';
-import { transact } from '@/db/connection';
+import { transact, withSql } from '@/db/connection';
 import { loadItem } from '@/services/items';
 import { holdEncoder } from '@/testing/standIns/imageManipulator';
 import { pathOf } from '@/testing/standIns/fileSystem';
@@ -179,6 +179,17 @@ describe('next and previous', () => {
     await tap('Next item');
     expect(shown()).toEqual(['Rex', '2 of 2']);
   });
+});
+
+test('two taps on Menu while the database is busy open one menu', async () => {
+  await openRex();
+  let release;
+  void withSql(() => new Promise((resolve) => (release = resolve)));
+  await tapAll('Menu', 'Menu');
+  release();
+  await settle();
+  await tap('Close');
+  expect(maybeControl('Duplicate')).toBeNull();
 });
 
 test('Delete asks first, returns to the list, and can be undone', async () => {

@@ -4,7 +4,13 @@ import { titleOf } from '@/catalog/item/items';
 import { copiesOf } from '@/catalog/shopping/deals';
 import type { Template } from '@/catalog/types';
 import { useItemActions, type Target } from '@/components/itemActions/useItemActions';
-import { runOrTell, showMenu, showNotice, withProgress } from '@/components/overlay';
+import {
+  runOrTell,
+  showNotice,
+  useLoadedMenu,
+  withProgress,
+  type MenuActions,
+} from '@/components/overlay';
 import { useAppNavigation } from '@/components/Screen';
 import { hasOnlyFirstShelf, itemHasHistory } from '@/hooks/inUse';
 import { useDuplicate, useShareItem } from '@/hooks/useItems';
@@ -48,7 +54,7 @@ export function useItemMenu(
 
   const sell = () => actions.sell({ template, item: shown.item, onDone: target.onDone });
 
-  async function open(): Promise<void> {
+  async function loadEntries(): Promise<MenuActions> {
     const [isFirstShelf, hasHistory] = await Promise.all([
       hasOnlyFirstShelf(),
       itemHasHistory(seq),
@@ -57,7 +63,7 @@ export function useItemMenu(
     const offersSale =
       template.collection.kind === 'owned' &&
       (!isFirstShelf || copiesOf(values, template.fields) > 1);
-    showMenu(title, [
+    return [
       addPhoto && { label: 'Add a photo', icon: 'camera', value: addPhoto },
       {
         label: 'Duplicate',
@@ -73,8 +79,8 @@ export function useItemMenu(
         value: () => navigation.push('History', { collectionId, itemId }),
       },
       { label: 'Delete', icon: 'trash', destructive: true, value: () => actions.remove(target) },
-    ]);
+    ];
   }
 
-  return () => runOrTell('Could not open the menu', open);
+  return useLoadedMenu(title, loadEntries);
 }
