@@ -154,3 +154,13 @@ for (const { name, viewport, theme } of LOOKS) {
     await check('erase');
   });
 }
+
+test('a chip keeps its width when it is ticked', async ({ app }) => {
+  await app.tap('Settings');
+  const chip = app.control('radio', 'Dark');
+  const widthOf = () => chip.evaluate((node) => node.offsetWidth);
+  const unticked = await widthOf();
+  await chip.click();
+  await expect(chip).toBeChecked();
+  expect(await widthOf()).toBe(unticked);
+});
