@@ -1,9 +1,11 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import type { TintName } from '@/constants/tints';
+import { useStableCallback } from '@/hooks/useStableCallback';
 import { toggled } from '@/utils/lists';
 
 import { Chip, Row } from './themed';
+import type { ChipProps } from './themed/Chip';
 
 interface CheckChipsProps {
   label: string;
@@ -29,6 +31,17 @@ export function withToggled(
   return options.filter((other) => next.includes(other));
 }
 
+type CheckChipProps = ChipProps & { option: string; onToggle(option: string): void };
+
+/** A tick redraws only its own chip. */
+const CheckChip = memo(function CheckChip({
+  option,
+  onToggle,
+  ...look
+}: CheckChipProps): ReactNode {
+  return <Chip role="checkbox" flexShrink={1} {...look} onPress={() => onToggle(option)} />;
+});
+
 export function CheckChips({
   label,
   options,
@@ -39,15 +52,17 @@ export function CheckChips({
   onChange,
   children,
 }: CheckChipsProps): ReactNode {
+  const toggle = useStableCallback((option: string) =>
+    onChange(withToggled(selected, option, { options, chooseOne })),
+  );
   const chips = options.map((option) => (
-    <Chip
+    <CheckChip
       key={option}
-      role="checkbox"
+      option={option}
       label={nameOf(option)}
       tint={colorOf?.(option) ?? undefined}
       selected={selected.includes(option)}
-      flexShrink={1}
-      onPress={() => onChange(withToggled(selected, option, { options, chooseOne }))}
+      onToggle={toggle}
     />
   ));
   return (

@@ -30,6 +30,8 @@ import { observable, type Observable } from '@/utils/observable';
 
 /** More than the tallest screen shows of the lowest rows. */
 const SCREENFUL = 50;
+/** A screen starts to slide in with these, and has the rest before it is half way. */
+const OPENING_ENTRIES = 4;
 const LOOK_AHEAD = 150;
 /** Rows are drawn ahead only once the list is scrolled, since each delays a sort or a keystroke. */
 const DRAW_DISTANCE = { atRest: 0, scrolled: 250 };
@@ -64,7 +66,7 @@ interface LongListProps<T> extends Contents<T>, Scrolling {
   stickyHeaderIndices?: number[];
   /** When it changes, the list goes back to its top. */
   subject?: string;
-  /** A sheet covers the entries from this one on, so they are drawn after what can be seen. */
+  /** Something covers the entries from this one on, so they are drawn after what can be seen. */
   coveredFrom?: number;
   /** Asked once, when the list appears. */
   getStartIndex?(): number;
@@ -173,7 +175,13 @@ export function LongList<T>({
   if (hasReached && reached.subject !== subject)
     setReached({ subject, count: 0, isBrowsed: false });
   // No more than the screen can hold, so that a change of headings further down changes no slot.
-  const firstReach = Math.ceil(useWindowDimensions().height / TOUCH);
+  const mostOnScreen = Math.ceil(useWindowDimensions().height / TOUCH);
+  // Entries that would be added out of sight wait for the frame with those that show.
+  const drawn = useDeferredValue<number | null>(Math.min(data.length, mostOnScreen), null);
+  const firstReach = Math.min(
+    mostOnScreen,
+    drawn === null ? OPENING_ENTRIES : Math.max(drawn, coveredFrom),
+  );
   const given = Math.min(Math.max(reached.count, firstReach), data.length);
   const headingCount = firstPast(
     0,

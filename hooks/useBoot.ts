@@ -7,6 +7,7 @@ import { loadStore, type AppStore } from '@/store';
 import { observable } from '@/utils/observable';
 
 import { createQueryClient } from './queryClient';
+import { OVERVIEWS } from './useCatalog';
 import { useObservable } from './useObservable';
 
 export interface Ready {
@@ -35,8 +36,9 @@ async function open(wasReplaced: boolean): Promise<void> {
   const onProgress = (done: number, total: number) =>
     boot.set({ phase: 'updating', percent: Math.floor((done / total) * 100) });
   await openCatalog({ onProgress }, TIDY_AFTER_MS);
-  const store = await loadStore();
-  boot.set({ phase: 'ready', store, queryClient: createQueryClient(), wasReplaced });
+  const queryClient = createQueryClient();
+  const [store] = await Promise.all([loadStore(), queryClient.prefetchQuery(OVERVIEWS)]);
+  boot.set({ phase: 'ready', store, queryClient, wasReplaced });
 }
 
 export function retry(): void {

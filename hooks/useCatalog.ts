@@ -6,9 +6,16 @@ import { discardDraft } from '@/services/editor/saveDraft';
 
 import { useWrite } from './queryClient';
 
+/** Read during the launch, so that the first screen is drawn once. */
+export const OVERVIEWS = {
+  queryKey: ['collections'],
+  queryFn: collections.listCollections,
+  gcTime: Infinity,
+};
+
 /** While it is not `enabled`, it keeps what it has and reads nothing. */
 export function useOverviews(enabled = true): UseQueryResult<collections.CollectionOverview[]> {
-  return useQuery({ queryKey: ['collections'], queryFn: collections.listCollections, enabled });
+  return useQuery({ ...OVERVIEWS, enabled });
 }
 
 const ALL_TEMPLATES = { queryKey: ['template', 'all'], queryFn: collections.loadTemplates };

@@ -23,7 +23,7 @@ import { useObservable } from './useObservable';
 import { useCriteria } from './useStore';
 import { useView } from './useView';
 
-const ASKING_EVERY = 5;
+const ASKING_EVERY = 2;
 /** Time for the screen that reads ahead to finish drawing itself. */
 const READ_AHEAD_AFTER_MS = 150;
 
@@ -57,7 +57,11 @@ export function useItemQuery(template: Template): ItemQuery {
 }
 
 /** `shownBefore` gives the listing that is on screen, whose mounted rows are read with the answer. */
-function listingOptions(query: ItemQuery, shownBefore?: () => Listing | undefined) {
+function listingOptions(
+  query: ItemQuery,
+  shownBefore?: () => Listing | undefined,
+  isHidden = false,
+) {
   return queryOptions({
     // What is owned depends on the kinds of the other collections too.
     queryKey: [
@@ -67,6 +71,7 @@ function listingOptions(query: ItemQuery, shownBefore?: () => Listing | undefine
       keyOfFields(query.template.fields),
     ],
     queryFn({ signal }) {
+      if (isHidden) return browse(query, null, signal);
       const previous = shownBefore?.();
       const mounted = previous?.rows.heldRows ?? [];
       // A new subject starts at the top, with as many rows as the screen holds now.
@@ -78,9 +83,10 @@ function listingOptions(query: ItemQuery, shownBefore?: () => Listing | undefine
   });
 }
 
-export function useListing(query: ItemQuery): UseQueryResult<Listing> {
+/** A list that `isHidden` is answered without waiting for its rows. */
+export function useListing(query: ItemQuery, isHidden = false): UseQueryResult<Listing> {
   const [shown] = useState(() => observable<Listing | undefined>(undefined));
-  const result = useQuery(listingOptions(query, shown.get));
+  const result = useQuery(listingOptions(query, shown.get, isHidden));
   const { data } = result;
   useEffect(() => shown.set(data), [shown, data]);
   return result;

@@ -60,7 +60,8 @@ async function prepareDatabase(job: Job): Promise<void> {
     await gatherOlderMedia(job);
     if (!version) await finishBrokenOffRepair();
   }
-  await migrate(async (sql) => {
+  // A repair that has just been finished brings a version of its own.
+  await migrate(version || (await readVersion()), async (sql) => {
     await writeSetting(sql, 'videoCleaning', VIDEO_CLEANING);
     await setLeftFilesAside(sql);
   });

@@ -5,7 +5,7 @@ import { range } from 'es-toolkit';
 
 import { withSql } from '@/db/connection';
 import { DERIVED_TABLES } from '@/db/index/tables';
-import { migrate } from '@/db/migrations';
+import { DATABASE_VERSION, migrate } from '@/db/migrations';
 import { createShelf, launch, listedTitles, saveItem, saveItems } from '@/testing/catalog';
 import { expectConsistent, readContents } from '@/testing/contents';
 import { emptyDatabase, zeroHeader, zeroPageOf } from '@/testing/damage';
@@ -102,7 +102,7 @@ describe('with a filled catalogue', () => {
   test('a write that meets the damage works at the second try', async () => {
     zeroPageOf('indexPages');
     // Not a whole launch, whose own check would find it first.
-    await migrate();
+    await migrate(DATABASE_VERSION);
     await expect(eraseCollection(shelf)).rejects.toThrow('needed a repair first');
     await eraseCollection(shelf);
     await expectConsistent();

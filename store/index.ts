@@ -1,12 +1,12 @@
 import { combineReducers, configureStore } from '@reduxjs/toolkit';
-import { PERSIST, REHYDRATE, persistReducer, persistStore } from 'redux-persist';
+import { PERSIST, REHYDRATE, persistReducer, persistStore, type Storage } from 'redux-persist';
 
-import { withSql } from '@/db/connection';
+import { together, withSql } from '@/db/connection';
 import { readDrafts } from '@/db/drafts';
 import { readSetting, writeSetting } from '@/db/settings';
-import { loadTemplates } from '@/services/collections';
+import { readAllTemplates } from '@/db/templates';
+import { readViews } from '@/db/viewChoices';
 import { noteFailure } from '@/services/errorLog';
-import { loadViews } from '@/services/finding/viewChoices';
 
 import { criteria } from './criteria';
 import { catalogListed } from './leftovers';
@@ -19,13 +19,22 @@ type Key = `persist:${string}`;
 /** As 1.1.0 stored it. */
 const CARRIED_KEY = 'pinnedInputs';
 
-const storage = {
-  getItem: (key: Key) => withSql((sql) => readSetting(sql, key)),
-  setItem: (key: Key, value: string) => withSql((sql) => writeSetting(sql, key, value)),
-  removeItem: (key: Key) => withSql((sql) => writeSetting(sql, key, null)),
-};
+/** redux-persist writes what it has just read, which would hold up the launch. */
+function storageWith(stored: Record<Key, string | null>): Storage {
+  async function setItem(key: Key, value: string | null): Promise<void> {
+    await withSql(async (sql) => {
+      if (stored[key] !== value) await writeSetting(sql, key, value);
+      stored[key] = value;
+    });
+  }
+  return {
+    getItem: (key: Key) => Promise.resolve(stored[key]),
+    setItem,
+    removeItem: (key: Key) => setItem(key, null),
+  };
+}
 
-function createStore() {
+function createStore(storage: Storage) {
   const keptAs = (key: string) => ({
     key,
     storage,
@@ -51,12 +60,23 @@ export type AppState = ReturnType<AppStore['getState']>;
 
 /** Resolves once the stored preferences, carried inputs and views are in it. */
 export async function loadStore(): Promise<AppStore> {
-  const store = createStore();
-  store.dispatch(viewsLoaded(await loadViews()));
+  const [storedViews, drafts, templates, chosen, carried] = await withSql((sql) =>
+    together(
+      readViews(sql),
+      readDrafts(sql),
+      readAllTemplates(sql),
+      readSetting(sql, 'persist:preferences'),
+      readSetting(sql, `persist:${CARRIED_KEY}`),
+    ),
+  );
+  const store = createStore(
+    storageWith({ 'persist:preferences': chosen, [`persist:${CARRIED_KEY}`]: carried }),
+  );
+  store.dispatch(viewsLoaded(storedViews));
   await new Promise<void>((resolve) => persistStore(store, null, resolve));
   // A detail that only a draft has so far may be carried already.
-  const added = (await withSql((sql) => readDrafts(sql))).flatMap((draft) => draft.addedFields);
-  const listed = (await loadTemplates()).map(({ collection, fields }) => {
+  const added = drafts.flatMap((draft) => draft.addedFields);
+  const listed = templates.map(({ collection, fields }) => {
     const own = [...fields, ...added.filter((field) => field.collectionId === collection.id)];
     return [collection.id, own.map(({ id }) => id)] as const;
   });

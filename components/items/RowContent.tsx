@@ -1,5 +1,5 @@
 // What is inside an item's row, wherever the row stands. The item comes through a context, so that
-// when a row is given another one only its texts render, and none of the views around them.
+// when a row is given another one only its words render, and none of the views around them.
 import { createContext, useContext, type ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
@@ -62,27 +62,44 @@ export function flagOf({ text, badge }: ShownItem): Badge | undefined {
   return badge ?? (text?.isLent ? LENT : undefined);
 }
 
+type Wording = (text: RowText, shown: ShownItem) => string;
+
+const figuresOf: Wording = ({ copies, sorted }) => dotted(copies, sorted);
+const factsOf: Wording = ({ boxNumber, details }, shown) =>
+  isNumberOnFace(shown) ? details : dotted(boxNumber, details);
+
+function Words({ of }: { of: Wording }): ReactNode {
+  const shown = useContext(ShownItemContext);
+  return shown.text && of(shown.text, shown);
+}
+
+// The text around one of these does not render when only its words change.
+const TITLE = <Words of={({ title }) => title} />;
+const FIGURES = <Words of={figuresOf} />;
+const VARIANT = <Words of={({ variant }) => variant} />;
+const FACTS = <Words of={factsOf} />;
+
 function FirstLines(): ReactNode {
   const shown = useContext(ShownItemContext);
   const own = useRowTextStyles();
   if (!shown.text) return null;
-  const { title, variant, copies, sorted } = shown.text;
-  const figures = dotted(copies, sorted);
+  const hasFigures = figuresOf(shown.text, shown) !== '';
+  const hasVariant = shown.text.variant !== '';
   const flag = flagOf(shown);
   return (
     <>
       <Text testID="item-title" numberOfLines={2} style={own.title}>
-        {title}
+        {TITLE}
       </Text>
-      {figures !== '' && (
+      {hasFigures && (
         <Text numberOfLines={2} style={own.figures}>
-          {figures}
+          {FIGURES}
         </Text>
       )}
       {flag && <Pill label={flag.label} tint={flag.tint} />}
-      {variant !== '' && (
+      {hasVariant && (
         <Text numberOfLines={1} style={own.variant}>
-          {variant}
+          {VARIANT}
         </Text>
       )}
     </>
@@ -93,13 +110,13 @@ function LastLine(): ReactNode {
   const shown = useContext(ShownItemContext);
   const own = useRowTextStyles();
   if (!shown.text) return null;
-  const { boxNumber, details, option, optionTint, hasNote, hasRecording } = shown.text;
-  const facts = isNumberOnFace(shown) ? details : dotted(boxNumber, details);
+  const { option, optionTint, hasNote, hasRecording } = shown.text;
+  const hasFacts = factsOf(shown.text, shown) !== '';
   return (
     <>
-      {facts !== '' && (
+      {hasFacts && (
         <Text numberOfLines={1} style={own.facts}>
-          {facts}
+          {FACTS}
         </Text>
       )}
       {option !== '' && <Pill label={option} tint={optionTint} style={styles.option} />}

@@ -37,8 +37,7 @@ export async function upgradeSchema(sql: Sql, fromVersion: number): Promise<void
 }
 
 /** All or nothing, together with `fill`, which is given a database that has just been created. */
-export async function migrate(fill?: (sql: Sql) => Promise<void>): Promise<void> {
-  const version = await readVersion();
+export async function migrate(version: number, fill?: (sql: Sql) => Promise<void>): Promise<void> {
   await withSql((sql) => sql.exec((version ? '' : FILE_LAYOUT) + CONNECTION_SETTINGS));
   if (version === MIGRATIONS.length) return;
   await transact(async (sql) => {

@@ -2,7 +2,7 @@
 import { draftKey, emptyDraft, reconciled, type Draft } from '@/catalog/editor/drafts';
 import { givenBarcode, givenTitle, type GivenFigure } from '@/catalog/editor/givenFigure';
 import type { Media, Template, Values } from '@/catalog/types';
-import { withSql, type Sql } from '@/db/connection';
+import { together, withSql, type Sql } from '@/db/connection';
 import { readStoredDraft } from '@/db/drafts';
 import { readEditorHints, type EditorHints } from '@/db/editorHints';
 import { readItem, readRecord } from '@/db/items';
@@ -61,9 +61,11 @@ export async function readOpening(
   const key = draftKey(collectionId, itemId);
   await takeOverDraft(key);
   return withSql(async (sql) => {
-    const stored = await readStored(sql, collectionId, itemId);
+    const [stored, kept] = await together(
+      readStored(sql, collectionId, itemId),
+      readStoredDraft(sql, key),
+    );
     const { template } = stored;
-    const kept = await readStoredDraft(sql, key);
     const draft = kept ?? emptyDraft(collectionId, itemId ?? newId(), !itemId, nowIso());
     return {
       stored,

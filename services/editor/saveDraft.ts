@@ -13,7 +13,7 @@ import {
 import { mediaIdsIn } from '@/catalog/item/items';
 import { withFields } from '@/catalog/template/templates';
 import type { FieldDef, ItemRecord, Values } from '@/catalog/types';
-import type { Sql } from '@/db/connection';
+import { together, type Sql } from '@/db/connection';
 import { readStoredDraft } from '@/db/drafts';
 import { readRecord } from '@/db/items';
 import { readTemplate } from '@/db/templates';
@@ -30,11 +30,14 @@ async function planSave(
   whole: Draft,
   only: FieldDef | undefined,
 ): Promise<Batch & { values: Values }> {
-  const stored = await readTemplate(sql, whole.collectionId);
+  const [stored, record] = await together(
+    readTemplate(sql, whole.collectionId),
+    readRecord(sql, whole.itemId),
+  );
   const draft = reconciled(only ? onlyField(whole, only) : whole, stored.fields);
   const template = withFields(stored.collection, fieldsWithDraft(stored.fields, draft));
 
-  const before = (await readRecord(sql, draft.itemId)) ?? undefined;
+  const before = record ?? undefined;
   if (before ? before.collectionId !== draft.collectionId : !draft.isNew)
     throw new Refusal(ITEM_IS_GONE);
   const { values, errors } = readDraft(

@@ -8,9 +8,9 @@ import { observable } from '@/utils/observable';
 
 export type { ItemQuery, ItemRow };
 
-/** What a phone mounts at once in its densest view, the table. */
-export const PAGE_SIZE = 30;
-export const KEPT_PAGES = 8;
+/** A phone's screenful of rows, and a few beyond. */
+export const PAGE_SIZE = 16;
+export const KEPT_PAGES = 16;
 
 type Pages = ReadonlyMap<number, (ItemRow | null)[]>;
 
@@ -105,10 +105,10 @@ export function listingOf(query: ItemQuery, result: QueryResult): Listing {
   return { ...result, seqs, groups, query, rows: new RowWindow(seqs) };
 }
 
-/** Resolves with the `shown` rows already loaded, so that the list never flashes empty. */
+/** Resolves with the `shown` rows loaded, so that the list never flashes empty. Null while it is hidden. */
 export function browse(
   query: ItemQuery,
-  shown: number[] = [],
+  shown: number[] | null = [],
   signal?: AbortSignal,
 ): Promise<Listing> {
   return withSql(async (sql) => {
@@ -117,7 +117,7 @@ export function browse(
     const listing = listingOf(query, await runQuery(sql, query));
     stopIfCancelled({ signal });
     // In the same turn, so that no write, such as that of the sort itself, comes before the rows.
-    await listing.rows.preload(shown, (read) => read(sql));
+    if (shown) await listing.rows.preload(shown, (read) => read(sql));
     return listing;
   });
 }

@@ -16,7 +16,7 @@ import type { Listing } from '@/services/finding/browsing';
 import { observable } from '@/utils/observable';
 
 import { GridCell, ListCell, TILE_GUTTER } from './cells';
-import { useCoveredShare } from './coveringSheet';
+import { useCoveredShare } from './covering';
 import { tilesAcross } from './gridLayout';
 import { GridHeadings, GroupHeading, type Headed } from './GroupHeading';
 import { JumpIndex } from './JumpIndex';

@@ -9,6 +9,8 @@ import type { Listing } from '@/services/finding/browsing';
 import { observable, type Observable } from '@/utils/observable';
 import { counted, thousands } from '@/utils/words';
 
+import { useCoveredShare } from './covering';
+
 export type LatestListing = Observable<Listing | undefined>;
 
 const ListingContext = createContext<Listing | undefined>(undefined);
@@ -23,7 +25,10 @@ export function Listed({
   children: ReactNode;
 }): ReactNode {
   const query = useItemQuery(template);
-  const result = useListing({ ...query, ...useShownRows(template.collection.id) });
+  const result = useListing(
+    { ...query, ...useShownRows(template.collection.id) },
+    useCoveredShare() === 1,
+  );
   const { data, error } = result;
   const [latest] = useState(() => observable(data));
   useLayoutEffect(() => latest.set(data), [latest, data]);

@@ -1,4 +1,4 @@
-import { useLayoutEffect, useRef, useState, type ReactNode } from 'react';
+import { useDeferredValue, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import type { TextInputInstance } from 'react-native';
 
 import { Column, Icon, IconButton, Row, TextField } from '@/components/themed';
@@ -11,6 +11,7 @@ interface SearchBoxProps {
   search: string;
   onChange(search: string): void;
   onFocus?(): void;
+  onBlur?(): void;
   /** Stands at its right. */
   beside?: ReactNode;
 }
@@ -19,7 +20,14 @@ interface SearchBoxProps {
  * The input keeps its own text, since a phone reorders fast typing that comes back through a store.
  * It is only started afresh for a search that was not typed into it.
  */
-export function SearchBox({ label, search, onChange, onFocus, beside }: SearchBoxProps): ReactNode {
+export function SearchBox({
+  label,
+  search,
+  onChange,
+  onFocus,
+  onBlur,
+  beside,
+}: SearchBoxProps): ReactNode {
   const input = useRef<TextInputInstance>(null);
   const typed = useRef(search);
   const [given, setGiven] = useState({ text: search, turn: 0 });
@@ -29,7 +37,8 @@ export function SearchBox({ label, search, onChange, onFocus, beside }: SearchBo
     setGiven(({ turn }) => ({ text: search, turn: turn + 1 }));
   }, [search]);
 
-  const hasText = search !== '';
+  // The matches come first.
+  const hasText = useDeferredValue(search !== '');
 
   function report(text: string): void {
     typed.current = text;
@@ -52,6 +61,7 @@ export function SearchBox({ label, search, onChange, onFocus, beside }: SearchBo
           paddingRight={TOUCH}
           onChangeText={report}
           onFocus={onFocus}
+          onBlur={onBlur}
         />
         <Column position="absolute" left={SPACE.gap} pointerEvents="none">
           <Icon name="search" size={18} color="quiet" />

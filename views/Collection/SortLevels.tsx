@@ -53,7 +53,7 @@ const LevelTab = memo(function LevelTab({
   );
 });
 
-function ThenByTab({ at, isOpen, isSmall, onOpen }: TabProps): ReactNode {
+const ThenByTab = memo(function ThenByTab({ at, isOpen, isSmall, onOpen }: TabProps): ReactNode {
   return (
     <Touchable {...TAB} aria-label="Then by" aria-expanded={isOpen} onPress={() => onOpen(at)}>
       <Icon name="add" size={16} color="link" />
@@ -63,7 +63,7 @@ function ThenByTab({ at, isOpen, isSmall, onOpen }: TabProps): ReactNode {
       {isOpen && <Underline />}
     </Touchable>
   );
-}
+});
 
 interface LevelTabsProps {
   levels: SortLevel[];

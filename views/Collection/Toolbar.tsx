@@ -1,5 +1,5 @@
 // What stands over the list. Each part watches only what it shows.
-import type { ReactNode } from 'react';
+import { useDeferredValue, useEffect, type ReactNode } from 'react';
 
 import { activeFilters, describeFilter } from '@/catalog/finding/filters';
 import type { Template } from '@/catalog/types';
@@ -12,6 +12,7 @@ import { useIsSelecting } from '@/hooks/useSelection';
 import { useCriteriaActions, useFilters, useSearch } from '@/hooks/useStore';
 import { counted } from '@/utils/words';
 
+import { noteTyping } from './covering';
 import { countOf, useListed } from './Listed';
 import { SavedViewChips } from './SavedViews';
 import { SearchBox } from './SearchBox';
@@ -30,13 +31,17 @@ function BesideSearch({ collectionId }: { collectionId: string }): ReactNode {
 function Search({ template }: { template: Template }): ReactNode {
   const { setSearch } = useCriteriaActions(template.collection.id);
   const search = useSearch(template.collection.id);
-  const warmUp = () => warmUpSearch([template]);
+  useEffect(() => () => noteTyping(false), []);
   return (
     <SearchBox
       label="Search"
       search={search}
       onChange={setSearch}
-      onFocus={warmUp}
+      onFocus={() => {
+        noteTyping(true);
+        warmUpSearch([template]);
+      }}
+      onBlur={() => noteTyping(false)}
       beside={<BesideSearch collectionId={template.collection.id} />}
     />
   );
@@ -53,7 +58,11 @@ function ItemCount(): ReactNode {
 }
 
 function FilterChips({ template }: { template: Template }): ReactNode {
-  const filters = activeFilters(useFilters(template.collection.id), template.fields);
+  // They mostly change behind the Filter sheet.
+  const filters = activeFilters(
+    useDeferredValue(useFilters(template.collection.id)),
+    template.fields,
+  );
   const { setFilter } = useCriteriaActions(template.collection.id);
   if (!filters.length) return null;
   return (

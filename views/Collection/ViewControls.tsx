@@ -14,7 +14,7 @@ import { useCriteriaActions, useIsFiltered } from '@/hooks/useStore';
 import { useChooseView, useViewChoice } from '@/hooks/useView';
 
 import { ColumnsSheet } from './ColumnsSheet';
-import { presentOverList } from './coveringSheet';
+import { presentOverList } from './covering';
 import { FilterSheet } from './FilterSheet';
 import { useLatestListing } from './Listed';
 import { useSavedViews } from './SavedViews';

@@ -1,5 +1,5 @@
 // The bar that rides on the keyboard: camera, library, microphone, "Add a detail" and the next item.
-import { memo, type ReactNode } from 'react';
+import { memo, useDeferredValue, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { FIELD_RULES } from '@/catalog/fields';
@@ -13,7 +13,7 @@ import { KeyboardBar } from '@/components/KeyboardBar';
 import { recordInto } from '@/components/media/Recorder';
 import { choose, runOrTell } from '@/components/overlay';
 import { Row } from '@/components/themed';
-import { SPACE } from '@/constants/theme';
+import { SPACE, TOUCH } from '@/constants/theme';
 import { useStableCallback } from '@/hooks/useStableCallback';
 import type { EditorSession } from '@/services/editor/session';
 
@@ -68,6 +68,8 @@ const Tools = memo(function Tools(props: ToolsProps): ReactNode {
 
 export function Composer({ session, focus, onAddAnother }: ComposerProps): ReactNode {
   const { attachments } = session;
+  // Like the later rows, they are drawn while the screen slides in.
+  const hasTools = useDeferredValue(true, false);
 
   /** Uses the one field of this type, asks among several, and adds one that stays only if it is used. */
   function fill(type: 'photos' | 'audio', action: (field: FieldDef) => Promise<void>): void {
@@ -109,7 +111,11 @@ export function Composer({ session, focus, onAddAnother }: ComposerProps): React
   return (
     <KeyboardBar>
       <BarcodeOffer session={session} />
-      <Tools {...handlers} onAddAnother={onAddAnother} />
+      {hasTools ? (
+        <Tools {...handlers} onAddAnother={onAddAnother} />
+      ) : (
+        <Row minHeight={TOUCH + 2 * SPACE.hair} />
+      )}
     </KeyboardBar>
   );
 }
