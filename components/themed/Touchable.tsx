@@ -1,8 +1,9 @@
 import { useId, type ReactNode } from 'react';
-import { Pressable, StyleSheet, type PressableProps, type ViewStyle } from 'react-native';
+import { StyleSheet, type PressableProps, type ViewStyle } from 'react-native';
 
 import { TOUCH, type Palette } from '@/constants/theme';
 import { isStrayTap } from '@/device/input/doubleTap';
+import { Pressable } from '@/device/input/Pressable';
 
 import { usePalette } from './AppTheme';
 import { sheetStyle, takeStyles, type LayoutProps } from './layout';

@@ -1,0 +1,44 @@
+// The browser's own Pressable also renders for hover and focus, which nothing here shows.
+import { useState, type ReactNode } from 'react';
+import {
+  StyleSheet,
+  TouchableWithoutFeedback,
+  View,
+  type GestureResponderEvent,
+  type StyleProp,
+  type ViewProps,
+  type ViewStyle,
+} from 'react-native';
+
+interface PressableProps extends Omit<ViewProps, 'style'> {
+  disabled?: boolean;
+  style(state: { pressed: boolean }): StyleProp<ViewStyle>;
+  onPress?(press: GestureResponderEvent): void;
+  onLongPress?(press: GestureResponderEvent): void;
+}
+
+const styles = StyleSheet.create({
+  enabled: { cursor: 'pointer', touchAction: 'manipulation' } as ViewStyle,
+  disabled: { pointerEvents: 'box-none' },
+});
+
+export function Pressable({
+  disabled,
+  style,
+  onPress,
+  onLongPress,
+  ...rest
+}: PressableProps): ReactNode {
+  const [pressed, setPressed] = useState(false);
+  return (
+    <TouchableWithoutFeedback
+      disabled={disabled}
+      onPress={onPress}
+      onLongPress={onLongPress}
+      onPressIn={() => setPressed(true)}
+      onPressOut={() => setPressed(false)}
+    >
+      <View {...rest} style={[disabled ? styles.disabled : styles.enabled, style({ pressed })]} />
+    </TouchableWithoutFeedback>
+  );
+}
