@@ -1,33 +1,26 @@
 // What the rest of the catalogue says about the shape of an editor. No index page is read.
 import { MEMBER_INDEX, orderIndex } from '@/catalog/index/entries';
-import type { Template } from '@/catalog/types';
 
 import type { Sql } from './connection';
 
 export interface EditorHints {
-  /** The ids of the fields that at least half of the items have a value in. */
-  commonIds: Set<string>;
+  /** At least half of the items have a value in the field. */
+  isCommon(fieldId: string): boolean;
   /** Another collection is a checklist. */
   hasChecklists: boolean;
 }
 
-export async function readEditorHints(
-  sql: Sql,
-  { collection, fields }: Template,
-): Promise<EditorHints> {
-  const [checklists, [total = 0, ...holders]] = await sql.json<[number, number[]]>(
+export async function readEditorHints(sql: Sql, collectionId: string): Promise<EditorHints> {
+  const [checklists, rowCounts] = await sql.json<[number, Record<string, number>]>(
     `SELECT json_array(
-       (SELECT count(*) FROM collections WHERE kind = 'checklist' AND id <> ?),
-       json_group_array((
-         SELECT total(rowCount) FROM indexes JOIN indexPages ON indexId = indexes.id
-         WHERE collectionId = ? AND name = value)))
-     FROM json_each(?)`,
-    [
-      collection.id,
-      collection.id,
-      JSON.stringify([MEMBER_INDEX, ...fields.map(({ id }) => orderIndex(id))]),
-    ],
+       (SELECT count(*) FROM collections WHERE kind = 'checklist' AND id <> ?1),
+       json_group_object(name, (SELECT total(rowCount) FROM indexPages WHERE indexId = indexes.id)))
+     FROM indexes WHERE collectionId = ?1 AND (name = ?2 OR instr(name, ?3) = 1)`,
+    [collectionId, MEMBER_INDEX, orderIndex('')],
   );
-  const common = fields.filter((_, at) => total && 2 * holders[at]! >= total);
-  return { commonIds: new Set(common.map(({ id }) => id)), hasChecklists: checklists > 0 };
+  const total = rowCounts[MEMBER_INDEX] ?? 0;
+  return {
+    isCommon: (fieldId) => total > 0 && 2 * (rowCounts[orderIndex(fieldId)] ?? 0) >= total,
+    hasChecklists: checklists > 0,
+  };
 }

@@ -36,8 +36,8 @@ async function openSession(store: Store, route: EditorRoute, last: HeadStart['la
   const headStart = last ? { carried, last } : { carried, title, barcode, entryId };
   const session = await EditorSession.open(collectionId, itemId, headStart);
   if (!itemId) {
-    session.carried.subscribe(() =>
-      store.dispatch(carriedChanged({ collectionId, carried: session.carried.get() })),
+    session.carrying.carried.subscribe(() =>
+      store.dispatch(carriedChanged({ collectionId, carried: session.carrying.carried.get() })),
     );
   }
   return session;

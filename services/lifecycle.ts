@@ -1,6 +1,5 @@
 // Opening the catalogue at launch, and wiping it.
 import { connect, deleteDatabase, repairOnDamage, transact, withSql } from '@/db/connection';
-import { readDrafts } from '@/db/drafts';
 import { forgetIndexes } from '@/db/index/cache';
 import { hasCurrentIndexes, rebuildDerivedTables } from '@/db/index/rebuild';
 import { DATABASE_VERSION, migrate, readVersion } from '@/db/migrations';
@@ -10,7 +9,6 @@ import { releaseSpace } from '@/db/space';
 import { files } from '@/device/files/files';
 import { gatherOlderMedia } from '@/device/files/olderMedia';
 import { readDeviceLocale } from '@/device/system/locale';
-import { takeInterruptedPick } from '@/device/pictures/picker';
 import { clearImageCaches } from '@/device/privacy/privacy';
 import { keepSecureCopy } from '@/device/privacy/secureCopy';
 import { isDamage, isStorageFull } from '@/utils/errors';
@@ -19,7 +17,7 @@ import { stopJobs } from '@/utils/runningJobs';
 import { groupCountsAs } from '@/utils/words';
 
 import { forgetOpenDrafts } from './editor/draftKeeper';
-import { EditorSession } from './editor/session';
+import { recoverPictures } from './editor/recoverPictures';
 import { noteFailure } from './errorLog';
 import { forgetHolds, sweepStrayFiles } from './media/mediaFiles';
 import { VIDEO_CLEANING, cleanOlderVideos } from './media/olderVideos';
@@ -39,25 +37,13 @@ export function rebuildIndexes(job?: Job): Promise<void> {
   return transact((sql) => rebuildDerivedTables(sql, job));
 }
 
-/** Android may have killed the app behind the camera. The picture still belongs to its draft. */
-async function recoverInterruptedPicks(): Promise<void> {
-  for (const draft of await withSql((sql) => readDrafts(sql))) {
-    if (!draft.pickingFor) continue;
-    const session = await EditorSession.open(
-      draft.collectionId,
-      draft.isNew ? undefined : draft.itemId,
-    );
-    const field = session.fields.find(({ id }) => id === session.draft.get().pickingFor);
-    if (field) await session.attachments.addPicked(field, await takeInterruptedPick());
-    await session.flush();
-  }
-}
-
 async function prepareDatabase(job: Job): Promise<void> {
   const version = await readVersion();
   if (version < DATABASE_VERSION) {
     if (version) job.onProgress?.(0, 1);
     await gatherOlderMedia(job);
+    // Earlier releases left copies of thumbnails there.
+    if (version) await clearImageCaches().catch(noteFailure);
     if (!version) await finishBrokenOffRepair();
   }
   // A repair that has just been finished brings a version of its own.
@@ -108,7 +94,7 @@ export async function openCatalog(
   forgetIndexes();
   await prepareDatabase(job).catch((error: unknown) => prepareDespiteDamage(job, error));
   repairAtFirstDamage();
-  await recoverInterruptedPicks().catch(noteFailure);
+  await recoverPictures().catch(noteFailure);
   return { tidied: tidy(tidyAfterMs) };
 }
 

@@ -1,7 +1,7 @@
 // What is inside an item's row, wherever the row stands. The item comes through a context, so that
 // when a row is given another one only its words render, and none of the views around them.
 import { createContext, useContext, type ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { PixelRatio, StyleSheet, Text, View } from 'react-native';
 
 import type { RowText } from '@/catalog/item/rowText';
 import { SPACE } from '@/constants/theme';
@@ -28,7 +28,8 @@ const styles = StyleSheet.create({
     rowGap: 1,
     paddingLeft: FACE_WIDTH + 2 * SPACE.inset,
     paddingRight: SPACE.inset,
-    paddingVertical: 2,
+    // Large text outgrows the face, whose margin otherwise parts the rows.
+    paddingVertical: PixelRatio.getFontScale() > 1.1 ? SPACE.tight : 2,
   },
   tick: { position: 'absolute', top: SPACE.hair + 2, left: SPACE.inset + 2 },
   face: {

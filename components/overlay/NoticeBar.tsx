@@ -14,6 +14,7 @@ import { actOnNotice, currentNotice, endNotice, type Notice } from './notices';
 const SHOWN_MS = { plain: 5_000, withAction: 10_000 };
 const SCREEN_READER_STRETCH = 6;
 const WIDEST = 480;
+const UNBOXED = { display: 'contents' } as const;
 const CENTERED = { position: 'absolute', alignSelf: 'center' } as const;
 
 /** The time starts again whenever the notice has been kept waiting. */
@@ -90,35 +91,43 @@ interface NoticeBarProps {
   isLocked: boolean;
 }
 
-export function NoticeBar({ overlayId, isLocked }: NoticeBarProps): ReactNode {
-  const notice = useObservable(currentNotice);
+function PlacedBar({
+  notice,
+  overlayId,
+  isLocked,
+}: NoticeBarProps & { notice: Notice }): ReactNode {
   const room = useRoomLeftBy(overlayId);
   const insets = useSafeAreaInsets();
   const width = Math.min(WIDEST, useWindowDimensions().width - 2 * SPACE.gap);
   const [held, setHeld] = useState<Notice | null>(null);
   useExpiry(notice, room === 'none' || held === notice);
-  useEffect(() => () => endNotice(), []);
+  if (room === 'none' || isLocked) return null;
 
   // There it must end above the title of a tall sheet.
   const isAtTop = room === 'top';
-  const edge =
-    typeof room === 'number'
-      ? { bottom: insets.bottom + room + SPACE.gap }
-      : { top: insets.top + SPACE.hair };
+  const edge = isAtTop
+    ? { top: insets.top + SPACE.hair }
+    : { bottom: insets.bottom + room + SPACE.gap };
   return (
     <KeyboardStickyView
       enabled={!isAtTop}
       offset={{ opened: insets.bottom }}
       style={[CENTERED, { width }, edge]}
     >
-      {/* A browser announces changes only in a region that was there before. */}
-      <View role="status">
-        {notice && room !== 'none' && !isLocked && (
-          <InBar when={isAtTop}>
-            <Bar notice={notice} lines={isAtTop ? 2 : 3} onHold={setHeld} />
-          </InBar>
-        )}
-      </View>
+      <InBar when={isAtTop}>
+        <Bar notice={notice} lines={isAtTop ? 2 : 3} onHold={setHeld} />
+      </InBar>
     </KeyboardStickyView>
+  );
+}
+
+export function NoticeBar(props: NoticeBarProps): ReactNode {
+  const notice = useObservable(currentNotice);
+  useEffect(() => () => endNotice(), []);
+  return (
+    // A browser announces changes only in a region that was there before.
+    <View role="status" style={UNBOXED}>
+      {notice && <PlacedBar {...props} notice={notice} />}
+    </View>
   );
 }

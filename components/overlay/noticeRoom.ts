@@ -1,6 +1,7 @@
 // Screens and overlays say here where a notice can stand without covering their controls.
 import { NavigationContext } from '@react-navigation/native';
-import { useCallback, useContext, useLayoutEffect, useSyncExternalStore } from 'react';
+import { union } from 'es-toolkit';
+import { useContext, useLayoutEffect } from 'react';
 
 import { useObservable } from '@/hooks/useObservable';
 import { observable } from '@/utils/observable';
@@ -12,30 +13,24 @@ export type NoticeRoom = number | 'top' | 'none';
 
 const claims = observable<{ overlayId: number | undefined; room: NoticeRoom }[]>([]);
 
-/** Unlike the navigator's own hook, this also works in an overlay, which has no screen. */
-function useIsScreenInFront(): boolean {
-  const navigation = useContext(NavigationContext);
-  const subscribe = useCallback(
-    (onChange: () => void) => {
-      const stops = (['focus', 'blur'] as const).map((name) =>
-        navigation?.addListener(name, onChange),
-      );
-      return () => stops.forEach((stop) => stop?.());
-    },
-    [navigation],
-  );
-  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
-}
-
+/** The claim stands while its screen is in front. An overlay has no screen, and always is. */
 export function useNoticeRoom(room: NoticeRoom): void {
   const overlayId = useContext(Layer)?.overlay.id;
-  const isInFront = useIsScreenInFront();
+  const navigation = useContext(NavigationContext);
   useLayoutEffect(() => {
-    if (!isInFront) return;
     const claim = { overlayId, room };
-    claims.set([...claims.get(), claim]);
-    return () => claims.set(claims.get().filter((other) => other !== claim));
-  }, [overlayId, room, isInFront]);
+    const withdraw = () => claims.set(claims.get().filter((other) => other !== claim));
+    const stake = () => claims.set(union(claims.get(), [claim]));
+    if (navigation?.isFocused() ?? true) stake();
+    const stops = [
+      navigation?.addListener('focus', stake),
+      navigation?.addListener('blur', withdraw),
+    ];
+    return () => {
+      stops.forEach((stop) => stop?.());
+      withdraw();
+    };
+  }, [overlayId, room, navigation]);
 }
 
 /** Keeps notices above a bar or button that takes `height` over the bottom safe area. */

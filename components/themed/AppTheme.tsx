@@ -11,7 +11,6 @@ import { tamaguiConfig } from './tamagui';
 const SchemeContext = createContext<Scheme>('light');
 const PaletteContext = createContext(paletteOf('light'));
 
-/** For components outside Tamagui, which need plain colour values. */
 export function usePalette(): Palette {
   return useContext(PaletteContext);
 }

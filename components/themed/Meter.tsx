@@ -15,7 +15,6 @@ interface MeterProps {
 /** A bar filled to `share`, from 0 to 1. Text beside it gives the figure. */
 export function Meter({ share, height = 8, color }: MeterProps): ReactNode {
   const { progress } = usePalette();
-  // In a browser Tamagui would keep a style rule for every width that the bar has had.
   const filled = { height, width: `${share * 100}%`, backgroundColor: color ?? progress } as const;
   return (
     <Column

@@ -26,7 +26,7 @@ const SCHEMA = `
     sizes TEXT NOT NULL,
     "rows" TEXT NOT NULL
   );
-  CREATE INDEX pagesInOrder ON indexPages (indexId, ${PAGE_ORDER});
+  CREATE INDEX pagesInOrder ON indexPages (indexId, ${PAGE_ORDER}, rowCount);
   CREATE TABLE phrases (id INTEGER PRIMARY KEY, text TEXT NOT NULL);
   CREATE TRIGGER dropPhrases AFTER DELETE ON indexes BEGIN
     DELETE FROM phrases WHERE id > ${phraseId('old.id', '0')} AND id < ${phraseId('old.id + 1', '0')};

@@ -61,9 +61,10 @@ export async function readOpening(
   const key = draftKey(collectionId, itemId);
   await takeOverDraft(key);
   return withSql(async (sql) => {
-    const [stored, kept] = await together(
+    const [stored, kept, hints] = await together(
       readStored(sql, collectionId, itemId),
       readStoredDraft(sql, key),
+      readEditorHints(sql, collectionId),
     );
     const { template } = stored;
     const draft = kept ?? emptyDraft(collectionId, itemId ?? newId(), !itemId, nowIso());
@@ -72,7 +73,7 @@ export async function readOpening(
       draft: reconciled(draft, template.fields),
       isDraftStored: kept !== null,
       figures: await readFigures(sql, given),
-      ...(await readEditorHints(sql, template)),
+      ...hints,
     };
   });
 }

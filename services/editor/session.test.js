@@ -165,9 +165,9 @@ test('a Save that overtakes making Number text never drops the code', async () =
 describe('carried inputs', () => {
   async function openCarrying(inputs) {
     const first = await startDraft(shelf, inputs);
-    for (const name of Object.keys(inputs)) first.toggleCarried(named(first.fields, name));
+    for (const name of Object.keys(inputs)) first.carrying.toggle(named(first.fields, name));
     await first.flush();
-    return EditorSession.open(shelf, undefined, { carried: first.carried.get() });
+    return EditorSession.open(shelf, undefined, { carried: first.carrying.carried.get() });
   }
 
   test('alone are no draft, and are saved with the item', async () => {

@@ -1,11 +1,10 @@
 // One item being edited. Its form holds the inputs, and its draft is stored from them as they change.
-import { cloneDeep, isEqual, keyBy, mapValues, omit } from 'es-toolkit';
+import { isEqual, keyBy, omit } from 'es-toolkit';
 
 import { fittingCarried, type CarriedInputs } from '@/catalog/editor/carriedInputs';
 import {
   fieldsWithDraft,
   hasChanges,
-  holdsValue,
   isUntouched,
   readDraft,
   reconciled,
@@ -31,6 +30,7 @@ import { observable, type Observable } from '@/utils/observable';
 import { nowIso } from '@/utils/time';
 
 import { Attachments, type AttachmentHost } from './attachments';
+import { Carrying } from './carrying';
 import { DraftKeeper } from './draftKeeper';
 import { ItemForm } from './itemForm';
 import { readOpening, readStored, type Given, type Opening, type Stored } from './opening';
@@ -39,7 +39,7 @@ import { discardDraft, saveDraft } from './saveDraft';
 /** What a new item starts with. None of it counts as a change. */
 export interface HeadStart extends Given {
   carried?: CarriedInputs;
-  /** The item saved just before, which fills a field that is carried while empty. */
+  /** The item saved just before. */
   last?: Values;
 }
 
@@ -54,7 +54,7 @@ export class EditorSession implements AttachmentHost {
   /** With the draft's additions. It keeps its identity while only values change. */
   readonly template: Observable<Template>;
   readonly media: Observable<MediaById>;
-  readonly carried: Observable<CarriedInputs>;
+  readonly carrying: Carrying;
   /** Leaving would lose something that the collector entered. */
   readonly isChanged = observable(false);
   /** When the draft that this session took up was last changed. */
@@ -77,7 +77,6 @@ export class EditorSession implements AttachmentHost {
 
   /** The draft that the given figures alone would make. */
   private readonly given: Draft;
-  private readonly last: Values;
   private saving: Promise<Values> | null = null;
 
   private constructor(opening: Opening, { carried = {}, last = {}, entryId }: HeadStart) {
@@ -85,9 +84,9 @@ export class EditorSession implements AttachmentHost {
     const { fields } = stored.template;
     ({ collectionId: this.collectionId, itemId: this.itemId, isNew: this.isNew } = kept);
     this.stored = stored;
-    this.last = last;
     this.restoredFrom = hasChanges(kept) ? kept.updatedAt : null;
-    this.carried = observable(fittingCarried(carried, fieldsWithDraft(fields, kept)));
+    const fitting = fittingCarried(carried, fieldsWithDraft(fields, kept));
+    this.carrying = new Carrying(this, fitting, last);
     this.given = (this.restoredFrom ? [] : opening.figures).reduce(
       (draft, figure) => this.withFigure(draft, figure),
       { ...kept, ...NO_CHANGES } as Draft,
@@ -104,8 +103,8 @@ export class EditorSession implements AttachmentHost {
     this.foldedIds = foldedIds(
       fields,
       ({ id }) =>
-        opening.commonIds.has(id) ||
-        [stored.values, draft.inputs, draft.unfinished ?? {}, last, this.carried.get()].some(
+        opening.isCommon(id) ||
+        [stored.values, draft.inputs, draft.unfinished ?? {}, last, fitting].some(
           (some) => id in some,
         ),
     );
@@ -142,8 +141,8 @@ export class EditorSession implements AttachmentHost {
 
   /** Saving would make an item that holds nothing but carried inputs. */
   get isBlank(): boolean {
-    const [draft, carried] = [this.draft.get(), this.carried.get()];
-    const isOwn = (id: string) => !isEqual(draft.inputs[id], carried[id]?.input);
+    const [draft, carried] = [this.draft.get(), this.carrying.inputs];
+    const isOwn = (id: string) => !isEqual(draft.inputs[id], carried[id]);
     return this.isNew && !Object.keys(this.read().values).some(isOwn);
   }
 
@@ -213,24 +212,6 @@ export class EditorSession implements AttachmentHost {
     );
   }
 
-  toggleCarried(field: FieldDef): void {
-    const carried = this.carried.get();
-    if (carried[field.id]) return this.carry(omit(carried, [field.id]));
-    if (!holdsValue(this.draft.get(), field))
-      this.setInput(field, inputFor(field, this.last[field.id], deviceLocale()));
-    this.carry({ ...carried, ...this.carriedOf([field]) });
-  }
-
-  /** Stops carrying every field, and empties those that still hold what was carried in. */
-  clearCarried(): void {
-    const carried = this.carried.get();
-    const ids = Object.keys(carried).filter((id) =>
-      isEqual(this.draft.get().inputs[id], carried[id]!.input),
-    );
-    this.carried.set({});
-    this.change((draft) => ({ ...draft, inputs: omit(draft.inputs, ids) }));
-  }
-
   /** For changes that reach beyond one input. The inputs that they alter go to the form. */
   change(update: (draft: Draft) => Draft): void {
     if (this.isClosed) return;
@@ -255,8 +236,7 @@ export class EditorSession implements AttachmentHost {
   save(only?: FieldDef): Promise<Values> {
     return (this.saving ??= this.attachments.settled().then(async () => {
       const values = await this.endWith((draft) => saveDraft(draft, only));
-      const carried = this.carriedOf(this.fields.filter(({ id }) => this.carried.get()[id]));
-      if (!isEqual(carried, this.carried.get())) this.carried.set(carried);
+      this.carrying.takeEntered();
       return values;
     }));
   }
@@ -291,8 +271,7 @@ export class EditorSession implements AttachmentHost {
   }
 
   private get headStart(): Draft {
-    const carried = mapValues(this.carried.get(), ({ input }) => input);
-    return { ...this.given, inputs: { ...carried, ...this.given.inputs } };
+    return { ...this.given, inputs: { ...this.carrying.inputs, ...this.given.inputs } };
   }
 
   /** Behind the camera the app may be killed, and the picture must come back with its head start. */
@@ -331,20 +310,6 @@ export class EditorSession implements AttachmentHost {
     return changed === undefined
       ? inputFor(field, this.stored.values[field.id], deviceLocale())
       : changed;
-  }
-
-  private carry(carried: CarriedInputs): void {
-    this.carried.set(carried);
-    this.takeInputs([]);
-  }
-
-  private carriedOf(fields: FieldDef[]): CarriedInputs {
-    return Object.fromEntries(
-      fields.map((field) => [
-        field.id,
-        { type: field.type, input: cloneDeep(this.inputOf(field)) },
-      ]),
-    );
   }
 
   private takeInputs(fields: FieldDef[]): void {

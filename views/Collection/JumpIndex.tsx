@@ -1,5 +1,5 @@
 // A handle on the list's edge. Dragging it runs through the groups, and a tap lists them.
-import { useLayoutEffect, useRef, useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import {
   Keyboard,
   StyleSheet,
@@ -15,6 +15,7 @@ import { Icon, Text, Touchable, usePalette } from '@/components/themed';
 import { RAISED } from '@/components/themed/layout';
 import { RADIUS, SPACE, TOUCH } from '@/constants/theme';
 import { useObservable } from '@/hooks/useObservable';
+import { useStableCallback } from '@/hooks/useStableCallback';
 import type { Observable } from '@/utils/observable';
 import { counted, oneLine } from '@/utils/words';
 
@@ -126,14 +127,11 @@ export function JumpIndex({ lines, top, onPrepare, onJump }: JumpIndexProps): Re
       />
     ));
 
-  // Through a ref, so that the handle need not render for each new listing.
-  const latestList = useRef(list);
-  useLayoutEffect(() => void (latestList.current = list));
-  function press(): void {
+  const press = useStableCallback(() => {
     // A browser also sends a click at the end of a drag with the mouse.
-    if (!touch.current?.hasMoved) latestList.current();
+    if (!touch.current?.hasMoved) list();
     touch.current = null;
-  }
+  });
 
   return (
     <View

@@ -58,7 +58,7 @@ export function SearchBox({
           autoCorrect={false}
           defaultValue={given.text}
           paddingLeft={ICON_ROOM}
-          paddingRight={TOUCH}
+          paddingRight={hasText ? TOUCH : SPACE.tight}
           onChangeText={report}
           onFocus={onFocus}
           onBlur={onBlur}

@@ -1,13 +1,5 @@
 // Low, so that the list shows each choice as it is made.
-import {
-  memo,
-  useCallback,
-  useLayoutEffect,
-  useMemo,
-  useRef,
-  useState,
-  type ReactNode,
-} from 'react';
+import { memo, useMemo, useRef, useState, type ReactNode } from 'react';
 
 import { hasOptions } from '@/catalog/fields/traits';
 import {
@@ -33,6 +25,7 @@ import { SPACE } from '@/constants/theme';
 import { useTemplate } from '@/hooks/useCatalog';
 import { useObservable } from '@/hooks/useObservable';
 import { useSortAlphabetically } from '@/hooks/useSearching';
+import { useStableCallback } from '@/hooks/useStableCallback';
 import { useChooseView, useView, useViewChoice } from '@/hooks/useView';
 import { observable, type Observable } from '@/utils/observable';
 
@@ -170,46 +163,26 @@ function SortChoices({ template, openLevel, onClose }: SortSheetProps & OpenLeve
   /** A direction that is chosen before the level's field holds for that field. */
   const early = useRef<{ direction?: Direction } | null>({});
 
-  const apply = useCallback(
-    (sort: SortChoice[]) => chooseView(sortedBy(sort, opened, fields)),
-    [chooseView, opened, fields],
-  );
-  const pickRecent = useCallback(
-    (sort: SortChoice[]) => {
-      apply(sort);
-      onClose();
-    },
-    [apply, onClose],
-  );
-
-  const latest = useRef({ levels, openAt });
-  useLayoutEffect(() => void (latest.current = { levels, openAt }));
-  const pick = useCallback(
-    (sortable: Sortable) => {
-      const sort = withFieldAt(latest.current.levels, latest.current.openAt, sortable, fields);
-      const direction = early.current?.direction;
-      early.current = null;
-      apply(direction ? withDirection(sort, sortable.id, direction) : sort);
-      openLevel.set(sort.findIndex(({ id }) => id === sortable.id));
-    },
-    [apply, fields, openLevel],
-  );
-
-  const turn = useCallback(
-    (direction: Direction) => {
-      const turned = latest.current.levels[latest.current.openAt];
-      if (early.current) early.current = { direction };
-      if (turned) apply(withDirection(latest.current.levels, turned.id, direction));
-    },
-    [apply],
-  );
-  const open = useCallback(
-    (at: number) => {
-      early.current = {};
-      openLevel.set(at);
-    },
-    [openLevel],
-  );
+  const apply = (sort: SortChoice[]) => chooseView(sortedBy(sort, opened, fields));
+  const pickRecent = useStableCallback((sort: SortChoice[]) => {
+    apply(sort);
+    onClose();
+  });
+  const pick = useStableCallback((sortable: Sortable) => {
+    const sort = withFieldAt(levels, openAt, sortable, fields);
+    const direction = early.current?.direction;
+    early.current = null;
+    apply(direction ? withDirection(sort, sortable.id, direction) : sort);
+    openLevel.set(sort.findIndex(({ id }) => id === sortable.id));
+  });
+  const turn = useStableCallback((direction: Direction) => {
+    if (early.current) early.current = { direction };
+    if (level) apply(withDirection(levels, level.id, direction));
+  });
+  const open = useStableCallback((at: number) => {
+    early.current = {};
+    openLevel.set(at);
+  });
 
   return (
     <>

@@ -4,7 +4,7 @@ import { useDeferredValue, useEffect, type ReactNode } from 'react';
 import { activeFilters, describeFilter } from '@/catalog/finding/filters';
 import type { Template } from '@/catalog/types';
 import { ScanButton } from '@/components/scan/ScanButton';
-import { Chip, ChipLine, Column, ListRow, Row, Text } from '@/components/themed';
+import { Chip, ChipLine, Column, InBar, ListRow, Row, Text } from '@/components/themed';
 import { SPACE } from '@/constants/theme';
 import { deviceLocale } from '@/device/system/locale';
 import { warmUpSearch } from '@/hooks/useSearching';
@@ -101,17 +101,25 @@ function HiddenMatches({ collectionId }: { collectionId: string }): ReactNode {
 
 export function Toolbar({ template }: { template: Template }): ReactNode {
   return (
-    <Column paddingHorizontal={SPACE.inset} paddingTop={SPACE.gap} gap={SPACE.hair} readable>
+    <Column
+      paddingHorizontal={SPACE.inset}
+      paddingTop={SPACE.gap}
+      paddingBottom={SPACE.hair}
+      gap={SPACE.hair}
+      readable
+    >
       <Row wrap columnGap={SPACE.inset} rowGap={SPACE.hair}>
         <Column {...HALF_LINE}>
           <Search template={template} />
         </Column>
-        <Row gap={0} {...HALF_LINE}>
-          <ItemCount />
-          <SortButton template={template} />
-          <FilterButton template={template} />
-          <ViewButton template={template} />
-        </Row>
+        <InBar>
+          <Row gap={0} {...HALF_LINE}>
+            <ItemCount />
+            <SortButton template={template} />
+            <FilterButton template={template} />
+            <ViewButton template={template} />
+          </Row>
+        </InBar>
       </Row>
       <SavedViewChips template={template} />
       <FilterChips template={template} />

@@ -10,7 +10,7 @@ import { dotted } from '@/utils/words';
 import { TopNote } from './TopNote';
 
 function carriedInWords(session: EditorSession): string {
-  const carried = session.carried.get();
+  const carried = session.carrying.carried.get();
   const fields = session.fields.filter(
     (field) => field.id in carried && isEqual(session.inputOf(field), carried[field.id]!.input),
   );
@@ -38,7 +38,7 @@ export function CarriedIn({ session }: { session: EditorSession }): ReactNode {
         aria-label="Clear pinned values"
         tone="neutral"
         onPress={() => {
-          session.clearCarried();
+          session.carrying.clear();
           setWords('');
         }}
       />

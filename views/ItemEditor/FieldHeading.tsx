@@ -26,7 +26,7 @@ const styles = StyleSheet.create({
 });
 
 function CarrySwitch({ field, session }: HeadingProps): ReactNode {
-  const isCarried = useObservable(session.carried, (carried) => field.id in carried);
+  const isCarried = useObservable(session.carrying.carried, (carried) => field.id in carried);
   return (
     <HeadingButton
       role="switch"
@@ -37,7 +37,7 @@ function CarrySwitch({ field, session }: HeadingProps): ReactNode {
       icon={isCarried ? 'pin' : 'pin-outline'}
       pill={isCarried ? 'confirm' : undefined}
       color={isCarried ? 'text' : 'quiet'}
-      onPress={() => session.toggleCarried(field)}
+      onPress={() => session.carrying.toggle(field)}
     />
   );
 }
@@ -68,7 +68,7 @@ export const FieldHeading = memo(function FieldHeading({
   ...props
 }: HeadingProps & { isInRun: boolean }): ReactNode {
   const { field, session } = props;
-  const [wasCarried] = useState(() => field.id in session.carried.get());
+  const [wasCarried] = useState(() => field.id in session.carrying.carried.get());
   const isAdded = session.isAdded(field);
   const isTitle = field.role === 'title';
   const offersCarry = (isInRun || wasCarried) && canBeCarried(field);

@@ -93,6 +93,8 @@ export class FieldFocus extends FormScroller {
   }
 
   private isCarriedIn(field: FieldDef): boolean {
-    return field.id in this.session.carried.get() && holdsValue(this.session.draft.get(), field);
+    return (
+      field.id in this.session.carrying.carried.get() && holdsValue(this.session.draft.get(), field)
+    );
   }
 }
