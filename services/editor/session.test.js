@@ -190,7 +190,7 @@ describe('carried inputs', () => {
 
   test('never fill a stored item that is edited', async () => {
     const id = await saveItem(shelf, { Name: 'Rex' });
-    const { carried } = await openCarrying({ Series: 'Toys' });
+    const { carried } = (await openCarrying({ Series: 'Toys' })).carrying;
     expect(inputOf(await EditorSession.open(shelf, id, { carried: carried.get() }), 'Series')).toBe(
       '',
     );

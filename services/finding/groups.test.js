@@ -26,6 +26,7 @@ import {
   saveItem,
   saveItems,
 } from '@/testing/catalog';
+import { setClock } from '@/testing/clock';
 import { expectConsistent } from '@/testing/contents';
 import { ENGLISH, EVERY_TYPE } from '@/testing/fields';
 import { belongsUnder } from '@/testing/referenceGroups';
@@ -220,6 +221,8 @@ test('doubles, what is not owned, and ticked rows each narrow a list', async () 
 });
 
 test('every group and bar agrees with its own filter, and its sum, after later writes', async () => {
+  // Or a running stopwatch may overtake another between two queries.
+  setClock('2026-03-04T10:00:00Z');
   const draw = seededDraw();
   const specs = [
     ...EVERY_TYPE,

@@ -2,6 +2,8 @@
 import type { ReactNode } from 'react';
 
 import { titleOf } from '@/catalog/item/items';
+import { isNoneLeft } from '@/catalog/shopping/deals';
+import { NONE_LEFT } from '@/catalog/shopping/scanAnswer';
 import type { Collection, CollectionKind } from '@/catalog/types';
 import { ItemSummary } from '@/components/items/ItemSummary';
 import { Sheet } from '@/components/overlay';
@@ -19,7 +21,9 @@ const VERDICTS: Record<CollectionKind, [same: string, near: string]> = {
   checklist: ['Already listed', 'Similar listed'],
 };
 
-export function verdictOn({ template, differences }: LikeFigure): string {
+export function verdictOn({ template, item, differences }: LikeFigure): string {
+  if (isNoneLeft(template, item.values))
+    return differences.length ? 'Similar, none left' : NONE_LEFT;
   return VERDICTS[template.collection.kind][differences.length ? 1 : 0];
 }
 
