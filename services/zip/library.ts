@@ -1,4 +1,4 @@
-// All that runs zip.js, which reads and writes ZIP64. Reach it through `zipLibrary`.
+// zip.js, set up for this app. It reads and writes ZIP64.
 import { Reader, configure } from '@zip.js/zip.js';
 
 import type { FileReader } from '@/device/files/fileTypes';

@@ -5,16 +5,18 @@ import type { FileReader } from '@/device/files/fileTypes';
 import { Refusal } from '@/utils/errors';
 import { giveWay, type Job } from '@/utils/job';
 
-import { zipLibrary } from './zipLibrary';
+import { HEADER_BYTES, PIECE_BYTES, filesByHeader, isIntact, type StoredFile } from './fileHeaders';
+import { ZipReader, ZipSource } from './library';
 
 const ZIP_SIGNATURE = 'PK\x03\x04';
-const HEADER_BYTES = 30;
-const PIECE_BYTES = 64 * 1024;
 
 export type WriteBytes = (bytes: Uint8Array) => Promise<void>;
 
 /** Thrown for a file whose bytes are not the ones that were packed. */
 export class DamagedEntry extends Error {}
+
+const damaged = (path: string, cause?: unknown) =>
+  new DamagedEntry(`“${path}” could not be unpacked.`, { cause });
 
 export interface ZipEntry {
   /** With forward slashes. */
@@ -33,15 +35,13 @@ export async function isZip(file: FileReader): Promise<boolean> {
   return String.fromCharCode(...(await file.read(0, ZIP_SIGNATURE.length))) === ZIP_SIGNATURE;
 }
 
-/** For a stored entry whose own header is damaged. The ZIP's list says where its bytes are. */
-async function copyStored(file: FileReader, entry: FileEntry, write: WriteBytes): Promise<void> {
-  const start = entry.offset + HEADER_BYTES + entry.rawFilename.length + entry.rawExtraField.length;
-  const end = Math.min(start + entry.compressedSize, file.size);
+async function copyBytes(file: FileReader, start: number, size: number, write: WriteBytes) {
+  const end = Math.min(start + size, file.size);
   for (let at = start; at < end; at += PIECE_BYTES)
     await write(await file.read(at, Math.min(PIECE_BYTES, end - at)));
 }
 
-function zipEntry(file: FileReader, entry: FileEntry): ZipEntry {
+function listedEntry(file: FileReader, entry: FileEntry): ZipEntry {
   const path = entry.filename.replaceAll('\\', '/');
   return {
     path,
@@ -53,10 +53,24 @@ function zipEntry(file: FileReader, entry: FileEntry): ZipEntry {
       await entry.getData(sink, { checkCrc32: isChecked }).catch(async (cause: unknown) => {
         // A write that failed or was cancelled throws here, and is no fault of the ZIP.
         await latestWrite;
-        if (!latestWrite && !isChecked && !entry.compressionMethod)
-          return copyStored(file, entry, inTurn);
-        throw new DamagedEntry(`“${path}” could not be unpacked.`, { cause });
+        if (latestWrite || isChecked || entry.compressionMethod) throw damaged(path, cause);
+        // Its own header is damaged, but the ZIP's list says where its bytes are.
+        const { offset, rawFilename, rawExtraField, compressedSize } = entry;
+        const start = offset + HEADER_BYTES + rawFilename.length + rawExtraField.length;
+        return copyBytes(file, start, compressedSize, inTurn);
       });
+    },
+  };
+}
+
+function unlistedEntry(file: FileReader, stored: StoredFile): ZipEntry {
+  const { path, start, size } = stored;
+  return {
+    path,
+    size,
+    async unpack(write, job, { isChecked = true } = {}) {
+      if (isChecked && !(await isIntact(file, stored, job))) throw damaged(path);
+      await copyBytes(file, start, size, (bytes) => giveWay(job).then(() => write(bytes)));
     },
   };
 }
@@ -70,19 +84,32 @@ export async function* entriesOf(
   subject: string,
   job: Job = {},
 ): AsyncGenerator<ZipEntry> {
-  const { ZipReader, ZipSource } = zipLibrary();
-  const entries = new ZipReader(new ZipSource(file)).getEntriesGenerator();
-  const endOrRefuse = async (cause: unknown) => {
-    if (!(await isZip(file))) return { done: true, value: null } as const;
-    throw new Refusal(`${subject} is cut short or damaged. Copy the file again, then retry.`, {
-      cause,
-    });
-  };
+  const reader = new ZipReader(new ZipSource(file));
+  const list = reader.getEntriesGenerator();
+  // A hole may start inside a record, so an entry is given only once the next one has been read.
+  let pending: FileEntry | undefined;
+  let given: FileEntry | undefined;
+  let cause: unknown;
   for (;;) {
     await giveWay(job);
-    const { done, value: entry } = await entries.next().catch(endOrRefuse);
-    if (done) return;
-    if (!entry.directory) yield zipEntry(file, entry);
+    const next = await list.next().catch((error: unknown) => void (cause = error));
+    if (!next) break;
+    if (pending) yield listedEntry(file, (given = pending));
+    if (next.done) return;
+    pending = next.value.directory ? undefined : next.value;
+  }
+
+  if (!(await isZip(file))) return;
+  const cutShort = new Refusal(
+    `${subject} is cut short or damaged. Copy the file again, then retry.`,
+    { cause },
+  );
+  if (!reader.directoryOffset) throw cutShort;
+  let isGiven = Boolean(given);
+  for await (const stored of filesByHeader(file, given?.offset ?? 0, reader.directoryOffset, job)) {
+    if (!stored) throw cutShort;
+    if (!isGiven) yield unlistedEntry(file, stored);
+    isGiven = false;
   }
 }
 

@@ -3,7 +3,7 @@ import type { FileReader } from '@/device/files/fileTypes';
 import { writeFile, type Write } from '@/device/files/writeFile';
 import { giveWay, type Job } from '@/utils/job';
 
-import { zipLibrary } from './zipLibrary';
+import { Uint8ArrayReader, Uint8ArrayWriter, ZipReader, ZipSource, ZipWriter } from './library';
 
 /** Lets Cancel take effect inside a large file. */
 export function streamInto(write: Write, job: Job = {}): WritableStream<Uint8Array> {
@@ -19,7 +19,6 @@ export function writeZip<T>(
   job: Job,
   fill: (add: AddEntry) => Promise<T>,
 ): Promise<T> {
-  const { ZipSource, ZipWriter } = zipLibrary();
   return writeFile('exports', name, async (write) => {
     const zip = new ZipWriter(streamInto(write, job), { level: 0, extendedTimestamp: false });
     const result = await fill(async (entry, file) => {
@@ -57,7 +56,6 @@ export async function copyWithSizesFirst(
   job: Job,
   added: Record<string, string> = {},
 ): Promise<void> {
-  const { Uint8ArrayReader, Uint8ArrayWriter, ZipReader, ZipSource, ZipWriter } = zipLibrary();
   const options = { dataDescriptor: false, extendedTimestamp: false };
   const zip = new ZipWriter(streamInto(write, job), options);
   for (const entry of await new ZipReader(new ZipSource(file)).getEntries()) {
