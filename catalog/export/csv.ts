@@ -1,8 +1,7 @@
 import Papa from 'papaparse';
 
-import { rulesOf } from '../fields';
-import { filesWithId, type MediaFiles } from '../item/items';
-import type { FieldDef, Values } from '../types';
+import type { FieldDef } from '../types';
+import { exportedText, type ExportedItem } from './exportedText';
 
 /** Without it, Excel reads UTF-8 as a legacy code page. */
 const BYTE_ORDER_MARK = '\ufeff';
@@ -31,20 +30,12 @@ export function csvHeader(fields: FieldDef[]): string {
   return BYTE_ORDER_MARK + lines([fields.map((field) => field.name)]);
 }
 
-export function csvRows(
-  items: { values: Values; files: MediaFiles }[],
-  fields: FieldDef[],
-): string {
+export function csvRows(items: ExportedItem[], fields: FieldDef[]): string {
   return lines(
     items.map(({ values, files }) =>
       fields.map((field) => {
         const value = values[field.id];
-        if (value === undefined) return '';
-        return rulesOf(field).exportText(
-          value,
-          field,
-          (id) => filesWithId(id, files).localUri ?? '',
-        );
+        return value === undefined ? '' : exportedText(value, field, files);
       }),
     ),
   );

@@ -14,6 +14,7 @@ import {
 } from '@/testing/catalog';
 import { setClock, setTimeZone } from '@/testing/clock';
 import { EVERY_TYPE, SEED, aField } from '@/testing/fields';
+import { openFile, previewed } from '@/testing/importing';
 import { addFigures } from '@/testing/pdf';
 import phone from '@/testing/phone';
 import { Cancelled, describeError } from '@/utils/errors';
@@ -89,6 +90,14 @@ describe('CSV', () => {
       }),
       { seed: SEED },
     );
+  });
+
+  test('a list row with a semicolon in it comes back as one row', async () => {
+    const list = ['Hat; red', 'Stand'];
+    await saveItem(shelf, { text: 'Owl', list: list.map((text) => ({ key: text, text })) });
+    const { bytes } = await exported(exportCsv, { names: ['text', 'list'] });
+    const into = await createShelf(EVERY_TYPE);
+    expect(previewed(await openFile(bytes, { into }))).toEqual([{ text: 'Owl', list }]);
   });
 
   test('follows the sort and the search, and keeps a row that is empty', async () => {

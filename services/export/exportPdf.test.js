@@ -128,6 +128,13 @@ describe('with figures', () => {
     ]);
   });
 
+  test('a sort by Gain has headings only while both of its amounts are ticked', async () => {
+    await chooseView(shelf, { sort: [{ id: 'gain', direction: 'desc' }] });
+    expect(headingsOf(await printed())).toHaveLength(2);
+    expect(headingsOf(await printed({ names: ['Name', 'Current value'] }))).toEqual([]);
+    expect(headingsOf(await printed({ layout: 'sheet' }))).toEqual([]);
+  });
+
   test.each([
     ['blocks', /<\/article><\/div><p class="long"><b>Notes<\/b>Dented/],
     ['table', /See below.*<\/tbody><tbody>.*<b>Notes<\/b>Dented/],

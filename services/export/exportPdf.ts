@@ -59,7 +59,8 @@ async function readOutline(
   const counted = money.length ? template.fields : fields;
   const figures = await withSql((sql) => readFigures(sql, counted, money, listed, kind));
   const [level] = sortLevels(template.fields, order.sort);
-  const isSortShown = !level.field || fields.some(({ id }) => id === level.id);
+  const sortedBy = level.standIn?.from ?? (level.field ? [level.field] : []);
+  const isSortShown = sortedBy.every(({ id }) => fields.some((field) => field.id === id));
   if (!order.isGrouped || !isSortShown || groups.length < 2) {
     return { figures, runs: [{ heading: '', seqs }] };
   }

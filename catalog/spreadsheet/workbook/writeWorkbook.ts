@@ -6,18 +6,12 @@ import { Refusal } from '@/utils/errors';
 import { cleanText, thousands } from '@/utils/words';
 
 import { showCoordinates } from '../../values/coordinates';
-import { rulesOf } from '../../fields';
+import { exportedText, type ExportedItem } from '../../export/exportedText';
 import { elapsedAt } from '../../fields/stopwatch';
-import { filesWithId, titleOf, type MediaFiles } from '../../item/items';
-import type { FieldDef, FieldType, Template, Value, ValueByType, Values } from '../../types';
+import { titleOf } from '../../item/items';
+import type { FieldDef, FieldType, Template, Value, ValueByType } from '../../types';
 import { DAY_MS, LONGEST_DURATION_MS, durationText, readDuration } from '../clock';
-import { joinList } from '../lists';
 import { labelHeading } from '../matching';
-
-export interface ExportedItem {
-  values: Values;
-  files: MediaFiles;
-}
 
 interface ExcelColumn<V> {
   heading?: string;
@@ -32,7 +26,6 @@ const SHEET_NAME_LENGTH = 31;
 const FIRST_DATE = '1905';
 
 const amount = (format: string): ExcelColumn<number>[] => [{ format, cell: (value) => value }];
-const several = (): ExcelColumn<string[]>[] => [{ format: TEXT, cell: joinList }];
 
 const COLUMNS: { [T in FieldType]?: (field: FieldDef) => ExcelColumn<ValueByType[T]>[] } = {
   number({ decimals, isMoney, currency }) {
@@ -41,8 +34,6 @@ const COLUMNS: { [T in FieldType]?: (field: FieldDef) => ExcelColumn<ValueByType
   },
   rating: () => amount('0'),
   slider: () => amount('General'),
-  choices: several,
-  list: several,
   checkbox: () => [{ format: 'General', cell: (isTicked) => isTicked, whenEmpty: false }],
   date: () => [
     {
@@ -94,8 +85,7 @@ export function writeWorkbook(
   function cellOf({ field, cell, whenEmpty }: (typeof columns)[number], item: ExportedItem) {
     const value = item.values[field.id];
     if (value === undefined) return whenEmpty ?? null;
-    const fileNameOf = (id: string) => filesWithId(id, item.files).localUri ?? '';
-    const written = cell ? cell(value) : rulesOf(field).exportText(value, field, fileNameOf);
+    const written = cell ? cell(value) : exportedText(value, field, item.files);
     if (typeof written !== 'string') return written;
     if (written.length > LIMITS.excelCellLength) {
       throw new Refusal(
