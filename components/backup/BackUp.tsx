@@ -70,6 +70,9 @@ export function BackUp({ children, isQuiet }: BackUpProps): ReactNode {
           <Text bold aria-live="polite">
             Did you save the backup?
           </Text>
+          <Text small quiet>
+            If it is still being sent, stay here until it has arrived.
+          </Text>
           <Row wrap>
             <Button
               grow

@@ -1,7 +1,6 @@
 // Asks what to take from a backup of which some is here already.
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { allMissing, restoreLabel, type RestoreChoice } from '@/catalog/backup/choices';
 import { isAllNew } from '@/catalog/backup/matching';
@@ -9,6 +8,7 @@ import type { ItemRecord } from '@/catalog/types';
 import { SPACE } from '@/constants/theme';
 import type { RestoreOffer } from '@/services/backup/restore';
 
+import { BottomBar } from '../BottomBar';
 import { ItemSummary } from '../items/ItemSummary';
 import { FullScreen, type Close } from '../overlay';
 import { Button, Column } from '../themed';
@@ -33,7 +33,6 @@ export function RestoreChooser({
   offer: RestoreOffer;
   onClose: Close<RestoreChoice[]>;
 }): ReactNode {
-  const { bottom } = useSafeAreaInsets();
   const [choices, setChoices] = useState<RestoreChoice[]>(() => comparisons.map(allMissing));
   const choose = (at: number, choice: RestoreChoice) =>
     setChoices((all) => all.map((other, place) => (place === at ? choice : other)));
@@ -81,15 +80,17 @@ export function RestoreChooser({
         renderItem={renderLine}
         maintainVisibleContentPosition={{ disabled: true }}
       />
-      <Column readable padding={SPACE.inset} paddingBottom={SPACE.inset + bottom}>
-        <Button
-          label={label ?? 'Nothing to restore'}
-          icon="download"
-          tone="confirm"
-          disabled={!label}
-          onPress={() => onClose(choices)}
-        />
-      </Column>
+      <BottomBar>
+        <Column padding={SPACE.hair}>
+          <Button
+            label={label ?? 'Nothing to restore'}
+            icon="download"
+            tone="confirm"
+            disabled={!label}
+            onPress={() => onClose(choices)}
+          />
+        </Column>
+      </BottomBar>
     </FullScreen>
   );
 }

@@ -16,7 +16,7 @@ interface RestoreHeadingProps {
   onChange(choice: RestoreChoice): void;
 }
 
-function standing({ shelf, here, missing }: Comparison): string {
+function describeMissing({ shelf, here, missing }: Comparison): string {
   const all = counted(shelf.items.length, 'item');
   if (!here)
     return `It is not on this device, but ${thousands(shelf.items.length - missing.length)} of its ${all} moved to other collections.`;
@@ -24,7 +24,7 @@ function standing({ shelf, here, missing }: Comparison): string {
   return `${thousands(missing.length)} of ${all} ${missing.length === 1 ? 'is' : 'are'} missing.`;
 }
 
-function fieldsGone({ shelf, here }: Comparison): string {
+function describeDeletedFields({ shelf, here }: Comparison): string {
   const placed = here && fieldsHere(shelf, here);
   const names = shelf.fields.filter(({ id }) => placed && !placed.has(id)).map(({ name }) => name);
   return names.length ? `Deleted fields stay deleted: ${names.join(', ')}. A copy has them.` : '';
@@ -49,9 +49,14 @@ export function RestoreHeading({ comparison, choice, onChange }: RestoreHeadingP
     );
   }
   const ticked = choice === 'copy' ? null : choice;
-  const note = ticked?.size ? fieldsGone(comparison) : '';
+  const note = ticked?.size ? describeDeletedFields(comparison) : '';
   return (
-    <Column padding={SPACE.inset} paddingBottom={SPACE.tight} gap={SPACE.tight}>
+    <Column
+      padding={SPACE.inset}
+      paddingTop={SPACE.section}
+      paddingBottom={SPACE.tight}
+      gap={SPACE.gap}
+    >
       <Row>
         <Column flex={1}>
           <Text bold large role="heading" aria-level={2}>
@@ -60,7 +65,7 @@ export function RestoreHeading({ comparison, choice, onChange }: RestoreHeadingP
           <Text small quiet>
             {choice === 'copy'
               ? `${counted(shelf.items.length, 'item')}, as a separate collection.`
-              : standing(comparison)}
+              : describeMissing(comparison)}
           </Text>
         </Column>
         {ticked && missing.length > 1 && (
@@ -76,7 +81,9 @@ export function RestoreHeading({ comparison, choice, onChange }: RestoreHeadingP
         grow
         label={`How to restore ${name}`}
         options={['missing', 'copy']}
-        nameOf={(way) => (way === 'copy' ? 'Add as a copy' : 'Missing only')}
+        nameOf={(way) =>
+          way === 'copy' ? 'Add as a copy' : missing.length ? 'Missing only' : 'Leave as it is'
+        }
         selected={choice === 'copy' ? 'copy' : 'missing'}
         onChange={(way) => onChange(way === 'copy' ? 'copy' : (ticked ?? allMissing(comparison)))}
       />
