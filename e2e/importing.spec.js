@@ -21,6 +21,13 @@ async function importAll(app, count, listed = count) {
   await expect(app.byTestId('item-row')).toHaveCount(listed);
 }
 
+async function pickInCollection(app, file) {
+  await app.tap('Menu');
+  const chooser = app.page.waitForEvent('filechooser');
+  await app.page.getByRole('dialog').getByRole('button', { name: 'Import spreadsheet' }).click();
+  await (await chooser).setFiles(file);
+}
+
 test('a list with pictures comes in, goes out to Excel, and is then already owned', async ({
   app,
   page,
@@ -47,6 +54,33 @@ test('a list with pictures comes in, goes out to Excel, and is then already owne
 
   await page.reload();
   await expect(app.button('Choose a file')).toBeVisible();
+});
+
+test('a later list moves the figures whose status has changed, with their photos', async ({
+  app,
+}) => {
+  const list = (...rows) =>
+    fileOf('Attic.csv', Buffer.from(['Name,Status,Qty,Photo', ...rows].join('\n')));
+  await app.upload(
+    'Import spreadsheet',
+    list('Owl,Have,1,owl.png', 'Fox,Have,3,fox.png', 'Eel,Want,1,'),
+  );
+  const picture = fs.readFileSync(path.join(__dirname, '../assets/favicon.png'));
+  await app.upload('Choose pictures', [fileOf('owl.png', picture), fileOf('fox.png', picture)]);
+  await expect(app.text('2 pictures to add.')).toBeVisible();
+  await importAll(app, 3, 2);
+
+  await pickInCollection(app, list('Owl,Sold,1,owl.png', 'Fox,Sold,1,fox.png', 'Eel,Have,1,'));
+  await expect(app.control('group', '3 figures have a new status')).toContainText(
+    /Owl.*Attic → Sold.*Fox.*Attic → Sold · 1 of 3 copies.*Eel.*Wishlist → Attic/,
+  );
+  await app.control('radio', 'Move and update').click();
+  await app.tap('Import 3 items');
+  await expect.poll(async () => (await app.titles()).sort()).toEqual(['Eel', 'Fox']);
+  await expect(app.byTestId('item-row').filter({ hasText: 'Fox' })).toContainText('×2');
+  await app.expectFileCount(6);
+  await app.tap('Back', /^Sold,/);
+  await expect(app.byTestId('item-row').locator('img')).toHaveCount(2);
 });
 
 test('the browser’s Back during an import loses none of its pictures', async ({ app, page }) => {
@@ -87,10 +121,7 @@ test.describe('the sample file', () => {
 
   async function pickForShelf(app, name) {
     await app.startShelf();
-    await app.tap('Menu');
-    const chooser = app.page.waitForEvent('filechooser');
-    await app.page.getByRole('dialog').getByRole('button', { name: 'Import spreadsheet' }).click();
-    await (await chooser).setFiles(path.join(SAMPLES, name));
+    await pickInCollection(app, path.join(SAMPLES, name));
   }
 
   test('plain.csv fills the default template with nothing to ask', async ({ app }) => {
@@ -123,7 +154,7 @@ test.describe('the sample file', () => {
       await expect(app.button(column)).toBeVisible();
     }
     await app.control('radio', /^Price 2/).click();
-    await expect(sums(app)).toContainText([/2 items · Price 2 .?70\.23/, '1 item']);
+    await expect(sums(app)).toContainText([/2 items · Price\s2\s.?70\.23/, '1 item']);
     await importAll(app, 3, 2);
     await app.tap('Back', /^Wishlist/);
     await expect(await itemPage(app, 'Star Pilot - 1/8')).toContainText('0412345678903');

@@ -1,6 +1,9 @@
 // Reads each column for where it goes, and makes the fields that this needs.
+import { mapValues } from 'es-toolkit';
+
 import { LIMITS } from '@/constants/limits';
 
+import { pairFields } from '../bulk/pairing';
 import { rulesOf } from '../fields';
 import { hasOptions, isDateField } from '../fields/traits';
 import { freeName } from '../template/naming';
@@ -66,8 +69,8 @@ export class GrowingTemplate {
     return (this.fields[this.fields.indexOf(field)] = { ...field, options });
   }
 
-  /** Gives a new collection what the default template has and no file should leave it without. */
-  furnish(): void {
+  /** A new collection gets a title, photos and notes, whatever its file has. */
+  addDefaultFields(): void {
     const { fields } = this;
     const addUsual = (name: string, at: number) => {
       const usual = FIGURE_DEFAULT.find((spec) => spec.name === name)!;
@@ -149,4 +152,18 @@ export function withDestination(
       })
     : choices;
   return withChoice(vacated, column, { destination });
+}
+
+/** The same choices for another collection. A column whose field has no partner there finds its own. */
+export function choicesAmong(
+  choices: ColumnChoices,
+  from: FieldDef[],
+  to: FieldDef[],
+): ColumnChoices {
+  const partners = pairFields(from, to);
+  return mapValues(choices, ({ destination, answer }): ColumnChoice => {
+    if (destination?.kind !== 'field') return { destination, answer };
+    const partner = partners.get(destination.fieldId);
+    return { destination: partner && { kind: 'field', fieldId: partner.id }, answer };
+  });
 }

@@ -81,3 +81,6 @@ export function readDate(written: string, order: DateOrder): string | null {
   if (!isDayNumber(text)) return readSpelledOut(fold(text));
   return new Date(SERIAL_ZERO + Math.floor(Number(text)) * DAY_MS).toISOString().slice(0, 10);
 }
+
+export const isDateEitherWay = (text: string): boolean =>
+  Boolean(readDate(text, 'dayFirst') ?? readDate(text, 'monthFirst'));

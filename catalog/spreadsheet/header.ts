@@ -3,7 +3,7 @@ import { maxBy } from 'es-toolkit';
 
 import { readAmount } from './amounts';
 import { isFilled, type Cell, type Sheet } from './cells';
-import { readDate } from './dates';
+import { isDateEitherWay } from './dates';
 import { meaningOf, headingKey } from './meanings';
 
 const ROWS_SEARCHED = 30;
@@ -11,12 +11,7 @@ const ROWS_SEARCHED = 30;
 const SHARE_OF_WIDTH = 0.6;
 
 function isLabel(cell: Cell): cell is string {
-  return (
-    typeof cell === 'string' &&
-    readAmount(cell, '.') === null &&
-    !readDate(cell, 'dayFirst') &&
-    !readDate(cell, 'monthFirst')
-  );
+  return typeof cell === 'string' && readAmount(cell, '.') === null && !isDateEitherWay(cell);
 }
 
 /** The indexes of the first rows that hold anything. */

@@ -1,6 +1,7 @@
 import { giveWay, type Job } from '@/utils/job';
 
-const STRIDE = 256;
+/** How many entries pass between two looks at the clock. */
+export const STRIDE = 256;
 
 /** Visits every entry of a long list, and lets the screen draw on the way. */
 export async function inTurns<T>(

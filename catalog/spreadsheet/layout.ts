@@ -6,7 +6,7 @@ import type { FieldDef, Role } from '../types';
 import { readAmount } from './amounts';
 import { cellText, isFilled, isPlaceholder, type Cell, type Sheet } from './cells';
 import { countsRows } from './counting';
-import { readDate } from './dates';
+import { isDateEitherWay } from './dates';
 import { meaningOf, namesCodes, namesStatus, namesTitles } from './meanings';
 import { readTick } from './readCell';
 
@@ -34,7 +34,7 @@ export const filledIn = (row: Cell[]): number =>
 export function isWords(cell: Cell | undefined): cell is string {
   if (typeof cell !== 'string' || !/\p{L}/u.test(cell)) return false;
   if (isPlaceholder(cell) || readTick(cell) !== null) return false;
-  return !/\d/.test(cell) || (readAmount(cell, '.') === null && !readDate(cell, 'dayFirst'));
+  return !/\d/.test(cell) || (readAmount(cell, '.') === null && !isDateEitherWay(cell));
 }
 
 export function layoutOf(sheet: Sheet, headerAt: number | null, fields: FieldDef[]): Layout {

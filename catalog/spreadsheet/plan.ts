@@ -44,6 +44,8 @@ export interface Target {
 export interface RowWrite<F> extends Pick<ImportRow<F>, 'number' | 'kept' | 'pictures'> {
   /** Of the whole item, but for its new pictures. */
   values: Values;
+  /** What the row's own cells say. */
+  rowValues: Values;
   /** Of the item that it updates. */
   seq?: number;
 }
@@ -59,8 +61,8 @@ export interface ImportPlan<F> {
   owned: { row: number; values: Values; changes: Change[]; newPictures: number }[];
   /** The fields in which they differ from their items. */
   differing: FieldDef[];
-  /** The rows that may be owned, each with its own values and its item's. */
-  near: { row: number; values: Values; item: Values }[];
+  /** The rows that may be owned, each with its own values and its item's, which may be `elsewhere`. */
+  near: { row: number; values: Values; item: Values; elsewhere?: Template }[];
   missingPictures: MissingPicture[];
   missingRequired: { field: FieldDef; rows: number[] }[];
   /** There are more columns than fields to be had. */
@@ -119,7 +121,7 @@ export async function planImport<F extends { name: string }>(
   const { rows, missingPictures } = await readRows(table, columns, choices.pictures, job);
 
   const { fields } = template;
-  if (target.isNew && !target.template.fields.length) template.furnish();
+  if (target.isNew && !target.template.fields.length) template.addDefaultFields();
   const needsNotes = rows.some(({ kept }) => kept.length);
   const notes = notesFieldOf(fields) ?? (needsNotes ? template.add(NOTES_SPEC) : undefined);
   const setting = { plans: columns, fields, notes };
@@ -130,12 +132,13 @@ export async function planImport<F extends { name: string }>(
   const pairs = await pairWithOwned(fresh, held, setting, job);
 
   const writes: RowWrite<F>[] = [];
-  const [owned, near]: [ImportPlan<F>['owned'], ImportPlan<F>['near']] = [[], []];
+  const owned: ImportPlan<F>['owned'] = [];
+  const near: ImportPlan<F>['near'] = [];
   const differing = new Set<FieldDef>();
   let newCount = 0;
   await inTurns(rows, job, (row, at) => {
-    const { number, kept, pictures } = row;
-    const add = () => void writes.push({ number, kept, pictures, values: fresh[at]! });
+    const { number, kept, pictures, values: rowValues } = row;
+    const add = () => void writes.push({ number, kept, pictures, rowValues, values: fresh[at]! });
     const { at: itemAt = -1, isNear } = pairs.get(at) ?? {};
     const item = target.items[itemAt];
     if (item && isNear) near.push({ row: number, values: fresh[at]!, item: item.values });
@@ -152,7 +155,7 @@ export async function planImport<F extends { name: string }>(
     owned.push({ row: number, values: item.values, changes, newPictures });
     if (choices.whenOwned === 'add') add();
     else if (choices.whenOwned === 'update' && (changes.length || newPictures))
-      writes.push({ ...update, number, seq: item.seq });
+      writes.push({ ...update, number, rowValues, seq: item.seq });
   });
 
   const missingRequired = fields

@@ -6,7 +6,7 @@ import type { FieldType } from '../types';
 import { currencyOf, isCode, readAmount } from './amounts';
 import { cellText, isPlaceholder } from './cells';
 import { readDuration, readTime } from './clock';
-import { isDayNumber, readDate } from './dates';
+import { isDateEitherWay, isDayNumber } from './dates';
 import { everyInTurns } from './inTurns';
 import { splitList } from './lists';
 import { meaningOf, namesCodes, namesDates, namesPhones, namesRatings } from './meanings';
@@ -36,7 +36,6 @@ interface Candidate {
 const always = () => true;
 const isAmount = (text: string) => readAmount(text, '.') !== null;
 const isBareNumber = (text: string) => !isCode(text) && !POSITION.test(text) && !currencyOf(text);
-const isADate = (text: string) => !!(readDate(text, 'dayFirst') ?? readDate(text, 'monthFirst'));
 const isShortList = (text: string) =>
   !text.includes('\n') && splitList(text).every(({ length }) => length <= SHORT);
 const someCell = (pattern: RegExp) => (column: Column) =>
@@ -64,7 +63,7 @@ const CANDIDATES: Candidate[] = [
   { type: 'photos', suits: (text) => fileNamesIn(text).every(isPictureName) },
   { type: 'rating', suits: always, when: ({ heading }) => namesRatings(heading) },
   TICKS,
-  { type: 'date', suits: isADate, when: ({ heading }) => namesDates(heading) },
+  { type: 'date', suits: isDateEitherWay, when: ({ heading }) => namesDates(heading) },
   { type: 'phone', suits: always, when: ({ heading }) => namesPhones(heading) },
   { type: 'phone', suits: (text) => text[0] === '+' },
   { type: 'color', suits: (text) => /^#[\da-f]{6}$/i.test(text) },
@@ -73,7 +72,10 @@ const CANDIDATES: Candidate[] = [
     suits: (text) => isAmount(text) && !isCode(text),
     when: ({ heading }) => !namesCodes(heading),
   },
-  { type: 'date', suits: (text) => !isDayNumber(text) && !/^\d+$/.test(text) && isADate(text) },
+  {
+    type: 'date',
+    suits: (text) => !isDayNumber(text) && !/^\d+$/.test(text) && isDateEitherWay(text),
+  },
   { type: 'time', suits: (text) => readTime(text) !== null },
   { type: 'stopwatch', suits: (text) => readDuration(text) !== null },
   { type: 'url', suits: isWebAddress },

@@ -1,24 +1,24 @@
 // What only the collector can settle. Nothing is imported while one of these is open.
 import { isEqual, sumBy } from 'es-toolkit';
 
-import { ROLE_RULES } from '../template/roles';
 import { counted } from '@/utils/words';
 
-import type { Arrivals } from './arrivals';
+import { ROLE_RULES } from '../template/roles';
 import { cellText } from './cells';
 import { withChoice, withDestination, type ColumnPlan } from './columns';
 import { meaningOf } from './meanings';
 import type { ImportPlan, PlanChoices } from './plan';
+import type { StatusChanges } from './statusChanges';
 
-type Settled = Pick<PlanChoices<unknown>, 'columns' | 'isSame' | 'moves'>;
+type Answers = Pick<PlanChoices<unknown>, 'columns' | 'isSame' | 'moves'>;
 
 export interface Answer {
   label: string;
   isChosen: boolean;
-  change(choices: Settled): Partial<Settled>;
+  change(choices: Answers): Partial<Answers>;
 }
 
-export interface OpenQuestion {
+export interface PreviewQuestion {
   title: string;
   help: string;
   answers: Answer[];
@@ -27,14 +27,14 @@ export interface OpenQuestion {
 
 const SAMPLES = 2;
 
-const asking = (title: string, help: string, answers: Answer[]): OpenQuestion => ({
+const asking = (title: string, help: string, answers: Answer[]): PreviewQuestion => ({
   title,
   help,
   answers,
   isSettled: answers.some(({ isChosen }) => isChosen),
 });
 
-function aboutReading({ column, question }: ColumnPlan, { columns }: Settled) {
+function aboutReading({ column, question }: ColumnPlan, { columns }: Answers) {
   if (!question) return [];
   const answers = question.answers.map(({ label, style }): Answer => ({
     label,
@@ -46,7 +46,7 @@ function aboutReading({ column, question }: ColumnPlan, { columns }: Settled) {
 }
 
 /** Of two columns called Price, one is the list price. */
-function aboutRole(role: 'paid' | 'value', plans: ColumnPlan[], { columns }: Settled) {
+function aboutRole(role: 'paid' | 'value', plans: ColumnPlan[], { columns }: Answers) {
   const meaning = ({ column }: ColumnPlan) => meaningOf(column.heading);
   const holder = plans.find(
     (plan) =>
@@ -84,8 +84,8 @@ function aboutRole(role: 'paid' | 'value', plans: ColumnPlan[], { columns }: Set
 
 export function columnQuestions(
   { columns }: ImportPlan<unknown>,
-  choices: Settled,
-): OpenQuestion[] {
+  choices: Answers,
+): PreviewQuestion[] {
   return [
     ...columns.flatMap((plan) => aboutReading(plan, choices)),
     ...(['paid', 'value'] as const).flatMap((role) => aboutRole(role, columns, choices)),
@@ -94,8 +94,8 @@ export function columnQuestions(
 
 export function nearQuestion(
   parts: ImportPlan<unknown>[],
-  { isSame }: Settled,
-): OpenQuestion | undefined {
+  { isSame }: Answers,
+): PreviewQuestion | undefined {
   const rows = parts.flatMap(({ near }) => near.map(({ row }) => row));
   if (!rows.length) return undefined;
   const open = rows.filter((row) => !(row in isSame));
@@ -114,10 +114,10 @@ export function nearQuestion(
 }
 
 export function moveQuestion(
-  parts: { arrivals?: Arrivals }[],
-  { moves }: Settled,
-): OpenQuestion | undefined {
-  const count = sumBy(parts, ({ arrivals }) => arrivals?.items.length ?? 0);
+  parts: { statusChanges?: StatusChanges }[],
+  { moves }: Answers,
+): PreviewQuestion | undefined {
+  const count = sumBy(parts, ({ statusChanges }) => statusChanges?.changes.length ?? 0);
   if (!count) return undefined;
   const answers = [true, false].map((answer): Answer => ({
     label: answer ? 'Move and update' : 'Keep both',
@@ -130,4 +130,16 @@ export function moveQuestion(
     'A moved item keeps its photos and notes, and takes its row’s values.',
     answers,
   );
+}
+
+/** The first part is the main collection's. An answer can raise a question, so ask again after each. */
+export function nextQuestion(
+  parts: (ImportPlan<unknown> & { statusChanges?: StatusChanges })[],
+  choices: Answers,
+): PreviewQuestion | undefined {
+  return [
+    ...columnQuestions(parts[0]!, choices),
+    nearQuestion(parts, choices),
+    moveQuestion(parts, choices),
+  ].find((question) => question && !question.isSettled);
 }

@@ -1,3 +1,4 @@
+// Reads each different cell of a column once, and remembers it for the next preview.
 import type { Job } from '@/utils/job';
 
 import { rulesOf } from '../fields';
@@ -28,6 +29,8 @@ export interface ColumnReading {
   foreign: number;
   /** Barcodes that a spreadsheet has rounded. */
   ruined: Cell[];
+  /** Dates with a time of day. The field takes the day, and the notes the whole cell. */
+  timed: Set<Cell>;
   /** Something that the reading does which the collector might not expect. */
   remark?: string;
 }
@@ -61,11 +64,6 @@ export async function styleOf(
   return { style: { ...PLAIN_STYLE, ...style, currency, ...answer }, question };
 }
 
-function remarkOnDate(text: string): string | undefined {
-  if (isDayNumber(text)) return `Numbers such as ${text} are read as a spreadsheet’s dates.`;
-  return hasTimeOfDay(text) ? 'The time of day is left off. Choose Text to keep it.' : undefined;
-}
-
 export function readColumn(
   column: Column,
   spec: FieldSpec,
@@ -82,11 +80,15 @@ export function readColumn(
   return onceFor(column, [settings, rules.map((rule) => rule || false), style], async () => {
     const read = cellReader(spec, style, context);
     const isForeign = spec.isMoney ? foreignTest(spec, style, context) : undefined;
-    const [isDate, isOfCodes] = [
-      isDateField(spec),
-      role === 'barcode' || namesCodes(column.heading),
-    ];
-    const result: ColumnReading = { readings: new Map(), misfits: 0, foreign: 0, ruined: [] };
+    const isDate = isDateField(spec);
+    const isOfCodes = role === 'barcode' || namesCodes(column.heading);
+    const result: ColumnReading = {
+      readings: new Map(),
+      misfits: 0,
+      foreign: 0,
+      ruined: [],
+      timed: new Set(),
+    };
     await inTurns(column.distinct, context.job, (cell) => {
       const isRuined = isOfCodes && isRuinedBarcode(cell);
       // It would pass for a code, and in an update replace the true one.
@@ -94,7 +96,9 @@ export function readColumn(
       result.readings.set(cell, reading);
       if (isRuined) result.ruined.push(cell);
       else if (reading === null) result[isForeign?.(cell) ? 'foreign' : 'misfits']++;
-      else if (isDate && reading) result.remark ??= remarkOnDate(String(cell));
+      else if (isDate && hasTimeOfDay(String(cell))) result.timed.add(cell);
+      else if (isDate && isDayNumber(String(cell)))
+        result.remark ??= `Numbers such as ${String(cell)} are read as a spreadsheet’s dates.`;
       else if (
         typeof reading === 'number' &&
         isInexact(cell) &&

@@ -2,7 +2,7 @@
 import { giveWay, type Job } from '@/utils/job';
 
 import { isFilled, isPlaceholder, rowText, type Cell, type Sheet } from './cells';
-import { inTurns } from './inTurns';
+import { STRIDE, inTurns } from './inTurns';
 import { filledIn, isWords, type Layout } from './layout';
 import { loneColumnOf, settleLoneRows } from './loneRows';
 import { TotalsFinder } from './totals';
@@ -23,8 +23,8 @@ export type RowKind =
 
 /** Units under the header, or a rule drawn with dashes. */
 const SIGNS = /^[-–—=`$€£¥%]*$/;
+/** This many untitled rows that say the same are a formula filled down. */
 const FILLED_DOWN = 3;
-const STRIDE = 256;
 
 function plainKindOf(row: Cell[], at: number, headerAt: number | null, header: Cell[]) {
   if (at === headerAt) return 'header';
@@ -38,6 +38,7 @@ function plainKindOf(row: Cell[], at: number, headerAt: number | null, header: C
 
 /** A title, or something typed that could tell which figure it is. */
 function namesAFigure(row: Cell[], { title, codes, generic, counters }: Layout, sheet: Sheet) {
+  // A workbook's unticked box reads as No.
   if (title === undefined)
     return row.some((cell, at) => isFilled(cell) && cell !== 'No' && !counters.has(at));
   const name = row[title];
@@ -70,10 +71,8 @@ async function settleUntitledRows(
     const row = rows[at]!;
     if (isFilled(row[title]) || [...codes].some((col) => row[col])) return;
     const words = row.filter(isWords).join();
-    alike
-      .set(words, alike.get(words) ?? [])
-      .get(words)!
-      .push(at);
+    if (!alike.has(words)) alike.set(words, []);
+    alike.get(words)!.push(at);
   });
   for (const run of alike.values()) {
     if (run.length >= FILLED_DOWN) run.forEach((at) => (kinds[at] = 'nameless'));
@@ -122,14 +121,8 @@ export async function rowKindsOf(
     kinds.push(kind);
   }
   const figures = [...kinds.keys()].filter((at) => kinds[at] === 'figure');
-  if (
-    await opensWithTotals(
-      figures.map((at) => rows[at]!),
-      layout,
-      job,
-    )
-  )
-    kinds[figures[0]!] = 'totals';
+  const figureRows = figures.map((at) => rows[at]!);
+  if (await opensWithTotals(figureRows, layout, job)) kinds[figures[0]!] = 'totals';
   await settleUntitledRows(figures, kinds, rows, layout, job);
   if (lone.size) settleLoneRows(lone, kinds, sheet, layout);
   return kinds;

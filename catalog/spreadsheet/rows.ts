@@ -73,7 +73,7 @@ export async function readRows<F extends { name: string }>(
   }
 
   const fillers = plans.flatMap((plan, at) => {
-    const { column, destination, field, readings } = plan;
+    const { column, destination, field, readings, timed } = plan;
     if (destination.kind === 'skip') return [];
     const plainStatuses = new Set(
       destination.kind === 'status' ? column.distinct.filter(isPlainStatus) : [],
@@ -85,9 +85,10 @@ export async function readRows<F extends { name: string }>(
       if (plainStatuses.has(cell)) return;
       const reading = readings ? readings.get(cell) : null;
       if (reading === undefined) return;
-      if (reading === null || !field)
+      if (reading === null || timed?.has(cell))
         row.kept.push({ name: column.name, text: cellText(cell), field });
-      else if (isOfPictures) addPictures(row, plan, field, reading as string[]);
+      if (reading === null || !field) return;
+      if (isOfPictures) addPictures(row, plan, field, reading as string[]);
       else row.values[field.id] = reading;
     };
   });

@@ -1,5 +1,5 @@
 // A column that says whether each figure is owned, wanted or sold.
-import { mapValues, sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit';
 
 import type { Job } from '@/utils/job';
 
@@ -61,20 +61,20 @@ export function findStatusColumn(
 }
 
 /** The rows for one collection. Without a kind, it keeps the one that it has or that its name suggests. */
-export interface Share {
+export interface RowsOfKind {
   kind?: CollectionKind;
   table: Table;
   columns: ColumnChoices;
 }
 
-/** Divides the rows by their status. The first share is for the collection that the import is for. */
-export async function sharesOf(
+/** Divides the rows by their status. The first are for the collection that the import is for. */
+export async function divideByStatus(
   table: Table,
   status: Column | undefined,
   { template, isNew }: Target,
   chosen: ColumnChoices,
   job: Job,
-): Promise<Share[]> {
+): Promise<RowsOfKind[]> {
   const destination = status && (chosen[status.index]?.destination ?? { kind: 'status' as const });
   if (!status || destination?.kind !== 'status') return [{ table, columns: chosen }];
 
@@ -92,13 +92,9 @@ export async function sharesOf(
   const held = KINDS.filter((kind) => tables.get(kind)!.rows.length);
   const first = isNew ? (held[0] ?? ownKind) : ownKind;
   const columns = { ...chosen, [status.index]: { destination } };
-  // Another collection has other fields, and finds its own for a column.
-  const forOthers = mapValues(columns, (choice) =>
-    choice.destination?.kind === 'field' ? { ...choice, destination: undefined } : choice,
-  );
   return [first, ...held.filter((kind) => kind !== first)].map((kind) => ({
     kind,
     table: tables.get(kind)!,
-    columns: kind === first ? columns : forOthers,
+    columns,
   }));
 }

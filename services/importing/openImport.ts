@@ -1,8 +1,8 @@
 // A spreadsheet between being picked and being imported.
 import { maxBy } from 'es-toolkit';
 
-import { KIND_BEFORE, arrivalsIn, type Arrivals } from '@/catalog/spreadsheet/arrivals';
 import type { Sheet, SheetChoice, Spreadsheet } from '@/catalog/spreadsheet/cells';
+import { choicesAmong } from '@/catalog/spreadsheet/columns';
 import { findHeader } from '@/catalog/spreadsheet/header';
 import { meaningOf } from '@/catalog/spreadsheet/meanings';
 import {
@@ -11,7 +11,15 @@ import {
   type PlanChoices,
   type Target,
 } from '@/catalog/spreadsheet/plan';
-import { findStatusColumn, sharesOf } from '@/catalog/spreadsheet/status';
+import { divideByStatus, findStatusColumn } from '@/catalog/spreadsheet/status';
+import {
+  KIND_BEFORE,
+  KINDS_AFTER,
+  findStatusChanges,
+  pairedItems,
+  withLaterMatches,
+  type StatusChanges,
+} from '@/catalog/spreadsheet/statusChanges';
 import { tableOf, type Column, type Cut, type Table } from '@/catalog/spreadsheet/table';
 import type { CollectionKind } from '@/catalog/types';
 import { newId } from '@/device/privacy/crypto';
@@ -23,7 +31,7 @@ import { Refusal } from '@/utils/errors';
 import type { Job } from '@/utils/job';
 
 import { discardTemporary } from '../media/mediaFiles';
-import { PicturePile, type PictureFile } from './pictureFiles';
+import { PickedPictures, type PictureFile } from './pictureFiles';
 import { openSpreadsheet } from './spreadsheetFile';
 import { Targets, withKind } from './targets';
 
@@ -37,7 +45,7 @@ export interface Choices extends PlanChoices<PictureFile>, SheetChoice, Pick<Cut
 /** What the import does to one collection. */
 export interface Part extends ImportPlan<PictureFile> {
   target: Target;
-  arrivals?: Arrivals;
+  statusChanges?: StatusChanges;
 }
 
 export interface Preview {
@@ -79,7 +87,7 @@ async function likeliestSheet(spreadsheet: Spreadsheet, job: Job): Promise<[at: 
 
 export class OpenImport {
   readonly id = newId();
-  readonly pictures = new PicturePile();
+  readonly pictures = new PickedPictures();
   /** The latest, which the next one reuses as far as it can. */
   latest!: Preview;
 
@@ -136,7 +144,7 @@ export class OpenImport {
   async preview(choices: Choices, job: Job = {}): Promise<Preview> {
     const { latest } = this;
     await this.targets.refresh();
-    if (latest.choices === choices && this.targets.holdAll(latest.parts)) return latest;
+    if (latest.choices === choices && this.targets.areCurrent(latest.parts)) return latest;
     const isRead =
       latest.choices.sheetAt === choices.sheetAt && latest.choices.separator === choices.separator;
     return this.plan(
@@ -154,30 +162,41 @@ export class OpenImport {
     const context = { locale: deviceLocale(), currency: deviceCurrency(), job, newId };
     const status = sheet.isOwn ? undefined : findStatusColumn(table.columns, target.template);
     const parts: Part[] = [];
-    for (const { kind, columns, table: rows } of await sharesOf(
-      table,
-      status,
-      target,
-      choices.columns,
-      job,
-    )) {
-      const own = parts.length
-        ? await this.targets.beside(target, kind!, job)
-        : withKind(target, kind);
-      parts.push({
-        ...(await planImport(rows, own, { ...choices, columns }, context)),
-        target: own,
-      });
+    for (const rows of await divideByStatus(table, status, target, choices.columns, job)) {
+      const isMain = !parts.length;
+      const own = isMain
+        ? withKind(target, rows.kind)
+        : await this.targets.beside(target, rows.kind!, job);
+      const columns = isMain
+        ? rows.columns
+        : choicesAmong(rows.columns, target.template.fields, own.template.fields);
+      const plan = await planImport(rows.table, own, { ...choices, columns }, context);
+      parts.push({ ...plan, target: own });
     }
-    const isDivided = parts[0]!.columns.some(({ destination }) => destination.kind === 'status');
-    for (const part of isDivided && !target.isNew ? parts : []) {
-      const kind = KIND_BEFORE[part.target.template.collection.kind];
-      if (!kind) continue;
-      const sourcePart = parts.find((one) => one.target.template.collection.kind === kind);
-      const source = sourcePart?.target ?? (await this.targets.beside(target, kind, job));
-      part.arrivals = await arrivalsIn(part, source, sourcePart, job);
-    }
+    if (!target.isNew) await this.matchAcrossKinds(parts, choices, job);
     return (this.latest = { choices, sheet, table, status, main: parts[0]!, parts });
+  }
+
+  /** Replaces each part with one that knows which of its figures are in other collections. */
+  private async matchAcrossKinds(parts: Part[], choices: Choices, job: Job): Promise<void> {
+    const { target, columns } = parts[0]!;
+    const isDivided = columns.some(({ destination }) => destination.kind === 'status');
+    const taken = pairedItems(parts);
+    // Sales first, so that a wish for the same figure does not keep the sold item from its row.
+    for (const kind of ['sold', 'owned', 'wishlist'] as const) {
+      const at = parts.findIndex((one) => one.target.template.collection.kind === kind);
+      let part = parts[at];
+      if (!part) continue;
+      for (const later of await this.targets.ofKinds(KINDS_AFTER[kind] ?? [], job))
+        part = await withLaterMatches(part, later, taken, choices, job);
+      const kindBefore = isDivided && KIND_BEFORE[kind];
+      if (kindBefore) {
+        const isMain = kindBefore === target.template.collection.kind;
+        const earlier = isMain ? target : await this.targets.beside(target, kindBefore, job);
+        part.statusChanges = await findStatusChanges(part, earlier, taken, job);
+      }
+      parts[at] = part;
+    }
   }
 
   private async tableFor(

@@ -46,7 +46,7 @@ async function unpacked({ path, size, unpack }: ZipEntry, job: Job) {
 }
 
 /** Holds the ZIPs open until the import is over. */
-export class PicturePile {
+export class PickedPictures {
   private picked: PictureFile[] = [];
   private readonly endings: (() => unknown)[] = [];
 

@@ -280,9 +280,12 @@ describe('a proposed type', () => {
     expect((await readColumn('Paid', ['7', 'about 5'])).remark).toMatch(/cannot hold “about 5”/);
   });
 
-  test('owns up to dropping the time of day', async () => {
-    const { values, remark } = await readColumn('Bought', ['2024-03-25T23:30:00-10:00']);
-    expect([values, remark]).toEqual([['2024-03-25'], expect.stringContaining('time of day')]);
+  test('keeps a date’s time of day in the notes', async () => {
+    const cells = ['2024-03-25T23:30:00-10:00', '2024-03-26 00:00:00'];
+    expect(previewed((await readColumn('Bought', cells)).file)).toEqual([
+      { Name: 'Figure 0', Bought: '2024-03-25', Notes: `Bought: ${cells[0]}` },
+      { Name: 'Figure 1', Bought: '2024-03-26' },
+    ]);
   });
 });
 
@@ -474,6 +477,17 @@ describe('an Excel file', () => {
     );
     expect(file.spreadsheet.sheetNames).toEqual(['Sheet 1', 'Sheet 4']);
     expect(previewed(file)).toEqual([{ Name: 'Owl' }]);
+  });
+
+  test('keeps the part of a link after its #, which Excel stores apart', async () => {
+    const cells = new Map([
+      ['1,0', { value: 'Owl', hyperlink: { target: 'https://example.com/' } }],
+    ]);
+    const parts = await unzipped(await workbook({ rows: [['Name'], ['Owl']], cells }));
+    const sheet = String(parts[SHEET]).replace('<hyperlink ', '$&location="/item?a=1&amp;b=2" ');
+    expect(await read(await zipped({ ...parts, [SHEET]: sheet }))).toEqual([
+      { Name: 'Owl', 'Name link': 'https://example.com/#/item?a=1&b=2' },
+    ]);
   });
 
   test('gives a cell merged down several rows to each of them', async () => {

@@ -5,7 +5,7 @@ import { KIND_LABELS, kindProposedFor } from '@/catalog/collection/kinds';
 import type { Target } from '@/catalog/spreadsheet/plan';
 import type { OwnTemplate } from '@/catalog/spreadsheet/workbook/ownTemplate';
 import { clippedName, freeName, nameError, sameName } from '@/catalog/template/naming';
-import type { CollectionKind, Template } from '@/catalog/types';
+import type { CollectionKind, FieldDef, Template } from '@/catalog/types';
 import { withSql } from '@/db/connection';
 import { readSeqs, visitRecords } from '@/db/items';
 import { readTemplate } from '@/db/templates';
@@ -66,7 +66,8 @@ export class Targets {
     }
   }
 
-  holdAll(parts: { target: Target }[]): boolean {
+  /** Whether none of the parts' collections has changed since it was read. */
+  areCurrent(parts: { target: Target }[]): boolean {
     return parts.every(
       ({ target }) => target.isNew || this.stored.get(target.template.collection.id) === target,
     );
@@ -81,13 +82,23 @@ export class Targets {
     return { ...this.start, template: { collection: { ...collection, name }, fields } };
   }
 
-  /** For the rows of another kind. Beside a stored collection, they join the first of their kind. */
+  /**
+   * For the rows of another kind. Beside a stored collection they join the first of their kind, or a
+   * new one with the same fields.
+   */
   async beside(main: Target, kind: CollectionKind, job: Job): Promise<Target> {
     const found = this.templates.find(({ collection }) => collection.kind === kind);
     if (found && !main.isNew) return this.existing(found.collection.id, job);
     const [label, { name }] = [KIND_LABELS[kind], main.template.collection];
     const isTaken = [name, ...this.names()].some((taken) => sameName(taken, label));
-    return withKind(this.blank(isTaken ? `${label} (${name})` : label), kind);
+    return withKind(this.blank(isTaken ? `${label} (${name})` : label, main.template.fields), kind);
+  }
+
+  async ofKinds(kinds: CollectionKind[], job: Job): Promise<Target[]> {
+    const targets: Target[] = [];
+    for (const { collection } of this.templates)
+      if (kinds.includes(collection.kind)) targets.push(await this.existing(collection.id, job));
+    return targets;
   }
 
   private names(): string[] {
@@ -100,8 +111,8 @@ export class Targets {
     return target;
   }
 
-  private blank(name: string): Target {
-    const template = newTemplate(freeName(usableName(name), this.names()), []);
+  private blank(name: string, fields: FieldDef[] = []): Target {
+    const template = newTemplate(freeName(usableName(name), this.names()), fields);
     return { template, items: [], isNew: true };
   }
 }

@@ -2,16 +2,25 @@
 import type { ReactNode } from 'react';
 
 import { cellText } from '@/catalog/spreadsheet/cells';
+import { isPictureName } from '@/catalog/spreadsheet/pictures';
 import { keptLines } from '@/catalog/spreadsheet/rows';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/themed';
 import { counted } from '@/utils/words';
 
 import type { PartProps } from './parts';
-import { RowList } from './RowList';
+import { RowList, inRowOrder } from './RowList';
 
 export function Findings({ preview: { parts, main, table } }: PartProps): ReactNode {
-  const kept = parts.flatMap(({ writes }) => writes.filter((write) => write.kept.length));
+  const kept = parts.flatMap(({ writes }) =>
+    writes.flatMap(({ number: row, kept: all }) => {
+      // Photos lists the names of pictures.
+      const cells = all.filter(
+        ({ field, text }) => field?.type !== 'photos' || !isPictureName(text),
+      );
+      return cells.length ? [{ row, cells }] : [];
+    }),
+  );
   return (
     <>
       {main.columns.map(({ column, ruined: [ruined] = [] }) =>
@@ -26,11 +35,11 @@ export function Findings({ preview: { parts, main, table } }: PartProps): ReactN
       {kept.length > 0 && (
         <Section
           title={`Kept in the notes of ${counted(kept.length, 'item')}`}
-          help="These cells do not fit their field, or are in another currency."
+          help="These cells do not wholly fit their field, or are in another currency."
         >
           <RowList
-            entries={kept}
-            lineOf={(write) => [write.number, keptLines(write.kept).join(' · ')]}
+            entries={inRowOrder(kept)}
+            lineOf={({ row, cells }) => [row, keptLines(cells).join(' · ')]}
           />
         </Section>
       )}

@@ -3,7 +3,7 @@ import { writeXlsx } from 'hucre/xlsx';
 
 import { files } from '@/device/files/files';
 import { listCollections } from '@/services/collections';
-import { backupBytes } from '@/testing/catalog';
+import { backupBytes, createShelf, saveItem } from '@/testing/catalog';
 import { csv, itemsIn } from '@/testing/importing';
 import phone from '@/testing/phone';
 import { jpegBytes } from '@/testing/standIns/mediaFormats';
@@ -52,7 +52,7 @@ const stored = async () => itemsIn((await listCollections())[0].id);
 test('a file becomes a collection named after it, and Undo takes it back', async () => {
   await preview(FIGURES);
   expect(textsOf('import-row')[0]).toMatch(/^Owl.*Woods/);
-  expect(textsOf('import-sums')).toEqual(['2 items · Paid 12.50']);
+  expect(textsOf('import-sums')).toEqual(['2 items · Paid\u00a012.50']);
   expect(control(/^Paid.*New Number field, used as Paid$/)).toBeTruthy();
   await tap('Import 2 items');
   expect(titles().sort()).toEqual(['Eel', 'Owl']);
@@ -214,6 +214,16 @@ test('a figure whose status has changed is named, and asked about', async () => 
   expect(screen.getByText('Shelf → Sold')).toBeTruthy();
   await tapAll('Import 2 items', 'Move and update');
   expect(await itemsIn(shelf)).toEqual([{ Name: 'Eel' }]);
+});
+
+test('a question that only arises from an answer is asked too', async () => {
+  const { shelf } = await givenShelf([{ Name: 'Owl', Series: 'Woods' }]);
+  await saveItem(await createShelf(undefined, 'Sold'), { Name: 'Owl', Series: 'Woodland' });
+  await openApp();
+  await tapAll(/^Shelf, /, 'Menu');
+  await pick(csv('Name,Series,Status', 'Owl,Woods,Sold', 'Eel,Sea,Owned'));
+  await tapAll('Import 1 item', 'New figures', 'Move and update');
+  expect(await itemsIn(shelf)).toEqual([{ Name: 'Eel', Series: 'Sea' }]);
 });
 
 test('of more than 50 columns, those to keep are ticked', async () => {

@@ -16,10 +16,12 @@ import type { OpenImport } from '@/services/importing/openImport';
 import { Refusal } from '@/utils/errors';
 import { counted } from '@/utils/words';
 
+import { AlreadyOwned } from './AlreadyOwned';
 import { Columns } from './Columns';
 import { Findings } from './Findings';
 import { BAR_HEIGHT, ImportBar } from './ImportBar';
-import { AlreadyOwned, NearMatches, NewStatuses } from './Owned';
+import { NearMatches } from './NearMatches';
+import { NewStatuses } from './NewStatuses';
 import type { PartProps } from './parts';
 import { Pictures } from './Pictures';
 import { ColumnQuestions, ColumnsToKeep } from './Questions';
@@ -77,8 +79,8 @@ function ImportForm(part: PartProps): ReactNode {
         <NearMatches {...part} />
         <NewStatuses {...part} />
         <AlreadyOwned {...part} />
-        <Summary {...part} />
         <Pictures {...part} />
+        <Summary {...part} />
         <Findings {...part} />
         <Rows {...part} />
         <Columns {...part} />

@@ -8,7 +8,7 @@ import { pickDocuments } from '@/device/files/documents';
 import { counted } from '@/utils/words';
 
 import type { PartProps } from './parts';
-import { RowList } from './RowList';
+import { RowList, inRowOrder } from './RowList';
 
 export function Pictures({ file, preview, choices, choose }: PartProps): ReactNode {
   const { columns } = preview.main;
@@ -33,13 +33,16 @@ export function Pictures({ file, preview, choices, choose }: PartProps): ReactNo
     });
 
   return (
-    <Section title="Photos" help="Choose the pictures that the rows name, or a ZIP file of them.">
+    <Section
+      title="Photos"
+      help="Choose the pictures that the rows name, or a ZIP file of them. A name that is not found is kept in a new item’s notes."
+    >
       <Button label="Choose pictures" icon="images" onPress={pick} />
       {choices.pictures.length ? (
         <>
           <Text>{`${counted(found, 'picture')} to add${notFound}.`}</Text>
           <RowList
-            entries={missingPictures}
+            entries={inRowOrder(missingPictures)}
             lineOf={({ row, name, isInDoubt }) => [
               row,
               name,

@@ -2,7 +2,7 @@
 import type { ReactNode } from 'react';
 
 import { withChoice, type ColumnPlan } from '@/catalog/spreadsheet/columns';
-import { columnQuestions, type OpenQuestion } from '@/catalog/spreadsheet/questions';
+import { columnQuestions, type PreviewQuestion } from '@/catalog/spreadsheet/questions';
 import { CheckChips } from '@/components/CheckChips';
 import { RadioChips } from '@/components/RadioChips';
 import { Section } from '@/components/Section';
@@ -15,7 +15,7 @@ export function Question({
   choices,
   choose,
   children,
-}: PartProps & { question: OpenQuestion; children?: ReactNode }): ReactNode {
+}: PartProps & { question: PreviewQuestion; children?: ReactNode }): ReactNode {
   return (
     <Section title={title} help={help}>
       <RadioChips

@@ -1,8 +1,9 @@
-// The first items as the list will show them, and the figures to hold against the sheet.
+// The first new items as the list will show them, and the figures to hold against the sheet.
 import type { ReactNode } from 'react';
 
 import { KIND_LABELS } from '@/catalog/collection/kinds';
 import { withChoice } from '@/catalog/spreadsheet/columns';
+import { movedRows } from '@/catalog/spreadsheet/statusChanges';
 import type { Sums } from '@/catalog/spreadsheet/sums';
 import type { FieldDef } from '@/catalog/types';
 import { displayValue } from '@/catalog/fields';
@@ -23,7 +24,10 @@ function describe({ items, copies, money }: Sums): string {
   return dotted(
     counted(items, 'item'),
     copies !== items && counted(copies, 'copy', 'copies'),
-    ...money.map(({ field, sum }) => `${field.name} ${displayValue(field, sum, deviceLocale())}`),
+    // Spaces that do not break keep an amount beside its name.
+    ...money.map(({ field, sum }) =>
+      `${field.name} ${displayValue(field, sum, deviceLocale())}`.replaceAll(' ', '\u00a0'),
+    ),
   );
 }
 
@@ -42,8 +46,16 @@ export function Summary({ preview, choices, choose }: PartProps): ReactNode {
   const { main, parts, status, table } = preview;
   if (!table.rows.length) return null;
   const plan = main.columns.find(({ column }) => column === status);
+  // An item that is updated or moved has photos and notes that its row does not show.
+  const moved = movedRows(preview);
+  const isNewItem = ({ seq, number }: Part['writes'][number]) => !seq && !moved.has(number);
   const first = parts
-    .flatMap(({ writes, fields }) => writes.slice(0, SHOWN).map((write) => ({ write, fields })))
+    .flatMap(({ writes, fields }) =>
+      writes
+        .filter(isNewItem)
+        .slice(0, SHOWN)
+        .map((write) => ({ write, fields })),
+    )
     .slice(0, SHOWN);
   return (
     <Section title="In the file">

@@ -1,5 +1,5 @@
-// The way out: asks what is still open, imports, and ends in the collection with Undo on offer.
-import { columnQuestions, moveQuestion, nearQuestion } from '@/catalog/spreadsheet/questions';
+// Asks what is still open, imports, and ends in the collection with Undo on offer.
+import { nextQuestion } from '@/catalog/spreadsheet/questions';
 import { choose as chooseFrom, tell, withProgress } from '@/components/overlay';
 import { useAppNavigation } from '@/components/Screen';
 import { useUndoOffer } from '@/components/useUndoOffer';
@@ -24,14 +24,10 @@ export function useFinishImport({ file, choices, choose }: PartProps): Submissio
 
   /** Resolves with nothing if the collector leaves a question unanswered. */
   async function answered() {
-    const { main, parts } = await file.preview(choices);
     let settled = choices;
-    for (const question of [
-      ...columnQuestions(main, choices),
-      nearQuestion(parts, choices),
-      moveQuestion(parts, choices),
-    ]) {
-      if (!question || question.isSettled) continue;
+    for (;;) {
+      const question = nextQuestion((await file.preview(settled)).parts, settled);
+      if (!question) break;
       const entries = question.answers.map(({ label, change }) => ({ label, value: { change } }));
       const answer = await chooseFrom(question.title, entries);
       if (!answer) return undefined;

@@ -1,4 +1,4 @@
-// The way in: from a picked document to the preview.
+// Opens a picked document in the preview.
 import { useRestore } from '@/components/backup/useRestore';
 import { runOrTell, withProgress } from '@/components/overlay';
 import { useAppNavigation } from '@/components/Screen';

@@ -78,7 +78,7 @@ function dateCell(days: number, pattern: string, system: DateSystem): Cell {
 const denoised = (value: number) =>
   Number.isInteger(value) ? value : Number(value.toPrecision(LIMITS.numberDigits));
 
-function showerOf(code: string, system: DateSystem): CellStyle['show'] {
+function formatterFor(code: string, system: DateSystem): CellStyle['show'] {
   const { before, pattern, after, language } = partsOf(code);
   if (/[ydhms]/i.test(pattern)) return (stored) => dateCell(stored, pattern, system);
 
@@ -140,16 +140,16 @@ export async function readStyles(part: Part | undefined, system: DateSystem, job
   }
   await walk(part, { open }, job);
 
-  const showers = new Map<number, CellStyle['show']>();
+  const formatters = new Map<number, CellStyle['show']>();
   return (styles.length ? styles : [{}]).map(({ numFmtId = 0, fontId, fillId }): CellStyle => {
     const id = Number(numFmtId);
     const code = codes.get(id) ?? (id <= LAST_BUILT_IN ? 'yyyy-mm-dd hh:mm' : 'General');
-    if (!showers.has(id)) showers.set(id, showerOf(code, system));
+    if (!formatters.has(id)) formatters.set(id, formatterFor(code, system));
     const { isBold = false, isStruck = false } = fonts[Number(fontId)] ?? {};
     // The first two fills of every workbook are blank.
     const isColored = Number(fillId) > 1;
     return {
-      show: showers.get(id)!,
+      show: formatters.get(id)!,
       standsOut: isBold || isColored,
       isMarked: isStruck || isColored,
     };

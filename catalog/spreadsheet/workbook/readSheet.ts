@@ -157,6 +157,14 @@ export async function readSheet(path: string, book: Workbook, job: Job): Promise
     );
   }
 
+  function noteHyperlink(link: Attributes) {
+    const address = relations.get(relationIdOf(link))?.target;
+    if (!address) return;
+    // Excel stores what follows an address's # apart from it.
+    const fragment = link.location && !address.includes('#') ? `#${unescaped(link.location)}` : '';
+    addLink(placeOf(link.ref?.split(':')[0] ?? ''), address + fragment);
+  }
+
   function noteFormula(text: string) {
     const { si } = formulaTag;
     const own = text ? gatheringOf(text, row, col) : sharedFormulas.get(si ?? '');
@@ -209,10 +217,8 @@ export async function readSheet(path: string, book: Workbook, job: Job): Promise
     } else if (name === 'f') formulaTag = attributes();
     else if (name === 'dimension') lastRow = placeOf(attributes().ref?.split(':')[1] ?? '').row;
     else if (name === 'mergeCell') merges.push(attributes().ref ?? '');
-    else if (name === 'hyperlink') {
-      const address = relations.get(relationIdOf(attributes()))?.target;
-      if (address) addLink(placeOf(attributes().ref?.split(':')[0] ?? ''), address);
-    } else runs.open(name);
+    else if (name === 'hyperlink') noteHyperlink(attributes());
+    else runs.open(name);
   }
 
   function close(name: string, text: string) {
