@@ -13,6 +13,7 @@ import {
   type Likeness,
 } from '../finding/likeness';
 import { sameFigureFinder } from '../finding/namesakes';
+import { dropSharedCodes } from '../finding/sharedCodes';
 import { keptUnder } from '../item/keptInNotes';
 import { fieldsWithRole } from '../template/roles';
 import type { FieldDef, Values } from '../types';
@@ -131,12 +132,12 @@ export async function pairWithOwned(
   for (const entries of [rows, items]) {
     const own: Figure[] = [];
     await inTurns(entries, job, (entry) => {
-      if (entry.isPaired) return;
       const likeness = read(entry.values);
       own.push({ ...entry, likeness, keys: keysOf(likeness) });
     });
     figures.push(own);
   }
+  dropSharedCodes(...figures);
   const pairClosest = (namesakes: Figure[], held: Figure[], isNear = false) => {
     const candidates = namesakes.flatMap((row, at) =>
       held.slice(Math.max(0, at - REACH), at + REACH).flatMap((item) => {

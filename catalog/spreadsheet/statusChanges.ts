@@ -4,8 +4,9 @@ import type { Job } from '@/utils/job';
 
 import { keysOf, likenessReader, type FigureKeys } from '../finding/likeness';
 import { sameFigureFinder } from '../finding/namesakes';
+import { dropSharedCodes } from '../finding/sharedCodes';
 import { copiesOf } from '../shopping/deals';
-import type { CollectionKind, Template, Values } from '../types';
+import type { CollectionKind, FieldDef, Template, Values } from '../types';
 import { inTurns } from './inTurns';
 import type { ImportPlan, PlanChoices, Target } from './plan';
 
@@ -46,6 +47,13 @@ export const pairedItems = (plans: Plan[]): Set<Values> =>
     ]),
   );
 
+async function withKeys<T extends { values: Values }>(entries: T[], fields: FieldDef[], job: Job) {
+  const read = likenessReader(fields);
+  const keyed: (T & { keys: FigureKeys })[] = [];
+  await inTurns(entries, job, (one) => void keyed.push({ ...one, keys: keysOf(read(one.values)) }));
+  return keyed;
+}
+
 /** Visits each new row with the items of `other` that are its figure and are not `taken`. */
 async function visitSameFigures(
   plan: Plan,
@@ -56,15 +64,14 @@ async function visitSameFigures(
 ) {
   const ownedRows = new Set(plan.owned.map(({ row }) => row));
   const added = plan.writes.filter(({ number }) => !ownedRows.has(number));
-  const [readItem, readRow] = [likenessReader(other.template.fields), likenessReader(plan.fields)];
-  const free: (Target['items'][number] & { keys: FigureKeys })[] = [];
-  await inTurns(added.length ? other.items : [], job, (item) => {
-    if (!taken.has(item.values)) free.push({ ...item, keys: keysOf(readItem(item.values)) });
-  });
-  const sameAs = sameFigureFinder(free);
-  await inTurns(free.length ? added : [], job, (write) => {
-    const items = sameAs(keysOf(readRow(write.values))).filter(({ values }) => !taken.has(values));
-    if (items.length) visit(write, items);
+  if (!added.length || !other.items.length) return;
+  const items = await withKeys(other.items, other.template.fields, job);
+  const rows = await withKeys(added, plan.fields, job);
+  dropSharedCodes(items, rows);
+  const sameAs = sameFigureFinder(items);
+  await inTurns(rows, job, (row) => {
+    const free = sameAs(row.keys).filter(({ values }) => !taken.has(values));
+    if (free.length) visit(row, free);
   });
 }
 

@@ -2,7 +2,7 @@
 import { uniq } from 'es-toolkit';
 
 import type { Draft } from '@/catalog/editor/drafts';
-import { copiesOf, valuesKept, valuesSold } from '@/catalog/shopping/deals';
+import { copiesOf, valuesDealt, valuesKept } from '@/catalog/shopping/deals';
 import type { StatusChanges } from '@/catalog/spreadsheet/statusChanges';
 import type { ItemRecord, Template } from '@/catalog/types';
 import type { Sql } from '@/db/connection';
@@ -40,6 +40,7 @@ export async function planStatusMoves(
   };
   const { items, drafts, fieldPairs, template } = await planMove(sql, move, {});
   const { fields } = template.after;
+  const deal = target.template.collection.kind === 'sold' ? 'sale' : 'purchase';
   const bySeq = new Map(items.map((item) => [item.before.seq, item]));
 
   const arriving: StatusMoves['arriving'] = new Map();
@@ -47,7 +48,7 @@ export async function planStatusMoves(
   for (const { row, seq, copies, left } of changes) {
     const { before, after: moved } = bySeq.get(seq)!;
     const all = copiesOf(before.values, from.fields);
-    const values = valuesSold(moved.values, fields, copies < all ? copies : undefined);
+    const values = valuesDealt(deal, moved.values, fields, copies < all ? copies : undefined);
     const after = { ...moved, collectionId, values };
     if (left) {
       const kept = valuesKept(before.values, from.fields, all - left)!;

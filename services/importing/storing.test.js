@@ -102,6 +102,12 @@ describe('rows that are already owned', () => {
     },
   );
 
+  test('are not other figures from a mystery box, which share its barcode', async () => {
+    await own('Name,Barcode', 'Fox,0111', 'Owl,0111');
+    const file = await openFile(csv('Name,Barcode', 'Fox,0111', 'Yeti,0111'), { into });
+    expect(file.latest.main).toMatchObject({ newCount: 1, owned: [{ row: 2 }], near: [] });
+  });
+
   test('are in doubt where only the item has a variant', async () => {
     await own('Name,Variant', 'Batman,Chase');
     expect((await openFile(csv('Name', 'Batman'), { into })).latest.main.near).toHaveLength(1);
