@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 
 import { STANDINGS } from '@/catalog/collection/kinds';
 import { describeSetAside } from '@/catalog/finding/search';
+import { standingOf } from '@/catalog/shopping/scanAnswer';
 import { SPACE } from '@/constants/theme';
 import { useNameFindings } from '@/hooks/useShopping';
 import type { Figure } from '@/services/shopping/figures';
@@ -53,7 +54,7 @@ export function NameSearchSheet({ title, onClose }: NameSearchProps): ReactNode 
             values={figure.item.values}
             fields={figure.template.fields}
             files={figure.item.files}
-            badge={STANDINGS[figure.template.collection.kind]}
+            badge={{ ...STANDINGS[figure.template.collection.kind], label: standingOf([figure]) }}
             onPress={() => onClose(figure)}
           />
         ))}
