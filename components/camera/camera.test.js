@@ -1,7 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { forgetOpenDrafts } from '@/services/editor/draftKeeper';
+import { loadItem } from '@/services/items';
 import { replacePin } from '@/services/pin';
 import { withCheckDigit } from '@/testing/barcodes';
+import { listedRows } from '@/testing/catalog';
+import { expectConsistent } from '@/testing/contents';
 import phone from '@/testing/phone';
 import { holdEncoder } from '@/testing/standIns/imageManipulator';
 import {
@@ -16,6 +20,7 @@ import {
   settle,
   tap,
   tapAll,
+  type,
 } from '@/testing/ui/app';
 import { camera } from '@/testing/ui/standIns/camera';
 import { pressAt } from '@/testing/ui/standIns/fingers';
@@ -50,6 +55,26 @@ test('takes shot after shot without waiting, and each outlives a kill', async ()
   await killAndReopen();
   if (!maybeControl('Photos 3 of 3')) await tapAll(/^Shelf, /, 'Add item');
   expect(control('Photos 3 of 3')).toBeTruthy();
+});
+
+test('shots that a kill caught before they were encoded come back, upright and in order', async () => {
+  const { shelf } = await openCamera();
+  holdEncoder();
+  await tap('Shutter');
+  camera.isHeldSideways();
+  await tapAll('Shutter', 'Shutter', 'Remove last shot');
+  // Neither the work in hand nor its editor outlives a kill.
+  holdEncoder().release();
+  forgetOpenDrafts();
+  await killAndReopen();
+  if (!maybeControl('Photos 2 of 2')) await tapAll(/^Shelf, /, 'Add item');
+  await type('Name', 'Rex');
+  await tap('Save');
+  const [{ id }] = await listedRows(shelf);
+  const { item, media } = await loadItem(id);
+  const photoIds = Object.values(item.values).find(Array.isArray);
+  expect(photoIds.map((photoId) => media[photoId].width)).toEqual([3000, 4000]);
+  await expectConsistent();
 });
 
 test('a double tap removes one shot, and opens the system camera once', async () => {
