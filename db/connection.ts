@@ -4,6 +4,8 @@ import { openSqlite, type Sqlite } from '@/device/database/sqlite';
 import { Refusal, isDamage } from '@/utils/errors';
 import { oneAtATime } from '@/utils/queue';
 
+import { forgetIndexes } from './index/cache';
+
 export type Sql = Omit<Sqlite, 'close'>;
 type Work<T> = (sql: Sql) => Promise<T>;
 
@@ -79,6 +81,7 @@ export async function inTransaction<T>(sql: Sql, work: Work<T>): Promise<T> {
     await sql.exec('COMMIT');
     return result;
   } catch (error) {
+    forgetIndexes();
     // After a full disk SQLite has already rolled back, and the first error is the one to show.
     await sql.exec('ROLLBACK').catch(() => undefined);
     throw error;

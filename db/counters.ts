@@ -1,5 +1,4 @@
-// The settings that writes add to.
-import { noteChanged } from './changedSubjects';
+// The settings that writes add to. The screens that show one follow the collections.
 import type { Sql } from './connection';
 
 type Counter = 'changesSinceBackup' | 'deletionsToErase';
@@ -11,7 +10,6 @@ export async function readCounter(sql: Sql, name: Counter): Promise<number> {
 /** It never goes below zero. */
 export async function addToCounter(sql: Sql, name: Counter, count: number): Promise<void> {
   if (!count) return;
-  noteChanged('settings');
   await sql.run(
     `INSERT INTO settings VALUES (?, max(CAST(? AS INTEGER), 0))
      ON CONFLICT DO UPDATE SET value = max(value + CAST(? AS INTEGER), 0)`,

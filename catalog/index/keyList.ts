@@ -44,9 +44,9 @@ export function listOfChanges(changes: KeyChanges): KeyList {
   return list;
 }
 
-export function withChanges(list: KeyList, changes: KeyList): KeyList {
-  const merged = emptyList();
-  const [old, changed, { rows }] = [list.rows, changes.rows, merged];
+function merged(list: KeyList, changes: KeyList): KeyList {
+  const result = emptyList();
+  const [old, changed, { rows }] = [list.rows, changes.rows, result];
   let [oldKey, oldAt, changedKey, changedAt] = [0, 0, 0, 0];
   while (oldKey < list.keys.length || changedKey < changes.keys.length) {
     const one = list.keys[oldKey];
@@ -64,10 +64,10 @@ export function withChanges(list: KeyList, changes: KeyList): KeyList {
     }
     while (oldAt < oldEnd) rows.push(old[oldAt++]!);
     if (rows.length === before) continue;
-    merged.keys.push(key);
-    merged.sizes.push(rows.length - before);
+    result.keys.push(key);
+    result.sizes.push(rows.length - before);
   }
-  return merged;
+  return result;
 }
 
 /** Keeps what is worked out from a list for as long as the list itself is kept. */
@@ -101,6 +101,34 @@ export function spanBetween({ keys }: KeyList, from?: SortKey, to?: SortKey): Ke
 
 export function spanStarting(list: KeyList, prefix: string): KeySpan {
   return spanBetween(list, prefix, `${prefix}\uffff`);
+}
+
+const part = (list: KeyList, span: KeySpan): KeyList => ({
+  keys: list.keys.slice(...span),
+  sizes: list.sizes.slice(...span),
+  rows: rowsIn(list, span),
+});
+
+/** With fewer changed keys than this share, what lies between them is copied in stretches. */
+const SPARSE = 1 / 64;
+
+export function withChanges(list: KeyList, changes: KeyList): KeyList {
+  if (changes.keys.length > list.keys.length * SPARSE) return merged(list, changes);
+  const parts: KeyList[] = [];
+  let copied = 0;
+  changes.keys.forEach((key, at) => {
+    const [from, below] = spanBetween(list, key, key);
+    const changed = merged(part(list, [from, below]), part(changes, [at, at + 1]));
+    parts.push(part(list, [copied, from]), changed);
+    copied = below;
+  });
+  parts.push(part(list, [copied, list.keys.length]));
+  const joined = <T>(of: (one: KeyList) => T[]) => ([] as T[]).concat(...parts.map(of));
+  return {
+    keys: joined(({ keys }) => keys),
+    sizes: joined(({ sizes }) => sizes),
+    rows: joined(({ rows }) => rows),
+  };
 }
 
 /** The list with the keys that start with `prefix` replaced by keys that do not. */

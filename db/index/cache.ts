@@ -1,4 +1,8 @@
 // What has been read or worked out from the indexes, kept across collections until a write outdates it.
+import { listOfChanges, withChanges, type KeyChanges, type KeyList } from '@/catalog/index/keyList';
+
+/** A list with more changes than this is quicker to read again, if it is ever needed. */
+const MOST_KEYS_FOLLOWED = 16;
 
 /** The ceiling. What a search of 100,000 items with long notes reads still fits. */
 export const MOST_BYTES = 128 * 1024 * 1024;
@@ -62,6 +66,17 @@ export function forgetChanged(collectionId: string, indexes: string[]): void {
     ({ collectionId: holder, index }) =>
       holder === collectionId && (index ? indexes.includes(index) : indexes.length > 0),
   );
+}
+
+/** For a write that may yet fail, in which case all must be forgotten. */
+export function followChanges(collectionId: string, changed: Map<string, KeyChanges>): void {
+  const followed = [...changed].flatMap(([index, changes]) => {
+    const entry = entries.get(keyOf({ collectionId, index, part: 'list' }));
+    return entry && changes.size <= MOST_KEYS_FOLLOWED ? { entry, changes } : [];
+  });
+  forgetChanged(collectionId, [...changed.keys()]);
+  for (const { entry, changes } of followed)
+    remember(entry, withChanges(entry.value as KeyList, listOfChanges(changes)), entry.bytes);
 }
 
 /** Of one collection, or of all when none is given. */

@@ -12,7 +12,8 @@ import { createShelf, launch } from '@/testing/catalog';
 import { expectConsistent } from '@/testing/contents';
 import { ENGLISH } from '@/testing/fields';
 
-import { withSql } from '../connection';
+import { applyBatch } from '../changes';
+import { transact, withSql } from '../connection';
 import { readRecords, readSeqs } from '../items';
 import { readOrder } from '../order';
 import { readIndex } from './read';
@@ -76,4 +77,26 @@ test('indexes of many pages list what the items hold, after any batches', async 
   }
   expect((await stored()).length).toBeGreaterThan(3 * ROWS_PER_PAGE);
   await expectConsistent();
+});
+
+test('a cached index follows a small write without being read, and forgets one that failed', async () => {
+  await launch();
+  const shelf = await createShelf([fieldSpec('number', 'number')]);
+  const [{ id }] = (await loadTemplate(shelf)).fields;
+  const adding = (number) => ({
+    after: { id: `${number}`, collectionId: shelf, values: { [id]: number }, media: [], createdAt: NOW, updatedAt: NOW },
+  });
+  const keysThrough = async (sql) => (await readIndex(sql, shelf, orderIndex(id))).keys;
+  await write(() => ({ items: [3, 1].map(adding) }));
+  expect(await withSql(keysThrough)).toEqual([1, 3]);
+
+  await write(() => ({ items: [adding(2)] }));
+  expect(await keysThrough(null)).toEqual([1, 2, 3]);
+
+  const failing = transact(async (sql) => {
+    await applyBatch(sql, { items: [adding(4)] });
+    throw new Error('No room');
+  });
+  await expect(failing).rejects.toThrow('No room');
+  expect(await withSql(keysThrough)).toEqual([1, 2, 3]);
 });

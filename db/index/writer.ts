@@ -11,7 +11,7 @@ import type { Job } from '@/utils/job';
 import type { Sql } from '../connection';
 import { readSeqs, visitRecords } from '../items';
 import { IN_LIST } from '../records';
-import { forgetChanged } from './cache';
+import { followChanges, forgetChanged } from './cache';
 import { phraseId } from './tables';
 import { writePages } from './writePages';
 
@@ -132,10 +132,7 @@ export class IndexWriter {
     const changed = this.targets.filter(({ changes }) => changes.size);
     if (!changed.length) return;
     const ids = await this.indexIds();
-    forgetChanged(
-      this.collectionId,
-      changed.map(({ name }) => name),
-    );
+    followChanges(this.collectionId, new Map(changed.map(({ name, changes }) => [name, changes])));
     await writePages(
       this.sql,
       new Map(changed.map(({ name, changes }) => [ids[name]!, changes])),

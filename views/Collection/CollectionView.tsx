@@ -1,5 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useEffect, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, type ReactNode } from 'react';
 
 import type { Template } from '@/catalog/types';
 import { FloatingButton } from '@/components/FloatingButton';
@@ -7,6 +7,7 @@ import { LoadedScreen, Pending } from '@/components/Loaded';
 import { Screen } from '@/components/Screen';
 import { Column, IconButton } from '@/components/themed';
 import { useTemplate } from '@/hooks/useCatalog';
+import { questionOf } from '@/hooks/useListing';
 import { endSelection, useIsSelecting } from '@/hooks/useSelection';
 import { useCriteriaActions } from '@/hooks/useStore';
 
@@ -23,7 +24,12 @@ import { useAddItem } from './useAddItem';
 
 /** The list stays under "No matches", since the next keystroke may need it again. */
 function Items(): ReactNode {
-  const listing = useListed();
+  const latest = useListed();
+  const earlier = useDeferredValue(latest);
+  // What a write has changed is drawn after whatever made it has begun to leave.
+  const isSameQuestion =
+    latest && earlier && questionOf(latest.query) === questionOf(earlier.query);
+  const listing = isSameQuestion ? earlier : latest;
   const unanswered = useUnanswered();
   if (!listing || unanswered) return <Pending query={unanswered!} />;
   return (

@@ -1,0 +1,37 @@
+import { range } from 'es-toolkit';
+import fc from 'fast-check';
+
+import { listOfChanges, withChanges } from './keyList';
+
+const ROWS = 600;
+
+function listOf(keyByRow) {
+  const byKey = new Map();
+  for (const [row, key] of keyByRow) byKey.set(key, [...(byKey.get(key) ?? []), row]);
+  return listOfChanges(byKey);
+}
+
+test('few changes or many give the list that the rows’ new keys would', () => {
+  const key = fc.option(fc.integer({ min: -5, max: 505 }), { nil: undefined });
+  const moves = fc.uniqueArray(fc.tuple(fc.integer({ min: 1, max: ROWS + 20 }), key), {
+    selector: ([row]) => row,
+    maxLength: 12,
+  });
+  fc.assert(
+    fc.property(moves, (moved) => {
+      const keyByRow = new Map(range(1, ROWS).map((row) => [row, (row * 7) % 500]));
+      const before = listOf(keyByRow);
+      const changes = new Map();
+      const note = (key, row) =>
+        key !== undefined && changes.set(key, [...(changes.get(key) ?? []), row]);
+      for (const [row, key] of moved.filter(([row, key]) => key !== keyByRow.get(row))) {
+        note(keyByRow.get(row), -row);
+        note(key, row);
+        if (key === undefined) keyByRow.delete(row);
+        else keyByRow.set(row, key);
+      }
+      expect(withChanges(before, listOfChanges(changes))).toEqual(listOf(keyByRow));
+    }),
+    { seed: 5, numRuns: 200 },
+  );
+});
