@@ -84,7 +84,14 @@ test('a cached index follows a small write without being read, and forgets one t
   const shelf = await createShelf([fieldSpec('number', 'number')]);
   const [{ id }] = (await loadTemplate(shelf)).fields;
   const adding = (number) => ({
-    after: { id: `${number}`, collectionId: shelf, values: { [id]: number }, media: [], createdAt: NOW, updatedAt: NOW },
+    after: {
+      id: `${number}`,
+      collectionId: shelf,
+      values: { [id]: number },
+      media: [],
+      createdAt: NOW,
+      updatedAt: NOW,
+    },
   });
   const keysThrough = async (sql) => (await readIndex(sql, shelf, orderIndex(id))).keys;
   await write(() => ({ items: [3, 1].map(adding) }));
