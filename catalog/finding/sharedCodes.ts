@@ -8,7 +8,8 @@ import { GAP, type Lead } from './figureIndex';
 import type { Keyed } from './namesakes';
 
 /** Takes the title keys of those in one collection that have the code. */
-export const isSharedCode = (titles: string[]): boolean => new Set(titles.filter(Boolean)).size > 1;
+export const isSharedCode = (titles: string[], mostNames = 1): boolean =>
+  new Set(titles.filter(Boolean)).size > mostNames;
 
 /** A collection's two indexes of figures. */
 export type FigureLists = Record<Lead, KeyList> & { lastSeq: number };
@@ -20,11 +21,12 @@ function leadOfRow(list: KeyList, row: number, lastSeq: number): string {
 }
 
 /** Of the first collection's rows, those whose code is shared in none of the collections. */
-export function withoutSharedCodes(rows: number[], ...all: FigureLists[]): number[] {
+export function withoutSharedCodes(rows: number[], all: FigureLists[], mostNames = 1): number[] {
   const verdicts = new Map<string, boolean>();
   const isSharedIn = (code: string, { barcode, title, lastSeq }: FigureLists) => {
     const holders = rowsIn(barcode, spanStarting(barcode, code));
-    return holders.length > 1 && isSharedCode(holders.map((row) => leadOfRow(title, row, lastSeq)));
+    const titleOf = (row: number) => leadOfRow(title, row, lastSeq);
+    return holders.length > mostNames && isSharedCode(holders.map(titleOf), mostNames);
   };
   return rows.filter((row) => {
     const code = leadOfRow(all[0]!.barcode, row, all[0]!.lastSeq);

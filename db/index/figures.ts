@@ -80,14 +80,14 @@ async function readFigureLists(sql: Sql, { collection: { id } }: Template): Prom
   };
 }
 
+/** A figure that was entered twice may have been named twice. Doubles only lists it, so it asks less. */
+const NAMES_OF_A_DOUBLE = 2;
+
 /** The rows that are the same figure as another of their collection. A row may come twice. */
 export async function readDoubles(sql: Sql, template: Template): Promise<number[]> {
-  const titles = await readFigureList(sql, template.collection.id, 'title');
-  const [total] = await readExtent(sql, template.collection.id);
-  // Two with one code have one title, or the code is shared. So codes matter only for the untitled.
-  if (titles.rows.length === total) return doubledRows(titles);
   const lists = await readFigureLists(sql, template);
-  return doubledRows(titles).concat(withoutSharedCodes(doubledRows(lists.barcode), lists));
+  const coded = withoutSharedCodes(doubledRows(lists.barcode), [lists], NAMES_OF_A_DOUBLE);
+  return doubledRows(lists.title).concat(coded);
 }
 
 /** The rows that are the same figure as one in another, owned collection. A row may come twice. */
@@ -105,7 +105,7 @@ export async function readOwnedElsewhere(sql: Sql, template: Template): Promise<
     rows = rows.concat(byTitle);
     if (!byCodeAlone.length) continue;
     const both = [await readFigureLists(sql, template), await readFigureLists(sql, shelf)];
-    rows = rows.concat(withoutSharedCodes(byCodeAlone, ...both));
+    rows = rows.concat(withoutSharedCodes(byCodeAlone, both));
   }
   return rows;
 }

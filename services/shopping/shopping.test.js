@@ -71,8 +71,8 @@ test('a code that a collection has under several names tells no figure from anot
   const shelf = await collectionOf('Shelf', [...boxes('Owl', 'owl'), bat], optional);
   expect(await flagged(checklist.id, NOT_OWNED)).toEqual(['Fox', 'Yeti']);
 
-  await saveItems(shelf.id, [...boxes('Fox'), { Barcode: bat.Barcode }]);
-  expect(await flagged(shelf.id, DOUBLES)).toEqual(['Bat', 'Owl', 'Untitled', 'owl']);
+  await saveItems(shelf.id, [...boxes('Fox', 'Elk'), batman, { Barcode: bat.Barcode }]);
+  expect(await flagged(shelf.id, DOUBLES)).toEqual(['Bat', 'Batman', 'Owl', 'Untitled', 'owl']);
   expect(await flagged(wishes.id, NOT_OWNED)).toEqual(['Yeti']);
   const like = async (title) =>
     (await findFiguresLike([await loadTemplate(shelf.id)], likeness(title, { barcode: CODE })))
@@ -80,7 +80,7 @@ test('a code that a collection has under several names tells no figure from anot
       .sort();
   expect(await like('Yeti')).toEqual([]);
   expect(await like('Fox')).toEqual(['Fox']);
-  expect(await like('')).toEqual(['Fox', 'Owl', 'owl']);
+  expect(await like('')).toEqual(['Elk', 'Fox', 'Owl', 'owl']);
 });
 
 describe('the figures like an entry', () => {
