@@ -69,7 +69,7 @@ function Heading({ shown, fields, onEdit }: Pick<ItemPageProps, 'shown' | 'field
             </Editable>
           )}
           {series && number && (
-            <Text large quiet aria-hidden>
+            <Text large quiet aria-hidden flexShrink={0}>
               {' · '}
             </Text>
           )}
