@@ -1,10 +1,11 @@
 // Says beside the title that the figure being entered is stored already. It has a place of its own
 // there, so nothing moves as it comes and goes, and it never stands in the way of Save.
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { filesWithId, leadingMediaId } from '@/catalog/item/items';
 import { ItemFace } from '@/components/media/ItemFace';
-import { present, runOrTell } from '@/components/overlay';
+import { runOrTell } from '@/components/overlay';
+import { Presented } from '@/components/overlay/Presented';
 import { useAppNavigation } from '@/components/Screen';
 import { Icon, InBar, Row, Text, Touchable, useTint } from '@/components/themed';
 import { RADIUS, SPACE, TOUCH } from '@/constants/theme';
@@ -20,6 +21,7 @@ const FACE_SIZE = 28;
 function Verdict({ session, matches }: { session: EditorSession; matches: LikeFigure[] }) {
   const navigation = useAppNavigation();
   const moveHere = useMoveHere();
+  const [isOpen, setIsOpen] = useState(false);
   const best = matches[0]!;
   const { fill } = useTint(best.differences.length ? 'blue' : 'yellow');
   const { values, files } = best.item;
@@ -31,8 +33,10 @@ function Verdict({ session, matches }: { session: EditorSession; matches: LikeFi
     await moveHere(session, item);
     navigation.setParams({ itemId: item.id, movedFrom: template.collection.name });
   }
-  const open = () =>
-    present((close) => (
+  const close = () => setIsOpen(false);
+  // It follows the matches, since those of the last keystrokes may arrive after the tap.
+  const sheet = isOpen && (
+    <Presented onDismiss={close}>
       <MatchesSheet
         matches={matches}
         home={session.isNew ? session.template.get().collection : undefined}
@@ -45,7 +49,8 @@ function Verdict({ session, matches }: { session: EditorSession; matches: LikeFi
         }}
         onClose={close}
       />
-    ));
+    </Presented>
+  );
 
   return (
     <Touchable
@@ -56,7 +61,7 @@ function Verdict({ session, matches }: { session: EditorSession; matches: LikeFi
       maxWidth="66%"
       justifyContent="flex-end"
       fades
-      onPress={() => void open()}
+      onPress={() => setIsOpen(true)}
     >
       <Row
         backgroundColor={fill}
@@ -74,6 +79,7 @@ function Verdict({ session, matches }: { session: EditorSession; matches: LikeFi
         </InBar>
         <Icon name="chevron-forward" size={16} />
       </Row>
+      {sheet}
     </Touchable>
   );
 }
