@@ -6,6 +6,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
+import { FlatList } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -20,6 +21,7 @@ import { useBoot, type Boot } from '@/hooks/useBoot';
 import { useStoreValue } from '@/hooks/useStore';
 import { loadStore } from '@/store';
 import { CollectionsView } from '@/views/Collections/CollectionsView';
+import { Showcase } from '@/views/Collections/Showcase';
 import { OpenFailure, Updating } from '@/views/Opening/OpeningView';
 
 import { LockGate, type LockGateProps } from './LockGate';
@@ -62,7 +64,8 @@ function Booted({ boot }: { boot: Boot }): ReactNode {
 
 /** Modules run on first use. These can do so while the database opens on its own thread. */
 function loadFirstScreen(): unknown[] {
-  return [StoreProvider, QueryClientProvider, loadStore, LockGate, Navigator, CollectionsView];
+  const frame = [StoreProvider, QueryClientProvider, loadStore, LockGate, Navigator];
+  return [...frame, CollectionsView, FlatList, Showcase];
 }
 
 export function App(): ReactNode {

@@ -4,6 +4,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import {
   createContext,
+  use,
   useContext,
   useDeferredValue,
   useImperativeHandle,
@@ -77,9 +78,13 @@ interface LongListProps<T> extends Contents<T>, Scrolling {
 /** Twice its entry's index, and one more for a heading. */
 type Slot = number;
 
-const ContentsContext = createContext<Contents<unknown> | null>(null);
+interface SlottedContents extends Contents<unknown> {
+  slots: Slot[];
+}
+
+const ContentsContext = createContext<SlottedContents | null>(null);
 /** The same, a moment later. */
-const LateContentsContext = createContext<Contents<unknown> | null>(null);
+const LateContentsContext = createContext<SlottedContents | null>(null);
 const CoveredFrom = createContext(Infinity);
 const IsScrolled = createContext(observable(false));
 
@@ -97,7 +102,7 @@ function ContentsProvider({
   coveredFrom,
   children,
 }: {
-  contents: Contents<unknown>;
+  contents: SlottedContents;
   coveredFrom: number;
   children: ReactNode;
 }): ReactNode {
@@ -111,24 +116,22 @@ function ContentsProvider({
   );
 }
 
-function Entry({ index, isStuck }: { index: number; isStuck: boolean }): ReactNode {
-  const isCovered = index >= useContext(CoveredFrom);
-  const { data, renderItem } = useContext(isCovered ? LateContentsContext : ContentsContext)!;
+function Entry({ slot, isStuck }: { slot: Slot; isStuck: boolean }): ReactNode {
+  const index = slot >> 1;
+  const late = index >= useContext(CoveredFrom) ? use(LateContentsContext) : null;
+  // A heading in a row's slot would spoil the heights that FlashList expects, and so its jumps.
+  const { data, renderItem } = late?.slots[index] === slot ? late : use(ContentsContext)!;
   const item = data.at(index);
   return item !== undefined && renderItem({ item, isStuck });
 }
 
 /** At the top, a sticky heading would lie on its own original and be read out twice. */
-function StuckEntry({ index }: { index: number }): ReactNode {
-  return useObservable(useContext(IsScrolled)) && <Entry index={index} isStuck />;
+function StuckEntry({ slot }: { slot: Slot }): ReactNode {
+  return useObservable(useContext(IsScrolled)) && <Entry slot={slot} isStuck />;
 }
 
-const renderSlot: FlashListProps<Slot>['renderItem'] = ({ index, target }) =>
-  target === 'StickyHeader' ? (
-    <StuckEntry index={index} />
-  ) : (
-    <Entry index={index} isStuck={false} />
-  );
+const renderSlot: FlashListProps<Slot>['renderItem'] = ({ item, target }) =>
+  target === 'StickyHeader' ? <StuckEntry slot={item} /> : <Entry slot={item} isStuck={false} />;
 
 function Blank({
   given,
@@ -292,10 +295,10 @@ export function LongList<T>({
     () => <Blank given={given} meanHeight={meanHeight} />,
     [given, meanHeight],
   );
-  const contents = useMemo(() => ({ data, renderItem }), [data, renderItem]);
+  const contents = useMemo(() => ({ data, renderItem, slots }), [data, renderItem, slots]);
 
   return (
-    <ContentsProvider contents={contents as Contents<unknown>} coveredFrom={coveredFrom}>
+    <ContentsProvider contents={contents as SlottedContents} coveredFrom={coveredFrom}>
       <IsScrolled value={isScrolled}>
         <FlashList
           ref={list}
