@@ -132,8 +132,8 @@ function ChoicesInput(props: ChoicesProps): ReactNode {
 function ChoicesDisplay({ field, value }: DisplayProps<'choices'>): ReactNode {
   return (
     <Row wrap>
-      {value.map((option) => (
-        <OptionLabel key={option} field={field} option={option} />
+      {value.map((option, at) => (
+        <OptionLabel key={at} field={field} option={option} />
       ))}
     </Row>
   );

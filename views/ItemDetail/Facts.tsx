@@ -92,10 +92,10 @@ const SomeFacts = memo(function SomeFacts({
   const hasTwoColumns = Math.min(width, height) / fontScale >= ROOM_FOR_TWO;
   return layoutOf(item.values, fields)
     .facts.slice(from, to)
-    .map((field) => (
+    .map((field, at) => (
       // Plain values are drawn over the last item's, which is quicker. Controls start afresh.
       <Fact
-        key={viewsOf(field).hasControls ? item.id + field.id : field.id}
+        key={viewsOf(field).hasControls ? item.id + field.id : at}
         field={field}
         value={item.values[field.id]!}
         media={holdsFiles(field) ? media : NO_MEDIA}
