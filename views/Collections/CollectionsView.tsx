@@ -8,7 +8,7 @@ import { Pending } from '@/components/Loaded';
 import { present, runOrTell } from '@/components/overlay';
 import { ScanButton } from '@/components/scan/ScanButton';
 import { Screen, useAppNavigation } from '@/components/Screen';
-import { Button, Column, IconButton, InBar, Row } from '@/components/themed';
+import { Button, Column, IconButton, Row } from '@/components/themed';
 import { SPACE } from '@/constants/theme';
 import { Veil } from '@/device/privacy/Veil';
 import { useOverviews, useTemplates } from '@/hooks/useCatalog';
@@ -91,12 +91,10 @@ function Shelves({ collections }: { collections: CollectionOverview[] }): ReactN
         <Veil inert={isSearching} hidden={isSearching}>
           <CollectionList collections={collections} />
           <BottomBar>
-            <InBar>
-              <Row padding={SPACE.hair}>
-                <ImportButton />
-                <CreateButton />
-              </Row>
-            </InBar>
+            <Row padding={SPACE.hair}>
+              <ImportButton />
+              <CreateButton />
+            </Row>
           </BottomBar>
         </Veil>
         {isSearching && <SearchResults search={search} onRespell={setSearch} />}
