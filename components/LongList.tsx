@@ -6,7 +6,6 @@ import {
   createContext,
   use,
   useContext,
-  useDeferredValue,
   useImperativeHandle,
   useLayoutEffect,
   useMemo,
@@ -25,6 +24,7 @@ import {
 } from 'react-native';
 
 import { TOUCH } from '@/constants/theme';
+import { useAfterFrame } from '@/hooks/useAfterFrame';
 import { useObservable } from '@/hooks/useObservable';
 import { firstPast } from '@/utils/lists';
 import { observable, type Observable } from '@/utils/observable';
@@ -106,7 +106,7 @@ function ContentsProvider({
   coveredFrom: number;
   children: ReactNode;
 }): ReactNode {
-  const late = useDeferredValue(contents);
+  const late = useAfterFrame(contents);
   return (
     <CoveredFrom value={coveredFrom}>
       <ContentsContext value={contents}>
@@ -180,7 +180,7 @@ export function LongList<T>({
   // No more than the screen can hold, so that a change of headings further down changes no slot.
   const mostOnScreen = Math.ceil(useWindowDimensions().height / TOUCH);
   // Entries that would be added out of sight wait for the frame with those that show.
-  const drawn = useDeferredValue<number | null>(Math.min(data.length, mostOnScreen), null);
+  const drawn = useAfterFrame<number | null>(Math.min(data.length, mostOnScreen), null);
   const firstReach = Math.min(
     mostOnScreen,
     drawn === null ? OPENING_ENTRIES : Math.max(drawn, coveredFrom),

@@ -1,9 +1,10 @@
 import { xor } from 'es-toolkit';
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
 import type { Media } from '@/catalog/types';
 import { RADIUS, READING_WIDTH, SPACE } from '@/constants/theme';
+import { useAfterFrame } from '@/hooks/useAfterFrame';
 
 import { Presented } from '../overlay/Presented';
 import { Button, Text, Touchable } from '../themed';
@@ -54,7 +55,7 @@ export function Gallery({ slides, share, figure, onMakeCover }: GalleryProps): R
   const setIndex = (next: number) => setPlace({ ids, index: next, isGoingBack: false });
 
   // The pager is slow to set up, so the picture is painted first without it.
-  const hasPager = useDeferredValue(ids, '') === ids && slides.length > 1;
+  const hasPager = useAfterFrame(ids, '') === ids && slides.length > 1;
 
   function close(): void {
     setIsViewing(false);

@@ -1,20 +1,13 @@
 // The editor's previews. Hold one to drag it.
 import { clamp, sumBy } from 'es-toolkit';
-import {
-  Fragment,
-  useDeferredValue,
-  useEffect,
-  useEffectEvent,
-  useRef,
-  useState,
-  type ReactNode,
-} from 'react';
+import { Fragment, useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 
 import type { Size } from '@/catalog/media/photoEdit';
 import { SPACE, TOUCH } from '@/constants/theme';
+import { useAfterFrame } from '@/hooks/useAfterFrame';
 import type { Arrival } from '@/services/editor/mediaIntake';
 import { moved } from '@/utils/lists';
 
@@ -56,7 +49,7 @@ export function MediaStrip(props: MediaStripProps): ReactNode {
   ];
   const ids = entries.map(({ id }) => id);
   // The grid is slow to set up, so the tiles are painted first without it.
-  const canDrag = useDeferredValue(entries.length > 1, false);
+  const canDrag = useAfterFrame(entries.length > 1, false);
 
   /** Leaves the edge of the tile before in view, to show that there is one. */
   const offsetOf = (index: number) =>

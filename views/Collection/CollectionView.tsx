@@ -1,11 +1,12 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useDeferredValue, useEffect, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 
 import type { Template } from '@/catalog/types';
 import { FloatingButton } from '@/components/FloatingButton';
 import { LoadedScreen, Pending } from '@/components/Loaded';
 import { Screen } from '@/components/Screen';
 import { Column, IconButton } from '@/components/themed';
+import { useAfterFrame } from '@/hooks/useAfterFrame';
 import { useTemplate } from '@/hooks/useCatalog';
 import { questionOf } from '@/hooks/useListing';
 import { endSelection, useIsSelecting } from '@/hooks/useSelection';
@@ -25,7 +26,7 @@ import { useAddItem } from './useAddItem';
 /** The list stays under "No matches", since the next keystroke may need it again. */
 function Items(): ReactNode {
   const latest = useListed();
-  const earlier = useDeferredValue(latest);
+  const earlier = useAfterFrame(latest);
   // What a write has changed is drawn after whatever made it has begun to leave.
   const isSameQuestion =
     latest && earlier && questionOf(latest.query) === questionOf(earlier.query);

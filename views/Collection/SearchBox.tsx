@@ -1,8 +1,9 @@
-import { useDeferredValue, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
+import { useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import type { TextInputInstance } from 'react-native';
 
 import { Column, Icon, IconButton, Row, TextField } from '@/components/themed';
 import { SPACE, TOUCH } from '@/constants/theme';
+import { useAfterFrame } from '@/hooks/useAfterFrame';
 
 const ICON_ROOM = 38;
 
@@ -38,7 +39,7 @@ export function SearchBox({
   }, [search]);
 
   // The matches come first.
-  const hasText = useDeferredValue(search !== '');
+  const hasText = useAfterFrame(search !== '');
 
   function report(text: string): void {
     typed.current = text;

@@ -1,5 +1,5 @@
 // What stands over the list. Each part watches only what it shows.
-import { useDeferredValue, useEffect, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 
 import { activeFilters, describeFilter } from '@/catalog/finding/filters';
 import type { Template } from '@/catalog/types';
@@ -7,6 +7,7 @@ import { ScanButton } from '@/components/scan/ScanButton';
 import { Chip, ChipLine, Column, InBar, ListRow, Row, Text } from '@/components/themed';
 import { SPACE } from '@/constants/theme';
 import { deviceLocale } from '@/device/system/locale';
+import { useAfterFrame } from '@/hooks/useAfterFrame';
 import { warmUpSearch } from '@/hooks/useSearching';
 import { useIsSelecting } from '@/hooks/useSelection';
 import { useCriteriaActions, useFilters, useSearch } from '@/hooks/useStore';
@@ -59,10 +60,7 @@ function ItemCount(): ReactNode {
 
 function FilterChips({ template }: { template: Template }): ReactNode {
   // They mostly change behind the Filter sheet.
-  const filters = activeFilters(
-    useDeferredValue(useFilters(template.collection.id)),
-    template.fields,
-  );
+  const filters = activeFilters(useAfterFrame(useFilters(template.collection.id)), template.fields);
   const { setFilter } = useCriteriaActions(template.collection.id);
   if (!filters.length) return null;
   return (

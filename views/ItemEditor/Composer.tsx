@@ -1,5 +1,5 @@
 // The bar that rides on the keyboard: camera, library, microphone, "Add a detail" and the next item.
-import { memo, useDeferredValue, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { FIELD_RULES } from '@/catalog/fields';
@@ -14,6 +14,7 @@ import { recordInto } from '@/components/media/Recorder';
 import { choose, runOrTell } from '@/components/overlay';
 import { Row } from '@/components/themed';
 import { SPACE, TOUCH } from '@/constants/theme';
+import { useAfterFrame } from '@/hooks/useAfterFrame';
 import { useStableCallback } from '@/hooks/useStableCallback';
 import type { EditorSession } from '@/services/editor/session';
 
@@ -69,7 +70,7 @@ const Tools = memo(function Tools(props: ToolsProps): ReactNode {
 export function Composer({ session, focus, onAddAnother }: ComposerProps): ReactNode {
   const { attachments } = session;
   // Like the later rows, they are drawn while the screen slides in.
-  const hasTools = useDeferredValue(true, false);
+  const hasTools = useAfterFrame(true, false);
 
   /** Uses the one field of this type, asks among several, and adds one that stays only if it is used. */
   function fill(type: 'photos' | 'audio', action: (field: FieldDef) => Promise<void>): void {

@@ -127,6 +127,7 @@ export function FieldRows({
     () => ({ round, form: { session, focus, isInRun } }),
     [round, session, focus, isInRun],
   );
+  // Without waiting for a frame, in which the last item's rows could still be typed into.
   const later = useDeferredValue<typeof now | null>(now, null);
   return (
     <>
