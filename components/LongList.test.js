@@ -1,28 +1,29 @@
-import { render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 import { Text } from 'react-native';
 
 import { LongList } from './LongList';
 
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+const nextFrames = () => act(() => jest.advanceTimersByTimeAsync(100));
+
 test('a covered entry waits for the next frame, unless a heading and a row change places', async () => {
-  const drawn = [];
   const list = (name, headings) => (
     <LongList
       data={range(6)}
       stickyHeaderIndices={headings}
       coveredFrom={1}
-      renderItem={({ item }) => {
-        drawn.push(`${name} ${item}`);
-        return <Text>{`${name} ${item}`}</Text>;
-      }}
+      renderItem={({ item }) => <Text>{`${name} ${item}`}</Text>}
     />
   );
   await render(list('old', [0, 4]));
-  drawn.length = 0;
+  await nextFrames();
 
   await screen.rerender(list('new', [0, 2]));
-  expect(drawn).not.toContain('old 2');
-  expect(drawn).not.toContain('old 4');
-  expect(drawn.indexOf('new 4')).toBeLessThan(drawn.indexOf('new 1'));
-  for (const at of range(6)) expect(screen.getByText(`new ${at}`)).toBeTruthy();
+  const shown = () => screen.getAllByText(/\d/).map(({ children }) => children[0]);
+  expect(shown().sort()).toEqual(['new 0', 'new 2', 'new 4', 'old 1', 'old 3', 'old 5']);
+  await nextFrames();
+  expect(shown().sort()).toEqual(range(6).map((at) => `new ${at}`));
 });

@@ -1,5 +1,5 @@
 // The fields under an item's heading, each of which a tap edits.
-import { memo, useDeferredValue, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
 import { displayValue } from '@/catalog/fields';
@@ -10,6 +10,7 @@ import { viewsOf } from '@/components/fields';
 import { Row, Text, Touchable, type TouchableProps } from '@/components/themed';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { deviceLocale } from '@/device/system/locale';
+import { useAfterFrame } from '@/hooks/useAfterFrame';
 import type { ItemWithMedia } from '@/services/items';
 
 export type EditField = (field: FieldDef) => void;
@@ -106,7 +107,7 @@ const SomeFacts = memo(function SomeFacts({
 });
 
 export function Facts(props: FactsProps): ReactNode {
-  const later = useDeferredValue<FactsProps | null>(props, null);
+  const later = useAfterFrame<FactsProps | null>(props, null);
   const count = layoutOf(props.shown.item.values, props.fields).facts.length;
   if (!count) return null;
   return (
