@@ -3,9 +3,10 @@ import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { QueryClientProvider } from '@tanstack/react-query';
+import { noop } from 'es-toolkit';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useSyncExternalStore, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -17,47 +18,50 @@ import { Column } from '@/components/themed';
 import { AppTheme } from '@/components/themed/AppTheme';
 import { FONT } from '@/constants/theme';
 import { useBackgroundTidying } from '@/hooks/useBackgroundTidying';
-import { useBoot, type Boot } from '@/hooks/useBoot';
-import { useStoreValue } from '@/hooks/useStore';
+import { useBoot, type Boot, type Ready } from '@/hooks/useBoot';
 import { loadStore } from '@/store';
 import { CollectionsView } from '@/views/Collections/CollectionsView';
 import { Showcase } from '@/views/Collections/Showcase';
 import { OpenFailure, Updating } from '@/views/Opening/OpeningView';
 
-import { LockGate, type LockGateProps } from './LockGate';
+import { LockGate } from './LockGate';
 import { Navigator } from './Navigator';
 
 void SplashScreen.preventAutoHideAsync();
 
 const FONTS = { [FONT.regular]: Inter_500Medium, [FONT.bold]: Inter_700Bold, ...Ionicons.font };
 
-function OpenCatalog(props: LockGateProps): ReactNode {
+function OpenCatalog({ store, queryClient, wasReplaced }: Ready): ReactNode {
   useBackgroundTidying();
   return (
-    <AppTheme choice={useStoreValue((state) => state.preferences.theme)}>
-      <CrashGuard>
-        <LockGate {...props} />
-      </CrashGuard>
-    </AppTheme>
+    <StoreProvider store={store}>
+      <QueryClientProvider client={queryClient}>
+        <CrashGuard>
+          <LockGate wasReplaced={wasReplaced} />
+        </CrashGuard>
+      </QueryClientProvider>
+    </StoreProvider>
   );
 }
 
+const NOTHING_TO_FOLLOW = () => noop;
+
 function Booted({ boot }: { boot: Boot }): ReactNode {
-  if (boot.phase === 'ready') {
-    return (
-      <StoreProvider store={boot.store}>
-        <QueryClientProvider client={boot.queryClient}>
-          <OpenCatalog wasReplaced={boot.wasReplaced} />
-        </QueryClientProvider>
-      </StoreProvider>
-    );
-  }
+  const store = boot.phase === 'ready' ? boot.store : undefined;
+  const theme = useSyncExternalStore(
+    store?.subscribe ?? NOTHING_TO_FOLLOW,
+    () => store?.getState().preferences.theme ?? 'system',
+  );
   return (
-    <AppTheme choice="system">
-      <Column flex={1} backgroundColor="canvas">
-        {boot.phase === 'failed' && <OpenFailure error={boot.error} />}
-        {boot.phase === 'updating' && <Updating percent={boot.percent} />}
-      </Column>
+    <AppTheme choice={theme}>
+      {boot.phase === 'ready' ? (
+        <OpenCatalog {...boot} />
+      ) : (
+        <Column flex={1} backgroundColor="canvas">
+          {boot.phase === 'failed' && <OpenFailure error={boot.error} />}
+          {boot.phase === 'updating' && <Updating percent={boot.percent} />}
+        </Column>
+      )}
     </AppTheme>
   );
 }

@@ -12,7 +12,7 @@ import { AfterDamage } from '@/views/Opening/AfterDamage';
 
 import { Navigator } from './Navigator';
 
-export type LockGateProps = Pick<Ready, 'wasReplaced'>;
+type LockGateProps = Pick<Ready, 'wasReplaced'>;
 
 export function LockGate({ wasReplaced }: LockGateProps): ReactNode {
   const { state, unlock } = useAppLock();

@@ -7,7 +7,9 @@ import { LongList } from './LongList';
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-const nextFrames = () => act(() => jest.advanceTimersByTimeAsync(100));
+async function nextFrames() {
+  for (const ms of [50, 50]) await act(() => jest.advanceTimersByTimeAsync(ms));
+}
 
 test('a covered entry waits for the next frame, unless a heading and a row change places', async () => {
   const list = (name, headings) => (

@@ -1,4 +1,5 @@
 // The collections and fields tables.
+import { MEMBER_INDEX } from '@/catalog/index/entries';
 import type { Collection, FieldDef, Template } from '@/catalog/types';
 import { Refusal } from '@/utils/errors';
 
@@ -75,7 +76,8 @@ const AUTOMATIC_COVER = `
 export function readOverviews(sql: Sql): Promise<CollectionOverview[]> {
   return sql.json(`
     SELECT json_group_array(json_object(${collections.properties},
-      'itemCount', (SELECT count(*) FROM items WHERE collectionId = collections.id),
+      'itemCount', (SELECT coalesce(sum(rowCount), 0) FROM indexes JOIN indexPages ON indexId = indexes.id
+        WHERE collectionId = collections.id AND indexes.name = '${MEMBER_INDEX}'),
       'draftCount', (SELECT count(*) FROM drafts WHERE collectionId = collections.id),
       'coverThumb', coalesce(
         (SELECT thumbUri FROM media WHERE id = collections.coverMediaId),

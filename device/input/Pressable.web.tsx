@@ -13,6 +13,7 @@ import {
 interface PressableProps extends Omit<ViewProps, 'style'> {
   disabled?: boolean;
   style(state: { pressed: boolean }): StyleProp<ViewStyle>;
+  onPressIn?(): void;
   onPress?(press: GestureResponderEvent): void;
   onLongPress?(press: GestureResponderEvent): void;
 }
@@ -25,6 +26,7 @@ const styles = StyleSheet.create({
 export function Pressable({
   disabled,
   style,
+  onPressIn,
   onPress,
   onLongPress,
   ...rest
@@ -35,10 +37,15 @@ export function Pressable({
       disabled={disabled}
       onPress={onPress}
       onLongPress={onLongPress}
-      onPressIn={() => setPressed(true)}
+      // A quick tap is reported only as it ends, when there is nothing left to show.
+      onPressIn={({ type }) => setPressed(type !== 'mouseup' && type !== 'touchend')}
       onPressOut={() => setPressed(false)}
     >
-      <View {...rest} style={[disabled ? styles.disabled : styles.enabled, style({ pressed })]} />
+      <View
+        {...rest}
+        onPointerDown={onPressIn}
+        style={[disabled ? styles.disabled : styles.enabled, style({ pressed })]}
+      />
     </TouchableWithoutFeedback>
   );
 }

@@ -110,13 +110,18 @@ export function ItemList({ listing }: { listing: Listing }): ReactNode {
     );
   }
 
+  function readAt(position: number): Promise<void> {
+    const { rows } = listing;
+    return rows.preload(
+      range(Math.max(0, position - abreast + 1), position + rows.heldRows.length),
+    );
+  }
+
   /** The rows are read first, so that they are drawn once. A later jump overtakes this one. */
   function jumpTo(position: number): Promise<unknown> {
     jumps.current += 1;
     const turn = jumps.current;
-    const { rows } = listing;
-    return rows
-      .preload(range(Math.max(0, position - abreast + 1), position + rows.heldRows.length))
+    return readAt(position)
       .then(() => turn === jumps.current && list.current?.jumpTo(lines.lineAt(position)))
       .catch(reportError);
   }
@@ -155,6 +160,7 @@ export function ItemList({ listing }: { listing: Listing }): ReactNode {
           lines={lines}
           top={top}
           onPrepare={() => list.current?.prepareJump()}
+          onAim={(position) => void readAt(position).catch(reportError)}
           onJump={jumpTo}
         />
       )}

@@ -19,7 +19,7 @@ import { useStableCallback } from '@/hooks/useStableCallback';
 import type { Observable } from '@/utils/observable';
 import { counted, oneLine } from '@/utils/words';
 
-import { JumpSheet, labelOf } from './JumpSheet';
+import { JumpSheet, labelOf, type Jumps } from './JumpSheet';
 import type { Lines, Section } from './lines';
 import { FINE_STEP, scrubbed, stopOf, type Scrub } from './scrubbing';
 
@@ -64,13 +64,10 @@ const styles = StyleSheet.create({
   },
 });
 
-interface JumpIndexProps {
+interface JumpIndexProps extends Jumps {
   lines: Lines<Section>;
   /** The position of the first item in view. */
   top: Observable<number>;
-  /** A jump is about to be chosen. */
-  onPrepare(): void;
-  onJump(position: number): Promise<unknown>;
 }
 
 function Handle({ onPress }: { onPress(): void }): ReactNode {
@@ -91,7 +88,7 @@ function Handle({ onPress }: { onPress(): void }): ReactNode {
   );
 }
 
-export function JumpIndex({ lines, top, onPrepare, onJump }: JumpIndexProps): ReactNode {
+export function JumpIndex({ lines, top, ...jumps }: JumpIndexProps): ReactNode {
   const { sections } = lines;
   const stops = sections.length;
   const { floating } = usePalette();
@@ -113,7 +110,7 @@ export function JumpIndex({ lines, top, onPrepare, onJump }: JumpIndexProps): Re
     touch.current = { ...from, ...to, hasMoved: true };
     setDragged(to.place);
     const stop = stopOf(to, stops);
-    if (stop !== stopOf(from, stops)) void onJump(sections[stop]!.start);
+    if (stop !== stopOf(from, stops)) void jumps.onJump(sections[stop]!.start);
   }
 
   const list = () =>
@@ -121,8 +118,7 @@ export function JumpIndex({ lines, top, onPrepare, onJump }: JumpIndexProps): Re
       <JumpSheet
         sections={sections}
         current={sections[current]!}
-        onPrepare={onPrepare}
-        onJump={onJump}
+        {...jumps}
         onClose={() => close()}
       />
     ));

@@ -24,11 +24,17 @@ function spread<T>(all: T[], most: number): T[] {
   return range(most).map((at) => all[Math.round((at * (all.length - 1)) / (most - 1))]!);
 }
 
-interface JumpSheetProps {
+export interface Jumps {
+  /** A jump is about to be chosen. */
+  onPrepare(): void;
+  /** A finger has come down on this one. */
+  onAim(position: number): void;
+  onJump(position: number): Promise<unknown>;
+}
+
+interface JumpSheetProps extends Jumps {
   sections: Section[];
   current: Section;
-  onPrepare(): void;
-  onJump(position: number): Promise<unknown>;
   onClose(): void;
 }
 
@@ -36,6 +42,7 @@ export function JumpSheet({
   sections,
   current,
   onPrepare,
+  onAim,
   onJump,
   onClose,
 }: JumpSheetProps): ReactNode {
@@ -56,6 +63,7 @@ export function JumpSheet({
       testID="jump-stop"
       label={countedLabel(labelOf(section), section.count)}
       tone={section === current ? 'confirm' : 'neutral'}
+      onPressIn={() => onAim(section.start)}
       onPress={() => void onJump(section.start).then(() => afterDrawing(onClose))}
     />
   );
