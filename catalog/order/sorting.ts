@@ -57,9 +57,9 @@ function sortableOf(field: FieldDef): Sortable {
 }
 
 function sortablesBeyond(fields: FieldDef[], kind?: CollectionKind): Sortable[] {
-  const from = fields.filter(({ role }) => role);
   const margins = marginFields(fields, kind).map((field): Sortable => {
     const { id, name, directions } = sortableOf(field);
+    const from = fields.filter(({ role }) => role === 'paid' || role === marginWithId(id)!.role);
     return { id, name, icon: 'trending-up', directions, standIn: { field, from } };
   });
   return [...margins, ...DATES];

@@ -131,6 +131,8 @@ describe('with figures', () => {
   test('a sort by Gain has headings only while both of its amounts are ticked', async () => {
     await chooseView(shelf, { sort: [{ id: 'gain', direction: 'desc' }] });
     expect(headingsOf(await printed())).toHaveLength(2);
+    const names = ['Name', 'Current value', 'Purchase price'];
+    expect(headingsOf(await printed({ names }))).toHaveLength(2);
     expect(headingsOf(await printed({ names: ['Name', 'Current value'] }))).toEqual([]);
     expect(headingsOf(await printed({ layout: 'sheet' }))).toEqual([]);
   });
