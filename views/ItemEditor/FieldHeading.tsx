@@ -68,13 +68,14 @@ export const FieldHeading = memo(function FieldHeading({
   ...props
 }: HeadingProps & { isInRun: boolean }): ReactNode {
   const { field, session } = props;
-  const [wasCarried] = useState(() => field.id in session.carrying.carried.get());
+  const [carriedIds] = useState(() => Object.keys(session.carrying.carried.get()));
   const isAdded = session.isAdded(field);
   const isTitle = field.role === 'title';
-  const offersCarry = (isInRun || wasCarried) && canBeCarried(field);
+  const offersCarry = (isInRun || carriedIds.includes(field.id)) && canBeCarried(field);
+  const isAnyOffered = isInRun || carriedIds.length > 0;
   return (
-    // Neighbours in a run are equally tall, and the title keeps room for what is found.
-    <View style={[styles.line, (isInRun || isTitle || offersCarry) && styles.tall]}>
+    // Neighbours of a pin are equally tall, and the title keeps room for what is found.
+    <View style={[styles.line, (isAnyOffered || isTitle) && styles.tall]}>
       <Text small quiet flex={1} paddingTop={SPACE.gap} paddingBottom={SPACE.hair}>
         {fieldLabel(field) + (isAdded ? ' · new detail' : '')}
       </Text>

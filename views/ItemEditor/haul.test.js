@@ -52,6 +52,8 @@ describe('a pinned field', () => {
     expect(maybeControl(/draft/)).toBeNull();
     await tapAll('Add item', 'Cancel', 'Add item');
     expect(screen.getByText('Series: Toys · Purchase price: 12.50')).toBeVisible();
+    const [series, number] = ['Series', 'Number'].map((name) => screen.getByText(name).parent);
+    expect(number.props.style).toEqual(series.props.style);
     await pin('Series');
     await saveAndAddAnother({ Name: 'Cowboy' });
     expect(textBox('Series')).toHaveDisplayValue('');
