@@ -1,15 +1,18 @@
 // Real touch events, which the browser turns into scrolling, taps and zooming as a phone's does.
 // A place is a locator (its centre) or a point { x, y }. Tests need `test.use({ hasTouch: true })`.
+const { isDeepStrictEqual } = require('node:util');
+
 const FRAME_MS = 16;
 const DOUBLE_TAP = { gapMs: 120, reach: 40, overMs: 500 };
 
 async function pointOf(place) {
   if (!place.boundingBox) return place;
-  // A trial waits until the control is in view, at rest and not covered.
+  const before = await place.boundingBox();
+  // A trial waits until the control is in view, not covered, and still for two frames.
   await place.tap({ trial: true });
   const box = await place.boundingBox();
-  // It was drawn anew just then.
-  if (!box) return pointOf(place);
+  // It was drawn anew just then, or its sheet may only have paused.
+  if (!box || !isDeepStrictEqual(box, before)) return pointOf(place);
   const { x, y, width, height } = box;
   return { x: x + width / 2, y: y + height / 2 };
 }
