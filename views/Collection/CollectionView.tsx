@@ -6,9 +6,7 @@ import { FloatingButton } from '@/components/FloatingButton';
 import { LoadedScreen, Pending } from '@/components/Loaded';
 import { Screen } from '@/components/Screen';
 import { Column, IconButton } from '@/components/themed';
-import { useAfterFrame } from '@/hooks/useAfterFrame';
 import { useTemplate } from '@/hooks/useCatalog';
-import { questionOf } from '@/hooks/useListing';
 import { endSelection, useIsSelecting } from '@/hooks/useSelection';
 import { useCriteriaActions } from '@/hooks/useStore';
 
@@ -25,12 +23,7 @@ import { useAddItem } from './useAddItem';
 
 /** The list stays under "No matches", since the next keystroke may need it again. */
 function Items(): ReactNode {
-  const latest = useListed();
-  const earlier = useAfterFrame(latest);
-  // What a write has changed is drawn after whatever made it has begun to leave.
-  const isSameQuestion =
-    latest && earlier && questionOf(latest.query) === questionOf(earlier.query);
-  const listing = isSameQuestion ? earlier : latest;
+  const listing = useListed();
   const unanswered = useUnanswered();
   if (!listing || unanswered) return <Pending query={unanswered!} />;
   return (

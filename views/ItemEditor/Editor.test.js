@@ -381,3 +381,13 @@ describe('every field type', () => {
     ]);
   });
 });
+
+test('the list has the saved item as the editor closes, so no stale row can be tapped', async () => {
+  await openNewItem([{ Name: 'Robot' }]);
+  await type('Name', 'Dragon');
+  const frames = jest.spyOn(global, 'requestAnimationFrame').mockReturnValue(0);
+  await tap('Save');
+  frames.mockRestore();
+  const rows = screen.getAllByTestId('item-title', { includeHiddenElements: true });
+  expect(rows[0]).toHaveTextContent('Dragon');
+});
