@@ -65,14 +65,6 @@ export function withSql<T>(work: Work<T>): Promise<T> {
   return inTurn(work, work);
 }
 
-/** Reads that need not wait for one another. All have ended before any failure is passed on. */
-export async function together<Reads extends Promise<unknown>[]>(
-  ...reads: Reads
-): Promise<{ [At in keyof Reads]: Awaited<Reads[At]> }> {
-  await Promise.allSettled(reads);
-  return Promise.all(reads);
-}
-
 /** For work that holds the queue's turn already. */
 export async function inTransaction<T>(sql: Sql, work: Work<T>): Promise<T> {
   await sql.exec('BEGIN IMMEDIATE');

@@ -1,12 +1,13 @@
 import { combineReducers, configureStore } from '@reduxjs/toolkit';
 import { PERSIST, REHYDRATE, persistReducer, persistStore, type Storage } from 'redux-persist';
 
-import { together, withSql } from '@/db/connection';
+import { withSql } from '@/db/connection';
 import { readDrafts } from '@/db/drafts';
 import { readSetting, writeSetting } from '@/db/settings';
 import { readAllTemplates } from '@/db/templates';
 import { readViews } from '@/db/viewChoices';
 import { noteFailure } from '@/services/errorLog';
+import { together } from '@/utils/together';
 
 import { criteria } from './criteria';
 import { catalogListed } from './leftovers';

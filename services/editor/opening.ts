@@ -2,7 +2,7 @@
 import { draftKey, emptyDraft, reconciled, type Draft } from '@/catalog/editor/drafts';
 import { givenBarcode, givenTitle, type GivenFigure } from '@/catalog/editor/givenFigure';
 import type { Media, Template, Values } from '@/catalog/types';
-import { together, withSql, type Sql } from '@/db/connection';
+import { withSql, type Sql } from '@/db/connection';
 import { readStoredDraft } from '@/db/drafts';
 import { readEditorHints, type EditorHints } from '@/db/editorHints';
 import { readItem, readRecord } from '@/db/items';
@@ -10,6 +10,7 @@ import { readTemplate } from '@/db/templates';
 import { newId } from '@/device/privacy/crypto';
 import { Refusal } from '@/utils/errors';
 import { nowIso } from '@/utils/time';
+import { together } from '@/utils/together';
 
 import { ITEM_IS_GONE } from '../items';
 import { takeOverDraft } from './draftKeeper';

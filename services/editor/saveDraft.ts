@@ -13,7 +13,7 @@ import {
 import { mediaIdsIn } from '@/catalog/item/items';
 import { withFields } from '@/catalog/template/templates';
 import type { FieldDef, ItemRecord, Values } from '@/catalog/types';
-import { together, type Sql } from '@/db/connection';
+import type { Sql } from '@/db/connection';
 import { readStoredDraft } from '@/db/drafts';
 import { readRecord } from '@/db/items';
 import { readTemplate } from '@/db/templates';
@@ -21,6 +21,7 @@ import { deviceLocale } from '@/device/system/locale';
 import { Refusal } from '@/utils/errors';
 import { startStretch } from '@/utils/job';
 import { nowIso } from '@/utils/time';
+import { together } from '@/utils/together';
 
 import { ITEM_IS_GONE } from '../items';
 import { write, type Batch } from '../writing';

@@ -6,6 +6,7 @@ import type { RowWrite } from '@/catalog/spreadsheet/plan';
 import type { FieldDef } from '@/catalog/types';
 import { Refusal, isStorageFull } from '@/utils/errors';
 import { stopIfCancelled, type Job } from '@/utils/job';
+import { together } from '@/utils/together';
 
 import type { FileHold } from '../media/mediaFiles';
 import type { NewMedia } from '../media/mediaImport';
@@ -55,9 +56,7 @@ export async function storePictures(
       }
     }
   }
-  const workers = range(PICTURES_AT_ONCE).map(work);
-  await Promise.allSettled(workers);
-  await Promise.all(workers);
+  await together(...range(PICTURES_AT_ONCE).map(work));
 
   const photos: Photos = new Map();
   for (const one of wanted) {
