@@ -1,12 +1,16 @@
 // First, since zip.js extends the stream classes that it finds as it loads.
 import '@/device/files/installStreams';
+// It sets up what `import()` needs in a browser.
+import 'expo';
 
-import { registerRootComponent } from 'expo';
+import { noop } from 'es-toolkit';
+import { loadAsync } from 'expo-font';
 
-import { App } from '@/app/App';
-import { connect } from '@/db/connection';
+import { FONTS } from '@/app/fonts';
+import { registerApp } from '@/app/registerApp';
+import { startBoot } from '@/hooks/useBoot';
 
-// A head start. If it fails, the app tries again and says why.
-connect().catch(() => undefined);
-
-registerRootComponent(App);
+registerApp();
+// A head start, while the screens' code loads. The app itself deals with a failure of either.
+startBoot();
+loadAsync(FONTS).catch(noop);

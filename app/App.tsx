@@ -1,7 +1,4 @@
 // The root: opens the catalogue, then provides the store, the queries and the theme.
-import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
-import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { noop } from 'es-toolkit';
 import { useFonts } from 'expo-font';
@@ -16,7 +13,6 @@ import { Provider as StoreProvider } from 'react-redux';
 import { CrashGuard } from '@/components/CrashGuard';
 import { Column } from '@/components/themed';
 import { AppTheme } from '@/components/themed/AppTheme';
-import { FONT } from '@/constants/theme';
 import { useBackgroundTidying } from '@/hooks/useBackgroundTidying';
 import { useBoot, type Boot, type Ready } from '@/hooks/useBoot';
 import { loadStore } from '@/store';
@@ -24,12 +20,11 @@ import { CollectionsView } from '@/views/Collections/CollectionsView';
 import { Showcase } from '@/views/Collections/Showcase';
 import { OpenFailure, Updating } from '@/views/Opening/OpeningView';
 
+import { FONTS } from './fonts';
 import { LockGate } from './LockGate';
 import { Navigator } from './Navigator';
 
 void SplashScreen.preventAutoHideAsync();
-
-const FONTS = { [FONT.regular]: Inter_500Medium, [FONT.bold]: Inter_700Bold, ...Ionicons.font };
 
 function OpenCatalog({ store, queryClient, wasReplaced }: Ready): ReactNode {
   useBackgroundTidying();

@@ -58,10 +58,22 @@ export function startAgain(): void {
     .catch(fail);
 }
 
+let isStarted = false;
+
+export function startBoot(): void {
+  if (!isStarted) retry();
+  isStarted = true;
+}
+
+function endBoot(): void {
+  isStarted = false;
+  boot.set({ phase: 'opening' });
+}
+
 export function useBoot(): Boot {
   useEffect(() => {
-    retry();
-    return () => boot.set({ phase: 'opening' });
+    startBoot();
+    return endBoot;
   }, []);
   return useObservable(boot);
 }

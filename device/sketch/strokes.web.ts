@@ -1,5 +1,4 @@
 // Skia must be loaded, from our own origin, before anything imports it.
-import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import canvasKit from 'canvaskit-wasm/bin/full/canvaskit.wasm';
 import { Asset } from 'expo-asset';
 import { lazy } from 'react';
@@ -9,6 +8,7 @@ import type { SketchInProgress } from '@/catalog/media/strokes';
 import type { Drawing } from './sketchTypes';
 
 async function load() {
+  const { LoadSkiaWeb } = await import('@shopify/react-native-skia/lib/module/web');
   await LoadSkiaWeb({ locateFile: () => Asset.fromModule(canvasKit).uri });
   return import('./skiaStrokes');
 }
