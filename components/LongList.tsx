@@ -26,6 +26,7 @@ import {
 import { TOUCH } from '@/constants/theme';
 import { useAfterFrame } from '@/hooks/useAfterFrame';
 import { useObservable } from '@/hooks/useObservable';
+import { useSameWhileEqual } from '@/hooks/useSameWhileEqual';
 import { firstPast } from '@/utils/lists';
 import { observable, type Observable } from '@/utils/observable';
 
@@ -191,9 +192,7 @@ export function LongList<T>({
     stickyHeaderIndices.length,
     (at) => stickyHeaderIndices[at]! >= given,
   );
-  // As text, so that equal headings are the same dependency.
-  const headingsText = JSON.stringify(stickyHeaderIndices.slice(0, headingCount));
-  const headings = useMemo(() => JSON.parse(headingsText) as number[], [headingsText]);
+  const headings = useSameWhileEqual(stickyHeaderIndices.slice(0, headingCount));
   const slots = useMemo(() => slotsOf(given, headings), [given, headings]);
 
   /** False where the entries after `index` have yet to be given. */

@@ -13,7 +13,6 @@ import {
 interface PressableProps extends Omit<ViewProps, 'style'> {
   disabled?: boolean;
   style(state: { pressed: boolean }): StyleProp<ViewStyle>;
-  onPressIn?(): void;
   onPress?(press: GestureResponderEvent): void;
   onLongPress?(press: GestureResponderEvent): void;
 }
@@ -23,10 +22,13 @@ const styles = StyleSheet.create({
   disabled: { pointerEvents: 'box-none' },
 });
 
+/** A quick tap is reported only as it ends, when there is nothing left to show. */
+const hasEnded = ({ nativeEvent }: GestureResponderEvent) =>
+  ['mouseup', 'touchend'].includes((nativeEvent as unknown as Event).type);
+
 export function Pressable({
   disabled,
   style,
-  onPressIn,
   onPress,
   onLongPress,
   ...rest
@@ -37,15 +39,10 @@ export function Pressable({
       disabled={disabled}
       onPress={onPress}
       onLongPress={onLongPress}
-      // A quick tap is reported only as it ends, when there is nothing left to show.
-      onPressIn={({ type }) => setPressed(type !== 'mouseup' && type !== 'touchend')}
+      onPressIn={(press) => setPressed(!hasEnded(press))}
       onPressOut={() => setPressed(false)}
     >
-      <View
-        {...rest}
-        onPointerDown={onPressIn}
-        style={[disabled ? styles.disabled : styles.enabled, style({ pressed })]}
-      />
+      <View {...rest} style={[disabled ? styles.disabled : styles.enabled, style({ pressed })]} />
     </TouchableWithoutFeedback>
   );
 }

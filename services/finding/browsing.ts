@@ -1,6 +1,8 @@
 // Answers a query with its row numbers and a bounded window of the rows themselves.
+import { uniq } from 'es-toolkit';
+
 import { withExactFirst } from '@/catalog/order/exactFirst';
-import { withSql } from '@/db/connection';
+import { withSql, type Sql } from '@/db/connection';
 import { readRows, type ItemRow } from '@/db/items';
 import { runQuery, type ItemQuery, type QueryResult } from '@/db/query';
 import { stopIfCancelled } from '@/utils/job';
@@ -37,7 +39,7 @@ export class RowWindow {
     const wanted = [index, index - margin, index + margin].filter(
       (near) => near >= 0 && near < this.seqs.length,
     );
-    await Promise.all(wanted.map((near) => this.load(pageOf(near))));
+    await this.load(wanted);
   }
 
   /**
@@ -61,36 +63,48 @@ export class RowWindow {
       .map((index) => Math.min(index, this.seqs.length - 1))
       .sort((one, other) => one - other);
     this.focus = wanted[Math.floor(wanted.length / 2)]!;
-    await Promise.all(wanted.map((index) => this.load(pageOf(index), inTurn)));
+    await this.load(wanted, inTurn);
   }
 
   private isHeld(page: number): boolean {
     return this.heldRows.some((index) => pageOf(index) === page);
   }
 
-  private load(page: number, inTurn = withSql): Promise<void> {
-    if (this.pages.get().has(page)) return Promise.resolve();
-    const distance = (other: number) => Math.abs(other - pageOf(this.focus));
-    const loading =
-      this.loading.get(page) ??
-      inTurn(async (sql) => {
-        // A fling leaves requests behind for pages that are long gone.
-        if (distance(page) >= KEPT_PAGES / 2 && !this.isHeld(page)) return;
-        const rows = await readRows(
-          sql,
-          this.seqs.subarray(page * PAGE_SIZE, (page + 1) * PAGE_SIZE),
-        );
-        const nearestFirst = [...this.pages.get(), [page, rows] as const].sort(
-          ([one], [other]) => distance(one) - distance(other),
-        );
-        this.pages.set(
-          new Map(
-            nearestFirst.filter(([other], place) => place < KEPT_PAGES || this.isHeld(other)),
-          ),
-        );
-      }).finally(() => this.loading.delete(page));
-    this.loading.set(page, loading);
-    return loading;
+  private distanceTo(page: number): number {
+    return Math.abs(page - pageOf(this.focus));
+  }
+
+  private async read(sql: Sql, asked: number[]): Promise<void> {
+    // A fling leaves requests behind for pages that are long gone.
+    const pages = asked.filter(
+      (page) => this.distanceTo(page) < KEPT_PAGES / 2 || this.isHeld(page),
+    );
+    if (!pages.length) return;
+    const seqs = pages.map((page) => this.seqs.subarray(page * PAGE_SIZE, (page + 1) * PAGE_SIZE));
+    const rows = await readRows(
+      sql,
+      seqs.flatMap((some) => [...some]),
+    );
+    const fresh = pages.map((page, at) => [page, rows.splice(0, seqs[at]!.length)] as const);
+    const nearestFirst = [...this.pages.get(), ...fresh].sort(
+      ([one], [other]) => this.distanceTo(one) - this.distanceTo(other),
+    );
+    this.pages.set(
+      new Map(nearestFirst.filter(([page], place) => place < KEPT_PAGES || this.isHeld(page))),
+    );
+  }
+
+  /** The pages that nobody has asked for yet are read in one trip. */
+  private async load(indexes: number[], inTurn = withSql): Promise<void> {
+    const missing = uniq(indexes.map(pageOf)).filter((page) => !this.pages.get().has(page));
+    const unasked = missing.filter((page) => !this.loading.has(page));
+    if (unasked.length) {
+      const loading = inTurn((sql) => this.read(sql, unasked)).finally(() =>
+        unasked.forEach((page) => this.loading.delete(page)),
+      );
+      for (const page of unasked) this.loading.set(page, loading);
+    }
+    await Promise.all(missing.flatMap((page) => this.loading.get(page) ?? []));
   }
 }
 

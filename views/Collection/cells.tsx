@@ -17,6 +17,7 @@ import { Face } from '@/components/media/ItemFace';
 import { Text } from '@/components/themed';
 import { READABLE } from '@/components/themed/layout';
 import { FONT_SIZE, LINE_HEIGHT, RADIUS, SPACE } from '@/constants/theme';
+import { useSameWhileEqual } from '@/hooks/useSameWhileEqual';
 import { dotted } from '@/utils/words';
 
 import { ItemTouchable } from './ItemTouchable';
@@ -38,8 +39,9 @@ const styles = StyleSheet.create({
 const ROW = [ROW_STYLE, styles.readable];
 
 export function ListCell(cell: CellProps): ReactNode {
-  const shown = useCell(cell);
-  const { item, isTicked } = shown;
+  const { item, isTicked, text, file, badge } = useCell(cell);
+  // A save reads every row again, and changes few.
+  const shown = useSameWhileEqual({ text, file, badge });
   return (
     <ShownItemContext value={shown}>
       <ItemTouchable item={item} isTicked={isTicked} style={ROW}>
