@@ -54,9 +54,13 @@ async function storePages(sql: Sql, pages: Placed[], job: Job): Promise<void> {
         text.rows,
       ];
     });
+    // Not REPLACE, whose deletion has SQLite rewrite each page's neighbours as well.
     await sql.run(
-      `INSERT OR REPLACE INTO indexPages SELECT value ->> 0, value ->> 1, value -> 2, value ->> 3,
-         value ->> 4, value ->> 5, value ->> 6, value ->> 7 FROM json_each(?)`,
+      `INSERT INTO indexPages SELECT value ->> 0, value ->> 1, value -> 2, value ->> 3,
+         value ->> 4, value ->> 5, value ->> 6, value ->> 7 FROM json_each(?) WHERE true
+       ON CONFLICT (id) DO UPDATE SET start = excluded.start, keyCount = excluded.keyCount,
+         rowCount = excluded.rowCount, keys = excluded.keys, sizes = excluded.sizes,
+         "rows" = excluded."rows"`,
       [JSON.stringify(rows)],
     );
     await giveWay(job);
