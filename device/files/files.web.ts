@@ -1,6 +1,7 @@
 // The browser keeps files in its origin-private file system.
 import { blobAt } from './blobs.web';
 import type { FileReader, Files, Folder } from './fileTypes';
+import { listInWorker } from './listing.web';
 
 /** Well above what one screen or one PDF shows at once. */
 const KEPT_URLS = 4_000;
@@ -93,11 +94,7 @@ export const files: Files = {
     await (await directory(folder)).removeEntry(name).catch(nullIfMissing);
   },
 
-  async list(folder) {
-    const names = [];
-    for await (const name of (await directory(folder)).keys()) names.push(name);
-    return names;
-  },
+  list: async (folder) => (await listInWorker(folder).catch(nullIfMissing)) ?? [],
 
   async clear(folder) {
     const root = await navigator.storage.getDirectory();
