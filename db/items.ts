@@ -1,4 +1,6 @@
 // The items table. Only the write path, db/changes.ts, changes it.
+import { chunk } from 'es-toolkit';
+
 import type { MediaFiles } from '@/catalog/item/items';
 import type { FieldDef, Item, ItemRecord, Value } from '@/catalog/types';
 import { advance, giveWay, type Job } from '@/utils/job';
@@ -23,14 +25,17 @@ export type Seqs = Int32Array | number[];
 export const BATCH_SIZE = 500;
 
 // The values are JSON already: joining them in as text saves SQLite from parsing them.
-const selectItems = (extra = '') => `
-  SELECT '[' || coalesce(group_concat('{"values":' || "values" || ',' || substr(json_object(
+const itemText = (extra = '') => `'{"values":' || "values" || ',' || substr(json_object(
     'seq', seq, 'id', items.id, 'collectionId', collectionId,
-    'createdAt', createdAt, 'updatedAt', updatedAt ${extra}), 2)), '') || ']' FROM items`;
-const ITEMS = selectItems();
-const ROWS = selectItems(`, 'files', json((
+    'createdAt', createdAt, 'updatedAt', updatedAt ${extra}), 2)`;
+const ROW_TEXT = itemText(`, 'files', json((
   SELECT json_group_array(json_array(id, localUri, thumbUri)) FROM media WHERE itemId = items.id))`);
-const RECORDS = selectItems(`, 'media', ${MEDIA_OF_ITEM}`);
+
+const selectAll = (text: string) =>
+  `SELECT '[' || coalesce(group_concat(${text}), '') || ']' FROM items`;
+const ITEMS = selectAll(itemText());
+const ROWS = selectAll(ROW_TEXT);
+const RECORDS = selectAll(itemText(`, 'media', ${MEDIA_OF_ITEM}`));
 
 async function readInOrder<T extends StoredItem>(sql: Sql, select: string, seqs: Seqs) {
   const found = await sql.json<T[]>(`${select} WHERE seq ${IN_LIST}`, [`[${seqs.join()}]`]);
@@ -41,6 +46,20 @@ async function readInOrder<T extends StoredItem>(sql: Sql, select: string, seqs:
 /** In the order asked for. A row that was deleted meanwhile is null. */
 export function readRows(sql: Sql, seqs: Seqs): Promise<(ItemRow | null)[]> {
   return readInOrder<ItemRow>(sql, ROWS, seqs);
+}
+
+/** Those that are still in the collection, unparsed. JSON never holds the character that parts them. */
+export async function readRowTexts(
+  sql: Sql,
+  collectionId: string,
+  seqs: Seqs,
+): Promise<[seq: number, text: string][]> {
+  const cell = await sql.text(
+    `SELECT coalesce(group_concat(seq || char(30) || ${ROW_TEXT}, char(30)), '')
+     FROM items WHERE seq ${IN_LIST} AND +collectionId = ?`,
+    [`[${seqs.join()}]`, collectionId],
+  );
+  return cell ? chunk(cell.split('\x1e'), 2).map(([seq, text]) => [Number(seq), text!]) : [];
 }
 
 export async function readItem(sql: Sql, id: string): Promise<StoredItem | null> {

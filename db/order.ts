@@ -141,6 +141,16 @@ function partsFor(levels: SortLevel[], order: Order): Wanted[] {
   return [EXTENT, MEMBER_RUNS, ...lists];
 }
 
+/** Whole indexes follow a small write in the cache, so the sort after it then reads nothing. */
+export async function readSortedIndexes(
+  sql: Sql,
+  { collection, fields }: Template,
+  order: Order,
+): Promise<void> {
+  const lists = sortLevels(fields, order.sort).map((level) => listOf(indexOf(level, order)));
+  await readParts(sql, collection.id, lists);
+}
+
 /** `alsoWanted` is read in the same trip. */
 export async function readOrder(
   sql: Sql,

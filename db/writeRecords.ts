@@ -5,6 +5,7 @@ import type { Change } from './batch';
 import { noteChanged } from './changedSubjects';
 import type { Sql } from './connection';
 import { removeItems, writeItems, type StoredRecord } from './items';
+import { forgetRow } from './keptRows';
 import { removeMediaRecords, writeMedia, type PlacedMedia } from './media';
 
 export async function writeRecords(sql: Sql, changes: Change<StoredRecord>[]): Promise<void> {
@@ -13,6 +14,7 @@ export async function writeRecords(sql: Sql, changes: Change<StoredRecord>[]): P
   const lostMedia: string[] = [];
   const newMedia: PlacedMedia[] = [];
   for (const { before, after } of changes) {
+    if (before) forgetRow(before.collectionId, before.seq);
     if (!after) {
       removed.push(before!.seq);
       continue;

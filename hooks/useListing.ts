@@ -1,21 +1,15 @@
 import {
-  QueryObserver,
   keepPreviousData,
   queryOptions,
   useQuery,
-  useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { noop, range } from 'es-toolkit';
+import { range } from 'es-toolkit';
 import { useEffect, useState } from 'react';
-import { useStore } from 'react-redux';
 
 import { sortLevels } from '@/catalog/order/sorting';
-import { DEFAULT_VIEW } from '@/catalog/order/views';
 import type { FieldDef, Template } from '@/catalog/types';
 import { browse, type ItemQuery, type ItemRow, type Listing } from '@/services/finding/browsing';
-import type { AppState } from '@/store';
-import { NO_CRITERIA } from '@/store/criteria';
 import { observable } from '@/utils/observable';
 
 import { reportError } from './queryClient';
@@ -24,8 +18,6 @@ import { useCriteria } from './useStore';
 import { useView } from './useView';
 
 const ASKING_EVERY = 2;
-/** Time for the screen that reads ahead to finish drawing itself. */
-const READ_AHEAD_AFTER_MS = 150;
 
 /** Equal for two queries that list the same kind of thing, whichever rows are ticked. */
 export function subjectOf({ template, order, search, filters, among, except }: ItemQuery): string {
@@ -57,7 +49,7 @@ export function useItemQuery(template: Template): ItemQuery {
 }
 
 /** `shownBefore` gives the listing that is on screen, whose mounted rows are read with the answer. */
-function listingOptions(
+export function listingOptions(
   query: ItemQuery,
   shownBefore?: () => Listing | undefined,
   isHidden = false,
@@ -102,28 +94,4 @@ export function useRow({ rows }: Listing, index: number): ItemRow | undefined {
     return release;
   }, [rows, index]);
   return row;
-}
-
-/** Keeps the listing of the collection that is likeliest to be opened next, so that it opens at once. */
-export function useReadAhead(template: Template | undefined): void {
-  const store = useStore<AppState>();
-  const client = useQueryClient();
-  useEffect(() => {
-    if (!template) return;
-    let release: (() => void) | undefined;
-    const timer = setTimeout(() => {
-      const { views, criteria } = store.getState();
-      const { id } = template.collection;
-      const query = {
-        template,
-        order: views[id] ?? DEFAULT_VIEW,
-        ...(criteria[id] ?? NO_CRITERIA),
-      };
-      release = new QueryObserver(client, listingOptions(query)).subscribe(noop);
-    }, READ_AHEAD_AFTER_MS);
-    return () => {
-      clearTimeout(timer);
-      release?.();
-    };
-  }, [store, client, template]);
 }

@@ -29,9 +29,18 @@ const BYTES_PER_CHARACTER = 3;
 
 const nameOf = ({ index, part }: Wanted) => `${part} ${index}`;
 
+/** A cached list follows small writes, so the parts that it implies need not be read again. */
+const PARTS_OF_LIST: Partial<Record<Wanted['part'], (list: KeyList) => unknown>> = {
+  rows: ({ rows }) => rows,
+  runs: ({ rows }) => rows,
+  extent: ({ rows }) => [rows.length, rows.at(-1) ?? 0],
+};
+
 function recallPart(collectionId: string, { index, part }: Wanted): unknown {
-  const list = part === 'rows' ? recall<KeyList>({ collectionId, index, part: 'list' }) : undefined;
-  return list?.rows ?? recall({ collectionId, index, part });
+  const known = recall({ collectionId, index, part });
+  if (known) return known;
+  const list = recall<KeyList>({ collectionId, index, part: 'list' });
+  return list && PARTS_OF_LIST[part]?.(list);
 }
 
 /** Call it ahead with all that a query will need. The answers are shared, and must not be changed. */

@@ -16,6 +16,8 @@ export interface Sqlite {
   json<T>(source: string, params?: Params): Promise<T>;
   /** The same cell as it stands. */
   text(source: string, params?: Params): Promise<string>;
+  /** Another one after anything that may have changed what a read answers. */
+  stamp(): symbol;
   close(): Promise<void>;
 }
 
@@ -83,9 +85,18 @@ export async function openSqlite(name: string): Promise<Sqlite> {
     return String(cell);
   }
 
+  let stamp = Symbol();
+
   return {
-    exec: (script) => database.execAsync(script).catch(rethrow),
-    run: async (source, params) => void (await text(source, params)),
+    stamp: () => stamp,
+    exec(script) {
+      stamp = Symbol();
+      return database.execAsync(script).catch(rethrow);
+    },
+    async run(source, params) {
+      stamp = Symbol();
+      await text(source, params);
+    },
     text,
     json: async <T>(source: string, params?: Params) => JSON.parse(await text(source, params)) as T,
     async close() {

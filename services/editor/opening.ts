@@ -54,19 +54,36 @@ async function readFigures(sql: Sql, { title, barcode, entryId }: Given): Promis
   return barcode ? [...figures, givenBarcode(barcode)] : figures;
 }
 
+type Basis = [stored: Stored, kept: Draft | null, hints: EditorHints];
+
+let readAhead: { key: string; stamp: symbol; basis: Basis } | undefined;
+
+async function readBasis(sql: Sql, collectionId: string, itemId?: string): Promise<Basis> {
+  const [key, stamp] = [`${collectionId} ${itemId}`, sql.stamp()];
+  if (readAhead?.key !== key || readAhead.stamp !== stamp) {
+    const basis = await together(
+      readStored(sql, collectionId, itemId),
+      readStoredDraft(sql, draftKey(collectionId, itemId)),
+      readEditorHints(sql, collectionId),
+    );
+    readAhead = { key, stamp, basis };
+  }
+  return readAhead.basis;
+}
+
+/** Unless something is written first, that editor then opens with no trip to SQLite. */
+export async function readOpeningAhead(collectionId: string, itemId?: string): Promise<void> {
+  await withSql((sql) => readBasis(sql, collectionId, itemId));
+}
+
 export async function readOpening(
   collectionId: string,
   itemId: string | undefined,
   given: Given,
 ): Promise<Opening> {
-  const key = draftKey(collectionId, itemId);
-  await takeOverDraft(key);
+  await takeOverDraft(draftKey(collectionId, itemId));
   return withSql(async (sql) => {
-    const [stored, kept, hints] = await together(
-      readStored(sql, collectionId, itemId),
-      readStoredDraft(sql, key),
-      readEditorHints(sql, collectionId),
-    );
+    const [stored, kept, hints] = await readBasis(sql, collectionId, itemId);
     const { template } = stored;
     const draft = kept ?? emptyDraft(collectionId, itemId ?? newId(), !itemId, nowIso());
     return {

@@ -3,9 +3,11 @@ import { uniq } from 'es-toolkit';
 
 import { withExactFirst } from '@/catalog/order/exactFirst';
 import { withSql, type Sql } from '@/db/connection';
-import { readRows, type ItemRow } from '@/db/items';
+import type { ItemRow } from '@/db/items';
+import { findUnkeptRows, isWorthKeeping, keepSomeRows, recallRows } from '@/db/keptRows';
+import { readSortedIndexes } from '@/db/order';
 import { runQuery, type ItemQuery, type QueryResult } from '@/db/query';
-import { stopIfCancelled } from '@/utils/job';
+import { giveWay, stopIfCancelled, type Job } from '@/utils/job';
 import { observable } from '@/utils/observable';
 
 export type { ItemQuery, ItemRow };
@@ -26,7 +28,10 @@ export class RowWindow {
 
   private readonly holds = new Set<{ index: number }>();
 
-  constructor(private readonly seqs: Int32Array) {}
+  constructor(
+    private readonly collectionId: string,
+    private readonly seqs: Int32Array,
+  ) {}
 
   rowAt(index: number): ItemRow | undefined {
     return this.pages.get().get(pageOf(index))?.[index % PAGE_SIZE] ?? undefined;
@@ -81,8 +86,9 @@ export class RowWindow {
     );
     if (!pages.length) return;
     const seqs = pages.map((page) => this.seqs.subarray(page * PAGE_SIZE, (page + 1) * PAGE_SIZE));
-    const rows = await readRows(
+    const rows = await recallRows(
       sql,
+      this.collectionId,
       seqs.flatMap((some) => [...some]),
     );
     const fresh = pages.map((page, at) => [page, rows.splice(0, seqs[at]!.length)] as const);
@@ -116,7 +122,8 @@ export interface Listing extends QueryResult {
 
 export function listingOf(query: ItemQuery, result: QueryResult): Listing {
   const { seqs, groups } = withExactFirst(result);
-  return { ...result, seqs, groups, query, rows: new RowWindow(seqs) };
+  const rows = new RowWindow(query.template.collection.id, seqs);
+  return { ...result, seqs, groups, query, rows };
 }
 
 /** Resolves with the `shown` rows loaded, so that the list never flashes empty. Null while it is hidden. */
@@ -134,4 +141,18 @@ export function browse(
     if (shown) await listing.rows.preload(shown, (read) => read(sql));
     return listing;
   });
+}
+
+/** Reads what the collection's next listings will need, a little at a time between other work. */
+export async function readListAhead({ template, order }: ItemQuery, job: Job = {}): Promise<void> {
+  const { id } = template.collection;
+  let left = await withSql(async (sql) => {
+    if (!(await isWorthKeeping(sql, id))) return [];
+    await readSortedIndexes(sql, template, order);
+    return findUnkeptRows(sql, id);
+  });
+  while (left.length) {
+    await giveWay(job);
+    left = await withSql((sql) => keepSomeRows(sql, id, left));
+  }
 }

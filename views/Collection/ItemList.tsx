@@ -110,18 +110,13 @@ export function ItemList({ listing }: { listing: Listing }): ReactNode {
     );
   }
 
-  function readAt(position: number): Promise<void> {
-    const { rows } = listing;
-    return rows.preload(
-      range(Math.max(0, position - abreast + 1), position + rows.heldRows.length),
-    );
-  }
-
   /** The rows are read first, so that they are drawn once. A later jump overtakes this one. */
   function jumpTo(position: number): Promise<unknown> {
     jumps.current += 1;
     const turn = jumps.current;
-    return readAt(position)
+    const { rows } = listing;
+    return rows
+      .preload(range(Math.max(0, position - abreast + 1), position + rows.heldRows.length))
       .then(() => turn === jumps.current && list.current?.jumpTo(lines.lineAt(position)))
       .catch(reportError);
   }
@@ -160,7 +155,6 @@ export function ItemList({ listing }: { listing: Listing }): ReactNode {
           lines={lines}
           top={top}
           onPrepare={() => list.current?.prepareJump()}
-          onAim={(position) => void readAt(position).catch(reportError)}
           onJump={jumpTo}
         />
       )}

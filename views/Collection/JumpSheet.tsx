@@ -27,8 +27,6 @@ function spread<T>(all: T[], most: number): T[] {
 export interface Jumps {
   /** A jump is about to be chosen. */
   onPrepare(): void;
-  /** A finger has come down on this one. */
-  onAim(position: number): void;
   onJump(position: number): Promise<unknown>;
 }
 
@@ -42,7 +40,6 @@ export function JumpSheet({
   sections,
   current,
   onPrepare,
-  onAim,
   onJump,
   onClose,
 }: JumpSheetProps): ReactNode {
@@ -63,7 +60,6 @@ export function JumpSheet({
       testID="jump-stop"
       label={countedLabel(labelOf(section), section.count)}
       tone={section === current ? 'confirm' : 'neutral'}
-      onPressIn={() => onAim(section.start)}
       onPress={() => void onJump(section.start).then(() => afterDrawing(onClose))}
     />
   );

@@ -4,6 +4,7 @@ import { createContext, useContext, useLayoutEffect, useState, type ReactNode } 
 
 import type { Template } from '@/catalog/types';
 import { useItemQuery, useListing } from '@/hooks/useListing';
+import { useCollectionReadAhead } from '@/hooks/useReadingAhead';
 import { useShownRows } from '@/hooks/useSelection';
 import type { Listing } from '@/services/finding/browsing';
 import { observable, type Observable } from '@/utils/observable';
@@ -30,6 +31,7 @@ export function Listed({
     useCoveredShare() === 1,
   );
   const { data, error } = result;
+  useCollectionReadAhead(data);
   const [latest] = useState(() => observable(data));
   useLayoutEffect(() => latest.set(data), [latest, data]);
   return (

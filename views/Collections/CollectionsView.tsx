@@ -12,7 +12,7 @@ import { Button, Column, IconButton, Row } from '@/components/themed';
 import { SPACE } from '@/constants/theme';
 import { Veil } from '@/device/privacy/Veil';
 import { useOverviews, useTemplates } from '@/hooks/useCatalog';
-import { useReadAhead } from '@/hooks/useListing';
+import { useListingReadAhead } from '@/hooks/useReadingAhead';
 import { warmUpSearch } from '@/hooks/useSearching';
 import type { CollectionOverview } from '@/services/collections';
 import { SearchBox } from '@/views/Collection/SearchBox';
@@ -66,9 +66,8 @@ function FirstSteps(): ReactNode {
 
 function Shelves({ collections }: { collections: CollectionOverview[] }): ReactNode {
   const [search, setSearch] = useState('');
-  const isFocused = useIsFocused();
-  const templates = useTemplates(isFocused);
-  useReadAhead(isFocused ? templates.data?.[0] : undefined);
+  const templates = useTemplates(useIsFocused());
+  useListingReadAhead(templates.data?.[0]);
   const isSearching = Boolean(search.trim());
   return (
     <>

@@ -5,6 +5,7 @@ import { viewsOf } from '@/components/fields';
 import { present, runOrTell } from '@/components/overlay';
 import { useOpenEditor } from '@/hooks/useEditorSession';
 import { useFieldVisit } from '@/hooks/useFieldEdit';
+import { useEditorReadAhead } from '@/hooks/useReadingAhead';
 import type { FieldEdit } from '@/services/editor/fieldEdit';
 
 import { ValueSheet } from './ValueSheet';
@@ -28,6 +29,7 @@ async function photograph(edit: FieldEdit): Promise<void> {
 /** With a draft waiting, a value may no longer be what the page shows, so the editor opens instead. */
 export function usePageEdits({ fields }: Template, item: Item, hasDraft: boolean): PageEdits {
   const open = useOpenEditor();
+  useEditorReadAhead(item);
   const visit = useFieldVisit();
   const [photos] = fieldsHolding('photo', fields);
 

@@ -6,6 +6,7 @@ import { leadingField, pairedFields } from '@/catalog/editor/layout';
 import type { FieldDef } from '@/catalog/types';
 import { Text, Touchable } from '@/components/themed';
 import { RADIUS, SPACE } from '@/constants/theme';
+import { useAfterFrame } from '@/hooks/useAfterFrame';
 import { useObservable } from '@/hooks/useObservable';
 
 import { FieldRow, type FormProps } from './FieldRow';
@@ -127,12 +128,13 @@ export function FieldRows({
     () => ({ round, form: { session, focus, isInRun } }),
     [round, session, focus, isInRun],
   );
+  const isUp = useAfterFrame(true, false);
   // Without waiting for a frame, in which the last item's rows could still be typed into.
-  const later = useDeferredValue<typeof now | null>(now, null);
+  const later = useDeferredValue(now);
   return (
     <>
       <FirstRows key={`first ${round}`} form={now.form} />
-      {later && <LaterRows key={later.round} form={later.form} />}
+      {isUp && <LaterRows key={later.round} form={later.form} />}
     </>
   );
 }
