@@ -36,6 +36,8 @@ class Collector {
 
   /** Opens a field that a long form shows as a small control. */
   async unfold(name) {
+    // Unlike a finger, `fill` would reach the last item's rows before they are replaced.
+    await expect(this.page.locator('[aria-busy=true]:not([role])')).toHaveCount(0);
     const folded = this.byTestId('folded-field').and(this.button(name));
     await this.box(name).or(folded).first().waitFor();
     if (await folded.count()) await folded.click();

@@ -48,6 +48,19 @@ export async function wait(ms) {
   await act(() => jest.advanceTimersByTimeAsync(0));
 }
 
+/** No frame is drawn until the returned step is called. */
+export function holdFrames() {
+  const waiting = [];
+  const frames = jest.spyOn(global, 'requestAnimationFrame').mockImplementation((draw) => {
+    waiting.push(draw);
+  });
+  return async () => {
+    frames.mockRestore();
+    waiting.forEach((draw) => requestAnimationFrame(draw));
+    await settle();
+  };
+}
+
 export async function openApp() {
   phone.relaunch();
   if (!setTimeout.clock)

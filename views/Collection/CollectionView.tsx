@@ -4,9 +4,12 @@ import { useEffect, type ReactNode } from 'react';
 import type { Template } from '@/catalog/types';
 import { FloatingButton } from '@/components/FloatingButton';
 import { LoadedScreen, Pending } from '@/components/Loaded';
+import { Outdated } from '@/components/Outdated';
 import { Screen } from '@/components/Screen';
 import { Column, IconButton } from '@/components/themed';
+import { useAfterFrame } from '@/hooks/useAfterFrame';
 import { useTemplate } from '@/hooks/useCatalog';
+import { questionOf } from '@/hooks/useListing';
 import { endSelection, useIsSelecting } from '@/hooks/useSelection';
 import { useCriteriaActions } from '@/hooks/useStore';
 
@@ -21,20 +24,30 @@ import { SelectAll, SelectedCount, SelectionActions } from './selecting';
 import { Toolbar } from './Toolbar';
 import { useAddItem } from './useAddItem';
 
+const FILL = { flex: 1 };
+
 /** The list stays under "No matches", since the next keystroke may need it again. */
 function Items(): ReactNode {
-  const listing = useListed();
+  const latest = useListed();
+  const earlier = useAfterFrame(latest);
+  // What a write has changed is drawn once the editor or sheet over it has begun to leave.
+  const isOutdated =
+    latest &&
+    earlier &&
+    latest !== earlier &&
+    questionOf(latest.query) === questionOf(earlier.query);
+  const listing = isOutdated ? earlier : latest;
   const unanswered = useUnanswered();
   if (!listing || unanswered) return <Pending query={unanswered!} />;
   return (
-    <>
+    <Outdated when={Boolean(isOutdated)} style={FILL}>
       {listing.total > 0 && <ItemList listing={listing} />}
       {listing.seqs.length === 0 && (
         <Column covers>
           <NothingListed listing={listing} />
         </Column>
       )}
-    </>
+    </Outdated>
   );
 }
 

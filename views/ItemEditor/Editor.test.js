@@ -14,6 +14,7 @@ import {
   alerts,
   control,
   fire,
+  holdFrames,
   killAndReopen,
   leaveApp,
   maybeControl,
@@ -382,12 +383,15 @@ describe('every field type', () => {
   });
 });
 
-test('the list has the saved item as the editor closes, so no stale row can be tapped', async () => {
+test('no row can be tapped until the list has the saved item', async () => {
   await openNewItem([{ Name: 'Robot' }]);
   await type('Name', 'Dragon');
-  const frames = jest.spyOn(global, 'requestAnimationFrame').mockReturnValue(0);
+  const drawFrames = holdFrames();
   await tap('Save');
-  frames.mockRestore();
-  const rows = screen.getAllByTestId('item-title', { includeHiddenElements: true });
-  expect(rows[0]).toHaveTextContent('Dragon');
+  await openItem('Robot');
+  expect(maybeControl('Edit')).toBeNull();
+  await drawFrames();
+  expect(titles()).toEqual(['Dragon', 'Robot']);
+  await openItem('Robot');
+  expect(control('Edit')).toBeVisible();
 });

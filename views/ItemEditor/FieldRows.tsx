@@ -1,9 +1,10 @@
 // The form: the open fields, the folded ones, and the details that the draft adds.
-import { Fragment, memo, useDeferredValue, useMemo, type ReactNode } from 'react';
+import { Fragment, memo, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
 import { leadingField, pairedFields } from '@/catalog/editor/layout';
 import type { FieldDef } from '@/catalog/types';
+import { Outdated } from '@/components/Outdated';
 import { Text, Touchable } from '@/components/themed';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { useAfterFrame } from '@/hooks/useAfterFrame';
@@ -128,13 +129,13 @@ export function FieldRows({
     () => ({ round, form: { session, focus, isInRun } }),
     [round, session, focus, isInRun],
   );
-  const isUp = useAfterFrame(true, false);
-  // Without waiting for a frame, in which the last item's rows could still be typed into.
-  const later = useDeferredValue(now);
+  const later = useAfterFrame<typeof now | null>(now, null);
   return (
     <>
       <FirstRows key={`first ${round}`} form={now.form} />
-      {isUp && <LaterRows key={later.round} form={later.form} />}
+      <Outdated when={later !== now}>
+        {later && <LaterRows key={later.round} form={later.form} />}
+      </Outdated>
     </>
   );
 }
