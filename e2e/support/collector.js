@@ -3,6 +3,18 @@ const { expect } = require('@playwright/test');
 
 const { withStoredMedia } = require('./mediaStore');
 
+/** Runs in the page. A form follows a field that was just added as it grows, in several scrolls. */
+function whenScrollingRests() {
+  return new Promise((resolve) => {
+    let timer = setTimeout(resolve, 250);
+    const restart = () => {
+      clearTimeout(timer);
+      timer = setTimeout(resolve, 250);
+    };
+    addEventListener('scroll', restart, true);
+  });
+}
+
 class Collector {
   constructor(page) {
     this.page = page;
@@ -34,19 +46,22 @@ class Collector {
     for (const name of names) await this.button(name).click();
   }
 
+  /** Unlike a finger, Playwright would type into a closing sheet, or rows about to be replaced. */
+  inReach(locator) {
+    return locator.and(this.page.locator(':not([inert] *):not([aria-busy=true] *)'));
+  }
+
   /** Opens a field that a long form shows as a small control. */
   async unfold(name) {
-    // Unlike a finger, `fill` would reach the last item's rows before they are replaced.
-    await expect(this.page.locator('[aria-busy=true]:not([role])')).toHaveCount(0);
-    const folded = this.byTestId('folded-field').and(this.button(name));
-    await this.box(name).or(folded).first().waitFor();
+    const folded = this.inReach(this.byTestId('folded-field').and(this.button(name)));
+    await this.inReach(this.box(name)).or(folded).first().waitFor();
     if (await folded.count()) await folded.click();
   }
 
   async fill(values) {
     for (const [name, value] of Object.entries(values)) {
       await this.unfold(name);
-      await this.box(name).fill(value);
+      await this.inReach(this.box(name)).fill(value);
     }
   }
 
@@ -149,6 +164,7 @@ class Collector {
 
   async drag(from, to) {
     const center = ({ x, y, width, height }) => [x + width / 2, y + height / 2];
+    await this.page.evaluate(whenScrollingRests);
     // Unlike a move to its box, a hover waits until a row that was just added has settled.
     await from.hover();
     const end = center(await to.boundingBox());
