@@ -84,6 +84,19 @@ test('a file that is no picture leaves the rest, and a clear background turns wh
   await expectUpright(tile(app, 'Photos 2 of 2'));
 });
 
+test('a photo can be added although the browser went offline before any editor opened', async ({
+  app,
+  page,
+}) => {
+  await page.goto('/');
+  await app.openCollection();
+  await expect.poll(() => page.workers().some((one) => /imageWorker/.test(one.url()))).toBe(true);
+  await page.context().setOffline(true);
+  await app.tap('Add item');
+  await app.upload('Choose photos', [await photo(page)]);
+  await expectUpright(tile(app, 'Photos 1 of 1'));
+});
+
 test('a refused video’s message is in view, and Save does not close without a word', async ({
   app,
   page,

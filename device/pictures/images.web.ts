@@ -1,5 +1,5 @@
 // The manipulator's web build encodes a full-size PNG on the way, which blocks typing.
-import { clamp, limitAsync, range } from 'es-toolkit';
+import { clamp, limitAsync, once, range } from 'es-toolkit';
 
 import { UNEDITED, type PhotoEdit } from '@/catalog/media/photoEdit';
 import { Refusal } from '@/utils/errors';
@@ -29,10 +29,11 @@ function startWorker(): (request: EncodingRequest) => Promise<EncodingAnswer> {
     });
 }
 
-// Started at launch: their script cannot be fetched once the browser has gone offline.
-const idle = range(PHOTOS_AT_ONCE).map(startWorker);
+/** Call it soon after launch: their script cannot be fetched once the browser has gone offline. */
+export const idleImageWorkers = once(() => range(PHOTOS_AT_ONCE).map(startWorker));
 
 const ask = limitAsync(async (request: EncodingRequest) => {
+  const idle = idleImageWorkers();
   const askWorker = idle.pop()!;
   const answer = await askWorker(request).finally(() => idle.push(askWorker));
   if ('error' in answer) throw answer.error;
