@@ -6,6 +6,7 @@ import { filesOf } from '@/catalog/item/items';
 import type { FieldDef, Template } from '@/catalog/types';
 import { advance, giveWay, type Job } from '@/utils/job';
 import { nowIso } from '@/utils/time';
+import { together } from '@/utils/together';
 
 import type { Applied, Batch, Change, Counted, ItemChange } from './batch';
 import type { Sql } from './connection';
@@ -120,7 +121,7 @@ class BatchWriter {
         const template = await readTemplate(this.sql, id);
         this.touch(id, template, template);
       }
-      if (some.some(({ before }) => !before)) this.lastSeq ??= await readLastSeq(this.sql);
+      if (some.some(({ before }) => !before)) this.lastSeq ??= await this.prepareToAdd();
       const stored = some.map((change) => this.accept(change));
       for (const { before, after } of stored) if (!after) await this.dropDraftOf(before!);
       await this.history.around(stored, () => writeRecords(this.sql, stored));
@@ -128,6 +129,13 @@ class BatchWriter {
       advance(job, (done += some.length), changes.length);
       await giveWay(this.job);
     }
+  }
+
+  /** Resolves with the highest row number so far. */
+  private async prepareToAdd(): Promise<number> {
+    const ids = [...this.touched.values()].flatMap(({ indexes }) => indexes?.readIds() ?? []);
+    const [lastSeq] = await together(readLastSeq(this.sql), ...ids);
+    return lastSeq;
   }
 
   /** Numbers and dates the change, and notes all that follows from it. */

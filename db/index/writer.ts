@@ -89,20 +89,24 @@ export class IndexWriter {
     }
   }
 
+  /** Called ahead, it can share a trip with other reads. */
+  async readIds(): Promise<Record<string, number>> {
+    return (this.ids ??= await this.sql.json<Record<string, number>>(
+      'SELECT json_group_object(name, id) FROM indexes WHERE collectionId = ?',
+      [this.collectionId],
+    ));
+  }
+
   private async indexIds(): Promise<Record<string, number>> {
-    const read = () =>
-      this.sql.json<Record<string, number>>(
-        'SELECT json_group_object(name, id) FROM indexes WHERE collectionId = ?',
-        [this.collectionId],
-      );
-    const ids = (this.ids ??= await read());
+    const ids = await this.readIds();
     const missing = this.targets.map(({ name }) => name).filter((name) => !ids[name]);
     if (!missing.length) return ids;
     await this.sql.run(
       'INSERT INTO indexes (collectionId, name) SELECT ?, value FROM json_each(?)',
       [this.collectionId, JSON.stringify(missing)],
     );
-    return (this.ids = await read());
+    this.ids = undefined;
+    return this.readIds();
   }
 
   /** Call after each few hundred items. */

@@ -39,6 +39,11 @@ test('a read that failed works the next time', async () => {
   expect(await sqlite.json('SELECT json(?)', ['[1]'])).toEqual([1]);
 });
 
+test('a read leaves no lock behind', async () => {
+  await sqlite.json(NOTE, [1]);
+  await expect(sqlite.exec('VACUUM')).resolves.toBeUndefined();
+});
+
 test('statements are bounded in number, and none outlives the connection', async () => {
   await sqlite.run("INSERT INTO notes VALUES (3, 'c')");
   for (const number of range(KEPT_STATEMENTS * 2)) await sqlite.json(`SELECT ${number}`);

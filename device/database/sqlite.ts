@@ -2,6 +2,7 @@ import { openDatabaseAsync, type SQLiteStatement } from 'expo-sqlite';
 import { Platform } from 'react-native';
 
 import { DatabaseDamaged, StorageFull, messageOf } from '@/utils/errors';
+import { together } from '@/utils/together';
 
 import { claimStorage } from './soleInstance';
 
@@ -11,6 +12,7 @@ export const KEPT_STATEMENTS = 50;
 
 export interface Sqlite {
   exec(script: string): Promise<void>;
+  /** For a statement that gives no rows. */
   run(source: string, params?: Params): Promise<void>;
   /** The first cell of the first row, read as JSON. Null when there is no row. */
   json<T>(source: string, params?: Params): Promise<T>;
@@ -46,19 +48,15 @@ function rethrow(error: unknown): never {
 const release = (statement: SQLiteStatement) => statement.finalizeAsync().catch(() => undefined);
 
 // Not runAsync: in the browser its error from finalising hides the real one, a full disk included.
-async function firstCell(
-  statement: SQLiteStatement,
-  params: Params,
-): Promise<string | number | null> {
-  try {
-    const result =
-      await statement.executeForRawResultAsync<Record<string, string | number>>(params);
-    // getFirstAsync would repeat a write, and leave a read holding its lock.
-    return (await result.getAllAsync())[0]?.[0] ?? null;
-  } catch (error) {
-    await release(statement);
-    return rethrow(error);
-  }
+function execute(statement: SQLiteStatement, params: Params) {
+  return statement.executeForRawResultAsync<Record<string, string | number>>(params);
+}
+
+async function firstCell(statement: SQLiteStatement, params: Params): Promise<string> {
+  const result = await execute(statement, params);
+  // A read holds its lock until it is reset, which need not wait for a trip of its own.
+  const [row] = await together(result.getFirstAsync(), result.resetAsync());
+  return String(row?.[0] ?? null);
 }
 
 export async function openSqlite(name: string): Promise<Sqlite> {
@@ -73,17 +71,26 @@ export async function openSqlite(name: string): Promise<Sqlite> {
     if (statement) await release(statement);
   }
 
-  async function text(source: string, params: Params = []): Promise<string> {
+  async function withStatement<T>(
+    source: string,
+    work: (statement: SQLiteStatement) => Promise<T>,
+  ) {
     const prepared = idle.get(source);
     // Out of the map while it runs, so that two reads at once never share a cursor.
     idle.delete(source);
     const statement = prepared ?? (await database.prepareAsync(source).catch(rethrow));
-    const cell = await firstCell(statement, params);
+    const result = await work(statement).catch(async (error: unknown) => {
+      await release(statement);
+      return rethrow(error);
+    });
     if (idle.has(source)) await release(statement);
     else idle.set(source, statement);
     if (idle.size > KEPT_STATEMENTS) await forget(idle.keys().next().value!);
-    return String(cell);
+    return result;
   }
+
+  const text = (source: string, params: Params = []) =>
+    withStatement(source, (statement) => firstCell(statement, params));
 
   let stamp = Symbol();
 
@@ -93,9 +100,9 @@ export async function openSqlite(name: string): Promise<Sqlite> {
       stamp = Symbol();
       return database.execAsync(script).catch(rethrow);
     },
-    async run(source, params) {
+    async run(source, params = []) {
       stamp = Symbol();
-      await text(source, params);
+      await withStatement(source, (statement) => execute(statement, params));
     },
     text,
     json: async <T>(source: string, params?: Params) => JSON.parse(await text(source, params)) as T,

@@ -51,6 +51,8 @@ function bindings(source, params, isArray) {
 class NativeDatabase {
   constructor(databasePath) {
     this.databasePath = databasePath;
+    /** Statements that gave a row, and have not been reset since. */
+    this.reading = new Set();
   }
 
   /** Reopens after a relaunch, since the app's modules outlive it and still hold this object. */
@@ -80,6 +82,8 @@ class NativeDatabase {
   }
 
   async execAsync(source) {
+    if (this.reading.size && /\b(VACUUM|DROP)\b/.test(source))
+      throw new Error('Error code 6: database table is locked');
     if (!NEEDS_NO_SPACE.test(source)) beforeWrite(this.connection);
     natively(() => this.connection.exec(source));
   }
@@ -104,13 +108,19 @@ class NativeStatement {
       const { changes, lastInsertRowid } = natively(() => prepared.run(...values));
       return { changes, lastInsertRowId: lastInsertRowid, firstRowValues: [] };
     }
-    const [firstRowValues = [], ...rest] = natively(() => prepared.raw().all(...values));
-    this.rest = rest;
+    const [firstRowValues = []] = natively(() => prepared.raw().all(...values));
+    this.reading = database.reading;
+    if (firstRowValues.length) this.reading.add(this);
     return { changes: 0, lastInsertRowId: 0, firstRowValues };
   }
 
-  async getAllAsync() {
-    return this.rest.splice(0);
+  /** Expo steps only where the run gave no row. */
+  async stepAsync() {
+    return null;
+  }
+
+  async resetAsync() {
+    this.reading?.delete(this);
   }
 
   async getColumnNamesAsync() {
@@ -118,6 +128,7 @@ class NativeStatement {
   }
 
   async finalizeAsync() {
+    this.reading?.delete(this);
     this.prepared = null;
   }
 }
