@@ -71,6 +71,7 @@ function phone(platform, testMatch) {
 
 module.exports = {
   projects: [rules, phone('ios', ['**/*.test.js']), phone('android', PLATFORM_MATTERS)],
+  testSequencer: '<rootDir>/testing/sequencer.js',
   maxWorkers: '100%',
   testTimeout: 120_000,
   // A worker that has run the screens takes longer than the usual half second to free its memory.
