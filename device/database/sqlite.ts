@@ -14,7 +14,7 @@ export interface Sqlite {
   exec(script: string): Promise<void>;
   /** For a statement that gives no rows. */
   run(source: string, params?: Params): Promise<void>;
-  /** The first cell of the first row, read as JSON. Null when there is no row. */
+  /** The first cell of the first row as JSON, or null. Only for reads: with no row, it runs twice. */
   json<T>(source: string, params?: Params): Promise<T>;
   /** The same cell as it stands. */
   text(source: string, params?: Params): Promise<string>;

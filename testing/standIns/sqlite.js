@@ -114,8 +114,9 @@ class NativeStatement {
     return { changes: 0, lastInsertRowId: 0, firstRowValues };
   }
 
-  /** Expo steps only where the run gave no row. */
+  /** Expo steps only where the run gave no row, and SQLite then runs the statement again. */
   async stepAsync() {
+    if (!this.prepared.readonly) throw new Error(`This would write twice: ${this.prepared.source}`);
     return null;
   }
 
