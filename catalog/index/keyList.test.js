@@ -11,27 +11,35 @@ function listOf(keyByRow) {
   return listOfChanges(byKey);
 }
 
-test('few changes or many give the list that the rows’ new keys would', () => {
-  const key = fc.option(fc.integer({ min: -5, max: 505 }), { nil: undefined });
-  const moves = fc.uniqueArray(fc.tuple(fc.integer({ min: 1, max: ROWS + 20 }), key), {
-    selector: ([row]) => row,
-    maxLength: 12,
-  });
-  fc.assert(
-    fc.property(moves, (moved) => {
-      const keyByRow = new Map(range(1, ROWS).map((row) => [row, (row * 7) % 500]));
-      const before = listOf(keyByRow);
-      const changes = new Map();
-      const note = (key, row) =>
-        key !== undefined && changes.set(key, [...(changes.get(key) ?? []), row]);
-      for (const [row, key] of moved.filter(([row, key]) => key !== keyByRow.get(row))) {
-        note(keyByRow.get(row), -row);
-        note(key, row);
-        if (key === undefined) keyByRow.delete(row);
-        else keyByRow.set(row, key);
-      }
-      expect(withChanges(before, listOfChanges(changes))).toEqual(listOf(keyByRow));
-    }),
-    { seed: 5, numRuns: 200 },
-  );
+test.each([500, 7, 1])(
+  'few changes or many to %i keys give the list that the rows’ new keys would',
+  (keys) => {
+    const key = fc.option(fc.integer({ min: -2, max: keys + 2 }), { nil: undefined });
+    const moves = fc.uniqueArray(fc.tuple(fc.integer({ min: 1, max: ROWS + 20 }), key), {
+      selector: ([row]) => row,
+      maxLength: 12,
+    });
+    fc.assert(
+      fc.property(moves, (moved) => {
+        const keyByRow = new Map(range(1, ROWS).map((row) => [row, (row * 11) % keys]));
+        const before = listOf(keyByRow);
+        const changes = new Map();
+        const note = (key, row) =>
+          key !== undefined && changes.set(key, [...(changes.get(key) ?? []), row]);
+        for (const [row, key] of moved.filter(([row, key]) => key !== keyByRow.get(row))) {
+          note(keyByRow.get(row), -row);
+          note(key, row);
+          if (key === undefined) keyByRow.delete(row);
+          else keyByRow.set(row, key);
+        }
+        expect(withChanges(before, listOfChanges(changes))).toEqual(listOf(keyByRow));
+      }),
+      { seed: 5, numRuns: 200 },
+    );
+  },
+);
+
+test('a row that loses a key and gains it again in one round keeps it', () => {
+  const list = listOf(range(1, ROWS).map((row) => [row, 'same']));
+  expect(withChanges(list, listOfChanges(new Map([['same', [-9, 9]]])))).toEqual(list);
 });

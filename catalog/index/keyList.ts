@@ -1,6 +1,6 @@
 // The one shape of every index: distinct keys in order, each with the rows that hold it.
 // These loops run over whole collections without a JIT, so they index arrays and call nothing.
-import { range } from 'es-toolkit';
+import { range, uniqBy } from 'es-toolkit';
 
 import { firstPast } from '@/utils/lists';
 
@@ -42,6 +42,14 @@ export function listOfChanges(changes: KeyChanges): KeyList {
     for (let at = 0; at < rows.length; at++) list.rows.push(rows[at]!);
   }
   return list;
+}
+
+/** Two rounds of changes as one. Of those to the same key and row, the last stands. */
+export function inSuccession(earlier: KeyChanges | undefined, later: KeyChanges): KeyChanges {
+  const both = new Map(earlier);
+  for (const [key, rows] of later)
+    both.set(key, uniqBy((both.get(key) ?? []).concat(rows).reverse(), Math.abs));
+  return both;
 }
 
 function merged(list: KeyList, changes: KeyList): KeyList {
@@ -103,32 +111,41 @@ export function spanStarting(list: KeyList, prefix: string): KeySpan {
   return spanBetween(list, prefix, `${prefix}\uffff`);
 }
 
-const part = (list: KeyList, span: KeySpan): KeyList => ({
-  keys: list.keys.slice(...span),
-  sizes: list.sizes.slice(...span),
-  rows: rowsIn(list, span),
-});
+/** Finds each change's place, and leaves the copying of all between them to the engine. */
+function patched(list: KeyList, changes: KeyList): KeyList {
+  const starts = startsOf(list);
+  const [keys, sizes, rows]: [SortKey[][], number[][], number[][]] = [[], [], []];
+  let [copiedKeys, copiedRows] = [0, 0];
+  changes.keys.forEach((key, at) => {
+    const [from, below] = spanBetween(list, key, key);
+    const [start, end] = [starts[from]!, starts[below]!];
+    let size = end - start;
+    for (const change of rowsIn(changes, [at, at + 1])) {
+      const row = Math.abs(change);
+      const place = firstPast(Math.max(start, copiedRows), end, (at) => list.rows[at]! >= row);
+      const lost = Number(place < end && list.rows[place] === row);
+      const gained = change > 0 ? [row] : [];
+      rows.push(list.rows.slice(copiedRows, place), gained);
+      copiedRows = place + lost;
+      size += gained.length - lost;
+    }
+    keys.push(list.keys.slice(copiedKeys, from), size ? [key] : []);
+    sizes.push(list.sizes.slice(copiedKeys, from), size ? [size] : []);
+    copiedKeys = below;
+  });
+  const joined = <T>(parts: T[][], rest: T[]) => ([] as T[]).concat(...parts, rest);
+  return {
+    keys: joined(keys, list.keys.slice(copiedKeys)),
+    sizes: joined(sizes, list.sizes.slice(copiedKeys)),
+    rows: joined(rows, list.rows.slice(copiedRows)),
+  };
+}
 
-/** With fewer changed keys than this share, what lies between them is copied in stretches. */
+/** With more changes than this share of the rows, one pass over them all is quicker. */
 const SPARSE = 1 / 64;
 
 export function withChanges(list: KeyList, changes: KeyList): KeyList {
-  if (changes.keys.length > list.keys.length * SPARSE) return merged(list, changes);
-  const parts: KeyList[] = [];
-  let copied = 0;
-  changes.keys.forEach((key, at) => {
-    const [from, below] = spanBetween(list, key, key);
-    const changed = merged(part(list, [from, below]), part(changes, [at, at + 1]));
-    parts.push(part(list, [copied, from]), changed);
-    copied = below;
-  });
-  parts.push(part(list, [copied, list.keys.length]));
-  const joined = <T>(of: (one: KeyList) => T[]) => ([] as T[]).concat(...parts.map(of));
-  return {
-    keys: joined(({ keys }) => keys),
-    sizes: joined(({ sizes }) => sizes),
-    rows: joined(({ rows }) => rows),
-  };
+  return (changes.rows.length > list.rows.length * SPARSE ? merged : patched)(list, changes);
 }
 
 /** The list with the keys that start with `prefix` replaced by keys that do not. */

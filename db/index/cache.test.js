@@ -1,4 +1,18 @@
-import { EVERYTHING, MOST_BYTES, forgetChanged, forgetIndexes, recall, remember } from './cache';
+import { range } from 'es-toolkit';
+import fc from 'fast-check';
+
+import { listOfChanges } from '@/catalog/index/keyList';
+
+import {
+  EVERYTHING,
+  MOST_BYTES,
+  MOST_KEYS_FOLLOWED,
+  followChanges,
+  forgetChanged,
+  forgetIndexes,
+  recall,
+  remember,
+} from './cache';
 
 const place = (collectionId, index) => ({ collectionId, index, part: 'list' });
 const PLACES = [
@@ -33,4 +47,64 @@ test('a write outdates its indexes, its collection’s order and what draws on a
   expect(held()).toEqual([0, 1, 2, 3]);
   forgetChanged('shelf', ['notes']);
   expect(held()).toEqual([0, 3]);
+});
+
+describe('a list after small writes', () => {
+  const [NAMES] = PLACES;
+  const write = (changes) => followChanges('shelf', new Map([['name', changes]]));
+  const listOf = (keyByRow) => {
+    const byKey = new Map();
+    for (const [row, key] of keyByRow) byKey.set(key, [...(byKey.get(key) ?? []), row]);
+    return listOfChanges(byKey);
+  };
+
+  test('is as if read afresh, however many writes pass between two reads', () => {
+    const step = fc.record({
+      row: fc.integer({ min: 296, max: 303 }),
+      key: fc.option(fc.integer({ min: -1, max: 4 }), { nil: undefined }),
+      isRead: fc.boolean(),
+    });
+    fc.assert(
+      fc.property(fc.array(step, { maxLength: 40, size: 'max' }), (steps) => {
+        const keyByRow = new Map(range(1, 300).map((row) => [row, row % 4]));
+        remember(NAMES, listOf(keyByRow), 1);
+        for (const { row, key, isRead } of steps) {
+          const old = keyByRow.get(row);
+          if (key === old) continue;
+          const changes = new Map([
+            [old, [-row]],
+            [key, [row]],
+          ]);
+          changes.delete(undefined);
+          write(changes);
+          // The writer uses its map again.
+          changes.clear();
+          if (key === undefined) keyByRow.delete(row);
+          else keyByRow.set(row, key);
+          if (isRead) expect(recall(NAMES)).toEqual(listOf(keyByRow));
+        }
+        expect(recall(NAMES)).toEqual(listOf(keyByRow));
+        expect(recall(NAMES)).toBe(recall(NAMES));
+      }),
+      { seed: 8, numRuns: 60 },
+    );
+  });
+
+  test('costs the write nothing until it is read', () => {
+    const get = jest.fn(Reflect.get);
+    remember(NAMES, new Proxy(listOf([[1, 'ant']]), { get }), 1);
+    write(new Map([['bee', [2]]]));
+    expect(get).not.toHaveBeenCalled();
+    expect(recall(NAMES).keys).toEqual(['ant', 'bee']);
+  });
+
+  test('is dropped once too many of its keys wait', () => {
+    const addAll = (count) => {
+      remember(NAMES, listOf([]), 1);
+      for (const row of range(1, count + 1)) write(new Map([[row, [row]]]));
+      return recall(NAMES);
+    };
+    expect(addAll(MOST_KEYS_FOLLOWED).rows).toHaveLength(MOST_KEYS_FOLLOWED);
+    expect(addAll(MOST_KEYS_FOLLOWED + 1)).toBeUndefined();
+  });
 });

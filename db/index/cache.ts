@@ -1,8 +1,14 @@
 // What has been read or worked out from the indexes, kept across collections until a write outdates it.
-import { listOfChanges, withChanges, type KeyChanges, type KeyList } from '@/catalog/index/keyList';
+import {
+  inSuccession,
+  listOfChanges,
+  withChanges,
+  type KeyChanges,
+  type KeyList,
+} from '@/catalog/index/keyList';
 
 /** A list with more changes than this is quicker to read again, if it is ever needed. */
-const MOST_KEYS_FOLLOWED = 16;
+export const MOST_KEYS_FOLLOWED = 128;
 
 /** The ceiling. What a search of 100,000 items with long notes reads still fits. */
 export const MOST_BYTES = 128 * 1024 * 1024;
@@ -17,6 +23,8 @@ export interface Place {
 interface Entry extends Place {
   value: unknown;
   bytes: number;
+  /** What has been written to a list since it was last read. Most are not read before the next write. */
+  waiting?: KeyChanges;
 }
 
 /** Least recently used first. */
@@ -44,19 +52,26 @@ export function recall<T>(place: Place): T | undefined {
   if (!entry) return undefined;
   entries.delete(key);
   entries.set(key, entry);
+  if (entry.waiting)
+    entry.value = withChanges(entry.value as KeyList, listOfChanges(entry.waiting));
+  entry.waiting = undefined;
   return entry.value as T;
+}
+
+function keep(entry: Entry): void {
+  drop(keyOf(entry));
+  if (entry.bytes > MOST_BYTES) return;
+  for (const key of entries.keys()) {
+    if (heldBytes + entry.bytes <= MOST_BYTES) break;
+    drop(key);
+  }
+  entries.set(keyOf(entry), entry);
+  heldBytes += entry.bytes;
 }
 
 /** `bytes` is an estimate, with room for the ranks and sums that are worked out from the value. */
 export function remember<T>(place: Place, value: T, bytes: number): T {
-  drop(keyOf(place));
-  if (bytes > MOST_BYTES) return value;
-  for (const key of entries.keys()) {
-    if (heldBytes + bytes <= MOST_BYTES) break;
-    drop(key);
-  }
-  entries.set(keyOf(place), { ...place, value, bytes });
-  heldBytes += bytes;
+  keep({ ...place, value, bytes });
   return value;
 }
 
@@ -72,11 +87,11 @@ export function forgetChanged(collectionId: string, indexes: string[]): void {
 export function followChanges(collectionId: string, changed: Map<string, KeyChanges>): void {
   const followed = [...changed].flatMap(([index, changes]) => {
     const entry = entries.get(keyOf({ collectionId, index, part: 'list' }));
-    return entry && changes.size <= MOST_KEYS_FOLLOWED ? { entry, changes } : [];
+    if (!entry || (entry.waiting?.size ?? 0) + changes.size > MOST_KEYS_FOLLOWED) return [];
+    return { ...entry, waiting: inSuccession(entry.waiting, changes) };
   });
   forgetChanged(collectionId, [...changed.keys()]);
-  for (const { entry, changes } of followed)
-    remember(entry, withChanges(entry.value as KeyList, listOfChanges(changes)), entry.bytes);
+  followed.forEach(keep);
 }
 
 /** Of one collection, or of all when none is given. */
