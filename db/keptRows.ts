@@ -7,9 +7,9 @@ import { readExtent, readIndex } from './index/read';
 import { readRowTexts, readRows, type ItemRow } from './items';
 
 /** A larger collection needs the cache for its indexes. */
-const MOST_KEPT_ROWS = 25_000;
+export const MOST_KEPT_ROWS = 25_000;
 /** A phone may take two bytes for each. */
-const MOST_KEPT_CHARACTERS = 20_000_000;
+export const MOST_KEPT_CHARACTERS = 20_000_000;
 /** A tap that comes meanwhile waits for no more than these. */
 const ROWS_AT_ONCE = 200;
 

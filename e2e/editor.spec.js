@@ -55,7 +55,9 @@ test('a draft and its photo are offered back after a reload, and discarding leav
   await page.reload();
   await app.tap(/^Continue draft: Half typed/);
   await app.box('Series').pressSequentially('Myths');
-  await page.waitForTimeout(500);
+  await app.expectStored('expo-sqlite', /"Myths"/);
+  // A write is final once its journal has gone.
+  await app.expectStored('expo-sqlite', /^\/catalog\.db-journal/, false);
   await page.reload();
   await expect(app.box('Series')).toHaveValue('Myths');
   await expect(app.box('Purchase price')).toHaveValue('1,2,');

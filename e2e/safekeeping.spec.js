@@ -139,7 +139,9 @@ test('a backup that finishes behind the lock is shared only after unlocking', as
   await expect(app.button('Unlock')).toBeVisible();
   // Stands for a long backup that was started before the collector left.
   await page.locator('[aria-label="Back up"]').dispatchEvent('click');
-  await page.waitForTimeout(2_000);
+  await app.expectStored('exports', /^PK/);
+  await app.enterPin('4321');
+  await expect(page.getByRole('alert')).toContainText('4 tries left');
   expect(downloads).toEqual([]);
   await app.enterPin('1234');
   await expect.poll(() => downloads).toEqual([expect.stringMatching(/\.zip$/)]);

@@ -197,6 +197,20 @@ class Collector {
     await this.tap('Unlock');
   }
 
+  /** Resolves once a file in that folder of the browser's storage matches, or else once none does. */
+  expectStored(folder, pattern, isThere = true) {
+    const readAll = async (folder) => {
+      const handle = await (await navigator.storage.getDirectory()).getDirectoryHandle(folder);
+      const files = await Array.fromAsync(handle.values());
+      return Promise.all(files.map(async (file) => (await file.getFile()).text()));
+    };
+    // A file that is being written cannot be read.
+    return expect(async () => {
+      const texts = await this.page.evaluate(readAll, folder);
+      expect(texts.some((text) => pattern.test(text))).toBe(isThere);
+    }).toPass({ timeout: 15_000 });
+  }
+
   /** The stored media, by name, as latin1 text. */
   storedFiles() {
     return withStoredMedia(this.page, async () => {

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 
 import { withSql } from '@/db/connection';
 import { forgetIndexes } from '@/db/index/cache';
-import { findUnkeptRows, keepSomeRows } from '@/db/keptRows';
+import { MOST_KEPT_CHARACTERS, MOST_KEPT_ROWS, findUnkeptRows, keepSomeRows } from '@/db/keptRows';
 import { copyAll, deleteAll, moveAll, setAll } from '@/testing/bulk';
 import {
   changeField,
@@ -64,6 +64,32 @@ test('a collection that was read ahead is sorted and scrolled with no trip to SQ
   });
   expect(drawn).toEqual(names.reverse());
   expect(trips).toBe(0);
+});
+
+const countUnkept = async () => (await withSql((sql) => findUnkeptRows(sql, shelf))).length;
+
+test('a collection is read ahead up to a number of items, and not at all beyond it', async () => {
+  await storeItems(shelf, Array(MOST_KEPT_ROWS).fill({}));
+  await readListAhead(await queryOf(shelf));
+  expect(await countUnkept()).toBe(0);
+  await saveNamed(shelf, ['One more']);
+  forgetIndexes();
+  await readListAhead(await queryOf(shelf));
+  expect(await countUnkept()).toBe(MOST_KEPT_ROWS + 1);
+});
+
+test('reading ahead stops at an amount of text, and the other rows are read when drawn', async () => {
+  const Notes = ' '.repeat(MOST_KEPT_CHARACTERS / 1000);
+  await storeItems(
+    shelf,
+    range(1100).map((at) => ({ Name: `Figure ${at}`, Notes })),
+  );
+  await sortShelf(shelf, 'Name');
+  const query = await queryOf(shelf);
+  await readListAhead(query);
+  expect(await countUnkept()).toBe(100);
+  const { rows } = await browse(query, [1099]);
+  expect(Object.values(rows.rowAt(1099).values)).toContain('Figure 1099');
 });
 
 test('a row that moves while its collection is read ahead comes back as it is now', async () => {

@@ -1,12 +1,14 @@
 import { screen, within } from '@testing-library/react-native';
 
 import { FIGURE_DEFAULT, fieldSpec } from '@/catalog/template/templates';
+import { EditorSession } from '@/services/editor/session';
 import { createShelf, listedRows, saveItem, saveItems, valuesOf } from '@/testing/catalog';
 import phone from '@/testing/phone';
 import {
   control,
   fire,
   givenShelf,
+  holdFrames,
   killAndReopen,
   maybeControl,
   openApp,
@@ -175,6 +177,21 @@ describe('a figure that is stored already', () => {
     await tap('Save');
     expect(await valuesOf((await listedRows(shelf))[0].id)).toEqual({ ...rex, Number: 7 });
   });
+});
+
+test('the last item’s lower rows take no tap while the next item’s are on their way', async () => {
+  await openNewItem();
+  const drawFrames = holdFrames();
+  await saveAndAddAnother({ Name: 'Rex' });
+  expect(textBox('Name')).toHaveDisplayValue('');
+  const mint = () => control('Mint', 'checkbox');
+  const press = jest.spyOn(EditorSession.prototype, 'setInput');
+  await fire(mint(), 'press');
+  expect(press).not.toHaveBeenCalled();
+  press.mockRestore();
+  await drawFrames();
+  await fire(mint(), 'press');
+  expect(mint()).toBeChecked();
 });
 
 test('after Save the list offers to view the item, also when a search hides it', async () => {
