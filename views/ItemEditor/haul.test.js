@@ -1,7 +1,6 @@
 import { screen, within } from '@testing-library/react-native';
 
 import { FIGURE_DEFAULT, fieldSpec } from '@/catalog/template/templates';
-import { EditorSession } from '@/services/editor/session';
 import { createShelf, listedRows, saveItem, saveItems, valuesOf } from '@/testing/catalog';
 import phone from '@/testing/phone';
 import {
@@ -184,14 +183,11 @@ test('the last item’s lower rows take no tap while the next item’s are on th
   const drawFrames = holdFrames();
   await saveAndAddAnother({ Name: 'Rex' });
   expect(textBox('Name')).toHaveDisplayValue('');
-  const mint = () => control('Mint', 'checkbox');
-  const press = jest.spyOn(EditorSession.prototype, 'setInput');
-  await fire(mint(), 'press');
-  expect(press).not.toHaveBeenCalled();
-  press.mockRestore();
+  await tick('Mint');
+  expect(control('Mint', 'checkbox')).not.toBeChecked();
   await drawFrames();
-  await fire(mint(), 'press');
-  expect(mint()).toBeChecked();
+  await tick('Mint');
+  expect(control('Mint', 'checkbox')).toBeChecked();
 });
 
 test('after Save the list offers to view the item, also when a search hides it', async () => {
