@@ -43,3 +43,11 @@ test('a row that loses a key and gains it again in one round keeps it', () => {
   const list = listOf(range(1, ROWS).map((row) => [row, 'same']));
   expect(withChanges(list, listOfChanges(new Map([['same', [-9, 9]]])))).toEqual(list);
 });
+
+test('a vast list takes more changes than a call could have arguments', () => {
+  const [held, added] = [6_400_000, 100_000];
+  const list = { keys: ['box'], sizes: [held], rows: range(1, held + 1) };
+  const changes = listOfChanges(new Map([['mint', range(1, added + 1)]]));
+  const { sizes, rows } = withChanges(list, changes);
+  expect([sizes, rows.length]).toEqual([[held, added], held + added]);
+});

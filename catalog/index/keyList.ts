@@ -143,9 +143,12 @@ function patched(list: KeyList, changes: KeyList): KeyList {
 
 /** With more changes than this share of the rows, one pass over them all is quicker. */
 const SPARSE = 1 / 64;
+/** Each is two arguments of one call, and engines limit those. */
+const MOST_PATCHES = 1000;
 
 export function withChanges(list: KeyList, changes: KeyList): KeyList {
-  return (changes.rows.length > list.rows.length * SPARSE ? merged : patched)(list, changes);
+  const isFew = changes.rows.length <= Math.min(list.rows.length * SPARSE, MOST_PATCHES);
+  return isFew ? patched(list, changes) : merged(list, changes);
 }
 
 /** The list with the keys that start with `prefix` replaced by keys that do not. */
