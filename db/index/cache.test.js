@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 import fc from 'fast-check';
 
-import { listOfChanges } from '@/catalog/index/keyList';
+import { listOfRows } from '@/testing/keyLists';
 
 import {
   EVERYTHING,
@@ -52,11 +52,6 @@ test('a write outdates its indexes, its collection’s order and what draws on a
 describe('a list after small writes', () => {
   const [NAMES] = PLACES;
   const write = (changes) => followChanges('shelf', new Map([['name', changes]]));
-  const listOf = (keyByRow) => {
-    const byKey = new Map();
-    for (const [row, key] of keyByRow) byKey.set(key, [...(byKey.get(key) ?? []), row]);
-    return listOfChanges(byKey);
-  };
 
   test('is as if read afresh, however many writes pass between two reads', () => {
     const step = fc.record({
@@ -67,7 +62,7 @@ describe('a list after small writes', () => {
     fc.assert(
       fc.property(fc.array(step, { maxLength: 40, size: 'max' }), (steps) => {
         const keyByRow = new Map(range(1, 300).map((row) => [row, row % 4]));
-        remember(NAMES, listOf(keyByRow), 1);
+        remember(NAMES, listOfRows(keyByRow), 1);
         for (const { row, key, isRead } of steps) {
           const old = keyByRow.get(row);
           if (key === old) continue;
@@ -81,9 +76,9 @@ describe('a list after small writes', () => {
           changes.clear();
           if (key === undefined) keyByRow.delete(row);
           else keyByRow.set(row, key);
-          if (isRead) expect(recall(NAMES)).toEqual(listOf(keyByRow));
+          if (isRead) expect(recall(NAMES)).toEqual(listOfRows(keyByRow));
         }
-        expect(recall(NAMES)).toEqual(listOf(keyByRow));
+        expect(recall(NAMES)).toEqual(listOfRows(keyByRow));
         expect(recall(NAMES)).toBe(recall(NAMES));
       }),
       { seed: 8, numRuns: 60 },
@@ -92,7 +87,7 @@ describe('a list after small writes', () => {
 
   test('costs the write nothing until it is read', () => {
     const get = jest.fn(Reflect.get);
-    remember(NAMES, new Proxy(listOf([[1, 'ant']]), { get }), 1);
+    remember(NAMES, new Proxy(listOfRows([[1, 'ant']]), { get }), 1);
     write(new Map([['bee', [2]]]));
     expect(get).not.toHaveBeenCalled();
     expect(recall(NAMES).keys).toEqual(['ant', 'bee']);
@@ -100,7 +95,7 @@ describe('a list after small writes', () => {
 
   test('is dropped once too many of its keys wait', () => {
     const addAll = (count) => {
-      remember(NAMES, listOf([]), 1);
+      remember(NAMES, listOfRows([]), 1);
       for (const row of range(1, count + 1)) write(new Map([[row, [row]]]));
       return recall(NAMES);
     };
