@@ -37,10 +37,10 @@ const PARTS_OF_LIST: Partial<Record<Wanted['part'], (list: KeyList) => unknown>>
 };
 
 function recallPart(collectionId: string, { index, part }: Wanted): unknown {
-  const known = recall({ collectionId, index, part });
-  if (known) return known;
+  const [known, partOf] = [recall({ collectionId, index, part }), PARTS_OF_LIST[part]];
+  if (known || !partOf) return known;
   const list = recall<KeyList>({ collectionId, index, part: 'list' });
-  return list && PARTS_OF_LIST[part]?.(list);
+  return list && partOf(list);
 }
 
 /** Call it ahead with all that a query will need. The answers are shared, and must not be changed. */
