@@ -46,7 +46,7 @@ class Collector {
     for (const name of names) await this.button(name).click();
   }
 
-  /** Unlike a finger, Playwright would type into a closing sheet, or rows about to be replaced. */
+  /** Unlike a finger, Playwright would aim at a closing sheet, or rows about to be replaced. */
   inReach(locator) {
     return locator.and(this.page.locator(':not([inert] *):not([aria-busy=true] *)'));
   }
@@ -100,7 +100,7 @@ class Collector {
   }
 
   async openItem(title) {
-    await this.byTestId('item-row').filter({ hasText: title }).click();
+    await this.inReach(this.byTestId('item-row')).filter({ hasText: title }).click();
   }
 
   async upload(button, files) {
